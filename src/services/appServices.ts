@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps, GradientBackgroundProps } from '../types/injectedComponents';
+import type { AdSlot } from './adSlot';
+import type { Billing } from './billing';
+import type { DeviceLocale } from './deviceLocale';
+import type { FileStorage } from './fileStorage';
+import type { Haptics } from './haptics';
+import type { HttpClient } from './httpClient';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { NetworkMonitor } from './networkMonitor';
+import type { PhotoLibrary } from './photoLibrary';
+import type { ShareSheet } from './shareSheet';
+import type { SqlDatabase } from './sqlDatabase';
+import type { ViewCapture } from './viewCapture';
+
+/** Everything that touches the device. Each entry point passes its own implementations. */
+export interface AppServices {
+  sqlDatabase: SqlDatabase;
+  keyValueStorage: KeyValueStorage;
+  fileStorage: FileStorage;
+  httpClient: HttpClient;
+  networkMonitor: NetworkMonitor;
+  billing: Billing;
+  adSlot: AdSlot;
+  viewCapture: ViewCapture;
+  photoLibrary: PhotoLibrary;
+  shareSheet: ShareSheet;
+  haptics: Haptics;
+  deviceLocale: DeviceLocale;
+  /** Base URL of the player database API, without a trailing slash. */
+  backendUrl: string;
+  clock: { getNow: () => Date };
+  createId: () => string;
+  openAppSettings: () => Promise<void>;
+  /** A hook that returns the system text size as a factor, 1 by default. */
+  useTextScale: () => number;
+  DatePicker: ComponentType<DatePickerProps>;
+  GradientBackground: ComponentType<GradientBackgroundProps>;
+}

@@ -1,0 +1,3 @@
+export interface Haptics {
+  playFeedback(kind: 'selection' | 'impact'): void;
+}

@@ -1,0 +1,35 @@
+/** The label shown for a slot. Several slot roles share one: LCB and RCB are both CB. */
+export type RoleLabel =
+  | 'GK'
+  | 'LB'
+  | 'CB'
+  | 'RB'
+  | 'LWB'
+  | 'RWB'
+  | 'DM'
+  | 'CM'
+  | 'AM'
+  | 'LM'
+  | 'RM'
+  | 'LW'
+  | 'RW'
+  | 'SS'
+  | 'ST';
+
+/** Unique within a formation. */
+export type SlotRole = RoleLabel | 'SW' | `${'L' | 'R'}${'CB' | 'DM' | 'CM' | 'AM' | 'SS' | 'ST'}`;
+
+export interface FormationSlot {
+  role: SlotRole;
+  /** 0 is the left touchline and 1 the right. */
+  x: number;
+  /** 0 is the opponent's goal line (top of the screen) and 1 the team's own. */
+  y: number;
+}
+
+export interface Formation {
+  id: string;
+  label: string;
+  /** Eleven slots. Index 0 is the goalkeeper. */
+  slots: readonly FormationSlot[];
+}

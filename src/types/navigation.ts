@@ -1,0 +1,31 @@
+import type { ImageKind } from './image';
+
+/** Where the player picker or the custom player form puts the chosen player. */
+export type PlayerDestination =
+  { kind: 'slot'; slotIndex: number } | { kind: 'bench' } | { kind: 'replace'; playerId: string };
+
+export type PaywallReason = 'squadLimit' | 'refresh' | 'upgrade';
+
+export type LegalDocument = 'terms' | 'privacy';
+
+// A type alias, because React Navigation requires an implicit index signature.
+export type RootStackParamList = {
+  Squads: undefined;
+  SquadEditor: { squadId: string };
+  Bench: { squadId: string };
+  PlayerPicker: { squadId: string; destination: PlayerDestination };
+  NewCustomPlayer: { squadId: string; destination: PlayerDestination; initialName?: string };
+  EditCustomPlayer: { playerId: string };
+  AutoFill: { squadId: string };
+  AutoFillClubs: { squadId: string; competitionId: string };
+  AutoFillPreview: { squadId: string; clubId: string };
+  ForeignPlayers: { squadId: string };
+  BadgeEditor: { squadId: string };
+  /** baseSquadId is the squad that a comparison starts from. */
+  ImageComposer: { squadId: string; kind: ImageKind; baseSquadId?: string };
+  CompareSquads: undefined;
+  Settings: undefined;
+  Licenses: undefined;
+  Paywall: { reason: PaywallReason };
+  Legal: { document: LegalDocument };
+};

@@ -1,0 +1,64 @@
+import type { HexColor, KitPattern } from './badge';
+import type { SlotRole } from './formation';
+import type { NationCode, Player } from './player';
+
+export interface Competition {
+  id: string;
+  name: string;
+  countryCode: NationCode;
+  season: string;
+}
+
+export interface LineupEntry {
+  slotRole: SlotRole;
+  playerId: string;
+}
+
+export interface Club {
+  id: string;
+  name: string;
+  competitionId: string;
+  countryCode: NationCode;
+  /** Null when lastLineup is empty. */
+  formationId: string | null;
+  /** One entry for each slot of the formation, or none when the line-up is unknown. */
+  lastLineup: readonly LineupEntry[];
+  initials: string;
+  primaryColor: HexColor;
+  secondaryColor: HexColor;
+  kitPattern: KitPattern;
+  searchAliases: readonly string[];
+}
+
+export interface ExchangeRate {
+  currencyCode: string;
+  unitsPerEuro: number;
+}
+
+export type SnapshotPlayer = Omit<Player, 'source' | 'clubName' | 'originalPlayerId'>;
+
+/** The body of GET /db/snapshot. */
+export interface Snapshot {
+  schemaVersion: number;
+  dbMeta: { version: string; season: string };
+  competitions: readonly Competition[];
+  clubs: readonly Club[];
+  /** In search rank order: highest market value first. */
+  players: readonly SnapshotPlayer[];
+  rates: readonly ExchangeRate[];
+}
+
+/** The body of GET /db/version. */
+export interface SnapshotVersion {
+  version: string;
+  /** Uncompressed size of the snapshot. */
+  sizeBytes: number;
+}
+
+/** Describes the snapshot installed on the device. */
+export interface DbMeta extends SnapshotVersion {
+  season: string;
+  /** ISO 8601 instant. */
+  downloadedAt: string;
+  playerCount: number;
+}
