@@ -1,0 +1,89 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../primitives/Icon';
+import type { IconName } from '../../primitives/iconRegistry';
+import { Text } from '../../primitives/Text';
+import type { ColorToken } from '../../tokens/colors';
+import { SPACING } from '../../tokens/dimensions';
+import { Card } from '../Card';
+import { TextButton } from '../TextButton';
+
+const TONE_STYLES = {
+  info: { fill: 'panel', accent: 'text', icon: 'info' },
+  success: { fill: 'primaryTint', accent: 'onPrimaryTint', icon: 'radioOn' },
+  notice: { fill: 'highlightTint', accent: 'onHighlightTint', icon: 'info' },
+  error: { fill: 'errorTint', accent: 'onErrorTint', icon: 'warning' },
+} satisfies Record<string, { fill: ColorToken; accent: ColorToken; icon: IconName }>;
+
+export type BannerTone = keyof typeof TONE_STYLES;
+
+export interface LabelledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  tone: BannerTone;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  action?: LabelledAction;
+}
+
+export function Banner({
+  tone,
+  title,
+  message,
+  icon,
+  action,
+  children,
+}: PropsWithChildren<BannerProps>): ReactElement {
+  const toneStyle = TONE_STYLES[tone];
+  return (
+    <Card fill={toneStyle.fill} isRaised={false} contentStyle={styles.banner}>
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.summary}
+      >
+        <Icon name={icon ?? toneStyle.icon} color={toneStyle.accent} />
+        <View style={styles.text}>
+          <Text variant="bodyBold">{title}</Text>
+          {message !== undefined && (
+            <Text variant="caption" color="textSubtle">
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && (
+        <TextButton label={action.label} onPress={action.onPress} color={toneStyle.accent} />
+      )}
+      {children ? <View style={styles.content}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+  },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+  content: { width: '100%', paddingBottom: SPACING.md },
+});

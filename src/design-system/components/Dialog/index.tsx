@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ModalLayer } from '../../overlays/ModalLayer';
+import { Text } from '../../primitives/Text';
+import { SPACING } from '../../tokens/dimensions';
+import { Button } from '../Button';
+import { Card } from '../Card';
+
+interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.94 + 0.06 * progress.get() }],
+  }));
+  return (
+    <ModalLayer isVisible={isVisible} onClose={onCancel} progress={progress}>
+      <Animated.View
+        accessibilityViewIsModal
+        style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }, entryStyle]}
+      >
+        <Card style={styles.card}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color="textSubtle" style={styles.message}>
+              {message}
+            </Text>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          </ScrollView>
+        </Card>
+      </Animated.View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'center', padding: SPACING.xl, pointerEvents: 'box-none' },
+  card: { flexShrink: 1 },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  message: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../primitives/Icon';
+import type { IconName } from '../../primitives/iconRegistry';
+import { Text } from '../../primitives/Text';
+import { SPACING } from '../../tokens/dimensions';
+import { Card } from '../Card';
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  /** Shown in place of the icon. */
+  illustration?: ReactNode;
+}
+
+/** Fills its parent and scrolls when needed. The children are the next actions. */
+export function EmptyState({
+  title,
+  message,
+  icon,
+  illustration,
+  children,
+}: PropsWithChildren<EmptyStateProps>): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {illustration}
+      {icon && (
+        <Card fill="highlight" style={styles.iconCard} contentStyle={styles.iconFace}>
+          <Icon name={icon} size={36} color="onHighlight" />
+        </Card>
+      )}
+      <Text role="heading" variant="title" align="center" style={styles.text}>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textSubtle" align="center" style={styles.text}>
+          {message}
+        </Text>
+      )}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+  iconCard: { marginBottom: SPACING.lg, transform: [{ rotate: '-4deg' }] },
+  iconFace: { padding: SPACING.lg },
+  text: { alignSelf: 'stretch' },
+  actions: { alignSelf: 'stretch', gap: SPACING.md, marginTop: SPACING.lg },
+});

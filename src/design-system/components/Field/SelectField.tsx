@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../primitives/Icon';
+import type { IconName } from '../../primitives/iconRegistry';
+import { Pressable } from '../../primitives/Pressable';
+import { Text } from '../../primitives/Text';
+import { SPACING } from '../../tokens/dimensions';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+
+interface SelectFieldProps extends FieldFrameProps {
+  value: string;
+  onPress: () => void;
+  leading?: ReactNode;
+  icon?: IconName;
+}
+
+/** Looks like a text field and opens a picker. */
+export function SelectField({
+  label,
+  value,
+  error,
+  onPress,
+  leading,
+  icon = 'expand',
+  style,
+}: SelectFieldProps): ReactElement {
+  return (
+    <Pressable
+      label={`${label}, ${value}`}
+      accessibilityHint={error}
+      onPress={onPress}
+      style={style}
+    >
+      <FieldFrame label={label} error={error}>
+        <View style={styles.row}>
+          {leading}
+          <Text style={styles.value}>{value}</Text>
+          <Icon name={icon} size={18} color="textSubtle" />
+        </View>
+      </FieldFrame>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 30,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: 6,
+  },
+  value: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../tokens/dimensions';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { ThemedInput, type ThemedInputProps } from './ThemedInput';
+
+type TextFieldProps = FieldFrameProps & Omit<ThemedInputProps, 'style'>;
+
+export function TextField({
+  label,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} error={error} isFocused={isFocused} style={style}>
+      <ThemedInput
+        {...inputProps}
+        label={label}
+        accessibilityHint={error}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={styles.input}
+      />
+    </FieldFrame>
+  );
+}
+
+const LABEL_OVERLAP = 20;
+
+const styles = StyleSheet.create({
+  // The input extends under the label, so that the whole box takes the tap.
+  input: {
+    minHeight: 50,
+    marginTop: -LABEL_OVERLAP,
+    paddingTop: LABEL_OVERLAP,
+    paddingBottom: 6,
+    paddingHorizontal: SPACING.md,
+  },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../primitives/Text';
+import { useTheme } from '../../themes/ThemeProvider';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, SPACING } from '../../tokens/dimensions';
+import { COMPACT_MAX_TEXT_SCALE } from '../../tokens/typography';
+
+interface HeaderProps {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Header({ title, leading, trailing }: HeaderProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.header, { borderColor: colors.outline }]}>
+      <View style={styles.side}>{leading}</View>
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxScale={COMPACT_MAX_TEXT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 50,
+    paddingHorizontal: SPACING.xs,
+    borderBottomWidth: OUTLINE_WIDTH,
+  },
+  side: { flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flex: 1 },
+});

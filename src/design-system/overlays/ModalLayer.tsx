@@ -1,0 +1,130 @@
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+
+import { DirectionView } from '../primitives/DirectionView';
+import { useTheme } from '../themes/ThemeProvider';
+import { DURATIONS_MS } from '../tokens/motion';
+import { useOverlayStore } from './overlayStore';
+import { ToastHost } from './ToastHost';
+
+interface ModalLayerProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Driven from 0 (hidden) to 1 (shown), for the content's own transition. */
+  progress: SharedValue<number>;
+}
+
+/** A modal with a scrim. It waits until the previous modal has closed before it is presented. */
+export function ModalLayer(props: PropsWithChildren<ModalLayerProps>): ReactElement | null {
+  const [isMounted, setIsMounted] = useState(false);
+  const handleDismissed = useCallback(() => setIsMounted(false), []);
+  if (props.isVisible && !isMounted) {
+    setIsMounted(true);
+  }
+  return isMounted ? <QueuedModal {...props} onDismissed={handleDismissed} /> : null;
+}
+
+function QueuedModal({
+  isVisible,
+  onClose,
+  onDismissed,
+  progress,
+  children,
+}: PropsWithChildren<ModalLayerProps & { onDismissed: () => void }>): ReactElement {
+  const { colors, direction } = useTheme();
+  const modalId = useId();
+  const isFirstInQueue = useOverlayStore((state) => state.modalIds[0] === modalId);
+  const enqueueModal = useOverlayStore((state) => state.enqueueModal);
+  const dequeueModal = useOverlayStore((state) => state.dequeueModal);
+  const [hasExited, setHasExited] = useState(false);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  useEffect(() => {
+    enqueueModal(modalId);
+    return () => dequeueModal(modalId);
+  }, [modalId, enqueueModal, dequeueModal]);
+
+  useEffect(() => {
+    if (isVisible) {
+      progress.set(withTiming(isFirstInQueue ? 1 : 0, { duration: DURATIONS_MS.sheet }));
+      return;
+    }
+    progress.set(withTiming(0, { duration: DURATIONS_MS.entry }));
+    // Only iOS reports a dismissal, and only of a modal that it has presented.
+    const awaitsDismissal = Platform.OS === 'ios' && isFirstInQueue;
+    const timer = setTimeout(
+      awaitsDismissal ? () => setHasExited(true) : onDismissed,
+      DURATIONS_MS.entry,
+    );
+    return () => clearTimeout(timer);
+  }, [isVisible, isFirstInQueue, progress, onDismissed]);
+
+  function handleNativeDismiss(): void {
+    setHasExited(false);
+    onDismissed();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isFirstInQueue && !hasExited}
+      onRequestClose={onClose}
+      onDismiss={handleNativeDismiss}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <DirectionView
+          dir={direction}
+          aria-hidden={!isVisible}
+          onAccessibilityEscape={onClose}
+          style={[styles.fill, !isVisible && styles.inert]}
+        >
+          <Animated.View
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+          >
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={styles.fill}
+            />
+          </Animated.View>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
+          >
+            <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
+          </KeyboardAvoidingView>
+          <ToastHost modalId={modalId} />
+        </DirectionView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** Keeps its last children during the exit transition, when the caller has already cleared them. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
+    return children;
+  },
+  (_previousProps, nextProps) => !nextProps.isVisible,
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  passThrough: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+});

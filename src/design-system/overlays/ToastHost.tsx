@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../components/Banner';
+import { SPACING } from '../tokens/dimensions';
+import { DURATIONS_MS } from '../tokens/motion';
+import { useOverlayStore } from './overlayStore';
+
+const TOAST_DURATION_MS = 3000;
+const LONG_TOAST_DURATION_MS = 7000;
+/** Keeps the toast below the header's buttons. */
+const TOAST_TOP_OFFSET = 58;
+
+/** Shows the toast while modalId is the top layer. Without modalId it serves the screens. */
+export function ToastHost({ modalId }: { modalId?: string }): ReactElement | null {
+  const toast = useOverlayStore((state) => (state.modalIds[0] === modalId ? state.toast : null));
+  const hideToast = useOverlayStore((state) => state.hideToast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.title);
+    const isLong = toast.tone === 'error' || toast.action !== undefined;
+    const timer = setTimeout(hideToast, isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast) {
+    return null;
+  }
+  const { tone, title, action } = toast;
+  const hidingAction = action && {
+    label: action.label,
+    onPress: () => {
+      hideToast();
+      action.onPress();
+    },
+  };
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(DURATIONS_MS.entry)}
+      style={[
+        styles.toast,
+        { top: insets.top + TOAST_TOP_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
+    >
+      <Banner tone={tone} title={title} action={hidingAction} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+});

@@ -1,0 +1,57 @@
+import {
+  createContext,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import type { BannerTone, LabelledAction } from '../components/Banner';
+
+export interface ToastMessage {
+  tone: BannerTone;
+  title: string;
+  action?: LabelledAction;
+}
+
+interface OverlayState {
+  toast: ToastMessage | null;
+  /** iOS presents one modal at a time, so only the first in this queue is presented. */
+  modalIds: readonly string[];
+  showToast: (toast: ToastMessage) => void;
+  hideToast: () => void;
+  enqueueModal: (modalId: string) => void;
+  dequeueModal: (modalId: string) => void;
+}
+
+function createOverlayStore(): StoreApi<OverlayState> {
+  return createStore<OverlayState>((set) => ({
+    toast: null,
+    modalIds: [],
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null }),
+    enqueueModal: (modalId) => set(({ modalIds }) => ({ modalIds: [...modalIds, modalId] })),
+    dequeueModal: (modalId) =>
+      set(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) })),
+  }));
+}
+
+const OverlayContext = createContext<StoreApi<OverlayState> | null>(null);
+
+export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+  const [store] = useState(createOverlayStore);
+  return <OverlayContext value={store}>{children}</OverlayContext>;
+}
+
+export function useOverlayStore<Slice>(selector: (state: OverlayState) => Slice): Slice {
+  const store = useContext(OverlayContext);
+  if (!store) {
+    throw new Error('useOverlayStore must be called inside OverlayProvider');
+  }
+  return useStore(store, selector);
+}
+
+export function useShowToast(): (toast: ToastMessage) => void {
+  return useOverlayStore((state) => state.showToast);
+}

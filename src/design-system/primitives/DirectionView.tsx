@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import type { LayoutDirection } from '../themes/createTheme';
+
+interface DirectionViewProps extends ViewProps {
+  dir: LayoutDirection;
+}
+
+/** Sets the layout direction of its subtree without the restart that I18nManager needs. */
+export function DirectionView({ style, ...viewProps }: DirectionViewProps): ReactElement {
+  return <View {...viewProps} style={[{ direction: viewProps.dir }, style]} />;
+}

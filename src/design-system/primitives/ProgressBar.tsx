@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../themes/ThemeProvider';
+import { OUTLINE_WIDTH, RADII } from '../tokens/dimensions';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  label: string;
+}
+
+export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { borderColor: colors.outline, backgroundColor: colors.panel }]}
+    >
+      <View style={{ width: `${percent}%`, backgroundColor: colors.primary }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    height: 14,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADII.sm,
+    overflow: 'hidden',
+  },
+});
