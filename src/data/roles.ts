@@ -1,0 +1,63 @@
+import type { RoleLabel, SlotRole } from '../types/formation';
+import type { Position } from '../types/player';
+
+const LABELS_BY_ROLE: Readonly<Record<SlotRole, RoleLabel>> = {
+  GK: 'GK',
+  SW: 'CB',
+  LB: 'LB',
+  LCB: 'CB',
+  CB: 'CB',
+  RCB: 'CB',
+  RB: 'RB',
+  LWB: 'LWB',
+  RWB: 'RWB',
+  LDM: 'DM',
+  DM: 'DM',
+  RDM: 'DM',
+  LM: 'LM',
+  LCM: 'CM',
+  CM: 'CM',
+  RCM: 'CM',
+  RM: 'RM',
+  LAM: 'AM',
+  AM: 'AM',
+  RAM: 'AM',
+  LW: 'LW',
+  RW: 'RW',
+  LSS: 'SS',
+  SS: 'SS',
+  RSS: 'SS',
+  LST: 'ST',
+  ST: 'ST',
+  RST: 'ST',
+};
+
+const POSITIONS_BY_LABEL: Readonly<Record<RoleLabel, Position>> = {
+  GK: 'GK',
+  LB: 'DF',
+  CB: 'DF',
+  RB: 'DF',
+  LWB: 'DF',
+  RWB: 'DF',
+  DM: 'MF',
+  CM: 'MF',
+  AM: 'MF',
+  LM: 'MF',
+  RM: 'MF',
+  LW: 'FW',
+  RW: 'FW',
+  SS: 'FW',
+  ST: 'FW',
+};
+
+export function isSlotRole(text: string): text is SlotRole {
+  return Object.keys(LABELS_BY_ROLE).includes(text);
+}
+
+export function getRoleLabel(role: SlotRole): RoleLabel {
+  return LABELS_BY_ROLE[role];
+}
+
+export function getRolePosition(role: SlotRole): Position {
+  return POSITIONS_BY_LABEL[getRoleLabel(role)];
+}

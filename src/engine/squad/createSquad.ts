@@ -1,0 +1,76 @@
+import { getFormation } from '../../data/formations';
+import { DEFAULT_PITCH_STYLE_ID } from '../../data/pitchStyles';
+import type { ImagePrefs } from '../../types/image';
+import type { LanguageCode } from '../../types/settings';
+import type { Squad } from '../../types/squad';
+import { createDefaultBadge, getInitials } from './defaultBadge';
+import { parseSquadName } from './squadName';
+
+export const DEFAULT_IMAGE_PREFS: ImagePrefs = {
+  title: null,
+  subtitle: null,
+  showTitle: true,
+  showSubtitle: true,
+  showAges: true,
+  showPositions: true,
+  showFlags: true,
+  showSubs: true,
+  themeId: 'squad',
+};
+
+export interface SquadIdentity {
+  /** Also the id of the squad's badge and rule, since a squad has one of each. */
+  id: string;
+  name: string;
+  /** ISO 8601 instant. */
+  createdAt: string;
+}
+
+export interface NewSquadOptions extends SquadIdentity {
+  formationId: string;
+  /** Selects the default kit. The number of existing squads makes neighbors differ. */
+  kitIndex?: number;
+  /** Selects the upper-casing rules for the badge initials. */
+  language?: LanguageCode;
+}
+
+export function createSquad({
+  id,
+  name,
+  createdAt,
+  formationId,
+  kitIndex = 0,
+  language = 'en',
+}: NewSquadOptions): Squad {
+  return {
+    id,
+    name: parseSquadName(name),
+    formationId,
+    slots: getFormation(formationId).slots.map(() => ({ playerId: null, backupPlayerIds: [] })),
+    benchPlayerIds: [],
+    membersById: {},
+    pitchStyleId: DEFAULT_PITCH_STYLE_ID,
+    badge: createDefaultBadge(id, getInitials(name, language), kitIndex),
+    foreignRule: null,
+    imagePrefs: {
+      squad: DEFAULT_IMAGE_PREFS,
+      foreign: DEFAULT_IMAGE_PREFS,
+      comparison: DEFAULT_IMAGE_PREFS,
+    },
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+/** The duplicate's badge refers to the same photo file, which is kept while any badge uses it. */
+export function duplicateSquad(squad: Squad, { id, name, createdAt }: SquadIdentity): Squad {
+  return {
+    ...squad,
+    id,
+    name: parseSquadName(name),
+    badge: { ...squad.badge, id },
+    foreignRule: squad.foreignRule && { ...squad.foreignRule, id },
+    createdAt,
+    updatedAt: createdAt,
+  };
+}

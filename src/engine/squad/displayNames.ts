@@ -1,0 +1,62 @@
+import type { Player } from '../../types/player';
+import type { Lineup } from '../../types/squad';
+import { splitWords, truncateCodePoints } from '../formatting/text';
+
+/** Abbreviates the part of the name that the short name omits: "B. Yılmaz" or "Arda G.". */
+function getNameWithInitial({ name, shortName }: Player, letterCount: number): string {
+  const shortNameWords = splitWords(shortName);
+  const words = splitWords(name);
+  const omittedWords = words.filter((word) => !shortNameWords.includes(word));
+  const isFamilyNameShown = omittedWords[0] === words[0];
+  const omittedWord = isFamilyNameShown ? omittedWords[0] : omittedWords[omittedWords.length - 1];
+  if (omittedWord === undefined) {
+    return shortName;
+  }
+  const prefix = truncateCodePoints(omittedWord, letterCount);
+  const abbreviation = prefix === omittedWord ? prefix : `${prefix}.`;
+  return isFamilyNameShown ? `${abbreviation} ${shortName}` : `${shortName} ${abbreviation}`;
+}
+
+/** Ordered from the shortest label to the longest. */
+const NAME_FORMATTERS: readonly ((player: Player) => string)[] = [
+  (player) => player.shortName,
+  (player) => getNameWithInitial(player, 1),
+  (player) => getNameWithInitial(player, 2),
+  (player) => getNameWithInitial(player, 3),
+  (player) => player.name,
+];
+
+/** Maps each player id to the shortest label that no other member of the squad has. */
+export function getDisplayNames(lineup: Lineup): Record<string, string> {
+  const namesByPlayerId: Record<string, string> = {};
+  const usedNames = new Set<string>();
+  const assignName = (player: Player, name: string): void => {
+    namesByPlayerId[player.id] = name;
+    usedNames.add(name);
+  };
+  let pendingPlayers = Object.values(lineup.membersById).map((member) => member.player);
+
+  for (const formatName of NAME_FORMATTERS) {
+    const candidateNames = pendingPlayers.map(formatName);
+    for (const player of pendingPlayers) {
+      const name = formatName(player);
+      if (
+        candidateNames.indexOf(name) === candidateNames.lastIndexOf(name) &&
+        !usedNames.has(name)
+      ) {
+        assignName(player, name);
+      }
+    }
+    pendingPlayers = pendingPlayers.filter((player) => namesByPlayerId[player.id] === undefined);
+  }
+
+  // Players with identical names are numbered in id order, which no move or reload changes.
+  for (const player of pendingPlayers.sort((first, second) => (first.id < second.id ? -1 : 1))) {
+    let ordinal = 1;
+    while (usedNames.has(`${player.shortName} (${ordinal})`)) {
+      ordinal += 1;
+    }
+    assignName(player, `${player.shortName} (${ordinal})`);
+  }
+  return namesByPlayerId;
+}

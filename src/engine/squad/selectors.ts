@@ -1,0 +1,97 @@
+import { getFormation } from '../../data/formations';
+import type { SlotRole } from '../../types/formation';
+import type { Player } from '../../types/player';
+import type { Lineup, SquadMember, SquadSlot } from '../../types/squad';
+
+function getSlotItem<Item>(items: readonly Item[], slotIndex: number): Item {
+  const item = items[slotIndex];
+  if (item === undefined) {
+    throw new RangeError(`slotIndex must be 0-${items.length - 1}, received ${slotIndex}`);
+  }
+  return item;
+}
+
+export function getSlot(lineup: Lineup, slotIndex: number): SquadSlot {
+  return getSlotItem(lineup.slots, slotIndex);
+}
+
+export function getSlotRole(lineup: Lineup, slotIndex: number): SlotRole {
+  return getSlotItem(getFormation(lineup.formationId).slots, slotIndex).role;
+}
+
+export function findMember(lineup: Lineup, playerId: string | null): SquadMember | undefined {
+  return playerId === null ? undefined : lineup.membersById[playerId];
+}
+
+export function getMember(lineup: Lineup, playerId: string): SquadMember {
+  const member = findMember(lineup, playerId);
+  if (!member) {
+    throw new RangeError(`playerId must identify a squad member, received "${playerId}"`);
+  }
+  return member;
+}
+
+/** Returns the members on the pitch in slot order, without the empty slots. */
+export function getStarters(lineup: Lineup): SquadMember[] {
+  return lineup.slots.flatMap((slot) => findMember(lineup, slot.playerId) ?? []);
+}
+
+export function getBenchMembers(lineup: Lineup): SquadMember[] {
+  return lineup.benchPlayerIds.map((playerId) => getMember(lineup, playerId));
+}
+
+export function getBackupMembers(lineup: Lineup, slotIndex: number): SquadMember[] {
+  return getSlot(lineup, slotIndex).backupPlayerIds.map((playerId) => getMember(lineup, playerId));
+}
+
+/** Returns the starters, then the bench. */
+export function getMembers(lineup: Lineup): SquadMember[] {
+  return [...getStarters(lineup), ...getBenchMembers(lineup)];
+}
+
+export function getMemberCount(lineup: Lineup): number {
+  return Object.keys(lineup.membersById).length;
+}
+
+/** Injured players count. Outgoing and out-of-squad players do not. */
+export function isCountedMember(member: SquadMember): boolean {
+  return member.status === 'none' || member.status === 'injured';
+}
+
+export function getCountedMembers(lineup: Lineup): SquadMember[] {
+  return getMembers(lineup).filter(isCountedMember);
+}
+
+export function getUncountedMembers(lineup: Lineup): SquadMember[] {
+  return getMembers(lineup).filter((member) => !isCountedMember(member));
+}
+
+/** Returns null when the player is not a starter. */
+export function findSlotIndex(lineup: Lineup, playerId: string): number | null {
+  const slotIndex = lineup.slots.findIndex((slot) => slot.playerId === playerId);
+  return slotIndex === -1 ? null : slotIndex;
+}
+
+export function isOnBench(lineup: Lineup, playerId: string): boolean {
+  return lineup.benchPlayerIds.includes(playerId);
+}
+
+/** Returns the indexes of the slots that the player backs up. */
+export function getBackupSlotIndexes(lineup: Lineup, playerId: string): number[] {
+  return lineup.slots.flatMap((slot, slotIndex) =>
+    slot.backupPlayerIds.includes(playerId) ? slotIndex : [],
+  );
+}
+
+/** A database player and their custom copy have the same person id. */
+export function getPersonId(player: Player): string {
+  return player.originalPlayerId ?? player.id;
+}
+
+/** Also true when the squad holds the player's custom copy, or the original of a copy. */
+export function hasPlayer(lineup: Lineup, player: Player): boolean {
+  const personId = getPersonId(player);
+  return Object.values(lineup.membersById).some(
+    (member) => getPersonId(member.player) === personId,
+  );
+}

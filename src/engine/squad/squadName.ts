@@ -1,0 +1,35 @@
+import { collapseWhitespace, countCodePoints, truncateCodePoints } from '../formatting/text';
+
+export const SQUAD_NAME_MAX_LENGTH = 40;
+
+export type SquadNameError = 'required' | 'tooLong';
+
+export function normalizeSquadName(name: string): string {
+  return collapseWhitespace(name);
+}
+
+/** Returns null for a valid name. Lengths are in code points. */
+export function validateSquadName(name: string): SquadNameError | null {
+  const length = countCodePoints(normalizeSquadName(name));
+  if (length === 0) {
+    return 'required';
+  }
+  return length > SQUAD_NAME_MAX_LENGTH ? 'tooLong' : null;
+}
+
+/** Returns the normalized name, and throws if it is invalid. */
+export function parseSquadName(name: string): string {
+  if (validateSquadName(name) !== null) {
+    throw new RangeError(`name must be 1-${SQUAD_NAME_MAX_LENGTH} code points, received "${name}"`);
+  }
+  return normalizeSquadName(name);
+}
+
+/** Shortens the original name, never the localized text that formatCopyName puts around it. */
+export function createDuplicateName(
+  name: string,
+  formatCopyName: (name: string) => string,
+): string {
+  const availableLength = SQUAD_NAME_MAX_LENGTH - countCodePoints(formatCopyName(''));
+  return formatCopyName(truncateCodePoints(name, availableLength).trimEnd());
+}
