@@ -1,0 +1,71 @@
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import * as v from 'valibot';
+import { versionSchema } from '../../src/engine/snapshot/snapshotSchema';
+import { getSnapshotFileName, readCurrentVersion } from '../snapshotFiles';
+
+const snapshotQuerySchema = v.object({ version: versionSchema });
+
+export interface ServerOptions extends Pick<
+  FastifyServerOptions,
+  'logger' | 'forceCloseConnections'
+> {
+  snapshotDirectory: string;
+  /** PEM contents. Without them the server speaks plain HTTP. */
+  https?: { cert: Buffer; key: Buffer };
+}
+
+/** Keeps no state: each request reads the directory, so a publish needs no restart. */
+export function createServer({
+  snapshotDirectory,
+  https,
+  ...fastifyOptions
+}: ServerOptions): FastifyInstance {
+  const server = Fastify({ ...fastifyOptions, https: https ?? null });
+
+  server.register(fastifyStatic, {
+    root: path.resolve(snapshotDirectory),
+    serve: false,
+    preCompressed: true,
+    immutable: true,
+    maxAge: '1y',
+    // The directory does not exist until the first publish.
+    suppressWarning: true,
+  });
+
+  // Snapshots replace this header. A cached 404 would hide a version that is published later.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  server.setErrorHandler((error, request, reply) => {
+    const statusCode = v.is(v.object({ statusCode: v.number() }), error) ? error.statusCode : 500;
+    if (statusCode < 500) {
+      return reply.send(error);
+    }
+    // The message of a file system error contains server paths, so it goes only to the log.
+    request.log.error(error);
+    return reply.code(500).header('cache-control', 'no-store').send({ message: 'Internal error' });
+  });
+
+  server.get('/health', { logLevel: 'warn' }, async () => {
+    const current = await readCurrentVersion(snapshotDirectory);
+    return { status: 'ok', version: current?.version ?? null };
+  });
+
+  server.get('/db/version', async (_request, reply) => {
+    const current = await readCurrentVersion(snapshotDirectory);
+    return current ?? reply.code(503).send({ message: 'No snapshot has been published' });
+  });
+
+  server.get('/db/snapshot', (request, reply) => {
+    const query = v.safeParse(snapshotQuerySchema, request.query);
+    if (!query.success) {
+      return reply.code(400).send({ message: 'version must be 1 to 64 of a-z, 0-9 and "-"' });
+    }
+    return reply.sendFile(getSnapshotFileName(query.output.version));
+  });
+
+  return server;
+}

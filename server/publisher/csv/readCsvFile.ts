@@ -1,0 +1,117 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import Papa from 'papaparse';
+import type { InputProblem } from '../inputProblem';
+
+const DELIMITERS = [',', ';', '\t'];
+const MAX_HEADER_ROW_NUMBER = 20;
+/** What the decoder substitutes for bytes that are not UTF-8. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
+export const ENCODING_MESSAGE = 'is not UTF-8 text; save the file as "CSV UTF-8"';
+
+export interface CsvRow {
+  filePath: string;
+  rowNumber: number;
+  cellsByColumn: ReadonlyMap<string, string>;
+}
+
+export interface CsvFile {
+  /** Null when the file or its header is unusable. */
+  rows: CsvRow[] | null;
+  problems: InputProblem[];
+}
+
+interface Header {
+  delimiter: string;
+  rowIndex: number;
+  columnKeys: string[];
+  matchCount: number;
+}
+
+/** Reads the given columns as trimmed text. Skips title rows, blank rows and other columns. */
+export function readCsvFile(
+  inputDirectory: string,
+  filePath: string,
+  columns: readonly string[],
+): CsvFile {
+  const absolutePath = path.resolve(inputDirectory, filePath);
+  if (!existsSync(absolutePath)) {
+    return { rows: null, problems: [{ filePath, message: `not found in ${inputDirectory}` }] };
+  }
+  const text = new TextDecoder().decode(readFileSync(absolutePath)).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) {
+    return { rows: null, problems: [{ filePath, rowNumber: 1, message: ENCODING_MESSAGE }] };
+  }
+
+  const header = findHeader(text, columns);
+  if (!header) {
+    const message = `has no header row with the columns ${columns.join(', ')}`;
+    return { rows: null, problems: [{ filePath, message }] };
+  }
+  const problems = findHeaderProblems(filePath, header, columns);
+  const { data: records, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
+  for (const { row = 0, message } of errors) {
+    problems.push({ filePath, rowNumber: row + 1, message });
+  }
+  if (problems.length > 0) {
+    return { rows: null, problems };
+  }
+
+  const rows: CsvRow[] = [];
+  const cellIndexesByColumn = columns.map(
+    (column) => [column, header.columnKeys.indexOf(toColumnKey(column))] as const,
+  );
+  records.forEach((record, rowIndex) => {
+    const cells = record.map(normalizeCell);
+    if (rowIndex <= header.rowIndex || !cells.some(Boolean)) {
+      return;
+    }
+    const rowNumber = rowIndex + 1;
+    if (cells.slice(header.columnKeys.length).some(Boolean)) {
+      const message = `has ${cells.length} cells but the header has ${header.columnKeys.length}; quote values that contain "${header.delimiter}"`;
+      problems.push({ filePath, rowNumber, message });
+    }
+    const cellsByColumn = new Map(
+      cellIndexesByColumn.map(([column, cellIndex]) => [column, cells[cellIndex] ?? '']),
+    );
+    rows.push({ filePath, rowNumber, cellsByColumn });
+  });
+  return { rows, problems };
+}
+
+/** The header is the row, and the delimiter the one, that yields most of the expected columns. */
+function findHeader(text: string, columns: readonly string[]): Header | undefined {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data.map(
+      (cells, rowIndex) => {
+        const columnKeys = cells.map(toColumnKey);
+        const matches = columns.filter((column) => columnKeys.includes(toColumnKey(column)));
+        return { delimiter, rowIndex, columnKeys, matchCount: matches.length };
+      },
+    ),
+  );
+  return candidates
+    .filter(({ matchCount }) => matchCount > 0)
+    .sort((first, second) => second.matchCount - first.matchCount)[0];
+}
+
+function findHeaderProblems(
+  filePath: string,
+  header: Header,
+  columns: readonly string[],
+): InputProblem[] {
+  return columns.flatMap((column) => {
+    const count = header.columnKeys.filter((key) => key === toColumnKey(column)).length;
+    const message = `must appear once in the header, found ${count} times`;
+    return count === 1 ? [] : [{ filePath, rowNumber: header.rowIndex + 1, column, message }];
+  });
+}
+
+/** "Short Name", "shortName" and "short_name" are the same column. */
+function toColumnKey(heading: string): string {
+  return heading.toLowerCase().replace(/[^a-z0-9]/g, '');
+}
+
+function normalizeCell(cell: string): string {
+  return cell.normalize('NFC').replaceAll('\u200B', '').replace(/\s+/g, ' ').trim();
+}

@@ -1,0 +1,96 @@
+import * as v from 'valibot';
+import {
+  findReferenceProblems,
+  type ReferenceTables,
+  type RowProblem,
+  type TableName,
+} from '../../src/engine/snapshot/findReferenceProblems';
+import {
+  clubSchema,
+  competitionSchema,
+  playerSchema,
+  rateSchema,
+} from '../../src/engine/snapshot/snapshotSchema';
+import { createCellProblem, type Table } from './csv/readTable';
+import type { InputProblem } from './inputProblem';
+import { type InputTables, PLAYERS_DIRECTORY } from './readInputTables';
+
+/** A line-up is checked against its formation instead, which names the player's row. */
+const ROW_SCHEMAS: Record<TableName, v.GenericSchema> = {
+  competitions: competitionSchema,
+  clubs: v.omit(clubSchema, ['lastLineup']),
+  players: playerSchema,
+  rates: rateSchema,
+};
+const TABLE_NAMES = ['competitions', 'clubs', 'players', 'rates'] as const;
+
+/** Lists the problems of all files, at most one for each cell. */
+export function findInputProblems(tables: InputTables, draft: ReferenceTables): InputProblem[] {
+  const isComplete = TABLE_NAMES.every((tableName) => tables[tableName].isComplete);
+  const hasPlayers = tables.players.rows.length > 0;
+  const rowProblems = [
+    ...TABLE_NAMES.flatMap((tableName) => findSchemaProblems(tableName, draft[tableName])),
+    ...findSeasonProblems(tables),
+    ...findFreeAgentProblems(tables),
+    ...(isComplete && hasPlayers ? findReferenceProblems(draft) : []),
+  ];
+  const problems = [
+    ...TABLE_NAMES.flatMap((tableName) => tables[tableName].problems),
+    ...rowProblems.map((problem) => locateProblem(tables[problem.table], problem)),
+  ];
+  for (const tableName of ['competitions', 'players'] as const) {
+    if (tables[tableName].isComplete && tables[tableName].rows.length === 0) {
+      const filePath = tableName === 'players' ? `${PLAYERS_DIRECTORY}/*.csv` : 'competitions.csv';
+      problems.push({ filePath, message: 'must have at least one row' });
+    }
+  }
+  return keepFirstProblemPerCell(problems);
+}
+
+function findSchemaProblems(table: TableName, rows: readonly unknown[]): RowProblem[] {
+  return rows.flatMap((row, rowIndex) =>
+    (v.safeParse(ROW_SCHEMAS[table], row).issues ?? []).map(({ path, message }) => ({
+      table,
+      rowIndex,
+      field: String(path?.[0].key),
+      message,
+    })),
+  );
+}
+
+function findSeasonProblems({ competitions }: InputTables): RowProblem[] {
+  const season = competitions.rows[0]?.fields.season;
+  const message = `must equal the season of the first competition, ${season}`;
+  return competitions.rows.flatMap(({ fields }, rowIndex) =>
+    fields.season === season ? [] : [{ table: 'competitions', rowIndex, field: 'season', message }],
+  );
+}
+
+function findFreeAgentProblems({ players }: InputTables): RowProblem[] {
+  const message = 'must be empty when club_id is empty';
+  return players.rows.flatMap(({ fields }, rowIndex) =>
+    fields.clubId === null && fields.slotRole !== null
+      ? [{ table: 'players', rowIndex, field: 'slotRole', message }]
+      : [],
+  );
+}
+
+function locateProblem(table: Table<Record<string, unknown>>, problem: RowProblem): InputProblem {
+  const row = table.rows[problem.rowIndex];
+  const column = table.columns[problem.field];
+  if (!row || !column) {
+    throw new RangeError(`${problem.table}[${problem.rowIndex}].${problem.field} has no cell`);
+  }
+  return createCellProblem(row, column.name, problem.message);
+}
+
+function keepFirstProblemPerCell(problems: readonly InputProblem[]): InputProblem[] {
+  const problemsByCell = new Map<string, InputProblem>();
+  for (const problem of problems) {
+    const cellKey = [problem.filePath, problem.rowNumber, problem.column].join();
+    if (!problemsByCell.has(cellKey)) {
+      problemsByCell.set(cellKey, problem);
+    }
+  }
+  return [...problemsByCell.values()];
+}
