@@ -18,3 +18,8 @@ export function classifyMember(member: SquadMember, rule: ForeignRule): QuotaCat
   const category = member.countAs === 'auto' ? classifyPlayer(member.player, rule) : member.countAs;
   return category === 'youngForeign' && rule.youngForeignMax === 0 ? 'foreign' : category;
 }
+
+/** True for a foreign member without a birth date. */
+export function isBirthDateMissing(member: SquadMember, rule: ForeignRule): boolean {
+  return member.player.birthDate === null && classifyMember(member, rule) !== 'domestic';
+}

@@ -1,0 +1,51 @@
+import { formatNumber, type NumberSymbols } from './number';
+
+export interface MoneyUnit {
+  /** The smallest amount that uses this unit. */
+  minAmount: number;
+  divisor: number;
+  /** # stands for the number and ¤ for the currency symbol. */
+  pattern: string;
+}
+
+const MIN_GROUPED_COMPACT_VALUE = 10_000;
+const NO_BREAK_SPACE = '\u00a0';
+
+function findUnit(amount: number, units: readonly MoneyUnit[]): MoneyUnit {
+  const unit = units.filter(({ minAmount }) => amount >= minAmount).pop();
+  if (!unit) {
+    throw new RangeError(`units must include a minAmount of at most ${amount}`);
+  }
+  return unit;
+}
+
+/** Keeps one fraction digit below 100 of a unit: 9.5M, 14.5M, 184M. */
+function roundToUnit(amount: number, { divisor }: MoneyUnit): number {
+  const step = divisor > 1 && amount < 100 * divisor ? divisor / 10 : divisor;
+  return Math.round(amount / step) * step;
+}
+
+/** amount is in major units of the currency. units is in ascending order and starts at 0. */
+export function formatCompactMoney(
+  amount: number,
+  currencySymbol: string,
+  units: readonly MoneyUnit[],
+  symbols: NumberSymbols,
+): string {
+  const magnitude = roundToUnit(Math.abs(amount), findUnit(Math.abs(amount), units));
+  // Rounding can reach the next unit: 999,960 is 1M and not 1000K.
+  const { divisor, pattern } = findUnit(magnitude, units);
+  const value = magnitude / divisor;
+  const numberText = formatNumber(value, Number.isInteger(value) ? 0 : 1, {
+    ...symbols,
+    minGroupedValue: divisor > 1 ? MIN_GROUPED_COMPACT_VALUE : symbols.minGroupedValue,
+  });
+  const sign = amount < 0 && magnitude > 0 ? symbols.minusSign : '';
+  const spacedPattern = /[a-z]$/i.test(currencySymbol)
+    ? pattern.replace('¤#', `¤${NO_BREAK_SPACE}#`)
+    : pattern;
+  return spacedPattern
+    .replace(/[¤#]/, (placeholder) => sign + placeholder)
+    .replace('#', numberText)
+    .replace('¤', () => currencySymbol);
+}

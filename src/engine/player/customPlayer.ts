@@ -1,0 +1,94 @@
+import { isNationCode } from '../../data/nations';
+import type { CalendarDate, NationCode, Player, Position } from '../../types/player';
+import { isCalendarDate } from '../formatting/calendarDate';
+import { collapseWhitespace, countCodePoints } from '../formatting/text';
+import { parseKitNumber } from './kitNumber';
+import { getDefaultShortName, SHORT_NAME_MAX_LENGTH } from './shortName';
+
+export const PLAYER_NAME_MAX_LENGTH = 60;
+export const MIN_BIRTH_DATE: CalendarDate = '1900-01-01';
+
+/** The values of the custom player form. */
+export interface CustomPlayerFields {
+  name: string;
+  /** Blank text selects the default short name. */
+  shortName: string;
+  birthDate: CalendarDate | null;
+  nationalityCode: NationCode;
+  position: Position;
+  /** As typed. Blank text means no number. */
+  kitNumber: string;
+}
+
+// Each validator returns an error code, or null for a valid value. Lengths are in code points.
+
+export function validatePlayerName(name: string): 'required' | 'tooLong' | null {
+  const length = countCodePoints(collapseWhitespace(name));
+  if (length === 0) {
+    return 'required';
+  }
+  return length > PLAYER_NAME_MAX_LENGTH ? 'tooLong' : null;
+}
+
+export function validateShortName(shortName: string): 'tooLong' | null {
+  return countCodePoints(collapseWhitespace(shortName)) > SHORT_NAME_MAX_LENGTH ? 'tooLong' : null;
+}
+
+export function validateBirthDate(
+  birthDate: CalendarDate | null,
+  today: CalendarDate,
+): 'invalid' | 'future' | null {
+  if (birthDate === null) {
+    return null;
+  }
+  if (!isCalendarDate(birthDate) || birthDate < MIN_BIRTH_DATE) {
+    return 'invalid';
+  }
+  return birthDate > today ? 'future' : null;
+}
+
+export function validateNationality(nationalityCode: string): 'required' | null {
+  return isNationCode(nationalityCode) ? null : 'required';
+}
+
+export function getCustomPlayerFields(player: Player): CustomPlayerFields {
+  const { name, shortName, birthDate, nationalityCode, position, kitNumber } = player;
+  return {
+    name,
+    shortName,
+    birthDate,
+    nationalityCode,
+    position,
+    kitNumber: String(kitNumber ?? ''),
+  };
+}
+
+function parseFields(fields: CustomPlayerFields): Pick<Player, keyof CustomPlayerFields> {
+  return {
+    name: collapseWhitespace(fields.name),
+    shortName: collapseWhitespace(fields.shortName) || getDefaultShortName(fields.name),
+    birthDate: fields.birthDate,
+    nationalityCode: fields.nationalityCode,
+    position: fields.position,
+    kitNumber: parseKitNumber(fields.kitNumber),
+  };
+}
+
+/** fields must have passed validation. */
+export function createCustomPlayer(id: string, fields: CustomPlayerFields): Player {
+  return {
+    id,
+    source: 'custom',
+    ...parseFields(fields),
+    heightCm: null,
+    marketValue: null,
+    clubId: null,
+    clubName: null,
+    originalPlayerId: null,
+  };
+}
+
+/** Keeps what the form does not show, such as the height and value of a custom copy. */
+export function updateCustomPlayer(player: Player, fields: CustomPlayerFields): Player {
+  return { ...player, ...parseFields(fields) };
+}

@@ -1,0 +1,79 @@
+import type { Player } from '../../types/player';
+import type { CountAs, MemberStatus, Squad, SquadMember } from '../../types/squad';
+import { isKitNumber, KIT_NUMBER_MAX } from '../player/kitNumber';
+import { appendToBench, mapBackupIds, mapPlayerIds, putMember, removeId } from './lineupUpdates';
+import { findMember, hasPlayer, isCountedMember } from './selectors';
+import { benchPlayer, startPlayer } from './slotEdits';
+
+export function createMember(player: Player): SquadMember {
+  return { player, status: 'none', countAs: 'auto', kitNumber: player.kitNumber };
+}
+
+/** A player who is already in the squad is not added again. */
+export function addPlayerToBench(squad: Squad, player: Player): Squad {
+  if (hasPlayer(squad, player)) {
+    return squad;
+  }
+  return appendToBench(putMember(squad, createMember(player)), player.id);
+}
+
+/** Takes a new player or one from the bench. The slot's previous starter goes to the bench. */
+export function addPlayerToSlot(squad: Squad, player: Player, slotIndex: number): Squad {
+  return startPlayer(addPlayerToBench(squad, player), player.id, slotIndex);
+}
+
+export function removeMember(squad: Squad, playerId: string): Squad {
+  if (!findMember(squad, playerId)) {
+    return squad;
+  }
+  const { slots } = mapBackupIds(benchPlayer(squad, playerId), (ids) => removeId(ids, playerId));
+  const membersById = { ...squad.membersById };
+  delete membersById[playerId];
+  return { ...squad, slots, benchPlayerIds: removeId(squad.benchPlayerIds, playerId), membersById };
+}
+
+/**
+ * Gives newPlayer the member's slot, or bench index and backup links. An outgoing or out-of-squad
+ * member stays on the bench, so that a transfer plan keeps its departures; any other leaves.
+ */
+export function replaceMember(squad: Squad, playerId: string, newPlayer: Player): Squad {
+  const member = findMember(squad, playerId);
+  if (!member || hasPlayer(squad, newPlayer)) {
+    return squad;
+  }
+  const updatedSquad = mapPlayerIds(putMember(squad, createMember(newPlayer)), (id) =>
+    id === playerId ? newPlayer.id : id,
+  );
+  return isCountedMember(member)
+    ? removeMember(updatedSquad, playerId)
+    : appendToBench(updatedSquad, playerId);
+}
+
+function setMemberField<Key extends keyof SquadMember>(
+  squad: Squad,
+  playerId: string,
+  key: Key,
+  value: SquadMember[Key],
+): Squad {
+  const member = findMember(squad, playerId);
+  return !member || member[key] === value ? squad : putMember(squad, { ...member, [key]: value });
+}
+
+export function setMemberStatus(squad: Squad, playerId: string, status: MemberStatus): Squad {
+  return setMemberField(squad, playerId, 'status', status);
+}
+
+export function setMemberCountAs(squad: Squad, playerId: string, countAs: CountAs): Squad {
+  return setMemberField(squad, playerId, 'countAs', countAs);
+}
+
+export function setMemberKitNumber(
+  squad: Squad,
+  playerId: string,
+  kitNumber: number | null,
+): Squad {
+  if (kitNumber !== null && !isKitNumber(kitNumber)) {
+    throw new RangeError(`kitNumber must be an integer 0-${KIT_NUMBER_MAX}, received ${kitNumber}`);
+  }
+  return setMemberField(squad, playerId, 'kitNumber', kitNumber);
+}

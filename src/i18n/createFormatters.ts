@@ -1,0 +1,88 @@
+import { BASE_CURRENCY_CODE } from '../data/currencies';
+import { parseCalendarDate } from '../engine/formatting/calendarDate';
+import { formatImperialHeight } from '../engine/formatting/height';
+import { formatCompactMoney } from '../engine/formatting/money';
+import { formatNumber } from '../engine/formatting/number';
+import { toUpperCase } from '../engine/formatting/upperCase';
+import type { CalendarDate, NationCode } from '../types/player';
+import type { LanguageCode, UnitSystem } from '../types/settings';
+import type { ExchangeRate } from '../types/snapshot';
+import { getLocaleData } from './localeData/getLocaleData';
+import { getNationName } from './nationNames';
+
+const CENTS_PER_EURO = 100;
+const BYTES_PER_KILOBYTE = 1000;
+
+export interface FormatterOptions {
+  language: LanguageCode;
+  units: UnitSystem;
+  /** ISO 4217 code. */
+  currency: string;
+  rates: readonly ExchangeRate[];
+}
+
+/** Every language gets Latin digits and Gregorian dates. */
+export interface Formatters {
+  /** Compact and converted to the chosen currency, or in euros when its rate is missing. */
+  formatMoney: (euroCents: number) => string;
+  formatHeight: (heightCm: number) => string;
+  formatDate: (calendarDate: CalendarDate) => string;
+  formatInteger: (value: number) => string;
+  /** Always shows one fraction digit. */
+  formatDecimal: (value: number) => string;
+  formatPercent: (fraction: number) => string;
+  formatFileSize: (byteCount: number) => string;
+  getNationName: (code: NationCode) => string;
+  getCurrencyName: (code: string) => string;
+  getCurrencySymbol: (code: string) => string;
+  toUpperCase: (text: string) => string;
+}
+
+/** Uses generated tables, because Intl on Hermes lacks compact notation and differs by platform. */
+export function createFormatters({
+  language,
+  units,
+  currency,
+  rates,
+}: FormatterOptions): Formatters {
+  const { currencies, numberSymbols, moneyUnits, patterns, datePatterns } = getLocaleData(language);
+  const rate = rates.find(({ currencyCode }) => currencyCode === currency) ?? {
+    currencyCode: BASE_CURRENCY_CODE,
+    unitsPerEuro: 1,
+  };
+  const formatInteger = (value: number): string => formatNumber(value, 0, numberSymbols);
+  const formatDecimal = (value: number): string => formatNumber(value, 1, numberSymbols);
+  const getCurrencySymbol = (code: string): string => currencies[code]?.symbol ?? code;
+
+  return {
+    formatMoney: (euroCents) =>
+      formatCompactMoney(
+        (euroCents / CENTS_PER_EURO) * rate.unitsPerEuro,
+        getCurrencySymbol(rate.currencyCode),
+        moneyUnits,
+        numberSymbols,
+      ),
+    formatHeight: (heightCm) =>
+      units === 'imperial'
+        ? formatImperialHeight(heightCm)
+        : patterns.centimeter.replace('#', formatInteger(heightCm)),
+    formatDate: (calendarDate) => {
+      const { year, month, day } = parseCalendarDate(calendarDate);
+      const pattern = datePatterns[month - 1] ?? calendarDate;
+      return pattern.replace('{day}', String(day)).replace('{year}', String(year));
+    },
+    formatInteger,
+    formatDecimal,
+    formatPercent: (fraction) => patterns.percent.replace('#', formatInteger(fraction * 100)),
+    formatFileSize: (byteCount) => {
+      const kilobyteCount = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
+      return kilobyteCount < BYTES_PER_KILOBYTE
+        ? patterns.kilobyte.replace('#', formatInteger(kilobyteCount))
+        : patterns.megabyte.replace('#', formatDecimal(byteCount / BYTES_PER_KILOBYTE ** 2));
+    },
+    getNationName: (code) => getNationName(code, language),
+    getCurrencyName: (code) => currencies[code]?.name ?? code,
+    getCurrencySymbol,
+    toUpperCase: (text) => toUpperCase(text, language),
+  };
+}
