@@ -1,0 +1,53 @@
+import type { Database } from 'sql.js';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../../src/services/sqlDatabase';
+
+function readRows<Row>(database: Database, sql: string, parameters: readonly SqlValue[]): Row[] {
+  const statement = database.prepare(sql);
+  try {
+    statement.bind([...parameters]);
+    const columnNames = statement.getColumnNames();
+    const rows: Row[] = [];
+    while (statement.step()) {
+      const values = statement.get();
+      const row: Record<string, unknown> = {};
+      columnNames.forEach((columnName, index) => {
+        row[columnName] = values[index];
+      });
+      rows.push(row as Row);
+    }
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+function runTransaction(database: Database, statements: readonly SqlStatement[]): void {
+  // export() reopens the connection, which resets this setting.
+  database.run('PRAGMA foreign_keys = ON');
+  database.run('BEGIN');
+  try {
+    for (const { sql, parameters = [] } of statements) {
+      database.run(sql, [...parameters]);
+    }
+    database.run('COMMIT');
+  } catch (error) {
+    database.run('ROLLBACK');
+    throw error;
+  }
+}
+
+/** A batch resolves after `onCommit`, which can persist the database. */
+export function createSqlJsDatabase(
+  database: Database,
+  onCommit?: () => Promise<void>,
+): SqlDatabase {
+  return {
+    selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+      return Promise.resolve().then(() => readRows<Row>(database, sql, parameters));
+    },
+    async executeBatch(statements) {
+      runTransaction(database, statements);
+      await onCommit?.();
+    },
+  };
+}

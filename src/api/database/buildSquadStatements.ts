@@ -1,0 +1,112 @@
+import type { SqlStatement } from '../../services/sqlDatabase';
+import { IMAGE_KINDS } from '../../types/image';
+import type { Squad } from '../../types/squad';
+import { buildInsertStatements, buildUpsertStatements, type TableRow } from './statements';
+
+function toMemberRows({ id, membersById, benchPlayerIds }: Squad): TableRow[] {
+  const benchIndexes = new Map(benchPlayerIds.map((playerId, index) => [playerId, index]));
+  return Object.values(membersById).map(({ player, status, countAs, kitNumber }) => ({
+    squad_id: id,
+    player_id: player.id,
+    bench_index: benchIndexes.get(player.id) ?? null,
+    status,
+    count_as: countAs,
+    kit_number: kitNumber,
+  }));
+}
+
+function toSlotRows({ id, slots }: Squad): TableRow[] {
+  return slots.flatMap(({ playerId }, slotIndex) =>
+    playerId === null ? [] : { squad_id: id, slot_index: slotIndex, player_id: playerId },
+  );
+}
+
+function toBackupRows({ id, slots }: Squad): TableRow[] {
+  return slots.flatMap(({ backupPlayerIds }, slotIndex) =>
+    backupPlayerIds.map((playerId, backupIndex) => ({
+      squad_id: id,
+      slot_index: slotIndex,
+      player_id: playerId,
+      backup_index: backupIndex,
+    })),
+  );
+}
+
+function toBadgeRow({ id, badge }: Squad): TableRow {
+  return {
+    squad_id: id,
+    id: badge.id,
+    layout: badge.layout,
+    primary_color: badge.primary,
+    secondary_color: badge.secondary,
+    kit_pattern: badge.kitPattern,
+    photo_file_name: badge.photoFileName,
+    flag_code: badge.flagCode,
+    kit_number: badge.kitNumber,
+    initials: badge.initials,
+    is_user_edited: Number(badge.isUserEdited),
+  };
+}
+
+function toForeignRuleRows({ id, foreignRule }: Squad): TableRow[] {
+  if (foreignRule === null) {
+    return [];
+  }
+  return [
+    {
+      squad_id: id,
+      id: foreignRule.id,
+      enabled: Number(foreignRule.enabled),
+      home_nation: foreignRule.homeNation,
+      foreign_max: foreignRule.foreignMax,
+      young_foreign_max: foreignRule.youngForeignMax,
+      young_threshold: foreignRule.youngThreshold,
+    },
+  ];
+}
+
+function toImagePrefsRows({ id, imagePrefs }: Squad): TableRow[] {
+  return IMAGE_KINDS.map((kind) => {
+    const prefs = imagePrefs[kind];
+    return {
+      squad_id: id,
+      kind,
+      title: prefs.title,
+      subtitle: prefs.subtitle,
+      show_title: Number(prefs.showTitle),
+      show_subtitle: Number(prefs.showSubtitle),
+      show_ages: Number(prefs.showAges),
+      show_positions: Number(prefs.showPositions),
+      show_flags: Number(prefs.showFlags),
+      show_subs: Number(prefs.showSubs),
+      theme_id: prefs.themeId,
+    };
+  });
+}
+
+/** The statements that make the stored squad equal to `squad`, whether or not it exists. */
+export function buildSquadStatements(squad: Squad): SqlStatement[] {
+  // Members precede the slots and backups that reference them.
+  const rowsByChildTable = {
+    squad_members: toMemberRows(squad),
+    squad_slots: toSlotRows(squad),
+    slot_backups: toBackupRows(squad),
+    badges: [toBadgeRow(squad)],
+    foreign_rules: toForeignRuleRows(squad),
+    image_prefs: toImagePrefsRows(squad),
+  };
+  return [
+    ...buildUpsertStatements('squads', {
+      id: squad.id,
+      name: squad.name,
+      formation_id: squad.formationId,
+      pitch_style_id: squad.pitchStyleId,
+      created_at: squad.createdAt,
+      updated_at: squad.updatedAt,
+    }),
+    ...Object.entries(rowsByChildTable).flatMap(([table, rows]) => [
+      { sql: `DELETE FROM ${table} WHERE squad_id = ?`, parameters: [squad.id] },
+      ...buildInsertStatements(table, rows),
+    ]),
+  ];
+}

@@ -1,0 +1,158 @@
+import type { SqlDatabase } from '../../services/sqlDatabase';
+import type { Badge } from '../../types/badge';
+import type { ImageKind, ImagePrefs } from '../../types/image';
+import type { Player } from '../../types/player';
+import type { ForeignRule } from '../../types/quota';
+import type { Squad, SquadMember, SquadSlot } from '../../types/squad';
+import { CLUB_JOIN, PLAYER_COLUMNS } from './playerRows';
+import { selectRowsByIds } from './statements';
+
+const SLOT_COUNT = 11;
+
+/** SQLite returns booleans as 0 and 1. */
+type Stored<Model> = { [Key in keyof Model]: Model[Key] extends boolean ? number : Model[Key] };
+
+type SquadRow = Pick<
+  Squad,
+  'id' | 'name' | 'formationId' | 'pitchStyleId' | 'createdAt' | 'updatedAt'
+>;
+
+type MemberRow = Player &
+  Pick<SquadMember, 'status' | 'countAs'> & {
+    memberKitNumber: number | null;
+    benchIndex: number | null;
+    slotIndex: number | null;
+  };
+
+interface BackupRow {
+  slotIndex: number;
+  playerId: string;
+}
+
+type ImagePrefsRow = Stored<ImagePrefs> & { kind: ImageKind };
+
+const buildSquadSql = (placeholders: string): string =>
+  `SELECT id, name, formation_id AS formationId, pitch_style_id AS pitchStyleId,
+    created_at AS createdAt, updated_at AS updatedAt
+  FROM squads WHERE id IN (${placeholders})`;
+
+const buildMemberSql = (placeholders: string): string =>
+  `SELECT squad_id AS squadId, ${PLAYER_COLUMNS}, status, count_as AS countAs,
+    squad_members.kit_number AS memberKitNumber, bench_index AS benchIndex, slot_index AS slotIndex
+  FROM squad_members LEFT JOIN squad_slots USING (squad_id, player_id)
+    CROSS JOIN players ON players.id = player_id ${CLUB_JOIN}
+  WHERE squad_id IN (${placeholders}) ORDER BY bench_index, slot_index`;
+
+const buildBackupSql = (placeholders: string): string =>
+  `SELECT squad_id AS squadId, slot_index AS slotIndex, player_id AS playerId
+  FROM slot_backups WHERE squad_id IN (${placeholders}) ORDER BY backup_index`;
+
+const buildBadgeSql = (placeholders: string): string =>
+  `SELECT squad_id AS squadId, id, layout, primary_color AS "primary",
+    secondary_color AS secondary, kit_pattern AS kitPattern, photo_file_name AS photoFileName,
+    flag_code AS flagCode, kit_number AS kitNumber, initials, is_user_edited AS isUserEdited
+  FROM badges WHERE squad_id IN (${placeholders})`;
+
+const buildForeignRuleSql = (placeholders: string): string =>
+  `SELECT squad_id AS squadId, id, enabled, home_nation AS homeNation, foreign_max AS foreignMax,
+    young_foreign_max AS youngForeignMax, young_threshold AS youngThreshold
+  FROM foreign_rules WHERE squad_id IN (${placeholders})`;
+
+const buildImagePrefsSql = (placeholders: string): string =>
+  `SELECT squad_id AS squadId, kind, title, subtitle, show_title AS showTitle,
+    show_subtitle AS showSubtitle, show_ages AS showAges, show_positions AS showPositions,
+    show_flags AS showFlags, show_subs AS showSubs, theme_id AS themeId
+  FROM image_prefs WHERE squad_id IN (${placeholders})`;
+
+function toLineup(
+  memberRows: readonly MemberRow[],
+  backupRows: readonly BackupRow[],
+): Pick<Squad, 'slots' | 'benchPlayerIds' | 'membersById'> {
+  const starterIds = new Map<number, string>();
+  const benchPlayerIds: string[] = [];
+  const membersById: Record<string, SquadMember> = {};
+  for (const { status, countAs, memberKitNumber, benchIndex, slotIndex, ...player } of memberRows) {
+    membersById[player.id] = { player, status, countAs, kitNumber: memberKitNumber };
+    if (slotIndex !== null) {
+      starterIds.set(slotIndex, player.id);
+    }
+    if (benchIndex !== null) {
+      benchPlayerIds.push(player.id);
+    }
+  }
+  const slots = Array.from({ length: SLOT_COUNT }, (_, slotIndex): SquadSlot => ({
+    playerId: starterIds.get(slotIndex) ?? null,
+    backupPlayerIds: backupRows
+      .filter((row) => row.slotIndex === slotIndex)
+      .map((row) => row.playerId),
+  }));
+  return { slots, benchPlayerIds, membersById };
+}
+
+function toImagePrefs(rows: readonly ImagePrefsRow[], kind: ImageKind): ImagePrefs {
+  const row = rows.find((candidate) => candidate.kind === kind);
+  if (row === undefined) {
+    throw new Error(`image_prefs has no row with kind '${kind}'`);
+  }
+  return {
+    title: row.title,
+    subtitle: row.subtitle,
+    showTitle: Boolean(row.showTitle),
+    showSubtitle: Boolean(row.showSubtitle),
+    showAges: Boolean(row.showAges),
+    showPositions: Boolean(row.showPositions),
+    showFlags: Boolean(row.showFlags),
+    showSubs: Boolean(row.showSubs),
+    themeId: row.themeId,
+  };
+}
+
+/** Returns the stored squads in the order of `ids`, which must be distinct. */
+export async function selectSquads(
+  database: SqlDatabase,
+  ids: readonly string[],
+): Promise<Squad[]> {
+  async function selectRowsBySquad<Row>(
+    buildSql: (placeholders: string) => string,
+  ): Promise<Map<string, Row[]>> {
+    const rowsBySquadId = new Map(ids.map((id): [string, Row[]] => [id, []]));
+    const rows = await selectRowsByIds<Row & { squadId: string }>(database, ids, buildSql);
+    for (const { squadId, ...row } of rows) {
+      rowsBySquadId.get(squadId)?.push(row as Row);
+    }
+    return rowsBySquadId;
+  }
+
+  const [squadRows, members, backups, badges, foreignRules, imagePrefs] = await Promise.all([
+    selectRowsByIds<SquadRow>(database, ids, buildSquadSql),
+    selectRowsBySquad<MemberRow>(buildMemberSql),
+    selectRowsBySquad<BackupRow>(buildBackupSql),
+    selectRowsBySquad<Stored<Badge>>(buildBadgeSql),
+    selectRowsBySquad<Stored<ForeignRule>>(buildForeignRuleSql),
+    selectRowsBySquad<ImagePrefsRow>(buildImagePrefsSql),
+  ]);
+
+  function toSquad(squadRow: SquadRow): Squad {
+    const { id } = squadRow;
+    const badgeRow = badges.get(id)?.[0];
+    if (badgeRow === undefined) {
+      throw new Error(`badges has no row with squad_id '${id}'`);
+    }
+    const ruleRow = foreignRules.get(id)?.[0];
+    const imagePrefsRows = imagePrefs.get(id) ?? [];
+    return {
+      ...squadRow,
+      ...toLineup(members.get(id) ?? [], backups.get(id) ?? []),
+      badge: { ...badgeRow, isUserEdited: Boolean(badgeRow.isUserEdited) },
+      foreignRule: ruleRow ? { ...ruleRow, enabled: Boolean(ruleRow.enabled) } : null,
+      imagePrefs: {
+        squad: toImagePrefs(imagePrefsRows, 'squad'),
+        foreign: toImagePrefs(imagePrefsRows, 'foreign'),
+        comparison: toImagePrefs(imagePrefsRows, 'comparison'),
+      },
+    };
+  }
+
+  const squadsById = new Map(squadRows.map((row) => [row.id, toSquad(row)]));
+  return ids.flatMap((id) => squadsById.get(id) ?? []);
+}

@@ -1,0 +1,130 @@
+import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
+import type { SqlDatabase, SqlStatement } from '../../services/sqlDatabase';
+import type {
+  Club,
+  Competition,
+  DbMeta,
+  ExchangeRate,
+  Snapshot,
+  SnapshotPlayer,
+} from '../../types/snapshot';
+import { ACTIVATION_SQL } from './activationSql';
+import { toPlayerRow } from './playerRows';
+import { buildInsertStatements, splitIntoChunks, type TableRow } from './statements';
+
+/** Small enough to build within one frame on Hermes. */
+const ROWS_PER_BATCH = 500;
+
+const CLEAR_STAGING_TABLES: readonly SqlStatement[] = [
+  { sql: 'DELETE FROM staged_exchange_rates' },
+  { sql: 'DELETE FROM staged_competitions' },
+  { sql: 'DELETE FROM staged_clubs' },
+  { sql: 'DELETE FROM staged_players' },
+];
+
+function toRateRow(rate: ExchangeRate): TableRow {
+  return { currency_code: rate.currencyCode, units_per_euro: rate.unitsPerEuro };
+}
+
+function toCompetitionRow(competition: Competition, index: number): TableRow {
+  return {
+    id: competition.id,
+    name: competition.name,
+    country_code: competition.countryCode,
+    season: competition.season,
+    sort_index: index,
+  };
+}
+
+function toClubRow(club: Club): TableRow {
+  return {
+    id: club.id,
+    name: club.name,
+    competition_id: club.competitionId,
+    country_code: club.countryCode,
+    formation_id: club.formationId,
+    last_lineup_json: JSON.stringify(club.lastLineup),
+    initials: club.initials,
+    primary_color: club.primaryColor,
+    secondary_color: club.secondaryColor,
+    kit_pattern: club.kitPattern,
+    search_aliases_json: JSON.stringify(club.searchAliases),
+    search_text: normalizeSearchText([club.name, ...club.searchAliases].join(' ')),
+  };
+}
+
+function toStagedPlayerRow(player: SnapshotPlayer, index: number): TableRow {
+  return { ...toPlayerRow(player), search_rank: index + 1, source: 'db' };
+}
+
+/** Returns one function for each batch, so that a batch is built only when it is needed. */
+function createBatchBuilders<Item>(
+  table: string,
+  items: readonly Item[],
+  toRow: (item: Item, index: number) => TableRow,
+): (() => SqlStatement[])[] {
+  return splitIntoChunks(items, ROWS_PER_BATCH).map((chunk, chunkIndex) => () => {
+    const rows = chunk.map((item, index) => toRow(item, chunkIndex * ROWS_PER_BATCH + index));
+    return buildInsertStatements(table, rows);
+  });
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => {
+    setTimeout(() => resolve(), 0);
+  });
+}
+
+/** Frees the rows that a failed or interrupted install left in the staging tables. */
+export function clearStagedSnapshot(database: SqlDatabase): Promise<void> {
+  return database.executeBatch(CLEAR_STAGING_TABLES);
+}
+
+/** Writes `snapshot` to the staging tables in many batches. Live rows do not change. */
+export async function stageSnapshot(
+  database: SqlDatabase,
+  snapshot: Snapshot,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  // Players are last, so a complete player count implies that every table is complete.
+  const batchBuilders = [
+    ...createBatchBuilders('staged_exchange_rates', snapshot.rates, toRateRow),
+    ...createBatchBuilders('staged_competitions', snapshot.competitions, toCompetitionRow),
+    ...createBatchBuilders('staged_clubs', snapshot.clubs, toClubRow),
+    ...createBatchBuilders('staged_players', snapshot.players, toStagedPlayerRow),
+  ];
+  await clearStagedSnapshot(database);
+  for (const [index, buildBatch] of batchBuilders.entries()) {
+    await yieldToEventLoop();
+    await database.executeBatch(buildBatch());
+    onProgress((index + 1) / batchBuilders.length);
+  }
+}
+
+/**
+ * Makes the staged snapshot live in one transaction. Custom players stay, and each squad member
+ * that the snapshot lacks becomes a custom copy.
+ */
+export async function activateStagedSnapshot(database: SqlDatabase, dbMeta: DbMeta): Promise<void> {
+  const [row] = await database.selectRows<{ stagedCount: number }>(
+    'SELECT count(*) AS stagedCount FROM staged_players',
+  );
+  if (row?.stagedCount !== dbMeta.playerCount) {
+    throw new Error(
+      `dbMeta.playerCount is ${dbMeta.playerCount}, but staged_players has ${String(row?.stagedCount)} rows`,
+    );
+  }
+  await database.executeBatch([
+    ...ACTIVATION_SQL.map((sql) => ({ sql })),
+    ...buildInsertStatements('db_meta', [
+      {
+        version: dbMeta.version,
+        season: dbMeta.season,
+        size_bytes: dbMeta.sizeBytes,
+        downloaded_at: dbMeta.downloadedAt,
+        player_count: dbMeta.playerCount,
+      },
+    ]),
+    ...CLEAR_STAGING_TABLES,
+  ]);
+}

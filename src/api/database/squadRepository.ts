@@ -1,0 +1,55 @@
+import type { SqlDatabase } from '../../services/sqlDatabase';
+import type { Squad, SquadSummary } from '../../types/squad';
+import { buildSquadStatements } from './buildSquadStatements';
+import { selectSquads } from './selectSquads';
+
+export interface SquadRepository {
+  /** Oldest first. */
+  listSummaries(): Promise<SquadSummary[]>;
+  /** In the order of `ids`, omitting unknown ones. Runs several queries, so no write may overlap. */
+  loadSquads(ids: readonly string[]): Promise<Squad[]>;
+  /** Inserts or updates in one transaction. Rejects if a member's player is not stored. */
+  saveSquad(squad: Squad): Promise<void>;
+  deleteSquad(id: string): Promise<void>;
+  /** Oldest first. */
+  listSummariesWithPlayer(playerId: string): Promise<SquadSummary[]>;
+  /** The photo files that stored badges reference. */
+  listPhotoFileNames(): Promise<string[]>;
+}
+
+const OLDEST_FIRST = 'ORDER BY created_at, rowid';
+
+export function createSquadRepository(database: SqlDatabase): SquadRepository {
+  return {
+    listSummaries() {
+      return database.selectRows<SquadSummary>(`SELECT id, name FROM squads ${OLDEST_FIRST}`);
+    },
+
+    loadSquads(ids) {
+      return selectSquads(database, [...new Set(ids)]);
+    },
+
+    saveSquad(squad) {
+      return database.executeBatch(buildSquadStatements(squad));
+    },
+
+    deleteSquad(id) {
+      return database.executeBatch([{ sql: 'DELETE FROM squads WHERE id = ?', parameters: [id] }]);
+    },
+
+    listSummariesWithPlayer(playerId) {
+      return database.selectRows<SquadSummary>(
+        `SELECT id, name FROM squads
+          WHERE id IN (SELECT squad_id FROM squad_members WHERE player_id = ?) ${OLDEST_FIRST}`,
+        [playerId],
+      );
+    },
+
+    async listPhotoFileNames() {
+      const rows = await database.selectRows<{ fileName: string }>(
+        'SELECT photo_file_name AS fileName FROM badges WHERE photo_file_name IS NOT NULL',
+      );
+      return rows.map(({ fileName }) => fileName);
+    },
+  };
+}

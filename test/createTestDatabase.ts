@@ -1,0 +1,16 @@
+import initSqlJs from 'sql.js';
+import { createSqlJsDatabase } from '../dev/sqlJs/createSqlJsDatabase';
+import type { SqlDatabase } from '../src/services/sqlDatabase';
+
+export interface TestDatabase {
+  sqlDatabase: SqlDatabase;
+  /** The database file. Passing it to createTestDatabase simulates a restart. */
+  exportBytes: () => Uint8Array;
+}
+
+/** Opens an in-memory database, empty or from a copy of `bytes`. It runs no migration. */
+export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDatabase> {
+  const { Database } = await initSqlJs();
+  const database = new Database(bytes && Uint8Array.from(bytes));
+  return { sqlDatabase: createSqlJsDatabase(database), exportBytes: () => database.export() };
+}
