@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { FONT_FAMILIES, type FontRole } from '../../design-system';
+
+interface GraphicTextProps {
+  font: FontRole;
+  fontSize: number;
+  color: string;
+  lineHeight?: number;
+  lineCount?: number;
+  children: string | number;
+}
+
+/** Text inside a drawing. The caller fits it, so it ignores the system's text scale. */
+export function GraphicText({
+  font,
+  fontSize,
+  color,
+  lineHeight = fontSize * 1.2,
+  lineCount = 1,
+  children,
+}: GraphicTextProps): ReactElement {
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={lineCount}
+      style={[styles.text, { fontFamily: FONT_FAMILIES[font], fontSize, lineHeight, color }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 0, textAlign: 'center', includeFontPadding: false },
+});

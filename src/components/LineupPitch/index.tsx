@@ -1,0 +1,116 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getFormation } from '../../data/formations';
+import { getPitchStyle } from '../../data/pitchStyles';
+import { getRoleLabel } from '../../data/roles';
+import { DirectionView } from '../../design-system';
+import { getAge } from '../../engine/formatting/calendarDate';
+import { layoutMarkers } from '../../engine/pitch/layoutMarkers';
+import { getDisplayNames } from '../../engine/squad/displayNames';
+import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
+import type { CalendarDate, Player } from '../../types/player';
+import type { Squad } from '../../types/squad';
+import { Pitch } from '../Pitch';
+import { EmptySlotMarker, PlayerMarker } from '../PlayerMarker';
+
+interface LineupPitchProps {
+  squad: Squad;
+  width: number;
+  height: number;
+  /** The date on which ages are computed. showAges has no effect without it. */
+  today?: CalendarDate;
+  showAges?: boolean;
+  showPositions?: boolean;
+  showFlags?: boolean;
+  showBackups?: boolean;
+  minFontSize?: number;
+}
+
+/** A read-only pitch with a squad's starting eleven. It is never mirrored. */
+export const LineupPitch = memo(function LineupPitch({
+  squad,
+  width,
+  height,
+  today,
+  showAges = false,
+  showPositions = false,
+  showFlags = false,
+  showBackups = true,
+  minFontSize,
+}: LineupPitchProps): ReactElement {
+  const { t } = useTranslation();
+  const formation = getFormation(squad.formationId);
+  const pitchStyle = getPitchStyle(squad.pitchStyleId);
+  const hasDetailLine = showAges || showPositions;
+  const hasBackupLine = showBackups && squad.slots.some((slot) => slot.backupPlayerIds.length > 0);
+  const layout = useMemo(
+    () =>
+      layoutMarkers({
+        formation,
+        pitchStyle,
+        width,
+        height,
+        hasDetailLine,
+        hasBackupLine,
+        minFontSize,
+      }),
+    [formation, pitchStyle, width, height, hasDetailLine, hasBackupLine, minFontSize],
+  );
+  const displayNames = getDisplayNames(squad);
+
+  function formatDetail({ birthDate }: Player, roleLabel: string): string | null {
+    const age = showAges && today && birthDate ? getAge(birthDate, today) : null;
+    const parts = [showPositions ? roleLabel : null, age].filter((part) => part !== null);
+    return parts.length > 0 ? parts.join(' · ') : null;
+  }
+
+  return (
+    <DirectionView dir="ltr" testID="lineup-pitch" style={{ width, height }}>
+      <Pitch pitchStyleId={pitchStyle.id} width={width} height={height} kit={squad.badge} />
+      {layout.slots.map((box, slotIndex) => {
+        const { playerId, backupPlayerIds } = getSlot(squad, slotIndex);
+        const member = findMember(squad, playerId);
+        const role = getSlotRole(squad, slotIndex);
+        const roleLabel = t(`common.role.${getRoleLabel(role)}`);
+        const [firstBackupId] = backupPlayerIds;
+        const markerProps = {
+          testID: `lineup-marker-${role}`,
+          shirtSize: layout.shirtSize,
+          fontSize: layout.fontSize,
+          labelWidth: box.width,
+          backupName:
+            showBackups && firstBackupId !== undefined ? displayNames[firstBackupId] : null,
+          backupCount: backupPlayerIds.length,
+        };
+        return (
+          <View key={role} style={[styles.slot, { start: box.left, top: box.top }]}>
+            {member ? (
+              <PlayerMarker
+                {...markerProps}
+                name={displayNames[member.player.id] ?? member.player.shortName}
+                kit={squad.badge}
+                kitNumber={member.kitNumber}
+                isGoalkeeper={role === 'GK'}
+                status={member.status}
+                minFontSize={layout.minFontSize}
+                detail={formatDetail(member.player, roleLabel)}
+                flagCode={showFlags ? member.player.nationalityCode : null}
+              />
+            ) : (
+              <EmptySlotMarker
+                {...markerProps}
+                roleLabel={roleLabel}
+                color={pitchStyle.foregroundColor}
+              />
+            )}
+          </View>
+        );
+      })}
+    </DirectionView>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { position: 'absolute' },
+});

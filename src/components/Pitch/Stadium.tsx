@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import type { StadiumStyle } from '../../data/pitchStyles';
+import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
+import { createRange, getNoise, joinPoints } from '../../engine/pitch/groundPaths';
+import type { Point, Projection } from '../../engine/pitch/projection';
+import type { Kit } from '../../types/badge';
+import { useSvgId } from '../Graphic/useSvgId';
+
+const CROWD_ROW_COUNT = 16;
+const FLOODLIGHT_POSITIONS = [0.09, 0.91];
+const LAMP_COLOR = '#FFF8D6';
+
+interface StadiumProps {
+  projection: Projection;
+  stadium: StadiumStyle;
+  kit?: Kit;
+}
+
+/** The stands, boards, far goal and floodlights around a pitch in perspective. */
+export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElement {
+  const glowId = useSvgId();
+  const { width, height, projectPoint } = projection;
+  const primary = kit?.primary ?? LIGHT_COLORS.error;
+  const secondary = kit?.secondary ?? LIGHT_COLORS.highlight;
+  const unit = height / 100;
+
+  const farLeft = projectPoint(-0.05, -0.045);
+  const farRight = projectPoint(1.05, -0.045);
+  const perimeter = [projectPoint(-0.05, 1), farLeft, farRight, projectPoint(1.05, 1)];
+  const raisePerimeter = (distance: number): Point[] =>
+    perimeter.map(({ x, y }) => ({
+      x: x + Math.sign(x - width / 2) * distance * 0.75,
+      y: y - distance,
+    }));
+  const boardPath = joinPoints(raisePerimeter(unit * 0.9));
+  const standPath = `${joinPoints([...perimeter, { x: 2 * width, y: 0 }, { x: -width, y: 0 }])}Z`;
+  const roofY = farLeft.y - unit * 11.2;
+  const roofPath = `M0 ${roofY + unit * 2.6}Q${width / 2} ${roofY - unit * 2} ${width} ${roofY + unit * 2.6}`;
+  const dotSize = unit * 0.95;
+  const crowdRows = createRange(CROWD_ROW_COUNT).map((row) =>
+    joinPoints(raisePerimeter(unit * (2.9 + row * 1.25 + (row > 2 ? 0.9 : 0)))),
+  );
+  const crowdColors = [primary, PAPER, secondary, '#D9A47C'];
+
+  const goalLeft = projectPoint(0.41, 0);
+  const goalRight = projectPoint(0.59, 0);
+  const goalPath = `M${goalLeft.x} ${goalLeft.y}v${-unit * 4}H${goalRight.x}v${unit * 4}`;
+
+  return (
+    <G>
+      <Defs>
+        <RadialGradient id={glowId}>
+          <Stop offset={0} stopColor={LAMP_COLOR} stopOpacity={0.85} />
+          <Stop offset={0.25} stopColor={LAMP_COLOR} stopOpacity={0.25} />
+          <Stop offset={1} stopColor={LAMP_COLOR} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Path d={standPath} fill={stadium.standColor} />
+      <G opacity={stadium.crowdOpacity}>
+        {crowdColors.map((color, colorIndex) => (
+          <Path
+            key={colorIndex}
+            d={crowdRows.join('')}
+            fill="none"
+            stroke={color}
+            strokeWidth={dotSize}
+            strokeLinecap="round"
+            strokeDasharray={createRange(9).flatMap((index) => [
+              dotSize / 10,
+              dotSize *
+                (1.15 * Math.ceil(getNoise(index, colorIndex + 1) * (3 + colorIndex * 2)) - 0.1),
+            ])}
+          />
+        ))}
+      </G>
+      <Path
+        d={joinPoints(raisePerimeter(unit * 6.5))}
+        fill="none"
+        stroke={INK}
+        strokeWidth={unit * 0.8}
+      />
+      <Path d={`${roofPath}V0H0Z`} fill={stadium.skyColor} />
+      <Path d={roofPath} fill="none" stroke={INK} strokeWidth={unit * 1.9} />
+      <Path
+        d={roofPath}
+        fill="none"
+        stroke={PAPER}
+        strokeOpacity={stadium.isNight ? 0.35 : 1}
+        strokeWidth={unit * 0.9}
+      />
+      <Path d={boardPath} fill="none" stroke={INK} strokeWidth={unit * 2.7} />
+      <Path d={boardPath} fill="none" stroke={primary} strokeWidth={unit * 1.9} />
+      <Path
+        d={boardPath}
+        fill="none"
+        stroke={secondary}
+        strokeWidth={unit * 1.9}
+        strokeDasharray={[width * 0.09, width * 0.09]}
+      />
+      <Path d={goalPath} fill={PAPER} fillOpacity={0.35} stroke={PAPER} strokeWidth={unit * 0.45} />
+      {FLOODLIGHT_POSITIONS.map((position) => {
+        const x = position * width;
+        return (
+          <G key={position}>
+            <Rect
+              x={x - unit * 0.35}
+              y={unit * 3}
+              width={unit * 0.7}
+              height={unit * 4}
+              fill={INK}
+            />
+            <Rect
+              x={x - unit * 3.4}
+              y={unit * 0.9}
+              width={unit * 6.8}
+              height={unit * 3.4}
+              rx={unit * 0.5}
+              fill={INK}
+            />
+            <Path
+              d={`M${x - unit * 2.25} ${unit * 1.9}h${unit * 4.8}M${x - unit * 2.25} ${unit * 3.3}h${unit * 4.8}`}
+              stroke={LAMP_COLOR}
+              strokeWidth={unit * 1.1}
+              strokeLinecap="round"
+              strokeDasharray={[unit * 0.1, unit * 1.4]}
+            />
+            {stadium.isNight && (
+              <Circle cx={x} cy={unit * 2.6} r={unit * 26} fill={`url(#${glowId})`} />
+            )}
+          </G>
+        );
+      })}
+    </G>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
+import { LABEL_RATIOS } from '../../engine/pitch/markerMetrics';
+import { fitFontSize } from '../../engine/text/fitText';
+import { GraphicText } from '../Graphic/GraphicText';
+
+interface BackupLabelProps {
+  /** The first backup's name. */
+  name: string;
+  /** All backups of the slot, the named one included. */
+  backupCount: number;
+  maxWidth: number;
+  /** The font size of the marker's name label. */
+  fontSize: number;
+}
+
+export function BackupLabel({
+  name,
+  backupCount,
+  maxWidth,
+  fontSize,
+}: BackupLabelProps): ReactElement {
+  const suffix = backupCount > 1 ? `+${backupCount - 1}` : '';
+  const padding = fontSize * 0.24;
+  const maxFontSize = fontSize * LABEL_RATIOS.backupFontSize;
+  const fittedFontSize = fitFontSize({
+    text: `${name} ${suffix}`,
+    font: 'heading',
+    maxWidth: maxWidth - 2 * padding,
+    maxFontSize,
+    minFontSize: maxFontSize * 0.7,
+  });
+  return (
+    <View
+      testID="marker-backup"
+      style={[
+        styles.plate,
+        {
+          maxWidth,
+          height: fontSize * LABEL_RATIOS.backupHeight,
+          gap: fittedFontSize * 0.2,
+          paddingHorizontal: padding,
+          paddingBottom: fontSize * 0.08,
+          borderBottomLeftRadius: padding,
+          borderBottomRightRadius: padding,
+        },
+      ]}
+    >
+      <View style={styles.name}>
+        <GraphicText font="heading" fontSize={fittedFontSize} color={PAPER}>
+          {name}
+        </GraphicText>
+      </View>
+      {suffix !== '' && (
+        <GraphicText font="heading" fontSize={fittedFontSize} color={LIGHT_COLORS.highlight}>
+          {suffix}
+        </GraphicText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { flexDirection: 'row', alignItems: 'center', backgroundColor: INK },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,121 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DirectionView } from '../../design-system';
+import { DEFAULT_MIN_FONT_SIZE } from '../../engine/pitch/layoutMarkers';
+import type { Kit } from '../../types/badge';
+import type { NationCode } from '../../types/player';
+import type { MemberStatus } from '../../types/squad';
+import { Flag } from '../Flag';
+import { EmptyShirt, Shirt } from '../Shirt';
+import { StatusIcon } from '../StatusIcon';
+import { BackupLabel } from './BackupLabel';
+import { NameLabel } from './NameLabel';
+
+interface MarkerProps {
+  shirtSize: number;
+  labelWidth: number;
+  fontSize: number;
+  backupName?: string | null;
+  /** All backups of the slot, the named one included. */
+  backupCount?: number;
+  testID?: string;
+}
+
+interface PlayerMarkerProps extends MarkerProps {
+  name: string;
+  kit: Kit;
+  kitNumber: number | null;
+  minFontSize?: number;
+  isGoalkeeper?: boolean;
+  status?: MemberStatus;
+  detail?: string | null;
+  flagCode?: NationCode | null;
+}
+
+/** A shirt above its labels, labelWidth wide and at most getMarkerHeight() tall. */
+export const PlayerMarker = memo(function PlayerMarker({
+  name,
+  kit,
+  kitNumber,
+  shirtSize,
+  labelWidth,
+  fontSize,
+  minFontSize = DEFAULT_MIN_FONT_SIZE,
+  isGoalkeeper = false,
+  status = 'none',
+  detail = null,
+  flagCode = null,
+  backupName = null,
+  backupCount = 1,
+  testID,
+}: PlayerMarkerProps): ReactElement {
+  const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
+  return (
+    <DirectionView dir="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
+      <View>
+        <Shirt kit={kit} size={shirtSize} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
+        {flagCode !== null && (
+          <View style={[styles.accessory, { start: -overhang * 0.85, top: shirtSize * 0.5 }]}>
+            <Flag nationCode={flagCode} width={shirtSize * 0.4} />
+          </View>
+        )}
+        {status !== 'none' && (
+          <View style={[styles.accessory, { end: -overhang * 0.7 }]}>
+            <StatusIcon status={status} size={shirtSize * 0.42} />
+          </View>
+        )}
+      </View>
+      <NameLabel
+        name={name}
+        detail={detail}
+        maxWidth={labelWidth}
+        fontSize={fontSize}
+        minFontSize={minFontSize}
+      />
+      {backupName !== null && (
+        <BackupLabel
+          name={backupName}
+          backupCount={backupCount}
+          maxWidth={labelWidth}
+          fontSize={fontSize}
+        />
+      )}
+    </DirectionView>
+  );
+});
+
+interface EmptySlotMarkerProps extends MarkerProps {
+  roleLabel: string;
+  color: string;
+}
+
+/** A slot with no starter, which may still have backups. */
+export const EmptySlotMarker = memo(function EmptySlotMarker({
+  roleLabel,
+  color,
+  shirtSize,
+  labelWidth,
+  fontSize,
+  backupName = null,
+  backupCount = 1,
+  testID,
+}: EmptySlotMarkerProps): ReactElement {
+  return (
+    <DirectionView dir="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
+      <EmptyShirt size={shirtSize} color={color} label={roleLabel} />
+      {backupName !== null && (
+        <BackupLabel
+          name={backupName}
+          backupCount={backupCount}
+          maxWidth={labelWidth}
+          fontSize={fontSize}
+        />
+      )}
+    </DirectionView>
+  );
+});
+
+const styles = StyleSheet.create({
+  marker: { alignItems: 'center', pointerEvents: 'none' },
+  accessory: { position: 'absolute' },
+});

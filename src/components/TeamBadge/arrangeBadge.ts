@@ -1,0 +1,59 @@
+import type { Badge } from '../../types/badge';
+
+/** A horizontally centered element, in the badge's 100 × 100 box. */
+export interface BadgeElement {
+  centerY: number;
+  height: number;
+}
+
+export interface BadgeArrangement {
+  band: BadgeElement | null;
+  flag: BadgeElement | null;
+  roundel: BadgeElement | null;
+}
+
+type BadgePositions = Record<keyof BadgeArrangement, BadgeElement>;
+
+const WITH_INITIALS: BadgePositions = {
+  flag: { centerY: 24.5, height: 14 },
+  band: { centerY: 48.5, height: 28 },
+  roundel: { centerY: 74.5, height: 20 },
+};
+
+/** Keeps the middle of the photo clear. */
+const WITH_PHOTO: BadgePositions = {
+  flag: { centerY: 12, height: 14 },
+  band: { centerY: 68.5, height: 18 },
+  roundel: { centerY: 88, height: 20 },
+};
+
+const FLAG_AND_NUMBER: BadgePositions = {
+  ...WITH_INITIALS,
+  flag: { centerY: 28, height: 18 },
+  roundel: { centerY: 60, height: 38 },
+};
+
+const SINGLE_ELEMENT: BadgePositions = {
+  ...WITH_INITIALS,
+  flag: { centerY: 48, height: 30 },
+  roundel: { centerY: 49, height: 48 },
+};
+
+function choosePositions(badge: Badge, hasPhoto: boolean): BadgePositions {
+  if (hasPhoto) {
+    return WITH_PHOTO;
+  }
+  if (badge.initials !== '') {
+    return WITH_INITIALS;
+  }
+  return badge.flagCode !== null && badge.kitNumber !== null ? FLAG_AND_NUMBER : SINGLE_ELEMENT;
+}
+
+export function arrangeBadge(badge: Badge, hasPhoto: boolean): BadgeArrangement {
+  const { band, flag, roundel } = choosePositions(badge, hasPhoto);
+  return {
+    band: badge.initials === '' ? null : band,
+    flag: badge.flagCode === null ? null : flag,
+    roundel: badge.kitNumber === null ? null : roundel,
+  };
+}

@@ -1,0 +1,161 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { INK, PAPER } from '../../design-system';
+import { fitFontSize } from '../../engine/text/fitText';
+import type { Badge, KitPattern } from '../../types/badge';
+import { Flag } from '../Flag';
+import { Graphic } from '../Graphic';
+import { GraphicText } from '../Graphic/GraphicText';
+import { PATTERN_PATHS } from '../Graphic/patternPaths';
+import { useSvgId } from '../Graphic/useSvgId';
+import { arrangeBadge, type BadgeElement } from './arrangeBadge';
+import { BadgePhoto } from './BadgePhoto';
+import { BADGE_SHAPES } from './badgeShapes';
+
+/** The initials band would hide the shirt's version of these patterns. */
+const BADGE_PATTERN_PATHS: Readonly<Record<KitPattern, string>> = {
+  ...PATTERN_PATHS,
+  sleeves: 'M0 0h29v100H0zM71 0h29v100H71z',
+  chestBand: 'M0 26h100v45H0z',
+  chevron: 'M0 -8 50 21 100 -8v14L50 35 0 6zM0 40 50 69 100 40v14L50 83 0 54z',
+};
+
+interface TeamBadgeProps {
+  badge: Badge;
+  size: number;
+  photoUri?: string | null;
+  /** Called when the photo has loaded or has failed to. The pattern shows in place of a failed photo. */
+  onPhotoSettled?: () => void;
+}
+
+export const TeamBadge = memo(function TeamBadge({
+  badge,
+  size,
+  photoUri = null,
+  onPhotoSettled,
+}: TeamBadgeProps): ReactElement {
+  const fieldClipId = useSvgId();
+  const bandClipId = useSvgId();
+  const unit = size / 100;
+  const { outerPath, fieldPath, photoClips } = BADGE_SHAPES[badge.layout];
+  const { band, flag, roundel } = arrangeBadge(badge, photoUri !== null);
+
+  return (
+    <Graphic width={size} height={size} testID="team-badge">
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Defs>
+          <ClipPath id={fieldClipId}>
+            <Path d={fieldPath} />
+          </ClipPath>
+        </Defs>
+        <Path d={outerPath} fill={badge.primary} />
+        <G clipPath={`url(#${fieldClipId})`}>
+          {badge.kitPattern === 'solid' ? (
+            <Path d={fieldPath} fill="none" stroke={badge.secondary} strokeWidth={9} />
+          ) : (
+            <Path d={BADGE_PATTERN_PATHS[badge.kitPattern]} fill={badge.secondary} />
+          )}
+        </G>
+      </Svg>
+      {photoUri !== null && (
+        <BadgePhoto uri={photoUri} clips={photoClips} unit={unit} onSettled={onPhotoSettled} />
+      )}
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <Defs>
+            <ClipPath id={bandClipId}>
+              <Path d={fieldPath} />
+            </ClipPath>
+          </Defs>
+          {band && (
+            <Rect
+              y={band.centerY - band.height / 2}
+              width={100}
+              height={band.height}
+              fill={INK}
+              stroke={PAPER}
+              strokeWidth={1.2}
+              clipPath={`url(#${bandClipId})`}
+            />
+          )}
+          <Path d={outerPath + fieldPath} fill={PAPER} fillRule="evenodd" />
+          <Path d={fieldPath} fill="none" stroke={INK} strokeWidth={1.2} strokeLinejoin="round" />
+          <Path d={outerPath} fill="none" stroke={INK} strokeWidth={3.6} strokeLinejoin="round" />
+          {roundel && (
+            <Circle
+              cx={50}
+              cy={roundel.centerY}
+              r={roundel.height / 2}
+              fill={PAPER}
+              stroke={INK}
+              strokeWidth={roundel.height / 14}
+            />
+          )}
+        </Svg>
+      </View>
+      {band && (
+        <BadgeRow element={band} unit={unit}>
+          <BadgeText
+            text={badge.initials}
+            color={PAPER}
+            maxWidth={band.height * 2.1 * unit}
+            maxFontSize={band.height * 0.9 * unit}
+          />
+        </BadgeRow>
+      )}
+      {roundel && (
+        <BadgeRow element={roundel} unit={unit}>
+          <BadgeText
+            text={String(badge.kitNumber)}
+            color={INK}
+            maxWidth={roundel.height * 0.7 * unit}
+            maxFontSize={roundel.height * 0.72 * unit}
+          />
+        </BadgeRow>
+      )}
+      {flag && badge.flagCode !== null && (
+        <BadgeRow element={flag} unit={unit}>
+          <Flag nationCode={badge.flagCode} width={flag.height * 1.5 * unit} />
+        </BadgeRow>
+      )}
+    </Graphic>
+  );
+});
+
+interface BadgeRowProps {
+  element: BadgeElement;
+  unit: number;
+  children: ReactNode;
+}
+
+function BadgeRow({ element: { centerY, height }, unit, children }: BadgeRowProps): ReactElement {
+  return (
+    <View style={[styles.row, { top: (centerY - height / 2) * unit, height: height * unit }]}>
+      {children}
+    </View>
+  );
+}
+
+interface BadgeTextProps {
+  text: string;
+  color: string;
+  maxWidth: number;
+  maxFontSize: number;
+}
+
+function BadgeText({ text, color, maxWidth, maxFontSize }: BadgeTextProps): ReactElement {
+  const fontSize = fitFontSize({ text, font: 'display', maxWidth, maxFontSize });
+  return (
+    // Barlow's capitals sit 0.05 em below the middle of the line.
+    <View style={{ marginTop: -0.1 * fontSize }}>
+      <GraphicText font="display" fontSize={fontSize} color={color}>
+        {text}
+      </GraphicText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', width: '100%', alignItems: 'center', justifyContent: 'center' },
+});

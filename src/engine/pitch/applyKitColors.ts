@@ -1,0 +1,29 @@
+import type { PitchStyle } from '../../data/pitchStyles';
+import type { Kit } from '../../types/badge';
+import { BLACK, WHITE, ensureContrast } from '../color/contrast';
+import { getColorDistance } from '../color/goalkeeperKit';
+import { mixColors } from '../color/mixColors';
+
+/** A primary color closer than this to white would turn grey when darkened. */
+const MIN_DISTANCE_FROM_WHITE = 60;
+
+/** Recolors a style that uses kit colors, with a ground dark enough to set the shirts off. */
+export function applyKitColors(style: PitchStyle, kit: Kit | undefined): PitchStyle {
+  if (!style.usesKitColors || !kit) {
+    return style;
+  }
+  const isWhiteKit = getColorDistance(kit.primary, WHITE) < MIN_DISTANCE_FROM_WHITE;
+  const [baseColor, accentColor] = isWhiteKit
+    ? [kit.secondary, kit.primary]
+    : [kit.primary, kit.secondary];
+  const darkenedColor = ensureContrast(mixColors(baseColor, BLACK, 0.4), WHITE, 7);
+  const groundColor = ensureContrast(darkenedColor, BLACK, 1.4);
+  const lineColor = ensureContrast(accentColor, groundColor, 4.5);
+  return {
+    ...style,
+    groundColor,
+    textureColor: mixColors(groundColor, BLACK, 0.25),
+    lineColor,
+    lineOpacity: 0.55,
+  };
+}
