@@ -13,7 +13,18 @@ import { installSnapshot } from '../../test/fixtures/installSnapshot';
 import { createSyntheticSnapshot } from '../../test/syntheticSnapshot';
 
 const CUSTOM_PLAYER = buildPlayer({ id: 'custom-1', source: 'custom', name: "Mar O'محمد ⚽" });
-const SEARCH_TEXTS = ['', 'm', 'mar', 'marcus r', 'united', 'a OR b', 'sau', 'fc saudi', 'omح'];
+const SEARCH_TEXTS = [
+  '',
+  'm',
+  'mar',
+  'marcus r',
+  'united',
+  'a OR b',
+  'sau',
+  'm saudi',
+  'b c',
+  'omح',
+];
 const SEARCH_FILTERS: readonly PlayerFilters[] = [
   {},
   { position: 'MF', isCustomOnly: true },

@@ -66,15 +66,13 @@ const COPY_STAGED_ROWS = [
   `INSERT INTO players SELECT * FROM staged_players WHERE NOT ${IS_SQUAD_MEMBER}`,
 ];
 
-const REBUILD_SEARCH_INDEX = [
-  "INSERT INTO player_search (player_search) VALUES ('rebuild')",
-  "INSERT INTO player_search (player_search) VALUES ('optimize')",
-];
+// No 'optimize' may follow in this transaction: SQLite 3.9 would discard the rebuilt terms.
+const REBUILD_SEARCH_INDEX = "INSERT INTO player_search (player_search) VALUES ('rebuild')";
 
 /** Replaces the live snapshot rows with the staged ones. Must run in one transaction. */
 export const ACTIVATION_SQL: readonly string[] = [
   ...REPLACE_MISSING_MEMBERS,
   ...DELETE_OLD_ROWS,
   ...COPY_STAGED_ROWS,
-  ...REBUILD_SEARCH_INDEX,
+  REBUILD_SEARCH_INDEX,
 ];

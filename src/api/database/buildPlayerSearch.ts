@@ -3,6 +3,7 @@ import type { NationPhrase } from '../../engine/search/parseSearchText';
 import type { PlayerFilters, PlayerQuery } from '../../engine/search/playerQuery';
 import type { SqlValue } from '../../services/sqlDatabase';
 import { CLUB_JOIN, PLAYER_COLUMNS } from './playerRows';
+import { formatWordPrefixCondition } from './statements';
 
 /** Precedes the nation code in the player_search_content view. */
 const NATION_TOKEN_PREFIX = '§';
@@ -16,6 +17,13 @@ interface RankSource {
   tables: string;
   /** The column by which `tables` is scanned, so that ordering by it needs no sort. */
   rankColumn: string;
+}
+
+/** A set of players that precedes all later tiers. The tiers of a search do not overlap. */
+interface Tier {
+  condition: SqlFragment;
+  /** Orders the tier before the rank does, which costs a sort of all its rows. */
+  penalty?: SqlFragment;
 }
 
 const ALL_PLAYERS: RankSource = { tables: 'players', rankColumn: 'search_rank' };
@@ -37,8 +45,8 @@ function joinFragments(fragments: readonly SqlFragment[], separator: string): Sq
 }
 
 // Normalized words are lower case and free of punctuation, so none is an FTS operator.
-function formatPrefixTerms(words: readonly string[], columnFilter = ''): string {
-  return words.map((word) => `${columnFilter}${word}*`).join(' ');
+function formatPrefixTerms(words: readonly string[]): string {
+  return words.map((word) => `${word}*`).join(' ');
 }
 
 // Both FTS syntaxes read this alike: the enhanced one honors the parentheses, and the standard
@@ -58,36 +66,49 @@ function createMatchCondition(terms: string, excludedTerms: readonly string[]): 
   );
 }
 
-/** Mutually exclusive conditions, best first: by name, by name and club, then by nation. */
-function getMatchConditions(words: readonly string[], query: PlayerQuery): SqlFragment[] {
-  const nameTerms = formatPrefixTerms(words, 'name:');
-  const textTerms = formatPrefixTerms(words);
-  const nationTerms = findNationPhrases(words, query.findNationCodes).map(formatNationTerms);
-  return [
-    createMatchCondition(nameTerms, []),
-    createMatchCondition(textTerms, [nameTerms]),
-    ...nationTerms.map((terms, index) =>
-      createMatchCondition(terms, [textTerms, ...nationTerms.slice(0, index)]),
-    ),
-  ];
+function splitByPosition(condition: SqlFragment, query: PlayerQuery): Tier[] {
+  const { preferredPosition, filters } = query;
+  if (preferredPosition === undefined || filters?.position !== undefined) {
+    return [{ condition }];
+  }
+  return ['position = ?', 'position <> ?'].map((sql) => ({
+    condition: joinFragments([condition, createFragment(sql, preferredPosition)], ' AND '),
+  }));
 }
 
-/** Mutually exclusive conditions, best first. */
-function getPositionConditions({ preferredPosition, filters }: PlayerQuery): SqlFragment[] {
-  if (filters?.position !== undefined) {
-    return [createFragment('position = ?', filters.position)];
-  }
-  if (preferredPosition !== undefined) {
+/** Orders name matches before club matches, and within each the preferred position first. */
+function getTextTiers(words: readonly string[], query: PlayerQuery): Tier[] {
+  const textTerms = formatPrefixTerms(words);
+  if (words.length === 1) {
+    const nameTerms = `name:${textTerms}`;
     return [
-      createFragment('position = ?', preferredPosition),
-      createFragment('position <> ?', preferredPosition),
+      ...splitByPosition(createMatchCondition(nameTerms, []), query),
+      ...splitByPosition(createMatchCondition(textTerms, [nameTerms]), query),
     ];
   }
-  return [createFragment('1')];
+  // Several words match few players, so one sort is cheaper than an intersection for each tier.
+  const isNameMatch = formatWordPrefixCondition(words);
+  const penalty = createFragment(
+    `2 * (NOT (${isNameMatch})) + (position <> ?)`,
+    ...words,
+    query.preferredPosition ?? 'none',
+  );
+  return [{ condition: createMatchCondition(textTerms, []), penalty }];
+}
+
+function getNationTiers(words: readonly string[], query: PlayerQuery): Tier[] {
+  const nationTerms = findNationPhrases(words, query.findNationCodes).map(formatNationTerms);
+  return nationTerms.flatMap((terms, index) => {
+    const earlierTerms = [formatPrefixTerms(words), ...nationTerms.slice(0, index)];
+    return splitByPosition(createMatchCondition(terms, earlierTerms), query);
+  });
 }
 
 function getFilterConditions(filters: PlayerFilters, rankColumn: string): SqlFragment[] {
   const conditions: SqlFragment[] = [];
+  if (filters.position !== undefined) {
+    conditions.push(createFragment('position = ?', filters.position));
+  }
   if (filters.isCustomOnly) {
     conditions.push(createFragment(`${rankColumn} < 0`));
   }
@@ -104,30 +125,33 @@ function getFilterConditions(filters: PlayerFilters, rankColumn: string): SqlFra
 }
 
 /**
- * SQLite evaluates the tiers of a UNION ALL in order and stops at the LIMIT. Each tier is read
- * in rank order, so at most `offset + limit` rows are sorted, however many players match.
+ * SQLite evaluates the tiers of a UNION ALL in order and stops at the LIMIT, so a short prefix
+ * reads only the first `offset + limit` of its many matches.
  */
 function buildPageStatement(
   { tables, rankColumn }: RankSource,
-  tierConditions: readonly SqlFragment[],
+  tiers: readonly Tier[],
   { filters = {}, limit, offset }: PlayerQuery,
 ): SqlFragment {
   const filterConditions = getFilterConditions(filters, rankColumn);
-  const tiers = tierConditions.map((tierCondition, tierIndex) => {
-    const condition = joinFragments([tierCondition, ...filterConditions], ' AND ');
+  const tierSelects = tiers.map(({ condition, penalty }, tierIndex) => {
+    const where = joinFragments([condition, ...filterConditions], ' AND ');
+    const order = penalty ? `penalty, ${rankColumn}` : rankColumn;
     return createFragment(
-      `SELECT * FROM (SELECT ${tierIndex} AS tier, ${rankColumn} AS tier_rank FROM ${tables}
-        WHERE ${condition.sql} ORDER BY ${rankColumn} LIMIT ?)`,
-      ...condition.parameters,
+      `SELECT * FROM (
+        SELECT ${tierIndex} AS tier, ${penalty?.sql ?? 0} AS penalty, ${rankColumn} AS tier_rank
+        FROM ${tables} WHERE ${where.sql} ORDER BY ${order} LIMIT ?)`,
+      ...(penalty?.parameters ?? []),
+      ...where.parameters,
       offset + limit,
     );
   });
-  const union = joinFragments(tiers, ' UNION ALL ');
+  const union = joinFragments(tierSelects, ' UNION ALL ');
   // OFFSET is on the outer query, because SQLite 3.9 misapplies it to a union of limited queries.
   return createFragment(
     `SELECT ${PLAYER_COLUMNS} FROM (${union.sql} LIMIT ?)
       CROSS JOIN players ON search_rank = tier_rank ${CLUB_JOIN}
-      ORDER BY tier, tier_rank LIMIT ? OFFSET ?`,
+      ORDER BY tier, penalty, tier_rank LIMIT ? OFFSET ?`,
     ...union.parameters,
     offset + limit,
     limit,
@@ -137,16 +161,13 @@ function buildPageStatement(
 
 /** Returns the SELECT for one page of results, or null when the text is only punctuation. */
 export function buildPlayerSearch(query: PlayerQuery): SqlFragment | null {
-  const positionConditions = getPositionConditions(query);
   if (query.text.trim() === '') {
-    return buildPageStatement(ALL_PLAYERS, positionConditions, query);
+    return buildPageStatement(ALL_PLAYERS, splitByPosition(createFragment('1'), query), query);
   }
   const words = getSearchWords(query.text);
   if (words.length === 0) {
     return null;
   }
-  const tierConditions = getMatchConditions(words, query).flatMap((match) =>
-    positionConditions.map((position) => joinFragments([match, position], ' AND ')),
-  );
-  return buildPageStatement(INDEXED_PLAYERS, tierConditions, query);
+  const tiers = [...getTextTiers(words, query), ...getNationTiers(words, query)];
+  return buildPageStatement(INDEXED_PLAYERS, tiers, query);
 }

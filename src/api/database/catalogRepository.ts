@@ -1,6 +1,7 @@
 import { getSearchWords } from '../../engine/search/parseSearchText';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import type { Club, Competition, DbMeta, ExchangeRate } from '../../types/snapshot';
+import { formatWordPrefixCondition } from './statements';
 
 export interface CompetitionSummary extends Competition {
   clubCount: number;
@@ -84,11 +85,7 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
 
     async searchClubs(text) {
       const words = getSearchWords(text);
-      if (words.length === 0) {
-        return [];
-      }
-      const conditions = words.map(() => "instr(' ' || search_text, ' ' || ?)");
-      return selectClubs(conditions.join(' AND '), words);
+      return words.length === 0 ? [] : selectClubs(formatWordPrefixCondition(words), words);
     },
 
     async findClub(id) {

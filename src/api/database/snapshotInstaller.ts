@@ -8,6 +8,7 @@ import type {
   Snapshot,
   SnapshotPlayer,
 } from '../../types/snapshot';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { ACTIVATION_SQL } from './activationSql';
 import { toPlayerRow } from './playerRows';
 import { buildInsertStatements, splitIntoChunks, type TableRow } from './statements';
@@ -66,12 +67,6 @@ function createBatchBuilders<Item>(
   return splitIntoChunks(items, ROWS_PER_BATCH).map((chunk, chunkIndex) => () => {
     const rows = chunk.map((item, index) => toRow(item, chunkIndex * ROWS_PER_BATCH + index));
     return buildInsertStatements(table, rows);
-  });
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => {
-    setTimeout(() => resolve(), 0);
   });
 }
 

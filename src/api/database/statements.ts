@@ -83,3 +83,8 @@ export async function selectRowsByIds<Row>(
   );
   return rowLists.flat();
 }
+
+/** True when every word starts a word of the search_text column. Binds `words` in order. */
+export function formatWordPrefixCondition(words: readonly string[]): string {
+  return words.map(() => "instr(' ' || search_text, ' ' || ?)").join(' AND ');
+}
