@@ -50,10 +50,6 @@ const POSITIONS_BY_LABEL: Readonly<Record<RoleLabel, Position>> = {
   ST: 'FW',
 };
 
-export function isSlotRole(text: string): text is SlotRole {
-  return Object.keys(LABELS_BY_ROLE).includes(text);
-}
-
 export function getRoleLabel(role: SlotRole): RoleLabel {
   return LABELS_BY_ROLE[role];
 }

@@ -1,47 +1,33 @@
 import { NATION_ALIASES } from '../data/nationAliases';
 import { NATION_CODES } from '../data/nations';
+import { createNationMatcher } from '../engine/search/createNationMatcher';
 import { normalizeSearchText } from '../engine/search/normalizeSearchText';
+import type { NationMatcher } from '../engine/search/playerQuery';
 import type { NationCode } from '../types/player';
 import type { LanguageCode } from '../types/settings';
 import { getLocaleData } from './localeData/getLocaleData';
 
-interface SearchEntry {
-  code: NationCode;
-  /** Normalized words, each preceded by a space. */
-  searchText: string;
-}
-
-const searchEntriesByLanguage = new Map<LanguageCode, SearchEntry[]>();
+const matchersByLanguage = new Map<LanguageCode, NationMatcher[]>();
 
 /** Returns the code itself for a nation that this version of the app does not know. */
 export function getNationName(code: NationCode, language: LanguageCode): string {
   return getLocaleData(language).nationNames[code] ?? code;
 }
 
-function getSearchEntries(language: LanguageCode): SearchEntry[] {
-  const entries =
-    searchEntriesByLanguage.get(language) ??
-    NATION_CODES.map((code) => {
-      const names = [
-        getNationName(code, language),
-        getNationName(code, 'en'),
-        NATION_ALIASES[code],
-      ];
-      return { code, searchText: ` ${normalizeSearchText(names.join(' '))}` };
-    });
-  searchEntriesByLanguage.set(language, entries);
-  return entries;
+function getMatchers(language: LanguageCode): NationMatcher[] {
+  const matchers = matchersByLanguage.get(language) ?? [
+    createNationMatcher(NATION_CODES, (code) => getNationName(code, language)),
+    createNationMatcher(NATION_CODES, (code) => getNationName(code, 'en')),
+    createNationMatcher(Object.keys(NATION_ALIASES), (code) => NATION_ALIASES[code] ?? code),
+  ];
+  matchersByLanguage.set(language, matchers);
+  return matchers;
 }
 
-/** Matches the start of any word of a nation's name in the language, its English name or an alias. */
+/** Matches a word or phrase against the names in the language, the English names and the aliases. */
 export function findNationCodes(searchWord: string, language: LanguageCode): NationCode[] {
-  const prefix = normalizeSearchText(searchWord);
-  if (prefix === '') {
-    return [];
-  }
-  return getSearchEntries(language)
-    .filter((entry) => entry.searchText.includes(` ${prefix}`))
-    .map((entry) => entry.code);
+  const phrase = normalizeSearchText(searchWord);
+  return [...new Set(getMatchers(language).flatMap((matchNations) => matchNations(phrase)))];
 }
 
 /** Returns every nation, in the alphabetical order of the language. */

@@ -27,11 +27,12 @@ it.each([
   ['korea', 'en', 'KOR'],
   ['السعودية', 'ar', 'SAU'],
   ['브라질', 'ko', 'BRA'],
+  ['韓国', 'ja', 'KOR'],
 ] as const)('matches "%s" in %s to %s', (searchWord, language, expectedCode) => {
   expect(findNationCodes(searchWord, language)).toContain(expectedCode);
 });
 
-it.each(['', '%', 'razil'])('matches no nation to "%s"', (searchWord) => {
+it.each(['', '%', 'br', 'razil'])('matches no nation to "%s"', (searchWord) => {
   expect(findNationCodes(searchWord, 'en')).toEqual([]);
 });
 

@@ -22,8 +22,8 @@ import { localeData as zh } from './zh.generated.json';
 import type { LocaleData } from './types';
 
 /**
- * Metro's inline requires load a named import at its first use, so each getter loads one table.
- * A default import would load at start-up. The tables come from `npm run generate:nations`.
+ * babel.config.js makes JSON imports lazy, so each getter loads one table at its first call.
+ * The tables come from `npm run generate:nations`.
  */
 const GETTERS_BY_LANGUAGE: Readonly<Record<LanguageCode, () => LocaleData>> = {
   en: () => en,
