@@ -8,10 +8,14 @@ const TRANSFORMED_PACKAGES = [
   'nanoid',
 ];
 
-const NODE_TEST_PATTERNS = [
-  '<rootDir>/(server|scripts|benchmarks)/.*\\.test\\.ts$',
-  '<rootDir>/dev/fakeServer/.*\\.test\\.ts$',
-  '<rootDir>/src/(api|data|engine)/.*\\.test\\.ts$',
+const NODE_TEST_DIRECTORIES = [
+  'server',
+  'scripts',
+  'benchmarks',
+  'dev/fakeServer',
+  'src/api',
+  'src/data',
+  'src/engine',
 ];
 
 module.exports = {
@@ -20,14 +24,19 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testRegex: NODE_TEST_PATTERNS,
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      // Fastify depends on these ESM-only packages.
+      transformIgnorePatterns: ['node_modules/(?!(content-disposition|cookie)/)'],
     },
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
       testRegex: '\\.test\\.tsx?$',
-      testPathIgnorePatterns: ['/node_modules/', ...NODE_TEST_PATTERNS],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        `<rootDir>/(${NODE_TEST_DIRECTORIES.join('|')})/.*\\.test\\.ts$`,
+      ],
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
       transform: { '\\.mjs$': 'babel-jest' },

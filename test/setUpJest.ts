@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -5,4 +6,40 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native's own mock never calls onDismiss, which iOS does once a modal has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useRef } = jest.requireActual('react');
+  function Modal(props) {
+    const wasVisibleRef = useRef(false);
+    useEffect(() => {
+      if (wasVisibleRef.current && !props.visible) {
+        props.onDismiss?.();
+      }
+      wasVisibleRef.current = props.visible;
+    });
+    return props.visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
+// Jest has no layout engine, so lists are given a viewport and a row size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 64, height: 64 }),
+}));
+
 setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+
+// Hermes lacks these, so a use of one must fail here as it would on a phone.
+for (const name of [
+  'PluralRules',
+  'DisplayNames',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { toUpperCase } from '../../engine/formatting/upperCase';
 import { getTextStyle } from '../themes/getTextStyle';
 import { useTheme } from '../themes/ThemeProvider';
 import type { ColorToken } from '../tokens/colors';
@@ -41,7 +42,7 @@ export function Text({
       ]}
     >
       {isUpperCase && typeof children === 'string'
-        ? children.toLocaleUpperCase(theme.language)
+        ? toUpperCase(children, theme.language)
         : children}
     </NativeText>
   );

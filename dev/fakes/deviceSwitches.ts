@@ -1,0 +1,86 @@
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import type { AppServices } from '../../src/services/appServices';
+
+export interface DeviceSwitches {
+  isOffline: boolean;
+  isPhotoAccessDenied: boolean;
+  isCaptureFailing: boolean;
+  isStorageFull: boolean;
+  isAdFailing: boolean;
+  textScale: number;
+}
+
+export function createDeviceSwitches(): StoreApi<DeviceSwitches> {
+  return createStore<DeviceSwitches>(() => ({
+    isOffline: false,
+    isPhotoAccessDenied: false,
+    isCaptureFailing: false,
+    isStorageFull: false,
+    isAdFailing: false,
+    textScale: 1,
+  }));
+}
+
+type WorkingServices = Omit<AppServices, 'networkMonitor' | 'useTextScale'>;
+
+/** Wraps services so that they fail the way a phone does while a switch is on. */
+export function applyDeviceSwitches(
+  services: WorkingServices,
+  switches: StoreApi<DeviceSwitches>,
+): AppServices {
+  const { sqlDatabase, keyValueStorage, fileStorage, httpClient, viewCapture, photoLibrary } =
+    services;
+
+  function failWhile<Parameters extends unknown[], Result>(
+    switchName: keyof DeviceSwitches,
+    message: string,
+    operation: (...parameters: Parameters) => Promise<Result>,
+  ): (...parameters: Parameters) => Promise<Result> {
+    return (...parameters) =>
+      switches.getState()[switchName]
+        ? Promise.reject(new Error(message))
+        : operation(...parameters);
+  }
+
+  const diskFullMessage = 'ENOSPC: no space left on device';
+  const offlineMessage = 'Network request failed';
+  const saveImage = failWhile('isStorageFull', diskFullMessage, photoLibrary.saveImage);
+  return {
+    ...services,
+    sqlDatabase: {
+      ...sqlDatabase,
+      executeBatch: failWhile(
+        'isStorageFull',
+        'database or disk is full',
+        sqlDatabase.executeBatch,
+      ),
+    },
+    keyValueStorage: {
+      ...keyValueStorage,
+      setItem: failWhile('isStorageFull', diskFullMessage, keyValueStorage.setItem),
+    },
+    fileStorage: {
+      ...fileStorage,
+      downloadText: failWhile('isOffline', offlineMessage, fileStorage.downloadText),
+      importPhoto: failWhile('isStorageFull', diskFullMessage, fileStorage.importPhoto),
+      getFreeBytes: async () =>
+        switches.getState().isStorageFull ? 0 : fileStorage.getFreeBytes(),
+    },
+    httpClient: { getText: failWhile('isOffline', offlineMessage, httpClient.getText) },
+    networkMonitor: { isOffline: () => Promise.resolve(switches.getState().isOffline) },
+    viewCapture: {
+      capturePng: failWhile(
+        'isCaptureFailing',
+        'Failed to capture view snapshot',
+        viewCapture.capturePng,
+      ),
+    },
+    photoLibrary: {
+      ...photoLibrary,
+      saveImage: async (uri) =>
+        switches.getState().isPhotoAccessDenied ? 'denied' : saveImage(uri),
+    },
+    useTextScale: () => useStore(switches, (state) => state.textScale),
+  };
+}

@@ -1,0 +1,26 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../App';
+import { FONT_FAMILIES } from '../../src/design-system';
+import { createFakeAdSlot } from '../fakes/createFakeAdSlot';
+import { createFakeBilling } from '../fakes/createFakeBilling';
+import { applyDeviceSwitches, createDeviceSwitches } from '../fakes/deviceSwitches';
+import { persistSwitches } from './previewSwitches';
+import { createBrowserServices } from './services/createBrowserServices';
+
+const billing = createFakeBilling();
+const deviceSwitches = createDeviceSwitches();
+persistSwitches('preview.billing', billing.switches);
+persistSwitches('preview.device', deviceSwitches);
+window.previewSwitches = { billing: billing.switches, device: deviceSwitches };
+
+const [browserServices] = await Promise.all([
+  createBrowserServices(),
+  ...Object.values(FONT_FAMILIES).map((family) => document.fonts.load(`16px ${family}`)),
+]);
+const services = applyDeviceSwitches(
+  { ...browserServices, billing, adSlot: createFakeAdSlot(deviceSwitches) },
+  deviceSwitches,
+);
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

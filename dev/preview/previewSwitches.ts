@@ -1,0 +1,22 @@
+import type { StoreApi } from 'zustand';
+
+import type { FakeBillingSwitches } from '../fakes/createFakeBilling';
+import type { DeviceSwitches } from '../fakes/deviceSwitches';
+
+export interface PreviewSwitches {
+  billing: StoreApi<FakeBillingSwitches>;
+  device: StoreApi<DeviceSwitches>;
+}
+
+declare global {
+  interface Window {
+    /** Set by the app's frame, for the switch panel and the browser tests. */
+    previewSwitches?: PreviewSwitches;
+  }
+}
+
+/** Keeps store across reloads, as a store account and device settings outlive an app launch. */
+export function persistSwitches<State>(storageKey: string, store: StoreApi<State>): void {
+  store.setState(JSON.parse(localStorage.getItem(storageKey) ?? '{}') as Partial<State>);
+  store.subscribe((state) => localStorage.setItem(storageKey, JSON.stringify(state)));
+}

@@ -1,0 +1,18 @@
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import type { SqlDatabase } from '../../../src/services/sqlDatabase';
+import { createSqlJsDatabase } from '../../sqlJs/createSqlJsDatabase';
+
+const DATABASE_KEY = 'database';
+
+/** sql.js runs in memory, so the whole file is written to IndexedDB after each commit. */
+export async function openBrowserSqlDatabase(): Promise<SqlDatabase> {
+  const [sqlJs, storedBytes] = await Promise.all([
+    initSqlJs({ locateFile: () => wasmUrl }),
+    get<Uint8Array>(DATABASE_KEY),
+  ]);
+  const database = new sqlJs.Database(storedBytes);
+  return createSqlJsDatabase(database, () => set(DATABASE_KEY, database.export()));
+}

@@ -1,0 +1,53 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import type { AppServices } from '../../../src/services/appServices';
+import type { DeviceLocale } from '../../../src/services/deviceLocale';
+import { fetchHttpClient } from '../../../src/services/httpClient';
+import { FAKE_SERVER_PORT } from '../../fakes/fakeServerSwitches';
+import { BrowserDatePicker, BrowserGradientBackground } from './browserComponents';
+import { createBrowserFileStorage } from './browserFileStorage';
+import { capturePng, downloadImage, pickPhoto } from './browserImages';
+import { openBrowserSqlDatabase } from './browserSqlDatabase';
+
+function getDeviceLocale(): DeviceLocale {
+  const regionCode = new Intl.Locale(navigator.language).maximize().region ?? 'GB';
+  return {
+    languageCodes: navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    regionCode,
+    // A browser does not report the user's currency.
+    currencyCodes: [],
+    usesMetricSystem: regionCode !== 'US',
+  };
+}
+
+export async function createBrowserServices(): Promise<
+  Omit<AppServices, 'billing' | 'adSlot' | 'networkMonitor' | 'useTextScale'>
+> {
+  const [sqlDatabase, fileStorage] = await Promise.all([
+    openBrowserSqlDatabase(),
+    createBrowserFileStorage(),
+  ]);
+  return {
+    sqlDatabase,
+    fileStorage,
+    keyValueStorage: {
+      getItem: (key) => Promise.resolve(localStorage.getItem(key)),
+      setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
+    },
+    httpClient: fetchHttpClient,
+    viewCapture: { capturePng },
+    photoLibrary: {
+      pickPhoto,
+      saveImage: (uri) => downloadImage(uri, 'saved.png').then(() => 'saved'),
+    },
+    shareSheet: { shareImage: (uri) => downloadImage(uri, 'shared.png') },
+    haptics: { playFeedback: (kind) => console.info(`Haptic feedback: ${kind}`) },
+    deviceLocale: getDeviceLocale(),
+    backendUrl: `http://${location.hostname}:${FAKE_SERVER_PORT}`,
+    clock: { getNow: () => new Date() },
+    createId: nanoid,
+    openAppSettings: () => Promise.resolve(console.info('A phone opens the app settings here')),
+    DatePicker: BrowserDatePicker,
+    GradientBackground: BrowserGradientBackground,
+  };
+}

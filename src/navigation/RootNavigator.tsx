@@ -1,0 +1,83 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '../design-system';
+import { AutoFillScreen } from '../screens/AutoFill';
+import { AutoFillClubsScreen } from '../screens/AutoFillClubs';
+import { AutoFillPreviewScreen } from '../screens/AutoFillPreview';
+import { BadgeEditorScreen } from '../screens/BadgeEditor';
+import { BenchScreen } from '../screens/Bench';
+import { CompareSquadsScreen } from '../screens/CompareSquads';
+import { EditCustomPlayerScreen } from '../screens/EditCustomPlayer';
+import { ForeignPlayersScreen } from '../screens/ForeignPlayers';
+import { ImageComposerScreen } from '../screens/ImageComposer';
+import { LegalScreen } from '../screens/Legal';
+import { LicensesScreen } from '../screens/Licenses';
+import { NewCustomPlayerScreen } from '../screens/NewCustomPlayer';
+import { PaywallScreen } from '../screens/Paywall';
+import { PlayerPickerScreen } from '../screens/PlayerPicker';
+import { SettingsScreen } from '../screens/Settings';
+import { SquadEditorScreen } from '../screens/SquadEditor';
+import { SquadsScreen } from '../screens/Squads';
+import { useServices } from '../store/StoreProvider';
+import type { RootStackParamList } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const { InterstitialHost } = useServices().adSlot;
+  const { colors, colorScheme, direction } = useTheme();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const isMotionReduced = useReducedMotion();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        <Stack.Screen name="Squads" component={SquadsScreen} />
+        <Stack.Screen name="SquadEditor" component={SquadEditorScreen} />
+        <Stack.Screen name="Bench" component={BenchScreen} />
+        <Stack.Screen name="AutoFill" component={AutoFillScreen} />
+        <Stack.Screen name="AutoFillClubs" component={AutoFillClubsScreen} />
+        <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />
+        <Stack.Screen name="ForeignPlayers" component={ForeignPlayersScreen} />
+        <Stack.Screen name="ImageComposer" component={ImageComposerScreen} />
+        <Stack.Screen name="CompareSquads" component={CompareSquadsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+        {/* These are pushed, not presented: an iOS modal would cover toasts and block sheets. */}
+        <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
+          <Stack.Screen name="PlayerPicker" component={PlayerPickerScreen} />
+          <Stack.Screen name="NewCustomPlayer" component={NewCustomPlayerScreen} />
+          <Stack.Screen name="EditCustomPlayer" component={EditCustomPlayerScreen} />
+          <Stack.Screen name="BadgeEditor" component={BadgeEditorScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+      <InterstitialHost
+        onUpgradePress={() => navigationRef.navigate('Paywall', { reason: 'upgrade' })}
+      />
+    </NavigationContainer>
+  );
+}

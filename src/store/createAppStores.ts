@@ -1,0 +1,76 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
+
+import { createCatalogRepository, type CatalogRepository } from '../api/database/catalogRepository';
+import { createPlayerRepository, type PlayerRepository } from '../api/database/playerRepository';
+import { createSquadRepository, type SquadRepository } from '../api/database/squadRepository';
+import { createWriteQueue } from '../api/database/writeQueue';
+import type { AppServices } from '../services/appServices';
+import { createBadgeActions, type BadgeActions } from './badgeActions';
+import { createExportCounter, type ExportCounter } from './exportCounter';
+import { createPlayerActions, type PlayerActions } from './playerActions';
+import { createPlayerDatabaseStore, type PlayerDatabaseState } from './playerDatabaseStore';
+import { createProStore, selectIsPro, type ProState } from './proStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createSquadsStore, type SquadsState } from './squadsStore';
+
+export interface AppStores {
+  services: AppServices;
+  /** Caches reads of the repositories. Invalidated whenever player rows change. */
+  queryClient: QueryClient;
+  squadRepository: SquadRepository;
+  playerRepository: PlayerRepository;
+  catalogRepository: CatalogRepository;
+  settingsStore: StoreApi<SettingsState>;
+  proStore: StoreApi<ProState>;
+  squadsStore: StoreApi<SquadsState>;
+  playerDatabaseStore: StoreApi<PlayerDatabaseState>;
+  playerActions: PlayerActions;
+  badgeActions: BadgeActions;
+  exportCounter: ExportCounter;
+}
+
+export function createAppStores(services: AppServices): AppStores {
+  const queryClient = new QueryClient({
+    // Queries read local storage, so they neither wait for a network nor gain from a retry.
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const writeQueue = createWriteQueue();
+  const squadRepository = createSquadRepository(services.sqlDatabase);
+  const playerRepository = createPlayerRepository(services.sqlDatabase);
+  const catalogRepository = createCatalogRepository(services.sqlDatabase);
+
+  const proStore = createProStore(services);
+  const getIsPro = (): boolean => selectIsPro(proStore.getState());
+  const squadsStore = createSquadsStore({ services, squadRepository, writeQueue, getIsPro });
+  const playerActions = createPlayerActions({
+    playerRepository,
+    writeQueue,
+    squadsStore,
+    onPlayersChanged: () => void queryClient.invalidateQueries(),
+  });
+
+  return {
+    services,
+    queryClient,
+    squadRepository,
+    playerRepository,
+    catalogRepository,
+    settingsStore: createSettingsStore(services),
+    proStore,
+    squadsStore,
+    playerDatabaseStore: createPlayerDatabaseStore({
+      services,
+      catalogRepository,
+      writeQueue,
+      getIsPro,
+      onActivated: playerActions.applyDatabaseRefresh,
+    }),
+    playerActions,
+    badgeActions: createBadgeActions({ services, squadRepository, writeQueue, squadsStore }),
+    exportCounter: createExportCounter(services, getIsPro),
+  };
+}

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+
+import type { AppServices } from '../services/appServices';
+import { readStoredValue, writeStoredValue } from './storedValue';
+
+export const EXPORT_COUNT_KEY = 'exportCount';
+
+const EXPORTS_PER_INTERSTITIAL = 3;
+const exportCountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+export interface ExportCounter {
+  /** Call it after an export has finished. Shows a free user every third an interstitial. Never rejects. */
+  recordExport: () => Promise<void>;
+}
+
+export function createExportCounter(
+  { keyValueStorage, adSlot }: Pick<AppServices, 'keyValueStorage' | 'adSlot'>,
+  getIsPro: () => boolean,
+): ExportCounter {
+  return {
+    async recordExport() {
+      if (getIsPro()) {
+        return;
+      }
+      try {
+        const exportCount =
+          ((await readStoredValue(keyValueStorage, EXPORT_COUNT_KEY, exportCountSchema)) ?? 0) + 1;
+        await writeStoredValue(keyValueStorage, EXPORT_COUNT_KEY, exportCount);
+        if (exportCount % EXPORTS_PER_INTERSTITIAL === 0) {
+          await adSlot.showInterstitial();
+        }
+      } catch {
+        // A failed count or ad means that no ad is shown. The export itself has succeeded.
+      }
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import type { StoreApi } from 'zustand';
+
+import type { PlayerRepository } from '../api/database/playerRepository';
+import type { WriteQueue } from '../api/database/writeQueue';
+import { createCustomCopy } from '../engine/player/createCustomCopy';
+import { mapHistory } from '../engine/squad/history';
+import { removeMember } from '../engine/squad/memberEdits';
+import { replacePlayers } from '../engine/squad/replacePlayers';
+import { getMembers } from '../engine/squad/selectors';
+import type { Player } from '../types/player';
+import type { SquadEdit, SquadsState } from './squadsStore';
+
+/** Changes to player rows, each of which also updates the squads that are in memory. */
+export interface PlayerActions {
+  /** Inserts or updates. Rejects, changing nothing, when storage fails. */
+  saveCustomPlayer: (player: Player) => Promise<void>;
+  /** Removes the player from every squad. Rejects, changing nothing, when storage fails. */
+  deleteCustomPlayer: (playerId: string) => Promise<void>;
+  /** Must be called from inside the write queue. */
+  applyDatabaseRefresh: () => Promise<void>;
+  /** Never rejects: a squad that fails again stays in unsavedSquadIds. */
+  retryFailedSaves: () => Promise<void>;
+}
+
+interface Dependencies {
+  playerRepository: PlayerRepository;
+  writeQueue: WriteQueue;
+  squadsStore: StoreApi<SquadsState>;
+  onPlayersChanged: () => void;
+}
+
+function mapValues<Value>(
+  record: Readonly<Record<string, Value>>,
+  mapValue: (value: Value) => Value,
+): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
+}
+
+export function createPlayerActions({
+  playerRepository,
+  writeQueue,
+  squadsStore,
+  onPlayersChanged,
+}: Dependencies): PlayerActions {
+  function updateLoadedSquads(update: SquadEdit): void {
+    squadsStore.setState(({ squadsById, historiesById }) => ({
+      squadsById: mapValues(squadsById, update),
+      historiesById: mapValues(historiesById, (history) => mapHistory(history, update)),
+    }));
+  }
+
+  /** A member whom no stored squad held during a refresh has no custom copy yet, and gets one. */
+  async function reloadMemberPlayers(): Promise<void> {
+    const members = Object.values(squadsStore.getState().squadsById).flatMap(getMembers);
+    const playersByOldId = await playerRepository.resolvePlayers([
+      ...new Set(members.map(({ player }) => player.id)),
+    ]);
+    for (const { player } of members) {
+      if (!playersByOldId.has(player.id)) {
+        const customPlayer = player.source === 'db' ? createCustomCopy(player) : player;
+        await playerRepository.saveCustomPlayer(customPlayer);
+        playersByOldId.set(player.id, customPlayer);
+      }
+    }
+    updateLoadedSquads((squad) => replacePlayers(squad, playersByOldId));
+  }
+
+  return {
+    saveCustomPlayer: (player) =>
+      writeQueue.enqueue(async () => {
+        await playerRepository.saveCustomPlayer(player);
+        updateLoadedSquads((squad) => replacePlayers(squad, new Map([[player.id, player]])));
+        onPlayersChanged();
+      }),
+
+    deleteCustomPlayer: (playerId) =>
+      writeQueue.enqueue(async () => {
+        await playerRepository.deleteCustomPlayer(playerId);
+        squadsStore.setState({ historiesById: {} });
+        updateLoadedSquads((squad) =>
+          playerId in squad.membersById ? removeMember(squad, playerId) : squad,
+        );
+        onPlayersChanged();
+      }),
+
+    async applyDatabaseRefresh() {
+      try {
+        await reloadMemberPlayers();
+      } finally {
+        squadsStore.setState({ historiesById: {} });
+        onPlayersChanged();
+      }
+    },
+
+    async retryFailedSaves() {
+      const { unsavedSquadIds, saveSquad } = squadsStore.getState();
+      if (unsavedSquadIds.length > 0) {
+        // A save also fails when a refresh removed a member's player. If the reload fails, the
+        // saves below report it.
+        await writeQueue.enqueue(reloadMemberPlayers).catch(() => undefined);
+        await Promise.all(unsavedSquadIds.map(saveSquad));
+      }
+    },
+  };
+}

@@ -1,0 +1,217 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { SquadRepository } from '../api/database/squadRepository';
+import type { WriteQueue } from '../api/database/writeQueue';
+import { canCreateSquad } from '../engine/entitlement/squadLimit';
+import {
+  createSquad,
+  duplicateSquad,
+  type NewSquadOptions,
+  type SquadIdentity,
+} from '../engine/squad/createSquad';
+import {
+  EMPTY_HISTORY,
+  recordEdit,
+  redoEdit,
+  undoEdit,
+  type HistoryStep,
+  type SquadHistory,
+} from '../engine/squad/history';
+import type { AppServices } from '../services/appServices';
+import type { Squad, SquadSummary } from '../types/squad';
+
+/** One screenful of cards. Launch loads no more, however many squads exist. */
+export const SQUAD_PAGE_SIZE = 4;
+
+export type SquadEdit = (squad: Squad) => Squad;
+
+export interface SquadsState {
+  /** Every squad, oldest first. */
+  summaries: readonly SquadSummary[];
+  /** The squads that have been loaded. */
+  squadsById: Readonly<Record<string, Squad>>;
+  historiesById: Readonly<Record<string, SquadHistory>>;
+  /** Squads whose latest write failed. Their edits exist only in memory. */
+  unsavedSquadIds: readonly string[];
+  loadSquadList: () => Promise<void>;
+  /** Loads those of squadIds that are not in squadsById yet. */
+  loadSquads: (squadIds: readonly string[]) => Promise<void>;
+  /** Returns the new squad's id, or null at the free limit. */
+  addSquad: (options: Pick<NewSquadOptions, 'name' | 'formationId' | 'language'>) => string | null;
+  /** Returns the duplicate's id, or null at the free limit. */
+  addDuplicate: (squadId: string, name: string) => string | null;
+  /** Rejects, and keeps the squad, when storage fails. */
+  deleteSquad: (squadId: string) => Promise<void>;
+  /** Shows the edit at once, records it for undo and queues the write. */
+  editSquad: (squadId: string, edit: SquadEdit) => void;
+  undo: (squadId: string) => void;
+  redo: (squadId: string) => void;
+  /** Never rejects: a failure is listed in unsavedSquadIds. */
+  saveSquad: (squadId: string) => Promise<void>;
+}
+
+interface Dependencies {
+  services: Pick<AppServices, 'clock' | 'createId'>;
+  squadRepository: SquadRepository;
+  writeQueue: WriteQueue;
+  getIsPro: () => boolean;
+}
+
+export function selectSquad(state: SquadsState, squadId: string): Squad {
+  const squad = state.squadsById[squadId];
+  if (!squad) {
+    throw new RangeError(`squadId must name a loaded squad, received "${squadId}"`);
+  }
+  return squad;
+}
+
+export function selectHistory(state: SquadsState, squadId: string): SquadHistory {
+  return state.historiesById[squadId] ?? EMPTY_HISTORY;
+}
+
+function omitKey<Value>(
+  record: Readonly<Record<string, Value>>,
+  omittedKey: string,
+): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => key !== omittedKey));
+}
+
+export function createSquadsStore({
+  services: { clock, createId },
+  squadRepository,
+  writeQueue,
+  getIsPro,
+}: Dependencies): StoreApi<SquadsState> {
+  /** A write stores the squad as it is when the write starts, so one queued write is enough. */
+  const queuedSquadIds = new Set<string>();
+
+  return createStore<SquadsState>((set, get) => {
+    function setIsUnsaved(squadId: string, isUnsaved: boolean): void {
+      const { unsavedSquadIds } = get();
+      if (unsavedSquadIds.includes(squadId) !== isUnsaved) {
+        set({
+          unsavedSquadIds: isUnsaved
+            ? [...unsavedSquadIds, squadId]
+            : unsavedSquadIds.filter((id) => id !== squadId),
+        });
+      }
+    }
+
+    function insertSquad(
+      buildSquad: (identity: Omit<SquadIdentity, 'name'>) => Squad,
+    ): string | null {
+      const { summaries, squadsById } = get();
+      if (!canCreateSquad(getIsPro(), summaries.length)) {
+        return null;
+      }
+      const squad = buildSquad({ id: createId(), createdAt: clock.getNow().toISOString() });
+      set({
+        summaries: [...summaries, { id: squad.id, name: squad.name }],
+        squadsById: { ...squadsById, [squad.id]: squad },
+      });
+      void get().saveSquad(squad.id);
+      return squad.id;
+    }
+
+    function applyStep(
+      squadId: string,
+      getStep: (history: SquadHistory, squad: Squad) => HistoryStep,
+    ): void {
+      const state = get();
+      const previousSquad = selectSquad(state, squadId);
+      const { squad, history } = getStep(selectHistory(state, squadId), previousSquad);
+      if (squad === previousSquad) {
+        return;
+      }
+      set({
+        squadsById: {
+          ...state.squadsById,
+          [squadId]: { ...squad, updatedAt: clock.getNow().toISOString() },
+        },
+        historiesById: { ...state.historiesById, [squadId]: history },
+        summaries:
+          squad.name === previousSquad.name
+            ? state.summaries
+            : state.summaries.map((summary) =>
+                summary.id === squadId ? { id: squadId, name: squad.name } : summary,
+              ),
+      });
+      void state.saveSquad(squadId);
+    }
+
+    return {
+      summaries: [],
+      squadsById: {},
+      historiesById: {},
+      unsavedSquadIds: [],
+
+      async loadSquadList() {
+        const summaries = await squadRepository.listSummaries();
+        await get().loadSquads(summaries.slice(0, SQUAD_PAGE_SIZE).map((summary) => summary.id));
+        set({ summaries });
+      },
+
+      loadSquads: (squadIds) =>
+        writeQueue.enqueue(async () => {
+          const missingIds = squadIds.filter((squadId) => !(squadId in get().squadsById));
+          if (missingIds.length > 0) {
+            const squads = await squadRepository.loadSquads(missingIds);
+            set(({ squadsById }) => ({
+              squadsById: {
+                ...squadsById,
+                ...Object.fromEntries(squads.map((squad) => [squad.id, squad])),
+              },
+            }));
+          }
+        }),
+
+      addSquad: (options) =>
+        insertSquad((identity) =>
+          createSquad({ ...options, ...identity, kitIndex: get().summaries.length }),
+        ),
+
+      addDuplicate: (squadId, name) =>
+        insertSquad((identity) =>
+          duplicateSquad(selectSquad(get(), squadId), { ...identity, name }),
+        ),
+
+      deleteSquad: (squadId) =>
+        writeQueue.enqueue(async () => {
+          await squadRepository.deleteSquad(squadId);
+          set(({ summaries, squadsById, historiesById }) => ({
+            summaries: summaries.filter((summary) => summary.id !== squadId),
+            squadsById: omitKey(squadsById, squadId),
+            historiesById: omitKey(historiesById, squadId),
+          }));
+          setIsUnsaved(squadId, false);
+        }),
+
+      editSquad: (squadId, edit) =>
+        applyStep(squadId, (history, previousSquad) => {
+          const squad = edit(previousSquad);
+          return { squad, history: recordEdit(history, previousSquad, squad) };
+        }),
+
+      undo: (squadId) => applyStep(squadId, undoEdit),
+
+      redo: (squadId) => applyStep(squadId, redoEdit),
+
+      async saveSquad(squadId) {
+        if (queuedSquadIds.has(squadId)) {
+          return;
+        }
+        queuedSquadIds.add(squadId);
+        await writeQueue.enqueue(async () => {
+          queuedSquadIds.delete(squadId);
+          const squad = get().squadsById[squadId];
+          if (squad) {
+            await squadRepository.saveSquad(squad).then(
+              () => setIsUnsaved(squadId, false),
+              () => setIsUnsaved(squadId, true),
+            );
+          }
+        });
+      },
+    };
+  });
+}

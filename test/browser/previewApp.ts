@@ -1,0 +1,140 @@
+import { readFile } from 'node:fs/promises';
+
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import {
+  FREE_ENTITLEMENT,
+  PRO_ENTITLEMENT,
+  type FakeBillingSwitches,
+} from '../../dev/fakes/createFakeBilling';
+import type { DeviceSwitches } from '../../dev/fakes/deviceSwitches';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { LanguageCode } from '../../src/types/settings';
+import { seedDatabase, type SeedOptions } from '../seedDatabase';
+
+const DRAG_STEP_COUNT = 8;
+
+export interface OpenOptions extends SeedOptions {
+  isPro?: boolean;
+  device?: Partial<DeviceSwitches>;
+  billing?: Partial<FakeBillingSwitches>;
+  /** Replaces the seeded database file. */
+  databaseBytes?: Uint8Array;
+}
+
+async function getCenter(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`locator must be visible: ${locator}`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Runs in the page, and writes where the preview's services read. */
+async function writeBrowserStorage({ databaseBase64, storedValues }) {
+  for (const [key, value] of Object.entries(storedValues)) {
+    localStorage.setItem(key, JSON.stringify(value));
+  }
+  const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
+  const request = indexedDB.open('keyval-store');
+  request.onupgradeneeded = () => request.result.createObjectStore('keyval');
+  await new Promise((resolve) => (request.onsuccess = resolve));
+  const transaction = request.result.transaction('keyval', 'readwrite');
+  transaction.objectStore('keyval').put(bytes, 'database');
+  await new Promise((resolve) => (transaction.oncomplete = resolve));
+  request.result.close();
+}
+
+function createPreviewApp(page: Page, language: LanguageCode, textScale: number) {
+  function getControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+    return page.getByRole(role, { name, exact: true }).last();
+  }
+
+  return {
+    page,
+    /** Translates into the app's language, so that one test can run in all of them. */
+    t: createI18n(language).t,
+    /** The control with this label on the top screen or sheet. */
+    getControl,
+    tapControl: (...query: Parameters<typeof getControl>) => getControl(...query).tap(),
+
+    /** Launches the app on seeded storage. */
+    async open({ isPro, device, billing, databaseBytes, ...seedOptions }: OpenOptions = {}) {
+      const bytes = databaseBytes ?? (await seedDatabase(seedOptions)).exportBytes();
+      await page.route('**/blank', (route) =>
+        route.fulfill({ contentType: 'text/html', body: '' }),
+      );
+      await page.goto('/blank');
+      await page.evaluate(writeBrowserStorage, {
+        databaseBase64: Buffer.from(bytes).toString('base64'),
+        storedValues: {
+          settings: { locale: language },
+          'preview.device': { textScale, ...device },
+          'preview.billing': {
+            entitlement: isPro ? PRO_ENTITLEMENT : FREE_ENTITLEMENT,
+            ...billing,
+          },
+        },
+      });
+      await page.goto('/app.html');
+      await page.getByRole('heading').first().waitFor();
+    },
+
+    setDeviceSwitches: (changes: Partial<DeviceSwitches>) =>
+      page.evaluate((state) => window.previewSwitches.device.setState(state), changes),
+    setBillingSwitches: (changes: Partial<FakeBillingSwitches>) =>
+      page.evaluate((state) => window.previewSwitches.billing.setState(state), changes),
+
+    /** Drags with touch input. beforeRelease runs while the finger is still down. */
+    async dragTo(
+      source: Locator,
+      target: Locator | { x: number; y: number },
+      beforeRelease?: () => Promise<void>,
+    ) {
+      const start = await getCenter(source);
+      const end = 'x' in target ? target : await getCenter(target);
+      const session = await page.context().newCDPSession(page);
+      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+      for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
+        const fraction = stepIndex / DRAG_STEP_COUNT;
+        const point = {
+          x: start.x + (end.x - start.x) * fraction,
+          y: start.y + (end.y - start.y) * fraction,
+        };
+        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+      }
+      await beforeRelease?.();
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await session.detach();
+    },
+
+    /** Taps a button that saves or shares, and returns the image that the preview downloads. */
+    async exportImage(buttonName: string) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        getControl(buttonName).tap(),
+      ]);
+      const bytes = await readFile(await download.path());
+      return { bytes, png: PNG.sync.read(bytes) };
+    },
+  };
+}
+
+export type PreviewApp = ReturnType<typeof createPreviewApp>;
+
+/** `test.use({ language, textScale })` configures the app. Any uncaught error fails the test. */
+export const test = baseTest.extend<{ app: PreviewApp; language: LanguageCode; textScale: number }>(
+  {
+    language: ['en', { option: true }],
+    textScale: [1, { option: true }],
+    app: async ({ page, language, textScale }, use) => {
+      const errors: Error[] = [];
+      page.on('pageerror', (error) => errors.push(error));
+      await use(createPreviewApp(page, language, textScale));
+      expect(errors).toEqual([]);
+    },
+  },
+);
+
+export { expect };

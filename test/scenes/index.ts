@@ -1,0 +1,26 @@
+import { appScenes } from './appScenes';
+import { autoFillScenes } from './autoFillScenes';
+import { badgeScenes } from './badgeScenes';
+import { compareScenes } from './compareScenes';
+import { composerScenes } from './composerScenes';
+import { editorScenes } from './editorScenes';
+import { playersScenes } from './playersScenes';
+import { proScenes } from './proScenes';
+import { quotaScenes } from './quotaScenes';
+import { settingsScenes } from './settingsScenes';
+import { squadsScenes } from './squadsScenes';
+
+/** Every screen, sheet and state of the app. */
+export const SCENES = {
+  ...squadsScenes,
+  ...editorScenes,
+  ...playersScenes,
+  ...autoFillScenes,
+  ...quotaScenes,
+  ...badgeScenes,
+  ...composerScenes,
+  ...compareScenes,
+  ...settingsScenes,
+  ...proScenes,
+  ...appScenes,
+};

@@ -1,0 +1,12 @@
+import type { PreviewApp } from '../browser/previewApp';
+
+export interface SceneContext {
+  app: PreviewApp;
+  /** Reports that a screen, sheet or state is on show, to be photographed or checked. */
+  visitState: (name: string) => Promise<void>;
+  /** Reports an exported PNG. Only the screenshot run calls getBytes. */
+  visitExport: (name: string, getBytes: () => Promise<Buffer>) => Promise<void>;
+}
+
+/** Walks through states of the app. It finds controls through app.t, so it runs in any language. */
+export type Scene = (context: SceneContext) => Promise<void>;

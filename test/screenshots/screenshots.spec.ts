@@ -1,0 +1,43 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
+import type { LanguageCode } from '../../src/types/settings';
+import { test } from '../browser/previewApp';
+import { SCENES } from '../scenes';
+
+/** Longer than the slowest transition. */
+const SETTLE_DELAY_MS = 450;
+
+const VARIANTS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  small: { viewport: { width: 320, height: 568 } },
+  large: { viewport: { width: 430, height: 932 } },
+  'large-text': { textScale: 2 },
+} as const;
+
+const languages = (process.env.LANGUAGES ?? 'en').split(',') as LanguageCode[];
+const variantNames = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+
+for (const language of languages) {
+  for (const variantName of variantNames) {
+    test.describe(`${language} ${variantName}`, () => {
+      test.use({ language, ...VARIANTS[variantName] });
+      const outputDirectory = `screenshots/${language}-${variantName}`;
+
+      for (const [sceneName, runScene] of Object.entries(SCENES)) {
+        test(sceneName, async ({ app }) => {
+          await mkdir(outputDirectory, { recursive: true });
+          await runScene({
+            app,
+            async visitState(name) {
+              await app.page.waitForTimeout(SETTLE_DELAY_MS);
+              await app.page.screenshot({ path: `${outputDirectory}/${name}.png` });
+            },
+            visitExport: async (name, getBytes) =>
+              writeFile(`${outputDirectory}/export-${name}.png`, await getBytes()),
+          });
+        });
+      }
+    });
+  }
+}
