@@ -98,7 +98,7 @@ export const PITCH_STYLES: readonly PitchStyle[] = [
     groundColor: '#369A4C',
     textureColor: '#2B8A41',
     lineOpacity: 0.55,
-    stadium: { skyColor: '#8FD0F2', standColor: '#4A5160', crowdOpacity: 0.95, isNight: false },
+    stadium: { skyColor: '#8FD0F2', standColor: '#39404F', crowdOpacity: 0.7, isNight: false },
   },
   {
     ...WHITE_LINES,
@@ -107,7 +107,7 @@ export const PITCH_STYLES: readonly PitchStyle[] = [
     groundColor: '#1C7A48',
     textureColor: '#166B3E',
     hasVignette: true,
-    stadium: { skyColor: '#0A1230', standColor: '#131A30', crowdOpacity: 0.6, isNight: true },
+    stadium: { skyColor: '#0A1230', standColor: '#131A30', crowdOpacity: 0.5, isNight: true },
   },
   {
     ...WHITE_LINES,

@@ -20,11 +20,17 @@ export function GraphicText({
   lineCount = 1,
   children,
 }: GraphicTextProps): ReactElement {
+  // Keeps accents and descenders inside the text's box when lineHeight is tighter than the font.
+  const bleed = Math.max(0, (fontSize * 1.2 - lineHeight) / 2);
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={lineCount}
-      style={[styles.text, { fontFamily: FONT_FAMILIES[font], fontSize, lineHeight, color }]}
+      style={[
+        styles.text,
+        { fontFamily: FONT_FAMILIES[font], fontSize, lineHeight, color },
+        { paddingVertical: bleed, marginVertical: -bleed },
+      ]}
     >
       {children}
     </Text>

@@ -43,7 +43,10 @@ export const LineupPitch = memo(function LineupPitch({
   const formation = getFormation(squad.formationId);
   const pitchStyle = getPitchStyle(squad.pitchStyleId);
   const hasDetailLine = showAges || showPositions;
-  const hasBackupLine = showBackups && squad.slots.some((slot) => slot.backupPlayerIds.length > 0);
+  const hasBackupLine = useMemo(
+    () => squad.slots.map((slot) => showBackups && slot.backupPlayerIds.length > 0),
+    [squad.slots, showBackups],
+  );
   const layout = useMemo(
     () =>
       layoutMarkers({
@@ -94,6 +97,7 @@ export const LineupPitch = memo(function LineupPitch({
                 isGoalkeeper={role === 'GK'}
                 status={member.status}
                 minFontSize={layout.minFontSize}
+                hasDetailLine={layout.hasDetailLine}
                 detail={formatDetail(member.player, roleLabel)}
                 flagCode={showFlags ? member.player.nationalityCode : null}
               />

@@ -27,8 +27,12 @@ export const PitchLayers = memo(function PitchLayers({
   width,
   height,
   kit,
-}: PitchProps): ReactElement {
+}: PitchProps): ReactElement | null {
   const vignetteId = useSvgId();
+  // A parent has no size until its first layout.
+  if (width <= 0 || height <= 0) {
+    return null;
+  }
   const style = applyKitColors(getPitchStyle(pitchStyleId), kit);
   const projection = createProjection(style, width, height);
   const shortSide = Math.min(width, height);

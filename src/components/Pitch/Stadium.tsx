@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { StadiumStyle } from '../../data/pitchStyles';
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
+import { ensureContrast } from '../../engine/color/contrast';
 import { createRange, getNoise, joinPoints } from '../../engine/pitch/groundPaths';
 import type { Point, Projection } from '../../engine/pitch/projection';
 import type { Kit } from '../../types/badge';
@@ -9,6 +10,8 @@ import { useSvgId } from '../Graphic/useSvgId';
 
 const CROWD_ROW_COUNT = 16;
 const FLOODLIGHT_POSITIONS = [0.09, 0.91];
+/** Dash and gap lengths that suggest words on the boards. */
+const BOARD_LETTERING = [3, 0.6, 1.5, 0.6, 2.2, 4];
 const LAMP_COLOR = '#FFF8D6';
 
 interface StadiumProps {
@@ -23,6 +26,7 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
   const { width, height, projectPoint } = projection;
   const primary = kit?.primary ?? LIGHT_COLORS.error;
   const secondary = kit?.secondary ?? LIGHT_COLORS.highlight;
+  const boardColor = ensureContrast(primary, PAPER, 7);
   const unit = height / 100;
 
   const farLeft = projectPoint(-0.05, -0.045);
@@ -90,13 +94,14 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
         strokeWidth={unit * 0.9}
       />
       <Path d={boardPath} fill="none" stroke={INK} strokeWidth={unit * 2.7} />
-      <Path d={boardPath} fill="none" stroke={primary} strokeWidth={unit * 1.9} />
+      <Path d={boardPath} fill="none" stroke={boardColor} strokeWidth={unit * 1.9} />
       <Path
         d={boardPath}
         fill="none"
-        stroke={secondary}
-        strokeWidth={unit * 1.9}
-        strokeDasharray={[width * 0.09, width * 0.09]}
+        stroke={ensureContrast(secondary, boardColor, 4.5)}
+        strokeOpacity={0.8}
+        strokeWidth={unit * 0.6}
+        strokeDasharray={BOARD_LETTERING.map((length) => length * unit)}
       />
       <Path d={goalPath} fill={PAPER} fillOpacity={0.35} stroke={PAPER} strokeWidth={unit * 0.45} />
       {FLOODLIGHT_POSITIONS.map((position) => {

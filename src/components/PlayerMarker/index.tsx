@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../../design-system';
+import { fitNameLabel } from '../../engine/pitch/fitNameLabel';
 import { DEFAULT_MIN_FONT_SIZE } from '../../engine/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
 import type { NationCode } from '../../types/player';
@@ -29,8 +30,13 @@ interface PlayerMarkerProps extends MarkerProps {
   isGoalkeeper?: boolean;
   status?: MemberStatus;
   detail?: string | null;
+  /** The layout's value. When false, the detail follows the name on its line if it fits. */
+  hasDetailLine?: boolean;
   flagCode?: NationCode | null;
 }
+
+/** The part of the shirt below its number, which a label that needs an extra line may cover. */
+const HEM_RATIO = 0.2;
 
 /** A shirt above its labels, labelWidth wide and at most getMarkerHeight() tall. */
 export const PlayerMarker = memo(function PlayerMarker({
@@ -44,34 +50,42 @@ export const PlayerMarker = memo(function PlayerMarker({
   isGoalkeeper = false,
   status = 'none',
   detail = null,
+  hasDetailLine = true,
   flagCode = null,
   backupName = null,
   backupCount = 1,
   testID,
 }: PlayerMarkerProps): ReactElement {
+  const label = fitNameLabel({
+    name,
+    detail,
+    hasDetailLine,
+    maxWidth: labelWidth,
+    fontSize,
+    minFontSize,
+  });
+  const visibleShirtHeight = shirtSize - label.excessHeight;
+  const size = Math.min(shirtSize, visibleShirtHeight / (1 - HEM_RATIO));
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
   return (
     <DirectionView dir="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
-      <View>
-        <Shirt kit={kit} size={shirtSize} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
+      <View style={{ height: visibleShirtHeight }}>
+        <Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
         {flagCode !== null && (
-          <View style={[styles.accessory, { start: -overhang * 0.85, top: shirtSize * 0.5 }]}>
-            <Flag nationCode={flagCode} width={shirtSize * 0.4} />
+          <View style={[styles.accessory, { start: -overhang * 0.85, top: size * 0.48 }]}>
+            <Flag nationCode={flagCode} width={size * 0.4} />
           </View>
         )}
         {status !== 'none' && (
           <View style={[styles.accessory, { end: -overhang * 0.7 }]}>
-            <StatusIcon status={status} size={shirtSize * 0.42} />
+            <StatusIcon
+              status={status}
+              size={Math.max(size * 0.38, Math.min(fontSize * 1.3, size * 0.55))}
+            />
           </View>
         )}
       </View>
-      <NameLabel
-        name={name}
-        detail={detail}
-        maxWidth={labelWidth}
-        fontSize={fontSize}
-        minFontSize={minFontSize}
-      />
+      <NameLabel label={label} detail={detail} maxWidth={labelWidth} fontSize={fontSize} />
       {backupName !== null && (
         <BackupLabel
           name={backupName}

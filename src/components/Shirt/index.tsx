@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
-import { INK } from '../../design-system';
+import { INK, PAPER } from '../../design-system';
+import { getRelativeLuminance } from '../../engine/color/contrast';
 import { getGoalkeeperKit } from '../../engine/color/goalkeeperKit';
 import { getKitNumberColors } from '../../engine/color/kitNumberColors';
 import { fitFontSize } from '../../engine/text/fitText';
@@ -12,11 +13,14 @@ import { PATTERN_PATHS } from '../Graphic/patternPaths';
 import { useSvgId } from '../Graphic/useSvgId';
 
 const OUTLINE_PATH =
-  'M36 6Q50 18 64 6L84 14 97 39 81 47 75 38 76 92Q50 98 24 92L25 38 19 47 3 39 16 14Z';
+  'M36 6Q50 18 64 6L84 14 96.5 39 81 47 75 38 76 92Q50 98 24 92L25 38 19 47 3.5 39 16 14Z';
 const BODY_PATH = 'M36 6Q50 18 64 6L70 8.4 75 38 76 92Q50 98 24 92L25 38 30 8.4Z';
 const SLEEVES_PATH = 'M30 8.4 25 38 19 47 3 39 16 14ZM70 8.4 75 38 81 47 97 39 84 14Z';
 const CUFFS_PATH = 'M3 39 19 47 22.5 41.5 6 33.3ZM97 39 81 47 77.5 41.5 94 33.3Z';
 const COLLAR_PATH = 'M36 6Q50 18 64 6L69 8Q50 28 31 8Z';
+
+/** A darker shirt gets a light keyline, since its ink outline disappears on a dark ground. */
+const MAX_DARK_LUMINANCE = 0.05;
 
 interface ShirtProps {
   kit: Kit;
@@ -36,12 +40,22 @@ export const Shirt = memo(function Shirt({
   const { primary, secondary, kitPattern } = kit;
   const { textColor, panelColor } = getKitNumberColors(kit);
   const hasPlainBody = kitPattern === 'solid' || kitPattern === 'sleeves';
-  const panelWidth = String(kitNumber).length > 1 ? 41 : 29;
+  const panelWidth = String(kitNumber).length > 1 ? 42 : 28;
 
   return (
     <Graphic width={size} height={size}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path d={OUTLINE_PATH} fill={INK} opacity={0.3} transform="translate(3 4)" />
+        {getRelativeLuminance(primary) <= MAX_DARK_LUMINANCE && (
+          <Path
+            d={OUTLINE_PATH}
+            fill="none"
+            stroke={PAPER}
+            strokeOpacity={0.6}
+            strokeWidth={7}
+            strokeLinejoin="round"
+          />
+        )}
         <Path d={OUTLINE_PATH} fill={primary} />
         {!hasPlainBody && (
           <>
@@ -74,7 +88,7 @@ export const Shirt = memo(function Shirt({
           size={size}
           text={String(kitNumber)}
           color={textColor}
-          maxFontSize={size * 0.41}
+          maxFontSize={size * (panelColor === null ? 0.41 : 0.37)}
         />
       )}
     </Graphic>

@@ -4,7 +4,7 @@ import { BLACK, WHITE, ensureContrast } from '../color/contrast';
 import { getColorDistance } from '../color/goalkeeperKit';
 import { mixColors } from '../color/mixColors';
 
-/** A primary color closer than this to white would turn grey when darkened. */
+/** A primary color closer than this to white would turn gray when darkened. */
 const MIN_DISTANCE_FROM_WHITE = 60;
 
 /** Recolors a style that uses kit colors, with a ground dark enough to set the shirts off. */
@@ -18,7 +18,7 @@ export function applyKitColors(style: PitchStyle, kit: Kit | undefined): PitchSt
     : [kit.primary, kit.secondary];
   const darkenedColor = ensureContrast(mixColors(baseColor, BLACK, 0.4), WHITE, 7);
   const groundColor = ensureContrast(darkenedColor, BLACK, 1.4);
-  const lineColor = ensureContrast(accentColor, groundColor, 4.5);
+  const lineColor = ensureContrast(accentColor, groundColor, 7);
   return {
     ...style,
     groundColor,

@@ -2,14 +2,14 @@ export interface AxisConstraints<Item> {
   getTarget: (item: Item) => number;
   /** Called for each pair whose targets differ, with the lower target first. */
   getMinDistance: (lower: Item, upper: Item) => number;
-  min: number;
-  max: number;
+  getMin: (item: Item) => number;
+  getMax: (item: Item) => number;
 }
 
 /** Raises each coordinate just enough to clear those with lower targets, stopping at its limit. */
 function pushUpward<Item>(
   items: readonly Item[],
-  { getTarget, getMinDistance, min, max }: AxisConstraints<Item>,
+  { getTarget, getMinDistance, getMin, getMax }: AxisConstraints<Item>,
 ): Map<Item, number> {
   const ascendingItems = [...items].sort((first, second) => getTarget(first) - getTarget(second));
 
@@ -19,7 +19,7 @@ function pushUpward<Item>(
     const upperLimits = [...limits]
       .filter(([upper]) => getTarget(upper) > getTarget(item))
       .map(([upper, limit]) => limit - getMinDistance(item, upper));
-    limits.set(item, Math.min(max, ...upperLimits));
+    limits.set(item, Math.min(getMax(item), ...upperLimits));
   }
 
   const coordinates = new Map<Item, number>();
@@ -27,7 +27,7 @@ function pushUpward<Item>(
     const lowerLimits = [...coordinates]
       .filter(([lower]) => getTarget(lower) < getTarget(item))
       .map(([lower, coordinate]) => coordinate + getMinDistance(lower, item));
-    coordinates.set(item, Math.min(limit, Math.max(min, getTarget(item), ...lowerLimits)));
+    coordinates.set(item, Math.min(limit, Math.max(getMin(item), getTarget(item), ...lowerLimits)));
   }
   return coordinates;
 }
@@ -35,23 +35,23 @@ function pushUpward<Item>(
 const TOLERANCE = 1e-6;
 
 /**
- * Returns one coordinate per item, near its target and within min and max, that keeps every
+ * Returns one coordinate per item, near its target and within its limits, that keeps every
  * minimum distance. Returns null when there is no such arrangement.
  */
 export function separateCoordinates<Item>(
   items: readonly Item[],
   constraints: AxisConstraints<Item>,
 ): number[] | null {
-  const { getTarget, getMinDistance, min, max } = constraints;
+  const { getTarget, getMinDistance, getMin, getMax } = constraints;
   const raised = pushUpward(items, constraints);
-  if (Math.min(...raised.values()) < min - TOLERANCE) {
+  if ([...raised].some(([item, coordinate]) => coordinate < getMin(item) - TOLERANCE)) {
     return null;
   }
   const mirrored = pushUpward(items, {
     getTarget: (item) => -getTarget(item),
     getMinDistance: (lower, upper) => getMinDistance(upper, lower),
-    min: -max,
-    max: -min,
+    getMin: (item) => -getMax(item),
+    getMax: (item) => -getMin(item),
   });
   // The constraints are linear, so the mean of two solutions is one too, and it has no bias.
   return items.map((item) => ((raised.get(item) ?? 0) - (mirrored.get(item) ?? 0)) / 2);

@@ -15,7 +15,7 @@ export interface FittedText {
 }
 
 /** Text with no break opportunity may shrink to this fraction of minFontSize. */
-const UNBREAKABLE_SHRINK_RATIO = 0.7;
+export const UNBREAKABLE_SHRINK_RATIO = 0.7;
 
 /** Returns the largest font size at which text fits on one line, but not below minFontSize. */
 export function fitFontSize({

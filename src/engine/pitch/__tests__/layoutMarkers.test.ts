@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { FORMATIONS, getFormation } from '../../../data/formations';
+import { PITCH_STYLES, getPitchStyle } from '../../../data/pitchStyles';
+import { findSlotAtPoint } from '../findSlotAtPoint';
+import { layoutMarkers, type MarkerBox, type MarkerLayout } from '../layoutMarkers';
+
+const PARAMETERS = { seed: 1, numRuns: 150 };
+
+const commonOptions = {
+  formation: fc.constantFrom(...FORMATIONS),
+  pitchStyle: fc.constantFrom(...PITCH_STYLES),
+  hasDetailLine: fc.boolean(),
+  hasBackupLine: fc.oneof(fc.boolean(), fc.array(fc.boolean(), { minLength: 11, maxLength: 11 })),
+};
+const layoutOptions = fc.oneof(
+  fc.record({
+    ...commonOptions,
+    width: fc.integer({ min: 130, max: 398 }),
+    height: fc.integer({ min: 180, max: 540 }),
+    textScale: fc.constantFrom(1, 1.2, 2),
+  }),
+  fc.record({
+    ...commonOptions,
+    width: fc.constant(1000),
+    height: fc.integer({ min: 760, max: 1150 }),
+    minFontSize: fc.constant(26),
+  }),
+);
+
+const DEFAULT_OPTIONS = {
+  formation: getFormation('4-3-3'),
+  pitchStyle: getPitchStyle('stripes'),
+  width: 358,
+  height: 480,
+};
+
+function doBoxesOverlap(first: MarkerBox, second: MarkerBox) {
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width &&
+    first.top < second.top + second.height &&
+    second.top < first.top + first.height
+  );
+}
+
+function findOverlappingBoxes({ slots }: MarkerLayout) {
+  return slots.filter((box) => slots.some((other) => other !== box && doBoxesOverlap(box, other)));
+}
+
+function layoutEveryFormation(options: {
+  width: number;
+  height: number;
+  minFontSize?: number;
+  hasDetailLine?: boolean;
+}) {
+  return FORMATIONS.flatMap((formation) =>
+    ['stripes', 'stadium'].map((styleId) =>
+      layoutMarkers({
+        ...options,
+        formation,
+        pitchStyle: getPitchStyle(styleId),
+        hasBackupLine: true,
+      }),
+    ),
+  );
+}
+
+describe('layoutMarkers', () => {
+  it('never overlaps two markers', () => {
+    fc.assert(
+      fc.property(layoutOptions, (options) => {
+        expect(findOverlappingBoxes(layoutMarkers(options))).toEqual([]);
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('keeps every marker inside the view', () => {
+    fc.assert(
+      fc.property(layoutOptions, (options) => {
+        const clippedBoxes = layoutMarkers(options).slots.filter(
+          ({ left, top, width, height }) =>
+            left < 0 || top < 0 || left + width > options.width || top + height > options.height,
+        );
+        expect(clippedBoxes).toEqual([]);
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('keeps a slot that is further forward higher on the screen', () => {
+    fc.assert(
+      fc.property(layoutOptions, (options) => {
+        const { slots } = layoutMarkers(options);
+        const ys = options.formation.slots.map(({ y }, index) => ({
+          fieldY: y,
+          viewY: slots[index]?.centerY ?? NaN,
+        }));
+        expect(
+          ys.every((first) =>
+            ys.every((second) => first.fieldY >= second.fieldY || first.viewY < second.viewY),
+          ),
+        ).toBe(true);
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('fits every formation on the smallest phone without overlap', () => {
+    expect(layoutEveryFormation({ width: 296, height: 300 }).flatMap(findOverlappingBoxes)).toEqual(
+      [],
+    );
+  });
+
+  it('keeps names at 10 pt or more on the smallest phone', () => {
+    const fontSizes = layoutEveryFormation({ width: 296, height: 300 }).map(
+      ({ fontSize }) => fontSize,
+    );
+
+    expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(10);
+  });
+
+  it('keeps names at 26 px or more in the shortest export', () => {
+    const layouts = layoutEveryFormation({
+      width: 1000,
+      height: 760,
+      minFontSize: 26,
+      hasDetailLine: true,
+    });
+
+    expect(Math.min(...layouts.map(({ fontSize }) => fontSize))).toBeGreaterThanOrEqual(26);
+  });
+
+  it('caps the text scale at 1.2', () => {
+    expect(layoutMarkers({ ...DEFAULT_OPTIONS, textScale: 2 })).toEqual(
+      layoutMarkers({ ...DEFAULT_OPTIONS, textScale: 1.2 }),
+    );
+  });
+});
+
+describe('findSlotAtPoint', () => {
+  const layout = layoutMarkers(DEFAULT_OPTIONS);
+
+  it('finds each slot at the center of its shirt', () => {
+    fc.assert(
+      fc.property(layoutOptions, (options) => {
+        const randomLayout = layoutMarkers(options);
+        const slotIndexes = randomLayout.slots.map(({ centerX, centerY }) =>
+          findSlotAtPoint(randomLayout, centerX, centerY),
+        );
+        expect(slotIndexes).toEqual([...randomLayout.slots.keys()]);
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('returns null on open ground', () => {
+    expect(findSlotAtPoint(layout, 5, 475)).toBeNull();
+  });
+
+  it('returns null just below the pitch, beside the goalkeeper', () => {
+    expect(findSlotAtPoint(layout, 179, 481)).toBeNull();
+  });
+});

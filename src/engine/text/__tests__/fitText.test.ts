@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { estimateTextWidth } from '../estimateTextWidth';
+import { fitFontSize, fitTextLines } from '../fitText';
+
+const BACK_FIVE_LABEL = {
+  font: 'heading',
+  maxWidth: 52,
+  maxFontSize: 11,
+  minFontSize: 10,
+} as const;
+
+describe('estimateTextWidth', () => {
+  it('measures an accented letter like its base letter', () => {
+    expect(estimateTextWidth('Gündoğan', 'heading', 20)).toBe(
+      estimateTextWidth('Gundogan', 'heading', 20),
+    );
+  });
+
+  it.each(['三笘薫', '손흥민'])('allows at least one em for each character of %s', (text) => {
+    expect(estimateTextWidth(text, 'heading', 20)).toBeGreaterThanOrEqual(60);
+  });
+});
+
+describe('fitFontSize', () => {
+  it('returns a size at which the text fits', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme', maxLength: 40 }), (text) => {
+        const fontSize = fitFontSize({ text, font: 'display', maxWidth: 600, maxFontSize: 90 });
+        expect(estimateTextWidth(text, 'display', fontSize)).toBeLessThan(600.001);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('stops at minFontSize', () => {
+    expect(fitFontSize({ ...BACK_FIVE_LABEL, text: 'Alexander-Arnold' })).toBe(10);
+  });
+});
+
+describe('fitTextLines', () => {
+  it('leaves a short name at full size', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Saka' })).toEqual({
+      lines: ['Saka'],
+      fontSize: 11,
+    });
+  });
+
+  it('wraps a long name after its hyphen', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Alexander-Arnold' }).lines).toEqual([
+      'Alexander-',
+      'Arnold',
+    ]);
+  });
+
+  it('wraps at the space that balances the lines', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Jan van der Heijden' }).lines).toEqual([
+      'Jan van',
+      'der Heijden',
+    ]);
+  });
+
+  it('shrinks a name that cannot wrap below minFontSize', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Papastathopoulos' }).fontSize).toBeLessThan(
+      10,
+    );
+  });
+});
