@@ -13,7 +13,7 @@ import { ACTIVATION_SQL } from './activationSql';
 import { toPlayerRow } from './playerRows';
 import { buildInsertStatements, splitIntoChunks, type TableRow } from './statements';
 
-/** Small enough to build within one frame on Hermes. */
+/** Keeps the time to build one batch near 10 ms on Hermes. */
 const ROWS_PER_BATCH = 500;
 
 const CLEAR_STAGING_TABLES: readonly SqlStatement[] = [
