@@ -12,7 +12,7 @@ interface Connection extends SQLiteDatabase {
 
 /** The library rejects with plain objects. */
 function throwAsError(failure: { message: string }): never {
-  throw new Error(failure.message, { cause: failure });
+  throw new Error(failure.message);
 }
 
 async function openConnection(): Promise<Connection> {
