@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, type FontRole } from '../../design-system';
+import { needsSystemFont } from '../../engine/text/estimateTextWidth';
 
 interface GraphicTextProps {
   font: FontRole;
@@ -28,7 +29,8 @@ export function GraphicText({
       numberOfLines={lineCount}
       style={[
         styles.text,
-        { fontFamily: FONT_FAMILIES[font], fontSize, lineHeight, color },
+        needsSystemFont(String(children)) ? styles.systemFont : { fontFamily: FONT_FAMILIES[font] },
+        { fontSize, lineHeight, color },
         { paddingVertical: bleed, marginVertical: -bleed },
       ]}
     >
@@ -39,4 +41,5 @@ export function GraphicText({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 0, textAlign: 'center', includeFontPadding: false },
+  systemFont: { fontWeight: '700' },
 });

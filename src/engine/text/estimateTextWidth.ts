@@ -31,14 +31,22 @@ const FALLBACK_WIDTHS: readonly { pattern: RegExp; width: number }[] = [
 ];
 const EMOJI_WIDTH = 1300;
 
-function getAdvanceWidth(character: string, font: FontRole): number {
+/** A bold system font's Latin letters and digits are up to 15% wider than Barlow Bold's. */
+const SYSTEM_LATIN_WIDTHS = ADVANCE_WIDTHS.textBold.map((width) => width * 1.15);
+
+/** Whether text has a script that Barlow lacks. */
+export function needsSystemFont(text: string): boolean {
+  return /[\u0370-\u0e7f\u1100-\u11ff\u2e80-\ud7af]/.test(text);
+}
+
+function getAdvanceWidth(character: string, latinWidths: readonly number[]): number {
   const baseCharacter = character.normalize('NFD').replace(COMBINING_MARKS, '').charAt(0);
   if (baseCharacter === '') {
     return 0;
   }
   const codePoint = (ASCII_EQUIVALENTS[baseCharacter] ?? baseCharacter).charCodeAt(0);
   return (
-    ADVANCE_WIDTHS[font][codePoint - FIRST_CODE_POINT] ??
+    latinWidths[codePoint - FIRST_CODE_POINT] ??
     FALLBACK_WIDTHS.find(({ pattern }) => pattern.test(baseCharacter))?.width ??
     EMOJI_WIDTH
   );
@@ -49,8 +57,9 @@ const SAFETY_FACTOR = 1.03;
 
 /** Returns the width of one line of text, in the unit of fontSize, erring on the wide side. */
 export function estimateTextWidth(text: string, font: FontRole, fontSize: number): number {
+  const latinWidths = needsSystemFont(text) ? SYSTEM_LATIN_WIDTHS : ADVANCE_WIDTHS[font];
   const units = Array.from(text).reduce(
-    (sum, character) => sum + getAdvanceWidth(character, font),
+    (sum, character) => sum + getAdvanceWidth(character, latinWidths),
     0,
   );
   return (units / UNITS_PER_EM) * fontSize * SAFETY_FACTOR;
