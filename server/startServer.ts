@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { createServer } from './http/createServer';
 import { readServerConfig } from './http/readServerConfig';
 import { runCommand } from './runCommand';
@@ -7,19 +8,26 @@ import { readCurrentVersion } from './snapshotFiles';
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
+async function stopServer(server: FastifyInstance): Promise<void> {
+  server.log.info('Shutting down after the running requests');
+  // close() ends only the connections that are idle now, not those that finish a download later.
+  const intervalId = setInterval(
+    () => server.server.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  );
+  const timeoutId = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await server.close();
+  clearInterval(intervalId);
+  clearTimeout(timeoutId);
+}
+
 async function startServer(): Promise<void> {
   const { host, port, ...options } = readServerConfig(process.env);
   const server = createServer({ ...options, logger: true });
 
-  function stopServer(signal: NodeJS.Signals): void {
-    server.log.info({ signal }, 'Shutting down after the running requests');
-    // close() ends only the connections that are idle now, not those that finish a download later.
-    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
-    setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-    runCommand(() => server.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => runCommand(() => stopServer(server)));
   }
-  process.once('SIGINT', stopServer);
-  process.once('SIGTERM', stopServer);
 
   if ((await readCurrentVersion(options.snapshotDirectory)) === null) {
     const { snapshotDirectory } = options;

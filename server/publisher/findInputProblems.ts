@@ -26,25 +26,30 @@ const TABLE_NAMES = ['competitions', 'clubs', 'players', 'rates'] as const;
 
 /** Lists the problems of all files, at most one for each cell. */
 export function findInputProblems(tables: InputTables, draft: ReferenceTables): InputProblem[] {
-  const isComplete = TABLE_NAMES.every((tableName) => tables[tableName].isComplete);
-  const hasPlayers = tables.players.rows.length > 0;
+  const hasEveryTable = TABLE_NAMES.every(
+    (tableName) => tables[tableName].isComplete && tables[tableName].rows.length > 0,
+  );
   const rowProblems = [
     ...TABLE_NAMES.flatMap((tableName) => findSchemaProblems(tableName, draft[tableName])),
     ...findSeasonProblems(tables),
     ...findFreeAgentProblems(tables),
-    ...(isComplete && hasPlayers ? findReferenceProblems(draft) : []),
+    // Every reference to an unreadable table would be reported, hiding the cause.
+    ...(hasEveryTable ? findReferenceProblems(draft) : []),
   ];
-  const problems = [
+  return keepFirstProblemPerCell([
     ...TABLE_NAMES.flatMap((tableName) => tables[tableName].problems),
+    ...findEmptyTableProblems(tables),
     ...rowProblems.map((problem) => locateProblem(tables[problem.table], problem)),
-  ];
-  for (const tableName of ['competitions', 'players'] as const) {
-    if (tables[tableName].isComplete && tables[tableName].rows.length === 0) {
-      const filePath = tableName === 'players' ? `${PLAYERS_DIRECTORY}/*.csv` : 'competitions.csv';
-      problems.push({ filePath, message: 'must have at least one row' });
-    }
-  }
-  return keepFirstProblemPerCell(problems);
+  ]);
+}
+
+function findEmptyTableProblems(tables: InputTables): InputProblem[] {
+  return TABLE_NAMES.filter(
+    (tableName) => tables[tableName].isComplete && tables[tableName].rows.length === 0,
+  ).map((tableName) => ({
+    filePath: tableName === 'players' ? `${PLAYERS_DIRECTORY}/*.csv` : `${tableName}.csv`,
+    message: 'must have at least one row',
+  }));
 }
 
 function findSchemaProblems(table: TableName, rows: readonly unknown[]): RowProblem[] {
@@ -81,7 +86,10 @@ function locateProblem(table: Table<Record<string, unknown>>, problem: RowProble
   if (!row || !column) {
     throw new RangeError(`${problem.table}[${problem.rowIndex}].${problem.field} has no cell`);
   }
-  return createCellProblem(row, column.name, problem.message);
+  const firstRow =
+    problem.firstRowIndex === undefined ? undefined : table.rows[problem.firstRowIndex];
+  const suffix = firstRow ? `; it is also in ${firstRow.filePath}, row ${firstRow.rowNumber}` : '';
+  return createCellProblem(row, column.name, problem.message + suffix);
 }
 
 function keepFirstProblemPerCell(problems: readonly InputProblem[]): InputProblem[] {

@@ -2,14 +2,14 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { KIT_PATTERNS } from '../../src/types/badge';
 import { createDateParser } from './csv/createDateParser';
-import { createNumberParser } from './csv/createNumberParser';
+import { createNumberParser, parseEuroCents } from './csv/createNumberParser';
 import { type Column, type Columns, readTable, type Table } from './csv/readTable';
 
 export const PLAYERS_DIRECTORY = 'players';
 
 /** Spreadsheets and macOS leave lock and metadata files that start with "~" or ".". */
 const PLAYER_FILE_PATTERN = /^[^.~].*\.csv$/i;
-const UNKNOWN_VALUE_PATTERN = /^(|[-–—?]|#?n\/a|na|null|none|unknown)$/i;
+const UNKNOWN_VALUE_PATTERN = /^(|[-–—?]|#?n\/a|nan?|null|none|unknown)$/i;
 
 function defineColumn<Value>(name: string, parseCell: (cell: string) => Value): Column<Value> {
   return { name, createParser: () => parseCell };
@@ -27,6 +27,10 @@ function defineNullableColumn<Value>(
       return (cell) => (isKnown(cell) ? parseCell(cell) : null);
     },
   };
+}
+
+function parseId(cell: string): string {
+  return cell.toLowerCase();
 }
 
 function parseCode(cell: string): string {
@@ -51,22 +55,17 @@ function parseAliases(cell: string): string[] {
   return cell.split(/ ?\| ?/).filter(Boolean);
 }
 
-function createCentsParser(columnCells: readonly string[]): (cell: string) => number {
-  const parseEuros = createNumberParser(columnCells);
-  return (cell) => Math.round(parseEuros(cell) * 100);
-}
-
 const COMPETITION_COLUMNS = {
-  id: defineColumn('id', String),
+  id: defineColumn('id', parseId),
   name: defineColumn('name', String),
   countryCode: defineColumn('country', parseCode),
   season: defineColumn('season', parseSeason),
 };
 
 const CLUB_COLUMNS = {
-  id: defineColumn('id', String),
+  id: defineColumn('id', parseId),
   name: defineColumn('name', String),
-  competitionId: defineColumn('competition_id', String),
+  competitionId: defineColumn('competition_id', parseId),
   countryCode: defineColumn('country', parseCode),
   formationId: defineNullableColumn('formation', () => parseFormationId),
   initials: defineColumn('initials', String),
@@ -77,15 +76,15 @@ const CLUB_COLUMNS = {
 };
 
 const PLAYER_COLUMNS = {
-  id: defineColumn('id', String),
+  id: defineColumn('id', parseId),
   name: defineColumn('name', String),
   shortName: defineColumn('short_name', String),
-  clubId: defineNullableColumn('club_id', () => String),
+  clubId: defineNullableColumn('club_id', () => parseId),
   position: defineColumn('position', parseCode),
   nationalityCode: defineColumn('nationality', parseCode),
   birthDate: defineNullableColumn('birth_date', createDateParser),
   heightCm: defineNullableColumn('height_cm', createNumberParser),
-  marketValue: defineNullableColumn('market_value_eur', createCentsParser),
+  marketValue: defineNullableColumn('market_value_eur', () => parseEuroCents),
   kitNumber: defineNullableColumn('kit_number', createNumberParser),
   slotRole: defineNullableColumn('lineup_role', () => parseCode),
 };

@@ -2,54 +2,73 @@ import { CellError } from './cellError';
 
 type DecimalSeparator = '.' | ',';
 
-const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
-const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  '.': /^[+-]?(\d+|[1-9]\d{0,2}([, '’]\d{3})+|[1-9]\d?(,\d{2})+,\d{3}|(?=\.))(\.\d+)?(e[+-]?\d+)?$/i,
-  ',': /^[+-]?(\d+|[1-9]\d{0,2}([. '’]\d{3})+|(?=,))(,\d+)?(e[+-]?\d+)?$/i,
-};
-
-function parseWithSeparator(cell: string, separator: DecimalSeparator): number | null {
-  const text = cell.replace(/^(€|EUR) ?| ?(€|EUR)$/, '');
-  if (!NUMBER_PATTERNS[separator].test(text)) {
-    return null;
-  }
-  const parts = text.split(separator).map((part) => part.replace(/[., '’]/g, ''));
-  return Number(parts.join('.'));
+interface Reading {
+  decimalSeparator: DecimalSeparator;
+  value: number;
 }
 
-function findPossibleSeparators(cell: string): DecimalSeparator[] {
-  return DECIMAL_SEPARATORS.filter((separator) => parseWithSeparator(cell, separator) !== null);
+const UNIT_PATTERN = /^(€|EUR) ?| ?(€|EUR|cm)$/;
+const UNGROUPED_THOUSANDS_PATTERN = /^\d{4}/;
+const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^[+-]?(\d+|[1-9]\d{0,2}([, ']\d{3})+|[1-9]\d?(,\d\d)+,\d{3}|(?=\.))(\.\d+)?(e[+-]?\d+)?$/i,
+  ',': /^[+-]?(\d+|[1-9]\d{0,2}([. ']\d{3})+|(?=,))(,\d+)?(e[+-]?\d+)?$/i,
+};
+
+function listReadings(cell: string): Reading[] {
+  const text = cell.replace(UNIT_PATTERN, '');
+  return DECIMAL_SEPARATORS.filter((separator) => NUMBER_PATTERNS[separator].test(text)).map(
+    (decimalSeparator) => {
+      const parts = text.split(decimalSeparator).map((part) => part.replace(/[., ']/g, ''));
+      return { decimalSeparator, value: Number(parts.join('.')) };
+    },
+  );
+}
+
+/** Lists the separators of the cells that have only one reading. */
+function listUsedSeparators(columnCells: readonly string[]): DecimalSeparator[] {
+  const separators = columnCells
+    .map(listReadings)
+    .flatMap((readings) => (readings.length === 1 ? readings : []))
+    .map(({ decimalSeparator }) => decimalSeparator);
+  return [...new Set(separators)];
+}
+
+function requireReadings(cell: string): Reading[] {
+  const readings = listReadings(cell);
+  if (readings.length === 0) {
+    throw new CellError('must be a number');
+  }
+  return readings;
 }
 
 /**
- * Accepts decimal points or commas and any digit grouping. A value such as 1,234 has two readings,
- * so it is accepted only when the column's other cells agree on one decimal separator.
+ * Accepts decimal points or commas and digit grouping. A value such as 1,234 has two readings,
+ * so it is accepted only when exactly one of them is consistent with the rest of the column.
  */
 export function createNumberParser(columnCells: readonly string[]): (cell: string) => number {
-  const provenSeparators = new Set(
-    columnCells
-      .map(findPossibleSeparators)
-      .filter((separators) => separators.length === 1)
-      .flat(),
-  );
+  const usedSeparators = listUsedSeparators(columnCells);
+  const allowsGrouping = !columnCells.some((cell) => UNGROUPED_THOUSANDS_PATTERN.test(cell));
 
   return (cell) => {
-    const readings = DECIMAL_SEPARATORS.flatMap((separator) => {
-      const value = parseWithSeparator(cell, separator);
-      return value === null ? [] : [{ separator, value }];
-    });
-    const [first, second] = readings;
-    if (!first) {
-      throw new CellError('must be a number');
-    }
-    if (!second || second.value === first.value) {
-      return first.value;
-    }
-    if (provenSeparators.size !== 1) {
+    const readings = requireReadings(cell);
+    const values = [...new Set(readings.map(({ value }) => value))];
+    const consistentValues = readings
+      .filter(({ decimalSeparator }) => usedSeparators.every((used) => used === decimalSeparator))
+      .filter(({ decimalSeparator }) => allowsGrouping || cell.includes(decimalSeparator))
+      .map(({ value }) => value);
+    const [value, otherValue] = values.length === 1 ? values : consistentValues;
+    if (value === undefined || otherValue !== undefined) {
       throw new CellError(
-        `is ambiguous (${first.value} or ${second.value}); remove the digit grouping or add a decimal digit`,
+        `is ambiguous (${values.join(' or ')}); remove the digit grouping or add a fourth decimal`,
       );
     }
-    return provenSeparators.has(first.separator) ? first.value : second.value;
+    return value;
   };
+}
+
+/** An amount in euros never has three decimals, so 500.000 and 500,000 are both grouped digits. */
+export function parseEuroCents(cell: string): number {
+  const euros = Math.max(...requireReadings(cell).map(({ value }) => value));
+  return Math.round(euros * 100);
 }

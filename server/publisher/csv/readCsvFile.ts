@@ -39,7 +39,8 @@ export function readCsvFile(
     return { rows: null, problems: [{ filePath, message: `not found in ${inputDirectory}` }] };
   }
   const text = new TextDecoder().decode(readFileSync(absolutePath)).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) {
+  if (text.startsWith(REPLACEMENT_CHARACTER)) {
+    // The byte-order mark of UTF-16, in which no cell is readable.
     return { rows: null, problems: [{ filePath, rowNumber: 1, message: ENCODING_MESSAGE }] };
   }
 
@@ -58,6 +59,7 @@ export function readCsvFile(
   }
 
   const rows: CsvRow[] = [];
+  const columnCount = header.columnKeys.findLastIndex(Boolean) + 1;
   const cellIndexesByColumn = columns.map(
     (column) => [column, header.columnKeys.indexOf(toColumnKey(column))] as const,
   );
@@ -67,8 +69,8 @@ export function readCsvFile(
       return;
     }
     const rowNumber = rowIndex + 1;
-    if (cells.slice(header.columnKeys.length).some(Boolean)) {
-      const message = `has ${cells.length} cells but the header has ${header.columnKeys.length}; quote values that contain "${header.delimiter}"`;
+    if (cells.slice(columnCount).some(Boolean)) {
+      const message = `has ${cells.length} cells but the header has ${columnCount}; quote values that contain "${header.delimiter}"`;
       problems.push({ filePath, rowNumber, message });
     }
     const cellsByColumn = new Map(
@@ -109,9 +111,15 @@ function findHeaderProblems(
 
 /** "Short Name", "shortName" and "short_name" are the same column. */
 function toColumnKey(heading: string): string {
-  return heading.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+/** Spreadsheets autocorrect an apostrophe to a typographic one; pasted text has invisible spaces. */
 function normalizeCell(cell: string): string {
-  return cell.normalize('NFC').replaceAll('\u200B', '').replace(/\s+/g, ' ').trim();
+  return cell
+    .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replaceAll('\u200B', '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }

@@ -53,6 +53,9 @@ export function readTable<Fields>(
       if (getCell(row).includes(REPLACEMENT_CHARACTER)) {
         problems.push(createCellProblem(row, column.name, ENCODING_MESSAGE));
       }
+      if (/\p{Cc}/u.test(getCell(row))) {
+        problems.push(createCellProblem(row, column.name, 'must not contain control characters'));
+      }
       try {
         return parseCell(getCell(row));
       } catch (error) {

@@ -20,6 +20,8 @@ export interface RowProblem {
   rowIndex: number;
   field: string;
   message: string;
+  /** For a duplicate key, the row that had it first. */
+  firstRowIndex?: number;
 }
 
 /** Finds duplicate keys, references to missing rows and line-ups that don't fit their formation. */
@@ -33,10 +35,11 @@ export function findReferenceProblems(tables: ReferenceTables): RowProblem[] {
   ): Map<string, number> {
     const rowIndexesByKey = new Map<string, number>();
     rows.forEach((row, rowIndex) => {
-      if (rowIndexesByKey.has(row[field])) {
-        problems.push({ table, rowIndex, field, message: 'must be unique' });
-      } else {
+      const firstRowIndex = rowIndexesByKey.get(row[field]);
+      if (firstRowIndex === undefined) {
         rowIndexesByKey.set(row[field], rowIndex);
+      } else {
+        problems.push({ table, rowIndex, field, message: 'must be unique', firstRowIndex });
       }
     });
     return rowIndexesByKey;

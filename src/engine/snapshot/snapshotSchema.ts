@@ -10,16 +10,17 @@ export const SCHEMA_VERSION = 1;
 export const MAX_SNAPSHOT_BYTES = 20_000_000;
 
 const MAX_TEXT_LENGTH = 64;
-const MAX_MARKET_VALUE_CENTS = 1_000_000_000_000;
+const MAX_MARKET_VALUE_EUROS = 10_000_000_000;
 const SLOT_ROLES = [...new Set(FORMATIONS.flatMap(({ slots }) => slots.map(({ role }) => role)))];
 
-function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
+function createIntegerSchema(
+  minimum: number,
+  maximum: number,
+  message = `must be an integer from ${minimum} to ${maximum}`,
+): v.GenericSchema<number> {
   return v.pipe(
     v.number(),
-    v.check(
-      (value) => Number.isInteger(value) && value >= minimum && value <= maximum,
-      `must be an integer from ${minimum} to ${maximum}`,
-    ),
+    v.check((value) => Number.isInteger(value) && value >= minimum && value <= maximum, message),
   );
 }
 
@@ -117,7 +118,13 @@ export const playerSchema = v.object({
   nationalityCode: nationCodeSchema,
   position: v.picklist(POSITIONS, `must be one of ${POSITIONS.join(', ')}`),
   heightCm: v.nullable(createIntegerSchema(120, 230)),
-  marketValue: v.nullable(createIntegerSchema(0, MAX_MARKET_VALUE_CENTS)),
+  marketValue: v.nullable(
+    createIntegerSchema(
+      0,
+      MAX_MARKET_VALUE_EUROS * 100,
+      `must be from 0 to ${MAX_MARKET_VALUE_EUROS} euros, in whole cents`,
+    ),
+  ),
   clubId: v.nullable(v.string()),
   kitNumber: v.nullable(createIntegerSchema(0, 99)),
 });

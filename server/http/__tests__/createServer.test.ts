@@ -1,0 +1,137 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import type { FastifyInstance } from 'fastify';
+import { createTemporaryDirectory, FIXTURE_DIRECTORY } from '../../__tests__/fixtureFiles';
+import { buildSnapshot } from '../../publisher/buildSnapshot';
+import { createSnapshot } from '../../publisher/createSnapshot';
+import { publishSnapshot } from '../../snapshotFiles';
+import { createServer } from '../createServer';
+
+const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
+const secondSnapshot = createSnapshot({ ...snapshot, rates: snapshot.rates.slice(1) });
+const snapshotUrl = `/db/snapshot?version=${snapshot.dbMeta.version}`;
+
+let snapshotDirectory: string;
+let server: FastifyInstance;
+
+beforeEach(async () => {
+  snapshotDirectory = path.join(createTemporaryDirectory(), 'snapshots');
+  server = await createServer({ snapshotDirectory, forceCloseConnections: true });
+});
+
+afterEach(() => server.close());
+
+describe('before the first publish', () => {
+  it('answers /db/version with 503', async () => {
+    expect((await server.inject('/db/version')).statusCode).toBe(503);
+  });
+
+  it('is healthy, with no version', async () => {
+    expect((await server.inject('/health')).json()).toEqual({ status: 'ok', version: null });
+  });
+});
+
+describe('after a publish', () => {
+  beforeEach(() => publishSnapshot(snapshotDirectory, snapshot));
+
+  it('returns the version with the uncompressed size of its snapshot', async () => {
+    const { rawPayload } = await server.inject(snapshotUrl);
+
+    expect((await server.inject('/db/version')).json()).toEqual({
+      version: snapshot.dbMeta.version,
+      sizeBytes: rawPayload.length,
+    });
+  });
+
+  it('returns the snapshot as immutable JSON', async () => {
+    const response = await server.inject(snapshotUrl);
+
+    expect(response.json()).toEqual(snapshot);
+    expect(response.headers).toMatchObject({
+      'content-type': 'application/json; charset=utf-8',
+      'cache-control': 'public, max-age=31536000, immutable',
+      vary: 'accept-encoding',
+    });
+  });
+
+  it('returns the compressed copy to a client that accepts gzip', async () => {
+    const headers = { 'accept-encoding': 'br, gzip' };
+
+    const response = await server.inject({ url: snapshotUrl, headers });
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+    expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(snapshot);
+  });
+
+  it('answers a matching ETag with 304', async () => {
+    const headers = { 'if-none-match': (await server.inject(snapshotUrl)).headers.etag };
+
+    expect((await server.inject({ url: snapshotUrl, headers })).statusCode).toBe(304);
+  });
+
+  it.each(['/db/version', '/db/snapshot?version=unknown'])('forbids caching %s', async (url) => {
+    expect((await server.inject(url)).headers['cache-control']).toBe('no-store');
+  });
+
+  it.each(['0123456789ab', 'current'])(
+    'answers the unknown version %s with 404',
+    async (version) => {
+      expect((await server.inject(`/db/snapshot?version=${version}`)).statusCode).toBe(404);
+    },
+  );
+
+  it.each([
+    '',
+    'version=',
+    'version=a&version=b',
+    'version=../current',
+    'version=..%5Ccurrent',
+    'version=a%00',
+    'version=a%0A',
+    `version=${'a'.repeat(65)}`,
+  ])('answers the query "%s" with 400', async (query) => {
+    expect((await server.inject(`/db/snapshot?${query}`)).statusCode).toBe(400);
+  });
+
+  it('does not serve the directory by file name', async () => {
+    expect((await server.inject('/current.json')).statusCode).toBe(404);
+  });
+
+  it('serves a new version without a restart', async () => {
+    await server.inject('/db/version');
+
+    const expectedVersion = await publishSnapshot(snapshotDirectory, secondSnapshot);
+
+    expect((await server.inject('/db/version')).json()).toEqual(expectedVersion);
+  });
+
+  it('keeps serving an earlier version', async () => {
+    await publishSnapshot(snapshotDirectory, secondSnapshot);
+
+    expect((await server.inject(snapshotUrl)).json()).toEqual(snapshot);
+  });
+
+  it('hides the details of an internal error', async () => {
+    writeFileSync(path.join(snapshotDirectory, 'current.json'), 'corrupt');
+
+    const response = await server.inject('/health');
+
+    expect([response.statusCode, response.json()]).toEqual([500, { message: 'Internal error' }]);
+  });
+
+  it('gives 100 concurrent clients whole snapshots during a publish', async () => {
+    const baseUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+    async function downloadCurrentSnapshot() {
+      const current = (await (await fetch(`${baseUrl}/db/version`)).json()) as { version: string };
+      const text = await (await fetch(`${baseUrl}/db/snapshot?version=${current.version}`)).text();
+      const expected = current.version === snapshot.dbMeta.version ? snapshot : secondSnapshot;
+      return text === JSON.stringify(expected);
+    }
+
+    const downloads = Array.from({ length: 100 }, downloadCurrentSnapshot);
+    await publishSnapshot(snapshotDirectory, secondSnapshot);
+
+    expect(await Promise.all(downloads)).not.toContain(false);
+  });
+});

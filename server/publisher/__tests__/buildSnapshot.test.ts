@@ -1,0 +1,206 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { getFormation } from '../../../src/data/formations';
+import {
+  createInputDirectory,
+  FIXTURE_DIRECTORY,
+  type FileEdits,
+  PLAYERS_FILE,
+} from '../../__tests__/fixtureFiles';
+import { buildSnapshot } from '../buildSnapshot';
+
+const expectedSnapshot = buildSnapshot(FIXTURE_DIRECTORY);
+
+function buildEditedSnapshot(edits: FileEdits) {
+  return buildSnapshot(createInputDirectory(edits));
+}
+
+function replaceInFile(filePath: string, original: string, replacement: string): FileEdits {
+  return { [filePath]: (text) => text.replace(original, replacement) };
+}
+
+function editHeader(text: string, editLine: (line: string) => string) {
+  return text.replace(/^.*/, editLine);
+}
+
+describe('content', () => {
+  it('converts a player row, with the market value in cents', () => {
+    expect(expectedSnapshot.players).toContainEqual({
+      id: 'striker',
+      name: 'Tunde Bello',
+      shortName: 'Bello',
+      birthDate: '1998-12-29',
+      nationalityCode: 'NGA',
+      position: 'FW',
+      heightCm: 186,
+      marketValue: 7_500_000_000,
+      clubId: 'north',
+      kitNumber: 9,
+    });
+  });
+
+  it('keeps empty cells unknown', () => {
+    expect(expectedSnapshot.players.find(({ id }) => id === 'reserve')).toMatchObject({
+      birthDate: null,
+      heightCm: null,
+      marketValue: null,
+      kitNumber: null,
+    });
+  });
+
+  it('orders players by market value, unknown values last', () => {
+    const ids = expectedSnapshot.players.map(({ id }) => id);
+
+    expect([ids[0], ids[1], ids.at(-1)]).toEqual(['striker', 'keeper', 'reserve']);
+  });
+
+  it("orders a line-up like its formation's slots", () => {
+    expect(expectedSnapshot.clubs[0]?.lastLineup.map(({ slotRole }) => slotRole)).toEqual(
+      getFormation('4-3-3').slots.map(({ role }) => role),
+    );
+  });
+
+  it('gives a club without a formation no line-up', () => {
+    expect(expectedSnapshot.clubs[1]).toMatchObject({ formationId: null, lastLineup: [] });
+  });
+
+  it('splits search aliases', () => {
+    expect(expectedSnapshot.clubs.map(({ searchAliases }) => searchAliases)).toEqual([
+      ['Kuzey', 'الشمال'],
+      [],
+    ]);
+  });
+
+  it('changes the version when a value changes', () => {
+    const snapshot = buildEditedSnapshot(replaceInFile('rates.csv', '48.5', '49'));
+
+    expect(snapshot.dbMeta.version).not.toBe(expectedSnapshot.dbMeta.version);
+  });
+});
+
+describe('files saved by a spreadsheet', () => {
+  it.each<[string, (text: string) => string]>([
+    ['semicolons', (text) => text.replaceAll(',', ';')],
+    ['tabs', (text) => text.replaceAll(',', '\t')],
+    ['decimal commas', (text) => text.replaceAll(',', ';').replaceAll('.', ',')],
+    ['a byte-order mark', (text) => `\uFEFF${text}`],
+    ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
+    ['upper-case headings', (text) => editHeader(text, (line) => line.toUpperCase())],
+    ['spaced headings', (text) => editHeader(text, (line) => line.replaceAll('_', ' '))],
+    ['padded cells', (text) => text.replaceAll(',', ' , ')],
+    ['blank rows', (text) => text.replaceAll('\n', '\n\n,,,\n')],
+    ['a title row', (text) => `Squads; season 2025-26\n\n${text}`],
+    ['an extra column', (text) => text.replaceAll('\n', ',notes\n')],
+    ['decomposed accents', (text) => text.normalize('NFD')],
+    ['typographic apostrophes', (text) => text.replaceAll("'", '’')],
+    ['day-first dates', (text) => text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3.$2.$1')],
+    ['a formation taken for a date', (text) => text.replace('4-3-3', '04/03/2003')],
+    ['other letter case in codes', (text) => text.replace('TUR', 'tur').replace('north', 'North')],
+  ])('give the same snapshot with %s', (_description, editText) => {
+    const snapshot = buildEditedSnapshot({
+      'competitions.csv': editText,
+      'clubs.csv': editText,
+      'rates.csv': editText,
+      [PLAYERS_FILE]: editText,
+    });
+
+    expect(snapshot).toEqual(expectedSnapshot);
+  });
+
+  it('give the same snapshot with the player rows in another order', () => {
+    function reverseRows(text: string) {
+      const [header, ...rows] = text.split('\n');
+      return [header, ...rows.reverse()].join('\n');
+    }
+
+    expect(buildEditedSnapshot({ [PLAYERS_FILE]: reverseRows })).toEqual(expectedSnapshot);
+  });
+
+  it('may have a lock file beside them', () => {
+    const inputDirectory = createInputDirectory();
+    writeFileSync(path.join(inputDirectory, 'players', '~$test-league.csv'), 'locked');
+
+    expect(buildSnapshot(inputDirectory)).toEqual(expectedSnapshot);
+  });
+});
+
+describe('invalid input', () => {
+  it.each([
+    ['an ambiguous date', '1996-04-05', '04/05/1996', 'row 2, column birth_date: "04/05/1996" is'],
+    ['an unknown nation', 'NIR', 'GBR', 'row 3, column nationality: "GBR" must be an ISO'],
+    ['an id with a colon', 'reserve,', 'custom:1,', 'row 13, column id: "custom:1" must be'],
+    ['an unsafe id', 'reserve,', 'constructor,', 'row 13, column id: "constructor" must not'],
+    ['an unknown club', 'south,FW', 'west,FW', 'row 14, column club_id: "west" must be the id'],
+    ['a role outside the formation', ',9,ST', ',9,AM', 'row 11, column lineup_role: "AM" must'],
+    ['a role given twice', 'TUR,,,,,', 'TUR,,,,,ST', 'row 13, column lineup_role: "ST" must'],
+    ['a role without a club', 'Bello,north', 'Bello,', 'row 11, column lineup_role: "ST" must'],
+    ['a height in meters', ',191,', ',1.91,', 'row 2, column height_cm: "1.91" must be an'],
+    ['a control character', 'Uğur Çelik', 'U\0', 'row 2, column name: "U\\u0000" must not'],
+    ['an unquoted delimiter', 'Uğur Çelik', 'Çelik, Uğur', 'row 2: has 12 cells'],
+    ['an unclosed quote', 'Uğur Çelik', '"Uğur', 'row 2: Quoted field unterminated'],
+    ['a missing column', 'birth_date', 'born', 'row 1, column birth_date: must appear once'],
+  ])('locates %s', (_description, original, replacement, expectedText) => {
+    expect(() => buildEditedSnapshot(replaceInFile(PLAYERS_FILE, original, replacement))).toThrow(
+      `${PLAYERS_FILE}, ${expectedText}`,
+    );
+  });
+
+  it('names both rows of a duplicate id', () => {
+    expect(() => buildEditedSnapshot(replaceInFile(PLAYERS_FILE, 'reserve,', 'keeper,'))).toThrow(
+      `row 13, column id: "keeper" must be unique; it is also in ${PLAYERS_FILE}, row 2`,
+    );
+  });
+
+  it('names the role that a line-up lacks', () => {
+    expect(() => buildEditedSnapshot(replaceInFile(PLAYERS_FILE, ',9,ST', ',9,'))).toThrow(
+      'clubs.csv, row 2, column formation: "4-3-3" needs a starter at ST',
+    );
+  });
+
+  it('locates text that is not UTF-8', () => {
+    const edits = { 'clubs.csv': (text: string) => Buffer.from(text, 'latin1') };
+
+    expect(() => buildEditedSnapshot(edits)).toThrow(/clubs.csv, row 2, column name: .* UTF-8/);
+  });
+
+  it('reports a UTF-16 file once', () => {
+    const edits = { 'clubs.csv': (text: string) => Buffer.from(`\uFEFF${text}`, 'utf16le') };
+
+    expect(() => buildEditedSnapshot(edits)).toThrow(/^Found 1 .*\nclubs.csv, row 1: is not UTF-8/);
+  });
+
+  it('counts title rows and blank rows in row numbers', () => {
+    const edits = { 'rates.csv': (text: string) => `Rates\n\n${text.replace('48.5', '0')}` };
+
+    expect(() => buildEditedSnapshot(edits)).toThrow('rates.csv, row 6, column units_per_euro');
+  });
+
+  it('rejects competitions of different seasons', () => {
+    const edits = { 'competitions.csv': (text: string) => `${text}other,Other,ENG,2024-25\n` };
+
+    expect(() => buildEditedSnapshot(edits)).toThrow('competitions.csv, row 3, column season');
+  });
+
+  it('rejects a table without rows', () => {
+    expect(() => buildEditedSnapshot({ 'rates.csv': () => 'currency,units_per_euro' })).toThrow(
+      'rates.csv: must have at least one row',
+    );
+  });
+
+  it('reports a missing file without reporting each reference to it', () => {
+    const inputDirectory = createInputDirectory();
+    rmSync(path.join(inputDirectory, 'clubs.csv'));
+
+    expect(() => buildSnapshot(inputDirectory)).toThrow(/^Found 1 .*\nclubs.csv: not found/);
+  });
+
+  it('lists the problems of all files together', () => {
+    const edits = {
+      ...replaceInFile('clubs.csv', 'halves', 'tartan'),
+      ...replaceInFile(PLAYERS_FILE, 'south,FW,HRV', 'west,FW,CRO'),
+      ...replaceInFile('rates.csv', '48.5', 'many'),
+    };
+
+    expect(() => buildEditedSnapshot(edits)).toThrow('Found 4 problem(s)');
+  });
+});

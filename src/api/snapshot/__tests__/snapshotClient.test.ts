@@ -1,0 +1,189 @@
+import { FIXTURE_DIRECTORY } from '../../../../server/__tests__/fixtureFiles';
+import { buildSnapshot } from '../../../../server/publisher/buildSnapshot';
+import { MAX_SNAPSHOT_BYTES } from '../../../engine/snapshot/snapshotSchema';
+import type { FileStorage } from '../../../services/fileStorage';
+import type { HttpClient } from '../../../services/httpClient';
+import { createSnapshotClient } from '../snapshotClient';
+
+const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
+const version = { version: snapshot.dbMeta.version, sizeBytes: 1000 };
+const snapshotResponse = { statusCode: 200, text: JSON.stringify(snapshot) };
+
+function createPendingPromise() {
+  return new Promise<never>(() => undefined);
+}
+
+function setUpClient(downloadTextImplementation?: FileStorage['downloadText']) {
+  const downloadText = jest.fn(
+    downloadTextImplementation ?? (() => Promise.resolve(snapshotResponse)),
+  );
+  const getText = jest.fn<ReturnType<HttpClient['getText']>, [string]>(createPendingPromise);
+  const getFreeBytes = jest.fn(() => Promise.resolve(1e9));
+  const isOffline = jest.fn(() => Promise.resolve(false));
+  const onProgress = jest.fn();
+  const client = createSnapshotClient({
+    backendUrl: 'https://backend.test/',
+    httpClient: { getText },
+    fileStorage: { downloadText, getFreeBytes },
+    networkMonitor: { isOffline },
+  });
+  const download = (changes = {}) =>
+    client.downloadSnapshot({ ...version, ...changes }, onProgress);
+  const getSignal = () => downloadText.mock.calls[0]?.[1].signal;
+  return {
+    client,
+    download,
+    getSignal,
+    downloadText,
+    getText,
+    getFreeBytes,
+    isOffline,
+    onProgress,
+  };
+}
+
+describe('before a request', () => {
+  it('sends nothing when the device is offline', async () => {
+    const { client, getText, isOffline } = setUpClient();
+    isOffline.mockResolvedValue(true);
+
+    await expect(client.fetchVersion()).rejects.toMatchObject({ reason: 'offline' });
+    expect(getText).not.toHaveBeenCalled();
+  });
+
+  it('downloads nothing when the announced size is above the limit', async () => {
+    const { download, downloadText } = setUpClient();
+
+    await expect(download({ sizeBytes: MAX_SNAPSHOT_BYTES + 1 })).rejects.toMatchObject({
+      reason: 'tooLarge',
+    });
+    expect(downloadText).not.toHaveBeenCalled();
+  });
+
+  it('downloads nothing when the install would not fit on the disk', async () => {
+    const { download, downloadText, getFreeBytes } = setUpClient();
+    getFreeBytes.mockResolvedValue(version.sizeBytes * 2);
+
+    await expect(download()).rejects.toMatchObject({ reason: 'storageFull' });
+    expect(downloadText).not.toHaveBeenCalled();
+  });
+});
+
+describe('download', () => {
+  it('requests the given version', async () => {
+    const { download, downloadText } = setUpClient();
+
+    await download();
+
+    expect(downloadText.mock.calls[0]?.[0]).toBe(
+      `https://backend.test/db/snapshot?version=${version.version}`,
+    );
+  });
+
+  it('reports progress as a fraction of sizeBytes, at most 1', async () => {
+    const { download, onProgress } = setUpClient((_url, options) => {
+      [250, 1500].forEach((receivedBytes) => options.onProgress(receivedBytes));
+      return Promise.resolve(snapshotResponse);
+    });
+
+    await download();
+
+    expect(onProgress.mock.calls).toEqual([[0.25], [1], [1]]);
+  });
+
+  it('aborts once the received bytes pass the limit', async () => {
+    const { download, getSignal } = setUpClient((_url, options) => {
+      options.onProgress(MAX_SNAPSHOT_BYTES + 1);
+      return createPendingPromise();
+    });
+
+    await expect(download()).rejects.toMatchObject({ reason: 'tooLarge' });
+    expect(getSignal()?.aborted).toBe(true);
+  });
+
+  it('rejects a body above the limit that arrived without a progress event', async () => {
+    const text = ' '.repeat(MAX_SNAPSHOT_BYTES + 1);
+    const { download } = setUpClient(() => Promise.resolve({ statusCode: 200, text }));
+
+    await expect(download()).rejects.toMatchObject({ reason: 'tooLarge' });
+  });
+
+  it('rejects a body of another version', async () => {
+    await expect(setUpClient().download({ version: 'other' })).rejects.toMatchObject({
+      reason: 'invalidResponse',
+    });
+  });
+
+  it('reports a disk that fills up during the download', async () => {
+    const { download } = setUpClient(() => Promise.reject(new Error('write failed: ENOSPC')));
+
+    await expect(download()).rejects.toMatchObject({ reason: 'storageFull' });
+  });
+
+  it.each([
+    [false, 'invalidResponse'],
+    [true, 'offline'],
+  ])('reports a connection lost in the body with isOffline %p as %s', async (isLost, reason) => {
+    const { download, isOffline } = setUpClient((_url, options) => {
+      options.onProgress(500);
+      return Promise.reject(new Error('unexpected end of stream'));
+    });
+    isOffline.mockResolvedValueOnce(false).mockResolvedValue(isLost);
+
+    await expect(download()).rejects.toMatchObject({ reason });
+  });
+});
+
+describe('timeout', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it('ends a version request that never settles', async () => {
+    const failure = setUpClient()
+      .client.fetchVersion()
+      .catch((error: unknown) => error);
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await failure).toMatchObject({ reason: 'timeout' });
+  });
+
+  it('aborts a download that never settles after 30 s and no earlier', async () => {
+    const { download, getSignal } = setUpClient(createPendingPromise);
+    const failure = download().catch((error: unknown) => error);
+
+    await jest.advanceTimersByTimeAsync(29_999);
+    expect(getSignal()?.aborted).toBe(false);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(getSignal()?.aborted).toBe(true);
+    expect(await failure).toMatchObject({ reason: 'timeout' });
+  });
+
+  it('ignores progress that arrives after it', async () => {
+    const { download, onProgress } = setUpClient((_url, options) => {
+      setTimeout(() => options.onProgress(500), 31_000);
+      return createPendingPromise();
+    });
+    const failure = download().catch((error: unknown) => error);
+
+    await jest.advanceTimersByTimeAsync(31_000);
+    await failure;
+
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  it('is cleared when the request ends', async () => {
+    const { client, getText } = setUpClient();
+    getText.mockResolvedValue({ statusCode: 200, text: JSON.stringify(version) });
+
+    await client.fetchVersion();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
