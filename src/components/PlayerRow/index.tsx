@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Pressable, SPACING, Text, useTheme } from '../../design-system';
+import type { Player } from '../../types/player';
+import { Flag } from '../Flag';
+import { PositionTag } from '../PositionTag';
+
+const FLAG_WIDTH = 30;
+/** Above this text scale, `trailing` moves below the name, which would otherwise have no room. */
+const MAX_INLINE_TEXT_SCALE = 1.4;
+
+interface PlayerRowProps {
+  player: Player;
+  /** Defaults to the player's full name. */
+  title?: string;
+  subtitle?: string;
+  /** Static content. A control belongs beside the row, because controls cannot be nested. */
+  trailing?: ReactNode;
+  /** What a screen reader announces for the whole row. */
+  label: string;
+  onPress?: () => void;
+  isDisabled?: boolean;
+}
+
+/** Has no horizontal padding and no divider of its own. */
+export function PlayerRow({
+  player,
+  title = player.name,
+  subtitle,
+  trailing,
+  label,
+  onPress,
+  isDisabled = false,
+}: PlayerRowProps): ReactElement {
+  const isTrailingInline = useTheme().textScale <= MAX_INLINE_TEXT_SCALE;
+  const content = (
+    <>
+      <Flag nationCode={player.nationalityCode} width={FLAG_WIDTH} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text variant="bodyBold" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <PositionTag position={player.position} />
+        </View>
+        {subtitle ? (
+          <Text variant="caption" color="textSubtle">
+            {subtitle}
+          </Text>
+        ) : null}
+        {!isTrailingInline && trailing ? (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        ) : null}
+      </View>
+      {isTrailingInline && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable label={label} onPress={onPress} disabled={isDisabled} style={styles.row}>
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 60,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  trailing: { maxWidth: '38%', alignItems: 'flex-end' },
+  stackedTrailing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,84 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Flag } from '../../components/Flag';
+import { EmptyState, ListRow, SearchField, SPACING, useTheme } from '../../design-system';
+import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
+import { findNationCodes, getNationName, listNationCodes } from '../../i18n/nationNames';
+import type { NationCode } from '../../types/player';
+import type { LanguageCode } from '../../types/settings';
+import { SearchResultList } from './SearchResultList';
+
+/** Names that start with the text come first, then names that contain it and aliases. */
+function searchNations(
+  nationCodes: readonly NationCode[],
+  text: string,
+  language: LanguageCode,
+): NationCode[] {
+  const phrase = normalizeSearchText(text);
+  const getMatchIndex = (code: NationCode): number =>
+    normalizeSearchText(getNationName(code, language)).indexOf(phrase);
+  return [
+    ...new Set([
+      ...nationCodes.filter((code) => getMatchIndex(code) === 0),
+      ...findNationCodes(text, language),
+      ...nationCodes.filter((code) => getMatchIndex(code) > 0),
+    ]),
+  ];
+}
+
+interface NationListProps {
+  selectedCode: NationCode | null;
+  onSelect: (nationCode: NationCode) => void;
+}
+
+/** Fills a full-height sheet. Until a search is typed, the selected nation is listed first. */
+export function NationList({ selectedCode, onSelect }: NationListProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useTheme();
+  const [searchText, setSearchText] = useState('');
+  const [initialCode] = useState(selectedCode);
+  const sortedCodes = useMemo(() => listNationCodes(language), [language]);
+  const listedCodes =
+    searchText.trim() === ''
+      ? [...new Set([...(initialCode === null ? [] : [initialCode]), ...sortedCodes])]
+      : searchNations(sortedCodes, searchText, language);
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t('players.nations.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {listedCodes.length === 0 ? (
+        <EmptyState
+          icon="flag"
+          title={t('players.nations.noResults')}
+          message={t('players.nations.noResultsMessage')}
+        />
+      ) : (
+        <SearchResultList
+          searchKey={searchText}
+          data={listedCodes}
+          keyExtractor={(code) => code}
+          renderItem={({ item: code }) => (
+            <ListRow
+              title={getNationName(code, language)}
+              leading={<Flag nationCode={code} width={30} />}
+              isSelected={code === selectedCode}
+              onPress={() => onSelect(code)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});
