@@ -1,0 +1,147 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import {
+  Icon,
+  INK,
+  MIN_TOUCH_SIZE,
+  OUTLINE_WIDTH,
+  PAPER,
+  Pressable,
+  RADII,
+  SectionHeader,
+  SPACING,
+  useTheme,
+} from '../../design-system';
+import { pickReadableColor } from '../../engine/color/contrast';
+import type { HexColor } from '../../types/badge';
+import { CustomColorPanel } from './CustomColorPanel';
+import { convertHsvToHex } from './hsvColor';
+
+const SWATCH_SIZE = 38;
+const WEDGE_COUNT = 12;
+const HUE_WEDGES = Array.from({ length: WEDGE_COUNT }, (_, index) => {
+  const getPoint = (step: number): string => {
+    const angle = (step / WEDGE_COUNT) * 2 * Math.PI;
+    return `${2 * Math.sin(angle)} ${-2 * Math.cos(angle)}`;
+  };
+  return {
+    path: `M0 0L${getPoint(index)}L${getPoint(index + 1.05)}Z`,
+    color: convertHsvToHex({ hue: index / WEDGE_COUNT, saturation: 0.85, brightness: 0.95 }),
+  };
+});
+
+export interface Swatch {
+  color: HexColor;
+  label: string;
+  /** Fills the swatch's lower corner. */
+  accentColor?: HexColor;
+}
+
+interface ColorPickerProps {
+  label: string;
+  swatches: readonly Swatch[];
+  value: HexColor;
+  /** Needed when swatches may share a color. -1 marks value as a custom color. */
+  selectedIndex?: number;
+  /** swatchIndex is undefined for a custom color. */
+  onChange: (color: HexColor, swatchIndex?: number) => void;
+}
+
+/** A heading, a row of swatches, and a last swatch that expands into controls for any color. */
+export function ColorPicker({
+  label,
+  swatches,
+  value,
+  selectedIndex = swatches.findIndex((swatch) => swatch.color === value),
+  onChange,
+}: ColorPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const faceStyle = [styles.face, { borderColor: colors.outline }];
+  const checkMark = (
+    <Icon name="check" size={20} strokeWidth={3} tint={pickReadableColor(value, [PAPER, INK])} />
+  );
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.picker}>
+      <SectionHeader title={label} />
+      <View style={styles.row}>
+        {swatches.map((swatch, index) => (
+          <Pressable
+            key={swatch.label}
+            role="radio"
+            label={swatch.label}
+            aria-checked={index === selectedIndex}
+            onPress={() => onChange(swatch.color, index)}
+            style={styles.touchArea}
+          >
+            <View style={[faceStyle, { backgroundColor: swatch.color }]}>
+              {swatch.accentColor !== undefined && (
+                <View style={[styles.accent, { backgroundColor: swatch.accentColor }]} />
+              )}
+              {index === selectedIndex && checkMark}
+            </View>
+          </Pressable>
+        ))}
+        <Pressable
+          label={t('images.colorPicker.anyColor')}
+          aria-expanded={isExpanded}
+          aria-selected={selectedIndex === -1}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.touchArea}
+        >
+          <View style={faceStyle}>
+            <View style={StyleSheet.absoluteFill}>
+              <Svg width="100%" height="100%" viewBox="-1 -1 2 2">
+                {HUE_WEDGES.map(({ path, color }) => (
+                  <Path key={color} d={path} fill={color} />
+                ))}
+              </Svg>
+            </View>
+            {selectedIndex === -1 && (
+              <View style={[styles.customColor, { backgroundColor: value }]}>{checkMark}</View>
+            )}
+          </View>
+        </Pressable>
+      </View>
+      {isExpanded && <CustomColorPanel value={value} onChange={onChange} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: (SWATCH_SIZE - MIN_TOUCH_SIZE) / 2,
+  },
+  touchArea: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  face: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADII.md,
+    overflow: 'hidden',
+  },
+  accent: {
+    position: 'absolute',
+    end: -11,
+    bottom: -11,
+    width: 22,
+    height: 22,
+    transform: [{ rotate: '45deg' }],
+  },
+  customColor: { padding: 2, borderRadius: RADII.sm },
+});
