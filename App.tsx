@@ -23,9 +23,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
                   <ErrorBoundary>
                     <RootNavigator />
                   </ErrorBoundary>
+                  <ToastHost />
                 </SaveFailureFrame>
               </LaunchGate>
-              <ToastHost />
             </OverlayProvider>
           </PreferencesProvider>
         </StoreProvider>

@@ -75,6 +75,7 @@ export function createTestServices(
       clock: { getNow: () => TEST_NOW },
       createId: () => `id-${++idCount}`,
       openAppSettings: fakes.openAppSettings,
+      applyAppearance: jest.fn(),
       // fireEvent(screen.getByTestId('date-picker'), 'change', '2003-01-01') picks a date.
       DatePicker: (props) => <View testID="date-picker" {...props} />,
       GradientBackground: () => null,

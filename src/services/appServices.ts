@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DatePickerProps, GradientBackgroundProps } from '../types/injectedComponents';
+import type { Appearance } from '../types/settings';
 import type { AdSlot } from './adSlot';
 import type { Billing } from './billing';
 import type { DeviceLocale } from './deviceLocale';
@@ -33,6 +34,8 @@ export interface AppServices {
   clock: { getNow: () => Date };
   createId: () => string;
   openAppSettings: () => Promise<void>;
+  /** Makes system controls, such as the date dialog, follow the app's appearance setting. */
+  applyAppearance: (appearance: Appearance) => void;
   /** A hook that returns the system text size as a factor, 1 by default. */
   useTextScale: () => number;
   DatePicker: ComponentType<DatePickerProps>;

@@ -21,7 +21,7 @@ import type { AppServices } from '../services/appServices';
 import type { Squad, SquadSummary } from '../types/squad';
 
 /** One screenful of cards. Launch loads no more, however many squads exist. */
-export const SQUAD_PAGE_SIZE = 4;
+export const PRELOADED_SQUAD_COUNT = 4;
 
 export type SquadEdit = (squad: Squad) => Squad;
 
@@ -147,7 +147,9 @@ export function createSquadsStore({
 
       async loadSquadList() {
         const summaries = await squadRepository.listSummaries();
-        await get().loadSquads(summaries.slice(0, SQUAD_PAGE_SIZE).map((summary) => summary.id));
+        await get().loadSquads(
+          summaries.slice(0, PRELOADED_SQUAD_COUNT).map((summary) => summary.id),
+        );
         set({ summaries });
       },
 

@@ -1,3 +1,34 @@
+import { createTestDatabase } from '../createTestDatabase';
+import { buildSampleSquads } from './sampleSquads';
 import type { Scene } from './scene';
 
-export const appScenes: Record<string, Scene> = {};
+export const appScenes: Record<string, Scene> = {
+  async 'app first download'({ app, visitState }) {
+    await app.open({ hasDatabase: false, device: { isOffline: true } });
+    await visitState('app-offline');
+    await app.page.route('**/db/snapshot*', () => undefined);
+    await app.setDeviceSwitches({ isOffline: false });
+    await app.tapControl(app.t('common.retry'));
+    await visitState('app-downloading');
+  },
+
+  async 'app failed save'({ app, visitState }) {
+    const squads = buildSampleSquads().slice(0, 2);
+    await app.open({ squads, device: { isStorageFull: true } });
+    await app.tapControl(app.t('squads.actionsFor', { name: squads[0].name }));
+    await app.tapControl(app.t('squads.duplicate'));
+    await visitState('app-save-failed');
+  },
+
+  async 'app unreadable database'({ app, visitState }) {
+    await app.open({ databaseBytes: Buffer.from('This file is not a database. '.repeat(100)) });
+    await visitState('app-launch-failed');
+  },
+
+  async 'app newer database'({ app, visitState }) {
+    const { sqlDatabase, exportBytes } = await createTestDatabase();
+    await sqlDatabase.executeBatch([{ sql: 'PRAGMA user_version = 999' }]);
+    await app.open({ databaseBytes: exportBytes() });
+    await visitState('app-newer-database');
+  },
+};

@@ -47,6 +47,10 @@ export async function createBrowserServices(): Promise<
     clock: { getNow: () => new Date() },
     createId: nanoid,
     openAppSettings: () => Promise.resolve(console.info('A phone opens the app settings here')),
+    applyAppearance: (appearance) => {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     DatePicker: BrowserDatePicker,
     GradientBackground: BrowserGradientBackground,
   };

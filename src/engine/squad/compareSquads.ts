@@ -29,6 +29,12 @@ function createValueChange(before: number | null, after: number | null): ValueCh
   return { before, after, difference: before === null || after === null ? null : after - before };
 }
 
+/** Rounded as it is shown, so that the difference matches the two ages beside it. */
+function getRoundedAge(squad: Squad, today: CalendarDate): number | null {
+  const averageAge = getAverageAge(squad, today);
+  return averageAge === null ? null : Math.round(averageAge * 10) / 10;
+}
+
 function subtractMembers(
   members: readonly SquadMember[],
   excludedMembers: readonly SquadMember[],
@@ -52,8 +58,8 @@ export function compareSquads(
     outs: subtractMembers(beforeMembers, afterMembers),
     playerCount: createValueChange(beforeMembers.length, afterMembers.length),
     averageAge: createValueChange(
-      getAverageAge(beforeSquad, today),
-      getAverageAge(afterSquad, today),
+      getRoundedAge(beforeSquad, today),
+      getRoundedAge(afterSquad, today),
     ),
     totalValue: createValueChange(getTotalValue(beforeSquad), getTotalValue(afterSquad)),
     quota: { before: getQuotaSummary(beforeSquad), after: getQuotaSummary(afterSquad) },

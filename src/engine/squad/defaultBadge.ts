@@ -1,5 +1,5 @@
 import { DEFAULT_KITS, FIRST_DEFAULT_KIT } from '../../data/defaultKits';
-import type { Badge } from '../../types/badge';
+import type { Badge, Kit } from '../../types/badge';
 import type { LanguageCode } from '../../types/settings';
 import { splitWords, truncateCodePoints } from '../formatting/text';
 import { toUpperCase } from '../formatting/upperCase';
@@ -17,9 +17,13 @@ export function getInitials(name: string, language: LanguageCode): string {
   return truncateCodePoints(initials, BADGE_INITIALS_MAX_LENGTH) || FALLBACK_INITIALS;
 }
 
+export function getDefaultKit(kitIndex: number): Kit {
+  return DEFAULT_KITS[kitIndex % DEFAULT_KITS.length] ?? FIRST_DEFAULT_KIT;
+}
+
 export function createDefaultBadge(id: string, initials: string, kitIndex: number): Badge {
   return {
-    ...(DEFAULT_KITS[kitIndex % DEFAULT_KITS.length] ?? FIRST_DEFAULT_KIT),
+    ...getDefaultKit(kitIndex),
     id,
     layout: 'shield',
     photoFileName: null,

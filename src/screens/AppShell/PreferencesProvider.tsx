@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 
@@ -10,7 +10,7 @@ import { usePlayerDatabaseStore, useServices, useSettingsStore } from '../../sto
 
 /** Turns the settings into the translations, formatters, theme and layout direction. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
-  const { useTextScale } = useServices();
+  const { useTextScale, applyAppearance } = useServices();
   const textScale = useTextScale();
   const {
     locale: language,
@@ -25,6 +25,8 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactEleme
     () => createFormatters({ language, units, currency, rates }),
     [language, units, currency, rates],
   );
+
+  useEffect(() => applyAppearance(appearance), [applyAppearance, appearance]);
 
   return (
     <I18nextProvider i18n={i18n}>

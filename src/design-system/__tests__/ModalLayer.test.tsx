@@ -1,0 +1,47 @@
+import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { Dialog, OverlayProvider } from '..';
+
+function Dialogs({ visibleTitle }) {
+  return (
+    <OverlayProvider>
+      {['FIRST', 'SECOND'].map((title) => (
+        <Dialog
+          key={title}
+          isVisible={title === visibleTitle}
+          title={title}
+          message={`Opened as ${visibleTitle}`}
+          confirmLabel="Yes"
+          cancelLabel="No"
+          onConfirm={jest.fn()}
+          onCancel={jest.fn()}
+        />
+      ))}
+    </OverlayProvider>
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(['ios', 'android'])('on %s', (platform) => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', platform));
+
+  it('presents the next modal only after the previous one has closed', async () => {
+    render(<Dialogs visibleTitle="FIRST" />);
+
+    screen.rerender(<Dialogs visibleTitle="SECOND" />);
+
+    expect(screen.queryByText('SECOND')).toBeNull();
+    await screen.findByText('SECOND');
+    expect(screen.queryByText('FIRST', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('keeps the last content during the exit transition', () => {
+    render(<Dialogs visibleTitle="FIRST" />);
+
+    screen.rerender(<Dialogs visibleTitle={null} />);
+
+    expect(screen.getByText('Opened as FIRST', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});

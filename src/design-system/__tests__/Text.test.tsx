@@ -1,0 +1,34 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { Text, ThemeProvider } from '..';
+
+function renderText(themeOptions, textProps = {}) {
+  render(
+    <ThemeProvider colorScheme="light" language="en" textScale={1} {...themeOptions}>
+      <Text testID="text" {...textProps}>
+        ilk 11
+      </Text>
+    </ThemeProvider>,
+  );
+  return screen.getByTestId('text');
+}
+
+it('upper-cases a heading by the rules of the language', () => {
+  expect(renderText({ language: 'tr' }, { variant: 'heading' })).toHaveTextContent('İLK 11');
+});
+
+it('follows the system text scale', () => {
+  expect(renderText({ textScale: 2 })).toHaveStyle({ fontSize: 32 });
+});
+
+it('stops scaling at maxScale', () => {
+  expect(renderText({ textScale: 2 }, { maxScale: 1.25 })).toHaveStyle({ fontSize: 20 });
+});
+
+it('uses the system font without letter spacing in Arabic', () => {
+  expect(renderText({ language: 'ar' }, { variant: 'heading' })).toHaveStyle({
+    fontFamily: undefined,
+    fontWeight: '700',
+    letterSpacing: 0,
+  });
+});

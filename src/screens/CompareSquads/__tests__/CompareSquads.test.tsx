@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPlayer, buildSquad } from '../../../../test/builders';
+import { pressControl, renderApp } from '../../../../test/renderApp';
+
+const stayer = buildPlayer({ id: 'stayer' });
+const before = buildSquad({
+  id: 'a',
+  name: 'Before',
+  bench: [stayer, buildPlayer({ id: 'leaver' })],
+});
+const after = buildSquad({
+  id: 'b',
+  name: 'After',
+  bench: [
+    stayer,
+    buildPlayer({ id: 'signing', marketValue: 500_000_000 }),
+    buildPlayer({ id: 'loanee' }),
+  ],
+});
+
+async function openComparison(squads = [before, after]) {
+  await renderApp({ squads, isPro: true });
+  await pressControl('Compare squads');
+}
+
+it('counts who comes in and who goes out', async () => {
+  await openComparison();
+
+  expect(screen.getByText('IN · 2')).toBeVisible();
+  expect(screen.getByText('OUT · 1')).toBeVisible();
+});
+
+it('shows the change in value', async () => {
+  await openComparison();
+
+  expect(screen.getByText('+€5M')).toBeVisible();
+});
+
+it('swaps the sides when one side is set to the squad of the other', async () => {
+  await openComparison();
+
+  await pressControl('From, Before');
+  await pressControl('After', 'radio');
+
+  expect(screen.getByRole('button', { name: 'To, Before' })).toBeVisible();
+});
+
+it('loads a squad that launch did not load', async () => {
+  const emptySquads = Array.from({ length: 30 }, (_, index) =>
+    buildSquad({ id: `empty-${index}`, name: `Empty ${index}` }),
+  );
+  await openComparison([...emptySquads, after]);
+
+  await pressControl('To, Empty 1');
+  await pressControl('After', 'radio');
+
+  expect(await screen.findByText('IN · 3')).toBeVisible();
+});
+
+it('explains that one squad is not enough', async () => {
+  await openComparison([before]);
+
+  expect(screen.getByText(/it takes two squads/i)).toBeVisible();
+});

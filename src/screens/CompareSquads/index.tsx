@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  LoadingState,
+  Screen,
+  SelectField,
+  SPACING,
+} from '../../design-system';
+import { useSquadsStore } from '../../store/StoreProvider';
+import type { SquadSummary } from '../../types/squad';
+import { LoadFailedState } from '../shared/LoadFailedState';
+import { useAppNavigation, useGoBack } from '../shared/navigation';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { useLoadedSquad } from '../shared/useLoadedSquad';
+import { Comparison } from './Comparison';
+
+const SIDES = ['from', 'to'] as const;
+type Side = (typeof SIDES)[number];
+type SquadPair = Record<Side, SquadSummary>;
+
+export function CompareSquadsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const [from, to] = useSquadsStore((state) => state.summaries);
+
+  if (from && to) {
+    return <SquadPairScreen initialPair={{ from, to }} />;
+  }
+  return (
+    <Screen
+      header={<ScreenHeader title={t('compare.title')} />}
+      footer={<Button label={t('compare.needsTwo.action')} onPress={goBack} />}
+    >
+      <EmptyState
+        icon="compare"
+        title={t('compare.needsTwo.title')}
+        message={t('compare.needsTwo.message')}
+      />
+    </Screen>
+  );
+}
+
+function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const summaries = useSquadsStore((state) => state.summaries);
+  const [pair, setPair] = useState(initialPair);
+  const [editedSide, setEditedSide] = useState<Side | null>(null);
+  const before = useLoadedSquad(pair.from.id);
+  const after = useLoadedSquad(pair.to.id);
+  const swappedPair = { from: pair.to, to: pair.from };
+  const failedLoad = [before, after].find(({ hasFailed }) => hasFailed);
+
+  function selectSquad(side: Side, summary: SquadSummary): void {
+    setPair(summary.id === swappedPair[side].id ? swappedPair : { ...pair, [side]: summary });
+    setEditedSide(null);
+  }
+
+  function renderComparison(): ReactElement {
+    if (before.squad && after.squad) {
+      return <Comparison beforeSquad={before.squad} afterSquad={after.squad} />;
+    }
+    return failedLoad ? (
+      <LoadFailedState onRetry={failedLoad.retry} />
+    ) : (
+      <LoadingState label={t('common.loading')} />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <ScreenHeader
+          title={t('compare.title')}
+          trailing={
+            <IconButton
+              icon="replace"
+              label={t('compare.swap')}
+              onPress={() => setPair(swappedPair)}
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          label={t('compare.share')}
+          icon="share"
+          isDisabled={!before.squad || !after.squad}
+          onPress={() =>
+            navigation.navigate('ImageComposer', {
+              kind: 'comparison',
+              squadId: pair.to.id,
+              baseSquadId: pair.from.id,
+            })
+          }
+        />
+      }
+    >
+      <View style={styles.fields}>
+        {SIDES.map((side) => (
+          <SelectField
+            key={side}
+            label={t(`compare.${side}`)}
+            value={pair[side].name}
+            onPress={() => setEditedSide(side)}
+            style={styles.field}
+          />
+        ))}
+      </View>
+      {renderComparison()}
+      <BottomSheet
+        isVisible={editedSide !== null}
+        title={t(`compare.${editedSide ?? 'from'}`)}
+        onClose={() => setEditedSide(null)}
+      >
+        {editedSide && (
+          <View role="radiogroup">
+            {summaries.map((summary) => (
+              <ListRow
+                key={summary.id}
+                title={summary.name}
+                isSelected={summary.id === pair[editedSide].id}
+                onPress={() => selectSquad(editedSide, summary)}
+              />
+            ))}
+          </View>
+        )}
+      </BottomSheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: SPACING.sm },
+  field: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PitchThumbnail } from '../../components/PitchThumbnail';
+import { Card, SPACING } from '../../design-system';
+import type { Kit } from '../../types/badge';
+
+const FANNED_PITCHES: readonly {
+  pitchStyleId: string;
+  formationId: string;
+  rotation: string;
+  kit: Kit;
+}[] = [
+  {
+    pitchStyleId: 'night',
+    formationId: '3-5-2',
+    rotation: '-10deg',
+    kit: { primary: '#FFD12E', secondary: '#16150F', kitPattern: 'solid' },
+  },
+  {
+    pitchStyleId: 'stripes',
+    formationId: '4-3-3',
+    rotation: '0deg',
+    kit: { primary: '#B3202C', secondary: '#FFD12E', kitPattern: 'solid' },
+  },
+  {
+    pitchStyleId: 'clay',
+    formationId: '4-4-2',
+    rotation: '10deg',
+    kit: { primary: '#16150F', secondary: '#FFFFFF', kitPattern: 'solid' },
+  },
+];
+
+export function EmptyPitchIllustration(): ReactElement {
+  return (
+    <View aria-hidden style={styles.fan}>
+      {FANNED_PITCHES.map(({ rotation, ...pitchProps }, index) => (
+        <Card
+          key={pitchProps.pitchStyleId}
+          style={[
+            index === 1 ? styles.frontCard : styles.backCard,
+            { transform: [{ rotate: rotation }] },
+          ]}
+        >
+          <PitchThumbnail {...pitchProps} width={96} height={128} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fan: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: SPACING.xl },
+  frontCard: { zIndex: 1, marginHorizontal: -SPACING.xl },
+  backCard: { marginTop: SPACING.lg },
+});

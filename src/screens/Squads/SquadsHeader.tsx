@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Wordmark } from '../../components/Wordmark';
+import { IconButton, OUTLINE_WIDTH, SPACING, useTheme } from '../../design-system';
+import { useAppNavigation } from '../shared/navigation';
+
+export function SquadsHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  return (
+    <View style={[styles.header, { borderColor: colors.outline }]}>
+      <View style={styles.wordmark}>
+        <Wordmark />
+      </View>
+      <IconButton
+        icon="compare"
+        label={t('squads.compare')}
+        onPress={() => navigation.navigate('CompareSquads')}
+      />
+      <IconButton
+        icon="settings"
+        label={t('squads.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 58,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.xs,
+    borderBottomWidth: OUTLINE_WIDTH,
+  },
+  wordmark: { flex: 1, alignItems: 'flex-start' },
+});

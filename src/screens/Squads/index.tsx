@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button, Dialog, EmptyState, Screen, SectionHeader, SPACING } from '../../design-system';
+import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
+import { PRELOADED_SQUAD_COUNT } from '../../store/squadsStore';
+import { useIsPro, useServices, useSquadsStore } from '../../store/StoreProvider';
+import { MissingDatabase } from '../shared/MissingDatabase';
+import { useOpenPaywall } from '../shared/useOpenPaywall';
+import { EmptyPitchIllustration } from './EmptyPitchIllustration';
+import { NewSquadSheet } from './NewSquadSheet';
+import { RenameSheet } from './RenameSheet';
+import { SquadActionsSheet } from './SquadActionsSheet';
+import { SquadListItem } from './SquadListItem';
+import { SquadsHeader } from './SquadsHeader';
+import { useSquadListActions } from './useSquadListActions';
+
+export function SquadsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { Banner: AdBanner } = useServices().adSlot;
+  const isPro = useIsPro();
+  const openPaywall = useOpenPaywall();
+  const summaries = useSquadsStore((state) => state.summaries);
+  const { overlay, closeOverlay, openNewSquadSheet, runSquadAction, createSquad, deleteSquad } =
+    useSquadListActions();
+  const freeCountLabel =
+    summaries.length > FREE_SQUAD_LIMIT
+      ? t('squads.overFreeLimit')
+      : t('squads.freeCount', { used: summaries.length, limit: FREE_SQUAD_LIMIT });
+
+  return (
+    <Screen header={<SquadsHeader />}>
+      <FlatList
+        data={summaries}
+        keyExtractor={(summary) => summary.id}
+        renderItem={({ item }) => <SquadListItem summary={item} onAction={runSquadAction} />}
+        initialNumToRender={PRELOADED_SQUAD_COUNT}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <MissingDatabase layout="banner" />
+            {summaries.length > 0 && (
+              <SectionHeader
+                title={t('squads.heading')}
+                detail={isPro ? undefined : freeCountLabel}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<EmptyPitchIllustration />}
+            title={t('squads.empty.title')}
+            message={t('squads.empty.message')}
+          />
+        }
+      />
+      <Button
+        label={t('squads.new')}
+        icon="add"
+        onPress={openNewSquadSheet}
+        style={styles.newButton}
+      />
+      {!isPro && <AdBanner onUpgradePress={() => openPaywall('upgrade')} />}
+
+      <NewSquadSheet
+        isVisible={overlay?.kind === 'new'}
+        onCreate={createSquad}
+        onClose={closeOverlay}
+      />
+      <SquadActionsSheet
+        summary={overlay?.kind === 'actions' ? overlay.summary : null}
+        onAction={runSquadAction}
+        onClose={closeOverlay}
+      />
+      <RenameSheet
+        summary={overlay?.kind === 'rename' ? overlay.summary : null}
+        onClose={closeOverlay}
+      />
+      <Dialog
+        isVisible={overlay?.kind === 'delete'}
+        title={t('squads.deleteTitle')}
+        message={t('squads.deleteMessage', {
+          name: overlay?.kind === 'delete' ? overlay.summary.name : '',
+        })}
+        confirmLabel={t('common.delete')}
+        cancelLabel={t('common.cancel')}
+        isDestructive
+        onConfirm={deleteSquad}
+        onCancel={closeOverlay}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingTop: SPACING.md },
+  listHeader: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  newButton: { margin: SPACING.lg, marginTop: SPACING.sm },
+});

@@ -1,0 +1,100 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast, useTheme } from '../../design-system';
+import { canCreateSquad } from '../../engine/entitlement/squadLimit';
+import { createDuplicateName } from '../../engine/squad/squadName';
+import { useAppStores, useIsPro, useSquadsStore } from '../../store/StoreProvider';
+import type { SquadSummary } from '../../types/squad';
+import { useAppNavigation } from '../shared/navigation';
+import { useOpenPaywall } from '../shared/useOpenPaywall';
+import type { SquadActionHandler } from './squadActions';
+
+type Overlay = { kind: 'new' } | { kind: 'actions' | 'rename' | 'delete'; summary: SquadSummary };
+
+interface SquadListActions {
+  overlay: Overlay | null;
+  closeOverlay: () => void;
+  openNewSquadSheet: () => void;
+  runSquadAction: SquadActionHandler;
+  createSquad: (name: string, formationId: string) => void;
+  /** Deletes the squad that the confirmation dialog names. */
+  deleteSquad: () => void;
+}
+
+export function useSquadListActions(): SquadListActions {
+  const { t } = useTranslation();
+  const { language } = useTheme();
+  const navigation = useAppNavigation();
+  const openPaywall = useOpenPaywall();
+  const showToast = useShowToast();
+  const { squadsStore, badgeActions } = useAppStores();
+  const isPro = useIsPro();
+  const squadCount = useSquadsStore((state) => state.summaries.length);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+
+  const runSquadAction = useCallback<SquadActionHandler>(
+    (action, summary) => {
+      function duplicateSquad(): void {
+        const name = createDuplicateName(summary.name, (originalName) =>
+          t('squads.copyName', { name: originalName }),
+        );
+        if (squadsStore.getState().addDuplicate(summary.id, name) === null) {
+          openPaywall('squadLimit', duplicateSquad);
+        } else {
+          showToast({ tone: 'success', title: t('squads.duplicated', { name }) });
+        }
+      }
+
+      if (action === 'open') {
+        navigation.navigate('SquadEditor', { squadId: summary.id });
+      } else if (action === 'duplicate') {
+        setOverlay(null);
+        duplicateSquad();
+      } else {
+        setOverlay({ kind: action, summary });
+      }
+    },
+    [navigation, openPaywall, showToast, squadsStore, t],
+  );
+
+  function openNewSquadSheet(): void {
+    if (canCreateSquad(isPro, squadCount)) {
+      setOverlay({ kind: 'new' });
+    } else {
+      openPaywall('squadLimit', () => setOverlay({ kind: 'new' }));
+    }
+  }
+
+  function createSquad(name: string, formationId: string): void {
+    setOverlay(null);
+    const squadId = squadsStore.getState().addSquad({ name, formationId, language });
+    if (squadId === null) {
+      // Pro lapsed while the sheet was open.
+      openPaywall('squadLimit', () => createSquad(name, formationId));
+    } else {
+      navigation.navigate('SquadEditor', { squadId });
+    }
+  }
+
+  function deleteSquad(): void {
+    setOverlay(null);
+    if (overlay?.kind === 'delete') {
+      squadsStore
+        .getState()
+        .deleteSquad(overlay.summary.id)
+        .then(badgeActions.deleteUnusedPhotos, () =>
+          showToast({ tone: 'error', title: t('squads.deleteFailed') }),
+        );
+    }
+  }
+
+  return {
+    overlay,
+    closeOverlay: () => setOverlay(null),
+    openNewSquadSheet,
+    runSquadAction,
+    createSquad,
+    deleteSquad,
+  };
+}

@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+
+import { buildPlayer, buildPlayers, buildSquad } from '../../../test/builders';
+import { createTestServices } from '../../../test/createTestServices';
+import { getRealSnapshot, seedDatabase } from '../../../test/seedDatabase';
+import { FORMATIONS } from '../../data/formations';
+import { changeFormation } from '../../engine/formation/changeFormation';
+import { autoFill } from '../../engine/squad/autoFill';
+import { linkBackup, unlinkBackup } from '../../engine/squad/backupEdits';
+import {
+  addPlayerToBench,
+  addPlayerToSlot,
+  removeMember,
+  replaceMember,
+  setMemberCountAs,
+  setMemberKitNumber,
+  setMemberStatus,
+} from '../../engine/squad/memberEdits';
+import { benchPlayer, startPlayer, swapSlotPlayers } from '../../engine/squad/slotEdits';
+import { COUNT_AS_VALUES, MEMBER_STATUSES } from '../../types/squad';
+import { createAppStores } from '../createAppStores';
+import { launchApp } from '../launchApp';
+
+const SQUAD_ID = 'squad-1';
+
+async function launchStores(services) {
+  const stores = createAppStores(services);
+  await launchApp(stores);
+  return {
+    ...stores,
+    ...stores.squadsStore.getState(),
+    getSquad: () => stores.squadsStore.getState().squadsById[SQUAD_ID],
+  };
+}
+
+async function setUpStores(squads = [buildSquad({ starters: buildPlayers(11) })]) {
+  const { sqlDatabase } = await seedDatabase({ squads });
+  const { services, fakes } = createTestServices(sqlDatabase, getRealSnapshot());
+  return { fakes, stores: await launchStores(services) };
+}
+
+function swapDefenders(squad) {
+  return swapSlotPlayers(squad, 1, 2);
+}
+
+it('keeps the invariants through any sequence of edits, undo, redo and reload', async () => {
+  const { stores: catalog } = await setUpStores();
+  const club = await catalog.catalogRepository.findClub('galatasaray');
+  const players = await catalog.playerRepository.listClubPlayers(club.id);
+  const player = fc.constantFrom(...players);
+  const playerId = player.map(({ id }) => id);
+  const slotIndex = fc.integer({ min: 0, max: 10 });
+  const createEditStep = (edit, ...parameters) =>
+    fc.tuple(...parameters).map((values) => ({ edit, values }));
+  const step = fc.oneof(
+    createEditStep(addPlayerToBench, player),
+    createEditStep(addPlayerToSlot, player, slotIndex),
+    createEditStep(replaceMember, playerId, player),
+    createEditStep(removeMember, playerId),
+    createEditStep(swapSlotPlayers, slotIndex, slotIndex),
+    createEditStep(startPlayer, playerId, slotIndex),
+    createEditStep(benchPlayer, playerId),
+    createEditStep(linkBackup, playerId, slotIndex),
+    createEditStep(unlinkBackup, playerId, slotIndex),
+    createEditStep(setMemberStatus, playerId, fc.constantFrom(...MEMBER_STATUSES)),
+    createEditStep(setMemberCountAs, playerId, fc.constantFrom(...COUNT_AS_VALUES)),
+    createEditStep(setMemberKitNumber, playerId, fc.option(fc.integer({ min: 0, max: 99 }))),
+    createEditStep(changeFormation, fc.constantFrom(...FORMATIONS.map(({ id }) => id))),
+    createEditStep(autoFill, fc.constant(club), fc.constant(players)),
+    { arbitrary: fc.constantFrom('undo', 'redo', 'reload'), weight: 4 },
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 60 }), async (steps) => {
+      let { stores } = await setUpStores([buildSquad()]);
+      for (const nextStep of [...steps, 'reload']) {
+        if (nextStep === 'reload') {
+          const shownSquad = stores.getSquad();
+          // loadSquads resolves after the queued writes.
+          await stores.loadSquads([]);
+          stores = await launchStores(stores.services);
+          expect(stores.getSquad()).toEqual(shownSquad);
+        } else if (typeof nextStep === 'string') {
+          stores[nextStep](SQUAD_ID);
+        } else {
+          stores.editSquad(SQUAD_ID, (squad) => nextStep.edit(squad, ...nextStep.values));
+        }
+        const { slots, benchPlayerIds, membersById } = stores.getSquad();
+        const placedIds = [...slots.flatMap((slot) => slot.playerId ?? []), ...benchPlayerIds];
+        expect(slots).toHaveLength(11);
+        expect(placedIds.sort()).toEqual(Object.keys(membersById).sort());
+        expect(benchPlayerIds).toEqual(
+          expect.arrayContaining(slots.flatMap((slot) => slot.backupPlayerIds)),
+        );
+      }
+    }),
+    { seed: 20270110, numRuns: 40 },
+  );
+});
+
+it('writes one edit in one transaction', async () => {
+  const { stores } = await setUpStores();
+  const executeBatch = jest.spyOn(stores.services.sqlDatabase, 'executeBatch');
+
+  stores.editSquad(SQUAD_ID, swapDefenders);
+  await stores.loadSquads([]);
+
+  expect(executeBatch).toHaveBeenCalledTimes(1);
+});
+
+it('refuses a fourth squad for a free user', async () => {
+  const { stores } = await setUpStores([buildSquad({ id: 'a' }), buildSquad({ id: 'b' })]);
+  const options = { name: 'New', formationId: '4-4-2' };
+
+  const squadIds = [
+    stores.addSquad(options),
+    stores.addSquad(options),
+    stores.addDuplicate('a', 'Copy'),
+  ];
+
+  expect(squadIds).toEqual([expect.any(String), null, null]);
+});
+
+it('stores a failed edit with the next successful one', async () => {
+  const { stores, fakes } = await setUpStores();
+  fakes.device.setState({ isStorageFull: true });
+  stores.editSquad(SQUAD_ID, swapDefenders);
+  await stores.loadSquads([]);
+
+  fakes.device.setState({ isStorageFull: false });
+  stores.editSquad(SQUAD_ID, (squad) => benchPlayer(squad, 'player-11'));
+  await stores.loadSquads([]);
+
+  const [storedSquad] = await stores.squadRepository.loadSquads([SQUAD_ID]);
+  expect(storedSquad.slots[1].playerId).toBe('player-3');
+  expect(stores.squadsStore.getState().unsavedSquadIds).toEqual([]);
+});
+
+it('saves a member whose player row has gone as a custom copy on a retry', async () => {
+  const { stores } = await setUpStores();
+  stores.editSquad(SQUAD_ID, (squad) => addPlayerToBench(squad, buildPlayer({ id: 'removed' })));
+  await stores.loadSquads([]);
+
+  await stores.playerActions.retryFailedSaves();
+
+  const [storedSquad] = await stores.squadRepository.loadSquads([SQUAD_ID]);
+  expect(storedSquad.benchPlayerIds).toEqual(['copy:removed']);
+});
+
+it('does not restore the old name of an edited custom player on undo', async () => {
+  const { stores } = await setUpStores();
+  stores.editSquad(SQUAD_ID, swapDefenders);
+  await stores.playerActions.saveCustomPlayer(
+    buildPlayer({ id: 'player-1', source: 'custom', name: 'Renamed' }),
+  );
+
+  stores.undo(SQUAD_ID);
+
+  expect(stores.getSquad().membersById['player-1'].player.name).toBe('Renamed');
+});
+
+it('does not bring a deleted custom player back on undo', async () => {
+  const { stores } = await setUpStores();
+  stores.editSquad(SQUAD_ID, swapDefenders);
+  await stores.playerActions.deleteCustomPlayer('player-1');
+
+  stores.undo(SQUAD_ID);
+
+  expect(stores.getSquad().membersById).not.toHaveProperty('player-1');
+});
