@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { CompetitionSummary } from '../../api/database/catalogRepository';
+import { Flag } from '../../components/Flag';
+import { Card, ListRow, SectionHeader, SPACING } from '../../design-system';
+import { useAppNavigation } from '../shared/navigation';
+
+interface CompetitionListProps {
+  squadId: string;
+  competitions: readonly CompetitionSummary[];
+}
+
+export function CompetitionList({ squadId, competitions }: CompetitionListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    >
+      <SectionHeader title={t('autoFill.competitions')} />
+      {competitions.map(({ id, name, countryCode, season, clubCount }) => (
+        <Card key={id} contentStyle={styles.card}>
+          <ListRow
+            title={name}
+            subtitle={t('autoFill.seasonAndClubCount', { season, count: clubCount })}
+            leading={<Flag nationCode={countryCode} width={48} />}
+            hasChevron
+            onPress={() => navigation.navigate('AutoFillClubs', { squadId, competitionId: id })}
+          />
+        </Card>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  card: { paddingHorizontal: SPACING.md, paddingVertical: 6 },
+});

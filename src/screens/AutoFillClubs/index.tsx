@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen, SectionHeader, SPACING } from '../../design-system';
+import { useAppStores } from '../../store/StoreProvider';
+import { ClubList } from '../shared/ClubList';
+import type { ScreenProps } from '../shared/navigation';
+import { QueryContent } from '../shared/QueryContent';
+import { RemovedEntryState } from '../shared/RemovedEntryState';
+import { ScreenHeader } from '../shared/ScreenHeader';
+
+export function AutoFillClubsScreen({ route }: ScreenProps<'AutoFillClubs'>): ReactElement {
+  const { squadId, competitionId } = route.params;
+  const { t } = useTranslation();
+  const { catalogRepository } = useAppStores();
+  const clubsQuery = useQuery({
+    queryKey: ['competitionClubs', competitionId],
+    queryFn: async () => ({
+      competition: await catalogRepository.findCompetition(competitionId),
+      clubs: await catalogRepository.listClubs(competitionId),
+    }),
+  });
+
+  return (
+    <Screen header={<ScreenHeader title={t('autoFill.pickClub')} />}>
+      <QueryContent query={clubsQuery}>
+        {({ competition, clubs }) =>
+          competition && clubs.length > 0 ? (
+            <ClubList
+              squadId={squadId}
+              clubs={clubs}
+              header={
+                <View style={styles.header}>
+                  <SectionHeader
+                    title={competition.name}
+                    detail={t('autoFill.seasonAndClubCount', {
+                      season: competition.season,
+                      count: clubs.length,
+                    })}
+                  />
+                </View>
+              }
+            />
+          ) : (
+            <RemovedEntryState squadId={squadId} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, SPACING, Switch } from '../../design-system';
+import { findPresetForNation } from '../../engine/quota/presets';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { NationCode } from '../../types/player';
+
+interface HomeNationOfferProps {
+  nationCode: NationCode;
+  isAccepted: boolean;
+  onChange: (isAccepted: boolean) => void;
+}
+
+export function HomeNationOffer({
+  nationCode,
+  isAccepted,
+  onChange,
+}: HomeNationOfferProps): ReactElement {
+  const { t } = useTranslation();
+  const { getNationName } = useFormatters();
+  const preset = findPresetForNation(nationCode);
+  return (
+    <Card fill="highlightTint" isRaised={false} contentStyle={styles.card}>
+      <Switch
+        label={t('autoFill.homeNation.change', { nation: getNationName(nationCode) })}
+        description={
+          preset
+            ? t('autoFill.homeNation.appliesPreset', { league: preset.leagueName })
+            : t('autoFill.homeNation.keepsLimits')
+        }
+        isOn={isAccepted}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,121 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Chip, Screen, SPACING, Text } from '../../design-system';
+import { findPresetForNation } from '../../engine/quota/presets';
+import { getActiveRule } from '../../engine/quota/quotaSummary';
+import { updateRule } from '../../engine/quota/ruleEdits';
+import { autoFill } from '../../engine/squad/autoFill';
+import { getMemberCount } from '../../engine/squad/selectors';
+import type { NationCode, Player } from '../../types/player';
+import type { Club, Competition } from '../../types/snapshot';
+import type { Squad } from '../../types/squad';
+import { ClubBadge } from '../shared/ClubBadge';
+import { useSquad } from '../shared/useSquad';
+import { HomeNationOffer } from './HomeNationOffer';
+import { PreviewPitch } from './PreviewPitch';
+import { useReturnToEditor } from './useReturnToEditor';
+
+/** Also takes the limits of the nation's preset, when it has one. */
+function changeHomeNation(squad: Squad, homeNation: NationCode): Squad {
+  const preset = findPresetForNation(homeNation);
+  if (!preset) {
+    return updateRule(squad, { homeNation });
+  }
+  const { foreignMax, youngForeignMax, youngThreshold } = preset;
+  return updateRule(squad, { homeNation, foreignMax, youngForeignMax, youngThreshold });
+}
+
+interface LineupPreviewProps {
+  header: ReactElement;
+  squadId: string;
+  club: Club;
+  competition: Competition;
+  clubPlayers: readonly Player[];
+}
+
+export function LineupPreview({
+  header,
+  squadId,
+  club,
+  competition,
+  clubPlayers,
+}: LineupPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const returnToEditor = useReturnToEditor(squadId);
+  // The squad on opening, so that the preview does not change while the screen slides away.
+  const [squad] = useState(useSquad(squadId));
+  const [isOfferAccepted, setIsOfferAccepted] = useState(true);
+  const filledSquad = useMemo(() => autoFill(squad, club, clubPlayers), [squad, club, clubPlayers]);
+  const replacedCount = getMemberCount(squad);
+  const rule = getActiveRule(squad);
+  const isHomeNationOffered = rule !== null && rule.homeNation !== club.countryCode;
+
+  function fillSquad(latestSquad: Squad): Squad {
+    const updatedSquad = autoFill(latestSquad, club, clubPlayers);
+    return isHomeNationOffered && isOfferAccepted
+      ? changeHomeNation(updatedSquad, club.countryCode)
+      : updatedSquad;
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <Text variant="caption" color="textSubtle" align="center">
+        {replacedCount > 0
+          ? t('autoFill.preview.replacedCount', { count: replacedCount })
+          : t('autoFill.preview.replacesNobody')}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={() => returnToEditor()}
+          style={styles.cancelButton}
+        />
+        <Button
+          label={t('autoFill.preview.replace')}
+          onPress={() => returnToEditor(fillSquad)}
+          style={styles.replaceButton}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer} isScrollable>
+      <View style={styles.summary}>
+        <ClubBadge club={club} size={56} />
+        <View style={styles.clubText}>
+          <Text role="heading" variant="title" keepsCase>
+            {club.name}
+          </Text>
+          <Text variant="caption" color="textSubtle">
+            {`${competition.name} · ${competition.season}`}
+          </Text>
+          <Text variant="caption" color="textSubtle">
+            {t('autoFill.preview.benchCount', { count: filledSquad.benchPlayerIds.length })}
+          </Text>
+        </View>
+        <Chip label={filledSquad.formationId} tone="selected" maxScale={1.2} />
+      </View>
+      {isHomeNationOffered && (
+        <HomeNationOffer
+          nationCode={club.countryCode}
+          isAccepted={isOfferAccepted}
+          onChange={setIsOfferAccepted}
+        />
+      )}
+      <PreviewPitch squad={filledSquad} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  clubText: { flex: 1 },
+  footer: { gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  cancelButton: { flexGrow: 1, maxWidth: '100%' },
+  replaceButton: { flexGrow: 3, maxWidth: '100%' },
+});

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '../../design-system';
+import { addPlayerToBench } from '../../engine/squad/memberEdits';
+import { hasPlayer } from '../../engine/squad/selectors';
+import { POSITIONS, type Player } from '../../types/player';
+import type { Club } from '../../types/snapshot';
+import { ClubBadge } from '../shared/ClubBadge';
+import { useGoBack } from '../shared/navigation';
+import { useSquad } from '../shared/useSquad';
+import { useReturnToEditor } from './useReturnToEditor';
+
+interface NoLineupStateProps {
+  squadId: string;
+  club: Club;
+  clubPlayers: readonly Player[];
+}
+
+export function NoLineupState({ squadId, club, clubPlayers }: NoLineupStateProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const returnToEditor = useReturnToEditor(squadId);
+  // The squad on opening, so that the offer does not change while the screen slides away.
+  const [squad] = useState(useSquad(squadId));
+  const newPlayers = POSITIONS.flatMap((position) =>
+    clubPlayers.filter((player) => player.position === position && !hasPlayer(squad, player)),
+  );
+  const hasNewPlayers = newPlayers.length > 0;
+
+  return (
+    <EmptyState
+      illustration={<ClubBadge club={club} size={120} />}
+      title={t('autoFill.noLineup.title')}
+      message={t(hasNewPlayers ? 'autoFill.noLineup.benchOffer' : 'autoFill.noLineup.message', {
+        club: club.name,
+      })}
+    >
+      {hasNewPlayers && (
+        <Button
+          label={t('autoFill.noLineup.addToBench', { count: newPlayers.length })}
+          icon="bench"
+          onPress={() =>
+            returnToEditor((latestSquad) => newPlayers.reduce(addPlayerToBench, latestSquad))
+          }
+        />
+      )}
+      <Button label={t('autoFill.chooseAnotherClub')} variant="secondary" onPress={goBack} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+
+import { LineupPitch } from '../../components/LineupPitch';
+import { Card } from '../../design-system';
+import { getStarters } from '../../engine/squad/selectors';
+import type { Squad } from '../../types/squad';
+
+/** Takes the height that the rest of the screen leaves. */
+export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
+  const { t } = useTranslation();
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const names = getStarters(squad).map(({ player }) => player.name);
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('autoFill.preview.starters', { names: names.join(', ') })}
+        onLayout={(event) => setLayout(event.nativeEvent.layout)}
+        style={StyleSheet.absoluteFill}
+      >
+        {layout && <LineupPitch squad={squad} width={layout.width} height={layout.height} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 300 },
+});

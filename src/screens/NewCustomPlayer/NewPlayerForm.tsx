@@ -1,0 +1,117 @@
+import { CommonActions } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../../design-system';
+import { createCustomPlayer, type CustomPlayerFields } from '../../engine/player/customPlayer';
+import { getDefaultShortName } from '../../engine/player/shortName';
+import { useAppStores } from '../../store/StoreProvider';
+import type { PlayerDestination } from '../../types/navigation';
+import type { NationCode, Position } from '../../types/player';
+import type { Squad } from '../../types/squad';
+import { CustomPlayerForm } from '../shared/CustomPlayerForm';
+import { useAppNavigation } from '../shared/navigation';
+import { addPlayerToDestination, findDestinationPosition } from '../shared/playerDestination';
+import { useEditSquad } from '../shared/useSquad';
+
+const DEFAULT_POSITION: Position = 'MF';
+
+interface Draft {
+  /** Fixed before the save, so that a double tap stores the same player twice and not two. */
+  playerId: string;
+  destination: PlayerDestination;
+  defaultValues: CustomPlayerFields;
+}
+
+interface NewPlayerFormProps {
+  header: ReactElement;
+  squad: Squad;
+  destination: PlayerDestination;
+  initialName: string;
+  initialNationCode: NationCode;
+}
+
+export function NewPlayerForm({
+  header,
+  squad,
+  destination,
+  initialName,
+  initialNationCode,
+}: NewPlayerFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { playerActions, services } = useAppStores();
+  const navigation = useAppNavigation();
+  const editSquad = useEditSquad(squad.id);
+  const showToast = useShowToast();
+
+  function createDraft(
+    draftDestination: PlayerDestination,
+    fields: Pick<CustomPlayerFields, 'name' | 'nationalityCode' | 'position'>,
+  ): Draft {
+    const shortName = getDefaultShortName(fields.name);
+    return {
+      playerId: `custom:${services.createId()}`,
+      destination: draftDestination,
+      defaultValues: { ...fields, shortName, birthDate: null, kitNumber: '' },
+    };
+  }
+
+  const [isFinished, setIsFinished] = useState(false);
+  const [draft, setDraft] = useState(() =>
+    createDraft(destination, {
+      name: initialName,
+      nationalityCode: initialNationCode,
+      position: findDestinationPosition(squad, destination) ?? DEFAULT_POSITION,
+    }),
+  );
+  const saveMutation = useMutation({
+    mutationFn: async (fields: CustomPlayerFields) => {
+      const player = createCustomPlayer(draft.playerId, fields);
+      await playerActions.saveCustomPlayer(player);
+      editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, draft.destination));
+      return player;
+    },
+  });
+
+  function removePickerRoute(): void {
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ name }) => name !== 'PlayerPicker');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }
+
+  // Callbacks given to mutate() do not run once the screen has been left.
+  function savePlayer(fields: CustomPlayerFields, nextStep: 'finish' | 'addAnother'): void {
+    saveMutation.mutate(fields, {
+      onSuccess: ({ shortName: name, nationalityCode, position }) => {
+        if (draft.destination.kind === 'bench') {
+          showToast({ tone: 'success', title: t('players.addedToBench', { name }) });
+        } else {
+          // The picker was opened for one player, who has now been chosen.
+          removePickerRoute();
+          showToast({ tone: 'success', title: t('players.addedToSquad', { name }) });
+        }
+        if (nextStep === 'finish') {
+          setIsFinished(true);
+        } else {
+          setDraft(createDraft({ kind: 'bench' }, { name: '', nationalityCode, position }));
+        }
+      },
+    });
+  }
+
+  return (
+    <CustomPlayerForm
+      key={draft.playerId}
+      header={header}
+      defaultValues={draft.defaultValues}
+      kit={squad.badge}
+      isBusy={saveMutation.isPending}
+      failureMessage={saveMutation.isError ? t('players.form.saveFailed') : undefined}
+      isFinished={isFinished}
+      onSave={(fields) => savePlayer(fields, 'finish')}
+      onSaveAndAddAnother={(fields) => savePlayer(fields, 'addAnother')}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { QuotaChip } from '../../components/QuotaChip';
+import { COMPACT_MAX_TEXT_SCALE, Icon, SPACING, Text, useTheme } from '../../design-system';
+import type { QuotaSummary } from '../../types/quota';
+
+interface AdditionNoticeProps {
+  playerName: string;
+  quotaSummary: QuotaSummary | null;
+}
+
+/** Confirms the latest addition to the bench. A toast would cover the search field. */
+export function AdditionNotice({ playerName, quotaSummary }: AdditionNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const message = t('players.addedToBench', { name: playerName });
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <View
+      style={[styles.notice, { backgroundColor: colors.primaryTint, borderColor: colors.outline }]}
+    >
+      <Icon name="radioOn" size={20} color="onPrimaryTint" />
+      <Text variant="label" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.message}>
+        {message}
+      </Text>
+      {quotaSummary && <QuotaChip summary={quotaSummary} isCompact />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 44,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '../../design-system';
+import { hasActiveFilter, type PickerSearch } from './pickerSearch';
+
+interface NoPlayersStateProps {
+  search: PickerSearch;
+  /** Shown in place of the icon. */
+  banner: ReactNode;
+  onAddCustomPlayer: () => void;
+  onClearFilters: () => void;
+}
+
+export function NoPlayersState({
+  search,
+  banner,
+  onAddCustomPlayer,
+  onClearFilters,
+}: NoPlayersStateProps): ReactElement {
+  const { t } = useTranslation();
+  const hasText = search.text !== '';
+  const icon = hasText ? 'search' : 'addPlayer';
+  return (
+    <EmptyState
+      illustration={banner}
+      icon={banner ? undefined : icon}
+      title={t(hasText ? 'players.picker.noResults' : 'players.picker.noPlayers')}
+      message={
+        hasText
+          ? t('players.picker.noResultsMessage', { name: search.text })
+          : t('players.picker.noPlayersMessage')
+      }
+    >
+      <Button label={t('players.picker.addCustom')} icon="addPlayer" onPress={onAddCustomPlayer} />
+      {hasActiveFilter(search.filters) && (
+        <Button label={t('players.filters.clear')} variant="secondary" onPress={onClearFilters} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getRoleLabel } from '../../data/roles';
+import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, TextButton } from '../../design-system';
+import { findMember, getSlotRole } from '../../engine/squad/selectors';
+import type { PlayerDestination } from '../../types/navigation';
+import type { Squad } from '../../types/squad';
+import { useGoBack } from '../shared/navigation';
+import { ScreenHeader } from '../shared/ScreenHeader';
+
+interface PickerHeaderProps {
+  squad: Squad;
+  destination: PlayerDestination;
+}
+
+export function PickerHeader({ squad, destination }: PickerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+
+  if (destination.kind === 'slot') {
+    const roleLabel = getRoleLabel(getSlotRole(squad, destination.slotIndex));
+    return <ScreenHeader title={t(`players.picker.slotTitle.${roleLabel}`)} exit="close" />;
+  }
+
+  if (destination.kind === 'replace') {
+    const replacedName = findMember(squad, destination.playerId)?.player.name;
+    return (
+      <>
+        <ScreenHeader title={t('players.picker.replaceTitle')} exit="close" />
+        {replacedName !== undefined && (
+          <Text variant="label" color="textSubtle" style={styles.replacedName}>
+            {t('players.picker.replacing', { name: replacedName })}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ScreenHeader
+      title={t('players.picker.benchTitle')}
+      exit="close"
+      trailing={
+        <View style={styles.doneButton}>
+          <TextButton label={t('common.done')} maxScale={COMPACT_MAX_TEXT_SCALE} onPress={goBack} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  replacedName: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  doneButton: { paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader, SPACING } from '../../design-system';
+import { classifyMember, classifyPlayer } from '../../engine/quota/classifyMember';
+import { getActiveRule } from '../../engine/quota/quotaSummary';
+import { getMember, hasPlayer } from '../../engine/squad/selectors';
+import type { Player } from '../../types/player';
+import type { Squad } from '../../types/squad';
+import { SearchResultList } from '../shared/SearchResultList';
+import { PickerRow } from './PickerRow';
+import type { PlayerSearchResults } from './usePlayerSearch';
+
+type Section = 'bench' | 'other';
+type PickerItem = { section: Section; player: Player | null };
+
+/** The item without a player is the section's heading. */
+function createSectionItems(section: Section, players: readonly Player[]): PickerItem[] {
+  return players.length === 0 ? [] : [null, ...players].map((player) => ({ section, player }));
+}
+
+interface PickerListProps {
+  squad: Squad;
+  results: PlayerSearchResults;
+  searchKey: string;
+  header: ReactElement | null;
+  onPick: (player: Player) => void;
+}
+
+export function PickerList({
+  squad,
+  results,
+  searchKey,
+  header,
+  onPick,
+}: PickerListProps): ReactElement {
+  const { t } = useTranslation();
+  const rule = getActiveRule(squad);
+
+  function getBenchNote(player: Player): string | null {
+    const member = getMember(squad, player.id);
+    if (member.status !== 'none') {
+      return t(`common.status.${member.status}`);
+    }
+    return rule && t(`common.countAs.${classifyMember(member, rule)}`);
+  }
+
+  function getOtherNote(player: Player): string | null {
+    if (hasPlayer(squad, player)) {
+      return t('players.row.inSquad');
+    }
+    return rule && t(`common.countAs.${classifyPlayer(player, rule)}`);
+  }
+
+  function renderItem({ item: { section, player } }: { item: PickerItem }): ReactElement {
+    const isBench = section === 'bench';
+    if (!player) {
+      const hasValues = results.otherMatches.some(({ marketValue }) => marketValue !== null);
+      return (
+        <View style={styles.heading}>
+          <SectionHeader
+            title={t(`players.picker.section.${section}`)}
+            detail={!isBench && hasValues ? t('players.picker.estimatedValues') : undefined}
+          />
+        </View>
+      );
+    }
+    return (
+      <PickerRow
+        player={player}
+        note={isBench ? getBenchNote(player) : getOtherNote(player)}
+        isDisabled={!isBench && hasPlayer(squad, player)}
+        onPick={onPick}
+      />
+    );
+  }
+
+  return (
+    <SearchResultList
+      searchKey={searchKey}
+      data={[
+        ...createSectionItems('bench', results.benchMatches),
+        ...createSectionItems('other', results.otherMatches),
+      ]}
+      keyExtractor={({ section, player }) => `${section}/${player?.id ?? ''}`}
+      getItemType={({ player }) => (player ? 'player' : 'heading')}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      onEndReached={results.loadNextPage}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.sm, paddingBottom: 6 },
+});

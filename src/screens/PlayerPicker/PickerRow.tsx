@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayerRow } from '../../components/PlayerRow';
+import { IconButton, Text } from '../../design-system';
+import { getAge } from '../../engine/formatting/calendarDate';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Player } from '../../types/player';
+import { useAppNavigation } from '../shared/navigation';
+import { useToday } from '../shared/useToday';
+
+function joinParts(parts: readonly (string | null)[], separator: string): string {
+  return parts.filter((part) => part !== null).join(separator);
+}
+
+interface PickerRowProps {
+  player: Player;
+  /** How the player would count, or why they cannot be picked. */
+  note: string | null;
+  isDisabled: boolean;
+  onPick: (player: Player) => void;
+}
+
+export const PickerRow = memo(function PickerRow({
+  player,
+  note,
+  isDisabled,
+  onPick,
+}: PickerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatHeight, formatInteger, formatMoney, getNationName } = useFormatters();
+  const navigation = useAppNavigation();
+  const today = useToday();
+
+  const isCustom = player.source === 'custom';
+  const origin = isCustom ? t('players.row.custom') : player.clubName;
+  const age = player.birthDate === null ? null : formatInteger(getAge(player.birthDate, today));
+  const height = player.heightCm === null ? null : formatHeight(player.heightCm);
+  const value = player.marketValue === null ? null : formatMoney(player.marketValue);
+  const labelParts = [
+    player.name,
+    t(`common.positionName.${player.position}`),
+    getNationName(player.nationalityCode),
+    origin,
+    age && t('players.row.age', { age }),
+    height,
+    value,
+    note,
+  ];
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.player}>
+        <PlayerRow
+          player={player}
+          subtitle={joinParts([origin, age, height], ' · ')}
+          label={joinParts(labelParts, ', ')}
+          isDisabled={isDisabled}
+          onPress={() => onPick(player)}
+          trailing={
+            <>
+              {value !== null && <Text variant="numeral">{value}</Text>}
+              {note !== null && (
+                <Text variant="caption" color="textSubtle" align="end">
+                  {note}
+                </Text>
+              )}
+            </>
+          }
+        />
+      </View>
+      {isCustom && (
+        <IconButton
+          icon="edit"
+          label={t('players.row.edit', { name: player.name })}
+          color="textSubtle"
+          onPress={() => navigation.navigate('EditCustomPlayer', { playerId: player.id })}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  player: { flex: 1 },
+});

@@ -1,0 +1,130 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, LoadingState, Screen, SearchField, SPACING } from '../../design-system';
+import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { findMember, getBenchMembers } from '../../engine/squad/selectors';
+import { usePlayerDatabaseStore } from '../../store/StoreProvider';
+import type { Player } from '../../types/player';
+import { LoadFailedState } from '../shared/LoadFailedState';
+import { MissingDatabase } from '../shared/MissingDatabase';
+import type { ScreenProps } from '../shared/navigation';
+import { addPlayerToDestination, findDestinationPosition } from '../shared/playerDestination';
+import { useEditSquad, useSquad } from '../shared/useSquad';
+import { AdditionNotice } from './AdditionNotice';
+import { FilterChips } from './FilterChips';
+import { NoPlayersState } from './NoPlayersState';
+import { PickerHeader } from './PickerHeader';
+import { PickerList } from './PickerList';
+import type { PickerFilters, PickerSearch } from './pickerSearch';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { usePlayerSearch } from './usePlayerSearch';
+
+export function PlayerPickerScreen({
+  route,
+  navigation,
+}: ScreenProps<'PlayerPicker'>): ReactElement {
+  const { squadId, destination } = route.params;
+  const { t } = useTranslation();
+  const squad = useSquad(squadId);
+  const editSquad = useEditSquad(squadId);
+  const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState<PickerFilters>({});
+  const [addedPlayerId, setAddedPlayerId] = useState<string | null>(null);
+  const [preferredPosition] = useState(() => findDestinationPosition(squad, destination));
+
+  const rule = getActiveRule(squad);
+  const search: PickerSearch = { text: text.trim(), filters, rule, preferredPosition };
+  const offeredMembers = destination.kind === 'slot' ? getBenchMembers(squad) : [];
+  const results = usePlayerSearch(
+    search,
+    offeredMembers.map(({ player }) => player),
+  );
+  const isEmpty =
+    results.status === 'success' && results.benchMatches.length + results.otherMatches.length === 0;
+  const addedMember = findMember(squad, addedPlayerId);
+
+  const pickPlayer = useCallback(
+    (player: Player) => {
+      // A second tap can land while the screen slides away.
+      if (!navigation.isFocused()) {
+        return;
+      }
+      editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, destination));
+      if (destination.kind === 'bench') {
+        setAddedPlayerId(player.id);
+      } else {
+        navigation.goBack();
+      }
+    },
+    [navigation, editSquad, destination],
+  );
+
+  function openCustomPlayerForm(initialName?: string): void {
+    navigation.navigate('NewCustomPlayer', { squadId, destination, initialName });
+  }
+
+  function renderResults(): ReactElement {
+    const banner = hasDatabase ? null : (
+      <View style={styles.banner}>
+        <MissingDatabase layout="banner" />
+      </View>
+    );
+    if (results.status === 'pending') {
+      return <LoadingState label={t('common.loading')} />;
+    }
+    if (results.status === 'error') {
+      return <LoadFailedState onRetry={results.retry} />;
+    }
+    return isEmpty ? (
+      <NoPlayersState
+        search={search}
+        banner={banner}
+        onAddCustomPlayer={() => openCustomPlayerForm(search.text)}
+        onClearFilters={() => setFilters({})}
+      />
+    ) : (
+      <PickerList
+        squad={squad}
+        results={results}
+        searchKey={JSON.stringify(search)}
+        header={banner}
+        onPick={pickPlayer}
+      />
+    );
+  }
+
+  // With the keyboard open, a small phone needs the footer's height for results.
+  const footer = !isEmpty && !isKeyboardVisible && (
+    <Button
+      label={t('players.picker.addCustom')}
+      icon="addPlayer"
+      variant="secondary"
+      onPress={() => openCustomPlayerForm()}
+    />
+  );
+
+  return (
+    <Screen header={<PickerHeader squad={squad} destination={destination} />} footer={footer}>
+      <View style={styles.search}>
+        <SearchField label={t('players.picker.search')} value={text} onChangeText={setText} />
+      </View>
+      <FilterChips filters={filters} rule={rule} onChange={setFilters} />
+      {renderResults()}
+      {addedMember && (
+        <AdditionNotice
+          playerName={addedMember.player.shortName}
+          quotaSummary={getQuotaSummary(squad)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  banner: { alignSelf: 'stretch', paddingBottom: SPACING.md },
+});

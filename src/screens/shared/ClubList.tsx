@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../design-system';
+import { hasClubLineup } from '../../engine/squad/autoFill';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Club } from '../../types/snapshot';
+import { ClubBadge } from './ClubBadge';
+import { useAppNavigation } from './navigation';
+import { SearchResultList } from './SearchResultList';
+
+interface ClubListProps {
+  squadId: string;
+  clubs: readonly Club[];
+  /** Given for search results, which span competitions and so name each club's nation. */
+  searchText?: string;
+  header?: ReactElement;
+}
+
+/** Lists the clubs that have a line-up first. A row opens the auto-fill preview. */
+export function ClubList({ squadId, clubs, searchText, header }: ClubListProps): ReactElement {
+  const { t } = useTranslation();
+  const { getNationName } = useFormatters();
+  const navigation = useAppNavigation();
+
+  function getSubtitle(club: Club): string {
+    const lineupText = club.formationId ?? t('autoFill.noLineup.title');
+    return searchText === undefined
+      ? lineupText
+      : `${getNationName(club.countryCode)} · ${lineupText}`;
+  }
+
+  return (
+    <SearchResultList
+      searchKey={searchText ?? ''}
+      data={[...clubs.filter(hasClubLineup), ...clubs.filter((club) => !hasClubLineup(club))]}
+      keyExtractor={(club) => club.id}
+      ListHeaderComponent={header}
+      renderItem={({ item: club }) => (
+        <ListRow
+          title={club.name}
+          subtitle={getSubtitle(club)}
+          leading={<ClubBadge club={club} size={46} />}
+          hasChevron
+          onPress={() => navigation.navigate('AutoFillPreview', { squadId, clubId: club.id })}
+        />
+      )}
+    />
+  );
+}
