@@ -2,15 +2,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
+import { PromotionBanner, PromotionInterstitial } from '../../src/components/ProPromotion';
 import { BottomSheet, Text, useTheme } from '../../src/design-system';
 import { createAdSlot, type InterstitialProps } from '../../src/services/createAdSlot';
-import type { AdSlot } from '../../src/services/adSlot';
+import type { AdProps, AdSlot } from '../../src/services/adSlot';
 import type { DeviceSwitches } from './deviceSwitches';
 
 export function createFakeAdSlot(switches: StoreApi<DeviceSwitches>): AdSlot {
-  function FakeBanner(): ReactElement | null {
-    const isAdFailing = useStore(switches, (state) => state.isAdFailing);
-    return isAdFailing ? null : <Placeholder height={50} />;
+  function FakeBanner(props: AdProps): ReactElement | null {
+    const { isAdFailing, isHouseAd } = useStore(switches);
+    if (isAdFailing) {
+      return null;
+    }
+    return isHouseAd ? <PromotionBanner {...props} /> : <Placeholder height={50} />;
+  }
+
+  function FakeInterstitial(props: InterstitialProps): ReactElement {
+    const isHouseAd = useStore(switches, (state) => state.isHouseAd);
+    return isHouseAd ? <PromotionInterstitial {...props} /> : <PlaceholderSheet {...props} />;
   }
 
   const adSlot = createAdSlot(FakeBanner, FakeInterstitial);
@@ -23,7 +32,7 @@ export function createFakeAdSlot(switches: StoreApi<DeviceSwitches>): AdSlot {
   };
 }
 
-function FakeInterstitial({ isVisible, onClose }: InterstitialProps): ReactElement {
+function PlaceholderSheet({ isVisible, onClose }: InterstitialProps): ReactElement {
   return (
     <BottomSheet isVisible={isVisible} title="Interstitial" onClose={onClose}>
       <Placeholder height={320} />

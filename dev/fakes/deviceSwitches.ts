@@ -8,6 +8,8 @@ export interface DeviceSwitches {
   isCaptureFailing: boolean;
   isStorageFull: boolean;
   isAdFailing: boolean;
+  /** Shows the release build's Pro promotion instead of placeholder ads. */
+  isHouseAd: boolean;
   textScale: number;
 }
 
@@ -18,6 +20,7 @@ export function createDeviceSwitches(): StoreApi<DeviceSwitches> {
     isCaptureFailing: false,
     isStorageFull: false,
     isAdFailing: false,
+    isHouseAd: false,
     textScale: 1,
   }));
 }

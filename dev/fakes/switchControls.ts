@@ -68,6 +68,7 @@ export function createDeviceControls(store: StoreApi<DeviceSwitches>): SwitchCon
     createControl('Storage full', store, 'isStorageFull', OFF_ON),
     createControl('Text size', store, 'textScale', { '100%': 1, '130%': 1.3, '200%': 2 }),
     createAdControl(store),
+    createControl('Release ads', store, 'isHouseAd', OFF_ON),
   ];
 }
 

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, PAPER, RADII, SPACING } from '../../design-system';
+import { PRO_BACKGROUND_COLOR } from './PitchBackdrop';
+
+/** Floats in its parent's top corner. Its own fill keeps it visible once the hero scrolls away. */
+export function HeroCloseButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.button}>
+      <IconButton icon="close" label={t('common.close')} tint={PAPER} onPress={onPress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    zIndex: 1,
+    top: SPACING.xs,
+    start: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: PRO_BACKGROUND_COLOR,
+  },
+});
