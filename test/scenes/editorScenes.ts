@@ -1,3 +1,84 @@
+import { linkBackup } from '../../src/engine/squad/backupEdits';
+import { setMemberStatus } from '../../src/engine/squad/memberEdits';
+import type { Squad } from '../../src/types/squad';
+import { buildRule, buildSquad } from '../builders';
+import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
-export const editorScenes: Record<string, Scene> = {};
+const SQUAD_NAME = 'Transfer plan';
+
+/** A real club with a quota, two statuses and backups for two slots. */
+function buildPlannedSquad(): Squad {
+  const squad = buildClubSquad('galatasaray', {
+    name: SQUAD_NAME,
+    foreignRule: buildRule({ homeNation: 'TUR' }),
+  });
+  const [firstId = '', secondId = '', thirdId = ''] = squad.benchPlayerIds;
+  const edits = [
+    (edited: Squad) => linkBackup(edited, firstId, 0),
+    (edited: Squad) => linkBackup(edited, secondId, 1),
+    (edited: Squad) => linkBackup(edited, thirdId, 1),
+    (edited: Squad) => setMemberStatus(edited, squad.slots[4]?.playerId ?? '', 'injured'),
+    (edited: Squad) => setMemberStatus(edited, thirdId, 'outgoing'),
+  ];
+  return edits.reduce((edited, edit) => edit(edited), squad);
+}
+
+export const editorScenes: Record<string, Scene> = {
+  'editor pitch': async ({ app, visitState }) => {
+    const { page, t } = app;
+    const squad = buildPlannedSquad();
+    await app.open({ squads: [squad] });
+    await app.tapControl(SQUAD_NAME);
+    await visitState('editor');
+
+    const substitute = page.getByTestId(`bench-${squad.benchPlayerIds[1]}`);
+    await app.dragTo(substitute, page.getByTestId('slot-ST'), () => visitState('editor-dragging'));
+    await visitState('editor-start-or-backup');
+    await app.tapControl(t('editor.prompt.backup'));
+
+    await app.tapControl(t('editor.toolbar.formation'));
+    await visitState('editor-formations');
+    await app.tapControl('3-5-2', 'radio');
+    await app.tapControl(t('editor.toolbar.pitchStyle'));
+    await visitState('editor-pitch-styles');
+    await app.tapControl(t('editor.pitchStyle.floodlit'), 'radio');
+    await visitState('editor-floodlit');
+  },
+
+  'editor player sheets': async ({ app, visitState }) => {
+    const { page, t } = app;
+    const squad = buildPlannedSquad();
+    await app.open({ squads: [squad] });
+    await app.tapControl(SQUAD_NAME);
+    await page.getByTestId('slot-LB').tap();
+    await visitState('editor-player');
+    await app.tapControl(t('editor.member.move'));
+    await page.getByTestId('choice-list').waitFor();
+    await visitState('editor-move');
+    await app.tapControl(t('common.close'));
+
+    await app.tapControl(t('editor.bench.seeAll'));
+    await visitState('editor-bench');
+    const substituteName = squad.membersById[squad.benchPlayerIds[1] ?? '']?.player.name ?? '';
+    await app.tapControl(new RegExp(substituteName));
+    await visitState('editor-substitute');
+    await app.tapControl(t('editor.backups.addSlot'));
+    await page.getByTestId('choice-list').waitFor();
+    await visitState('editor-backup');
+    await app.tapControl(t('common.close'));
+
+    await app.tapControl(new RegExp(substituteName));
+    await page.getByTestId('kit-number').tap();
+    await app.getControl(t('editor.member.kitNumber'), 'textbox').fill('100');
+    await visitState('editor-kit-number');
+  },
+
+  'editor empty': async ({ app, visitState }) => {
+    await app.open({ squads: [buildSquad({ name: SQUAD_NAME })] });
+    await app.tapControl(SQUAD_NAME);
+    await visitState('editor-empty');
+    await app.tapControl(app.t('editor.bench.seeAll'));
+    await visitState('editor-bench-empty');
+  },
+};

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayerMarker } from '../../components/PlayerMarker';
+import { COMPACT_MAX_TEXT_SCALE, SPACING, useTheme } from '../../design-system';
+import type { Kit } from '../../types/badge';
+import type { SquadMember } from '../../types/squad';
+import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import { BENCH_ITEM_WIDTH, BENCH_LIST_HEIGHT } from './drag/boardGeometry';
+import { DropHighlight } from './drag/DropHighlight';
+import { DraggablePlayer } from './DraggablePlayer';
+
+interface BenchMarkerProps {
+  member: SquadMember;
+  name: string;
+  label: string;
+  kit: Kit;
+  onAction: (name: PlayerActionName, playerId: string) => void;
+}
+
+const SHIRT_SIZE = 40;
+const FONT_SIZE = 13;
+
+export const BenchMarker = memo(function BenchMarker({
+  member: { player, kitNumber, status },
+  name,
+  label,
+  kit,
+  onAction,
+}: BenchMarkerProps): ReactElement {
+  const { textScale } = useTheme();
+  return (
+    <View>
+      <DropHighlight
+        target={{ type: 'benchPlayer', playerId: player.id }}
+        style={StyleSheet.absoluteFill}
+      />
+      <DraggablePlayer
+        playerId={player.id}
+        slotIndex={null}
+        label={label}
+        testID={`bench-${player.id}`}
+        style={styles.control}
+        onAction={onAction}
+      >
+        <PlayerMarker
+          name={name}
+          kit={kit}
+          kitNumber={kitNumber}
+          status={status}
+          isGoalkeeper={player.position === 'GK'}
+          shirtSize={SHIRT_SIZE}
+          fontSize={FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE)}
+          labelWidth={BENCH_ITEM_WIDTH - SPACING.xs}
+        />
+      </DraggablePlayer>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'center', width: BENCH_ITEM_WIDTH, height: BENCH_LIST_HEIGHT },
+});

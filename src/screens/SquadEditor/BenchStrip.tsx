@@ -1,0 +1,162 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
+
+import {
+  COMPACT_MAX_TEXT_SCALE,
+  DirectionView,
+  Icon,
+  MIN_TOUCH_SIZE,
+  OUTLINE_WIDTH,
+  Pressable,
+  RADII,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
+import { getBenchMembers } from '../../engine/squad/selectors';
+import type { Squad } from '../../types/squad';
+import { getSubstituteLabel } from '../shared/lineupLabels';
+import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import { BenchMarker } from './BenchMarker';
+import {
+  BENCH_HEADER_HEIGHT,
+  BENCH_ITEM_WIDTH,
+  BENCH_LIST_HEIGHT,
+  BENCH_LIST_INSET,
+  PITCH_MARGIN,
+} from './drag/boardGeometry';
+import { useDragState } from './drag/dragState';
+import { DropHighlight } from './drag/DropHighlight';
+
+interface BenchStripProps {
+  squad: Squad;
+  displayNames: Readonly<Record<string, string>>;
+  onPlayerAction: (name: PlayerActionName, playerId: string) => void;
+  onAddPress: () => void;
+  onSeeAllPress: () => void;
+}
+
+/** The number of list widths that stay mounted. */
+const LIST_WINDOW_SIZE = 5;
+
+export function BenchStrip({
+  squad,
+  displayNames,
+  onPlayerAction,
+  onAddPress,
+  onSeeAllPress,
+}: BenchStripProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, direction } = useTheme();
+  const { benchScrollOffset } = useDragState();
+  const members = getBenchMembers(squad);
+  const handleScroll = useAnimatedScrollHandler((event) => {
+    benchScrollOffset.set(event.contentOffset.x);
+  });
+
+  return (
+    <View testID="bench">
+      <DropHighlight target={{ type: 'bench' }} style={styles.highlight} />
+      <View style={styles.header}>
+        <Text role="heading" variant="section" maxScale={COMPACT_MAX_TEXT_SCALE}>
+          {t('editor.bench.titleWithCount', { total: members.length })}
+        </Text>
+        <Pressable label={t('editor.bench.seeAll')} onPress={onSeeAllPress} style={styles.seeAll}>
+          <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
+            {t('editor.bench.seeAll')}
+          </Text>
+          <Icon name="forward" size={14} color="textSubtle" />
+        </Pressable>
+      </View>
+      <View style={styles.row}>
+        <Pressable
+          label={t('editor.bench.add')}
+          onPress={onAddPress}
+          style={[styles.addButton, { borderColor: colors.outline }]}
+        >
+          <Icon name="add" />
+        </Pressable>
+        {/* FlatList reads I18nManager and not the direction style, so inversion mirrors it. */}
+        <DirectionView dir="ltr" style={styles.fill}>
+          <Animated.FlatList
+            testID="bench-list"
+            horizontal
+            inverted={direction === 'rtl'}
+            showsHorizontalScrollIndicator={false}
+            windowSize={LIST_WINDOW_SIZE}
+            data={members}
+            keyExtractor={({ player }) => player.id}
+            getItemLayout={(_, index) => ({
+              index,
+              length: BENCH_ITEM_WIDTH,
+              offset: index * BENCH_ITEM_WIDTH,
+            })}
+            onScroll={handleScroll}
+            renderItem={({ item: member }) => (
+              <BenchMarker
+                member={member}
+                name={displayNames[member.player.id] ?? member.player.shortName}
+                label={getSubstituteLabel(squad, member, t)}
+                kit={squad.badge}
+                onAction={onPlayerAction}
+              />
+            )}
+          />
+        </DirectionView>
+        {members.length === 0 && (
+          <View style={styles.hint}>
+            <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
+              {t('editor.bench.hint')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const ADD_BUTTON_MARGIN = BENCH_LIST_INSET - PITCH_MARGIN - MIN_TOUCH_SIZE;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  highlight: { top: 6, bottom: 1, start: SPACING.xs, end: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    height: BENCH_HEADER_HEIGHT,
+    paddingBottom: 2,
+    paddingHorizontal: PITCH_MARGIN,
+  },
+  // The touch area is taller than the header and extends over the corner of the pitch.
+  seeAll: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    paddingTop: SPACING.xl,
+  },
+  row: { flexDirection: 'row', height: BENCH_LIST_HEIGHT },
+  addButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE,
+    marginStart: PITCH_MARGIN,
+    marginEnd: ADD_BUTTON_MARGIN,
+    marginTop: 2,
+    marginBottom: SPACING.sm,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADII.md,
+    borderStyle: 'dashed',
+  },
+  hint: {
+    position: 'absolute',
+    top: 0,
+    bottom: SPACING.xs,
+    start: BENCH_LIST_INSET + SPACING.sm,
+    end: PITCH_MARGIN,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,93 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { useTheme } from '../../design-system';
+import { getDisplayNames } from '../../engine/squad/displayNames';
+import type { DropTarget } from '../../engine/squad/resolveDropAction';
+import type { PlayerDestination } from '../../types/navigation';
+import type { Squad } from '../../types/squad';
+import { useAppNavigation } from '../shared/navigation';
+import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import { BenchStrip } from './BenchStrip';
+import { getPitchSize } from './drag/boardGeometry';
+import { DragProvider } from './drag/DragProvider';
+import { EditorPitch } from './EditorPitch';
+import { useMarkerLayout } from './useMarkerLayout';
+
+interface BoardProps {
+  squad: Squad;
+  onPlayerAction: (name: PlayerActionName, playerId: string) => void;
+  onDrop: (playerId: string, target: DropTarget) => void;
+}
+
+interface BoardSize {
+  width: number;
+  height: number;
+}
+
+/** A smaller board cannot hold eleven markers. */
+const MIN_BOARD_HEIGHT = 220;
+
+/** The pitch and the bench, filling the height between the summary and the toolbar. */
+export const Board = memo(function Board(props: BoardProps): ReactElement {
+  const [size, setSize] = useState<BoardSize | null>(null);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another covers may report an empty layout.
+    if (layout.width > 0) {
+      setSize({ width: layout.width, height: Math.max(layout.height, MIN_BOARD_HEIGHT) });
+    }
+  }
+
+  return (
+    <View testID="board" onLayout={handleLayout} style={styles.board}>
+      {size && <MeasuredBoard {...props} {...size} />}
+    </View>
+  );
+});
+
+function MeasuredBoard({
+  squad,
+  width,
+  height,
+  onPlayerAction,
+  onDrop,
+}: BoardProps & BoardSize): ReactElement {
+  const navigation = useAppNavigation();
+  const isBenchMirrored = useTheme().direction === 'rtl';
+  const { id: squadId, benchPlayerIds } = squad;
+  const markerLayout = useMarkerLayout(squad, getPitchSize(width, height));
+  const geometry = useMemo(
+    () => ({ width, height, markerLayout, benchPlayerIds, isBenchMirrored }),
+    [width, height, markerLayout, benchPlayerIds, isBenchMirrored],
+  );
+  const displayNames = getDisplayNames(squad);
+
+  function openPicker(destination: PlayerDestination): void {
+    navigation.navigate('PlayerPicker', { squadId, destination });
+  }
+
+  return (
+    <DragProvider squad={squad} geometry={geometry} onDrop={onDrop}>
+      <EditorPitch
+        squad={squad}
+        displayNames={displayNames}
+        layout={markerLayout}
+        onPlayerAction={onPlayerAction}
+        onEmptySlotPress={(slotIndex) => openPicker({ kind: 'slot', slotIndex })}
+      />
+      <BenchStrip
+        squad={squad}
+        displayNames={displayNames}
+        onPlayerAction={onPlayerAction}
+        onAddPress={() => openPicker({ kind: 'bench' })}
+        onSeeAllPress={() => navigation.navigate('Bench', { squadId })}
+      />
+    </DragProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The dragged shirt passes over the summary and the toolbar.
+  board: { flex: 1, zIndex: 1 },
+});

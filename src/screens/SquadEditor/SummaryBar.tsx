@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TeamBadge } from '../../components/TeamBadge';
+import { getFormation } from '../../data/formations';
+import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { getMemberCount } from '../../engine/squad/selectors';
+import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Squad } from '../../types/squad';
+import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
+import { useToday } from '../shared/useToday';
+import { PITCH_MARGIN } from './drag/boardGeometry';
+import { QuotaButton } from './QuotaButton';
+
+interface SummaryBarProps {
+  squad: Squad;
+  onQuotaPress: () => void;
+}
+
+const BADGE_SIZE = 38;
+
+export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { direction } = useTheme();
+  const { formatDecimal, formatMoney } = useFormatters();
+  const photoUri = useBadgePhotoUri(squad.badge);
+  const averageAge = getAverageAge(squad, useToday());
+  const totalValue = getTotalValue(squad);
+  const memberCount = getMemberCount(squad);
+  const statistics = [
+    ...(averageAge === null ? [] : [t('editor.averageAge', { age: formatDecimal(averageAge) })]),
+    ...(totalValue === null ? [] : [formatMoney(totalValue)]),
+  ];
+  const textWithoutStatistics =
+    memberCount === 0 ? t('editor.emptyHint') : t('common.playerCount', { count: memberCount });
+
+  return (
+    <View style={styles.bar}>
+      <TeamBadge badge={squad.badge} size={BADGE_SIZE} photoUri={photoUri} />
+      <View accessible style={styles.text}>
+        <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.formation}>
+          {isolateLeftToRight(getFormation(squad.formationId).label, direction)}
+        </Text>
+        <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
+          {statistics.length > 0 ? statistics.join(' · ') : textWithoutStatistics}
+        </Text>
+      </View>
+      <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 52,
+    paddingHorizontal: PITCH_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
+  text: { flex: 1 },
+  formation: { marginBottom: -2 },
+});

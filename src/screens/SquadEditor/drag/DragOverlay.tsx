@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import { Shirt } from '../../../components/Shirt';
+import { DirectionView, DURATIONS_MS } from '../../../design-system';
+import { findMember } from '../../../engine/squad/selectors';
+import type { Squad } from '../../../types/squad';
+import { wearsGoalkeeperKit } from '../../shared/wearsGoalkeeperKit';
+import { useDragState } from './dragState';
+
+interface DragOverlayProps {
+  squad: Squad;
+  playerId: string | null;
+  shirtSize: number;
+}
+
+const LIFTED_SCALE = 1.5;
+const LIFTED_ROTATION_DEGREES = -6;
+
+/** The lifted shirt, centered under the finger. */
+export function DragOverlay({ squad, playerId, shirtSize }: DragOverlayProps): ReactElement {
+  const { draggedPlayerId, pointerPosition } = useDragState();
+  const member = findMember(squad, playerId);
+  // The shirt is drawn at its lifted size and scaled down, since a scaled-up SVG blurs.
+  const size = shirtSize * LIFTED_SCALE;
+  const liftProgress = useDerivedValue(() =>
+    withTiming(draggedPlayerId.get() === null ? 0 : 1, { duration: DURATIONS_MS.press }),
+  );
+  const shirtStyle = useAnimatedStyle(() => ({
+    opacity: draggedPlayerId.get() === null ? 0 : 1,
+    transform: [
+      { translateX: pointerPosition.get().x - size / 2 },
+      { translateY: pointerPosition.get().y - size / 2 },
+      { scale: (1 + (LIFTED_SCALE - 1) * liftProgress.get()) / LIFTED_SCALE },
+      { rotate: `${LIFTED_ROTATION_DEGREES * liftProgress.get()}deg` },
+    ],
+  }));
+
+  return (
+    <DirectionView dir="ltr" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Animated.View testID="dragged-shirt" style={[{ width: size, height: size }, shirtStyle]}>
+        {member && (
+          <Shirt
+            kit={squad.badge}
+            size={size}
+            kitNumber={member.kitNumber}
+            isGoalkeeper={wearsGoalkeeperKit(squad, member)}
+          />
+        )}
+      </Animated.View>
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
+});

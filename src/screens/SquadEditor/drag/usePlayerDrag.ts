@@ -1,0 +1,91 @@
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  BENCH_LIST_HEIGHT,
+  findDropTarget,
+  isSameTarget,
+  PITCH_ORIGIN,
+  type Point,
+} from './boardGeometry';
+import { useDragState } from './dragState';
+
+export interface PlayerDragOptions {
+  playerId: string;
+  /** Null for a substitute. */
+  slotIndex: number | null;
+  /** A worklet that runs on the UI thread before the drop reaches the store. */
+  onSlotDrop?: (position: Point) => void;
+}
+
+const ACTIVATION_DISTANCE = 6;
+/** A touch that first moves this far sideways scrolls the bench. */
+const SCROLL_DISTANCE = 12;
+
+const PITCH_ACTIVATION = { minDistance: ACTIVATION_DISTANCE };
+const BENCH_ACTIVATION = {
+  activeOffsetY: -ACTIVATION_DISTANCE,
+  failOffsetX: [-SCROLL_DISTANCE, SCROLL_DISTANCE] as [number, number],
+};
+
+/** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
+export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PanGesture {
+  const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
+    useDragState();
+  const { onTouch, onTargetChange, onDrop } = callbacks;
+
+  const trackPointer = (event: { absoluteX: number; y: number }): void => {
+    'worklet';
+    if (draggedPlayerId.get() !== playerId) {
+      return;
+    }
+    const board = geometry.get();
+    const slotBox = slotIndex === null ? undefined : board.markerLayout.slots[slotIndex];
+    const viewTop = slotBox ? PITCH_ORIGIN.y + slotBox.top : board.height - BENCH_LIST_HEIGHT;
+    // y is relative to the view, so it stays valid when a banner moves the board in the window.
+    const position = { x: event.absoluteX, y: viewTop + event.y };
+    const hitTarget = findDropTarget(board, benchScrollOffset.get(), position);
+    const isAccepted =
+      hitTarget?.type === 'slot' ? hitTarget.slotIndex !== slotIndex : slotIndex !== null;
+    const nextTarget = isAccepted ? hitTarget : null;
+    pointerPosition.set(position);
+    if (!isSameTarget(nextTarget, target.get())) {
+      target.set(nextTarget);
+      if (nextTarget) {
+        scheduleOnRN(onTargetChange);
+      }
+    }
+  };
+
+  return usePanGesture({
+    ...(slotIndex === null ? BENCH_ACTIVATION : PITCH_ACTIVATION),
+    testID: `drag-${playerId}`,
+    onBegin: () => {
+      if (draggedPlayerId.get() === null) {
+        scheduleOnRN(onTouch, playerId);
+      }
+    },
+    onActivate: (event) => {
+      // A second finger on another player must not take over the drag.
+      if (draggedPlayerId.get() === null) {
+        draggedPlayerId.set(playerId);
+        trackPointer(event);
+      }
+    },
+    onUpdate: (event) => trackPointer(event),
+    onDeactivate: (event) => {
+      if (draggedPlayerId.get() !== playerId) {
+        return;
+      }
+      const dropTarget = event.canceled ? null : target.get();
+      draggedPlayerId.set(null);
+      target.set(null);
+      if (dropTarget?.type === 'slot') {
+        onSlotDrop?.(pointerPosition.get());
+      }
+      if (dropTarget) {
+        scheduleOnRN(onDrop, playerId, dropTarget);
+      }
+    },
+  });
+}

@@ -1,0 +1,82 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Screen, SPACING } from '../../design-system';
+import { getMemberCount } from '../../engine/squad/selectors';
+import { ForeignRuleSheet } from '../shared/ForeignRuleSheet';
+import { HistoryButtons } from '../shared/HistoryButtons';
+import type { ScreenProps } from '../shared/navigation';
+import { PlayerSheets } from '../shared/PlayerSheets';
+import { usePlayerSheets } from '../shared/PlayerSheets/usePlayerSheets';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { useSquad } from '../shared/useSquad';
+import { Board } from './Board';
+import { PITCH_MARGIN } from './drag/boardGeometry';
+import { FormationSheet } from './FormationSheet';
+import { PitchStyleSheet } from './PitchStyleSheet';
+import { SummaryBar } from './SummaryBar';
+import { Toolbar, type ToolName } from './Toolbar';
+
+export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEditor'>): ReactElement {
+  const { squadId } = route.params;
+  const { t } = useTranslation();
+  const squad = useSquad(squadId);
+  const playerSheets = usePlayerSheets(squadId);
+  const [sheetName, setSheetName] = useState<ToolName | null>(null);
+  const closeSheet = useCallback(() => setSheetName(null), []);
+
+  const openTool = useCallback(
+    (name: ToolName) => {
+      switch (name) {
+        case 'autoFill':
+          return navigation.navigate('AutoFill', { squadId });
+        case 'badge':
+          return navigation.navigate('BadgeEditor', { squadId });
+        case 'share':
+          return navigation.navigate('ImageComposer', { squadId, kind: 'squad' });
+        default:
+          return setSheetName(name);
+      }
+    },
+    [navigation, squadId],
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={squad.name} trailing={<HistoryButtons squadId={squadId} />} />}
+      bottomInsetFill="panel"
+    >
+      <SummaryBar
+        squad={squad}
+        onQuotaPress={() => navigation.navigate('ForeignPlayers', { squadId })}
+      />
+      <Board
+        squad={squad}
+        onPlayerAction={playerSheets.runAction}
+        onDrop={playerSheets.dropPlayer}
+      />
+      {getMemberCount(squad) === 0 && (
+        <Button
+          label={t('editor.startFromClub')}
+          icon="autoFill"
+          onPress={() => openTool('autoFill')}
+          style={styles.startButton}
+        />
+      )}
+      <Toolbar onPress={openTool} />
+      <PlayerSheets squad={squad} controller={playerSheets} />
+      <FormationSheet squad={squad} isVisible={sheetName === 'formation'} onClose={closeSheet} />
+      <PitchStyleSheet squad={squad} isVisible={sheetName === 'pitchStyle'} onClose={closeSheet} />
+      <ForeignRuleSheet
+        squadId={squadId}
+        isVisible={sheetName === 'foreignRule'}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  startButton: { marginHorizontal: PITCH_MARGIN, marginBottom: SPACING.md },
+});

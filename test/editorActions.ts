@@ -1,0 +1,104 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+
+import {
+  BENCH_HEADER_HEIGHT,
+  BENCH_ITEM_WIDTH,
+  BENCH_LIST_HEIGHT,
+  BENCH_LIST_INSET,
+  PITCH_ORIGIN,
+  type Point,
+} from '../src/screens/SquadEditor/drag/boardGeometry';
+import { getFormation } from '../src/data/formations';
+import type { SlotRole } from '../src/types/formation';
+import { flushPendingWork, pressControl } from './renderApp';
+
+export const BOARD_SIZE = { width: 390, height: 600 };
+const BENCH_LIST_TOP = BOARD_SIZE.height - BENCH_LIST_HEIGHT;
+
+/** A slot, the bench player at an index of the unscrolled bench, the bench's header, or a point. */
+export type DragDestination = SlotRole | { benchIndex: number } | 'bench' | Point;
+
+export function getSlotIndex(formationId: string, role: SlotRole) {
+  return getFormation(formationId).slots.findIndex((slot) => slot.role === role);
+}
+
+/** Jest has no layout engine, so the pitch and the bench appear only after this. */
+export async function layOutEditor() {
+  const board = await screen.findByTestId('board');
+  await act(async () => fireEvent(board, 'layout', { nativeEvent: { layout: BOARD_SIZE } }));
+}
+
+export async function openEditor(squadName: string) {
+  await pressControl(squadName);
+  await layOutEditor();
+}
+
+export async function pressSlot(role: SlotRole) {
+  await act(async () => fireEvent.press(screen.getByTestId(`slot-${role}`)));
+}
+
+export async function pressSubstitute(playerId: string) {
+  await act(async () => fireEvent.press(screen.getByTestId(`bench-${playerId}`)));
+}
+
+/** Reads the box from the rendered marker: the nearest ancestor with a `box` prop, or its style. */
+function getSlotOrigin(role: SlotRole): Point {
+  const control = screen.getByTestId(`slot-${role}`);
+  let ancestor = control.parent;
+  while (ancestor && !ancestor.props.box) {
+    ancestor = ancestor.parent;
+  }
+  const { start, top } = StyleSheet.flatten(control.props.style);
+  const box = ancestor?.props.box ?? { left: start, top };
+  return { x: PITCH_ORIGIN.x + box.left, y: PITCH_ORIGIN.y + box.top };
+}
+
+function getBoardPoint(destination: DragDestination): Point {
+  if (destination === 'bench') {
+    return { x: BOARD_SIZE.width / 2, y: BENCH_LIST_TOP - BENCH_HEADER_HEIGHT / 2 };
+  }
+  if (typeof destination === 'string') {
+    const { x, y } = getSlotOrigin(destination);
+    return { x: x + 10, y: y + 10 };
+  }
+  return 'benchIndex' in destination
+    ? {
+        x: BENCH_LIST_INSET + (destination.benchIndex + 0.5) * BENCH_ITEM_WIDTH,
+        y: BENCH_LIST_TOP + BENCH_LIST_HEIGHT / 2,
+      }
+    : destination;
+}
+
+/** Puts a finger on the starter of a slot, or on a substitute, and returns its controls. */
+export async function touchPlayer(playerId: string) {
+  const gesture = createGestureController(`drag-${playerId}`);
+  const [marker] = screen.UNSAFE_queryAllByProps({ playerId }).filter(({ props }) => props.testID);
+  const role = marker?.props.testID.match(/^slot-(.+)/)?.[1];
+  const viewTop = role ? getSlotOrigin(role).y : BENCH_LIST_TOP;
+  let isActive = false;
+
+  async function send(sendEvent: () => void) {
+    await act(async () => sendEvent());
+    await flushPendingWork();
+  }
+  await send(() => gesture.begin());
+
+  return {
+    async moveTo(destination: DragDestination) {
+      const { x, y } = getBoardPoint(destination);
+      const event = { absoluteX: x, y: y - viewTop };
+      await send(() => (isActive ? gesture.update(event) : gesture.activate(event)));
+      isActive = true;
+    },
+    release: () => send(() => gesture.end()),
+    cancel: () => send(() => gesture.cancel()),
+  };
+}
+
+export async function dragPlayer(playerId: string, destination: DragDestination) {
+  const finger = await touchPlayer(playerId);
+  await finger.moveTo(destination);
+  await finger.release();
+}
