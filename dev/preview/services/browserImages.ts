@@ -3,11 +3,12 @@ import type { View } from 'react-native';
 
 const MAX_PHOTO_SIZE_PX = 1024;
 
+function createCanvas(widthPx: number, heightPx: number): HTMLCanvasElement {
+  return Object.assign(document.createElement('canvas'), { width: widthPx, height: heightPx });
+}
+
 function drawToDataUri(image: CanvasImageSource, widthPx: number, heightPx: number): string {
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width: widthPx,
-    height: heightPx,
-  });
+  const canvas = createCanvas(widthPx, heightPx);
   canvas.getContext('2d')?.drawImage(image, 0, 0, widthPx, heightPx);
   return canvas.toDataURL('image/png');
 }
@@ -15,10 +16,21 @@ function drawToDataUri(image: CanvasImageSource, widthPx: number, heightPx: numb
 export async function capturePng(view: View, widthPx: number, heightPx: number): Promise<string> {
   const element = view as unknown as HTMLElement;
   const canvas = await html2canvas(element, {
-    scale: widthPx / element.offsetWidth,
+    canvas: createCanvas(widthPx, heightPx),
+    // offsetWidth is rounded, and the bounding box includes the ancestors' transforms.
+    scale: widthPx / parseFloat(getComputedStyle(element).width),
     logging: false,
+    ignoreElements: (other) =>
+      document.body.contains(other) && !other.contains(element) && !element.contains(other),
+    // A phone captures the view alone, whatever scales, scrolls or clips it on screen.
+    onclone(clonedDocument, clonedElement) {
+      clonedDocument.documentElement.dir = 'ltr';
+      clonedDocument.body.replaceChildren(clonedElement);
+      Object.assign(clonedDocument.body.style, { overflow: 'visible' });
+      Object.assign(clonedElement.style, { position: 'absolute', top: '0', left: '0' });
+    },
   });
-  return drawToDataUri(canvas, widthPx, heightPx);
+  return canvas.toDataURL('image/png');
 }
 
 /** A download stands in for the photo library and the share sheet. */

@@ -1,0 +1,88 @@
+import type { TFunction } from 'i18next';
+
+import type { SquadComparison, ValueChange } from '../../engine/squad/compareSquads';
+import type { Formatters } from '../../i18n/createFormatters';
+import type { QuotaSummary } from '../../types/quota';
+import { formatQuotaPair, formatVerdict } from '../ImageParts/quotaText';
+
+const UNKNOWN_VALUE = '–';
+const STATISTIC_COUNT = 3;
+
+export interface Statistic {
+  label: string;
+  value: string;
+  /** Signed. Null when nothing changed or a side is unknown. */
+  difference: string | null;
+  note: string;
+  isWarning?: boolean;
+}
+
+function formatDifference(
+  difference: number | null,
+  format: (value: number) => string,
+): string | null {
+  if (difference === null || format(Math.abs(difference)) === format(0)) {
+    return null;
+  }
+  return `${difference > 0 ? '+' : '−'}${format(Math.abs(difference))}`;
+}
+
+function createStatistic(
+  label: string,
+  { before, after, difference }: ValueChange,
+  format: (value: number) => string,
+  t: TFunction,
+): Statistic {
+  const differenceText = formatDifference(difference, format);
+  const previousText =
+    before === null ? '' : t('images.comparison.previousValue', { value: format(before) });
+  return {
+    label,
+    value: after === null ? UNKNOWN_VALUE : format(after),
+    difference: differenceText,
+    note: difference !== null && !differenceText ? t('images.comparison.unchanged') : previousText,
+  };
+}
+
+function createQuotaStatistic(
+  before: QuotaSummary | null,
+  after: QuotaSummary,
+  t: TFunction,
+): Statistic {
+  const getTotal = (summary: QuotaSummary): number =>
+    summary.foreignCount + summary.youngForeignCount;
+  const formatCounts = (summary: QuotaSummary): string =>
+    formatQuotaPair(summary, summary.foreignCount, summary.youngForeignCount);
+  const hasChanged = before !== null && formatCounts(before) !== formatCounts(after);
+  return {
+    label: t('images.comparison.foreignCount'),
+    value: formatCounts(after),
+    difference: formatDifference(before && getTotal(after) - getTotal(before), String),
+    note: [
+      hasChanged && t('images.comparison.previousValue', { value: formatCounts(before) }),
+      formatVerdict(after, t),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    isWarning: after.excessCount > 0,
+  };
+}
+
+/** The player count stands in for a hidden average age or a rule that is off. */
+export function createStatistics(
+  { averageAge, totalValue, playerCount, quota }: SquadComparison,
+  showAges: boolean,
+  { formatDecimal, formatInteger, formatMoney }: Formatters,
+  t: TFunction,
+): Statistic[] {
+  return [
+    showAges
+      ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, t)
+      : null,
+    createStatistic(t('images.comparison.totalValue'), totalValue, formatMoney, t),
+    quota.after && createQuotaStatistic(quota.before, quota.after, t),
+    createStatistic(t('images.comparison.playerCount'), playerCount, formatInteger, t),
+  ]
+    .filter((statistic) => statistic !== null)
+    .slice(0, STATISTIC_COUNT);
+}

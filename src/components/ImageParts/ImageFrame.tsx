@@ -1,0 +1,145 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { FontRole } from '../../design-system';
+import {
+  CANVAS_HEIGHT,
+  CANVAS_MARGIN,
+  CANVAS_WIDTH,
+  SECTION_GAP,
+} from '../../engine/image/imageMetrics';
+import { STRIPE_OPACITY, type ImageTheme } from '../../engine/image/imageTheme';
+import { FRAME, layoutFrame, type HeaderText } from '../../engine/image/layoutFrame';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Badge } from '../../types/badge';
+import { Graphic } from '../Graphic';
+import { GraphicText } from '../Graphic/GraphicText';
+import { TeamBadge } from '../TeamBadge';
+import type { FrameProps } from './imageProps';
+import { Panel } from './Panel';
+
+const STRIPE_SLANT = 225;
+const STRIPES_PATH = [470, 530, 590, 650, 710]
+  .map((x) => `M${x} 0h30l${-STRIPE_SLANT} ${CANVAS_HEIGHT}h-30z`)
+  .join('');
+
+interface ImageFrameProps extends FrameProps {
+  badge: Badge;
+  theme: ImageTheme;
+  tag: string;
+  renderContent: (height: number) => ReactNode;
+}
+
+/** The background, header and wordmark that every image shares. */
+export function ImageFrame({
+  title,
+  subtitle,
+  tag,
+  badge,
+  theme,
+  photoUri,
+  onPhotoSettled,
+  GradientBackground,
+  renderContent,
+}: ImageFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const { toUpperCase } = useFormatters();
+  const layout = layoutFrame({ title: toUpperCase(title), subtitle, tag });
+  return (
+    <Graphic
+      width={CANVAS_WIDTH}
+      height={CANVAS_HEIGHT}
+      style={{ backgroundColor: theme.gradientColors[0] }}
+    >
+      <GradientBackground colors={theme.gradientColors} />
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={CANVAS_WIDTH} height={CANVAS_HEIGHT}>
+          <Path d={STRIPES_PATH} fill={theme.stripeColor} opacity={STRIPE_OPACITY} />
+        </Svg>
+      </View>
+      <View style={[styles.header, { height: layout.headerHeight }]}>
+        <TeamBadge
+          badge={badge}
+          size={layout.badgeSize}
+          photoUri={photoUri}
+          onPhotoSettled={onPhotoSettled}
+        />
+        <View style={styles.texts}>
+          {layout.title && (
+            <View testID="image-title">
+              <View style={styles.titleShadow}>
+                <TextLines text={layout.title} font="display" color={theme.titleShadowColor} />
+              </View>
+              <TextLines text={layout.title} font="display" color={theme.textColor} />
+            </View>
+          )}
+          {layout.subtitle && (
+            <TextLines text={layout.subtitle} font="textBold" color={theme.accentColor} />
+          )}
+        </View>
+        <Panel color={theme.tagColor} contentStyle={styles.tag}>
+          <GraphicText font="display" fontSize={FRAME.tagFontSize} color={theme.tagTextColor}>
+            {tag}
+          </GraphicText>
+        </Panel>
+      </View>
+      <View style={[styles.content, { height: layout.contentHeight }]}>
+        {renderContent(layout.contentHeight)}
+      </View>
+      <View style={styles.footer}>
+        <GraphicText font="display" fontSize={12} color={theme.subtleTextColor}>
+          {t('images.wordmark')}
+        </GraphicText>
+      </View>
+    </Graphic>
+  );
+}
+
+interface TextLinesProps {
+  text: HeaderText;
+  font: FontRole;
+  color: string;
+}
+
+function TextLines({ text, font, color }: TextLinesProps): ReactElement {
+  return (
+    <View style={styles.lines}>
+      {text.lines.map((line, index) => (
+        <GraphicText
+          key={index}
+          font={font}
+          fontSize={text.fontSize}
+          lineHeight={text.lineHeight}
+          color={color}
+        >
+          {line}
+        </GraphicText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: FRAME.gap,
+    marginTop: FRAME.top,
+    marginBottom: SECTION_GAP,
+    marginHorizontal: CANVAS_MARGIN,
+  },
+  texts: { flex: 1 },
+  lines: { alignItems: 'flex-start' },
+  titleShadow: { position: 'absolute', top: 2, start: 2, end: -2 },
+  tag: { paddingHorizontal: FRAME.tagPadding, paddingTop: 1, paddingBottom: 3 },
+  content: { marginHorizontal: CANVAS_MARGIN, gap: SECTION_GAP },
+  footer: {
+    height: FRAME.footerHeight,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginHorizontal: CANVAS_MARGIN,
+    paddingTop: 2,
+  },
+});

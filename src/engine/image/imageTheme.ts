@@ -1,0 +1,83 @@
+import { IMAGE_THEMES } from '../../data/imageThemes';
+import type { HexColor, Kit } from '../../types/badge';
+import {
+  BLACK,
+  ensureContrast,
+  getContrastRatio,
+  getRelativeLuminance,
+  pickReadableColor,
+  WHITE,
+} from '../color/contrast';
+import { mixColors } from '../color/mixColors';
+
+export type ThemeSource = Pick<Kit, 'primary' | 'secondary'>;
+
+/** Every text color reaches MIN_TEXT_CONTRAST anywhere on the gradient and on its stripes. */
+export interface ImageTheme {
+  gradientColors: readonly [top: HexColor, bottom: HexColor];
+  /** Drawn at STRIPE_OPACITY. It moves the background away from the text colors. */
+  stripeColor: HexColor;
+  textColor: HexColor;
+  subtleTextColor: HexColor;
+  accentColor: HexColor;
+  titleShadowColor: HexColor;
+  tagColor: HexColor;
+  tagTextColor: HexColor;
+}
+
+export const MIN_TEXT_CONTRAST = 4.5;
+export const STRIPE_OPACITY = 0.16;
+
+const DEFAULT_ACCENT_COLOR = '#FFD12E';
+/** Leaves room for text colors that are less extreme than black or white. */
+const BACKGROUND_CONTRAST = { dark: 5.5, light: 8 };
+const LUMINANCE = { nearBlack: 0.012, light: 0.3, nearWhite: 0.8 };
+/** A secondary color with less contrast would lose its character on the way to being readable. */
+const MIN_ACCENT_CONTRAST = 2.2;
+
+/** An unknown themeId gives the kit's colors. */
+export function getThemeSource(themeId: string, kit: Kit): ThemeSource {
+  if (/^#[0-9A-F]{6}$/.test(themeId)) {
+    return { primary: themeId, secondary: DEFAULT_ACCENT_COLOR };
+  }
+  return IMAGE_THEMES.find(({ id }) => id === themeId) ?? kit;
+}
+
+function createDarkGradient(color: HexColor): ImageTheme['gradientColors'] {
+  const isNearBlack = getRelativeLuminance(color) < LUMINANCE.nearBlack;
+  const liftedColor = isNearBlack ? mixColors(color, WHITE, 0.14) : color;
+  const topColor = ensureContrast(liftedColor, WHITE, BACKGROUND_CONTRAST.dark);
+  return [topColor, mixColors(topColor, BLACK, 0.55)];
+}
+
+function createLightGradient(color: HexColor): ImageTheme['gradientColors'] {
+  const isNearWhite = getRelativeLuminance(color) > LUMINANCE.nearWhite;
+  const shadedColor = isNearWhite ? mixColors(color, BLACK, 0.15) : color;
+  const bottomColor = ensureContrast(shadedColor, BLACK, BACKGROUND_CONTRAST.light);
+  return [mixColors(bottomColor, WHITE, isNearWhite ? 0.9 : 0.3), bottomColor];
+}
+
+export function createImageTheme({ primary, secondary }: ThemeSource): ImageTheme {
+  const isLight = getRelativeLuminance(primary) >= LUMINANCE.light;
+  const gradientColors = isLight ? createLightGradient(primary) : createDarkGradient(primary);
+  const lowestContrastColor = gradientColors[isLight ? 1 : 0];
+  const makeReadable = (color: HexColor): HexColor =>
+    ensureContrast(color, lowestContrastColor, MIN_TEXT_CONTRAST);
+
+  const textColor = makeReadable(isLight ? mixColors(primary, BLACK, 0.9) : WHITE);
+  const isSecondaryUsable =
+    getContrastRatio(secondary, lowestContrastColor) >= MIN_ACCENT_CONTRAST &&
+    getRelativeLuminance(secondary) < getRelativeLuminance(lowestContrastColor) === isLight;
+  const fallbackAccentColor = isLight ? textColor : DEFAULT_ACCENT_COLOR;
+  const tagColor = isSecondaryUsable ? secondary : DEFAULT_ACCENT_COLOR;
+  return {
+    gradientColors,
+    stripeColor: isLight ? WHITE : BLACK,
+    textColor,
+    subtleTextColor: makeReadable(mixColors(textColor, lowestContrastColor, 0.28)),
+    accentColor: makeReadable(isSecondaryUsable ? secondary : fallbackAccentColor),
+    titleShadowColor: isLight ? WHITE : mixColors(primary, BLACK, 0.9),
+    tagColor,
+    tagTextColor: pickReadableColor(tagColor, [WHITE, BLACK]),
+  };
+}

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, SPACING, useShowToast, useTheme } from '../../design-system';
+import { useServices } from '../../store/StoreProvider';
+import type { ImageExport } from './useImageExport';
+
+export function ExportBar({
+  exportImage,
+  retryExport,
+  pendingDestination,
+  problem,
+}: ImageExport): ReactElement {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const { openAppSettings } = useServices();
+  const showToast = useShowToast();
+  const settingsMutation = useMutation({
+    mutationFn: () => openAppSettings(),
+    onError: () => showToast({ tone: 'error', title: t('composer.settingsFailed') }),
+  });
+  const hasIcons = textScale <= 1.2;
+  return (
+    <>
+      {problem !== null && (
+        <Banner
+          tone="error"
+          title={t(`composer.problem.${problem}.title`)}
+          message={t(`composer.problem.${problem}.message`)}
+          action={
+            problem === 'denied'
+              ? { label: t('composer.openSettings'), onPress: () => settingsMutation.mutate() }
+              : { label: t('common.retry'), onPress: retryExport }
+          }
+        />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label={t('composer.saveToPhotos')}
+          variant="secondary"
+          icon={hasIcons ? 'save' : undefined}
+          isBusy={pendingDestination === 'photos'}
+          isDisabled={pendingDestination === 'share'}
+          onPress={() => exportImage('photos')}
+          style={styles.saveButton}
+        />
+        <Button
+          label={t('common.share')}
+          icon={hasIcons ? 'share' : undefined}
+          isBusy={pendingDestination === 'share'}
+          isDisabled={pendingDestination === 'photos'}
+          onPress={() => exportImage('share')}
+          style={styles.shareButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  saveButton: { flex: 1 },
+  shareButton: { minWidth: '37%', maxWidth: '55%' },
+});

@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useShowToast } from '../../design-system';
+import { isStorageFullError } from '../../services/fileStorage';
+import { useAppStores } from '../../store/StoreProvider';
+import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
+import { useAppNavigation } from '../shared/navigation';
+import type { ImagePreviewHandle } from './ImagePreview';
+
+export type ExportDestination = 'photos' | 'share';
+export type ExportProblem = 'denied' | 'storageFull' | 'failed';
+
+export interface ImageExport {
+  exportImage: (destination: ExportDestination) => void;
+  retryExport: () => void;
+  pendingDestination: ExportDestination | null;
+  problem: ExportProblem | null;
+}
+
+function classifyError(error: Error): ExportProblem {
+  return isStorageFullError(error) ? 'storageFull' : 'failed';
+}
+
+export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>): ImageExport {
+  const { t } = useTranslation();
+  const { services, exportCounter } = useAppStores();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  // isPending changes only with the next render, which a double tap does not wait for.
+  const isRunningRef = useRef(false);
+
+  async function runExport(destination: ExportDestination): Promise<'done' | 'denied' | 'left'> {
+    const target = await previewRef.current?.waitForCaptureTarget();
+    if (!target) {
+      return 'left';
+    }
+    const uri = await services.viewCapture.capturePng(target, IMAGE_WIDTH_PX, IMAGE_HEIGHT_PX);
+    if (destination === 'photos') {
+      return (await services.photoLibrary.saveImage(uri)) === 'saved' ? 'done' : 'denied';
+    }
+    if (!navigation.isFocused()) {
+      return 'left';
+    }
+    await services.shareSheet.shareImage(uri);
+    return 'done';
+  }
+
+  /** While the screen is open, its banner shows the problem. */
+  function reportAfterLeaving(problem: ExportProblem): void {
+    if (!navigation.isFocused()) {
+      showToast({ tone: 'error', title: t(`composer.problem.${problem}.title`) });
+    }
+  }
+
+  const mutation = useMutation({
+    mutationFn: runExport,
+    onSuccess(outcome, destination) {
+      if (outcome === 'denied') {
+        reportAfterLeaving(outcome);
+      } else if (outcome === 'done') {
+        if (destination === 'photos') {
+          showToast({ tone: 'success', title: t('composer.saved') });
+        }
+        void exportCounter.recordExport();
+      }
+    },
+    onError: (error) => reportAfterLeaving(classifyError(error)),
+    onSettled() {
+      isRunningRef.current = false;
+    },
+  });
+
+  function exportImage(destination: ExportDestination): void {
+    if (!isRunningRef.current) {
+      isRunningRef.current = true;
+      Keyboard.dismiss();
+      mutation.mutate(destination);
+    }
+  }
+
+  const deniedProblem = mutation.data === 'denied' ? 'denied' : null;
+  return {
+    exportImage,
+    retryExport: () => exportImage(mutation.variables ?? 'photos'),
+    pendingDestination: mutation.isPending ? mutation.variables : null,
+    problem: mutation.error ? classifyError(mutation.error) : deniedProblem,
+  };
+}

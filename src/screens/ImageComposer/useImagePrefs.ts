@@ -1,0 +1,60 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { updateImagePrefs } from '../../engine/image/imagePrefs';
+import type { ImageKind, ImagePrefs } from '../../types/image';
+import type { Squad } from '../../types/squad';
+import { useEditSquad } from '../shared/useSquad';
+
+const SAVE_DELAY_MS = 400;
+
+interface Draft {
+  kind: ImageKind;
+  changes: Partial<ImagePrefs>;
+}
+
+export interface ImagePrefsControls {
+  prefs: ImagePrefs;
+  savePrefs: (changes: Partial<ImagePrefs>) => void;
+  /** For typing and dragging: shows changes at once and saves them after a pause or on leaving. */
+  draftPrefs: (changes: Partial<ImagePrefs>) => void;
+}
+
+export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls {
+  const editSquad = useEditSquad(squad.id);
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const unsavedDraftRef = useRef<Draft | null>(null);
+
+  const saveDraft = useCallback(() => {
+    const unsavedDraft = unsavedDraftRef.current;
+    if (unsavedDraft) {
+      unsavedDraftRef.current = null;
+      editSquad((current) => updateImagePrefs(current, unsavedDraft.kind, unsavedDraft.changes));
+      setDraft(null);
+    }
+  }, [editSquad]);
+
+  useEffect(() => {
+    const timer = draft ? setTimeout(saveDraft, SAVE_DELAY_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [draft, saveDraft]);
+
+  // The cleanup runs when kind changes and when the screen closes.
+  useEffect(() => saveDraft, [kind, saveDraft]);
+
+  function draftPrefs(changes: Partial<ImagePrefs>): void {
+    unsavedDraftRef.current = {
+      kind,
+      changes: { ...unsavedDraftRef.current?.changes, ...changes },
+    };
+    setDraft(unsavedDraftRef.current);
+  }
+
+  return {
+    prefs: { ...squad.imagePrefs[kind], ...(draft?.kind === kind ? draft.changes : null) },
+    draftPrefs,
+    savePrefs(changes) {
+      draftPrefs(changes);
+      saveDraft();
+    },
+  };
+}
