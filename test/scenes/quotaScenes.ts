@@ -1,3 +1,93 @@
+import {
+  addPlayerToBench,
+  setMemberCountAs,
+  setMemberStatus,
+} from '../../src/engine/squad/memberEdits';
+import { expect, type PreviewApp } from '../browser/previewApp';
+import { buildPlayer, buildRule, buildSquad } from '../builders';
+import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
-export const quotaScenes: Record<string, Scene> = {};
+/** The list is virtualized, so a row exists only once the list has scrolled near it. */
+async function scrollListTo({ page }: PreviewApp, playerName: string) {
+  const list = page.getByTestId('quota-list');
+  const name = list.getByText(playerName, { exact: true });
+  await expect(async () => {
+    await list.hover();
+    await page.mouse.wheel(0, 300);
+    await expect(name).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await name.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export const quotaScenes: Record<string, Scene> = {
+  async 'quota rule sheet'({ app, visitState }) {
+    const squad = buildClubSquad('galatasaray');
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.tapControl(app.t('editor.toolbar.foreignRule'));
+    await visitState('quota-rule-off');
+    await app.tapControl(app.t('quota.rule.switch'), 'switch');
+    await visitState('quota-rule-on');
+    await app.tapControl(new RegExp(`^${app.t('quota.rule.homeNation')},`));
+    await visitState('quota-rule-nations');
+    await app.tapControl(app.t('common.close'));
+    await app.tapControl(
+      app.t('quota.stepper.increase', { label: app.t('quota.rule.foreignMax') }),
+    );
+    await app.tapControl(new RegExp(`^${app.t('quota.rule.threshold')},`));
+    await visitState('quota-rule-threshold');
+    await app.tapControl(/^Qatar Stars League/, 'radio');
+    await visitState('quota-rule-without-young');
+  },
+
+  async 'quota page over the quota'({ app, visitState }) {
+    const trialist = buildPlayer({
+      id: 'trialist',
+      name: 'Jean-Baptiste Oyarzabal Nkemelu',
+      nationalityCode: 'COD',
+      birthDate: null,
+    });
+    const clubSquad = addPlayerToBench(
+      buildClubSquad('galatasaray', { foreignRule: buildRule({ homeNation: 'TUR' }) }),
+      trialist,
+    );
+    const squad = setMemberStatus(
+      setMemberCountAs(clubSquad, 'ilkay-gundogan', 'youngForeign'),
+      'mario-lemina',
+      'outgoing',
+    );
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.page.getByTestId('quota-chip').tap();
+    await visitState('quota-page-over');
+    await app.tapControl(/^İlkay Gündoğan,/);
+    await visitState('quota-page-member');
+    await app.tapControl(app.t('common.status.injured'), 'radio');
+    await app.tapControl(app.t('common.done'));
+    await scrollListTo(app, trialist.name);
+    await visitState('quota-page-unknown-birth-date');
+    await scrollListTo(app, 'Mario Lemina');
+    await visitState('quota-page-uncounted');
+  },
+
+  async 'quota page with surplus young players'({ app, visitState }) {
+    const squad = buildSquad({ foreignCount: 7, youngForeignCount: 6 });
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.page.getByTestId('quota-chip').tap();
+    await visitState('quota-page-within');
+  },
+
+  async 'quota page without players'({ app, visitState }) {
+    const squad = buildSquad({ foreignRule: buildRule() });
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.page.getByTestId('quota-chip').tap();
+    await visitState('quota-page-empty');
+    await app.tapControl(app.t('quota.rule.title'));
+    await app.tapControl(app.t('quota.rule.switch'), 'switch');
+    await app.tapControl(app.t('common.done'));
+    await visitState('quota-page-rule-off');
+  },
+};

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, Keyboard, StyleSheet } from 'react-native';
+
+import { RADII } from '../../design-system';
+import { useServices } from '../../store/StoreProvider';
+import { RemovableField } from './RemovableField';
+
+interface PhotoFieldProps {
+  photoUri: string | null;
+  onPick: (pickedPhotoUri: string) => void;
+  onRemove: () => void;
+}
+
+export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { photoLibrary } = useServices();
+  const photoPick = useMutation({
+    mutationFn: () => photoLibrary.pickPhoto(),
+    onSuccess(pickedPhotoUri) {
+      if (pickedPhotoUri !== null) {
+        onPick(pickedPhotoUri);
+      }
+    },
+  });
+
+  function openPhotoPicker(): void {
+    if (!photoPick.isPending) {
+      Keyboard.dismiss();
+      photoPick.mutate();
+    }
+  }
+
+  return (
+    <RemovableField
+      label={t('badge.photo')}
+      value={photoUri === null ? t('badge.addPhoto') : t('badge.changePhoto')}
+      leading={photoUri !== null && <Image source={{ uri: photoUri }} style={styles.thumbnail} />}
+      icon="photo"
+      error={photoPick.isError ? t('badge.photoFailed') : undefined}
+      hasValue={photoUri !== null}
+      removeLabel={t('badge.removePhoto')}
+      onPress={openPhotoPicker}
+      onRemove={onRemove}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 27, height: 22, borderRadius: RADII.sm },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ColorPicker } from '../../components/ColorPicker';
+import { Shirt } from '../../components/Shirt';
+import { TeamBadge } from '../../components/TeamBadge';
+import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge } from '../../types/badge';
+import type { BadgeDraft } from './badgeDraft';
+import { KIT_COLORS } from './kitColors';
+import { TilePicker } from './TilePicker';
+
+const TILE_GRAPHIC_SIZE = 44;
+
+interface StyleControlsProps {
+  badge: Badge;
+  photoUri: string | null;
+  onChange: (changes: Partial<BadgeDraft>) => void;
+}
+
+/** The shape, the two colors and the kit pattern. */
+export function StyleControls({ badge, photoUri, onChange }: StyleControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const swatches = KIT_COLORS.map(({ color, labelKey }) => ({ color, label: t(labelKey) }));
+  return (
+    <>
+      <TilePicker
+        label={t('badge.shape')}
+        values={BADGE_LAYOUTS}
+        selectedValue={badge.layout}
+        getName={(layout) => t(`badge.layout.${layout}`)}
+        renderGraphic={(layout) => (
+          <TeamBadge badge={{ ...badge, layout }} size={TILE_GRAPHIC_SIZE} photoUri={photoUri} />
+        )}
+        onSelect={(layout) => onChange({ layout })}
+      />
+      <ColorPicker
+        label={t('badge.primaryColor')}
+        swatches={swatches}
+        value={badge.primary}
+        onChange={(primary) => onChange({ primary })}
+      />
+      <ColorPicker
+        label={t('badge.secondaryColor')}
+        swatches={swatches}
+        value={badge.secondary}
+        onChange={(secondary) => onChange({ secondary })}
+      />
+      <TilePicker
+        label={t('badge.kitPattern')}
+        values={KIT_PATTERNS}
+        selectedValue={badge.kitPattern}
+        getName={(kitPattern) => t(`badge.pattern.${kitPattern}`)}
+        renderGraphic={(kitPattern) => (
+          <Shirt kit={{ ...badge, kitPattern }} size={TILE_GRAPHIC_SIZE} />
+        )}
+        onSelect={(kitPattern) => onChange({ kitPattern })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import {
+  Button,
+  Screen,
+  SectionHeader,
+  SPACING,
+  TextField,
+  useShowToast,
+} from '../../design-system';
+import { isStorageFullError } from '../../services/fileStorage';
+import { useAppStores } from '../../store/StoreProvider';
+import { DiscardGuard } from '../shared/DiscardGuard';
+import { useGoBack, type ScreenProps } from '../shared/navigation';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
+import { useSquad } from '../shared/useSquad';
+import {
+  convertDraftToBadge,
+  createDraft,
+  hasInitialsError,
+  hasKitNumberError,
+  type BadgeDraft,
+} from './badgeDraft';
+import { BadgePreview } from './BadgePreview';
+import { FlagField } from './FlagField';
+import { FormScrollView } from './FormScrollView';
+import { PhotoField } from './PhotoField';
+import { StyleControls } from './StyleControls';
+
+export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactElement {
+  const { squadId } = route.params;
+  const { t } = useTranslation();
+  const { badgeActions } = useAppStores();
+  const goBack = useGoBack();
+  const showToast = useShowToast();
+  const savedDraft = createDraft(useSquad(squadId).badge);
+  const [draft, setDraft] = useState(savedDraft);
+  const initialsInputRef = useRef<TextInput>(null);
+  const kitNumberInputRef = useRef<TextInput>(null);
+  const badge = convertDraftToBadge(draft);
+  const storedPhotoUri = useBadgePhotoUri(badge);
+  const photoUri = draft.pickedPhotoUri ?? storedPhotoUri;
+  const hasChanges = !shallow(draft, savedDraft);
+  const badgeSave = useMutation({
+    mutationFn: () => badgeActions.saveBadge(squadId, badge, draft.pickedPhotoUri),
+    onError: (error) =>
+      showToast({
+        tone: 'error',
+        title: isStorageFullError(error) ? t('badge.storageFull') : t('badge.saveFailed'),
+      }),
+  });
+
+  // An effect, because DiscardGuard must have rendered without changes before the screen is left.
+  useEffect(() => {
+    if (badgeSave.isSuccess) {
+      goBack();
+    }
+  }, [badgeSave.isSuccess, goBack]);
+
+  function updateDraft(changes: Partial<BadgeDraft>): void {
+    setDraft((latest) => ({ ...latest, ...changes }));
+  }
+
+  function submitDraft(): void {
+    if (hasInitialsError(draft)) {
+      initialsInputRef.current?.focus();
+    } else if (hasKitNumberError(draft)) {
+      kitNumberInputRef.current?.focus();
+    } else if (hasChanges) {
+      badgeSave.mutate();
+    } else {
+      // A save would set isUserEdited, which stops auto-fill from applying a club's colors.
+      goBack();
+    }
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('badge.title')} exit="close" />}
+      footer={
+        <Button
+          label={t('badge.save')}
+          isBusy={badgeSave.isPending || badgeSave.isSuccess}
+          onPress={submitDraft}
+        />
+      }
+    >
+      <BadgePreview badge={badge} photoUri={photoUri} />
+      <FormScrollView>
+        <StyleControls badge={badge} photoUri={photoUri} onChange={updateDraft} />
+        <SectionHeader title={t('badge.details')} />
+        <View style={styles.row}>
+          <TextField
+            ref={initialsInputRef}
+            label={t('badge.initials')}
+            value={draft.initialsText}
+            error={hasInitialsError(draft) ? t('badge.initialsError') : undefined}
+            autoCapitalize="characters"
+            returnKeyType="done"
+            onChangeText={(initialsText) => updateDraft({ initialsText })}
+            style={styles.field}
+          />
+          <TextField
+            ref={kitNumberInputRef}
+            label={t('badge.number')}
+            value={draft.kitNumberText}
+            error={hasKitNumberError(draft) ? t('badge.numberError') : undefined}
+            inputMode="numeric"
+            returnKeyType="done"
+            onChangeText={(kitNumberText) => updateDraft({ kitNumberText })}
+            style={styles.field}
+          />
+        </View>
+        <FlagField flagCode={draft.flagCode} onChange={(flagCode) => updateDraft({ flagCode })} />
+        <PhotoField
+          photoUri={photoUri}
+          onPick={(pickedPhotoUri) => updateDraft({ pickedPhotoUri })}
+          onRemove={() => updateDraft({ pickedPhotoUri: null, photoFileName: null })}
+        />
+      </FormScrollView>
+      <DiscardGuard hasChanges={hasChanges && !badgeSave.isSuccess} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  field: { flex: 1 },
+});

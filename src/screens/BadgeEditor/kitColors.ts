@@ -1,0 +1,18 @@
+/** The swatches of both color pickers. They include the main color of each default kit. */
+export const KIT_COLORS = [
+  { color: '#B3202C', labelKey: 'images.color.red' },
+  { color: '#FFC928', labelKey: 'images.color.yellow' },
+  { color: '#1B2A6B', labelKey: 'images.color.navy' },
+  { color: '#0A7A3A', labelKey: 'images.color.green' },
+  { color: '#6CB4EE', labelKey: 'images.color.skyBlue' },
+  { color: '#141414', labelKey: 'images.color.black' },
+  { color: '#FFFFFF', labelKey: 'images.color.white' },
+  { color: '#6C1D45', labelKey: 'images.color.claret' },
+  { color: '#F26A1B', labelKey: 'images.color.orange' },
+  { color: '#1457D0', labelKey: 'images.color.blue' },
+  { color: '#5B2A86', labelKey: 'images.color.purple' },
+  { color: '#F49AC1', labelKey: 'images.color.pink' },
+  { color: '#0B8A8F', labelKey: 'images.color.teal' },
+  { color: '#C9A13B', labelKey: 'images.color.gold' },
+  { color: '#9A9CA0', labelKey: 'badge.grey' },
+] as const;

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, EmptyState, IconButton, Screen } from '../../design-system';
+import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { findMember, getMemberCount } from '../../engine/squad/selectors';
+import { ForeignRuleSheet } from '../shared/ForeignRuleSheet';
+import { LiveQuotaCard } from '../shared/ForeignRuleSheet/LiveQuotaCard';
+import { RuleOffState } from '../shared/ForeignRuleSheet/RuleOffState';
+import { useEnableRule } from '../shared/ForeignRuleSheet/useEnableRule';
+import { MemberControls } from '../shared/MemberControls';
+import { useGoBack, type ScreenProps } from '../shared/navigation';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { useSquad } from '../shared/useSquad';
+import { QuotaList } from './QuotaList';
+
+export function ForeignPlayersScreen({
+  route,
+  navigation,
+}: ScreenProps<'ForeignPlayers'>): ReactElement {
+  const { squadId } = route.params;
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const squad = useSquad(squadId);
+  const enableRule = useEnableRule(squadId);
+  const [isRuleSheetOpen, setIsRuleSheetOpen] = useState(false);
+  const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
+  const rule = getActiveRule(squad);
+  const summary = getQuotaSummary(squad);
+  const hasMembers = getMemberCount(squad) > 0;
+  const selectedPlayer = findMember(squad, selectedPlayerId)?.player;
+  const closeMemberSheet = (): void => setSelectedPlayerId(null);
+
+  function renderContent(): ReactElement {
+    if (!rule || !summary) {
+      return (
+        <RuleOffState>
+          <Button label={t('quota.page.enable')} onPress={enableRule} />
+        </RuleOffState>
+      );
+    }
+    if (!hasMembers) {
+      return (
+        <EmptyState
+          icon="players"
+          title={t('quota.page.emptyTitle')}
+          message={t('quota.page.emptyMessage')}
+        >
+          <Button label={t('quota.page.backToPitch')} onPress={goBack} />
+        </EmptyState>
+      );
+    }
+    return (
+      <QuotaList squad={squad} rule={rule} summary={summary} onMemberPress={setSelectedPlayerId} />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('quota.page.title')}
+          trailing={
+            <IconButton
+              icon="rule"
+              label={t('quota.rule.title')}
+              onPress={() => setIsRuleSheetOpen(true)}
+            />
+          }
+        />
+      }
+      footer={
+        rule &&
+        hasMembers && (
+          <Button
+            icon="share"
+            label={t('common.share')}
+            onPress={() => navigation.navigate('ImageComposer', { squadId, kind: 'foreign' })}
+          />
+        )
+      }
+    >
+      {renderContent()}
+      <ForeignRuleSheet
+        squadId={squadId}
+        isVisible={isRuleSheetOpen}
+        onClose={() => setIsRuleSheetOpen(false)}
+      />
+      <BottomSheet
+        keepsTitleCase
+        isVisible={selectedPlayer !== undefined}
+        title={selectedPlayer?.name ?? ''}
+        onClose={closeMemberSheet}
+        footer={
+          <>
+            {summary && <LiveQuotaCard summary={summary} />}
+            <Button label={t('common.done')} onPress={closeMemberSheet} />
+          </>
+        }
+      >
+        {selectedPlayer && <MemberControls squadId={squadId} playerId={selectedPlayer.id} />}
+      </BottomSheet>
+    </Screen>
+  );
+}
