@@ -22,17 +22,12 @@ const ACTIVATION_DISTANCE = 6;
 /** A touch that first moves this far sideways scrolls the bench. */
 const SCROLL_DISTANCE = 12;
 
-const PITCH_ACTIVATION = { minDistance: ACTIVATION_DISTANCE };
-const BENCH_ACTIVATION = {
-  activeOffsetY: -ACTIVATION_DISTANCE,
-  failOffsetX: [-SCROLL_DISTANCE, SCROLL_DISTANCE] as [number, number],
-};
-
 /** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
 export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PanGesture {
   const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
     useDragState();
   const { onTouch, onTargetChange, onDrop } = callbacks;
+  const isSubstitute = slotIndex === null;
 
   const trackPointer = (event: { absoluteX: number; y: number }): void => {
     'worklet';
@@ -46,7 +41,7 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     const position = { x: event.absoluteX, y: viewTop + event.y };
     const hitTarget = findDropTarget(board, benchScrollOffset.get(), position);
     const isAccepted =
-      hitTarget?.type === 'slot' ? hitTarget.slotIndex !== slotIndex : slotIndex !== null;
+      hitTarget?.type === 'slot' ? hitTarget.slotIndex !== slotIndex : !isSubstitute;
     const nextTarget = isAccepted ? hitTarget : null;
     pointerPosition.set(position);
     if (!isSameTarget(nextTarget, target.get())) {
@@ -58,7 +53,9 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
   };
 
   return usePanGesture({
-    ...(slotIndex === null ? BENCH_ACTIVATION : PITCH_ACTIVATION),
+    minDistance: isSubstitute ? undefined : ACTIVATION_DISTANCE,
+    activeOffsetY: isSubstitute ? -ACTIVATION_DISTANCE : undefined,
+    failOffsetX: isSubstitute ? [-SCROLL_DISTANCE, SCROLL_DISTANCE] : undefined,
     testID: `drag-${playerId}`,
     onBegin: () => {
       if (draggedPlayerId.get() === null) {
