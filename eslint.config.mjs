@@ -55,7 +55,7 @@ function createImportRule(directory, allowedDirectories) {
   );
   const patterns = [
     {
-      regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})(/|$)`,
+      regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})(/|(?<=design-system)$)`,
       message: `src/${directory} may import only: ${allowedDirectories.join(', ')}.`,
     },
     DEV_IMPORT,

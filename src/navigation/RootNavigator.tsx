@@ -55,7 +55,12 @@ export function RootNavigator(): ReactElement {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="Squads" component={SquadsScreen} />
-        <Stack.Screen name="SquadEditor" component={SquadEditorScreen} />
+        {/* From iOS 26 the back swipe may start anywhere, which would compete with a drag. */}
+        <Stack.Screen
+          name="SquadEditor"
+          component={SquadEditorScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Bench" component={BenchScreen} />
         <Stack.Screen name="AutoFill" component={AutoFillScreen} />
         <Stack.Screen name="AutoFillClubs" component={AutoFillClubsScreen} />
