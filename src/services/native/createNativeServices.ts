@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { nanoid } from 'nanoid/non-secure';
-import { Linking, useWindowDimensions } from 'react-native';
+import { Appearance, Linking, useWindowDimensions } from 'react-native';
 
 import { BACKEND_URL } from '../../config';
 import type { AppServices } from '../appServices';
@@ -39,6 +39,8 @@ export function createNativeServices(): Omit<AppServices, 'adSlot'> {
     clock: { getNow: () => new Date() },
     createId: () => nanoid(),
     openAppSettings: () => Linking.openSettings(),
+    applyAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     useTextScale,
     DatePicker: NativeDatePicker,
     GradientBackground: NativeGradientBackground,

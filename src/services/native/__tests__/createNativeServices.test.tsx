@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { render, renderHook, screen } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { Appearance, Dimensions, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { createNativeServices } from '../createNativeServices';
@@ -73,6 +73,18 @@ describe('createNativeServices', () => {
     await services.openAppSettings();
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['system', 'unspecified'],
+    ['light', 'light'],
+    ['dark', 'dark'],
+  ] as const)('applies the %s appearance as the %s color scheme', (appearance, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    services.applyAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
   });
 
   it('reports the system text scale', () => {
