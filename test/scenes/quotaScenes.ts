@@ -54,7 +54,7 @@ export const quotaScenes: Record<string, Scene> = {
     );
     const squad = setMemberStatus(
       setMemberCountAs(clubSquad, 'ilkay-gundogan', 'youngForeign'),
-      'mario-lemina',
+      'berkan-kutlu',
       'outgoing',
     );
     await app.open({ squads: [squad] });
@@ -67,7 +67,7 @@ export const quotaScenes: Record<string, Scene> = {
     await app.tapControl(app.t('common.done'));
     await scrollListTo(app, trialist.name);
     await visitState('quota-page-unknown-birth-date');
-    await scrollListTo(app, 'Mario Lemina');
+    await scrollListTo(app, 'Berkan Kutlu');
     await visitState('quota-page-uncounted');
   },
 

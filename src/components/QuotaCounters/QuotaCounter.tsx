@@ -45,6 +45,7 @@ export function QuotaCounter({
   );
   const meter = (
     <View
+      testID="quota-meter-frame"
       style={{ height: cellHeight }}
       onLayout={({ nativeEvent }) => setMeterWidth(nativeEvent.layout.width)}
     >

@@ -40,7 +40,7 @@ export function BadgePreview({ badge, photoUri }: BadgePreviewProps): ReactEleme
 
 const styles = StyleSheet.create({
   preview: {
-    height: '27%',
+    height: '25%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,7 +19,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height < viewportHeightRef.current && contentRef.current) {
       focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) =>
-        scrollViewRef.current?.scrollTo({ y: y - SPACING.sm }),
+        scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated: false }),
       );
     }
     viewportHeightRef.current = layout.height;

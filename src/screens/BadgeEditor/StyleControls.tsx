@@ -4,23 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { ColorPicker } from '../../components/ColorPicker';
 import { Shirt } from '../../components/Shirt';
 import { TeamBadge } from '../../components/TeamBadge';
-import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge } from '../../types/badge';
+import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge, type Kit } from '../../types/badge';
 import type { BadgeDraft } from './badgeDraft';
-import { KIT_COLORS } from './kitColors';
+import { createSwatches } from './kitColors';
 import { TilePicker } from './TilePicker';
 
 const TILE_GRAPHIC_SIZE = 44;
 
 interface StyleControlsProps {
   badge: Badge;
+  savedKit: Kit;
   photoUri: string | null;
   onChange: (changes: Partial<BadgeDraft>) => void;
 }
 
 /** The shape, the two colors and the kit pattern. */
-export function StyleControls({ badge, photoUri, onChange }: StyleControlsProps): ReactElement {
+export function StyleControls({
+  badge,
+  savedKit,
+  photoUri,
+  onChange,
+}: StyleControlsProps): ReactElement {
   const { t } = useTranslation();
-  const swatches = KIT_COLORS.map(({ color, labelKey }) => ({ color, label: t(labelKey) }));
   return (
     <>
       <TilePicker
@@ -35,13 +40,13 @@ export function StyleControls({ badge, photoUri, onChange }: StyleControlsProps)
       />
       <ColorPicker
         label={t('badge.primaryColor')}
-        swatches={swatches}
+        swatches={createSwatches(savedKit.primary, t)}
         value={badge.primary}
         onChange={(primary) => onChange({ primary })}
       />
       <ColorPicker
         label={t('badge.secondaryColor')}
-        swatches={swatches}
+        swatches={createSwatches(savedKit.secondary, t)}
         value={badge.secondary}
         onChange={(secondary) => onChange({ secondary })}
       />

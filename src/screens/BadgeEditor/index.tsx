@@ -92,7 +92,12 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
     >
       <BadgePreview badge={badge} photoUri={photoUri} />
       <FormScrollView>
-        <StyleControls badge={badge} photoUri={photoUri} onChange={updateDraft} />
+        <StyleControls
+          badge={badge}
+          savedKit={savedDraft}
+          photoUri={photoUri}
+          onChange={updateDraft}
+        />
         <SectionHeader title={t('badge.details')} />
         <View style={styles.row}>
           <TextField

@@ -1,5 +1,10 @@
-/** The swatches of both color pickers. They include the main color of each default kit. */
-export const KIT_COLORS = [
+import type { TFunction } from 'i18next';
+
+import type { Swatch } from '../../components/ColorPicker';
+import type { HexColor } from '../../types/badge';
+
+/** Includes the main color of each default kit. */
+const KIT_COLORS = [
   { color: '#B3202C', labelKey: 'images.color.red' },
   { color: '#FFC928', labelKey: 'images.color.yellow' },
   { color: '#1B2A6B', labelKey: 'images.color.navy' },
@@ -16,3 +21,11 @@ export const KIT_COLORS = [
   { color: '#C9A13B', labelKey: 'images.color.gold' },
   { color: '#9A9CA0', labelKey: 'badge.grey' },
 ] as const;
+
+/** A savedColor that is not listed, such as a club's, leads the row so that it can be chosen again. */
+export function createSwatches(savedColor: HexColor, t: TFunction): Swatch[] {
+  const swatches = KIT_COLORS.map(({ color, labelKey }) => ({ color, label: t(labelKey) }));
+  return swatches.some(({ color }) => color === savedColor)
+    ? swatches
+    : [{ color: savedColor, label: t('badge.savedColor') }, ...swatches.slice(0, -1)];
+}

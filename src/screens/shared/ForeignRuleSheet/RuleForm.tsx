@@ -74,5 +74,5 @@ export function RuleForm({ rule, onChange, onHomeNationPress }: RuleFormProps): 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

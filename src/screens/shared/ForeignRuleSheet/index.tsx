@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, Button, SPACING, Switch } from '../../../design-system';
+import { BottomSheet, Button, Divider, SPACING, Switch } from '../../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../../engine/quota/quotaSummary';
 import { disableRule, updateRule, type RuleChanges } from '../../../engine/quota/ruleEdits';
 import { NationList } from '../NationList';
@@ -75,6 +75,7 @@ export function ForeignRuleSheet({
           onChange={(isOn) => (isOn ? enableRule() : editSquad(disableRule))}
         />
       </View>
+      <Divider />
       {rule ? (
         <RuleForm
           rule={rule}
@@ -89,5 +90,5 @@ export function ForeignRuleSheet({
 }
 
 const styles = StyleSheet.create({
-  switch: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  switch: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });
