@@ -1,3 +1,52 @@
+import type { PreviewApp } from '../browser/previewApp';
+import { buildRule, buildSquad } from '../builders';
+import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
-export const autoFillScenes: Record<string, Scene> = {};
+async function openAutoFill(app: PreviewApp, squadName: string) {
+  await app.tapControl(squadName);
+  await app.tapControl(app.t('editor.toolbar.autoFill'));
+}
+
+export const autoFillScenes: Record<string, Scene> = {
+  'auto-fill from a club': async ({ app, visitState }) => {
+    const squad = buildClubSquad('arsenal', { foreignRule: buildRule() });
+    await app.open({ squads: [squad] });
+    await openAutoFill(app, squad.name);
+    await visitState('auto-fill-competitions');
+
+    await app.tapControl(/^Süper Lig,/);
+    await visitState('auto-fill-clubs');
+    await app.tapControl(/^Galatasaray,/);
+    await visitState('auto-fill-preview-home-nation');
+    await app.tapControl(app.t('common.back'));
+    await app.tapControl(app.t('common.back'));
+
+    const searchField = app.getControl(app.t('autoFill.search'), 'searchbox');
+    await searchField.fill('zzz');
+    await visitState('auto-fill-no-results');
+    await searchField.fill('al');
+    await visitState('auto-fill-search');
+    await searchField.fill('liverpool');
+    await app.tapControl(/^Liverpool,/);
+    await visitState('auto-fill-preview');
+    await app.tapControl(app.t('common.back'));
+
+    await searchField.fill('konya');
+    await app.tapControl(/^Konyaspor,/);
+    await visitState('auto-fill-no-lineup');
+  },
+
+  'auto-fill without a database': async ({ app, visitState }) => {
+    const squad = buildSquad();
+    await app.open({ squads: [squad], hasDatabase: false, device: { isOffline: true } });
+    await openAutoFill(app, squad.name);
+    await visitState('auto-fill-not-downloaded');
+
+    // The request is never answered, so the download stays in progress.
+    await app.page.route('**/db/version', () => undefined);
+    await app.setDeviceSwitches({ isOffline: false });
+    await app.tapControl(app.t('common.retry'));
+    await visitState('auto-fill-downloading');
+  },
+};

@@ -6,6 +6,7 @@ import type { CompetitionSummary } from '../../api/database/catalogRepository';
 import { Flag } from '../../components/Flag';
 import { Card, ListRow, SectionHeader, SPACING } from '../../design-system';
 import { useAppNavigation } from '../shared/navigation';
+import { useDescribeCompetition } from '../shared/useDescribeCompetition';
 
 interface CompetitionListProps {
   squadId: string;
@@ -14,6 +15,7 @@ interface CompetitionListProps {
 
 export function CompetitionList({ squadId, competitions }: CompetitionListProps): ReactElement {
   const { t } = useTranslation();
+  const describeCompetition = useDescribeCompetition();
   const navigation = useAppNavigation();
   return (
     <ScrollView
@@ -26,7 +28,7 @@ export function CompetitionList({ squadId, competitions }: CompetitionListProps)
         <Card key={id} contentStyle={styles.card}>
           <ListRow
             title={name}
-            subtitle={t('autoFill.seasonAndClubCount', { season, count: clubCount })}
+            subtitle={describeCompetition(season, clubCount)}
             leading={<Flag nationCode={countryCode} width={48} />}
             hasChevron
             onPress={() => navigation.navigate('AutoFillClubs', { squadId, competitionId: id })}

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Screen, SectionHeader, SPACING } from '../../design-system';
+import { Screen } from '../../design-system';
 import { useAppStores } from '../../store/StoreProvider';
 import { ClubList } from '../shared/ClubList';
 import type { ScreenProps } from '../shared/navigation';
 import { QueryContent } from '../shared/QueryContent';
 import { RemovedEntryState } from '../shared/RemovedEntryState';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { CompetitionHeading } from './CompetitionHeading';
 
 export function AutoFillClubsScreen({ route }: ScreenProps<'AutoFillClubs'>): ReactElement {
   const { squadId, competitionId } = route.params;
@@ -31,17 +31,7 @@ export function AutoFillClubsScreen({ route }: ScreenProps<'AutoFillClubs'>): Re
             <ClubList
               squadId={squadId}
               clubs={clubs}
-              header={
-                <View style={styles.header}>
-                  <SectionHeader
-                    title={competition.name}
-                    detail={t('autoFill.seasonAndClubCount', {
-                      season: competition.season,
-                      count: clubs.length,
-                    })}
-                  />
-                </View>
-              }
+              header={<CompetitionHeading competition={competition} clubCount={clubs.length} />}
             />
           ) : (
             <RemovedEntryState squadId={squadId} />
@@ -51,7 +41,3 @@ export function AutoFillClubsScreen({ route }: ScreenProps<'AutoFillClubs'>): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
-});

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, SPACING, Switch } from '../../design-system';
+import { Card, SPACING, Switch, useTheme } from '../../design-system';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { formatLimits } from '../../engine/quota/formatLimits';
 import { findPresetForNation } from '../../engine/quota/presets';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { NationCode } from '../../types/player';
@@ -20,6 +22,7 @@ export function HomeNationOffer({
 }: HomeNationOfferProps): ReactElement {
   const { t } = useTranslation();
   const { getNationName } = useFormatters();
+  const { direction } = useTheme();
   const preset = findPresetForNation(nationCode);
   return (
     <Card fill="highlightTint" isRaised={false} contentStyle={styles.card}>
@@ -27,7 +30,10 @@ export function HomeNationOffer({
         label={t('autoFill.homeNation.change', { nation: getNationName(nationCode) })}
         description={
           preset
-            ? t('autoFill.homeNation.appliesPreset', { league: preset.leagueName })
+            ? t('autoFill.homeNation.appliesPreset', {
+                league: preset.leagueName,
+                limits: isolateLeftToRight(formatLimits(preset), direction),
+              })
             : t('autoFill.homeNation.keepsLimits')
         }
         isOn={isAccepted}

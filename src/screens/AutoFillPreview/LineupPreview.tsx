@@ -2,7 +2,16 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, Screen, SPACING, Text } from '../../design-system';
+import {
+  Button,
+  Chip,
+  COMPACT_MAX_TEXT_SCALE,
+  Screen,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { findPresetForNation } from '../../engine/quota/presets';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { updateRule } from '../../engine/quota/ruleEdits';
@@ -43,6 +52,7 @@ export function LineupPreview({
   clubPlayers,
 }: LineupPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const { direction } = useTheme();
   const returnToEditor = useReturnToEditor(squadId);
   // The squad on opening, so that the preview does not change while the screen slides away.
   const [squad] = useState(useSquad(squadId));
@@ -91,13 +101,17 @@ export function LineupPreview({
             {club.name}
           </Text>
           <Text variant="caption" color="textSubtle">
-            {`${competition.name} · ${competition.season}`}
+            {`${competition.name} · ${isolateLeftToRight(competition.season, direction)}`}
           </Text>
           <Text variant="caption" color="textSubtle">
             {t('autoFill.preview.benchCount', { count: filledSquad.benchPlayerIds.length })}
           </Text>
         </View>
-        <Chip label={filledSquad.formationId} tone="selected" maxScale={1.2} />
+        <Chip
+          label={isolateLeftToRight(filledSquad.formationId, direction)}
+          tone="selected"
+          maxScale={COMPACT_MAX_TEXT_SCALE}
+        />
       </View>
       {isHomeNationOffered && (
         <HomeNationOffer

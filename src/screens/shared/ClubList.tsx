@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../design-system';
+import { ListRow, useTheme } from '../../design-system';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { hasClubLineup } from '../../engine/squad/autoFill';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Club } from '../../types/snapshot';
@@ -21,10 +22,13 @@ interface ClubListProps {
 export function ClubList({ squadId, clubs, searchText, header }: ClubListProps): ReactElement {
   const { t } = useTranslation();
   const { getNationName } = useFormatters();
+  const { direction } = useTheme();
   const navigation = useAppNavigation();
 
   function getSubtitle(club: Club): string {
-    const lineupText = club.formationId ?? t('autoFill.noLineup.title');
+    const lineupText = hasClubLineup(club)
+      ? isolateLeftToRight(club.formationId, direction)
+      : t('autoFill.noLineup.title');
     return searchText === undefined
       ? lineupText
       : `${getNationName(club.countryCode)} · ${lineupText}`;

@@ -41,7 +41,7 @@ export function DateField(props: DateFieldProps): ReactElement {
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <View style={styles.row}>
         <SelectField
           label={label}
@@ -83,6 +83,7 @@ export function DateField(props: DateFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   field: { flex: 1 },
 });

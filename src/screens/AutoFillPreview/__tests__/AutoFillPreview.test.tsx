@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPlayers, buildRule, buildSquad } from '../../../../test/builders';
+import { doublePressControl, openClubPreview } from '../../../../test/pickerActions';
+import { pressControl, renderApp } from '../../../../test/renderApp';
+import { getRealSnapshot } from '../../../../test/seedDatabase';
+import type { ForeignRule } from '../../../types/quota';
+
+const CURRENT_PLAYER_IDS = ['player-1', 'player-2', 'player-3'];
+
+async function openPreview(clubName: string, foreignRule: ForeignRule | null = null) {
+  const squad = buildSquad({ starters: buildPlayers(3), foreignRule });
+  const app = await renderApp({ squads: [squad] });
+  await openClubPreview(squad.name, clubName);
+  return async () => (await app.loadStoredSquads())[0];
+}
+
+it('says how many current players the club replaces', async () => {
+  await openPreview('Arsenal');
+
+  expect(await screen.findByText(/Replaces your 3 current players/)).toBeVisible();
+});
+
+it('returns to the editor with the squad unchanged on Cancel', async () => {
+  const loadSquad = await openPreview('Arsenal');
+
+  await pressControl('Cancel');
+
+  expect(screen.getByTestId('board')).toBeVisible();
+  expect(Object.keys((await loadSquad()).membersById)).toEqual(CURRENT_PLAYER_IDS);
+});
+
+it('replaces the squad in one undo step, even after a double tap', async () => {
+  const loadSquad = await openPreview('Arsenal');
+  await doublePressControl('Replace current');
+
+  await pressControl('Undo');
+
+  expect(Object.keys((await loadSquad()).membersById)).toEqual(CURRENT_PLAYER_IDS);
+});
+
+describe('the home nation offer', () => {
+  it("takes the preset of the club's nation", async () => {
+    const loadSquad = await openPreview('Al-Hilal', buildRule());
+
+    await pressControl('Replace current');
+
+    expect((await loadSquad()).foreignRule).toMatchObject({
+      homeNation: 'SAU',
+      foreignMax: 8,
+      youngForeignMax: 2,
+    });
+  });
+
+  it('keeps the limits for a nation without a preset', async () => {
+    const loadSquad = await openPreview('Real Madrid', buildRule({ foreignMax: 7 }));
+
+    await pressControl('Replace current');
+
+    expect((await loadSquad()).foreignRule).toMatchObject({ homeNation: 'ESP', foreignMax: 7 });
+  });
+
+  it('leaves the rule unchanged when it is switched off', async () => {
+    const loadSquad = await openPreview('Al-Hilal', buildRule());
+
+    await pressControl('Change home nation to Saudi Arabia', 'switch');
+    await pressControl('Replace current');
+
+    expect((await loadSquad()).foreignRule).toEqual(buildRule());
+  });
+
+  it.each([
+    ['the club is from the home nation', buildRule()],
+    ['the rule is off', buildRule({ homeNation: 'TUR', enabled: false })],
+  ])('is absent when %s', async (_condition, rule) => {
+    await openPreview('Arsenal', rule);
+    await screen.findByRole('button', { name: 'Replace current' });
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+});
+
+describe('a club without a line-up', () => {
+  it("adds the club's players to the bench", async () => {
+    const clubPlayers = getRealSnapshot().players.filter(({ clubId }) => clubId === 'konyaspor');
+    const loadSquad = await openPreview('Konyaspor');
+
+    await pressControl(`Add ${clubPlayers.length} players to bench`);
+
+    expect(new Set((await loadSquad()).benchPlayerIds)).toEqual(
+      new Set(clubPlayers.map(({ id }) => id)),
+    );
+  });
+
+  it('adds them in one undo step', async () => {
+    const loadSquad = await openPreview('Konyaspor');
+    await pressControl(/^Add \d+ players to bench$/);
+
+    await pressControl('Undo');
+
+    expect((await loadSquad()).benchPlayerIds).toEqual([]);
+  });
+});

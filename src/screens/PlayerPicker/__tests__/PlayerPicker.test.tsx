@@ -1,0 +1,208 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPlayer, buildRule, buildSquad } from '../../../../test/builders';
+import { getSlotIndex, openEditor, pressSlot } from '../../../../test/editorActions';
+import { openBenchPicker, typeText } from '../../../../test/pickerActions';
+import { flushPendingWork, pressControl, renderApp } from '../../../../test/renderApp';
+import { buildClubSquad } from '../../../../test/seedDatabase';
+import { getBenchMembers, getMembers } from '../../../engine/squad/selectors';
+import type { SlotRole } from '../../../types/formation';
+import type { Squad } from '../../../types/squad';
+
+const SEARCH_LABEL = 'Name, club or nation';
+const PLAYER_ROW_LABEL = /^[^,]+, (Goalkeeper|Defender|Midfielder|Forward), /;
+
+async function getRowLabels() {
+  await flushPendingWork();
+  const rows = await screen.findAllByLabelText(PLAYER_ROW_LABEL);
+  return rows.map(({ props }) => props.accessibilityLabel);
+}
+
+async function openSlotPicker(squad: Squad, role: SlotRole) {
+  const app = await renderApp({ squads: [squad] });
+  await openEditor(squad.name);
+  await pressSlot(role);
+  return app;
+}
+
+function getMemberNames(squad: Squad) {
+  return getMembers(squad).map(({ player }) => player.name);
+}
+
+describe('from an empty slot', () => {
+  it('puts the player in the slot and returns to the editor', async () => {
+    await openSlotPicker(buildSquad(), 'ST');
+
+    await pressControl(/^Erling Haaland,/);
+
+    expect(screen.getByTestId('slot-ST')).toHaveAccessibleName(/Haaland/);
+  });
+
+  it("lists the slot's position first", async () => {
+    await openSlotPicker(buildSquad(), 'GK');
+
+    expect((await getRowLabels())[0]).toContain(', Goalkeeper,');
+  });
+
+  it('hides no other position', async () => {
+    await openSlotPicker(buildSquad(), 'GK');
+
+    await typeText(SEARCH_LABEL, 'haaland');
+
+    expect(await screen.findByRole('button', { name: /^Erling Haaland,/ })).toBeEnabled();
+  });
+
+  it('offers the bench before the database', async () => {
+    await openSlotPicker(buildSquad({ bench: [buildPlayer({ name: 'Sam Reserve' })] }), 'ST');
+
+    expect((await getRowLabels())[0]).toMatch(/^Sam Reserve,/);
+  });
+
+  it('moves a picked substitute from the bench to the slot', async () => {
+    const squad = buildSquad({ bench: [buildPlayer({ name: 'Sam Reserve' })] });
+    const app = await openSlotPicker(squad, 'ST');
+
+    await pressControl(/^Sam Reserve,/);
+
+    const [storedSquad] = await app.loadStoredSquads();
+    expect(storedSquad.slots[getSlotIndex(squad.formationId, 'ST')].playerId).toBe('player-1');
+    expect(storedSquad.benchPlayerIds).toEqual([]);
+  });
+
+  it('applies the search to the bench', async () => {
+    const bench = [
+      buildPlayer({ id: 'a', name: 'Sam Reserve' }),
+      buildPlayer({ id: 'b', name: 'Tenzin Dorji', nationalityCode: 'BTN' }),
+    ];
+    await openSlotPicker(buildSquad({ bench }), 'ST');
+
+    await typeText(SEARCH_LABEL, 'bhutan');
+
+    expect(await getRowLabels()).toEqual([expect.stringMatching(/^Tenzin Dorji,/)]);
+  });
+
+  it('takes only the first of two quick taps', async () => {
+    const app = await openSlotPicker(buildSquad(), 'ST');
+    const [firstRow, secondRow] = await screen.findAllByLabelText(PLAYER_ROW_LABEL);
+
+    await act(async () => {
+      fireEvent.press(firstRow);
+      fireEvent.press(secondRow);
+    });
+
+    expect(getMembers((await app.loadStoredSquads())[0])).toHaveLength(1);
+  });
+});
+
+it('replaces a member with the picked player', async () => {
+  const squad = buildSquad({ starters: [buildPlayer({ name: 'Old Keeper' })] });
+  const app = await openSlotPicker(squad, 'GK');
+  await pressControl('Replace');
+
+  await typeText(SEARCH_LABEL, 'courtois');
+  await pressControl(/^Thibaut Courtois,/);
+
+  expect(getMemberNames((await app.loadStoredSquads())[0])).toEqual(['Thibaut Courtois']);
+});
+
+describe('from the bench', () => {
+  async function openPicker(squad = buildSquad()) {
+    const app = await renderApp({ squads: [squad] });
+    await openBenchPicker(squad.name);
+    return app;
+  }
+
+  it('adds several players in one visit', async () => {
+    const app = await openPicker();
+
+    await pressControl(/^Erling Haaland,/);
+    await typeText(SEARCH_LABEL, 'saka');
+    await pressControl(/^Bukayo Saka,/);
+    await pressControl('Done');
+
+    const [storedSquad] = await app.loadStoredSquads();
+    expect(getBenchMembers(storedSquad).map(({ player }) => player.name)).toEqual([
+      'Erling Haaland',
+      'Bukayo Saka',
+    ]);
+  });
+
+  it('confirms each addition', async () => {
+    await openPicker();
+
+    await pressControl(/^Erling Haaland,/);
+
+    expect(screen.getByText('Haaland added to the bench')).toBeVisible();
+  });
+
+  it('disables a player who is already in the squad', async () => {
+    await openPicker(buildClubSquad('arsenal'));
+
+    await typeText(SEARCH_LABEL, 'saka');
+
+    expect(await screen.findByLabelText(/^Bukayo Saka,.*In squad$/)).toBeDisabled();
+  });
+
+  it('shows how a player would count', async () => {
+    await openPicker(buildSquad({ foreignRule: buildRule() }));
+
+    expect(await screen.findByLabelText(/^Erling Haaland,/)).toHaveAccessibleName(/, Foreign$/);
+  });
+
+  it.each([
+    ['Defender', /, Defender,/],
+    ['Domestic', /, Domestic$/],
+    ['Young foreign', /, Young foreign$/],
+    ['My players', /, Custom player,/],
+  ])('narrows the list with the filter %s', async (filterLabel, expectedLabel) => {
+    const customPlayer = buildPlayer({ nationalityCode: 'BRA' });
+    await openPicker(buildSquad({ foreignRule: buildRule(), starters: [customPlayer] }));
+
+    await pressControl(filterLabel, 'checkbox');
+
+    const rowLabels = await getRowLabels();
+    expect(rowLabels).toEqual(rowLabels.map(() => expect.stringMatching(expectedLabel)));
+  });
+
+  it('has no quota filters while the rule is off', async () => {
+    await openPicker();
+
+    expect(screen.queryByRole('checkbox', { name: 'Domestic' })).toBeNull();
+  });
+});
+
+describe('without a database', () => {
+  async function openPickerOffline() {
+    const squad = buildSquad();
+    const otherSquad = buildSquad({
+      id: 'other',
+      name: 'Dream team',
+      starters: [buildPlayer({ name: 'Sam Custom' })],
+    });
+    const app = await renderApp({
+      squads: [squad, otherSquad],
+      hasDatabase: false,
+      device: { isOffline: true },
+    });
+    await openBenchPicker(squad.name);
+    return app;
+  }
+
+  it('says so and still adds a custom player from another squad', async () => {
+    const app = await openPickerOffline();
+
+    await pressControl(/^Sam Custom,/);
+
+    expect(screen.getByText('Database not downloaded')).toBeVisible();
+    expect(getMemberNames((await app.loadStoredSquads())[0])).toEqual(['Sam Custom']);
+  });
+
+  it('lists the players once a retried download has finished', async () => {
+    const app = await openPickerOffline();
+    await act(async () => app.fakes.device.setState({ isOffline: false }));
+
+    await pressControl('Try again');
+
+    expect(await screen.findByLabelText(/^Erling Haaland,/)).toBeVisible();
+  });
+});
