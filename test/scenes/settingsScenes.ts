@@ -1,3 +1,80 @@
+import type { PreviewApp } from '../browser/previewApp';
+import { getRealSnapshot } from '../seedDatabase';
 import type { Scene } from './scene';
 
-export const settingsScenes: Record<string, Scene> = {};
+async function scrollToText(app: PreviewApp, text: string) {
+  await app.page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+/** Matches the label of a row, which continues with the row's current value. */
+function matchRow(title: string) {
+  return new RegExp(`^${title},`);
+}
+
+export const settingsScenes: Record<string, Scene> = {
+  async 'settings free'({ app, visitState }) {
+    await app.open();
+    await app.tapControl(app.t('squads.settings'));
+    await visitState('settings-free');
+    await app.tapControl(matchRow(app.t('settings.language')));
+    await visitState('settings-language');
+    await app.tapControl(app.t('common.close'));
+    await app.tapControl(matchRow(app.t('settings.currency.title')));
+    const searchField = app.getControl(app.t('settings.currency.search'), 'searchbox');
+    await searchField.waitFor();
+    await visitState('settings-currency');
+    await searchField.fill('qqq');
+    await visitState('settings-currency-empty');
+    await app.tapControl(app.t('common.close'));
+    await app.setDeviceSwitches({ isStorageFull: true });
+    await app.tapControl(app.t('settings.units.imperial'), 'radio');
+    await scrollToText(app, app.t('settings.saveFailed.title'));
+    await visitState('settings-save-failed');
+    await app.tapControl(app.t('settings.subscription.restore'));
+    await scrollToText(app, app.t('pro.notice.nothingToRestore.title'));
+    await visitState('settings-nothing-to-restore');
+    await app.tapControl(app.t('settings.licenses.title'));
+    await visitState('settings-licenses');
+    await app.tapControl(/^Barlow,/);
+    await visitState('settings-license-text');
+  },
+
+  async 'settings pro'({ app, visitState }) {
+    const refreshLabel = app.t('settings.database.refresh');
+    await app.open({
+      billing: { entitlement: { isPro: true, expiresAt: '2099-09-30T12:00:00.000Z' } },
+      device: { isOffline: true },
+    });
+    await app.tapControl(app.t('squads.settings'));
+    await visitState('settings-pro');
+    await app.tapControl(refreshLabel);
+    await scrollToText(app, app.t('settings.database.failed'));
+    await visitState('settings-refresh-offline');
+
+    await app.setDeviceSwitches({ isOffline: false });
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    let { version } = getRealSnapshot().dbMeta;
+    await app.page.route('**/db/version', (route) =>
+      route.fulfill({ headers, json: { version, sizeBytes: 1000 } }),
+    );
+    await app.tapControl(refreshLabel);
+    await scrollToText(app, app.t('settings.database.upToDate'));
+    await visitState('settings-refresh-up-to-date');
+
+    version = 'next';
+    // The request is never answered, so the download stays in progress.
+    await app.page.route('**/db/snapshot?*', () => undefined);
+    await app.tapControl(refreshLabel);
+    await visitState('settings-refresh-downloading');
+  },
+
+  async 'settings without database'({ app, visitState }) {
+    await app.open({ hasDatabase: false, device: { isOffline: true } });
+    await app.tapControl(app.t('squads.settings'));
+    await scrollToText(app, app.t('database.notDownloaded'));
+    await visitState('settings-no-database');
+  },
+};

@@ -1,0 +1,81 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, LoadingState, SPACING, Text } from '../../design-system';
+import { getAnnualSaving } from '../../engine/entitlement/annualSaving';
+import { useServices } from '../../store/StoreProvider';
+import type { PlanId } from '../../types/billing';
+import { BillingNotice, type BillingOutcome } from '../shared/BillingNotice';
+import { PlanOption } from './PlanOption';
+
+const PLAN_ORDER: readonly PlanId[] = ['annual', 'monthly'];
+
+interface PurchaseFormProps {
+  /** The result of the latest purchase or restore. */
+  outcome: BillingOutcome | undefined;
+  isBusy: boolean;
+  onPurchase: (planId: PlanId) => void;
+}
+
+export function PurchaseForm({ outcome, isBusy, onPurchase }: PurchaseFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('annual');
+  const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  const plans = PLAN_ORDER.flatMap((planId) =>
+    (plansQuery.data ?? []).filter(({ id }) => id === planId),
+  );
+  const selectedPlan = plans.find(({ id }) => id === preferredPlanId) ?? plans[0];
+
+  if (!selectedPlan) {
+    return plansQuery.isFetching || isBusy ? (
+      <View style={styles.loading}>
+        <LoadingState label={isBusy ? t('pro.waitingForStore') : t('pro.loadingPlans')} />
+      </View>
+    ) : (
+      <>
+        {outcome !== 'unreachable' && <BillingNotice outcome={outcome} />}
+        <BillingNotice outcome="unreachable" />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          onPress={() => void plansQuery.refetch()}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('pro.plans')} style={styles.plans}>
+        {plans.map((plan) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            savedFraction={plan.id === 'annual' ? getAnnualSaving(plans) : null}
+            isSelected={plan === selectedPlan}
+            isDisabled={isBusy}
+            onPress={() => setPreferredPlanId(plan.id)}
+          />
+        ))}
+      </View>
+      <BillingNotice outcome={outcome} />
+      <Button
+        label={isBusy ? t('pro.waitingForStore') : t('pro.purchase')}
+        isBusy={isBusy}
+        onPress={() => onPurchase(selectedPlan.id)}
+      />
+      <Text variant="caption" color="textSubtle" align="center">
+        {t(`pro.plan.${selectedPlan.id}.renewal`, { price: selectedPlan.displayPrice })}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: SPACING.md },
+  // The height of the loaded form, so that the screen does not jump when prices arrive.
+  loading: { minHeight: 248 },
+});

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ProgressBar, SPACING, Text } from '../../design-system';
+import { useIsPro, usePlayerDatabaseStore } from '../../store/StoreProvider';
+import { AnnouncedBanner } from '../shared/AnnouncedBanner';
+import { MissingDatabase } from '../shared/MissingDatabase';
+import { useOpenPaywall } from '../shared/useOpenPaywall';
+import { DatabaseFacts } from './DatabaseFacts';
+import { SettingsSection } from './SettingsSection';
+
+export function DatabaseSection(): ReactElement {
+  const { t } = useTranslation();
+  const dbMeta = usePlayerDatabaseStore((state) => state.dbMeta);
+  return (
+    <SettingsSection title={t('settings.database.title')}>
+      <View style={styles.content}>
+        {dbMeta ? (
+          <>
+            <DatabaseFacts dbMeta={dbMeta} />
+            <Text variant="caption" color="textSubtle">
+              {t('settings.database.estimates')}
+            </Text>
+            <RefreshControls />
+          </>
+        ) : (
+          <MissingDatabase layout="banner" />
+        )}
+      </View>
+    </SettingsSection>
+  );
+}
+
+function RefreshControls(): ReactElement {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const openPaywall = useOpenPaywall();
+  const status = usePlayerDatabaseStore((state) => state.downloadStatus);
+  const downloadDatabase = usePlayerDatabaseStore((state) => state.downloadDatabase);
+  // A success from before this visit says nothing about the server's current version.
+  const [initialStatus] = useState(status);
+  const hasNewSuccess =
+    status !== initialStatus && (status.phase === 'updated' || status.phase === 'upToDate');
+
+  function refreshDatabase(): void {
+    void downloadDatabase();
+  }
+
+  return (
+    <>
+      {status.phase === 'downloading' && (
+        <ProgressBar fraction={status.fraction} label={t('database.downloading')} />
+      )}
+      {status.phase === 'failed' && (
+        <AnnouncedBanner
+          tone="error"
+          icon={status.reason === 'offline' ? 'offline' : undefined}
+          title={t('settings.database.failed')}
+          message={t(`database.failure.${status.reason}`)}
+        />
+      )}
+      {hasNewSuccess && (
+        <AnnouncedBanner tone="success" title={t(`settings.database.${status.phase}`)} />
+      )}
+      <Button
+        label={
+          status.phase === 'downloading'
+            ? t('database.downloading')
+            : t('settings.database.refresh')
+        }
+        variant="secondary"
+        icon={isPro ? 'refresh' : 'lock'}
+        isBusy={status.phase === 'downloading'}
+        onPress={isPro ? refreshDatabase : () => openPaywall('refresh', refreshDatabase)}
+      />
+      {!isPro && (
+        <Text variant="caption" color="textSubtle" align="center">
+          {t('settings.database.needsPro')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingVertical: SPACING.md },
+});

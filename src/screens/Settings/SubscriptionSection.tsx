@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Divider, Icon, ListRow } from '../../design-system';
+import { useProStore, useServices } from '../../store/StoreProvider';
+import { BillingNotice, type BillingOutcome } from '../shared/BillingNotice';
+import { useBillingAction } from '../shared/useBillingAction';
+import { SettingsSection } from './SettingsSection';
+
+export function SubscriptionSection(): ReactElement {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const restorePurchases = useProStore((state) => state.restorePurchases);
+  const { run, isPending, outcome } = useBillingAction((request: 'restore' | 'manage') =>
+    request === 'restore' ? restorePurchases() : manageSubscription(),
+  );
+
+  function manageSubscription(): Promise<BillingOutcome | undefined> {
+    return billing.manage().then(
+      () => undefined,
+      () => 'unreachable',
+    );
+  }
+
+  return (
+    <>
+      <SettingsSection title={t('settings.subscription.title')}>
+        <ListRow
+          icon="restore"
+          title={t('settings.subscription.restore')}
+          isDisabled={isPending}
+          onPress={() => run('restore')}
+        />
+        <Divider />
+        <ListRow
+          icon="subscription"
+          title={t('settings.subscription.manage')}
+          trailing={<Icon name="external" size={18} color="textSubtle" />}
+          isDisabled={isPending}
+          onPress={() => run('manage')}
+        />
+      </SettingsSection>
+      {isPending && <Banner tone="info" icon="pending" title={t('pro.waitingForStore')} />}
+      <BillingNotice outcome={outcome} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Wordmark } from '../../components/Wordmark';
+import { APP_VERSION } from '../../config';
+import { Divider, ListRow, Screen, SPACING, Text } from '../../design-system';
+import type { ScreenProps } from '../shared/navigation';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { DatabaseSection } from './DatabaseSection';
+import { PlanCard } from './PlanCard';
+import { PreferencesSection } from './PreferencesSection';
+import { SettingsSection } from './SettingsSection';
+import { SubscriptionSection } from './SubscriptionSection';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isScrollable header={<ScreenHeader title={t('settings.title')} />}>
+      <PlanCard />
+      <PreferencesSection />
+      <DatabaseSection />
+      <SubscriptionSection />
+      <SettingsSection title={t('settings.about')}>
+        <ListRow
+          icon="document"
+          title={t('pro.terms.title')}
+          hasChevron
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+        <Divider />
+        <ListRow
+          icon="privacy"
+          title={t('pro.privacy.title')}
+          hasChevron
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+        <Divider />
+        <ListRow
+          icon="info"
+          title={t('settings.licenses.title')}
+          hasChevron
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </SettingsSection>
+      <View style={styles.footer}>
+        <Wordmark />
+        <Text variant="caption" color="textSubtle" align="center">
+          {t('settings.version', { version: APP_VERSION })}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', paddingVertical: SPACING.sm },
+});

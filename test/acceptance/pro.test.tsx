@@ -1,0 +1,116 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { FREE_ENTITLEMENT } from '../../dev/fakes/createFakeBilling';
+import { buildNumberedSquads } from '../proFixtures';
+import { pressControl, renderApp } from '../renderApp';
+
+const SQUAD_LIMIT_REASON = 'The free plan holds 3 squads. Go Pro to add more.';
+const AD_TEXT = 'Advertisement';
+
+async function renderLapsedApp(squadCount: number) {
+  const app = await renderApp({ squads: buildNumberedSquads(squadCount), isPro: true });
+  await act(async () => app.fakes.billing.switches.setState({ entitlement: FREE_ENTITLEMENT }));
+  await screen.findByText(AD_TEXT);
+  return app;
+}
+
+async function deleteSquad(name: string) {
+  await pressControl(`Options for ${name}`);
+  await pressControl('Delete');
+  await screen.findByText('Delete this squad?');
+  await pressControl('Delete');
+  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+}
+
+it('acceptance check 1: a free user with 3 squads who taps New squad sees the Paywall', async () => {
+  await renderApp({ squads: buildNumberedSquads(3) });
+
+  await pressControl('New squad');
+
+  expect(await screen.findByRole('button', { name: 'Purchase' })).toBeOnTheScreen();
+  expect(screen.getByText(SQUAD_LIMIT_REASON)).toBeOnTheScreen();
+});
+
+it('acceptance check 9: a free user who taps Refresh sees the Paywall', async () => {
+  await renderApp();
+  await pressControl('Settings');
+
+  await pressControl('Refresh');
+
+  expect(await screen.findByRole('button', { name: 'Purchase' })).toBeOnTheScreen();
+  expect(screen.getByText('Refreshing the player database is part of Pro.')).toBeOnTheScreen();
+});
+
+it('acceptance check 10: a purchase removes ads and allows a fourth squad', async () => {
+  const { loadStoredSquads } = await renderApp({ squads: buildNumberedSquads(3) });
+  expect(screen.getByText(AD_TEXT)).toBeOnTheScreen();
+
+  await pressControl('New squad');
+  await pressControl('Purchase');
+  await pressControl('Create squad');
+
+  expect(await loadStoredSquads()).toHaveLength(4);
+  expect(screen.queryByText(AD_TEXT, { includeHiddenElements: true })).toBeNull();
+});
+
+describe('after Pro lapses with five squads', () => {
+  it('opens each of them', async () => {
+    await renderLapsedApp(5);
+
+    for (const { name } of buildNumberedSquads(5)) {
+      await pressControl(name);
+      expect(
+        await screen.findByRole('button', { name: /^Goalkeeper, player-1/ }),
+      ).toBeOnTheScreen();
+      await pressControl('Back');
+    }
+  });
+
+  it('stores an edit of the fifth', async () => {
+    const { loadStoredSquads } = await renderLapsedApp(5);
+
+    await pressControl('Plan 5');
+    await pressControl(/^Goalkeeper, player-1/);
+    await pressControl('Injured', 'radio');
+
+    expect((await loadStoredSquads())[4].membersById['player-1'].status).toBe('injured');
+  });
+
+  it('blocks a new squad until two remain', async () => {
+    await renderLapsedApp(5);
+
+    for (const name of ['Plan 5', 'Plan 4', 'Plan 3']) {
+      await pressControl('New squad');
+      expect(await screen.findByText(SQUAD_LIMIT_REASON)).toBeOnTheScreen();
+      await pressControl('Close');
+      await deleteSquad(name);
+    }
+    await pressControl('New squad');
+
+    expect(await screen.findByRole('button', { name: 'Create squad' })).toBeOnTheScreen();
+  });
+});
+
+it('launches offline as Pro from the cached entitlement', async () => {
+  const { fakes, relaunch } = await renderApp({ squads: buildNumberedSquads(3), isPro: true });
+  fakes.billing.switches.setState({ isReachable: false });
+  act(() => fakes.device.setState({ isOffline: true }));
+
+  await relaunch();
+  await pressControl('New squad');
+
+  expect(await screen.findByRole('button', { name: 'Create squad' })).toBeOnTheScreen();
+  expect(screen.queryByText(AD_TEXT, { includeHiddenElements: true })).toBeNull();
+});
+
+it('re-reads the entitlement on a return to the foreground', async () => {
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  const { fakes } = await renderApp({ isPro: true });
+  jest.spyOn(fakes.billing, 'getEntitlement').mockResolvedValue(FREE_ENTITLEMENT);
+  expect(screen.queryByText(AD_TEXT)).toBeNull();
+
+  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText(AD_TEXT)).toBeOnTheScreen();
+});
