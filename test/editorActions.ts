@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
+import { getFormation } from '../src/data/formations';
 import {
   BENCH_HEADER_HEIGHT,
   BENCH_ITEM_WIDTH,
@@ -10,9 +11,9 @@ import {
   PITCH_ORIGIN,
   type Point,
 } from '../src/screens/SquadEditor/drag/boardGeometry';
-import { getFormation } from '../src/data/formations';
 import type { SlotRole } from '../src/types/formation';
-import { flushPendingWork, pressControl } from './renderApp';
+import type { Squad } from '../src/types/squad';
+import { flushPendingWork, pressControl, renderApp } from './renderApp';
 
 export const BOARD_SIZE = { width: 390, height: 600 };
 const BENCH_LIST_TOP = BOARD_SIZE.height - BENCH_LIST_HEIGHT;
@@ -101,4 +102,18 @@ export async function dragPlayer(playerId: string, destination: DragDestination)
   const finger = await touchPlayer(playerId);
   await finger.moveTo(destination);
   await finger.release();
+}
+
+/** Runs one of a control's screen-reader actions. */
+export async function runAccessibilityAction(testID: string, actionName: string) {
+  await act(async () =>
+    fireEvent(screen.getByTestId(testID), 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+/** Launches the app with one squad and opens it. */
+export async function launchEditor(squad: Squad) {
+  const app = await renderApp({ squads: [squad] });
+  await openEditor(squad.name);
+  return { ...app, loadSquad: async () => (await app.loadStoredSquads())[0] };
 }

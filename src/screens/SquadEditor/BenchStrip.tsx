@@ -85,6 +85,7 @@ export function BenchStrip({
             horizontal
             inverted={direction === 'rtl'}
             showsHorizontalScrollIndicator={false}
+            removeClippedSubviews={false}
             windowSize={LIST_WINDOW_SIZE}
             data={members}
             keyExtractor={({ player }) => player.id}

@@ -30,7 +30,7 @@ export function DraggablePlayer({
   const { t } = useTranslation();
   const { playerId, slotIndex } = dragOptions;
   const { draggedPlayerId, target } = useDragState();
-  const gesture = usePlayerDrag(dragOptions);
+  const { gesture, isPressSuppressed } = usePlayerDrag(dragOptions);
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: draggedPlayerId.get() === playerId ? DRAGGED_OPACITY : 1,
   }));
@@ -65,7 +65,11 @@ export function DraggablePlayer({
             const action = actions.find(({ name }) => name === nativeEvent.actionName);
             onAction(action?.name ?? 'details', playerId);
           }}
-          onPress={() => onAction('details', playerId)}
+          onPress={() => {
+            if (!isPressSuppressed.get()) {
+              onAction('details', playerId);
+            }
+          }}
           style={style}
         >
           {children}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TeamBadge } from '../../components/TeamBadge';
 import { getFormation } from '../../data/formations';
@@ -9,6 +9,7 @@ import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
+import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
@@ -21,11 +22,14 @@ interface SummaryBarProps {
   onQuotaPress: () => void;
 }
 
-const BADGE_SIZE = 38;
+const BADGE_SIZE = 36;
+const GAP = SPACING.xs;
+const DETAIL_FONT_SIZE = 12;
 
 export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useTheme();
+  const { direction, textScale } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const { formatDecimal, formatMoney } = useFormatters();
   const photoUri = useBadgePhotoUri(squad.badge);
   const averageAge = getAverageAge(squad, useToday());
@@ -37,6 +41,10 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
   ];
   const textWithoutStatistics =
     memberCount === 0 ? t('editor.emptyHint') : t('common.playerCount', { count: memberCount });
+  const detail = statistics.length > 0 ? statistics.join(' · ') : textWithoutStatistics;
+  const fontSize = DETAIL_FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE);
+  const usedWidth =
+    2 * (PITCH_MARGIN + GAP) + BADGE_SIZE + estimateTextWidth(detail, 'text', fontSize);
 
   return (
     <View style={styles.bar}>
@@ -45,11 +53,20 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
         <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.formation}>
           {isolateLeftToRight(getFormation(squad.formationId).label, direction)}
         </Text>
-        <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
-          {statistics.length > 0 ? statistics.join(' · ') : textWithoutStatistics}
+        <Text
+          variant="caption"
+          color="textSubtle"
+          maxScale={COMPACT_MAX_TEXT_SCALE}
+          style={{ fontSize }}
+        >
+          {detail}
         </Text>
       </View>
-      <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
+      <QuotaButton
+        summary={getQuotaSummary(squad)}
+        maxWidth={windowWidth - usedWidth}
+        onPress={onQuotaPress}
+      />
     </View>
   );
 }
@@ -58,7 +75,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: GAP,
     minHeight: 52,
     paddingHorizontal: PITCH_MARGIN,
     paddingVertical: SPACING.xs,

@@ -1,4 +1,10 @@
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  GestureStateManager,
+  State,
+  usePanGesture,
+  type PanGesture,
+} from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
@@ -8,6 +14,7 @@ import {
   PITCH_ORIGIN,
   type Point,
 } from './boardGeometry';
+import { ACTIVATION_DISTANCE, classifyBenchMovement } from './classifyBenchMovement';
 import { useDragState } from './dragState';
 
 export interface PlayerDragOptions {
@@ -18,15 +25,19 @@ export interface PlayerDragOptions {
   onSlotDrop?: (position: Point) => void;
 }
 
-const ACTIVATION_DISTANCE = 6;
-/** A touch that first moves this far sideways scrolls the bench. */
-const SCROLL_DISTANCE = 12;
+interface PlayerDrag {
+  gesture: PanGesture;
+  /** True from activation until the frame after the release, which a mouse also reports as a press. */
+  isPressSuppressed: SharedValue<boolean>;
+}
 
 /** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
-export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PanGesture {
+export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PlayerDrag {
   const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
     useDragState();
   const { onTouch, onTargetChange, onDrop } = callbacks;
+  const isPressSuppressed = useSharedValue(false);
+  const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const isSubstitute = slotIndex === null;
 
   const trackPointer = (event: { absoluteX: number; y: number }): void => {
@@ -52,17 +63,30 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     }
   };
 
-  return usePanGesture({
-    minDistance: isSubstitute ? undefined : ACTIVATION_DISTANCE,
-    activeOffsetY: isSubstitute ? -ACTIVATION_DISTANCE : undefined,
-    failOffsetX: isSubstitute ? [-SCROLL_DISTANCE, SCROLL_DISTANCE] : undefined,
+  const gesture = usePanGesture({
     testID: `drag-${playerId}`,
-    onBegin: () => {
+    minDistance: isSubstitute ? undefined : ACTIVATION_DISTANCE,
+    manualActivation: isSubstitute,
+    onTouchesMove: ({ handlerTag, allTouches: [touch] }) => {
+      if (!isSubstitute || !touch || draggedPlayerId.get() !== null) {
+        return;
+      }
+      const { x, y } = touchOrigin.get();
+      const movement = classifyBenchMovement(touch.absoluteX - x, touch.absoluteY - y);
+      if (movement === 'drag') {
+        GestureStateManager.activate(handlerTag);
+      } else if (movement === 'scroll') {
+        GestureStateManager.fail(handlerTag);
+      }
+    },
+    onBegin: (event) => {
+      touchOrigin.set({ x: event.absoluteX, y: event.absoluteY });
       if (draggedPlayerId.get() === null) {
         scheduleOnRN(onTouch, playerId);
       }
     },
     onActivate: (event) => {
+      isPressSuppressed.set(true);
       // A second finger on another player must not take over the drag.
       if (draggedPlayerId.get() === null) {
         draggedPlayerId.set(playerId);
@@ -71,6 +95,7 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     },
     onUpdate: (event) => trackPointer(event),
     onDeactivate: (event) => {
+      requestAnimationFrame(() => isPressSuppressed.set(false));
       if (draggedPlayerId.get() !== playerId) {
         return;
       }
@@ -85,4 +110,6 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
       }
     },
   });
+
+  return { gesture, isPressSuppressed };
 }
