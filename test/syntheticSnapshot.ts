@@ -49,13 +49,13 @@ const LINEUP_ROLES = [
 ] as const;
 const LINEUP_POSITIONS = splitWords('GK DF DF DF DF MF MF MF FW FW FW') as Position[];
 
-interface Random {
+export interface Random {
   getInteger: (min: number, max: number) => number;
   pickItem: <Item>(items: readonly Item[]) => Item;
 }
 
 /** The Park-Miller generator. `seed` is a non-negative integer. */
-function createRandom(seed: number): Random {
+export function createRandom(seed: number): Random {
   const modulus = 2 ** 31 - 1;
   let state = (seed % (modulus - 1)) + 1;
 

@@ -23,7 +23,12 @@ export interface OpenOptions extends SeedOptions {
   databaseBytes?: Uint8Array;
 }
 
-async function getCenter(locator: Locator) {
+interface BrowserStorage {
+  databaseBase64: string;
+  storedValues: Record<string, unknown>;
+}
+
+export async function getCenter(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) {
     throw new Error(`locator must be visible: ${locator}`);
@@ -32,7 +37,7 @@ async function getCenter(locator: Locator) {
 }
 
 /** Runs in the page, and writes where the preview's services read. */
-async function writeBrowserStorage({ databaseBase64, storedValues }) {
+async function writeBrowserStorage({ databaseBase64, storedValues }: BrowserStorage) {
   for (const [key, value] of Object.entries(storedValues)) {
     localStorage.setItem(key, JSON.stringify(value));
   }
@@ -46,7 +51,8 @@ async function writeBrowserStorage({ databaseBase64, storedValues }) {
   request.result.close();
 }
 
-function createPreviewApp(page: Page, language: LanguageCode, textScale: number) {
+/** Also used outside the test runner, by the benchmarks. */
+export function createPreviewApp(page: Page, language: LanguageCode, textScale: number) {
   function getControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
     return page.getByRole(role, { name, exact: true }).last();
   }
@@ -82,9 +88,9 @@ function createPreviewApp(page: Page, language: LanguageCode, textScale: number)
     },
 
     setDeviceSwitches: (changes: Partial<DeviceSwitches>) =>
-      page.evaluate((state) => window.previewSwitches.device.setState(state), changes),
+      page.evaluate((state) => window.previewSwitches?.device.setState(state), changes),
     setBillingSwitches: (changes: Partial<FakeBillingSwitches>) =>
-      page.evaluate((state) => window.previewSwitches.billing.setState(state), changes),
+      page.evaluate((state) => window.previewSwitches?.billing.setState(state), changes),
 
     /** Drags with touch input. beforeRelease runs while the finger is still down. */
     async dragTo(
