@@ -1,3 +1,170 @@
-import type { Scene } from './scene';
+import { PITCH_STYLES } from '../../src/data/pitchStyles';
+import { IMAGE_THEMES } from '../../src/data/imageThemes';
+import type { Squad } from '../../src/types/squad';
+import {
+  openComparisonComposer,
+  openComposer,
+  saveImage,
+  selectImageKind,
+} from '../browser/composerActions';
+import { buildRule, buildSquad } from '../builders';
+import {
+  applyImagePrefs,
+  buildBlackKitSquad,
+  buildElevenPlayerSquad,
+  buildFortyPlayerSquad,
+  buildLongNameSquad,
+  buildPlannedSquad,
+  buildSquadWithRule,
+  buildYoungOverflowSquad,
+} from './exportSquads';
+import { buildSampleSquads } from './sampleSquads';
+import type { Scene, SceneContext } from './scene';
 
-export const composerScenes: Record<string, Scene> = {};
+const ALL_TOGGLES_OFF = {
+  showTitle: false,
+  showSubtitle: false,
+  showAges: false,
+  showPositions: false,
+  showFlags: false,
+  showSubs: false,
+};
+
+const SQUAD_BUILDERS: Record<string, () => Squad> = {
+  planned: buildPlannedSquad,
+  'young-overflow': buildYoungOverflowSquad,
+  'white-kit': () => buildElevenPlayerSquad('real-madrid', 'Dream team'),
+  'black-kit': buildBlackKitSquad,
+  empty: () => buildSquad({ foreignRule: buildRule() }),
+  'forty-players': buildFortyPlayerSquad,
+  'long-names': buildLongNameSquad,
+  'toggles-off': () => applyImagePrefs(buildPlannedSquad(), ALL_TOGGLES_OFF),
+  ...Object.fromEntries(
+    PITCH_STYLES.map(({ id }, index) => [
+      `pitch-${id}`,
+      () => ({
+        ...applyImagePrefs(buildPlannedSquad(), {
+          themeId: IMAGE_THEMES[index % IMAGE_THEMES.length].id,
+        }),
+        pitchStyleId: id,
+        foreignRule: null,
+      }),
+    ]),
+  ),
+};
+
+const LATER_SQUAD_BUILDERS: Record<string, () => Squad> = {
+  few: () => buildSampleSquads()[1],
+  many: () => buildSampleSquads()[2],
+  starters: () => applyImagePrefs(buildSampleSquads()[2], { showSubs: false, themeId: 'navy' }),
+  unchanged: () => buildSquadWithRule('galatasaray', 'Same again', 'TUR'),
+};
+
+const PHOTO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
+
+function visitImage({ app, visitExport }: SceneContext, name: string) {
+  return visitExport(name, async () => (await saveImage(app)).bytes);
+}
+
+/** Exports the squad image, and the foreign players image when the squad has a rule. */
+async function visitSquadImages(context: SceneContext, name: string, squad: Squad) {
+  await openComposer(context.app, squad);
+  await visitImage(context, `squad-${name}`);
+  if (squad.foreignRule) {
+    await selectImageKind(context.app, 'foreign');
+    await visitImage(context, `foreign-${name}`);
+  }
+}
+
+export const composerScenes: Record<string, Scene> = {
+  async 'composer controls'({ app, visitState }) {
+    await openComposer(app, buildPlannedSquad());
+    await visitState('composer-squad');
+    await selectImageKind(app, 'foreign');
+    await visitState('composer-foreign');
+    await app.getControl(app.t('composer.title'), 'textbox').fill('January window');
+    await app.tapControl(app.t('images.color.navy'), 'radio');
+    await visitState('composer-themes');
+    await app.tapControl(app.t('images.colorPicker.anyColor'));
+    const codeField = app.getControl(app.t('images.colorPicker.code'), 'textbox');
+    await codeField.fill('#0E7C86');
+    await app.getControl(app.t('images.colorPicker.saturation'), 'slider').tap();
+    await visitState('composer-any-color');
+  },
+
+  async 'composer problems'({ app, visitState }) {
+    await openComposer(app, buildElevenPlayerSquad('liverpool', 'Cup final'), {
+      device: { isPhotoAccessDenied: true },
+    });
+    await app.tapControl(app.t('composer.saveToPhotos'));
+    await app.getControl(app.t('composer.openSettings')).waitFor();
+    await visitState('composer-denied');
+    await app.setDeviceSwitches({ isPhotoAccessDenied: false, isStorageFull: true });
+    await app.tapControl(app.t('composer.saveToPhotos'));
+    await app.page.getByText(app.t('composer.problem.storageFull.title')).waitFor();
+    await visitState('composer-storage-full');
+    await app.setDeviceSwitches({ isStorageFull: false, isCaptureFailing: true });
+    await app.tapControl(app.t('common.retry'));
+    await app.page.getByText(app.t('composer.problem.failed.title')).waitFor();
+    await visitState('composer-failed');
+    await app.setDeviceSwitches({ isCaptureFailing: false });
+    await selectImageKind(app, 'foreign');
+    await visitState('composer-rule-off');
+    await selectImageKind(app, 'squad');
+    await saveImage(app);
+    await visitState('composer-saved');
+  },
+
+  async 'composer comparison'({ app, visitState }) {
+    const [currentTeam, transferPlan] = buildSampleSquads();
+    await openComparisonComposer(app, currentTeam, transferPlan);
+    await visitState('composer-comparison');
+  },
+
+  async 'exports of a photo badge'(context) {
+    const { app } = context;
+    const squad = buildElevenPlayerSquad('napoli', 'Sunday league');
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.tapControl(app.t('editor.toolbar.badge'));
+    const fileChooser = app.page.waitForEvent('filechooser');
+    await app.tapControl(new RegExp(`^${app.t('badge.photo')},`));
+    await (await fileChooser).setFiles(PHOTO_PATH);
+    await app.page.getByTestId('badge-photo').first().waitFor();
+    await app.tapControl(app.t('badge.save'));
+    await app.tapControl(app.t('editor.toolbar.share'));
+    await visitImage(context, 'squad-photo-badge');
+  },
+
+  async 'exports of long titles'(context) {
+    const squad = buildElevenPlayerSquad('manchester-city', 'Best eleven');
+    const titlesByName = {
+      arabic: 'تشكيلة الأحلام لنهائي دوري أبطال آسيا 27',
+      japanese: '来季のチャンピオンズリーグ決勝で見たい最強のベストイレブンと冬の補強プランまとめ',
+      unbroken: 'W'.repeat(40),
+    };
+    await openComposer(context.app, squad);
+    for (const [name, title] of Object.entries(titlesByName)) {
+      await context.app.getControl(context.app.t('composer.title'), 'textbox').fill(title);
+      await context.app.getControl(context.app.t('composer.subtitle'), 'textbox').fill(title);
+      await visitImage(context, `title-${name}`);
+    }
+  },
+
+  ...Object.fromEntries(
+    Object.entries(SQUAD_BUILDERS).map(([name, buildExportedSquad]) => [
+      `exports of the ${name} squad`,
+      (context: SceneContext) => visitSquadImages(context, name, buildExportedSquad()),
+    ]),
+  ),
+
+  ...Object.fromEntries(
+    Object.entries(LATER_SQUAD_BUILDERS).map(([name, buildLaterSquad]) => [
+      `exports of the ${name} comparison`,
+      async (context: SceneContext) => {
+        await openComparisonComposer(context.app, buildSampleSquads()[0], buildLaterSquad());
+        await visitImage(context, `comparison-${name}`);
+      },
+    ]),
+  ),
+};

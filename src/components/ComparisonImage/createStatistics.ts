@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { SquadComparison, ValueChange } from '../../engine/squad/compareSquads';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { QuotaSummary } from '../../types/quota';
-import { formatQuotaPair, formatVerdict } from '../ImageParts/quotaText';
+import { formatVerdict } from '../ImageParts/formatVerdict';
 
 const UNKNOWN_VALUE = '–';
 const STATISTIC_COUNT = 3;
@@ -52,7 +52,9 @@ function createQuotaStatistic(
   const getTotal = (summary: QuotaSummary): number =>
     summary.foreignCount + summary.youngForeignCount;
   const formatCounts = (summary: QuotaSummary): string =>
-    formatQuotaPair(summary, summary.foreignCount, summary.youngForeignCount);
+    summary.youngForeignMax === 0
+      ? String(summary.foreignCount)
+      : `${summary.foreignCount}+${summary.youngForeignCount}`;
   const hasChanged = before !== null && formatCounts(before) !== formatCounts(after);
   return {
     label: t('images.comparison.foreignCount'),

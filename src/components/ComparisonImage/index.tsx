@@ -82,6 +82,7 @@ const ComparisonContent = memo(function ComparisonContent({
         </View>
       ),
       entries,
+      openCount: 0,
       hiddenBenchCount: members.length - entries.length,
       kit: sourceSquad.badge,
       emptyText: t(`images.comparison.${direction}.empty`),

@@ -7,7 +7,7 @@ import { CONTENT_WIDTH } from '../../engine/image/imageMetrics';
 import type { QuotaSummary } from '../../types/quota';
 import { FittedLabel } from '../ImageParts/FittedLabel';
 import { Panel } from '../ImageParts/Panel';
-import { formatVerdict } from '../ImageParts/quotaText';
+import { formatVerdict } from '../ImageParts/formatVerdict';
 
 export const VERDICT_HEIGHT = 36;
 

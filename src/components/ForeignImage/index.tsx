@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
 import { SECTION_GAP } from '../../engine/image/imageMetrics';
 import { LIST } from '../../engine/image/layoutLists';
+import { formatLimits } from '../../engine/quota/formatLimits';
 import { getMeterCells, type MeterCell } from '../../engine/quota/meterCells';
 import { getQuotaSummary, groupMembersByCategory } from '../../engine/quota/quotaSummary';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -15,7 +16,6 @@ import { createEntries } from '../ImageParts/createEntries';
 import { ImageFrame } from '../ImageParts/ImageFrame';
 import type { ContentProps, ImageProps } from '../ImageParts/imageProps';
 import { PlayerPanels, type PlayerGroup } from '../ImageParts/PlayerPanels';
-import { formatQuotaPair } from '../ImageParts/quotaText';
 import { QuotaMeter, type QuotaMeterColors } from '../QuotaMeter';
 import { DomesticLine, layoutDomesticLine } from './DomesticLine';
 import { Verdict, VERDICT_HEIGHT } from './Verdict';
@@ -44,7 +44,7 @@ export function ForeignImage({ frame, ...content }: ImageProps): ReactElement {
       {...frame}
       badge={content.squad.badge}
       theme={content.theme}
-      tag={formatQuotaPair(summary, summary.foreignMax, summary.youngForeignMax)}
+      tag={formatLimits(summary)}
       renderContent={(height) => <ForeignContent {...content} height={height} />}
     />
   );
@@ -91,6 +91,7 @@ const ForeignContent = memo(function ForeignContent({
         </View>
       ),
       entries,
+      openCount: cells.filter((cell) => cell === 'empty').length,
       hiddenBenchCount: playerCount - entries.length,
       kit: squad.badge,
       emptyText: t('images.foreign.empty'),

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ImageEntry } from '../../engine/image/imageEntry';
+import { formatListDetail, type ImageEntry } from '../../engine/image/imageEntry';
+import { MIN_NAME_FONT_SIZE } from '../../engine/image/imageMetrics';
 import type { ImageTheme } from '../../engine/image/imageTheme';
-import { LIST, type ListLayout } from '../../engine/image/layoutLists';
+import { estimateEntryWidth, LIST, type ListLayout } from '../../engine/image/layoutLists';
 import { Flag } from '../Flag';
 import { GraphicText } from '../Graphic/GraphicText';
 import { StatusIcon } from '../StatusIcon';
@@ -46,6 +47,8 @@ interface EntryCellProps {
 }
 
 function EntryCell({ entry, width, colors }: EntryCellProps): ReactElement {
+  const hasRoom = estimateEntryWidth(entry, LIST.nameFontSize) <= width;
+  const nameFontSize = hasRoom ? LIST.nameFontSize : MIN_NAME_FONT_SIZE;
   return (
     <View style={[styles.cell, { width }]}>
       <View style={styles.number}>
@@ -55,14 +58,14 @@ function EntryCell({ entry, width, colors }: EntryCellProps): ReactElement {
       </View>
       {entry.flagCode !== null && <Flag nationCode={entry.flagCode} width={LIST.flagWidth} />}
       <View style={styles.name}>
-        <GraphicText font="heading" fontSize={LIST.nameFontSize} color={colors.textColor}>
+        <GraphicText font="heading" fontSize={nameFontSize} color={colors.textColor}>
           {entry.name}
         </GraphicText>
       </View>
-      {entry.detail !== null && (
+      {entry.details.length > 0 && (
         <View style={styles.detail}>
           <GraphicText font="heading" fontSize={LIST.detailFontSize} color={colors.subtleTextColor}>
-            {entry.detail}
+            {formatListDetail(entry)}
           </GraphicText>
         </View>
       )}
@@ -77,5 +80,5 @@ const styles = StyleSheet.create({
   number: { width: LIST.numberWidth },
   name: { flexShrink: 1 },
   // Puts the smaller text on the name's baseline.
-  detail: { marginTop: 2 },
+  detail: { marginTop: 1 },
 });

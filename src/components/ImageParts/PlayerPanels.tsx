@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
-import type { ImageEntry } from '../../engine/image/imageEntry';
+import { formatMarkerDetail } from '../../engine/image/imageEntry';
 import { BORDER_WIDTH, MIN_NAME_FONT_SIZE } from '../../engine/image/imageMetrics';
 import {
   layoutPanels,
   PANEL,
   PANEL_BODY_WIDTH,
   type MarkerGrid,
+  MARKER_GAP,
+  type PanelContent,
   type PanelLayout,
 } from '../../engine/image/layoutPanels';
 import type { Kit } from '../../types/badge';
@@ -27,14 +29,13 @@ const LIST_COLORS: ListColors = {
   accentColor: LIGHT_COLORS.onErrorTint,
 };
 
-export interface PlayerGroup {
+export interface PlayerGroup extends PanelContent {
   heading: string;
   caption?: string;
   /** Fills the header in place of paper, and makes its text light. */
   headerColor?: string;
   /** The end of the header. */
   summary: ReactNode;
-  entries: readonly ImageEntry[];
   /** Players of the group whom the substitutes toggle hides. */
   hiddenBenchCount: number;
   kit: Kit;
@@ -48,10 +49,7 @@ interface PlayerPanelsProps {
 
 /** One panel a group. Together with the gaps of their parent they fill height. */
 export function PlayerPanels({ groups, height }: PlayerPanelsProps): ReactNode {
-  const layouts = layoutPanels(
-    groups.map(({ entries }) => entries),
-    height,
-  );
+  const layouts = layoutPanels(groups, height);
   return groups.map((group, index) => {
     const layout = layouts[index];
     return layout && <PlayerPanel key={index} group={group} layout={layout} />;
@@ -119,19 +117,29 @@ function PlayerPanel({ group, layout }: { group: PlayerGroup; layout: PanelLayou
 }
 
 function MarkerRows({ grid, kit }: { grid: MarkerGrid; kit: Kit }): ReactElement[] {
-  const { rows, shirtSize, fontSize, labelWidth, markerHeight } = grid;
+  const { rows, openCount, shirtSize, fontSize, labelWidth, markerHeight } = grid;
   return rows.map((entries, rowIndex) => (
     <View key={rowIndex} style={[styles.markerRow, { height: markerHeight }]}>
-      {entries.map(({ id, ...entry }) => (
+      {entries.map((entry) => (
         <PlayerMarker
-          key={id}
-          {...entry}
+          key={entry.id}
+          name={entry.name}
+          kitNumber={entry.kitNumber}
+          isGoalkeeper={entry.isGoalkeeper}
+          status={entry.status}
+          flagCode={entry.flagCode}
+          detail={formatMarkerDetail(entry)}
           kit={kit}
           shirtSize={shirtSize}
           labelWidth={labelWidth}
           fontSize={fontSize}
           minFontSize={MIN_NAME_FONT_SIZE}
         />
+      ))}
+      {Array.from({ length: openCount }, (_, index) => (
+        <View key={index} style={[styles.openShirt, { width: labelWidth }]}>
+          <EmptyShirt size={shirtSize} color={INK} />
+        </View>
       ))}
     </View>
   ));
@@ -156,6 +164,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PANEL.padding,
     paddingVertical: PANEL.verticalPadding,
   },
-  markerRow: { flexDirection: 'row', justifyContent: 'center', gap: 5 },
+  markerRow: { flexDirection: 'row', justifyContent: 'center', gap: MARKER_GAP },
+  openShirt: { alignItems: 'center', opacity: 0.45 },
   emptyRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
 });

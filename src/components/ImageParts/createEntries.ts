@@ -29,7 +29,7 @@ export function createEntries(
         role === null
           ? t(`common.position.${player.position}`)
           : t(`common.role.${getRoleLabel(role)}`);
-      const detailParts = [
+      const details = [
         options.showPositions ? positionLabel : null,
         options.showAges && player.birthDate !== null ? getAge(player.birthDate, today) : null,
         formatMoney && player.marketValue !== null ? formatMoney(player.marketValue) : null,
@@ -41,7 +41,7 @@ export function createEntries(
         isGoalkeeper: (role ?? player.position) === 'GK',
         status,
         flagCode: options.showFlags ? player.nationalityCode : null,
-        detail: detailParts.length > 0 ? detailParts.join(' · ') : null,
+        details: details.map(String),
       };
     });
 }

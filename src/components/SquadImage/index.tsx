@@ -16,6 +16,8 @@ import { Panel } from '../ImageParts/Panel';
 import { LineupPitch } from '../LineupPitch';
 
 const UNCOUNTED_STATUSES = ['outgoing', 'outOfSquad'] as const;
+/** A backup's name is set smaller than the starter's, and must still reach MIN_NAME_FONT_SIZE. */
+const MIN_FONT_SIZE_WITH_BACKUPS = MIN_NAME_FONT_SIZE + 1;
 
 /** The starting eleven on the pitch, above the bench. */
 export function SquadImage({ frame, ...content }: ImageProps): ReactElement {
@@ -39,6 +41,8 @@ const SquadContent = memo(function SquadContent({
 }: ContentProps & { height: number }): ReactElement {
   const { t } = useTranslation();
   const context = { squad, options, today, t };
+  const hasBackups =
+    options.showSubs && squad.slots.some((slot) => slot.backupPlayerIds.length > 0);
   const benchMembers = getBenchMembers(squad);
   const sections = [
     {
@@ -74,7 +78,7 @@ const SquadContent = memo(function SquadContent({
           showPositions={options.showPositions}
           showFlags={options.showFlags}
           showBackups={options.showSubs}
-          minFontSize={MIN_NAME_FONT_SIZE}
+          minFontSize={hasBackups ? MIN_FONT_SIZE_WITH_BACKUPS : MIN_NAME_FONT_SIZE}
         />
       </Panel>
       <View>

@@ -1,7 +1,7 @@
 import type { NationCode } from '../../types/player';
 import type { MemberStatus } from '../../types/squad';
 
-/** A player as an image shows them. What a toggle hides is null. */
+/** A player as an image shows them. What a toggle hides is null or left out. */
 export interface ImageEntry {
   id: string;
   name: string;
@@ -9,5 +9,14 @@ export interface ImageEntry {
   isGoalkeeper: boolean;
   status: MemberStatus;
   flagCode: NationCode | null;
-  detail: string | null;
+  /** Such as the position and the age. */
+  details: readonly string[];
+}
+
+export function formatMarkerDetail({ details }: ImageEntry): string | null {
+  return details.length > 0 ? details.join(' · ') : null;
+}
+
+export function formatListDetail({ details }: ImageEntry): string {
+  return details.join(' ');
 }

@@ -8,7 +8,7 @@ import {
   pickReadableColor,
   WHITE,
 } from '../color/contrast';
-import { mixColors } from '../color/mixColors';
+import { mixColors, parseHexColor } from '../color/mixColors';
 
 export type ThemeSource = Pick<Kit, 'primary' | 'secondary'>;
 
@@ -29,9 +29,12 @@ export const MIN_TEXT_CONTRAST = 4.5;
 export const STRIPE_OPACITY = 0.16;
 
 const DEFAULT_ACCENT_COLOR = '#FFD12E';
+/** Shades a white background, which black would turn gray. */
+const PAPER_SHADE_COLOR = '#D8CCA8';
 /** Leaves room for text colors that are less extreme than black or white. */
 const BACKGROUND_CONTRAST = { dark: 5.5, light: 8 };
-const LUMINANCE = { nearBlack: 0.012, light: 0.3, nearWhite: 0.8 };
+const LUMINANCE = { nearBlack: 0.012, light: 0.3 };
+const MIN_NEAR_WHITE_CHANNEL = 215;
 /** A secondary color with less contrast would lose its character on the way to being readable. */
 const MIN_ACCENT_CONTRAST = 2.2;
 
@@ -51,10 +54,10 @@ function createDarkGradient(color: HexColor): ImageTheme['gradientColors'] {
 }
 
 function createLightGradient(color: HexColor): ImageTheme['gradientColors'] {
-  const isNearWhite = getRelativeLuminance(color) > LUMINANCE.nearWhite;
-  const shadedColor = isNearWhite ? mixColors(color, BLACK, 0.15) : color;
+  const isNearWhite = Math.min(...parseHexColor(color)) >= MIN_NEAR_WHITE_CHANNEL;
+  const shadedColor = isNearWhite ? mixColors(color, PAPER_SHADE_COLOR, 0.7) : color;
   const bottomColor = ensureContrast(shadedColor, BLACK, BACKGROUND_CONTRAST.light);
-  return [mixColors(bottomColor, WHITE, isNearWhite ? 0.9 : 0.3), bottomColor];
+  return [mixColors(bottomColor, WHITE, isNearWhite ? 0.9 : 0.25), bottomColor];
 }
 
 export function createImageTheme({ primary, secondary }: ThemeSource): ImageTheme {
@@ -70,13 +73,14 @@ export function createImageTheme({ primary, secondary }: ThemeSource): ImageThem
     getRelativeLuminance(secondary) < getRelativeLuminance(lowestContrastColor) === isLight;
   const fallbackAccentColor = isLight ? textColor : DEFAULT_ACCENT_COLOR;
   const tagColor = isSecondaryUsable ? secondary : DEFAULT_ACCENT_COLOR;
+  const lightShadowColor = isSecondaryUsable ? WHITE : secondary;
   return {
     gradientColors,
     stripeColor: isLight ? WHITE : BLACK,
     textColor,
     subtleTextColor: makeReadable(mixColors(textColor, lowestContrastColor, 0.28)),
     accentColor: makeReadable(isSecondaryUsable ? secondary : fallbackAccentColor),
-    titleShadowColor: isLight ? WHITE : mixColors(primary, BLACK, 0.9),
+    titleShadowColor: isLight ? lightShadowColor : mixColors(primary, BLACK, 0.9),
     tagColor,
     tagTextColor: pickReadableColor(tagColor, [WHITE, BLACK]),
   };

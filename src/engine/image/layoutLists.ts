@@ -1,5 +1,5 @@
 import { estimateTextWidth } from '../text/estimateTextWidth';
-import type { ImageEntry } from './imageEntry';
+import { formatListDetail, type ImageEntry } from './imageEntry';
 import { MIN_NAME_FONT_SIZE } from './imageMetrics';
 import { packRows, sumNumbers, type PackedRows } from './packRows';
 
@@ -13,7 +13,8 @@ export const LIST = {
   gap: 4,
 } as const;
 
-const COLUMN_COUNTS = [2, 3, 4, 5];
+const MIN_COLUMN_COUNT = 2;
+const COLUMN_COUNTS = [5, 4, 3];
 /** With more entries that span columns, a list stops reading as a table. */
 const MAX_SPANNING_SHARE = 0.2;
 
@@ -26,12 +27,13 @@ export interface ListLayout extends PackedRows<ListCell> {
   columnWidth: number;
 }
 
-export function estimateEntryWidth({ name, flagCode, detail, status }: ImageEntry): number {
+export function estimateEntryWidth(entry: ImageEntry, nameFontSize = MIN_NAME_FONT_SIZE): number {
+  const { name, flagCode, status } = entry;
   const partWidths = [
     LIST.numberWidth,
     flagCode === null ? 0 : LIST.flagWidth,
-    estimateTextWidth(name, 'heading', LIST.nameFontSize),
-    estimateTextWidth(detail ?? '', 'heading', LIST.detailFontSize),
+    estimateTextWidth(name, 'heading', nameFontSize),
+    estimateTextWidth(formatListDetail(entry), 'heading', LIST.detailFontSize),
     status === 'none' ? 0 : LIST.statusSize,
   ];
   return sumNumbers(partWidths.map((width) => (width > 0 ? width + LIST.gap : 0)));
@@ -47,21 +49,15 @@ function shareRows(neededCounts: readonly number[], maxRowCount: number): number
   return rowCounts;
 }
 
-/** Lays out lists on shared columns in maxRowCount rows. A wide entry spans columns. */
-export function layoutLists(
-  lists: readonly (readonly ImageEntry[])[],
+type Lists = readonly (readonly ImageEntry[])[];
+
+function packLists(
+  lists: Lists,
   width: number,
+  columnCount: number,
   maxRowCount: number,
 ): ListLayout[] {
-  const entryWidths = lists.flat().map(estimateEntryWidth);
-  const isTabular = (count: number): boolean =>
-    entryWidths.filter((entryWidth) => entryWidth > width / count).length <=
-    entryWidths.length * MAX_SPANNING_SHARE;
-  const columnCount = Math.max(
-    ...COLUMN_COUNTS.filter((count, index) => index === 0 || isTabular(count)),
-  );
   const columnWidth = width / columnCount;
-
   const packList = (entries: readonly ImageEntry[], rowCount: number): PackedRows<ListCell> =>
     packRows(
       entries.map((entry) => ({
@@ -83,4 +79,28 @@ export function layoutLists(
     ...packList(entries, rowCounts[index] ?? 0),
     columnWidth,
   }));
+}
+
+/**
+ * Lays out lists on shared columns in maxRowCount rows. It takes the most columns that hold every
+ * entry, or narrower ones, which wide entries span, when that shows more players.
+ */
+export function layoutLists(lists: Lists, width: number, maxRowCount: number): ListLayout[] {
+  const entryWidths = lists.flat().map((entry) => estimateEntryWidth(entry));
+  const findColumnCount = (maxSpanningCount: number): number =>
+    COLUMN_COUNTS.find(
+      (count) =>
+        entryWidths.filter((entryWidth) => entryWidth > width / count).length <= maxSpanningCount,
+    ) ?? MIN_COLUMN_COUNT;
+  const countHidden = (layouts: ListLayout[]): number =>
+    sumNumbers(layouts.map(({ hiddenCount }) => hiddenCount));
+
+  const regularLayouts = packLists(lists, width, findColumnCount(0), maxRowCount);
+  const denseLayouts = packLists(
+    lists,
+    width,
+    findColumnCount(entryWidths.length * MAX_SPANNING_SHARE),
+    maxRowCount,
+  );
+  return countHidden(denseLayouts) < countHidden(regularLayouts) ? denseLayouts : regularLayouts;
 }

@@ -1,6 +1,6 @@
 import { fitNameLabel } from '../pitch/fitNameLabel';
 import { getMarkerHeight } from '../pitch/markerMetrics';
-import type { ImageEntry } from './imageEntry';
+import { formatMarkerDetail, type ImageEntry } from './imageEntry';
 import { BORDER_WIDTH, CONTENT_WIDTH, MIN_NAME_FONT_SIZE, SECTION_GAP } from './imageMetrics';
 import { layoutLists, LIST, type ListLayout } from './layoutLists';
 import { packRows, sumNumbers } from './packRows';
@@ -12,13 +12,15 @@ const PANEL_CHROME_HEIGHT = PANEL.headerHeight + 2 * (BORDER_WIDTH + PANEL.verti
 const EMPTY_BODY_HEIGHT = 36;
 const COLUMN_COUNTS = [3, 4, 5, 6];
 const SHIRT_SIZE = { max: 104, min: 34, step: 2 };
-const MARKER_GAP = 5;
+export const MARKER_GAP = 5;
 /** Room for the flag and the status icon beside the shirt. */
 const MIN_WIDTH_TO_SHIRT_RATIO = 1.4;
 
 export interface MarkerGrid {
   kind: 'markers';
   rows: ImageEntry[][];
+  /** Empty shirts that end the row. */
+  openCount: number;
   shirtSize: number;
   fontSize: number;
   labelWidth: number;
@@ -32,17 +34,25 @@ export interface PanelLayout {
   body: PanelBody;
 }
 
-type Groups = readonly (readonly ImageEntry[])[];
+export interface PanelContent {
+  entries: readonly ImageEntry[];
+  /** Unused capacity, which is drawn when it fits on one row with the entries. */
+  openCount: number;
+}
+
+type Groups = readonly PanelContent[];
 
 /** Balances the rows: six entries in five columns become two rows of three. */
 function createGrid(
-  entries: readonly ImageEntry[],
+  { entries, openCount }: PanelContent,
   maxColumnCount: number,
   shirtSize: number,
 ): MarkerGrid {
-  const columnCount = Math.ceil(entries.length / Math.ceil(entries.length / maxColumnCount)) || 1;
+  const shownOpenCount = entries.length + openCount <= maxColumnCount ? openCount : 0;
+  const shirtCount = Math.max(entries.length + shownOpenCount, 1);
+  const columnCount = Math.ceil(shirtCount / Math.ceil(shirtCount / maxColumnCount));
   const fontSize = Math.min(Math.max(shirtSize * 0.28, MIN_NAME_FONT_SIZE + 1), 24);
-  const hasDetailLine = entries.some(({ detail }) => detail !== null);
+  const hasDetailLine = entries.some(({ details }) => details.length > 0);
   return {
     kind: 'markers',
     rows: packRows(entries, {
@@ -51,6 +61,7 @@ function createGrid(
       maxRowCount: Infinity,
       overflowLabelSize: 0,
     }).rows,
+    openCount: shownOpenCount,
     shirtSize,
     fontSize,
     labelWidth: PANEL_BODY_WIDTH / Math.max(columnCount, 3) - MARKER_GAP,
@@ -67,10 +78,10 @@ function isLegible({ rows, shirtSize, fontSize, labelWidth }: MarkerGrid): boole
   return (
     labelWidth >= shirtSize * MIN_WIDTH_TO_SHIRT_RATIO &&
     rows.flat().every(
-      ({ name, detail }) =>
+      (entry) =>
         fitNameLabel({
-          name,
-          detail,
+          name: entry.name,
+          detail: formatMarkerDetail(entry),
           hasDetailLine: true,
           maxWidth: labelWidth,
           fontSize,
@@ -83,7 +94,7 @@ function isLegible({ rows, shirtSize, fontSize, labelWidth }: MarkerGrid): boole
 function findLargestGrids(groups: Groups, bodiesHeight: number): MarkerGrid[] | null {
   for (let size = SHIRT_SIZE.max; size >= SHIRT_SIZE.min; size -= SHIRT_SIZE.step) {
     for (const columnCount of COLUMN_COUNTS) {
-      const grids = groups.map((entries) => createGrid(entries, columnCount, size));
+      const grids = groups.map((group) => createGrid(group, columnCount, size));
       if (sumNumbers(grids.map(getBodyHeight)) <= bodiesHeight && grids.every(isLegible)) {
         return grids;
       }
@@ -93,9 +104,14 @@ function findLargestGrids(groups: Groups, bodiesHeight: number): MarkerGrid[] | 
 }
 
 function createLists(groups: Groups, bodiesHeight: number): PanelBody[] {
-  const emptyHeight = groups.filter((entries) => entries.length === 0).length * EMPTY_BODY_HEIGHT;
+  const emptyHeight =
+    groups.filter(({ entries }) => entries.length === 0).length * EMPTY_BODY_HEIGHT;
   const maxRowCount = Math.floor((bodiesHeight - emptyHeight) / LIST.rowHeight);
-  return layoutLists(groups, PANEL_BODY_WIDTH, maxRowCount).map((list) => ({
+  return layoutLists(
+    groups.map(({ entries }) => entries),
+    PANEL_BODY_WIDTH,
+    maxRowCount,
+  ).map((list) => ({
     ...list,
     kind: 'list',
   }));

@@ -15,7 +15,7 @@ import { createSignal } from './createSignal';
 
 /** The view has its size from its first commit, so a missed layout event only delays the capture. */
 const LAYOUT_TIMEOUT_MS = 200;
-export const PHOTO_TIMEOUT_MS = 5000;
+const PHOTO_TIMEOUT_MS = 5000;
 
 export interface ImagePreviewHandle {
   /** Resolves to null when the preview has been unmounted. Rejects when the photo times out. */

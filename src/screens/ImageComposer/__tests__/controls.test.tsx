@@ -1,0 +1,169 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+import { buildPlayer, buildSquad } from '../../../../test/builders';
+import {
+  getImageTexts,
+  navigateToComposer,
+  renderComposer,
+} from '../../../../test/composerActions';
+import { pressControl } from '../../../../test/renderApp';
+import * as benchLayout from '../../../engine/image/layoutBench';
+
+const squad = buildSquad({ starters: [buildPlayer({ id: 'Valcourt' })], foreignCount: 2 });
+
+function typeText(label: string, text: string) {
+  const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);
+  return act(async () => fireEvent.changeText(field, text));
+}
+
+function queryImageElements(testID: string | RegExp) {
+  return within(screen.getByTestId('capture-target')).queryAllByTestId(testID, {
+    includeHiddenElements: true,
+  });
+}
+
+describe('title and subtitle', () => {
+  it('draws a typed title', async () => {
+    await renderComposer(squad);
+
+    await typeText('Title', 'Derby day');
+
+    expect(getImageTexts()).toContain('DERBY DAY');
+  });
+
+  it('does not redraw the players for a keystroke', async () => {
+    await renderComposer(squad);
+    const layoutBench = jest.spyOn(benchLayout, 'layoutBench');
+
+    await typeText('Title', 'Derby');
+
+    expect(layoutBench).not.toHaveBeenCalled();
+  });
+
+  it('gives the room of the export buttons to the fields while the keyboard is open', async () => {
+    await renderComposer(squad);
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+    expect(screen.queryByRole('button', { name: 'Save to Photos' })).toBeNull();
+  });
+
+  it('draws no title when the field is emptied', async () => {
+    await renderComposer(squad);
+
+    await typeText('Title', '');
+
+    expect(queryImageElements('image-title')).toHaveLength(0);
+  });
+
+  it('returns to the squad name on reset', async () => {
+    await renderComposer(squad);
+    await typeText('Title', '');
+
+    await pressControl('Reset title and subtitle');
+
+    expect(getImageTexts()).toContain('CURRENT TEAM');
+  });
+
+  it('stores text typed just before leaving', async () => {
+    const app = await renderComposer(squad);
+    await typeText('Subtitle', 'January window');
+
+    await pressControl('Back');
+
+    const [{ imagePrefs }] = await app.loadStoredSquads();
+    expect(imagePrefs.squad).toMatchObject({ title: null, subtitle: 'January window' });
+  });
+
+  it('keeps typed text with the kind of image that it was typed for', async () => {
+    const app = await renderComposer(squad);
+    await typeText('Title', 'Derby day');
+
+    await pressControl('Foreign players', 'radio');
+
+    const [{ imagePrefs }] = await app.loadStoredSquads();
+    expect([imagePrefs.squad.title, imagePrefs.foreign.title]).toEqual(['Derby day', null]);
+  });
+});
+
+describe('toggles', () => {
+  it.each([
+    ['Title', 'CURRENT TEAM'],
+    ['Subtitle', 'Starting eleven'],
+    ['Positions', 'GK · 30'],
+    ['Substitutes', 'foreign-1'],
+  ])('removes what the %s toggle covers', async (toggleName, text) => {
+    await renderComposer(squad);
+    expect(getImageTexts()).toContain(text);
+
+    await pressControl(toggleName, 'checkbox');
+
+    expect(getImageTexts()).not.toContain(text);
+  });
+
+  it('removes the flags', async () => {
+    await renderComposer(squad);
+
+    await pressControl('Flags', 'checkbox');
+
+    expect(queryImageElements(/^flag-/)).toHaveLength(0);
+  });
+
+  it('restores a toggle after a restart', async () => {
+    const app = await renderComposer(squad);
+    await pressControl('Ages', 'checkbox');
+
+    await app.relaunch();
+    await navigateToComposer(squad.name);
+
+    expect(screen.getByRole('checkbox', { name: 'Ages' })).not.toBeChecked();
+  });
+});
+
+describe('themes', () => {
+  it('starts with the squad colors', async () => {
+    await renderComposer(squad);
+
+    expect(screen.getByRole('radio', { name: 'Squad colours' })).toBeChecked();
+  });
+
+  it('stores a chosen theme', async () => {
+    const app = await renderComposer(squad);
+
+    await pressControl('Navy', 'radio');
+
+    expect((await app.loadStoredSquads())[0].imagePrefs.squad.themeId).toBe('navy');
+  });
+
+  it('stores a typed color', async () => {
+    const app = await renderComposer(squad);
+    await pressControl('Any colour');
+
+    await typeText('Colour code', '0e7c86');
+    await pressControl('Back');
+
+    expect((await app.loadStoredSquads())[0].imagePrefs.squad.themeId).toBe('#0E7C86');
+  });
+
+  it('explains an incomplete color code', async () => {
+    await renderComposer(squad);
+    await pressControl('Any colour');
+
+    await typeText('Colour code', '#0E7');
+
+    expect(screen.getByText('Enter six characters, like #C8102E.')).toBeOnTheScreen();
+  });
+
+  it('lets a screen reader adjust a color slider', async () => {
+    await renderComposer(squad);
+    await pressControl('White', 'radio');
+    await pressControl('Any colour');
+
+    fireEvent(screen.getByRole('slider', { name: 'Brightness' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(screen.getByDisplayValue('#F2F2F2')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildMember,
+  buildPlayer,
+  buildPlayers,
+  buildRule,
+  buildSquad,
+  type SquadOptions,
+} from '../../../../test/builders';
+import { getImageTexts, renderComposer } from '../../../../test/composerActions';
+import { pressControl, renderApp } from '../../../../test/renderApp';
+
+describe('the squad image', () => {
+  it('lists an outgoing bench player apart from the substitutes', async () => {
+    const outgoingMember = buildMember({
+      player: buildPlayer({ id: 'Benali' }),
+      status: 'outgoing',
+    });
+    await renderComposer(buildSquad({ bench: [outgoingMember, buildPlayer({ id: 'Erdem' })] }));
+
+    const sections = screen.getAllByTestId('image-bench-section', { includeHiddenElements: true });
+
+    expect(sections.map((section) => getImageTexts(section))).toEqual([
+      ['SUBSTITUTES', '–', 'Erdem', 'MF 30'],
+      ['OUTGOING', '–', 'Benali', 'MF 30'],
+    ]);
+  });
+
+  it('counts the substitutes that do not fit', async () => {
+    await renderComposer(buildSquad({ bench: buildPlayers(40) }));
+
+    const shownCount = getImageTexts().filter((text) => text.startsWith('player-')).length;
+
+    expect(getImageTexts()).toContain(`+${40 - shownCount} more`);
+  });
+});
+
+describe('the foreign players image', () => {
+  async function renderForeignImage(options: SquadOptions) {
+    await renderComposer(buildSquad(options));
+    await pressControl('Foreign players', 'radio');
+  }
+
+  it.each([
+    [10, 'WITHIN THE QUOTA'],
+    [11, '1 OVER THE QUOTA'],
+  ])('gives %i foreign players the verdict %s', async (foreignCount, expectedVerdict) => {
+    await renderForeignImage({ foreignCount });
+
+    expect(getImageTexts()).toContain(expectedVerdict);
+  });
+
+  it('explains young players in open foreign places', async () => {
+    await renderForeignImage({ foreignCount: 8, youngForeignCount: 6 });
+
+    expect(getImageTexts()).toContain('2 young players take open foreign places');
+  });
+
+  it('hides bench players without changing the counter', async () => {
+    await renderForeignImage({ foreignCount: 3 });
+
+    await pressControl('Substitutes', 'checkbox');
+
+    expect(getImageTexts()).toEqual(expect.arrayContaining(['3/10', '+3 on the bench']));
+    expect(getImageTexts()).not.toContain('foreign-1');
+  });
+
+  it('has one counter under a rule with no young capacity', async () => {
+    const foreignRule = buildRule({ youngForeignMax: 0, youngThreshold: null });
+    await renderForeignImage({ foreignCount: 2, youngForeignCount: 1, foreignRule });
+
+    expect(getImageTexts().filter((text) => text.includes('/'))).toEqual(['3/10']);
+  });
+
+  it('names the domestic players', async () => {
+    await renderForeignImage({ foreignCount: 1, starters: [buildPlayer({ id: 'Akbulut' })] });
+
+    expect(getImageTexts()).toEqual(expect.arrayContaining(['DOMESTIC · 1', 'Akbulut']));
+  });
+
+  it('offers the rule sheet while the rule is off', async () => {
+    await renderForeignImage({});
+
+    await pressControl('Set up the rule');
+
+    expect(await screen.findByRole('switch')).not.toBeChecked();
+  });
+});
+
+describe('the ins and outs image', () => {
+  const leavingPlayer = buildPlayer({ id: 'Quiroga' });
+  const arrivingPlayer = buildPlayer({
+    id: 'Tavares',
+    nationalityCode: 'BRA',
+    birthDate: '2003-06-15',
+    marketValue: 300_000_000,
+  });
+
+  beforeEach(async () => {
+    const squads = [
+      buildSquad({ starters: [leavingPlayer], foreignRule: buildRule() }),
+      buildSquad({
+        id: 'squad-2',
+        name: 'Transfer plan',
+        starters: [arrivingPlayer],
+        foreignRule: buildRule({ id: 'squad-2' }),
+      }),
+    ];
+    await renderApp({ squads });
+    await pressControl('Compare squads');
+    await pressControl('Share ins and outs');
+  });
+
+  it('puts each player under their direction', () => {
+    expect(getImageTexts().filter((text) => /^(IN|OUT|Tavares|Quiroga)$/.test(text))).toEqual([
+      'IN',
+      'Tavares',
+      'OUT',
+      'Quiroga',
+    ]);
+  });
+
+  it('shows the change in age, value and quota', () => {
+    expect(getImageTexts()).toEqual(
+      expect.arrayContaining(['−8.0', '+€2M', 'Was 0+0 · Within the quota']),
+    );
+  });
+
+  it('drops the average age with the ages', async () => {
+    await pressControl('Ages', 'checkbox');
+
+    expect(getImageTexts()).not.toContain('AVERAGE AGE');
+  });
+});

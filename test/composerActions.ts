@@ -1,0 +1,22 @@
+import { screen, within } from '@testing-library/react-native';
+
+import type { Squad } from '../src/types/squad';
+import { pressControl, renderApp, type RenderOptions } from './renderApp';
+
+export async function navigateToComposer(squadName: string) {
+  await pressControl(squadName);
+  await pressControl('Share');
+}
+
+export async function renderComposer(squad: Squad, options: RenderOptions = {}) {
+  const app = await renderApp({ squads: [squad], ...options });
+  await navigateToComposer(squad.name);
+  return app;
+}
+
+/** Every text of the view that an export captures, in drawing order. */
+export function getImageTexts(root = screen.getByTestId('capture-target')): string[] {
+  return within(root)
+    .queryAllByText(/./, { includeHiddenElements: true })
+    .map((element) => element.children.join(''));
+}
