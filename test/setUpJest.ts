@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -29,6 +30,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 64, height: 64 }),
 }));
+
+// Lists render more rows from timers of their own, which no test can wrap in act().
+const LIST_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder/;
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isListTimerWarning =
+    /not wrapped in act/.test(message) && LIST_COMPONENT_PATTERN.test(details[0]);
+  if (!isListTimerWarning) {
+    logError(message, ...details);
+  }
+};
+
+// By default, query results are delivered by a timer, which can fire between two act() scopes.
+notifyManager.setScheduler(queueMicrotask);
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

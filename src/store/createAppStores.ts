@@ -35,7 +35,8 @@ export function createAppStores(services: AppServices): AppStores {
     // Queries read local storage, so they neither wait for a network nor gain from a retry.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A finite gcTime would poll for as long as a mutation outlives its screen.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   const writeQueue = createWriteQueue();

@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Text } from '../../primitives/Text';
+import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
 import { SPACING } from '../../tokens/dimensions';
 import { Card } from '../Card';
 import { TextButton } from '../TextButton';
+
+/** With less room than this, the action moves below the text. */
+const MIN_SUMMARY_WIDTH = 190;
 
 const TONE_STYLES = {
   info: { fill: 'panel', accent: 'text', icon: 'info' },
@@ -39,6 +43,7 @@ export function Banner({
   action,
   children,
 }: PropsWithChildren<BannerProps>): ReactElement {
+  const { textScale } = useTheme();
   const toneStyle = TONE_STYLES[tone];
   return (
     <Card fill={toneStyle.fill} isRaised={false} contentStyle={styles.banner}>
@@ -46,7 +51,7 @@ export function Banner({
         accessible
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"
-        style={styles.summary}
+        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * textScale }]}
       >
         <Icon name={icon ?? toneStyle.icon} color={toneStyle.accent} />
         <View style={styles.text}>
@@ -78,7 +83,6 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../primitives/Text';
@@ -14,9 +14,11 @@ interface HeaderProps {
 
 export function Header({ title, leading, trailing }: HeaderProps): ReactElement {
   const { colors } = useTheme();
+  // Both sides take the same width, which centers the title.
+  const [sideWidth, setSideWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View style={[styles.header, { borderColor: colors.outline }]}>
-      <View style={styles.side}>{leading}</View>
+      <View style={[styles.side, { minWidth: sideWidth }]}>{leading}</View>
       <Text
         role="heading"
         variant="heading"
@@ -27,7 +29,12 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View
+        style={[styles.side, styles.trailing]}
+        onLayout={({ nativeEvent }) => setSideWidth(nativeEvent.layout.width)}
+      >
+        {trailing}
+      </View>
     </View>
   );
 }
