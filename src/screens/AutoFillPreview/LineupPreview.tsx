@@ -2,16 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  COMPACT_MAX_TEXT_SCALE,
-  Screen,
-  SPACING,
-  Text,
-  useTheme,
-} from '../../design-system';
-import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { Button, Screen, SPACING, Text } from '../../design-system';
 import { findPresetForNation } from '../../engine/quota/presets';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { updateRule } from '../../engine/quota/ruleEdits';
@@ -20,8 +11,8 @@ import { getMemberCount } from '../../engine/squad/selectors';
 import type { NationCode, Player } from '../../types/player';
 import type { Club, Competition } from '../../types/snapshot';
 import type { Squad } from '../../types/squad';
-import { ClubBadge } from '../shared/ClubBadge';
 import { useSquad } from '../shared/useSquad';
+import { ClubSummary } from './ClubSummary';
 import { HomeNationOffer } from './HomeNationOffer';
 import { PreviewPitch } from './PreviewPitch';
 import { useReturnToEditor } from './useReturnToEditor';
@@ -52,7 +43,6 @@ export function LineupPreview({
   clubPlayers,
 }: LineupPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useTheme();
   const returnToEditor = useReturnToEditor(squadId);
   // The squad on opening, so that the preview does not change while the screen slides away.
   const [squad] = useState(useSquad(squadId));
@@ -94,25 +84,7 @@ export function LineupPreview({
 
   return (
     <Screen header={header} footer={footer} isScrollable>
-      <View style={styles.summary}>
-        <ClubBadge club={club} size={56} />
-        <View style={styles.clubText}>
-          <Text role="heading" variant="title" keepsCase>
-            {club.name}
-          </Text>
-          <Text variant="caption" color="textSubtle">
-            {`${competition.name} · ${isolateLeftToRight(competition.season, direction)}`}
-          </Text>
-          <Text variant="caption" color="textSubtle">
-            {t('autoFill.preview.benchCount', { count: filledSquad.benchPlayerIds.length })}
-          </Text>
-        </View>
-        <Chip
-          label={isolateLeftToRight(filledSquad.formationId, direction)}
-          tone="selected"
-          maxScale={COMPACT_MAX_TEXT_SCALE}
-        />
-      </View>
+      <ClubSummary club={club} competition={competition} lineup={filledSquad} />
       {isHomeNationOffered && (
         <HomeNationOffer
           nationCode={club.countryCode}
@@ -126,8 +98,6 @@ export function LineupPreview({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  clubText: { flex: 1 },
   footer: { gap: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   cancelButton: { flexGrow: 1, maxWidth: '100%' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ListRow, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
@@ -25,6 +26,11 @@ export function ClubList({ squadId, clubs, searchText, header }: ClubListProps):
   const { direction } = useTheme();
   const navigation = useAppNavigation();
 
+  function openPreview(clubId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('AutoFillPreview', { squadId, clubId });
+  }
+
   function getSubtitle(club: Club): string {
     const lineupText = hasClubLineup(club)
       ? isolateLeftToRight(club.formationId, direction)
@@ -46,7 +52,7 @@ export function ClubList({ squadId, clubs, searchText, header }: ClubListProps):
           subtitle={getSubtitle(club)}
           leading={<ClubBadge club={club} size={46} />}
           hasChevron
-          onPress={() => navigation.navigate('AutoFillPreview', { squadId, clubId: club.id })}
+          onPress={() => openPreview(club.id)}
         />
       )}
     />

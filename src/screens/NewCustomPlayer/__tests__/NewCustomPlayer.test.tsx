@@ -200,3 +200,30 @@ it('shows a failed save and stores the same input on the next try', async () => 
 
   expect(getMembers(await loadSquad())).toMatchObject([{ player: { name: 'Fabinho' } }]);
 });
+
+it('stays in the picker when a save finishes after the form has been left', async () => {
+  const { services } = await openForm();
+  const { executeBatch } = services.sqlDatabase;
+  let finishSave = () => {};
+  const delay = new Promise<void>((resolve) => (finishSave = resolve));
+  services.sqlDatabase.executeBatch = (statements) => delay.then(() => executeBatch(statements));
+  await typeText('Name', 'Fabinho');
+  await pressControl('Save');
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  await act(async () => finishSave());
+  await flushPendingWork();
+
+  expect(await screen.findByLabelText('Name, club or nation')).toBeVisible();
+});
+
+it('lists the nations that start with the search before those that contain it', async () => {
+  await openForm();
+  await pressControl(/^Nationality,/);
+
+  await typeText('Search nations', 'oman');
+
+  const nations = screen.getAllByRole('radio', { name: /oman/i });
+  expect(nations.map(({ props }) => props.accessibilityLabel)).toEqual(['Oman', 'Romania']);
+});

@@ -3,7 +3,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl, SPACING, Text, TextField } from '../../../design-system';
+import { SegmentedControl, SPACING, Text, TextField, useTheme } from '../../../design-system';
 import { parseCalendarDate } from '../../../engine/formatting/calendarDate';
 import { MIN_BIRTH_DATE, type CustomPlayerFields } from '../../../engine/player/customPlayer';
 import { getDefaultShortName } from '../../../engine/player/shortName';
@@ -15,9 +15,13 @@ import { useFieldRules } from './useFieldRules';
 
 /** The date picker opens this many years back, near most players' birth dates. */
 const TYPICAL_PLAYER_AGE = 23;
+// The two fields share a line while these widths fit.
+const SHORT_NAME_MIN_WIDTH = 160;
+const KIT_NUMBER_MIN_WIDTH = 100;
 
 export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields> }): ReactElement {
   const { t } = useTranslation();
+  const { textScale } = useTheme();
   const rules = useFieldRules();
   const today = useToday();
   const { control, getValues, setValue } = form;
@@ -65,7 +69,7 @@ export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields>
               autoCapitalize="words"
               returnKeyType="done"
               onChangeText={field.onChange}
-              style={styles.shortName}
+              style={[styles.shortName, { flexBasis: SHORT_NAME_MIN_WIDTH * textScale }]}
             />
           )}
         />
@@ -82,7 +86,7 @@ export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields>
               keyboardType="number-pad"
               returnKeyType="done"
               onChangeText={field.onChange}
-              style={styles.kitNumber}
+              style={[styles.kitNumber, { flexBasis: KIT_NUMBER_MIN_WIDTH * textScale }]}
             />
           )}
         />
@@ -143,8 +147,8 @@ export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields>
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  shortName: { flex: 5 },
-  kitNumber: { flex: 3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
+  shortName: { flexGrow: 2, flexShrink: 1 },
+  kitNumber: { flexGrow: 1, flexShrink: 1 },
   position: { gap: SPACING.xs },
 });

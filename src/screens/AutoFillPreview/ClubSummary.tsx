@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import type { Club, Competition } from '../../types/snapshot';
+import type { Lineup } from '../../types/squad';
+import { ClubBadge } from '../shared/ClubBadge';
+
+interface ClubSummaryProps {
+  club: Club;
+  competition: Competition;
+  lineup: Lineup;
+}
+
+export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { direction } = useTheme();
+  return (
+    <View style={styles.summary}>
+      <ClubBadge club={club} size={60} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="title" keepsCase style={styles.title}>
+            {club.name}
+          </Text>
+          <Chip
+            label={isolateLeftToRight(lineup.formationId, direction)}
+            tone="selected"
+            maxScale={COMPACT_MAX_TEXT_SCALE}
+          />
+        </View>
+        <Text variant="caption" color="textSubtle">
+          {`${competition.name} · ${isolateLeftToRight(competition.season, direction)}`}
+        </Text>
+        <Text variant="caption" color="textSubtle">
+          {t('autoFill.preview.benchCount', { count: lineup.benchPlayerIds.length })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
+});
