@@ -11,6 +11,7 @@ import {
   SPACING,
   TextField,
   useShowToast,
+  useTheme,
 } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
 import { useAppStores } from '../../store/StoreProvider';
@@ -32,6 +33,8 @@ import { FormScrollView } from './FormScrollView';
 import { PhotoField } from './PhotoField';
 import { StyleControls } from './StyleControls';
 
+const MIN_FIELD_WIDTH = 120;
+
 export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactElement {
   const { squadId } = route.params;
   const { t } = useTranslation();
@@ -46,6 +49,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
   const storedPhotoUri = useBadgePhotoUri(badge);
   const photoUri = draft.pickedPhotoUri ?? storedPhotoUri;
   const hasChanges = !shallow(draft, savedDraft);
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useTheme().textScale };
   const badgeSave = useMutation({
     mutationFn: () => badgeActions.saveBadge(squadId, badge, draft.pickedPhotoUri),
     onError: (error) =>
@@ -108,7 +112,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
             autoCapitalize="characters"
             returnKeyType="done"
             onChangeText={(initialsText) => updateDraft({ initialsText })}
-            style={styles.field}
+            style={fieldStyle}
           />
           <TextField
             ref={kitNumberInputRef}
@@ -118,7 +122,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
             inputMode="numeric"
             returnKeyType="done"
             onChangeText={(kitNumberText) => updateDraft({ kitNumberText })}
-            style={styles.field}
+            style={fieldStyle}
           />
         </View>
         <FlagField flagCode={draft.flagCode} onChange={(flagCode) => updateDraft({ flagCode })} />
@@ -134,6 +138,5 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -4,13 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../../components/Flag';
 import { RULE_PRESETS, type RulePreset } from '../../../data/rulePresets';
-import { OptionTile, SectionHeader, SPACING, Text, useTheme } from '../../../design-system';
+import {
+  COMPACT_MAX_TEXT_SCALE,
+  OptionTile,
+  SectionHeader,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../../design-system';
 import { isolateLeftToRight } from '../../../engine/formatting/bidi';
 import { formatLimits } from '../../../engine/quota/formatLimits';
 import { findMatchingPreset } from '../../../engine/quota/presets';
 import type { ForeignRule } from '../../../types/quota';
-
-const MIN_TILE_WIDTH = 104;
 
 interface PresetPickerProps {
   rule: ForeignRule;
@@ -20,6 +25,8 @@ interface PresetPickerProps {
 export function PresetPicker({ rule, onSelect }: PresetPickerProps): ReactElement {
   const { t } = useTranslation();
   const { direction, textScale } = useTheme();
+  // Three tiles a row, or two with large text.
+  const tileBasis = textScale > COMPACT_MAX_TEXT_SCALE ? '45%' : '30%';
   const selectedPreset = findMatchingPreset(rule);
   return (
     <View style={styles.section}>
@@ -34,7 +41,7 @@ export function PresetPicker({ rule, onSelect }: PresetPickerProps): ReactElemen
             label={`${preset.leagueName} ${formatLimits(preset)}, ${preset.season}`}
             isSelected={preset === selectedPreset}
             onPress={() => onSelect(preset)}
-            style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * textScale }]}
+            style={[styles.tile, { flexBasis: tileBasis }]}
           >
             <View style={styles.limits}>
               <Flag nationCode={preset.homeNation} width={24} />

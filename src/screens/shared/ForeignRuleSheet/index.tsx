@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BottomSheet, Button, Divider, SPACING, Switch } from '../../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../../engine/quota/quotaSummary';
@@ -8,7 +8,7 @@ import { disableRule, updateRule, type RuleChanges } from '../../../engine/quota
 import { NationList } from '../NationList';
 import { useEditSquad, useSquad } from '../useSquad';
 import { LiveQuotaCard } from './LiveQuotaCard';
-import { RuleForm } from './RuleForm';
+import { RuleFields } from './RuleFields';
 import { RuleOffState } from './RuleOffState';
 import { useEnableRule } from './useEnableRule';
 
@@ -29,6 +29,7 @@ export function ForeignRuleSheet({
   const editSquad = useEditSquad(squadId);
   const enableRule = useEnableRule(squadId);
   const [isNationListOpen, setIsNationListOpen] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const rule = getActiveRule(squad);
   const summary = getQuotaSummary(squad);
 
@@ -68,27 +69,31 @@ export function ForeignRuleSheet({
         </>
       }
     >
-      <View style={styles.switch}>
-        <Switch
-          label={t('quota.rule.switch')}
-          isOn={rule !== null}
-          onChange={(isOn) => (isOn ? enableRule() : editSquad(disableRule))}
-        />
-      </View>
-      <Divider />
-      {rule ? (
-        <RuleForm
-          rule={rule}
-          onChange={applyChanges}
-          onHomeNationPress={() => setIsNationListOpen(true)}
-        />
-      ) : (
-        <RuleOffState />
-      )}
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <View style={styles.switch}>
+          <Switch
+            label={t('quota.rule.switch')}
+            isOn={rule !== null}
+            onChange={(isOn) => (isOn ? enableRule() : editSquad(disableRule))}
+          />
+        </View>
+        <Divider />
+        {rule ? (
+          <RuleFields
+            rule={rule}
+            onChange={applyChanges}
+            onHomeNationPress={() => setIsNationListOpen(true)}
+            onDatePickerExpanded={() => scrollViewRef.current?.scrollToEnd()}
+          />
+        ) : (
+          <RuleOffState />
+        )}
+      </ScrollView>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   switch: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Flag } from '../../../components/Flag';
 import { Stepper } from '../../../components/Stepper';
@@ -16,29 +16,34 @@ import { PresetPicker } from './PresetPicker';
 
 const MIN_THRESHOLD = '1980-01-01';
 
-interface RuleFormProps {
+interface RuleFieldsProps {
   rule: ForeignRule;
   onChange: (changes: RuleChanges) => void;
   onHomeNationPress: () => void;
+  /** Called when the inline date picker has opened below the last field. */
+  onDatePickerExpanded: () => void;
 }
 
-export function RuleForm({ rule, onChange, onHomeNationPress }: RuleFormProps): ReactElement {
+export function RuleFields({
+  rule,
+  onChange,
+  onHomeNationPress,
+  onDatePickerExpanded,
+}: RuleFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { getNationName } = useFormatters();
   const today = useToday();
-  const scrollViewRef = useRef<ScrollView>(null);
   const dateFieldHeightRef = useRef(Infinity);
 
-  // The inline date picker opens below the last field, outside the viewport.
-  function revealDatePicker({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function handleDateFieldLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > dateFieldHeightRef.current) {
-      scrollViewRef.current?.scrollToEnd();
+      onDatePickerExpanded();
     }
     dateFieldHeightRef.current = layout.height;
   }
 
   return (
-    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+    <View style={styles.content}>
       <PresetPicker rule={rule} onSelect={(preset) => onChange(applyPreset(rule, preset))} />
       <SelectField
         label={t('quota.rule.homeNation')}
@@ -59,7 +64,7 @@ export function RuleForm({ rule, onChange, onHomeNationPress }: RuleFormProps): 
         onChange={(youngForeignMax) => onChange({ youngForeignMax })}
       />
       {rule.youngThreshold !== null && (
-        <View onLayout={revealDatePicker}>
+        <View onLayout={handleDateFieldLayout}>
           <DateField
             label={t('quota.rule.threshold')}
             value={rule.youngThreshold}
@@ -69,7 +74,7 @@ export function RuleForm({ rule, onChange, onHomeNationPress }: RuleFormProps): 
           />
         </View>
       )}
-    </ScrollView>
+    </View>
   );
 }
 
