@@ -14,7 +14,6 @@ import {
   PITCH_ORIGIN,
   type Point,
 } from './boardGeometry';
-import { ACTIVATION_DISTANCE, classifyBenchMovement } from './classifyBenchMovement';
 import { useDragState } from './dragState';
 
 export interface PlayerDragOptions {
@@ -31,13 +30,16 @@ interface PlayerDrag {
   isPressSuppressed: SharedValue<boolean>;
 }
 
+const ACTIVATION_DISTANCE = 6;
+/** Larger than the list's own threshold, so that one event of a fast diagonal drag stays within it. */
+const SCROLL_DISTANCE = 28;
+
 /** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
 export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PlayerDrag {
   const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
     useDragState();
   const { onTouch, onTargetChange, onDrop } = callbacks;
   const isPressSuppressed = useSharedValue(false);
-  const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const isSubstitute = slotIndex === null;
 
   const trackPointer = (event: { absoluteX: number; y: number }): void => {
@@ -66,21 +68,9 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
   const gesture = usePanGesture({
     testID: `drag-${playerId}`,
     minDistance: isSubstitute ? undefined : ACTIVATION_DISTANCE,
-    manualActivation: isSubstitute,
-    onTouchesMove: ({ handlerTag, allTouches: [touch] }) => {
-      if (!isSubstitute || !touch || draggedPlayerId.get() !== null) {
-        return;
-      }
-      const { x, y } = touchOrigin.get();
-      const movement = classifyBenchMovement(touch.absoluteX - x, touch.absoluteY - y);
-      if (movement === 'drag') {
-        GestureStateManager.activate(handlerTag);
-      } else if (movement === 'scroll') {
-        GestureStateManager.fail(handlerTag);
-      }
-    },
-    onBegin: (event) => {
-      touchOrigin.set({ x: event.absoluteX, y: event.absoluteY });
+    activeOffsetY: isSubstitute ? -ACTIVATION_DISTANCE : undefined,
+    failOffsetX: isSubstitute ? [-SCROLL_DISTANCE, SCROLL_DISTANCE] : undefined,
+    onBegin: () => {
       if (draggedPlayerId.get() === null) {
         scheduleOnRN(onTouch, playerId);
       }
