@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { FREE_ENTITLEMENT } from '../../dev/fakes/createFakeBilling';
+import { openEditor } from '../editorActions';
 import { buildNumberedSquads } from '../proFixtures';
 import { pressControl, renderApp } from '../renderApp';
 
@@ -12,6 +13,14 @@ async function renderLapsedApp(squadCount: number) {
   const app = await renderApp({ squads: buildNumberedSquads(squadCount), isPro: true });
   await act(async () => app.fakes.billing.switches.setState({ entitlement: FREE_ENTITLEMENT }));
   await screen.findByText(AD_TEXT);
+  // Jest has no layout engine, so the list renders its later cards only after a scroll event.
+  const size = { width: 390, height: 2000 };
+  const firstCard = screen.getByRole('button', { name: 'Plan 1' });
+  fireEvent(firstCard, 'contentSizeChange', size.width, size.height);
+  fireEvent.scroll(firstCard, {
+    nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: size, layoutMeasurement: size },
+  });
+  await screen.findByRole('button', { name: `Plan ${squadCount}` });
   return app;
 }
 
@@ -59,7 +68,7 @@ describe('after Pro lapses with five squads', () => {
     await renderLapsedApp(5);
 
     for (const { name } of buildNumberedSquads(5)) {
-      await pressControl(name);
+      await openEditor(name);
       expect(
         await screen.findByRole('button', { name: /^Goalkeeper, player-1/ }),
       ).toBeOnTheScreen();
@@ -70,7 +79,7 @@ describe('after Pro lapses with five squads', () => {
   it('stores an edit of the fifth', async () => {
     const { loadStoredSquads } = await renderLapsedApp(5);
 
-    await pressControl('Plan 5');
+    await openEditor('Plan 5');
     await pressControl(/^Goalkeeper, player-1/);
     await pressControl('Injured', 'radio');
 

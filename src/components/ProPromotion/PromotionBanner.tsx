@@ -2,16 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  COMPACT_MAX_TEXT_SCALE,
-  Icon,
-  PAPER,
-  Pressable,
-  SPACING,
-  Text,
-} from '../../design-system';
-import { PitchBackdrop } from './PitchBackdrop';
+import { Card, COMPACT_MAX_TEXT_SCALE, Icon, Pressable, SPACING, Text } from '../../design-system';
 import { ShirtTrio } from './ShirtTrio';
 
 export function PromotionBanner({ onUpgradePress }: { onUpgradePress: () => void }): ReactElement {
@@ -20,18 +11,17 @@ export function PromotionBanner({ onUpgradePress }: { onUpgradePress: () => void
   const message = t('pro.promotion.message');
   return (
     <Pressable label={`${title}, ${message}`} onPress={onUpgradePress} style={styles.banner}>
-      <Card isRaised={false} contentStyle={styles.content}>
-        <PitchBackdrop hasMarkings={false} />
-        <ShirtTrio height={34} />
+      <Card fill="highlightTint" isRaised={false} contentStyle={styles.content}>
+        <ShirtTrio height={29} />
         <View style={styles.text}>
-          <Text variant="heading" color="highlight" maxScale={COMPACT_MAX_TEXT_SCALE}>
+          <Text variant="heading" maxScale={COMPACT_MAX_TEXT_SCALE}>
             {title}
           </Text>
-          <Text variant="caption" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.message}>
+          <Text variant="caption" maxScale={COMPACT_MAX_TEXT_SCALE} color="textSubtle">
             {message}
           </Text>
         </View>
-        <Icon name="forward" tint={PAPER} />
+        <Icon name="forward" />
       </Card>
     </Pressable>
   );
@@ -48,5 +38,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   text: { flex: 1 },
-  message: { color: PAPER },
 });

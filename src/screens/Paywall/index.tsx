@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const goBack = useGoBack();
   const showToast = useShowToast();
   const isFocused = useIsFocused();
+  const scrollViewRef = useRef<ScrollView>(null);
   const isPro = useIsPro();
   const purchasePlan = useProStore((state) => state.purchasePlan);
   const restorePurchases = useProStore((state) => state.restorePurchases);
@@ -44,13 +45,22 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     }
   }, [isPro, isFocused, goBack, showToast, t]);
 
+  /** On a short screen, the outcome's notice pushes the buttons out of view. */
+  function revealOutcome(): void {
+    if (outcome !== undefined) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={[styles.fill, { backgroundColor: colors.background }]}>
         <HeroCloseButton onPress={goBack} />
         <ScrollView
+          ref={scrollViewRef}
           bounces={false}
+          onContentSizeChange={revealOutcome}
           contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}
         >
           <ProHero message={t(`pro.reason.${route.params.reason}`, { limit: FREE_SQUAD_LIMIT })} />

@@ -22,10 +22,9 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
 
   function matchesSearch(code: string): boolean {
     const phrase = normalizeSearchText(searchText);
-    // A symbol such as £ normalizes to an empty phrase.
-    return phrase === ''
-      ? getCurrencySymbol(code).includes(searchText.trim())
-      : normalizeSearchText(`${code} ${getCurrencyName(code)}`).includes(phrase);
+    const matchesName = normalizeSearchText(`${code} ${getCurrencyName(code)}`).includes(phrase);
+    // A symbol such as $ normalizes to an empty phrase, which every name would match.
+    return getCurrencySymbol(code).includes(searchText.trim()) || (phrase !== '' && matchesName);
   }
 
   const listedCodes = [...new Set([selectedCode, ...CURRENCY_CODES])].filter(matchesSearch);

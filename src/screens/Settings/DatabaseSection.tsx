@@ -40,8 +40,7 @@ function RefreshControls(): ReactElement {
   const downloadDatabase = usePlayerDatabaseStore((state) => state.downloadDatabase);
   // A success from before this visit says nothing about the server's current version.
   const [initialStatus] = useState(status);
-  const hasNewSuccess =
-    status !== initialStatus && (status.phase === 'updated' || status.phase === 'upToDate');
+  const isNewStatus = status !== initialStatus;
 
   function refreshDatabase(): void {
     void downloadDatabase();
@@ -60,7 +59,7 @@ function RefreshControls(): ReactElement {
           message={t(`database.failure.${status.reason}`)}
         />
       )}
-      {hasNewSuccess && (
+      {isNewStatus && (status.phase === 'updated' || status.phase === 'upToDate') && (
         <AnnouncedBanner tone="success" title={t(`settings.database.${status.phase}`)} />
       )}
       <Button

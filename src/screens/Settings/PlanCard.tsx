@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PitchBackdrop, ShirtTrio } from '../../components/ProPromotion';
-import { Button, Card, PAPER, SPACING, Text } from '../../design-system';
+import { Button, Card, PAPER, SPACING, Text, useTheme } from '../../design-system';
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
 import { useIsPro, useProStore, useServices } from '../../store/StoreProvider';
 import { useOpenPaywall } from '../shared/useOpenPaywall';
 import { useFormatInstant } from './useFormatInstant';
 
+/** With less room than this for the text, the shirts move below it. */
+const MIN_TEXT_WIDTH = 130;
+
 export function PlanCard(): ReactElement {
   const { t } = useTranslation();
+  const { textScale } = useTheme();
   const { clock } = useServices();
   const formatInstant = useFormatInstant();
   const openPaywall = useOpenPaywall();
@@ -26,7 +30,7 @@ export function PlanCard(): ReactElement {
     <Card contentStyle={styles.card}>
       <PitchBackdrop hasMarkings={false} />
       <View accessible style={styles.summary}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
           <Text variant="title" color="highlight">
             {isPro ? t('pro.name') : t('settings.plan.free')}
           </Text>

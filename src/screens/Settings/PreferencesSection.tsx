@@ -1,29 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Divider, ListRow } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useSettingsStore } from '../../store/StoreProvider';
 import { APPEARANCES, UNIT_SYSTEMS, type Settings } from '../../types/settings';
-import { AnnouncedBanner } from '../shared/AnnouncedBanner';
 import { ChoiceRow } from './ChoiceRow';
 import { CurrencyList } from './CurrencyList';
 import { LanguageList } from './LanguageList';
 import { LANGUAGE_NAMES } from './languageNames';
 import { SettingsSection } from './SettingsSection';
 
-export function PreferencesSection(): ReactElement {
+interface PreferencesSectionProps {
+  settings: Settings;
+  onChange: (changes: Partial<Settings>) => void;
+}
+
+export function PreferencesSection({ settings, onChange }: PreferencesSectionProps): ReactElement {
   const { t } = useTranslation();
   const { getCurrencyName } = useFormatters();
-  const settings = useSettingsStore((state) => state.settings);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const { mutate: saveSettings, isError } = useMutation({ mutationFn: updateSettings });
   const [openSheet, setOpenSheet] = useState<'language' | 'currency' | null>(null);
 
   function applySheetChoice(changes: Partial<Settings>): void {
     setOpenSheet(null);
-    saveSettings(changes);
+    onChange(changes);
   }
 
   return (
@@ -50,7 +49,7 @@ export function PreferencesSection(): ReactElement {
           label={t('settings.units.title')}
           options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.units.${value}`) }))}
           value={settings.units}
-          onChange={(units) => saveSettings({ units })}
+          onChange={(units) => onChange({ units })}
         />
         <Divider />
         <ChoiceRow
@@ -61,17 +60,9 @@ export function PreferencesSection(): ReactElement {
             label: t(`settings.appearance.${value}`),
           }))}
           value={settings.appearance}
-          onChange={(appearance) => saveSettings({ appearance })}
+          onChange={(appearance) => onChange({ appearance })}
         />
       </SettingsSection>
-      {isError && (
-        <AnnouncedBanner
-          tone="error"
-          title={t('settings.saveFailed.title')}
-          message={t('settings.saveFailed.message')}
-          action={{ label: t('common.retry'), onPress: () => saveSettings(settings) }}
-        />
-      )}
 
       <BottomSheet
         isVisible={openSheet === 'language'}

@@ -11,9 +11,6 @@ export function SubscriptionSection(): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
   const restorePurchases = useProStore((state) => state.restorePurchases);
-  const { run, isPending, outcome } = useBillingAction((request: 'restore' | 'manage') =>
-    request === 'restore' ? restorePurchases() : manageSubscription(),
-  );
 
   function manageSubscription(): Promise<BillingOutcome | undefined> {
     return billing.manage().then(
@@ -22,8 +19,15 @@ export function SubscriptionSection(): ReactElement {
     );
   }
 
+  const { run, isPending, outcome } = useBillingAction((request: 'restore' | 'manage') =>
+    request === 'restore' ? restorePurchases() : manageSubscription(),
+  );
+
   return (
     <>
+      {/* Above the rows, so that it is in view when they are at the bottom of the screen. */}
+      {isPending && <Banner tone="info" icon="pending" title={t('pro.waitingForStore')} />}
+      <BillingNotice outcome={outcome} />
       <SettingsSection title={t('settings.subscription.title')}>
         <ListRow
           icon="restore"
@@ -40,8 +44,6 @@ export function SubscriptionSection(): ReactElement {
           onPress={() => run('manage')}
         />
       </SettingsSection>
-      {isPending && <Banner tone="info" icon="pending" title={t('pro.waitingForStore')} />}
-      <BillingNotice outcome={outcome} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '../../components/Wordmark';
 import { APP_VERSION } from '../../config';
 import { Divider, ListRow, Screen, SPACING, Text } from '../../design-system';
+import { useSettingsStore } from '../../store/StoreProvider';
+import { AnnouncedBanner } from '../shared/AnnouncedBanner';
 import type { ScreenProps } from '../shared/navigation';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { DatabaseSection } from './DatabaseSection';
@@ -15,10 +18,27 @@ import { SubscriptionSection } from './SubscriptionSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
+  const settings = useSettingsStore((state) => state.settings);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const { mutate: saveSettings, isError } = useMutation({ mutationFn: updateSettings });
+
   return (
-    <Screen isScrollable header={<ScreenHeader title={t('settings.title')} />}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader title={t('settings.title')} />}
+      footer={
+        isError && (
+          <AnnouncedBanner
+            tone="error"
+            title={t('settings.saveFailed.title')}
+            message={t('settings.saveFailed.message')}
+            action={{ label: t('common.retry'), onPress: () => saveSettings(settings) }}
+          />
+        )
+      }
+    >
       <PlanCard />
-      <PreferencesSection />
+      <PreferencesSection settings={settings} onChange={saveSettings} />
       <DatabaseSection />
       <SubscriptionSection />
       <SettingsSection title={t('settings.about')}>

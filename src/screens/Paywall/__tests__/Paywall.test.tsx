@@ -47,7 +47,7 @@ describe('plans', () => {
 
     await pressControl(/^Monthly/, 'radio');
 
-    expect(screen.getByText(/^Renews automatically at €2.99 a month/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Auto-renews at €2.99 a month/)).toBeOnTheScreen();
   });
 
   it('selects the monthly plan when the store offers no other', async () => {
