@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { FontRole } from '../../design-system';
@@ -20,10 +20,16 @@ import { TeamBadge } from '../TeamBadge';
 import type { FrameProps } from './imageProps';
 import { Panel } from './Panel';
 
+const TITLE_SHADOW_RATIO = 0.045;
 const STRIPE_SLANT = 225;
 const STRIPES_PATH = [470, 530, 590, 650, 710]
   .map((x) => `M${x} 0h30l${-STRIPE_SLANT} ${CANVAS_HEIGHT}h-30z`)
   .join('');
+
+/** The frame is never mirrored, but lines of Arabic or Hebrew share their right edge. */
+function getAlignment(text: string): ViewStyle {
+  return /[\u0590-\u06ff]/.test(text) ? styles.rightToLeft : styles.leftToRight;
+}
 
 interface ImageFrameProps extends FrameProps {
   badge: Badge;
@@ -47,6 +53,8 @@ export function ImageFrame({
   const { t } = useTranslation();
   const { toUpperCase } = useFormatters();
   const layout = layoutFrame({ title: toUpperCase(title), subtitle, tag });
+  const alignment = getAlignment(title || subtitle);
+  const shadowOffset = (layout.title?.fontSize ?? 0) * TITLE_SHADOW_RATIO;
   return (
     <Graphic
       width={CANVAS_WIDTH}
@@ -66,10 +74,15 @@ export function ImageFrame({
           photoUri={photoUri}
           onPhotoSettled={onPhotoSettled}
         />
-        <View style={styles.texts}>
+        <View style={[styles.texts, alignment]}>
           {layout.title && (
             <View testID="image-title">
-              <View style={styles.titleShadow}>
+              <View
+                style={[
+                  styles.titleShadow,
+                  { top: shadowOffset, start: shadowOffset, end: -shadowOffset },
+                ]}
+              >
                 <TextLines text={layout.title} font="display" color={theme.titleShadowColor} />
               </View>
               <TextLines text={layout.title} font="display" color={theme.textColor} />
@@ -105,7 +118,7 @@ interface TextLinesProps {
 
 function TextLines({ text, font, color }: TextLinesProps): ReactElement {
   return (
-    <View style={styles.lines}>
+    <View style={getAlignment(text.lines.join(''))}>
       {text.lines.map((line, index) => (
         <GraphicText
           key={index}
@@ -130,9 +143,10 @@ const styles = StyleSheet.create({
     marginBottom: SECTION_GAP,
     marginHorizontal: CANVAS_MARGIN,
   },
-  texts: { flex: 1 },
-  lines: { alignItems: 'flex-start' },
-  titleShadow: { position: 'absolute', top: 2, start: 2, end: -2 },
+  texts: { flexShrink: 1, marginEnd: 'auto' },
+  leftToRight: { alignItems: 'flex-start' },
+  rightToLeft: { alignItems: 'flex-end' },
+  titleShadow: { position: 'absolute' },
   tag: { paddingHorizontal: FRAME.tagPadding, paddingTop: 1, paddingBottom: 3 },
   content: { marginHorizontal: CANVAS_MARGIN, gap: SECTION_GAP },
   footer: {

@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner, Button, SPACING, useShowToast, useTheme } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
 import type { ImageExport } from './useImageExport';
+
+/** Below this window width at normal text size, an icon would wrap the label beside it. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 export function ExportBar({
   exportImage,
@@ -15,13 +18,14 @@ export function ExportBar({
 }: ImageExport): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
+  const { width } = useWindowDimensions();
   const { openAppSettings } = useServices();
   const showToast = useShowToast();
   const settingsMutation = useMutation({
     mutationFn: () => openAppSettings(),
     onError: () => showToast({ tone: 'error', title: t('composer.settingsFailed') }),
   });
-  const hasIcons = textScale <= 1.2;
+  const hasIcons = width / textScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <>
       {problem !== null && (

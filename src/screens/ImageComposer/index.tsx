@@ -82,7 +82,7 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
       header={<ScreenHeader title={t('composer.heading')} />}
       footer={!isRuleMissing && !isKeyboardVisible && <ExportBar {...imageExport} />}
     >
-      <View style={{ flex: isRuleMissing ? 4 : previewFlex, backgroundColor: colors.panelMuted }}>
+      <View style={{ flex: isRuleMissing ? 1 : previewFlex, backgroundColor: colors.panelMuted }}>
         {isRuleMissing ? (
           <EmptyState
             icon="quota"
@@ -116,7 +116,7 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
+        style={isRuleMissing ? styles.compactScrollView : styles.scrollView}
         contentContainerStyle={styles.controls}
       >
         {!isKeyboardVisible && (
@@ -140,5 +140,6 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
+  compactScrollView: { flexGrow: 0 },
   controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
