@@ -22,7 +22,7 @@ export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): Re
       <ClubBadge club={club} size={60} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="title" keepsCase style={styles.title}>
+          <Text role="heading" variant="title" keepsCase style={styles.shrinkable}>
             {club.name}
           </Text>
           <Chip
@@ -31,9 +31,14 @@ export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): Re
             maxScale={COMPACT_MAX_TEXT_SCALE}
           />
         </View>
-        <Text variant="caption" color="textSubtle">
-          {`${competition.name} · ${isolateLeftToRight(competition.season, direction)}`}
-        </Text>
+        <View style={styles.competitionRow}>
+          <Text variant="caption" color="textSubtle" style={styles.shrinkable}>
+            {competition.name}
+          </Text>
+          <Text variant="caption" color="textSubtle">
+            {isolateLeftToRight(competition.season, direction)}
+          </Text>
+        </View>
         <Text variant="caption" color="textSubtle">
           {t('autoFill.preview.benchCount', { count: lineup.benchPlayerIds.length })}
         </Text>
@@ -52,5 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  title: { flexShrink: 1 },
+  competitionRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  shrinkable: { flexShrink: 1 },
 });
