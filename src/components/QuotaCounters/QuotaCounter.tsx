@@ -46,7 +46,7 @@ export function QuotaCounter({
   const meter = (
     <View
       testID="quota-meter-frame"
-      style={{ height: cellHeight }}
+      style={[{ height: cellHeight }, direction === 'rtl' && styles.mirrored]}
       onLayout={({ nativeEvent }) => setMeterWidth(nativeEvent.layout.width)}
     >
       {meterWidth > 0 && (
@@ -55,7 +55,6 @@ export function QuotaCounter({
           category={category}
           width={meterWidth}
           cellHeight={cellHeight}
-          align={direction === 'rtl' ? 'end' : 'start'}
           colors={{
             foreign: colors.secondary,
             youngForeign: colors.highlight,
@@ -119,6 +118,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   column: { flex: 1, justifyContent: 'space-between', gap: SPACING.xs },
+  mirrored: { transform: [{ scaleX: -1 }] },
   name: { flexShrink: 1 },
   fraction: { flexDirection: 'row', alignItems: 'baseline' },
 });
