@@ -22,9 +22,9 @@ interface SummaryBarProps {
   onQuotaPress: () => void;
 }
 
-const BADGE_SIZE = 36;
+const BADGE_SIZE = 34;
 const GAP = SPACING.xs;
-const DETAIL_FONT_SIZE = 12;
+const DETAIL_FONT_SIZE = 11.5;
 
 export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,4 @@
-import {
-  GestureStateManager,
-  State,
-  usePanGesture,
-  type PanGesture,
-} from 'react-native-gesture-handler';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -32,7 +27,7 @@ interface PlayerDrag {
 
 const ACTIVATION_DISTANCE = 6;
 /** Larger than the list's own threshold, so that one event of a fast diagonal drag stays within it. */
-const SCROLL_DISTANCE = 28;
+const SCROLL_DISTANCE = 40;
 
 /** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
 export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PlayerDrag {
