@@ -46,7 +46,8 @@ export function LineupPreview({
   const returnToEditor = useReturnToEditor(squadId);
   // The squad on opening, so that the preview does not change while the screen slides away.
   const [squad] = useState(useSquad(squadId));
-  const [isOfferAccepted, setIsOfferAccepted] = useState(true);
+  // Off by default, because undo does not restore the limits that a preset overwrites.
+  const [isOfferAccepted, setIsOfferAccepted] = useState(false);
   const filledSquad = useMemo(() => autoFill(squad, club, clubPlayers), [squad, club, clubPlayers]);
   const replacedCount = getMemberCount(squad);
   const rule = getActiveRule(squad);

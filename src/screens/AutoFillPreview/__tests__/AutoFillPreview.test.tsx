@@ -43,6 +43,7 @@ describe('the home nation offer', () => {
   it("takes the preset of the club's nation", async () => {
     const loadSquad = await openPreview('Al-Hilal', buildRule());
 
+    await pressControl('Change home nation to Saudi Arabia', 'switch');
     await pressControl('Replace current');
 
     expect((await loadSquad()).foreignRule).toMatchObject({
@@ -55,15 +56,15 @@ describe('the home nation offer', () => {
   it('keeps the limits for a nation without a preset', async () => {
     const loadSquad = await openPreview('Real Madrid', buildRule({ foreignMax: 7 }));
 
+    await pressControl('Change home nation to Spain', 'switch');
     await pressControl('Replace current');
 
     expect((await loadSquad()).foreignRule).toMatchObject({ homeNation: 'ESP', foreignMax: 7 });
   });
 
-  it('leaves the rule unchanged when it is switched off', async () => {
+  it('leaves the rule unchanged unless it is accepted', async () => {
     const loadSquad = await openPreview('Al-Hilal', buildRule());
 
-    await pressControl('Change home nation to Saudi Arabia', 'switch');
     await pressControl('Replace current');
 
     expect((await loadSquad()).foreignRule).toEqual(buildRule());
