@@ -11,6 +11,7 @@ const previewUrl = process.env.PREVIEW_URL;
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -14,6 +14,8 @@ import type { LanguageCode } from '../../src/types/settings';
 import { seedDatabase, type SeedOptions } from '../seedDatabase';
 
 const DRAG_STEP_COUNT = 8;
+/** Longer than the slowest transition. */
+const TRANSITION_DELAY_MS = 450;
 
 export interface OpenOptions extends SeedOptions {
   isPro?: boolean;
@@ -64,6 +66,8 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     /** The control with this label on the top screen or sheet. */
     getControl,
     tapControl: (...query: Parameters<typeof getControl>) => getControl(...query).tap(),
+
+    waitForTransitions: () => page.waitForTimeout(TRANSITION_DELAY_MS),
 
     /** Launches the app on seeded storage. */
     async open({ isPro, device, billing, databaseBytes, ...seedOptions }: OpenOptions = {}) {

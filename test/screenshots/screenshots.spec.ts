@@ -4,9 +4,6 @@ import type { LanguageCode } from '../../src/types/settings';
 import { test } from '../browser/previewApp';
 import { SCENES } from '../scenes';
 
-/** Longer than the slowest transition. */
-const SETTLE_DELAY_MS = 450;
-
 const VARIANTS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
@@ -30,7 +27,7 @@ for (const language of languages) {
           await runScene({
             app,
             async visitState(name) {
-              await app.page.waitForTimeout(SETTLE_DELAY_MS);
+              await app.waitForTransitions();
               await app.page.screenshot({ path: `${outputDirectory}/${name}.png` });
             },
             visitExport: async (name, getBytes) =>

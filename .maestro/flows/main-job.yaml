@@ -1,0 +1,36 @@
+# Needs a phone set to English and a reachable backend.
+appId: app.squadsheet
+name: Real club to shared image
+---
+- launchApp:
+    clearState: true
+- tapOn: New squad
+- tapOn: Create squad
+- tapOn: Start from a real club
+- extendedWaitUntil:
+    visible: 'Süper Lig,.*'
+    timeout: 60000
+- tapOn: 'Süper Lig,.*'
+- scrollUntilVisible:
+    element: 'Galatasaray,.*'
+- tapOn: 'Galatasaray,.*'
+- tapOn: Replace current
+- assertVisible: 'Striker, Victor Osimhen.*'
+- tapOn: 'Striker, Victor Osimhen.*'
+- scrollUntilVisible:
+    element: Move to…
+- tapOn: Move to…
+- tapOn: 'Goalkeeper,.*'
+- assertVisible: 'Goalkeeper, Victor Osimhen.*'
+- tapOn: Foreign rule
+- tapOn: Count foreign players
+- tapOn: Done
+- assertVisible: '.*Foreign players: \d+ of 10.*'
+- tapOn: Share
+- tapOn: Save to Photos
+- tapOn:
+    text: Allow
+    optional: true
+- stopApp
+- launchApp
+- assertVisible: 'Current team.*'

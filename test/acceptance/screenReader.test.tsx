@@ -1,0 +1,43 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { layOutEditor } from '../editorActions';
+import { pressControl, renderApp } from '../renderApp';
+
+async function runNamedAction(controlName: RegExp, actionLabel: string) {
+  const control = await screen.findByRole('button', { name: controlName });
+  const action = control.props.accessibilityActions.find(({ label }) => label === actionLabel);
+  await act(async () =>
+    fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName: action.name } }),
+  );
+}
+
+it('does the main job through roles, labels and accessibility actions alone', async () => {
+  const app = await renderApp();
+
+  await pressControl('New squad');
+  await pressControl('Create squad');
+  await layOutEditor();
+  await pressControl('Start from a real club');
+  await pressControl(/^Süper Lig,/);
+  await pressControl(/^Galatasaray,/);
+  await pressControl('Replace current');
+
+  await runNamedAction(/^Striker, Victor Osimhen/, 'Move to…');
+  await pressControl('Right winger, Leroy Sané');
+  expect(
+    await screen.findByRole('button', { name: /^Striker, Leroy Sané, Number 10/ }),
+  ).toBeOnTheScreen();
+
+  await pressControl('Foreign rule');
+  await pressControl('Count foreign players', 'switch');
+  await pressControl('Done');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('Over the quota by 1.'),
+  );
+
+  await pressControl('Share');
+  await screen.findByRole('button', { name: 'Save to Photos' });
+  await pressControl('Share');
+  await waitFor(() => expect(app.fakes.shareImage).toHaveBeenCalledTimes(1));
+});

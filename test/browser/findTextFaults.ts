@@ -1,0 +1,91 @@
+/**
+ * Runs in the page. Lists each text that is truncated, broken inside a word, or drawn outside the
+ * screen or the box around it.
+ */
+export function findTextFaults(): string[] {
+  const TOLERANCE_PX = 1.5;
+  // Scripts without spaces may wrap between any two characters.
+  const WORD_PATTERN = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Arabic}]{2,}/gu;
+  const faults = new Set<string>();
+
+  function getTextRects(node: Node, startIndex = 0, endIndex = node.textContent.length) {
+    const range = document.createRange();
+    range.setStart(node, startIndex);
+    range.setEnd(node, endIndex);
+    return [...range.getClientRects()].filter((rect) => rect.width > 0);
+  }
+
+  function isTruncated(element: HTMLElement) {
+    const { overflowX, fontSize } = getComputedStyle(element);
+    const hiddenHeight = element.scrollHeight - element.clientHeight;
+    return (
+      overflowX !== 'visible' &&
+      (element.scrollWidth > element.clientWidth + 1 || hiddenHeight > parseFloat(fontSize) / 2)
+    );
+  }
+
+  function hasBrokenWord(node: Node) {
+    return [...node.textContent.matchAll(WORD_PATTERN)].some((match) => {
+      const rects = getTextRects(node, match.index, match.index + match[0].length);
+      return rects.some((rect) => rect.top > rects[0].top + rect.height / 2);
+    });
+  }
+
+  function isOutsideBox(node: Node) {
+    // The line box is taller than the glyphs, so only its middle half has to fit.
+    const rects = getTextRects(node).map((rect) => ({
+      left: rect.left,
+      right: rect.right,
+      top: rect.top + rect.height / 4,
+      bottom: rect.bottom - rect.height / 4,
+    }));
+    let canScrollX = false;
+    let canScrollY = false;
+    for (
+      let ancestor = node.parentElement.parentElement;
+      ancestor;
+      ancestor = ancestor.parentElement
+    ) {
+      const style = getComputedStyle(ancestor);
+      canScrollX ||= style.overflowX === 'auto';
+      canScrollY ||= style.overflowY === 'auto';
+      const isBox =
+        style.overflowX !== 'visible' ||
+        parseFloat(style.borderLeftWidth) > 0 ||
+        ancestor.role !== null;
+      const box = ancestor.getBoundingClientRect();
+      const isOutsideX = rects.some(
+        (rect) => rect.left < box.left - TOLERANCE_PX || rect.right > box.right + TOLERANCE_PX,
+      );
+      const isOutsideY = rects.some(
+        (rect) => rect.top < box.top - TOLERANCE_PX || rect.bottom > box.bottom + TOLERANCE_PX,
+      );
+      if (isBox && box.width > 0 && ((isOutsideX && !canScrollX) || (isOutsideY && !canScrollY))) {
+        return true;
+      }
+      if (style.position === 'fixed') {
+        return isOutsideX && !canScrollX;
+      }
+    }
+    return false;
+  }
+
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    if (
+      node.textContent.trim() === '' ||
+      !node.parentElement.checkVisibility({ opacityProperty: true })
+    ) {
+      continue;
+    }
+    if (isTruncated(node.parentElement)) {
+      faults.add(`truncated: ${node.textContent}`);
+    } else if (hasBrokenWord(node)) {
+      faults.add(`broken word: ${node.textContent}`);
+    } else if (isOutsideBox(node)) {
+      faults.add(`outside its box: ${node.textContent}`);
+    }
+  }
+  return [...faults];
+}

@@ -1,0 +1,46 @@
+import { expect, test } from './previewApp';
+
+test('a real club is edited, counted, saved as an image and still there after a reload', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/app.html');
+  await app.tapControl('New squad');
+  await app.tapControl('Create squad');
+  await app.tapControl('Start from a real club');
+  await app.tapControl(/^Süper Lig,/);
+  await app.tapControl(/^Galatasaray,/);
+  await app.tapControl('Replace current');
+
+  await app.dragTo(
+    app.getControl(/^Striker, Victor Osimhen/),
+    app.getControl(/^Right winger, Leroy Sané/),
+  );
+  await expect(app.getControl(/^Striker, Leroy Sané/)).toBeVisible();
+
+  await app.tapControl('Foreign rule');
+  await app.tapControl('Count foreign players', 'switch');
+  await app.tapControl('Done');
+  await expect(page.getByTestId('quota-chip')).toHaveText('Foreign 11/10 · Young 1/4');
+
+  await app.tapControl('Share');
+  const { png } = await app.exportImage('Save to Photos');
+  expect([png.width, png.height]).toEqual([1080, 1350]);
+
+  await page.reload();
+  await app.tapControl('Current team');
+  await expect(app.getControl(/^Striker, Leroy Sané/)).toBeVisible();
+  await expect(app.getControl(/^Right winger, Victor Osimhen/)).toBeVisible();
+  await expect(page.getByTestId('quota-chip')).toHaveText('Foreign 11/10 · Young 1/4');
+});
+
+test("a switch in the preview's panel reaches the app in the phone frame", async ({ page }) => {
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await page.goto('/');
+  const advertisement = page.frameLocator('iframe').getByText('Advertisement');
+  await advertisement.waitFor();
+
+  await page.getByLabel('Entitlement').selectOption('pro');
+
+  await expect(advertisement).toBeHidden();
+});
