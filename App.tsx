@@ -7,7 +7,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/screens/AppShell/ErrorBoundary';
 import { LaunchGate } from './src/screens/AppShell/LaunchGate';
 import { PreferencesProvider } from './src/screens/AppShell/PreferencesProvider';
-import { SaveFailureFrame } from './src/screens/AppShell/SaveFailureFrame';
+import { AppFrame } from './src/screens/AppShell/AppFrame';
 import type { AppServices } from './src/services/appServices';
 import { StoreProvider } from './src/store/StoreProvider';
 
@@ -19,12 +19,12 @@ export function App({ services }: { services: AppServices }): ReactElement {
           <PreferencesProvider>
             <OverlayProvider>
               <LaunchGate>
-                <SaveFailureFrame>
+                <AppFrame>
                   <ErrorBoundary>
                     <RootNavigator />
                   </ErrorBoundary>
                   <ToastHost />
-                </SaveFailureFrame>
+                </AppFrame>
               </LaunchGate>
             </OverlayProvider>
           </PreferencesProvider>

@@ -7,7 +7,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// React Native's own mock never calls onDismiss, which iOS does once a modal has closed.
+// React Native's own mock never calls onShow or onDismiss, as iOS does.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useRef } = jest.requireActual('react');
   function Modal(props) {
@@ -15,6 +15,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
     useEffect(() => {
       if (wasVisibleRef.current && !props.visible) {
         props.onDismiss?.();
+      }
+      if (!wasVisibleRef.current && props.visible) {
+        props.onShow?.();
       }
       wasVisibleRef.current = props.visible;
     });

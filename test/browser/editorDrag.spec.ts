@@ -17,11 +17,6 @@ function getSubstitute(app: PreviewApp, number: number) {
   return app.page.getByTestId(`bench-substitute-${number}`);
 }
 
-/** Chromium starts a fling when a moving finger lifts, and discards the tap that ends the fling. */
-function waitForZeroVelocity(app: PreviewApp) {
-  return app.page.waitForTimeout(200);
-}
-
 /** Swipes the bench with touch input until it rests at its end. */
 async function scrollBenchToEnd(app: PreviewApp, direction: 'ltr' | 'rtl' = 'ltr') {
   const list = app.page.getByTestId('bench-list');
@@ -61,7 +56,7 @@ test('a drag with a mouse that returns to its slot opens no sheet', async ({ app
 
 test('a tap after a drag opens the player sheet', async ({ app }) => {
   await openEditor(app);
-  await app.dragTo(getSlot(app, 'LB'), getSlot(app, 'RB'), () => waitForZeroVelocity(app));
+  await app.dragTo(getSlot(app, 'LB'), getSlot(app, 'RB'));
 
   await getSlot(app, 'GK').tap();
 
@@ -147,7 +142,7 @@ test.describe('in Arabic', () => {
   test('a substitute is dragged to a slot', async ({ app }) => {
     await openEditor(app);
 
-    await app.dragTo(getSubstitute(app, 1), getSlot(app, 'LB'), () => waitForZeroVelocity(app));
+    await app.dragTo(getSubstitute(app, 1), getSlot(app, 'LB'));
     await app.tapControl(app.t('editor.prompt.start'));
 
     await expect(getSlot(app, 'LB')).toHaveAccessibleName(/substitute-1$/);

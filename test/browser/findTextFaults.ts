@@ -1,17 +1,17 @@
 /**
- * Runs in the page. Lists each text that is truncated, broken inside a word, or drawn outside the
+ * Runs in the page. Lists each text in root that is truncated, broken inside a word, or drawn outside the
  * screen or the box around it.
  */
-export function findTextFaults(): string[] {
+export function findTextFaults(root: Element): string[] {
   const TOLERANCE_PX = 1.5;
   // Scripts without spaces may wrap between any two characters.
   const WORD_PATTERN = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Arabic}]{2,}/gu;
   const faults = new Set<string>();
 
-  function getTextRects(node: Node, startIndex = 0, endIndex = node.textContent.length) {
+  function getTextRects(node: Node, match: RegExpMatchArray) {
     const range = document.createRange();
-    range.setStart(node, startIndex);
-    range.setEnd(node, endIndex);
+    range.setStart(node, match.index);
+    range.setEnd(node, match.index + match[0].length);
     return [...range.getClientRects()].filter((rect) => rect.width > 0);
   }
 
@@ -25,20 +25,24 @@ export function findTextFaults(): string[] {
   }
 
   function hasBrokenWord(node: Node) {
-    return [...node.textContent.matchAll(WORD_PATTERN)].some((match) => {
-      const rects = getTextRects(node, match.index, match.index + match[0].length);
+    // A URL or package name may be wider than the screen.
+    const text = node.textContent.replace(/\S*\/\S*\/\S*|@\S+/g, (name) => ' '.repeat(name.length));
+    return [...text.matchAll(WORD_PATTERN)].some((match) => {
+      const rects = getTextRects(node, match);
       return rects.some((rect) => rect.top > rects[0].top + rect.height / 2);
     });
   }
 
   function isOutsideBox(node: Node) {
     // The line box is taller than the glyphs, so only its middle half has to fit.
-    const rects = getTextRects(node).map((rect) => ({
-      left: rect.left,
-      right: rect.right,
-      top: rect.top + rect.height / 4,
-      bottom: rect.bottom - rect.height / 4,
-    }));
+    const rects = [...node.textContent.matchAll(/\S+/g)]
+      .flatMap((match) => getTextRects(node, match))
+      .map((rect) => ({
+        left: rect.left,
+        right: rect.right,
+        top: rect.top + rect.height / 4,
+        bottom: rect.bottom - rect.height / 4,
+      }));
     let canScrollX = false;
     let canScrollY = false;
     for (
@@ -70,7 +74,7 @@ export function findTextFaults(): string[] {
     return false;
   }
 
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
     if (

@@ -27,10 +27,10 @@ for (const { language, textScale } of CASES) {
 
         await runScene({
           app,
-          async visitState(name) {
+          async visitState(name, area = app.page.locator('body')) {
             await app.waitForTransitions();
             faults.push(
-              ...(await app.page.evaluate(findTextFaults)).map((fault) => `${name}: ${fault}`),
+              ...(await area.evaluate(findTextFaults)).map((fault) => `${name}: ${fault}`),
             );
           },
           visitExport: async () => undefined,

@@ -1,9 +1,12 @@
+import type { Locator } from '@playwright/test';
+
 import type { PreviewApp } from '../browser/previewApp';
 
 export interface SceneContext {
   app: PreviewApp;
-  /** Reports that a screen, sheet or state is on show, to be photographed or checked. */
-  visitState: (name: string) => Promise<void>;
+  /** Reports that a screen, sheet or state is on show, to be photographed or checked. With
+   * area, only the text inside it has to fit. */
+  visitState: (name: string, area?: Locator) => Promise<void>;
   /** Reports an exported PNG. Only the screenshot run calls getBytes. */
   visitExport: (name: string, getBytes: () => Promise<Buffer>) => Promise<void>;
 }

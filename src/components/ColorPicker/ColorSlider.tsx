@@ -66,7 +66,8 @@ export function ColorSlider({
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
-            role="slider"
+            // role="slider" does not set the adjustable trait on iOS.
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={0}
             aria-valuemax={100}

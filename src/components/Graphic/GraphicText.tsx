@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, type FontRole } from '../../design-system';
 import { needsSystemFont } from '../../engine/text/estimateTextWidth';
 
@@ -10,6 +10,14 @@ interface GraphicTextProps {
   lineHeight?: number;
   lineCount?: number;
   children: string | number;
+}
+
+/** Android rounds a font size up to a whole pixel, which would widen text that was fitted. */
+function getRenderedFontSize(fontSize: number): number {
+  const pixelRatio = PixelRatio.get();
+  return Platform.OS === 'android'
+    ? (Math.floor(fontSize * pixelRatio) - 0.01) / pixelRatio
+    : fontSize;
 }
 
 /** Text inside a drawing. The caller fits it, so it ignores the system's text scale. */
@@ -30,7 +38,7 @@ export function GraphicText({
       style={[
         styles.text,
         needsSystemFont(String(children)) ? styles.systemFont : { fontFamily: FONT_FAMILIES[font] },
-        { fontSize, lineHeight, color },
+        { fontSize: getRenderedFontSize(fontSize), lineHeight, color },
         { paddingVertical: bleed, marginVertical: -bleed },
       ]}
     >

@@ -147,7 +147,8 @@ const styles = StyleSheet.create({
   leftToRight: { alignItems: 'flex-start' },
   rightToLeft: { alignItems: 'flex-end' },
   titleShadow: { position: 'absolute' },
-  tag: { paddingHorizontal: FRAME.tagPadding, paddingTop: 1, paddingBottom: 3 },
+  // On a phone, a growing child makes its unstretched parent take all the available height.
+  tag: { flexGrow: 0, paddingHorizontal: FRAME.tagPadding, paddingTop: 1, paddingBottom: 3 },
   content: { marginHorizontal: CANVAS_MARGIN, gap: SECTION_GAP },
   footer: {
     height: FRAME.footerHeight,

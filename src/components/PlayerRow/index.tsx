@@ -39,7 +39,7 @@ export function PlayerRow({
       <Flag nationCode={player.nationalityCode} width={FLAG_WIDTH} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="bodyBold" numberOfLines={2} style={styles.title}>
+          <Text variant="bodyBold" style={styles.title}>
             {title}
           </Text>
           <PositionTag position={player.position} />

@@ -47,7 +47,8 @@ export function Stepper({ label, value, maxValue, onChange }: StepperProps): Rea
         />
         <View
           accessible
-          role="slider"
+          // role="slider" does not set the adjustable trait on iOS.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={maxValue}

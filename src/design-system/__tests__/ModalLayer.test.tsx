@@ -1,7 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { useId } from 'react';
 import { Platform } from 'react-native';
 
 import { Dialog, OverlayProvider } from '..';
+
+const ModalModule = jest.requireMock('react-native/Libraries/Modal/Modal');
 
 function Dialogs({ visibleTitle }) {
   return (
@@ -44,4 +47,16 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
     expect(screen.getByText('Opened as FIRST', { includeHiddenElements: true })).toBeOnTheScreen();
   });
+});
+
+it('presents a modal again when iOS has not shown it', async () => {
+  const renderedAttempts = new Set();
+  jest.spyOn(ModalModule, 'default').mockImplementation(function RefusedModal() {
+    renderedAttempts.add(useId());
+    return null;
+  });
+
+  render(<Dialogs visibleTitle="FIRST" />);
+
+  await waitFor(() => expect(renderedAttempts.size).toBe(2));
 });

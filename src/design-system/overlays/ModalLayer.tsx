@@ -11,12 +11,15 @@ import {
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { DirectionView } from '../primitives/DirectionView';
 import { useTheme } from '../themes/ThemeProvider';
 import { DURATIONS_MS } from '../tokens/motion';
-import { useOverlayStore } from './overlayStore';
+import { useOverlayStore, useWindowInsets } from './overlayStore';
 import { ToastHost } from './ToastHost';
+
+const PRESENTATION_TIMEOUT_MS = 1500;
 
 interface ModalLayerProps {
   isVisible: boolean;
@@ -47,6 +50,9 @@ function QueuedModal({
   const isFirstInQueue = useOverlayStore((state) => state.modalIds[0] === modalId);
   const enqueueModal = useOverlayStore((state) => state.enqueueModal);
   const dequeueModal = useOverlayStore((state) => state.dequeueModal);
+  const windowInsets = useWindowInsets();
+  const [hasShown, setHasShown] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
   const [hasExited, setHasExited] = useState(false);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -55,6 +61,15 @@ function QueuedModal({
     return () => dequeueModal(modalId);
   }, [modalId, enqueueModal, dequeueModal]);
 
+  // iOS silently refuses a modal while a system sheet, such as the share sheet, is still closing.
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !isVisible || !isFirstInQueue || hasShown) {
+      return;
+    }
+    const timer = setTimeout(() => setAttemptCount(attemptCount + 1), PRESENTATION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible, isFirstInQueue, hasShown, attemptCount]);
+
   useEffect(() => {
     if (isVisible) {
       progress.set(withTiming(isFirstInQueue ? 1 : 0, { duration: DURATIONS_MS.sheet }));
@@ -62,21 +77,24 @@ function QueuedModal({
     }
     progress.set(withTiming(0, { duration: DURATIONS_MS.entry }));
     // Only iOS reports a dismissal, and only of a modal that it has presented.
-    const awaitsDismissal = Platform.OS === 'ios' && isFirstInQueue;
+    const awaitsDismissal = Platform.OS === 'ios' && hasShown;
     const timer = setTimeout(
       awaitsDismissal ? () => setHasExited(true) : onDismissed,
       DURATIONS_MS.entry,
     );
     return () => clearTimeout(timer);
-  }, [isVisible, isFirstInQueue, progress, onDismissed]);
+  }, [isVisible, isFirstInQueue, hasShown, progress, onDismissed]);
 
   function handleNativeDismiss(): void {
+    setHasShown(false);
     setHasExited(false);
     onDismissed();
   }
 
   return (
     <Modal
+      key={attemptCount}
+      onShow={() => setHasShown(true)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -84,33 +102,40 @@ function QueuedModal({
       onRequestClose={onClose}
       onDismiss={handleNativeDismiss}
     >
-      <GestureHandlerRootView style={styles.fill}>
-        <DirectionView
-          dir={direction}
-          aria-hidden={!isVisible}
-          onAccessibilityEscape={onClose}
-          style={[styles.fill, !isVisible && styles.inert]}
-        >
-          <Animated.View
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+      <SafeAreaInsetsContext value={windowInsets}>
+        <GestureHandlerRootView style={styles.fill}>
+          <DirectionView
+            dir={direction}
+            // A flattened view would not receive the escape gesture.
+            collapsable={false}
+            // React would bubble focus to the form that rendered this modal, which then scrolls.
+            onFocus={(event) => event.stopPropagation()}
+            aria-hidden={!isVisible}
+            onAccessibilityEscape={onClose}
+            style={[styles.fill, !isVisible && styles.inert]}
           >
-            <Pressable
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
-              onPress={onClose}
-              style={styles.fill}
-            />
-          </Animated.View>
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
-          >
-            <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
-          </KeyboardAvoidingView>
-          <ToastHost modalId={modalId} />
-        </DirectionView>
-      </GestureHandlerRootView>
+            <Animated.View
+              style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+            >
+              <Pressable
+                aria-hidden
+                accessible={false}
+                tabIndex={-1}
+                onPress={onClose}
+                style={styles.fill}
+              />
+            </Animated.View>
+            <KeyboardAvoidingView
+              behavior="padding"
+              collapsable={false}
+              style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
+            >
+              <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
+            </KeyboardAvoidingView>
+            <ToastHost modalId={modalId} />
+          </DirectionView>
+        </GestureHandlerRootView>
+      </SafeAreaInsetsContext>
     </Modal>
   );
 }

@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { BannerTone, LabelledAction } from '../components/Banner';
@@ -38,10 +39,21 @@ function createOverlayStore(): StoreApi<OverlayState> {
 }
 
 const OverlayContext = createContext<StoreApi<OverlayState> | null>(null);
+const WindowInsetsContext = createContext<EdgeInsets>({ top: 0, right: 0, bottom: 0, left: 0 });
 
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(createOverlayStore);
-  return <OverlayContext value={store}>{children}</OverlayContext>;
+  const windowInsets = useSafeAreaInsets();
+  return (
+    <OverlayContext value={store}>
+      <WindowInsetsContext value={windowInsets}>{children}</WindowInsetsContext>
+    </OverlayContext>
+  );
+}
+
+/** A modal covers the whole window, even when a banner has taken over the screens' top inset. */
+export function useWindowInsets(): EdgeInsets {
+  return useContext(WindowInsetsContext);
 }
 
 export function useOverlayStore<Slice>(selector: (state: OverlayState) => Slice): Slice {

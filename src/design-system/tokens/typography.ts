@@ -50,6 +50,7 @@ export const TEXT_VARIANTS = {
   body: { font: 'text', fontSize: 16, systemFontSize: 15 },
   bodyBold: { font: 'textBold', fontSize: 16, systemFontSize: 15 },
   label: { font: 'textBold', fontSize: 14, systemFontSize: 13 },
+  chip: { font: 'textBold', fontSize: 13, systemFontSize: 12 },
   caption: { font: 'text', fontSize: 13, systemFontSize: 12 },
   micro: { font: 'textBold', fontSize: 11, systemFontSize: 10 },
 } satisfies Record<string, TextVariantSpec>;

@@ -13,7 +13,7 @@ export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const names = getStarters(squad).map(({ player }) => player.name);
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} contentStyle={styles.content}>
       <View
         accessible
         role="img"
@@ -29,4 +29,5 @@ export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: 300 },
+  content: { flexGrow: 1 },
 });

@@ -15,9 +15,9 @@ interface QuotaButtonProps {
   onPress: () => void;
 }
 
-const CHIP_FONT_SIZE = 14;
+const CHIP_FONT_SIZE = 13;
 /** The chip's icon, padding and outline. */
-const CHIP_FRAME_WIDTH = 48;
+const CHIP_FRAME_WIDTH = 44;
 /** Fixed counters, so that the chip keeps its form while the squad changes. */
 const SAMPLE_COUNTERS = { foreignCounter: '10/10', youngCounter: '4/4' };
 

@@ -61,9 +61,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           <View style={styles.titleRow}>
             <TeamBadge badge={squad.badge} photoUri={photoUri} size={50} />
             <View style={styles.titleText}>
-              <Text variant="title" numberOfLines={2}>
-                {squad.name}
-              </Text>
+              <Text variant="title">{squad.name}</Text>
               <Text variant="caption" color="textSubtle">
                 {playerCountLabel}
               </Text>

@@ -41,7 +41,6 @@ export function Card({
 
 const styles = StyleSheet.create({
   face: {
-    flexGrow: 1,
     flexShrink: 1,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.lg,

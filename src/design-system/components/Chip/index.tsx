@@ -7,7 +7,7 @@ import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII } from '../../tokens/dimensions';
 
 const TONE_COLORS = {
   neutral: { fill: 'panel', border: 'outlineMuted', content: 'text' },
@@ -30,7 +30,7 @@ export function Chip({ label, tone = 'neutral', icon, maxScale }: ChipProps): Re
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
       {icon && <Icon name={icon} size={15} color={content} strokeWidth={2.6} />}
-      <Text variant="label" color={content} maxScale={maxScale} style={styles.label}>
+      <Text variant="chip" color={content} maxScale={maxScale} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     gap: 5,
     minHeight: 32,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: 2,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.pill,

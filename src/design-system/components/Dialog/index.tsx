@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '../../overlays/ModalLayer';
+import { useWindowInsets } from '../../overlays/overlayStore';
 import { Text } from '../../primitives/Text';
 import { SPACING } from '../../tokens/dimensions';
 import { Button } from '../Button';
@@ -30,7 +30,7 @@ export function Dialog({
   onConfirm,
   onCancel,
 }: DialogProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

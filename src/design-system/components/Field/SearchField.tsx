@@ -15,7 +15,6 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {

@@ -1,22 +1,42 @@
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { getTextStyle } from '../../themes/getTextStyle';
 import { useTheme } from '../../themes/ThemeProvider';
+import { DURATIONS_MS } from '../../tokens/motion';
 
 export interface ThemedInputProps extends TextInputProps {
   label: string;
   ref?: Ref<TextInput>;
 }
 
-export function ThemedInput({ label, style, ...inputProps }: ThemedInputProps): ReactElement {
+export function ThemedInput({
+  label,
+  style,
+  autoFocus,
+  ref,
+  ...inputProps
+}: ThemedInputProps): ReactElement {
   const theme = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // Android opens no keyboard for an input that takes focus before its sheet's window has it.
+  useEffect(() => {
+    if (!autoFocus) {
+      return;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), DURATIONS_MS.sheet);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   // lineHeight is left out because it shifts the text of an iOS input off center.
   const { fontFamily, fontWeight, fontSize } = getTextStyle(theme, 'body');
   return (
     <TextInput
       autoCorrect={false}
       {...inputProps}
+      ref={inputRef}
       aria-label={label}
       allowFontScaling={false}
       keyboardAppearance={theme.colorScheme}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../themes/ThemeProvider';
@@ -26,11 +26,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
-    >
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       {header}
       {isScrollable ? (
         <ScrollView
@@ -44,7 +40,7 @@ export function Screen({
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View style={{ height: insets.bottom, backgroundColor: colors[bottomInsetFill] }} />
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -160,7 +160,7 @@ describe('themes', () => {
     await pressControl('White', 'radio');
     await pressControl('Any colour');
 
-    fireEvent(screen.getByRole('slider', { name: 'Brightness' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Brightness' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 

@@ -19,7 +19,7 @@ async function toggleRule() {
 }
 
 async function adjustStepper(name: string, actionName: 'increment' | 'decrement') {
-  const stepper = screen.getByRole('slider', { name });
+  const stepper = screen.getByRole('adjustable', { name });
   await act(async () => fireEvent(stepper, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
@@ -125,7 +125,7 @@ it.each([
 
   await adjustStepper('Extra young places', actionName);
 
-  expect(screen.getByRole('slider', { name: 'Extra young places' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Extra young places' })).toHaveAccessibilityValue({
     now,
   });
 });

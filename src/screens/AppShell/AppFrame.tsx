@@ -1,13 +1,13 @@
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner, SPACING } from '../../design-system';
 import { useAppStores, useSquadsStore } from '../../store/StoreProvider';
 
-/** Keeps a banner above every screen for as long as an edit exists only in memory. */
-export function SaveFailureFrame({ children }: PropsWithChildren): ReactElement {
+/** Keeps the screens above the keyboard, and below a banner while an edit exists only in memory. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { playerActions } = useAppStores();
   const hasFailedSave = useSquadsStore((state) => state.unsavedSquadIds.length > 0);
@@ -25,7 +25,11 @@ export function SaveFailureFrame({ children }: PropsWithChildren): ReactElement 
   }, [hasFailedSave, title]);
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
       {hasFailedSave && (
         <View style={{ paddingHorizontal: SPACING.sm, paddingTop: insets.top + SPACING.xs }}>
           <Banner
@@ -40,12 +44,12 @@ export function SaveFailureFrame({ children }: PropsWithChildren): ReactElement 
         </View>
       )}
       <SafeAreaInsetsContext value={screenInsets}>
-        <View style={styles.screens}>{children}</View>
+        <View style={styles.fill}>{children}</View>
       </SafeAreaInsetsContext>
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  screens: { flex: 1 },
+  fill: { flex: 1 },
 });
