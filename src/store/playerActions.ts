@@ -4,21 +4,25 @@ import type { PlayerRepository } from '../api/database/playerRepository';
 import type { WriteQueue } from '../api/database/writeQueue';
 import { createCustomCopy } from '../engine/player/createCustomCopy';
 import { mapHistory } from '../engine/squad/history';
-import { removeMember } from '../engine/squad/memberEdits';
+import { removeMember, setMemberKitNumber } from '../engine/squad/memberEdits';
 import { replacePlayers } from '../engine/squad/replacePlayers';
-import { getMembers } from '../engine/squad/selectors';
+import { findMember, getMembers } from '../engine/squad/selectors';
 import type { Player } from '../types/player';
+import type { Squad } from '../types/squad';
 import type { SquadEdit, SquadsState } from './squadsStore';
 
 /** Changes to player rows, each of which also updates the squads that are in memory. */
 export interface PlayerActions {
-  /** Inserts or updates. Rejects, changing nothing, when storage fails. */
+  /**
+   * Inserts or updates. Every squad that holds the player must be loaded, to take a new number.
+   * Rejects, changing nothing, when storage fails.
+   */
   saveCustomPlayer: (player: Player) => Promise<void>;
   /** Removes the player from every squad. Rejects, changing nothing, when storage fails. */
   deleteCustomPlayer: (playerId: string) => Promise<void>;
-  /** Must be called from inside the write queue. */
+  /** Must be called from inside the write queue. Never rejects: a failure sets hasStalePlayers. */
   applyDatabaseRefresh: () => Promise<void>;
-  /** Never rejects: a squad that fails again stays in unsavedSquadIds. */
+  /** Also reloads stale players. Never rejects: a squad that fails again stays in unsavedSquadIds. */
   retryFailedSaves: () => Promise<void>;
 }
 
@@ -36,6 +40,15 @@ function mapValues<Value>(
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
 }
 
+/** A squad in which the user gave the player another number keeps that number. */
+function applyPlayerEdit(squad: Squad, player: Player): Squad {
+  const member = findMember(squad, player.id);
+  const updatedSquad = replacePlayers(squad, new Map([[player.id, player]]));
+  return member && member.kitNumber === member.player.kitNumber
+    ? setMemberKitNumber(updatedSquad, player.id, player.kitNumber)
+    : updatedSquad;
+}
+
 export function createPlayerActions({
   playerRepository,
   writeQueue,
@@ -47,6 +60,13 @@ export function createPlayerActions({
       squadsById: mapValues(squadsById, update),
       historiesById: mapValues(historiesById, (history) => mapHistory(history, update)),
     }));
+  }
+
+  function saveSquadsWithPlayer(playerId: string): void {
+    const { squadsById, saveSquad } = squadsStore.getState();
+    Object.values(squadsById)
+      .filter((squad) => findMember(squad, playerId))
+      .forEach(({ id }) => void saveSquad(id));
   }
 
   /** A member whom no stored squad held during a refresh has no custom copy yet, and gets one. */
@@ -63,13 +83,15 @@ export function createPlayerActions({
       }
     }
     updateLoadedSquads((squad) => replacePlayers(squad, playersByOldId));
+    squadsStore.setState({ hasStalePlayers: false });
   }
 
   return {
     saveCustomPlayer: (player) =>
       writeQueue.enqueue(async () => {
         await playerRepository.saveCustomPlayer(player);
-        updateLoadedSquads((squad) => replacePlayers(squad, new Map([[player.id, player]])));
+        updateLoadedSquads((squad) => applyPlayerEdit(squad, player));
+        saveSquadsWithPlayer(player.id);
         onPlayersChanged();
       }),
 
@@ -84,19 +106,16 @@ export function createPlayerActions({
       }),
 
     async applyDatabaseRefresh() {
-      try {
-        await reloadMemberPlayers();
-      } finally {
-        squadsStore.setState({ historiesById: {} });
-        onPlayersChanged();
-      }
+      await reloadMemberPlayers().catch(() => squadsStore.setState({ hasStalePlayers: true }));
+      squadsStore.setState({ historiesById: {} });
+      onPlayersChanged();
     },
 
     async retryFailedSaves() {
-      const { unsavedSquadIds, saveSquad } = squadsStore.getState();
-      if (unsavedSquadIds.length > 0) {
-        // A save also fails when a refresh removed a member's player. If the reload fails, the
-        // saves below report it.
+      const { unsavedSquadIds, hasStalePlayers, saveSquad } = squadsStore.getState();
+      if (unsavedSquadIds.length > 0 || hasStalePlayers) {
+        // A save also fails when a refresh removed a member's player. If the reload fails,
+        // hasStalePlayers or the saves below report it.
         await writeQueue.enqueue(reloadMemberPlayers).catch(() => undefined);
         await Promise.all(unsavedSquadIds.map(saveSquad));
       }

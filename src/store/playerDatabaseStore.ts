@@ -40,7 +40,7 @@ interface Dependencies {
   catalogRepository: CatalogRepository;
   writeQueue: WriteQueue;
   getIsPro: () => boolean;
-  /** Runs inside the write queue, directly after the new rows have become live. */
+  /** Runs inside the write queue, directly after the new rows have become live. Must not reject. */
   onActivated: () => Promise<void>;
 }
 

@@ -33,6 +33,8 @@ export interface SquadsState {
   historiesById: Readonly<Record<string, SquadHistory>>;
   /** Squads whose latest write failed. Their edits exist only in memory. */
   unsavedSquadIds: readonly string[];
+  /** True while the loaded squads hold player records from before the latest refresh. */
+  hasStalePlayers: boolean;
   loadSquadList: () => Promise<void>;
   /** Loads those of squadIds that are not in squadsById yet. */
   loadSquads: (squadIds: readonly string[]) => Promise<void>;
@@ -40,7 +42,7 @@ export interface SquadsState {
   addSquad: (options: Pick<NewSquadOptions, 'name' | 'formationId' | 'language'>) => string | null;
   /** Returns the duplicate's id, or null at the free limit. */
   addDuplicate: (squadId: string, name: string) => string | null;
-  /** Rejects, and keeps the squad, when storage fails. */
+  /** Unlists the squad at once, so that it cannot be opened. Rejects and relists it on failure. */
   deleteSquad: (squadId: string) => Promise<void>;
   /** Shows the edit at once, records it for undo and queues the write. */
   editSquad: (squadId: string, edit: SquadEdit) => void;
@@ -144,6 +146,7 @@ export function createSquadsStore({
       squadsById: {},
       historiesById: {},
       unsavedSquadIds: [],
+      hasStalePlayers: false,
 
       async loadSquadList() {
         const summaries = await squadRepository.listSummaries();
@@ -177,16 +180,29 @@ export function createSquadsStore({
           duplicateSquad(selectSquad(get(), squadId), { ...identity, name }),
         ),
 
-      deleteSquad: (squadId) =>
-        writeQueue.enqueue(async () => {
-          await squadRepository.deleteSquad(squadId);
-          set(({ summaries, squadsById, historiesById }) => ({
-            summaries: summaries.filter((summary) => summary.id !== squadId),
-            squadsById: omitKey(squadsById, squadId),
-            historiesById: omitKey(historiesById, squadId),
+      async deleteSquad(squadId) {
+        const index = get().summaries.findIndex(({ id }) => id === squadId);
+        const summary = get().summaries[index];
+        if (!summary) {
+          return;
+        }
+        set(({ summaries }) => ({ summaries: summaries.filter(({ id }) => id !== squadId) }));
+        try {
+          await writeQueue.enqueue(async () => {
+            await squadRepository.deleteSquad(squadId);
+            set(({ squadsById, historiesById }) => ({
+              squadsById: omitKey(squadsById, squadId),
+              historiesById: omitKey(historiesById, squadId),
+            }));
+            setIsUnsaved(squadId, false);
+          });
+        } catch (error) {
+          set(({ summaries }) => ({
+            summaries: [...summaries.slice(0, index), summary, ...summaries.slice(index)],
           }));
-          setIsUnsaved(squadId, false);
-        }),
+          throw error;
+        }
+      },
 
       editSquad: (squadId, edit) =>
         applyStep(squadId, (history, previousSquad) => {

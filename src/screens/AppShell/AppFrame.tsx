@@ -6,23 +6,25 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Banner, SPACING } from '../../design-system';
 import { useAppStores, useSquadsStore } from '../../store/StoreProvider';
 
-/** Keeps the screens above the keyboard, and below a banner while an edit exists only in memory. */
+/** Keeps the screens above the keyboard, and below a banner while a squad is unsaved or stale. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { playerActions } = useAppStores();
   const hasFailedSave = useSquadsStore((state) => state.unsavedSquadIds.length > 0);
+  const hasFailure = useSquadsStore((state) => state.hasStalePlayers) || hasFailedSave;
+  const failureKey = hasFailedSave ? 'saveFailed' : 'loadFailed';
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(
-    () => (hasFailedSave ? { ...insets, top: 0 } : insets),
-    [hasFailedSave, insets],
+    () => (hasFailure ? { ...insets, top: 0 } : insets),
+    [hasFailure, insets],
   );
-  const title = t('app.saveFailed.title');
+  const title = t(`app.${failureKey}.title`);
 
   useEffect(() => {
-    if (hasFailedSave) {
+    if (hasFailure) {
       AccessibilityInfo.announceForAccessibility(title);
     }
-  }, [hasFailedSave, title]);
+  }, [hasFailure, title]);
 
   return (
     <KeyboardAvoidingView
@@ -30,12 +32,12 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.fill}
     >
-      {hasFailedSave && (
+      {hasFailure && (
         <View style={{ paddingHorizontal: SPACING.sm, paddingTop: insets.top + SPACING.xs }}>
           <Banner
             tone="error"
             title={title}
-            message={t('app.saveFailed.message')}
+            message={t(`app.${failureKey}.message`)}
             action={{
               label: t('common.retry'),
               onPress: () => void playerActions.retryFailedSaves(),

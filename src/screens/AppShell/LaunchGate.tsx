@@ -6,12 +6,14 @@ import { NewerDatabaseError } from '../../api/database/migrateDatabase';
 import { Button, EmptyState, LoadingState, Screen } from '../../design-system';
 import { launchApp } from '../../store/launchApp';
 import { useAppStores } from '../../store/StoreProvider';
+import { useTapGuard } from '../shared/useTapGuard';
 
 /** Renders its children once storage is open, and explains why when it cannot be opened. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const stores = useAppStores();
   const { mutate: launch, isSuccess, error } = useMutation({ mutationFn: () => launchApp(stores) });
+  const retryLaunch = useTapGuard(() => launch());
 
   useEffect(() => launch(), [launch]);
 
@@ -33,7 +35,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
     );
   }
   return (
-    <Screen footer={<Button label={t('common.retry')} icon="refresh" onPress={() => launch()} />}>
+    <Screen footer={<Button label={t('common.retry')} icon="refresh" onPress={retryLaunch} />}>
       <EmptyState
         icon="database"
         title={t('app.launchFailed.title')}

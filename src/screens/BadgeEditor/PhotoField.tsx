@@ -5,6 +5,7 @@ import { Image, Keyboard, StyleSheet } from 'react-native';
 
 import { RADII } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
+import { useTapGuard } from '../shared/useTapGuard';
 import { RemovableField } from './RemovableField';
 
 interface PhotoFieldProps {
@@ -25,12 +26,12 @@ export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): Rea
     },
   });
 
-  function openPhotoPicker(): void {
+  const openPhotoPicker = useTapGuard(() => {
     if (!photoPick.isPending) {
       Keyboard.dismiss();
       photoPick.mutate();
     }
-  }
+  });
 
   return (
     <RemovableField

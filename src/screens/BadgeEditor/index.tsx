@@ -20,6 +20,7 @@ import { useGoBack, type ScreenProps } from '../shared/navigation';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
 import { useSquad } from '../shared/useSquad';
+import { useTapGuard } from '../shared/useTapGuard';
 import {
   convertDraftToBadge,
   createDraft,
@@ -70,7 +71,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
     setDraft((latest) => ({ ...latest, ...changes }));
   }
 
-  function submitDraft(): void {
+  const submitDraft = useTapGuard(() => {
     if (hasInitialsError(draft)) {
       initialsInputRef.current?.focus();
     } else if (hasKitNumberError(draft)) {
@@ -81,7 +82,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
       // A save would set isUserEdited, which stops auto-fill from applying a club's colors.
       goBack();
     }
-  }
+  });
 
   return (
     <Screen

@@ -9,11 +9,11 @@ import {
   updateCustomPlayer,
   type CustomPlayerFields,
 } from '../../engine/player/customPlayer';
-import { setMemberKitNumber } from '../../engine/squad/memberEdits';
 import { findMember } from '../../engine/squad/selectors';
 import { useAppStores } from '../../store/StoreProvider';
 import type { Player } from '../../types/player';
 import { CustomPlayerForm } from '../shared/CustomPlayerForm';
+import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
 
 interface EditPlayerFormProps {
   header: ReactElement;
@@ -24,6 +24,7 @@ interface EditPlayerFormProps {
 export function EditPlayerForm({ header, player }: EditPlayerFormProps): ReactElement {
   const { t } = useTranslation();
   const { playerActions, squadsStore } = useAppStores();
+  const reportAfterLeaving = useReportAfterLeaving();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const [playerSquads] = useState(() =>
     Object.values(squadsStore.getState().squadsById).filter((squad) =>
@@ -32,23 +33,13 @@ export function EditPlayerForm({ header, player }: EditPlayerFormProps): ReactEl
   );
 
   const saveMutation = useMutation({
-    mutationFn: async (fields: CustomPlayerFields) => {
-      const updatedPlayer = updateCustomPlayer(player, fields);
-      await playerActions.saveCustomPlayer(updatedPlayer);
-      // A squad in which the user gave the player another number keeps that number.
-      for (const { id } of playerSquads) {
-        squadsStore
-          .getState()
-          .editSquad(id, (squad) =>
-            findMember(squad, player.id)?.kitNumber === player.kitNumber
-              ? setMemberKitNumber(squad, player.id, updatedPlayer.kitNumber)
-              : squad,
-          );
-      }
-    },
+    mutationFn: (fields: CustomPlayerFields) =>
+      playerActions.saveCustomPlayer(updateCustomPlayer(player, fields)),
+    onError: () => reportAfterLeaving(t('players.form.saveFailed')),
   });
   const deleteMutation = useMutation({
     mutationFn: () => playerActions.deleteCustomPlayer(player.id),
+    onError: () => reportAfterLeaving(t('players.delete.failed')),
   });
   const isBusy = saveMutation.isPending || deleteMutation.isPending;
   const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;

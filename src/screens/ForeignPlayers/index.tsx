@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, EmptyState, IconButton, Screen } from '../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
-import { findMember, getMemberCount } from '../../engine/squad/selectors';
+import { getMemberCount } from '../../engine/squad/selectors';
+import { findMemberOrCopy } from '../shared/findMemberOrCopy';
 import { ForeignRuleSheet } from '../shared/ForeignRuleSheet';
 import { LiveQuotaCard } from '../shared/ForeignRuleSheet/LiveQuotaCard';
 import { RuleOffState } from '../shared/ForeignRuleSheet/RuleOffState';
@@ -28,7 +29,7 @@ export function ForeignPlayersScreen({
   const rule = getActiveRule(squad);
   const summary = getQuotaSummary(squad);
   const hasMembers = getMemberCount(squad) > 0;
-  const selectedPlayer = findMember(squad, selectedPlayerId)?.player;
+  const selectedPlayer = findMemberOrCopy(squad, selectedPlayerId)?.player;
   const closeMemberSheet = (): void => setSelectedPlayerId(null);
 
   function renderContent(): ReactElement {

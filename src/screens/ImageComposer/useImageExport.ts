@@ -8,6 +8,7 @@ import { isStorageFullError } from '../../services/fileStorage';
 import { useAppStores } from '../../store/StoreProvider';
 import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
 import { useAppNavigation } from '../shared/navigation';
+import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
 import type { ImagePreviewHandle } from './ImagePreview';
 
 export type ExportDestination = 'photos' | 'share';
@@ -29,6 +30,7 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   const { services, exportCounter } = useAppStores();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
+  const reportAfterLeaving = useReportAfterLeaving();
   // isPending changes only with the next render, which a double tap does not wait for.
   const isRunningRef = useRef(false);
 
@@ -48,18 +50,15 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
     return 'done';
   }
 
-  /** While the screen is open, its banner shows the problem. */
-  function reportAfterLeaving(problem: ExportProblem): void {
-    if (!navigation.isFocused()) {
-      showToast({ tone: 'error', title: t(`composer.problem.${problem}.title`) });
-    }
+  function reportProblem(problem: ExportProblem): void {
+    reportAfterLeaving(t(`composer.problem.${problem}.title`));
   }
 
   const mutation = useMutation({
     mutationFn: runExport,
     onSuccess(outcome, destination) {
       if (outcome === 'denied') {
-        reportAfterLeaving(outcome);
+        reportProblem(outcome);
       } else if (outcome === 'done') {
         if (destination === 'photos') {
           showToast({ tone: 'success', title: t('composer.saved') });
@@ -67,7 +66,7 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
         void exportCounter.recordExport();
       }
     },
-    onError: (error) => reportAfterLeaving(classifyError(error)),
+    onError: (error) => reportProblem(classifyError(error)),
     onSettled() {
       isRunningRef.current = false;
     },

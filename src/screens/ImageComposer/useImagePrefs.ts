@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { updateImagePrefs } from '../../engine/image/imagePrefs';
 import type { ImageKind, ImagePrefs } from '../../types/image';
@@ -40,6 +41,12 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
 
   // The cleanup runs when kind changes and when the screen closes.
   useEffect(() => saveDraft, [kind, saveDraft]);
+
+  // In the background the timer may never fire, and the system may end the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', saveDraft);
+    return () => subscription.remove();
+  }, [saveDraft]);
 
   function draftPrefs(changes: Partial<ImagePrefs>): void {
     unsavedDraftRef.current = {

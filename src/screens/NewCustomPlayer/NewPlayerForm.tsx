@@ -13,6 +13,7 @@ import type { Squad } from '../../types/squad';
 import { CustomPlayerForm } from '../shared/CustomPlayerForm';
 import { useAppNavigation } from '../shared/navigation';
 import { addPlayerToDestination, findDestinationPosition } from '../shared/playerDestination';
+import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
 import { useEditSquad } from '../shared/useSquad';
 
 const DEFAULT_POSITION: Position = 'MF';
@@ -44,6 +45,7 @@ export function NewPlayerForm({
   const navigation = useAppNavigation();
   const editSquad = useEditSquad(squad.id);
   const showToast = useShowToast();
+  const reportAfterLeaving = useReportAfterLeaving();
 
   function createDraft(
     draftDestination: PlayerDestination,
@@ -72,6 +74,7 @@ export function NewPlayerForm({
       editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, draft.destination));
       return player;
     },
+    onError: () => reportAfterLeaving(t('players.form.saveFailed')),
   });
 
   function removePickerRoute(): void {

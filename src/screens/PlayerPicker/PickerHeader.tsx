@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRoleLabel } from '../../data/roles';
 import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, TextButton } from '../../design-system';
-import { findMember, getSlotRole } from '../../engine/squad/selectors';
+import { getSlotRole } from '../../engine/squad/selectors';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Squad } from '../../types/squad';
+import { findMemberOrCopy } from '../shared/findMemberOrCopy';
 import { useGoBack } from '../shared/navigation';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
@@ -25,7 +26,7 @@ export function PickerHeader({ squad, destination }: PickerHeaderProps): ReactEl
   }
 
   if (destination.kind === 'replace') {
-    const replacedName = findMember(squad, destination.playerId)?.player.name;
+    const replacedName = findMemberOrCopy(squad, destination.playerId)?.player.name;
     return (
       <>
         <ScreenHeader title={t('players.picker.replaceTitle')} exit="close" />

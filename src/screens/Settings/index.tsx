@@ -10,6 +10,7 @@ import { useSettingsStore } from '../../store/StoreProvider';
 import { AnnouncedBanner } from '../shared/AnnouncedBanner';
 import type { ScreenProps } from '../shared/navigation';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
 import { DatabaseSection } from './DatabaseSection';
 import { PlanCard } from './PlanCard';
 import { PreferencesSection } from './PreferencesSection';
@@ -20,7 +21,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = useTranslation();
   const settings = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const { mutate: saveSettings, isError } = useMutation({ mutationFn: updateSettings });
+  const reportAfterLeaving = useReportAfterLeaving();
+  const { mutate: saveSettings, isError } = useMutation({
+    mutationFn: updateSettings,
+    onError: () => reportAfterLeaving(t('settings.saveFailed.title')),
+  });
 
   return (
     <Screen

@@ -8,13 +8,15 @@ import { BottomSheet, Button } from '../../design-system';
 import { getDefaultKit } from '../../engine/squad/defaultBadge';
 import { validateSquadName } from '../../engine/squad/squadName';
 import { useSquadsStore } from '../../store/StoreProvider';
+import { useTapGuard } from '../shared/useTapGuard';
 import { SquadNameField } from './SquadNameField';
 
 const SUGGESTED_NAME_KEYS = ['current', 'transfer', 'dream'] as const;
 
 interface NewSquadSheetProps {
   isVisible: boolean;
-  onCreate: (name: string, formationId: string) => void;
+  /** onCreated runs once the squad exists, which can be after a visit to the Paywall. */
+  onCreate: (name: string, formationId: string, onCreated: () => void) => void;
   onClose: () => void;
 }
 
@@ -31,10 +33,7 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
     ) ?? t('squads.suggestedName.numbered', { number: summaries.length + 1 });
   const name = typedName ?? suggestedName;
 
-  function createSquad(): void {
-    setTypedName(null);
-    onCreate(name, formationId);
-  }
+  const createSquad = useTapGuard(() => onCreate(name, formationId, () => setTypedName(null)));
 
   return (
     <BottomSheet

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { BottomSheet, ListRow } from '../../design-system';
 import type { SquadSummary } from '../../types/squad';
+import { useTapGuard } from '../shared/useTapGuard';
 import { SQUAD_MENU_ITEMS, type SquadActionHandler } from './squadActions';
 
 interface SquadActionsSheetProps {
@@ -19,6 +20,7 @@ export function SquadActionsSheet({
   onClose,
 }: SquadActionsSheetProps): ReactElement {
   const { t } = useTranslation();
+  const runAction = useTapGuard(onAction);
   return (
     <BottomSheet isVisible={summary !== null} title={summary?.name ?? ''} onClose={onClose}>
       {summary && (
@@ -29,7 +31,7 @@ export function SquadActionsSheet({
               icon={icon}
               title={t(labelKey)}
               isDestructive={action === 'delete'}
-              onPress={() => onAction(action, summary)}
+              onPress={() => runAction(action, summary)}
             />
           ))}
         </View>

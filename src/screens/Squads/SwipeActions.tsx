@@ -15,6 +15,7 @@ import {
   Text,
   useTheme,
 } from '../../design-system';
+import { useTapGuard } from '../shared/useTapGuard';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 
 interface SwipeActionsProps {
@@ -30,11 +31,11 @@ export function SwipeActions({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  function runAction(action: SquadAction): void {
+  const runAction = useTapGuard((action: SquadAction) => {
     setIsOpen(false);
     swipeableRef.current?.close();
     onAction(action);
-  }
+  });
 
   function renderActions(progress: SharedValue<number>): ReactElement {
     return <ActionButtons progress={progress} isOpen={isOpen} onAction={runAction} />;

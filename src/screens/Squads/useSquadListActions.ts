@@ -17,7 +17,7 @@ interface SquadListActions {
   closeOverlay: () => void;
   openNewSquadSheet: () => void;
   runSquadAction: SquadActionHandler;
-  createSquad: (name: string, formationId: string) => void;
+  createSquad: (name: string, formationId: string, onCreated: () => void) => void;
   /** Deletes the squad that the confirmation dialog names. */
   deleteSquad: () => void;
 }
@@ -66,13 +66,14 @@ export function useSquadListActions(): SquadListActions {
     }
   }
 
-  function createSquad(name: string, formationId: string): void {
+  function createSquad(name: string, formationId: string, onCreated: () => void): void {
     setOverlay(null);
     const squadId = squadsStore.getState().addSquad({ name, formationId, language });
     if (squadId === null) {
       // Pro lapsed while the sheet was open.
-      openPaywall('squadLimit', () => createSquad(name, formationId));
+      openPaywall('squadLimit', () => createSquad(name, formationId, onCreated));
     } else {
+      onCreated();
       navigation.navigate('SquadEditor', { squadId });
     }
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../design-system';
 import { useAppNavigation } from './navigation';
+import { useTapGuard } from './useTapGuard';
 
 /** Asks before the screen is left while hasChanges is true. To leave after a save, render it false first. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
@@ -13,12 +14,12 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
-  function discardChanges(): void {
+  const discardChanges = useTapGuard(() => {
     setBlockedAction(null);
     if (blockedAction) {
       navigation.dispatch(blockedAction);
     }
-  }
+  });
 
   return (
     <Dialog

@@ -4,6 +4,7 @@ import { findMember, findSlotIndex, getSlotRole } from '../../engine/squad/selec
 import type { PlayerDestination } from '../../types/navigation';
 import type { Player, Position } from '../../types/player';
 import type { Squad } from '../../types/squad';
+import { findMemberOrCopy } from './findMemberOrCopy';
 
 /** The position of the destination's slot, or of the substitute being replaced. */
 export function findDestinationPosition(
@@ -33,8 +34,9 @@ export function addPlayerToDestination(
   if (destination.kind === 'slot') {
     return addPlayerToSlot(squad, player, destination.slotIndex);
   }
-  if (destination.kind === 'replace' && findMember(squad, destination.playerId)) {
-    return replaceMember(squad, destination.playerId, player);
-  }
-  return addPlayerToBench(squad, player);
+  const replacedMember =
+    destination.kind === 'replace' && findMemberOrCopy(squad, destination.playerId);
+  return replacedMember
+    ? replaceMember(squad, replacedMember.player.id, player)
+    : addPlayerToBench(squad, player);
 }

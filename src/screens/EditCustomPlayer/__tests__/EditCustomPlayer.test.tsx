@@ -4,7 +4,7 @@ import { buildMember, buildPlayer, buildSquad } from '../../../../test/builders'
 import { openBenchPicker, typeText } from '../../../../test/pickerActions';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { getMembers } from '../../../engine/squad/selectors';
-import { SQUAD_PAGE_SIZE } from '../../../store/squadsStore';
+import { PRELOADED_SQUAD_COUNT } from '../../../store/squadsStore';
 
 const PLAYER = buildPlayer({ source: 'custom', name: 'Sam Custom', kitNumber: 7 });
 const SQUADS = [
@@ -43,7 +43,7 @@ it('gives a new number only to the memberships that carried the old one', async 
 });
 
 it('gives a new number to squads beyond the first page of the list', async () => {
-  const otherSquads = Array.from({ length: SQUAD_PAGE_SIZE * 4 }, (_, index) =>
+  const otherSquads = Array.from({ length: PRELOADED_SQUAD_COUNT * 4 }, (_, index) =>
     buildSquad({ id: `other-${index}`, name: `Other ${index}`, bench: [PLAYER] }),
   );
   const { loadMembers } = await openForm([SQUADS[0], ...otherSquads]);

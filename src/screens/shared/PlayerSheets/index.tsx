@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { findMember } from '../../../engine/squad/selectors';
 import type { Squad } from '../../../types/squad';
+import { findMemberOrCopy } from '../findMemberOrCopy';
 import { BackupSheet } from './BackupSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { KitNumberSheet } from './KitNumberSheet';
@@ -19,7 +19,8 @@ export function PlayerSheets({ squad, controller }: PlayerSheetsProps): ReactEle
   const { openSheet } = controller;
 
   function getSheetProps(type: OpenSheet['type']): PlayerSheetProps {
-    const member = openSheet?.type === type ? findMember(squad, openSheet.playerId) : undefined;
+    const member =
+      openSheet?.type === type ? findMemberOrCopy(squad, openSheet.playerId) : undefined;
     return { squad, member, controller };
   }
 
