@@ -1,0 +1,180 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Player } from '../../src/types/player';
+import { buildRule, buildSquad } from '../builders';
+import { getImageTexts, navigateToComposer } from '../composerActions';
+import { dragPlayer, openEditor, pressSlot, touchPlayer } from '../editorActions';
+import { openBenchPicker, openClubPreview, typeText } from '../pickerActions';
+import { flushPendingWork, pressControl } from '../renderApp';
+import { getRealSnapshot } from '../seedDatabase';
+import { createSyntheticSnapshot } from '../syntheticSnapshot';
+import { renderAppWithFaults } from './storageFaults';
+
+const [REMOVED, RENAMED, UNUSED] = getRealSnapshot().players.map((player): Player => ({
+  ...player,
+  source: 'db',
+  clubName: null,
+  originalPlayerId: null,
+}));
+const COPY_ID = `copy:${REMOVED.id}`;
+const NEW_NAME = 'Renamed';
+const SQUAD = buildSquad({ starters: [REMOVED, RENAMED], foreignRule: buildRule() });
+
+/** Of the installed players it keeps only RENAMED, under NEW_NAME. */
+function buildNextSnapshot() {
+  const snapshot = createSyntheticSnapshot(25, 1);
+  const { players } = snapshot;
+  const renamed = { ...players[24], id: RENAMED.id, name: NEW_NAME, shortName: NEW_NAME };
+  return { ...snapshot, players: [...players.slice(0, 24), renamed] };
+}
+
+/** Starts a refresh that waits at the calls that match pattern, and returns to the Squads list. */
+async function startRefresh(pattern = /^downloadText/) {
+  const app = await renderAppWithFaults({ squads: [SQUAD], isPro: true });
+  const snapshot = buildNextSnapshot();
+  app.fakes.backend.snapshot = snapshot;
+  const suspension = app.faults.suspendCalls(pattern);
+  await pressControl('Settings');
+  await pressControl('Refresh');
+  await pressControl('Back');
+
+  async function finishRefresh() {
+    await suspension.resume();
+    const sql = 'SELECT 1 FROM db_meta WHERE version = ?';
+    while (!(await app.services.sqlDatabase.selectRows(sql, [snapshot.dbMeta.version])).length) {
+      await flushPendingWork();
+    }
+    await flushPendingWork();
+  }
+  return { ...app, finishRefresh, loadSquad: async () => (await app.loadStoredSquads())[0] };
+}
+
+describe('a refresh that finishes', () => {
+  it('updates the open editor', async () => {
+    const { finishRefresh } = await startRefresh();
+    await openEditor(SQUAD.name);
+
+    await finishRefresh();
+
+    expect(screen.getByTestId('slot-LB')).toHaveAccessibleName(new RegExp(NEW_NAME));
+  });
+
+  it('updates the open composer', async () => {
+    const { finishRefresh } = await startRefresh();
+    await navigateToComposer(SQUAD.name);
+
+    await finishRefresh();
+
+    expect(getImageTexts()).toContain(NEW_NAME);
+  });
+
+  it('updates the open picker', async () => {
+    const { finishRefresh } = await startRefresh();
+    await openBenchPicker(SQUAD.name);
+    await typeText('Name, club or nation', UNUSED.name);
+
+    await finishRefresh();
+
+    expect(screen.getByText(/No player found/i)).toBeOnTheScreen();
+  });
+
+  it('says that the previewed club is gone', async () => {
+    const { finishRefresh } = await startRefresh();
+    await openClubPreview(SQUAD.name, 'Galatasaray');
+
+    await finishRefresh();
+
+    expect(screen.getByText(/No longer available/i)).toBeOnTheScreen();
+  });
+
+  it('keeps the sheet of a removed player open for their copy', async () => {
+    const { finishRefresh, loadSquad } = await startRefresh();
+    await openEditor(SQUAD.name);
+    await pressSlot('GK');
+
+    await finishRefresh();
+    await pressControl('Injured', 'radio');
+
+    expect((await loadSquad()).membersById[COPY_ID].status).toBe('injured');
+  });
+
+  it("during a removed player's drag allows the next drag", async () => {
+    const { finishRefresh, loadSquad } = await startRefresh();
+    await openEditor(SQUAD.name);
+    const finger = await touchPlayer(REMOVED.id);
+    await finger.moveTo('bench');
+
+    await finishRefresh();
+    await dragPlayer(RENAMED.id, 'bench');
+
+    expect((await loadSquad()).benchPlayerIds).toEqual([RENAMED.id]);
+  });
+
+  it('lets the open picker replace the copy of a removed player', async () => {
+    const { finishRefresh, loadSquad } = await startRefresh();
+    await openEditor(SQUAD.name);
+    await pressSlot('GK');
+    await pressControl('Replace');
+
+    await finishRefresh();
+    const [newcomer] = buildNextSnapshot().players;
+    await pressControl(new RegExp(`^${newcomer.name},`));
+
+    expect((await loadSquad()).slots[0].playerId).toBe(newcomer.id);
+  });
+});
+
+describe.each([
+  ['the download', /^downloadText/],
+  ['the activation', /'rebuild'/],
+])('during %s', (_, pattern) => {
+  it('a swap with a player who is being removed is stored', async () => {
+    const { finishRefresh, loadSquad } = await startRefresh(pattern);
+    await openEditor(SQUAD.name);
+
+    await dragPlayer(REMOVED.id, 'LB');
+    await finishRefresh();
+
+    const { slots } = await loadSquad();
+    expect([slots[0].playerId, slots[1].playerId]).toEqual([RENAMED.id, COPY_ID]);
+  });
+
+  it('a picked player who is being removed is stored as a copy', async () => {
+    const { finishRefresh, loadSquad } = await startRefresh(pattern);
+    await openBenchPicker(SQUAD.name);
+
+    await pressControl(new RegExp(`^${UNUSED.name},`));
+    await finishRefresh();
+
+    expect((await loadSquad()).benchPlayerIds).toEqual([`copy:${UNUSED.id}`]);
+  });
+});
+
+describe('when the open squads cannot be reloaded after the activation', () => {
+  async function failReload() {
+    const app = await startRefresh();
+    await openEditor(SQUAD.name);
+    const finished = app.finishRefresh();
+    const stopFailing = app.faults.failCalls(/^selectRows .*players\.id IN/s);
+    await finished;
+    stopFailing();
+  }
+
+  it('shows the new players after a retry', async () => {
+    await failReload();
+
+    await pressControl('Try again');
+    await flushPendingWork();
+
+    expect(screen.getByTestId('slot-LB')).toHaveAccessibleName(new RegExp(NEW_NAME));
+  });
+
+  it('does not report the refresh as failed', async () => {
+    await failReload();
+
+    await pressControl('Back');
+    await pressControl('Settings');
+
+    expect(screen.queryByText('Database not refreshed')).toBeNull();
+  });
+});

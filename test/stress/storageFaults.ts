@@ -1,0 +1,133 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { AppServices } from '../../src/services/appServices';
+import { flushPendingWork, pressControl, renderApp, type RenderOptions } from '../renderApp';
+
+/** Photo clean-up, the entitlement cache and the reload of members: none can fail a user's action. */
+const BACKGROUND_CALL_PATTERN =
+  /^(listPhotoFileNames|deletePhoto|setItem entitlement)|SELECT photo_file_name|players\.id IN/;
+
+const METHOD_NAMES_BY_SERVICE = {
+  sqlDatabase: ['selectRows', 'executeBatch'],
+  keyValueStorage: ['getItem', 'setItem'],
+  fileStorage: ['downloadText', 'getFreeBytes', 'importPhoto', 'listPhotoFileNames', 'deletePhoto'],
+};
+
+type Interceptor = (signature: string) => void | Promise<void>;
+
+/** The method's name and its SQL, key or URI. */
+function getSignature(methodName: string, argument: unknown = '') {
+  const subject = Array.isArray(argument) ? argument.map(({ sql }) => sql).join(';') : argument;
+  return `${methodName} ${subject}`;
+}
+
+/** Awaits interceptor before every storage call, so that it can fail or delay the call. */
+function interceptStorage(services: AppServices, interceptor: Interceptor) {
+  for (const [serviceName, methodNames] of Object.entries(METHOD_NAMES_BY_SERVICE)) {
+    const service = { ...services[serviceName] };
+    for (const methodName of methodNames) {
+      const method = service[methodName];
+      service[methodName] = async (...parameters: unknown[]) => {
+        await interceptor(getSignature(methodName, parameters[0]));
+        return method(...parameters);
+      };
+    }
+    services[serviceName] = service;
+  }
+}
+
+export function createStorageFaults() {
+  let interceptor: Interceptor = () => undefined;
+
+  /** Fails the calls that match pattern until the returned function is called. */
+  function failCalls(pattern: RegExp) {
+    interceptor = (signature) => {
+      if (pattern.test(signature)) {
+        throw new Error(`Injected failure of ${signature}`);
+      }
+    };
+    return () => void (interceptor = () => undefined);
+  }
+
+  /** Keeps the calls that match pattern pending until resume() or fail(). */
+  function suspendCalls(pattern: RegExp) {
+    let settle: (error?: Error) => void;
+    const settled = new Promise<void>((resolve, reject) => {
+      settle = (error) => (error ? reject(error) : resolve());
+    });
+    interceptor = (signature) => (pattern.test(signature) ? settled : undefined);
+
+    async function finish(error?: Error) {
+      interceptor = () => undefined;
+      await act(async () => settle(error));
+      await flushPendingWork();
+    }
+    return { resume: () => finish(), fail: () => finish(new Error('Injected failure')) };
+  }
+
+  /**
+   * Runs start, then retry, each time failing the first call that has not failed yet, until an
+   * attempt has none left. Each failure must show explanation.
+   */
+  async function failEachCallInTurn({
+    start,
+    explanation,
+    retry = () => pressControl('Try again'),
+    isFinished = () => true,
+    cleanUpPattern,
+  }: {
+    start: () => Promise<unknown>;
+    explanation: string | RegExp;
+    retry?: () => Promise<unknown>;
+    /** For work that takes several turns of the event loop. */
+    isFinished?: () => boolean;
+    /** Further calls that need no explanation in this action. */
+    cleanUpPattern?: RegExp;
+  }) {
+    const failedSignatures = new Set<string>();
+    let hasAttemptFailed = false;
+    interceptor = (signature) => {
+      const isBackgroundCall =
+        BACKGROUND_CALL_PATTERN.test(signature) || cleanUpPattern?.test(signature);
+      if (!failedSignatures.has(signature) && (isBackgroundCall || !hasAttemptFailed)) {
+        failedSignatures.add(signature);
+        hasAttemptFailed ||= !isBackgroundCall;
+        throw new Error(`Injected failure of ${signature}`);
+      }
+    };
+
+    for (let attempt = start; ; attempt = retry) {
+      hasAttemptFailed = false;
+      await attempt();
+      do {
+        await flushPendingWork();
+      } while (!isFinished());
+      if (!hasAttemptFailed) {
+        break;
+      }
+      expect(await screen.findByText(explanation)).toBeOnTheScreen();
+    }
+    interceptor = () => undefined;
+    expect(failedSignatures.size).toBeGreaterThan(0);
+  }
+
+  return {
+    install: (services: AppServices) =>
+      interceptStorage(services, (signature) => interceptor(signature)),
+    failCalls,
+    suspendCalls,
+    failEachCallInTurn,
+  };
+}
+
+/** Like renderApp, on storage whose calls `faults` can fail or suspend. */
+export async function renderAppWithFaults(
+  options: Omit<RenderOptions, 'beforeLaunch'> = {},
+  faults = createStorageFaults(),
+) {
+  const app = await renderApp({
+    ...options,
+    beforeLaunch: ({ services }) => faults.install(services),
+  });
+  return { ...app, faults };
+}

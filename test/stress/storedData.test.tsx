@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import turkish from '../../src/i18n/locales/tr.json';
+import { ENTITLEMENT_KEY } from '../../src/store/proStore';
+import { SETTINGS_KEY } from '../../src/store/settingsStore';
+import { createTestDatabase } from '../createTestDatabase';
+import { layOutEditor, pressSlot } from '../editorActions';
+import releasedValues from '../fixtures/key-values-v1.json';
+import { pressControl, renderApp } from '../renderApp';
+
+const SQUAD_NAME = `الزعيم's "XI" 🏆`;
+const AD_TEXT = 'Advertisement';
+
+/** The store is unreachable, so only the stored entitlement can grant Pro. */
+function launchOnFixtures(changedValues: Record<string, string> = {}) {
+  return renderApp({
+    hasDatabase: false,
+    async beforeLaunch({ services, fakes }) {
+      const bytes = readFileSync('test/fixtures/database-v1.sqlite');
+      services.sqlDatabase = (await createTestDatabase(bytes)).sqlDatabase;
+      Object.entries({ ...releasedValues, ...changedValues }).forEach(([key, value]) =>
+        fakes.storedValues.set(key, value),
+      );
+      fakes.photoUrisByFileName.set('photo-1.jpg', 'file:///tmp/picked.jpg');
+      fakes.billing.switches.setState({ isReachable: false });
+    },
+  });
+}
+
+describe('a launch on the data of version 1', () => {
+  it('shows a stored player in the stored language, units and currency', async () => {
+    await launchOnFixtures();
+    await pressControl(SQUAD_NAME);
+    await layOutEditor();
+
+    await pressSlot('LB');
+
+    expect(await screen.findByText(turkish.editor.member.replace)).toBeOnTheScreen();
+    expect(screen.getByText(/5′10″/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/₺/)).not.toHaveLength(0);
+  });
+
+  it('applies the appearance', async () => {
+    const { services } = await launchOnFixtures();
+
+    expect(services.applyAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
+  it('keeps Pro', async () => {
+    await launchOnFixtures();
+
+    expect(screen.queryByText(AD_TEXT)).toBeNull();
+  });
+
+  it('keeps the badge photo', async () => {
+    const { fakes } = await launchOnFixtures();
+
+    expect([...fakes.photoUrisByFileName.keys()]).toEqual(['photo-1.jpg']);
+  });
+
+  it('continues the export count', async () => {
+    const { fakes } = await launchOnFixtures({ [ENTITLEMENT_KEY]: 'null', [SETTINGS_KEY]: '{}' });
+    await pressControl('New squad');
+    await pressControl('Create squad');
+    await pressControl('Share');
+
+    await pressControl('Save to Photos');
+
+    await waitFor(() => expect(fakes.storedValues.get('exportCount')).toBe('3'));
+  });
+});
+
+describe('the squads open after the corruption of', () => {
+  it.each(['locale', 'units', 'currency', 'appearance'])('the setting %s', async (name) => {
+    const settings = { ...JSON.parse(releasedValues.settings), [name]: '__proto__' };
+
+    await launchOnFixtures({ [SETTINGS_KEY]: JSON.stringify(settings) });
+
+    expect(screen.getByRole('button', { name: SQUAD_NAME })).toBeOnTheScreen();
+  });
+
+  it.each(Object.entries(releasedValues))('the value %s', async (key, value) => {
+    await launchOnFixtures({ [key]: `${value.slice(0, 20)}\u0000` });
+
+    expect(screen.getByRole('button', { name: SQUAD_NAME })).toBeOnTheScreen();
+  });
+});

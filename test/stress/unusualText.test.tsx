@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { getMembers } from '../../src/engine/squad/selectors';
+import { getImageTexts, navigateToComposer } from '../composerActions';
+import { openBenchPicker, typeText } from '../pickerActions';
+import { pressControl, renderApp } from '../renderApp';
+import {
+  openBadgeEditor,
+  openNewPlayerForm,
+  openSquadAction,
+  SQUAD,
+  typeImageText,
+} from './stressActions';
+
+const MIXED_TEXT = `🦁 علي "O'Neil" %;--`;
+const TEMPLATE_TEXT = '{{name}} $t(x) $& <b>';
+const LONG_TEXT = '🦁علي x'.repeat(2000);
+const SEARCH_TEXTS = [MIXED_TEXT, TEMPLATE_TEXT, 'a\nb', '\\ ( [ \u0000', LONG_TEXT];
+
+describe.each([
+  ['emoji, Arabic and quotes', MIXED_TEXT, MIXED_TEXT],
+  ['template syntax', TEMPLATE_TEXT, TEMPLATE_TEXT],
+  ['a pasted line break', 'Derby\r\nday', 'Derby day'],
+])('text with %s', (_, text, expectedText) => {
+  it('names a squad and its duplicate', async () => {
+    const app = await renderApp({ squads: [SQUAD] });
+    await openSquadAction('Rename');
+    await typeText('Squad name', text);
+    await pressControl('Save');
+
+    await pressControl(`Options for ${expectedText}`);
+    await pressControl('Duplicate');
+
+    const names = (await app.loadStoredSquads()).map(({ name }) => name);
+    expect(names).toEqual([expectedText, `${expectedText} copy`]);
+  });
+
+  it('names a custom player', async () => {
+    const app = await renderApp({ squads: [SQUAD] });
+    await openNewPlayerForm();
+    await typeText('Name', text);
+    await typeText('Short name', text.slice(0, 10));
+
+    await pressControl('Save');
+
+    const [squad] = await app.loadStoredSquads();
+    expect(getMembers(squad).map(({ player }) => player.name)).toContain(expectedText);
+  });
+
+  it('titles an image', async () => {
+    await renderApp({ squads: [SQUAD] });
+    await navigateToComposer(SQUAD.name);
+
+    await typeImageText('Subtitle', text);
+
+    expect(getImageTexts().map((imageText) => imageText.toLowerCase())).toContain(
+      expectedText.toLowerCase(),
+    );
+  });
+});
+
+it.each(['🦁⚽🔥', 'علي', `"'%`])('stores the initials %s', async (initials) => {
+  const app = await renderApp({ squads: [SQUAD] });
+  await openBadgeEditor();
+  await typeText('Initials', initials);
+
+  await pressControl('Save badge');
+
+  expect((await app.loadStoredSquads())[0].badge.initials).toBe(initials);
+});
+
+it.each([
+  ['Name', LONG_TEXT, /^Too long/],
+  ['Number', MIXED_TEXT, 'Use 0 to 99.'],
+])("explains unusable text in a player's %s", async (label, text, expectedError) => {
+  await renderApp({ squads: [SQUAD] });
+  await openNewPlayerForm();
+  await typeText(label, text);
+
+  await pressControl('Save');
+
+  expect(await screen.findAllByText(expectedError)).not.toHaveLength(0);
+});
+
+it('shortens a very long image title without splitting an emoji', async () => {
+  const app = await renderApp({ squads: [SQUAD] });
+  await navigateToComposer(SQUAD.name);
+
+  await typeImageText('Title', '🦁'.repeat(5000));
+  await pressControl('Back');
+
+  expect((await app.loadStoredSquads())[0].imagePrefs.squad.title).toMatch(/^🦁{1,100}$/u);
+});
+
+it.each([
+  ['Name, club or nation', /No player found/i, () => openBenchPicker(SQUAD.name)],
+  ['Search all clubs', /No club found/i, () => pressControls(SQUAD.name, 'Auto-fill')],
+  ['Search nations', /No nation found/i, () => pressControls(SQUAD.name, 'Badge', /^Flag/)],
+  ['Search currencies', /No currency found/i, () => pressControls('Settings', /^Currency/)],
+])('"%s" treats any input as text', async (label, expectedText, openSearch) => {
+  await renderApp({ squads: [SQUAD] });
+  await openSearch();
+
+  for (const text of SEARCH_TEXTS) {
+    await typeText(label, `${text} qqq`);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  }
+});
+
+async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
