@@ -1,5 +1,11 @@
 import { BASE_CURRENCY_CODE } from '../data/currencies';
+import {
+  getTextDirection,
+  isolateLeftToRight,
+  RIGHT_TO_LEFT_MARK,
+} from '../engine/formatting/bidi';
 import { parseCalendarDate } from '../engine/formatting/calendarDate';
+import { formatDifference } from '../engine/formatting/difference';
 import { formatImperialHeight } from '../engine/formatting/height';
 import { formatCompactMoney } from '../engine/formatting/money';
 import { formatNumber } from '../engine/formatting/number';
@@ -30,6 +36,11 @@ export interface Formatters {
   formatInteger: (value: number) => string;
   /** Always shows one fraction digit. */
   formatDecimal: (value: number) => string;
+  /** Signed, or null when difference is unknown or is shown as zero. */
+  formatDifference: (
+    difference: number | null,
+    formatValue: (value: number) => string,
+  ) => string | null;
   formatPercent: (fraction: number) => string;
   formatFileSize: (byteCount: number) => string;
   getNationName: (code: NationCode) => string;
@@ -50,6 +61,9 @@ export function createFormatters({
     currencyCode: BASE_CURRENCY_CODE,
     unitsPerEuro: 1,
   };
+  const direction = getTextDirection(language);
+  // Without the mark, a height that follows a Latin club name would show its unit first.
+  const heightPrefix = direction === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
   const formatInteger = (value: number): string => formatNumber(value, 0, numberSymbols);
   const formatDecimal = (value: number): string => formatNumber(value, 1, numberSymbols);
   const getCurrencySymbol = (code: string): string => currencies[code]?.symbol ?? code;
@@ -64,8 +78,8 @@ export function createFormatters({
       ),
     formatHeight: (heightCm) =>
       units === 'imperial'
-        ? formatImperialHeight(heightCm)
-        : patterns.centimeter.replace('#', formatInteger(heightCm)),
+        ? isolateLeftToRight(formatImperialHeight(heightCm), direction)
+        : heightPrefix + patterns.centimeter.replace('#', formatInteger(heightCm)),
     formatDate: (calendarDate) => {
       const { year, month, day } = parseCalendarDate(calendarDate);
       const pattern = datePatterns[month - 1] ?? calendarDate;
@@ -73,6 +87,8 @@ export function createFormatters({
     },
     formatInteger,
     formatDecimal,
+    formatDifference: (difference, formatValue) =>
+      formatDifference(difference, formatValue, direction),
     formatPercent: (fraction) => patterns.percent.replace('#', formatInteger(fraction * 100)),
     formatFileSize: (byteCount) => {
       const kilobyteCount = Math.ceil(byteCount / BYTES_PER_KILOBYTE);

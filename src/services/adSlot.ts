@@ -11,5 +11,5 @@ export interface AdSlot {
   /** Stays mounted above the navigator and presents the interstitial. */
   InterstitialHost: ComponentType<AdProps>;
   /** Resolves when the ad has closed. Rejects when it cannot be shown. */
-  showInterstitial(): Promise<void>;
+  showInterstitial: () => Promise<void>;
 }

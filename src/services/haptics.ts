@@ -1,3 +1,3 @@
 export interface Haptics {
-  playFeedback(kind: 'selection' | 'impact'): void;
+  playFeedback: (kind: 'selection' | 'impact') => void;
 }

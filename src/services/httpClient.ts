@@ -5,7 +5,7 @@ export interface TextResponse {
 
 export interface HttpClient {
   /** Resolves for every HTTP status. Rejects on a network failure or an abort. */
-  getText(url: string, signal: AbortSignal): Promise<TextResponse>;
+  getText: (url: string, signal: AbortSignal) => Promise<TextResponse>;
 }
 
 export const fetchHttpClient: HttpClient = {

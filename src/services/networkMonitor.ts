@@ -1,4 +1,4 @@
 export interface NetworkMonitor {
   /** True only when the device is known to have no connection. */
-  isOffline(): Promise<boolean>;
+  isOffline: () => Promise<boolean>;
 }

@@ -1,4 +1,4 @@
 export interface ShareSheet {
   /** Resolves when the sheet has closed, whether the image was shared or not. */
-  shareImage(uri: string): Promise<void>;
+  shareImage: (uri: string) => Promise<void>;
 }

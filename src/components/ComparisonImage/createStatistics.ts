@@ -17,21 +17,15 @@ export interface Statistic {
   isWarning?: boolean;
 }
 
-function formatDifference(
-  difference: number | null,
-  format: (value: number) => string,
-): string | null {
-  if (difference === null || format(Math.abs(difference)) === format(0)) {
-    return null;
-  }
-  return `${difference > 0 ? '+' : '−'}${format(Math.abs(difference))}`;
+interface Localization extends Pick<Formatters, 'formatDifference'> {
+  t: TFunction;
 }
 
 function createStatistic(
   label: string,
   { before, after, difference }: ValueChange,
   format: (value: number) => string,
-  t: TFunction,
+  { t, formatDifference }: Localization,
 ): Statistic {
   const differenceText = formatDifference(difference, format);
   const previousText =
@@ -47,7 +41,7 @@ function createStatistic(
 function createQuotaStatistic(
   before: QuotaSummary | null,
   after: QuotaSummary,
-  t: TFunction,
+  { t, formatDifference }: Localization,
 ): Statistic {
   const getTotal = (summary: QuotaSummary): number =>
     summary.foreignCount + summary.youngForeignCount;
@@ -74,16 +68,17 @@ function createQuotaStatistic(
 export function createStatistics(
   { averageAge, totalValue, playerCount, quota }: SquadComparison,
   showAges: boolean,
-  { formatDecimal, formatInteger, formatMoney }: Formatters,
+  { formatDecimal, formatDifference, formatInteger, formatMoney }: Formatters,
   t: TFunction,
 ): Statistic[] {
+  const localization = { t, formatDifference };
   return [
     showAges
-      ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, t)
+      ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, localization)
       : null,
-    createStatistic(t('images.comparison.totalValue'), totalValue, formatMoney, t),
-    quota.after && createQuotaStatistic(quota.before, quota.after, t),
-    createStatistic(t('images.comparison.playerCount'), playerCount, formatInteger, t),
+    createStatistic(t('images.comparison.totalValue'), totalValue, formatMoney, localization),
+    quota.after && createQuotaStatistic(quota.before, quota.after, localization),
+    createStatistic(t('images.comparison.playerCount'), playerCount, formatInteger, localization),
   ]
     .filter((statistic) => statistic !== null)
     .slice(0, STATISTIC_COUNT);

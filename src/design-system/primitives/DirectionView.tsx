@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import type { LayoutDirection } from '../themes/createTheme';
+import type { TextDirection } from '../../engine/formatting/bidi';
 
 interface DirectionViewProps extends ViewProps {
-  dir: LayoutDirection;
+  dir: TextDirection;
 }
 
 /** Sets the layout direction of its subtree without the restart that I18nManager needs. */

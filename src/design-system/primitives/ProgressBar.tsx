@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../themes/ThemeProvider';
-import { OUTLINE_WIDTH, RADII } from '../tokens/dimensions';
+import { OUTLINE_WIDTH, RADII, SPACING } from '../tokens/dimensions';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -23,7 +23,9 @@ export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement
       aria-valuenow={percent}
       style={[styles.track, { borderColor: colors.outline, backgroundColor: colors.panel }]}
     >
-      <View style={{ width: `${percent}%`, backgroundColor: colors.primary }} />
+      <View
+        style={{ width: `${percent}%`, minWidth: SPACING.sm, backgroundColor: colors.primary }}
+      />
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function Text({
       {...nativeProps}
       allowFontScaling={false}
       style={[
-        getTextStyle(theme, variant, maxScale),
+        getTextStyle(theme, variant, typeof children === 'string' ? children : '', maxScale),
         { color: theme.colors[color], textAlign: TEXT_ALIGNMENTS[align] },
         style,
       ]}

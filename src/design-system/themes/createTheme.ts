@@ -1,6 +1,6 @@
+import { getTextDirection, type TextDirection } from '../../engine/formatting/bidi';
 import type { LanguageCode } from '../../types/settings';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '../tokens/colors';
-import { BARLOW_FONTS, SYSTEM_FONTS, type ThemeFonts } from '../tokens/typography';
 
 const SYSTEM_FONT_LANGUAGES: readonly LanguageCode[] = [
   'ru',
@@ -13,8 +13,6 @@ const SYSTEM_FONT_LANGUAGES: readonly LanguageCode[] = [
   'th',
 ];
 
-export type LayoutDirection = 'ltr' | 'rtl';
-
 export interface ThemeOptions {
   colorScheme: 'light' | 'dark';
   language: LanguageCode;
@@ -24,18 +22,15 @@ export interface ThemeOptions {
 
 export interface Theme extends ThemeOptions {
   colors: ThemeColors;
-  fonts: ThemeFonts;
   usesSystemFont: boolean;
-  direction: LayoutDirection;
+  direction: TextDirection;
 }
 
 export function createTheme(options: ThemeOptions): Theme {
-  const usesSystemFont = SYSTEM_FONT_LANGUAGES.includes(options.language);
   return {
     ...options,
     colors: options.colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS,
-    fonts: usesSystemFont ? SYSTEM_FONTS : BARLOW_FONTS,
-    usesSystemFont,
-    direction: options.language === 'ar' ? 'rtl' : 'ltr',
+    usesSystemFont: SYSTEM_FONT_LANGUAGES.includes(options.language),
+    direction: getTextDirection(options.language),
   };
 }

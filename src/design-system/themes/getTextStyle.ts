@@ -1,8 +1,10 @@
 import type { TextStyle } from 'react-native';
 
+import { needsSystemFont } from '../../engine/text/estimateTextWidth';
 import {
   BARLOW_FONTS,
   MAX_TEXT_SCALE,
+  SYSTEM_FONTS,
   TEXT_VARIANTS,
   type TextVariant,
   type TextVariantSpec,
@@ -17,15 +19,16 @@ const SYSTEM_LINE_HEIGHT_RATIO = 1.45;
 export function getTextStyle(
   theme: Theme,
   variant: TextVariant,
+  text: string,
   maxScale = MAX_TEXT_SCALE,
 ): TextStyle {
   const spec: TextVariantSpec = TEXT_VARIANTS[variant];
-  const usesSystemFont = theme.usesSystemFont && !spec.isNumeric;
+  const usesSystemFont = (theme.usesSystemFont && !spec.isNumeric) || needsSystemFont(text);
   const scale = Math.min(theme.textScale, maxScale, spec.maxScale ?? maxScale);
   const fontSize =
     (usesSystemFont ? (spec.systemFontSize ?? spec.fontSize) : spec.fontSize) * scale;
   return {
-    ...(usesSystemFont ? theme.fonts : BARLOW_FONTS)[spec.font],
+    ...(usesSystemFont ? SYSTEM_FONTS : BARLOW_FONTS)[spec.font],
     fontSize,
     lineHeight: Math.ceil(
       fontSize * (usesSystemFont ? SYSTEM_LINE_HEIGHT_RATIO : BARLOW_LINE_HEIGHT_RATIO),

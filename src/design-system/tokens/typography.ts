@@ -35,7 +35,7 @@ export interface TextVariantSpec {
   /** Replaces fontSize with the system font, which is wider than Barlow Condensed. */
   systemFontSize?: number;
   isUpperCase?: boolean;
-  /** Set in Barlow in every language. */
+  /** Set in Barlow in every language, unless the text has another script. */
   isNumeric?: boolean;
   maxScale?: number;
 }
@@ -45,7 +45,7 @@ export const TEXT_VARIANTS = {
   title: { font: 'display', fontSize: 23, systemFontSize: 18, isUpperCase: true, maxScale: 1.4 },
   heading: { font: 'heading', fontSize: 19, systemFontSize: 15, isUpperCase: true, maxScale: 1.5 },
   section: { font: 'display', fontSize: 16, systemFontSize: 13, isUpperCase: true },
-  numeral: { font: 'display', fontSize: 19, isNumeric: true, maxScale: 1.5 },
+  numeral: { font: 'display', fontSize: 19, systemFontSize: 15, isNumeric: true, maxScale: 1.5 },
   numeralLarge: { font: 'display', fontSize: 36, isNumeric: true, maxScale: 1.2 },
   body: { font: 'text', fontSize: 16, systemFontSize: 15 },
   bodyBold: { font: 'textBold', fontSize: 16, systemFontSize: 15 },

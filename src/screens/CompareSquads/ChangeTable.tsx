@@ -11,9 +11,7 @@ import {
   Icon,
   SPACING,
   Text,
-  useTheme,
 } from '../../design-system';
-import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import type { SquadComparison, ValueChange } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { QuotaSummary } from '../../types/quota';
@@ -67,7 +65,7 @@ function ValueRow({
   change: { before, after, difference },
   formatValue,
 }: ValueRowProps): ReactElement {
-  const { direction } = useTheme();
+  const differenceText = useFormatters().formatDifference(difference, formatValue);
   return (
     <Row label={label}>
       <Text variant="numeral" color="textSubtle">
@@ -75,15 +73,8 @@ function ValueRow({
       </Text>
       <Icon name="forward" size={16} color="textSubtle" />
       <Text variant="numeral">{after === null ? UNKNOWN_VALUE : formatValue(after)}</Text>
-      {difference !== null && difference !== 0 && (
-        <Chip
-          tone="highlight"
-          maxScale={COMPACT_MAX_TEXT_SCALE}
-          label={isolateLeftToRight(
-            `${difference > 0 ? '+' : '−'}${formatValue(Math.abs(difference))}`,
-            direction,
-          )}
-        />
+      {differenceText !== null && (
+        <Chip tone="highlight" maxScale={COMPACT_MAX_TEXT_SCALE} label={differenceText} />
       )}
     </Row>
   );

@@ -11,7 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ModalLayer } from '../../overlays/ModalLayer';
+import { ModalLayer } from '../Overlay/ModalLayer';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
@@ -73,7 +73,7 @@ function SheetPanel({
   });
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}>
+    <View style={[styles.frame, { paddingTop: insets.top + SPACING.sm }]}>
       <Animated.View
         accessibilityViewIsModal
         style={[

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { ModalLayer } from '../../overlays/ModalLayer';
-import { useWindowInsets } from '../../overlays/overlayStore';
+import { ModalLayer } from '../Overlay/ModalLayer';
+import { useWindowInsets } from '../Overlay/overlayStore';
 import { Text } from '../../primitives/Text';
 import { SPACING } from '../../tokens/dimensions';
 import { Button } from '../Button';

@@ -31,7 +31,7 @@ export function ThemedInput({
   }, [autoFocus]);
 
   // lineHeight is left out because it shifts the text of an iOS input off center.
-  const { fontFamily, fontWeight, fontSize } = getTextStyle(theme, 'body');
+  const { fontFamily, fontWeight, fontSize } = getTextStyle(theme, 'body', inputProps.value ?? '');
   return (
     <TextInput
       autoCorrect={false}

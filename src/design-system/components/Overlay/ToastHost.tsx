@@ -3,9 +3,9 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from '../components/Banner';
-import { SPACING } from '../tokens/dimensions';
-import { DURATIONS_MS } from '../tokens/motion';
+import { Banner } from '../Banner';
+import { SPACING } from '../../tokens/dimensions';
+import { DURATIONS_MS } from '../../tokens/motion';
 import { useOverlayStore } from './overlayStore';
 
 const TOAST_DURATION_MS = 3000;

@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import type { BannerTone, LabelledAction } from '../components/Banner';
+import type { BannerTone, LabelledAction } from '../Banner';
 
 export interface ToastMessage {
   tone: BannerTone;

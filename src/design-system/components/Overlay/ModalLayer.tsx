@@ -13,9 +13,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { DirectionView } from '../primitives/DirectionView';
-import { useTheme } from '../themes/ThemeProvider';
-import { DURATIONS_MS } from '../tokens/motion';
+import { DirectionView } from '../../primitives/DirectionView';
+import { useTheme } from '../../themes/ThemeProvider';
+import { DURATIONS_MS } from '../../tokens/motion';
 import { useOverlayStore, useWindowInsets } from './overlayStore';
 import { ToastHost } from './ToastHost';
 
