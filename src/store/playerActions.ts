@@ -13,10 +13,7 @@ import type { SquadEdit, SquadsState } from './squadsStore';
 
 /** Changes to player rows, each of which also updates the squads that are in memory. */
 export interface PlayerActions {
-  /**
-   * Inserts or updates. Every squad that holds the player must be loaded, to take a new number.
-   * Rejects, changing nothing, when storage fails.
-   */
+  /** Inserts or updates. Rejects, changing nothing, when storage fails. */
   saveCustomPlayer: (player: Player) => Promise<void>;
   /** Removes the player from every squad. Rejects, changing nothing, when storage fails. */
   deleteCustomPlayer: (playerId: string) => Promise<void>;
@@ -62,13 +59,6 @@ export function createPlayerActions({
     }));
   }
 
-  function saveSquadsWithPlayer(playerId: string): void {
-    const { squadsById, saveSquad } = squadsStore.getState();
-    Object.values(squadsById)
-      .filter((squad) => findMember(squad, playerId))
-      .forEach(({ id }) => void saveSquad(id));
-  }
-
   /** A member whom no stored squad held during a refresh has no custom copy yet, and gets one. */
   async function reloadMemberPlayers(): Promise<void> {
     const members = Object.values(squadsStore.getState().squadsById).flatMap(getMembers);
@@ -91,7 +81,6 @@ export function createPlayerActions({
       writeQueue.enqueue(async () => {
         await playerRepository.saveCustomPlayer(player);
         updateLoadedSquads((squad) => applyPlayerEdit(squad, player));
-        saveSquadsWithPlayer(player.id);
         onPlayersChanged();
       }),
 

@@ -51,7 +51,7 @@ export const proScenes: Record<string, Scene> = {
     await app.open({ squads, device: { isHouseAd: true } });
     await app.page.evaluate(() => localStorage.setItem('exportCount', '2'));
     await app.tapControl(squads[0].name);
-    await app.tapControl(app.t('common.share'));
+    await app.tapControl(app.t('editor.toolbar.share'));
     await app.tapControl(app.t('composer.saveToPhotos'));
     await app.getControl(app.t('pro.promotion.action')).waitFor();
     await visitState('pro-interstitial');

@@ -201,3 +201,16 @@ it("stores a custom player's new number in their squad on a retry", async () => 
     player: { kitNumber: 10 },
   });
 });
+
+it("stores a custom player's new number and its memberships in one transaction", async () => {
+  const app = await renderAppWithFaults({ squads: [SQUAD] });
+  await openEditPlayerForm();
+  await typeText('Number', '10');
+  const executeBatch = jest.spyOn(app.services.sqlDatabase, 'executeBatch');
+
+  await pressControl('Save');
+
+  const [squad] = await app.loadStoredSquads();
+  expect(squad.membersById[CUSTOM_PLAYER.id].kitNumber).toBe(10);
+  expect(executeBatch).toHaveBeenCalledTimes(1);
+});

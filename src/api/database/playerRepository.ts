@@ -11,7 +11,7 @@ export interface PlayerRepository {
   findPlayer(id: string): Promise<Player | null>;
   /** In rank order. */
   listClubPlayers(clubId: string): Promise<Player[]>;
-  /** Inserts or updates. */
+  /** Inserts or updates. Each membership that has the player's old number takes the new one. */
   saveCustomPlayer(player: Player): Promise<void>;
   /** Also removes the player from every stored squad. Ignores the id of a database player. */
   deleteCustomPlayer(id: string): Promise<void>;
@@ -69,6 +69,11 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
         original_player_id: player.originalPlayerId,
       };
       await database.executeBatch([
+        {
+          sql: `UPDATE squad_members SET kit_number = ?
+            WHERE player_id = ? AND kit_number IS (SELECT kit_number FROM players WHERE id = ?)`,
+          parameters: [player.kitNumber, player.id, player.id],
+        },
         buildIndexRemoval(player.id),
         ...buildUpsertStatements('players', row, { search_rank: `${MIN_SEARCH_RANK} - 1` }),
         buildIndexInsertion(player.id),

@@ -17,7 +17,7 @@ export function EditCustomPlayerScreen({ route }: ScreenProps<'EditCustomPlayer'
   const playerQuery = useQuery({
     queryKey: ['editedPlayer', playerId, route.key],
     queryFn: async () => {
-      // The form names and updates the player's squads, so all of them must be in memory.
+      // The delete dialog names the player's squads, so all of them must be in memory.
       const summaries = await squadRepository.listSummariesWithPlayer(playerId);
       await squadsStore.getState().loadSquads(summaries.map(({ id }) => id));
       return playerRepository.findPlayer(playerId);

@@ -55,6 +55,6 @@ export function PlanCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, maxWidth: '100%' },
   detail: { color: PAPER },
 });

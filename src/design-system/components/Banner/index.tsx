@@ -64,7 +64,9 @@ export function Banner({
         </View>
       </View>
       {action && (
-        <TextButton label={action.label} onPress={action.onPress} color={toneStyle.accent} />
+        <View style={styles.action}>
+          <TextButton label={action.label} onPress={action.onPress} color={toneStyle.accent} />
+        </View>
       )}
       {children ? <View style={styles.content}>{children}</View> : null}
     </Card>
@@ -89,5 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  // Yoga ignores the flexBasis of a row's only flexible child, so the action is flexible too.
+  action: { flexShrink: 1 },
   content: { width: '100%', paddingBottom: SPACING.md },
 });
