@@ -15,11 +15,11 @@ import type { SlotRole } from '../src/types/formation';
 import type { Squad } from '../src/types/squad';
 import { flushPendingWork, pressControl, renderApp } from './renderApp';
 
-export const BOARD_SIZE = { width: 390, height: 600 };
+const BOARD_SIZE = { width: 390, height: 600 };
 const BENCH_LIST_TOP = BOARD_SIZE.height - BENCH_LIST_HEIGHT;
 
 /** A slot, the bench player at an index of the unscrolled bench, the bench's header, or a point. */
-export type DragDestination = SlotRole | { benchIndex: number } | 'bench' | Point;
+type DragDestination = SlotRole | { benchIndex: number } | 'bench' | Point;
 
 export function getSlotIndex(formationId: string, role: SlotRole) {
   return getFormation(formationId).slots.findIndex((slot) => slot.role === role);

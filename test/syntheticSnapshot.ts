@@ -29,7 +29,7 @@ const FAMILY_NAME_ENDINGS = splitWords(`
 const CLUB_NAME_SUFFIXES = splitWords('United City Athletic Rovers Sporting Wanderers Dynamo FC');
 const CITY_NAME_ENDINGS = splitWords('burg chester ville ona pool ham stad grad spor field');
 
-export const SYNTHETIC_NATION_CODES = splitWords(`
+const SYNTHETIC_NATION_CODES = splitWords(`
   ARG AUT BEL BRA CHE CIV CMR COL CZE DEU DNK DZA EGY ENG ESP FRA GHA GRC HRV IRL ITA JPN KOR MAR
   MEX MLI NGA NLD NOR POL PRT SAU SCO SEN SRB SWE TUR UKR URY USA WAL`);
 
@@ -49,7 +49,7 @@ const LINEUP_ROLES = [
 ] as const;
 const LINEUP_POSITIONS = splitWords('GK DF DF DF DF MF MF MF FW FW FW') as Position[];
 
-export interface Random {
+interface Random {
   getInteger: (min: number, max: number) => number;
   pickItem: <Item>(items: readonly Item[]) => Item;
 }

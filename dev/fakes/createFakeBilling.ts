@@ -14,7 +14,7 @@ export interface FakeBillingSwitches {
   delayMs: number;
 }
 
-export type FakeBilling = Billing & { switches: StoreApi<FakeBillingSwitches> };
+type FakeBilling = Billing & { switches: StoreApi<FakeBillingSwitches> };
 
 export const FREE_ENTITLEMENT: Entitlement = { isPro: false, expiresAt: null };
 export const PRO_ENTITLEMENT: Entitlement = { isPro: true, expiresAt: null };

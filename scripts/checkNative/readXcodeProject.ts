@@ -15,7 +15,7 @@ interface XcodeObject {
   buildSettings?: Partial<Record<string, string | number>>;
 }
 
-export interface XcodeProject {
+interface XcodeProject {
   /** Files of the Sources build phase, relative to the repository root. */
   sourcePaths: string[];
   /** Files of the Resources build phase, with one path for each localization. */

@@ -6,7 +6,7 @@ const DEFAULT_HOST = '127.0.0.1';
 const DEFAULT_PORT = '8080';
 const MAX_PORT = 65_535;
 
-export interface ServerConfig extends Pick<ServerOptions, 'snapshotDirectory' | 'https'> {
+interface ServerConfig extends Pick<ServerOptions, 'snapshotDirectory' | 'https'> {
   host: string;
   port: number;
 }

@@ -4,7 +4,7 @@ import type { Snapshot, SnapshotPlayer } from '../../src/types/snapshot';
 
 const VERSION_LENGTH = 12;
 
-export type SnapshotTables = Pick<Snapshot, 'competitions' | 'clubs' | 'players' | 'rates'>;
+type SnapshotTables = Pick<Snapshot, 'competitions' | 'clubs' | 'players' | 'rates'>;
 
 function compareSearchRank(first: SnapshotPlayer, second: SnapshotPlayer): number {
   return (second.marketValue ?? -1) - (first.marketValue ?? -1) || (first.id < second.id ? -1 : 1);

@@ -34,7 +34,7 @@ export const CURRENCY_CODES = [
   'VND',
   'ZAR',
 ] as const;
-export type CurrencyCode = (typeof CURRENCY_CODES)[number];
+type CurrencyCode = (typeof CURRENCY_CODES)[number];
 
 /** The currency in which market values are stored. */
 export const BASE_CURRENCY_CODE: CurrencyCode = 'EUR';

@@ -7,7 +7,7 @@ const FLAG_CODES_BY_NATION: ReadonlyMap<NationCode, string> = new Map(
 
 export const NATION_CODES: readonly NationCode[] = [...FLAG_CODES_BY_NATION.keys()];
 
-export const DEFAULT_NATION_CODE: NationCode = 'ENG';
+const DEFAULT_NATION_CODE: NationCode = 'ENG';
 
 export function isNationCode(code: string): boolean {
   return FLAG_CODES_BY_NATION.has(code);

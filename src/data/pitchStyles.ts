@@ -1,6 +1,6 @@
 import type { HexColor } from '../types/badge';
 
-export type PitchStyleId =
+type PitchStyleId =
   | 'stripes'
   | 'checks'
   | 'rings'

@@ -16,9 +16,9 @@ import type { DbMeta, ExchangeRate, SnapshotVersion } from '../types/snapshot';
 /** The part of the progress bar that the download fills. The install fills the rest. */
 const DOWNLOAD_PROGRESS_SHARE = 0.7;
 
-export type DownloadFailure = SnapshotFailure | 'installFailed';
+type DownloadFailure = SnapshotFailure | 'installFailed';
 
-export type DownloadStatus =
+type DownloadStatus =
   | { phase: 'idle' | 'updated' | 'upToDate' }
   | { phase: 'downloading'; fraction: number }
   | { phase: 'failed'; reason: DownloadFailure };

@@ -6,7 +6,7 @@ export type PlayerDestination =
 
 export type PaywallReason = 'squadLimit' | 'refresh' | 'upgrade';
 
-export type LegalDocument = 'terms' | 'privacy';
+type LegalDocument = 'terms' | 'privacy';
 
 // A type alias, because React Navigation requires an implicit index signature.
 export type RootStackParamList = {

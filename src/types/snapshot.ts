@@ -9,7 +9,7 @@ export interface Competition {
   season: string;
 }
 
-export interface LineupEntry {
+interface LineupEntry {
   slotRole: SlotRole;
   playerId: string;
 }

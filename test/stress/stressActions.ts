@@ -6,7 +6,7 @@ import { buildPlayer, buildSquad } from '../builders';
 import { openBenchPicker } from '../pickerActions';
 import { flushPendingWork, pressControl, type renderApp } from '../renderApp';
 
-export type TestApp = Awaited<ReturnType<typeof renderApp>>;
+type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
 export const CUSTOM_PLAYER = buildPlayer({ source: 'custom', name: 'Sam Custom', kitNumber: 7 });
 

@@ -15,7 +15,7 @@ export interface CsvRow {
   cellsByColumn: ReadonlyMap<string, string>;
 }
 
-export interface CsvFile {
+interface CsvFile {
   /** Null when the file or its header is unusable. */
   rows: CsvRow[] | null;
   problems: InputProblem[];

@@ -10,7 +10,7 @@ export interface Column<Value> {
 
 export type Columns<Fields> = { [Field in keyof Fields]: Column<Fields[Field]> };
 
-export interface SourceRow<Fields> extends CsvRow {
+interface SourceRow<Fields> extends CsvRow {
   fields: Fields;
 }
 

@@ -11,7 +11,7 @@ export const REQUEST_TIMEOUT_MS = 30_000;
 /** An install needs space for the staged rows, their search index and SQLite's journal. */
 const FREE_BYTES_PER_SNAPSHOT_BYTE = 3;
 
-export interface SnapshotClientDependencies {
+interface SnapshotClientDependencies {
   backendUrl: string;
   httpClient: HttpClient;
   fileStorage: Pick<FileStorage, 'downloadText' | 'getFreeBytes'>;
@@ -19,7 +19,7 @@ export interface SnapshotClientDependencies {
 }
 
 /** Network, server and content failures reject with a SnapshotError. */
-export interface SnapshotClient {
+interface SnapshotClient {
   fetchVersion(): Promise<SnapshotVersion>;
   /** Resolves with a validated snapshot. onProgress receives the downloaded fraction, 0 to 1. */
   downloadSnapshot(

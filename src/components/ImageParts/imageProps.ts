@@ -6,10 +6,7 @@ import type { CalendarDate } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import type { ImageTheme } from '../../engine/image/imageTheme';
 
-export type DisplayOptions = Pick<
-  ImagePrefs,
-  'showAges' | 'showPositions' | 'showFlags' | 'showSubs'
->;
+type DisplayOptions = Pick<ImagePrefs, 'showAges' | 'showPositions' | 'showFlags' | 'showSubs'>;
 
 /** What an image's content depends on. The title is not part of it, so typing redraws no player. */
 export interface ContentProps {

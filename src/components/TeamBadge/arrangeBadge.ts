@@ -6,7 +6,7 @@ export interface BadgeElement {
   height: number;
 }
 
-export interface BadgeArrangement {
+interface BadgeArrangement {
   band: BadgeElement | null;
   flag: BadgeElement | null;
   roundel: BadgeElement | null;

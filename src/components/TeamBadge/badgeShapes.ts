@@ -11,7 +11,7 @@ export interface ClipBox {
   bottomRightRadius: number;
 }
 
-export interface BadgeShape {
+interface BadgeShape {
   outerPath: string;
   /** The area inside the rim. */
   fieldPath: string;

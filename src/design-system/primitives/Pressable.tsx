@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface PressableProps extends Omit<NativePressableProps, 'style'> {
+interface PressableProps extends Omit<NativePressableProps, 'style'> {
   /** What a screen reader announces. */
   label: string;
   role?: Role;

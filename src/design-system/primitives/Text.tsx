@@ -10,7 +10,7 @@ import { TEXT_VARIANTS, type TextVariant } from '../tokens/typography';
 // React Native reads 'left' as the start of the layout direction.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
   align?: keyof typeof TEXT_ALIGNMENTS;

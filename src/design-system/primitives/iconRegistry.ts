@@ -4,7 +4,6 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
-import Cake from 'lucide-react-native/icons/cake';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -35,7 +34,6 @@ import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Move from 'lucide-react-native/icons/move';
-import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
@@ -53,7 +51,6 @@ import Star from 'lucide-react-native/icons/star';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import User from 'lucide-react-native/icons/user';
@@ -67,7 +64,6 @@ import X from 'lucide-react-native/icons/x';
 export const ICONS = {
   add: Plus,
   addPlayer: UserPlus,
-  ages: Cake,
   appearance: SunMoon,
   autoFill: WandSparkles,
   back: ChevronLeft,
@@ -100,7 +96,6 @@ export const ICONS = {
   noAds: Ban,
   offline: WifiOff,
   outgoing: ArrowUpRight,
-  palette: Palette,
   pending: Clock,
   photo: Image,
   pitchStyle: LandPlot,
@@ -124,7 +119,6 @@ export const ICONS = {
   shirt: Shirt,
   squads: Layers,
   subscription: CreditCard,
-  trophy: Trophy,
   undo: Undo2,
   units: Ruler,
   unlink: Unlink,

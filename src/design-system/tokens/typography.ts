@@ -9,7 +9,7 @@ export const FONT_FAMILIES = {
 } as const;
 
 export type FontRole = keyof typeof FONT_FAMILIES;
-export type ThemeFonts = Record<FontRole, TextStyle>;
+type ThemeFonts = Record<FontRole, TextStyle>;
 
 export const BARLOW_FONTS: ThemeFonts = {
   text: { fontFamily: FONT_FAMILIES.text },

@@ -3,7 +3,7 @@ import { BLACK, WHITE, getContrastRatio, pickReadableColor } from './contrast';
 
 const MIN_NUMBER_CONTRAST = 4.5;
 
-export interface KitNumberColors {
+interface KitNumberColors {
   textColor: HexColor;
   /** A plain panel behind the number, or null when the number is legible on the pattern. */
   panelColor: HexColor | null;

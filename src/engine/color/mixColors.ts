@@ -1,6 +1,6 @@
 import type { HexColor } from '../../types/badge';
 
-export type RgbChannels = readonly [red: number, green: number, blue: number];
+type RgbChannels = readonly [red: number, green: number, blue: number];
 
 export function parseHexColor(color: HexColor): RgbChannels {
   const parseChannel = (offset: number): number => parseInt(color.slice(offset, offset + 2), 16);

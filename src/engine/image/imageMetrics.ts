@@ -1,7 +1,7 @@
 import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
 
 /** Images are laid out in points on one canvas, so that no device changes their layout. */
-export const PIXELS_PER_POINT = 2;
+const PIXELS_PER_POINT = 2;
 export const CANVAS_WIDTH = IMAGE_WIDTH_PX / PIXELS_PER_POINT;
 export const CANVAS_HEIGHT = IMAGE_HEIGHT_PX / PIXELS_PER_POINT;
 export const CANVAS_MARGIN = 22;

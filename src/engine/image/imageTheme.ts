@@ -10,7 +10,7 @@ import {
 } from '../color/contrast';
 import { mixColors, parseHexColor } from '../color/mixColors';
 
-export type ThemeSource = Pick<Kit, 'primary' | 'secondary'>;
+type ThemeSource = Pick<Kit, 'primary' | 'secondary'>;
 
 /** Every text color reaches MIN_TEXT_CONTRAST anywhere on the gradient and on its stripes. */
 export interface ImageTheme {

@@ -20,7 +20,7 @@ export interface HeaderText extends FittedText {
   lineHeight: number;
 }
 
-export interface FrameLayout {
+interface FrameLayout {
   title: HeaderText | null;
   subtitle: HeaderText | null;
   badgeSize: number;

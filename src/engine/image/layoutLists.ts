@@ -18,7 +18,7 @@ const COLUMN_COUNTS = [5, 4, 3];
 /** With more entries that span columns, a list stops reading as a table. */
 const MAX_SPANNING_SHARE = 0.2;
 
-export interface ListCell {
+interface ListCell {
   entry: ImageEntry;
   columnSpan: number;
 }

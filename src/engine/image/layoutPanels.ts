@@ -27,7 +27,7 @@ export interface MarkerGrid {
   markerHeight: number;
 }
 
-export type PanelBody = MarkerGrid | (ListLayout & { kind: 'list' });
+type PanelBody = MarkerGrid | (ListLayout & { kind: 'list' });
 
 export interface PanelLayout {
   height: number;

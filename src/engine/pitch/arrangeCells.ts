@@ -7,7 +7,7 @@ export interface Cell {
   height: number;
 }
 
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   right: number;

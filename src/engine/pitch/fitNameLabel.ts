@@ -7,7 +7,7 @@ import {
 } from '../text/fitText';
 import { LABEL_RATIOS } from './markerMetrics';
 
-export interface NameLabelOptions {
+interface NameLabelOptions {
   name: string;
   detail: string | null;
   /** False when the layout has no line for the detail, which then follows the name if it fits. */

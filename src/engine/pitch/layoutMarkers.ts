@@ -4,7 +4,7 @@ import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
 import { getMarkerHeight } from './markerMetrics';
 import { createProjection } from './projection';
 
-export interface MarkerLayoutOptions {
+interface MarkerLayoutOptions {
   formation: Formation;
   pitchStyle: PitchStyle;
   width: number;

@@ -7,7 +7,7 @@ export const LABEL_RATIOS = {
   backupFontSize: 0.86,
 } as const;
 
-export interface MarkerSize {
+interface MarkerSize {
   shirtSize: number;
   fontSize: number;
   hasDetailLine?: boolean;

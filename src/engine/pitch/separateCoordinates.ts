@@ -1,4 +1,4 @@
-export interface AxisConstraints<Item> {
+interface AxisConstraints<Item> {
   getTarget: (item: Item) => number;
   /** Called for each pair whose targets differ, with the lower target first. */
   getMinDistance: (lower: Item, upper: Item) => number;

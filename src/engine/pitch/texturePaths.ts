@@ -3,7 +3,7 @@ import { createRange, drawCircle, drawPolyline, drawRectangle, getNoise } from '
 import type { Projection } from './projection';
 
 /** One path, filled with the even-odd rule, or stroked when strokeWidth is set. */
-export interface TextureLayer {
+interface TextureLayer {
   path: string;
   strokeWidth?: number;
   opacity?: number;

@@ -2,7 +2,7 @@ import { parseInteger } from '../formatting/digits';
 
 export const KIT_NUMBER_MAX = 99;
 
-export type KitNumberError = 'invalid';
+type KitNumberError = 'invalid';
 
 export function isKitNumber(value: number): boolean {
   return Number.isInteger(value) && value >= 0 && value <= KIT_NUMBER_MAX;

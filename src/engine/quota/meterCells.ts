@@ -3,7 +3,7 @@ import type { QuotaSummary } from '../../types/quota';
 /** 'youngOverflow' is a young player in unused foreign capacity. */
 export type MeterCell = 'filled' | 'youngOverflow' | 'excess' | 'empty';
 
-export interface MeterCells {
+interface MeterCells {
   foreign: MeterCell[];
   /** Null when the rule has no young capacity, which leaves a single meter. */
   youngForeign: MeterCell[] | null;

@@ -3,7 +3,7 @@ import type { Squad, SquadMember } from '../../types/squad';
 import { getCountedMembers } from '../squad/selectors';
 import { classifyMember } from './classifyMember';
 
-export type MembersByCategory = Record<QuotaCategory, SquadMember[]>;
+type MembersByCategory = Record<QuotaCategory, SquadMember[]>;
 
 /** Returns null when the squad has no rule or the rule is off. */
 export function getActiveRule(squad: Squad): ForeignRule | null {

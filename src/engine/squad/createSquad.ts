@@ -6,7 +6,7 @@ import type { Squad } from '../../types/squad';
 import { createDefaultBadge, getInitials } from './defaultBadge';
 import { parseSquadName } from './squadName';
 
-export const DEFAULT_IMAGE_PREFS: ImagePrefs = {
+const DEFAULT_IMAGE_PREFS: ImagePrefs = {
   title: null,
   subtitle: null,
   showTitle: true,

@@ -16,7 +16,7 @@ export interface HistoryStep {
 export const EMPTY_HISTORY: SquadHistory = { past: [], future: [] };
 
 /** Compares by reference, since edits keep the unchanged parts of a squad. */
-export function hasLineupChanged(previous: Lineup, next: Lineup): boolean {
+function hasLineupChanged(previous: Lineup, next: Lineup): boolean {
   return (
     previous.formationId !== next.formationId ||
     previous.slots !== next.slots ||

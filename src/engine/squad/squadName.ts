@@ -2,9 +2,9 @@ import { collapseWhitespace, countCodePoints, truncateCodePoints } from '../form
 
 export const SQUAD_NAME_MAX_LENGTH = 40;
 
-export type SquadNameError = 'required' | 'tooLong';
+type SquadNameError = 'required' | 'tooLong';
 
-export function normalizeSquadName(name: string): string {
+function normalizeSquadName(name: string): string {
   return collapseWhitespace(name);
 }
 

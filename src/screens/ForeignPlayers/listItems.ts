@@ -5,7 +5,7 @@ import type { Squad, SquadMember } from '../../types/squad';
 
 export type MemberGroup = QuotaCategory | 'uncounted';
 
-export type ListItem =
+type ListItem =
   | { type: 'header'; key: string; group: MemberGroup; memberCount: number }
   | { type: 'member'; key: string; member: SquadMember };
 

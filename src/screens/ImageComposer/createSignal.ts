@@ -1,4 +1,4 @@
-export interface Signal {
+interface Signal {
   emit: () => void;
   /** Resolves to true once emit has been called, or to false after timeoutMs. */
   wait: (timeoutMs: number) => Promise<boolean>;

@@ -11,8 +11,8 @@ import { useAppNavigation } from '../shared/navigation';
 import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
 import type { ImagePreviewHandle } from './ImagePreview';
 
-export type ExportDestination = 'photos' | 'share';
-export type ExportProblem = 'denied' | 'storageFull' | 'failed';
+type ExportDestination = 'photos' | 'share';
+type ExportProblem = 'denied' | 'storageFull' | 'failed';
 
 export interface ImageExport {
   exportImage: (destination: ExportDestination) => void;

@@ -2,7 +2,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../design-system';
 import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
 import { fitTextLines } from '../../engine/text/fitText';
 
-export interface ToolbarLayout {
+interface ToolbarLayout {
   fontSize: number;
   items: { lines: string[]; width: number }[];
 }

@@ -10,7 +10,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { BannerTone, LabelledAction } from '../Banner';
 
-export interface ToastMessage {
+interface ToastMessage {
   tone: BannerTone;
   title: string;
   action?: LabelledAction;

@@ -2,7 +2,7 @@ import { findSlotIndex, getSlot } from '../../../engine/squad/selectors';
 import type { Lineup } from '../../../types/squad';
 
 /** A substitute and a slot that they back up, or could. */
-export interface BackupLink {
+interface BackupLink {
   playerId: string;
   slotIndex: number;
   isLinked: boolean;
