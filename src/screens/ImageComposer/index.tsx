@@ -17,6 +17,7 @@ import type { Squad } from '../../types/squad';
 import { ForeignRuleSheet } from '../shared/ForeignRuleSheet';
 import type { ScreenProps } from '../shared/navigation';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { useIsKeyboardVisible } from '../shared/useIsKeyboardVisible';
 import { useSquad } from '../shared/useSquad';
 import { ComposedImage } from './ComposedImage';
 import { ExportBar } from './ExportBar';
@@ -24,7 +25,6 @@ import { ImageControls } from './ImageControls';
 import { ImagePreview, type ImagePreviewHandle } from './ImagePreview';
 import { useImageExport } from './useImageExport';
 import { useImagePrefs } from './useImagePrefs';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 function getDefaultTexts(
   kind: ImageKind,

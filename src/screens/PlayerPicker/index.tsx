@@ -11,6 +11,7 @@ import { LoadFailedState } from '../shared/LoadFailedState';
 import { MissingDatabase } from '../shared/MissingDatabase';
 import type { ScreenProps } from '../shared/navigation';
 import { addPlayerToDestination, findDestinationPosition } from '../shared/playerDestination';
+import { useIsKeyboardVisible } from '../shared/useIsKeyboardVisible';
 import { useEditSquad, useSquad } from '../shared/useSquad';
 import { AdditionNotice } from './AdditionNotice';
 import { FilterChips } from './FilterChips';
@@ -18,7 +19,6 @@ import { NoPlayersState } from './NoPlayersState';
 import { PickerHeader } from './PickerHeader';
 import { PickerList } from './PickerList';
 import type { PickerFilters, PickerSearch } from './pickerSearch';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { usePlayerSearch } from './usePlayerSearch';
 
 export function PlayerPickerScreen({

@@ -1,12 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { CURRENCY_CODES } from '../../data/currencies';
-import { EmptyState, ListRow, SearchField, SPACING } from '../../design-system';
+import { EmptyState, ListRow } from '../../design-system';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import { useFormatters } from '../../i18n/useFormatters';
-import { SearchResultList } from '../shared/SearchResultList';
+import { SearchableCodeList } from '../shared/SearchableCodeList';
 import { CodeTag } from './CodeTag';
 
 interface CurrencyListProps {
@@ -18,51 +17,35 @@ interface CurrencyListProps {
 export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): ReactElement {
   const { t } = useTranslation();
   const { getCurrencyName, getCurrencySymbol } = useFormatters();
-  const [searchText, setSearchText] = useState('');
 
-  function matchesSearch(code: string): boolean {
+  function matchesSearch(code: string, searchText: string): boolean {
     const phrase = normalizeSearchText(searchText);
     const matchesName = normalizeSearchText(`${code} ${getCurrencyName(code)}`).includes(phrase);
     // A symbol such as $ normalizes to an empty phrase, which every name would match.
     return getCurrencySymbol(code).includes(searchText.trim()) || (phrase !== '' && matchesName);
   }
 
-  const listedCodes = [...new Set([selectedCode, ...CURRENCY_CODES])].filter(matchesSearch);
+  const sortedCodes = [...new Set([selectedCode, ...CURRENCY_CODES])];
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('settings.currency.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+    <SearchableCodeList
+      searchLabel={t('settings.currency.search')}
+      findCodes={(searchText) => sortedCodes.filter((code) => matchesSearch(code, searchText))}
+      renderRow={(code) => (
+        <ListRow
+          title={getCurrencyName(code)}
+          subtitle={code}
+          leading={<CodeTag text={getCurrencySymbol(code)} />}
+          isSelected={code === selectedCode}
+          onPress={() => onSelect(code)}
         />
-      </View>
-      {listedCodes.length === 0 ? (
+      )}
+      emptyState={
         <EmptyState
           icon="currency"
           title={t('settings.currency.noResults')}
           message={t('settings.currency.noResultsMessage')}
         />
-      ) : (
-        <SearchResultList
-          searchKey={searchText}
-          data={listedCodes}
-          keyExtractor={(code) => code}
-          renderItem={({ item: code }) => (
-            <ListRow
-              title={getCurrencyName(code)}
-              subtitle={code}
-              leading={<CodeTag text={getCurrencySymbol(code)} />}
-              isSelected={code === selectedCode}
-              onPress={() => onSelect(code)}
-            />
-          )}
-        />
-      )}
-    </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-});

@@ -1,14 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { EmptyState, ListRow, SearchField, SPACING, useTheme } from '../../design-system';
+import { EmptyState, ListRow, useTheme } from '../../design-system';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import { findNationCodes, getNationName, listNationCodes } from '../../i18n/nationNames';
 import type { NationCode } from '../../types/player';
 import type { LanguageCode } from '../../types/settings';
-import { SearchResultList } from './SearchResultList';
+import { SearchableCodeList } from './SearchableCodeList';
 
 /** Names that start with the text come first, then names that contain it and aliases. */
 function searchNations(
@@ -37,48 +36,34 @@ interface NationListProps {
 export function NationList({ selectedCode, onSelect }: NationListProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useTheme();
-  const [searchText, setSearchText] = useState('');
   const [initialCode] = useState(selectedCode);
   const sortedCodes = useMemo(() => listNationCodes(language), [language]);
-  const listedCodes =
-    searchText.trim() === ''
+
+  function findCodes(searchText: string): NationCode[] {
+    return searchText.trim() === ''
       ? [...new Set([...(initialCode === null ? [] : [initialCode]), ...sortedCodes])]
       : searchNations(sortedCodes, searchText, language);
+  }
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('players.nations.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+    <SearchableCodeList
+      searchLabel={t('players.nations.search')}
+      findCodes={findCodes}
+      renderRow={(code) => (
+        <ListRow
+          title={getNationName(code, language)}
+          leading={<Flag nationCode={code} width={30} />}
+          isSelected={code === selectedCode}
+          onPress={() => onSelect(code)}
         />
-      </View>
-      {listedCodes.length === 0 ? (
+      )}
+      emptyState={
         <EmptyState
           icon="flag"
           title={t('players.nations.noResults')}
           message={t('players.nations.noResultsMessage')}
         />
-      ) : (
-        <SearchResultList
-          searchKey={searchText}
-          data={listedCodes}
-          keyExtractor={(code) => code}
-          renderItem={({ item: code }) => (
-            <ListRow
-              title={getNationName(code, language)}
-              leading={<Flag nationCode={code} width={30} />}
-              isSelected={code === selectedCode}
-              onPress={() => onSelect(code)}
-            />
-          )}
-        />
-      )}
-    </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-});

@@ -23,6 +23,9 @@ function queryImageElements(testID: string | RegExp) {
   });
 }
 
+// Keyboard keeps its visibility between tests.
+afterEach(() => act(async () => DeviceEventEmitter.emit('keyboardDidHide', {})));
+
 describe('title and subtitle', () => {
   it('draws a typed title', async () => {
     await renderComposer(squad);
