@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { joinDetails } from '../../engine/formatting/details';
 import type { SquadComparison, ValueChange } from '../../engine/squad/compareSquads';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { QuotaSummary } from '../../types/quota';
@@ -54,12 +55,10 @@ function createQuotaStatistic(
     label: t('images.comparison.foreignCount'),
     value: formatCounts(after),
     difference: formatDifference(before && getTotal(after) - getTotal(before), String),
-    note: [
+    note: joinDetails([
       hasChanged && t('images.comparison.previousValue', { value: formatCounts(before) }),
       formatVerdict(after, t),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     isWarning: after.excessCount > 0,
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
+import { joinDetails } from '../../engine/formatting/details';
 import { SECTION_GAP } from '../../engine/image/imageMetrics';
 import { LIST } from '../../engine/image/layoutLists';
 import { formatLimits } from '../../engine/quota/formatLimits';
@@ -106,7 +107,7 @@ const ForeignContent = memo(function ForeignContent({
   const domesticEntries = createEntries(members.domestic, context);
   const domesticLine = layoutDomesticLine(
     [
-      `${toUpperCase(t('common.countAs.domestic'))} · ${summary.domesticCount}`,
+      joinDetails([toUpperCase(t('common.countAs.domestic')), summary.domesticCount]),
       ...domesticEntries.map(({ name }) => name),
     ],
     formatOverflow(summary.domesticCount),

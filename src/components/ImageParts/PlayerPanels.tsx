@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
+import { joinDetails } from '../../engine/formatting/details';
 import { formatMarkerDetail } from '../../engine/image/imageEntry';
 import { BORDER_WIDTH, MIN_NAME_FONT_SIZE } from '../../engine/image/imageMetrics';
 import {
@@ -63,7 +64,7 @@ function PlayerPanel({ group, layout }: { group: PlayerGroup; layout: PanelLayou
   const benchText =
     hiddenBenchCount > 0 ? t('images.benchCount', { count: hiddenBenchCount }) : undefined;
   const isEmpty = entries.length === 0;
-  const caption = [group.caption, !isEmpty && benchText].filter(Boolean).join(' · ');
+  const caption = joinDetails([group.caption, !isEmpty && benchText]);
   return (
     <Panel color={LIGHT_COLORS.panelMuted} style={{ height }}>
       <View style={[styles.header, { backgroundColor: headerColor ?? PAPER }]}>

@@ -6,6 +6,7 @@ import { getPitchStyle } from '../../data/pitchStyles';
 import { getRoleLabel } from '../../data/roles';
 import { DirectionView } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
+import { joinDetails } from '../../engine/formatting/details';
 import { layoutMarkers } from '../../engine/pitch/layoutMarkers';
 import { getDisplayNames } from '../../engine/squad/displayNames';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
@@ -64,8 +65,7 @@ export const LineupPitch = memo(function LineupPitch({
 
   function formatDetail({ birthDate }: Player, roleLabel: string): string | null {
     const age = showAges && today && birthDate ? getAge(birthDate, today) : null;
-    const parts = [showPositions ? roleLabel : null, age].filter((part) => part !== null);
-    return parts.length > 0 ? parts.join(' · ') : null;
+    return joinDetails([showPositions && roleLabel, age]) || null;
   }
 
   return (

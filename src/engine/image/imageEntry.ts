@@ -1,5 +1,6 @@
 import type { NationCode } from '../../types/player';
 import type { MemberStatus } from '../../types/squad';
+import { joinDetails } from '../formatting/details';
 
 /** A player as an image shows them. What a toggle hides is null or left out. */
 export interface ImageEntry {
@@ -14,7 +15,7 @@ export interface ImageEntry {
 }
 
 export function formatMarkerDetail({ details }: ImageEntry): string | null {
-  return details.length > 0 ? details.join(' · ') : null;
+  return joinDetails(details) || null;
 }
 
 export function formatListDetail({ details }: ImageEntry): string {

@@ -6,6 +6,7 @@ import { PlayerRow } from '../../components/PlayerRow';
 import { StatusIcon } from '../../components/StatusIcon';
 import { Divider, Icon, INK, RADII, SPACING, Text, useTheme } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
+import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { isBirthDateMissing } from '../../engine/quota/classifyMember';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ForeignRule } from '../../types/quota';
@@ -37,20 +38,20 @@ export const MemberRow = memo(function MemberRow({
     status !== 'none' && t(`common.status.${status}`),
     isOverridden && t('quota.page.overridden'),
     isBirthDateMissing(member, rule) && t('quota.page.birthDateUnknown'),
-  ].filter(Boolean);
+  ];
   const spokenParts = [
     player.name,
     t(`common.positionName.${player.position}`),
     age !== null && t('quota.page.age', { age }),
     ...details,
-  ].filter(Boolean);
+  ];
 
   return (
     <>
       <PlayerRow
         player={player}
-        subtitle={details.join(' · ')}
-        label={spokenParts.join(', ')}
+        subtitle={joinDetails(details)}
+        label={joinSpokenDetails(spokenParts)}
         onPress={() => onPress(player.id)}
         trailing={
           <View style={styles.trailing}>

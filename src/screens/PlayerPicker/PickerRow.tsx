@@ -5,14 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { PlayerRow } from '../../components/PlayerRow';
 import { IconButton, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
+import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Player } from '../../types/player';
 import { useAppNavigation } from '../shared/navigation';
 import { useToday } from '../shared/useToday';
-
-function joinParts(parts: readonly (string | null)[], separator: string): string {
-  return parts.filter((part) => part !== null).join(separator);
-}
 
 interface PickerRowProps {
   player: Player;
@@ -54,8 +51,8 @@ export const PickerRow = memo(function PickerRow({
       <View style={styles.player}>
         <PlayerRow
           player={player}
-          subtitle={joinParts([origin, age, height], ' · ')}
-          label={joinParts(labelParts, ', ')}
+          subtitle={joinDetails([origin, age, height])}
+          label={joinSpokenDetails(labelParts)}
           isDisabled={isDisabled}
           onPress={() => onPick(player)}
           trailing={

@@ -6,6 +6,7 @@ import { TeamBadge } from '../../components/TeamBadge';
 import { getFormation } from '../../data/formations';
 import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { joinDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
@@ -36,12 +37,12 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
   const totalValue = getTotalValue(squad);
   const memberCount = getMemberCount(squad);
   const statistics = [
-    ...(averageAge === null ? [] : [t('editor.averageAge', { age: formatDecimal(averageAge) })]),
-    ...(totalValue === null ? [] : [formatMoney(totalValue)]),
+    averageAge !== null && t('editor.averageAge', { age: formatDecimal(averageAge) }),
+    totalValue !== null && formatMoney(totalValue),
   ];
   const textWithoutStatistics =
     memberCount === 0 ? t('editor.emptyHint') : t('common.playerCount', { count: memberCount });
-  const detail = statistics.length > 0 ? statistics.join(' · ') : textWithoutStatistics;
+  const detail = joinDetails(statistics) || textWithoutStatistics;
   const fontSize = DETAIL_FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE);
   const usedWidth =
     2 * (PITCH_MARGIN + GAP) + BADGE_SIZE + estimateTextWidth(detail, 'text', fontSize);

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { ListRow, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { joinDetails } from '../../engine/formatting/details';
 import { hasClubLineup } from '../../engine/squad/autoFill';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Club } from '../../types/snapshot';
@@ -35,9 +36,7 @@ export function ClubList({ squadId, clubs, searchText, header }: ClubListProps):
     const lineupText = hasClubLineup(club)
       ? isolateLeftToRight(club.formationId, direction)
       : t('autoFill.noLineup.title');
-    return searchText === undefined
-      ? lineupText
-      : `${getNationName(club.countryCode)} · ${lineupText}`;
+    return joinDetails([searchText !== undefined && getNationName(club.countryCode), lineupText]);
   }
 
   return (
