@@ -18,6 +18,7 @@ import {
   Text,
   useTheme,
 } from '../../design-system';
+import { clampNumber } from '../../engine/math/arithmetic';
 import type { HexColor } from '../../types/badge';
 import { useSvgId } from '../Graphic/useSvgId';
 
@@ -46,7 +47,7 @@ export function ColorSlider({
   const [width, setWidth] = useState(0);
   const travelWidth = Math.max(width - THUMB_WIDTH, 1);
 
-  const setValue = (nextValue: number): void => onChange(Math.min(Math.max(nextValue, 0), 1));
+  const setValue = (nextValue: number): void => onChange(clampNumber(nextValue, 0, 1));
   const moveThumb = ({ x }: { x: number }): void => setValue((x - THUMB_WIDTH / 2) / travelWidth);
   const gesture = useCompetingGestures(
     usePanGesture({

@@ -1,5 +1,5 @@
 import type { HexColor, Kit } from '../../types/badge';
-import { parseHexColor } from './mixColors';
+import { getColorDistance } from './colorDistance';
 
 const NAVY_KIT: Kit = { primary: '#2B2D72', secondary: '#4A4EA8', kitPattern: 'sleeves' };
 
@@ -12,13 +12,6 @@ const GOALKEEPER_KITS: readonly Kit[] = [
 ];
 
 export const MIN_KIT_COLOR_DISTANCE = 130;
-
-/** Euclidean distance in sRGB. Unlike a contrast ratio, it separates hues of equal luminance. */
-export function getColorDistance(firstColor: HexColor, secondColor: HexColor): number {
-  const first = parseHexColor(firstColor);
-  const second = parseHexColor(secondColor);
-  return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
-}
 
 export function getGoalkeeperKit({ primary, secondary }: Kit): Kit {
   const differsFrom = (kit: Kit, color: HexColor): boolean =>

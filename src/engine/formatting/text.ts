@@ -15,3 +15,15 @@ export function splitWords(text: string): string[] {
 export function collapseWhitespace(text: string): string {
   return splitWords(text).join(' ');
 }
+
+/** Returns null for valid text. maxLength is in code points, after collapsing whitespace. */
+export function validateRequiredText(
+  text: string,
+  maxLength: number,
+): 'required' | 'tooLong' | null {
+  const length = countCodePoints(collapseWhitespace(text));
+  if (length === 0) {
+    return 'required';
+  }
+  return length > maxLength ? 'tooLong' : null;
+}

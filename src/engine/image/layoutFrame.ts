@@ -1,6 +1,12 @@
 import { collapseWhitespace } from '../formatting/text';
 import { estimateTextWidth, needsSystemFont } from '../text/estimateTextWidth';
-import { findWidestLine, fitFontSize, type FittedText, type TextFitOptions } from '../text/fitText';
+import {
+  findNarrowestSplit,
+  findWidestLine,
+  fitFontSize,
+  type FittedText,
+  type TextFitOptions,
+} from '../text/fitText';
 import { CANVAS_HEIGHT, CONTENT_WIDTH, SECTION_GAP } from './imageMetrics';
 
 export const FRAME = {
@@ -35,14 +41,12 @@ function fitTwoLines(
 ): FittedText {
   const { text, font } = options;
   const characters = Array.from(text);
-  const getWidth = (lines: string[]): number =>
-    estimateTextWidth(findWidestLine(lines, font), font, 1);
-  const lines = characters
+  const candidates = characters
     .flatMap((character, index) => (index > 0 && canBreakBefore(character) ? index : []))
     .map((index) =>
       [characters.slice(0, index), characters.slice(index)].map((part) => part.join('').trim()),
-    )
-    .reduce((best, candidate) => (getWidth(candidate) < getWidth(best) ? candidate : best), [text]);
+    );
+  const lines = findNarrowestSplit(text, candidates, font);
   return { lines, fontSize: fitFontSize({ ...options, text: findWidestLine(lines, font) }) };
 }
 

@@ -1,7 +1,8 @@
+import { sumNumbers } from '../math/arithmetic';
 import { estimateTextWidth } from '../text/estimateTextWidth';
 import { formatListDetail, type ImageEntry } from './imageEntry';
 import { MIN_NAME_FONT_SIZE } from './imageMetrics';
-import { packRows, sumNumbers, type PackedRows } from './packRows';
+import { packRows, type PackedRows } from './packRows';
 
 export const LIST = {
   rowHeight: 18,

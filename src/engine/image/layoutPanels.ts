@@ -1,9 +1,10 @@
+import { clampNumber, sumNumbers } from '../math/arithmetic';
 import { fitNameLabel } from '../pitch/fitNameLabel';
 import { getMarkerHeight } from '../pitch/markerMetrics';
 import { formatMarkerDetail, type ImageEntry } from './imageEntry';
 import { BORDER_WIDTH, CONTENT_WIDTH, MIN_NAME_FONT_SIZE, SECTION_GAP } from './imageMetrics';
 import { layoutLists, LIST, type ListLayout } from './layoutLists';
-import { packRows, sumNumbers } from './packRows';
+import { packRows } from './packRows';
 
 export const PANEL = { headerHeight: 42, padding: 10, verticalPadding: 4 } as const;
 export const PANEL_BODY_WIDTH = CONTENT_WIDTH - 2 * (BORDER_WIDTH + PANEL.padding);
@@ -51,7 +52,7 @@ function createGrid(
   const shownOpenCount = entries.length + openCount <= maxColumnCount ? openCount : 0;
   const shirtCount = Math.max(entries.length + shownOpenCount, 1);
   const columnCount = Math.ceil(shirtCount / Math.ceil(shirtCount / maxColumnCount));
-  const fontSize = Math.min(Math.max(shirtSize * 0.28, MIN_NAME_FONT_SIZE + 1), 24);
+  const fontSize = clampNumber(shirtSize * 0.28, MIN_NAME_FONT_SIZE + 1, 24);
   const hasDetailLine = entries.some(({ details }) => details.length > 0);
   return {
     kind: 'markers',

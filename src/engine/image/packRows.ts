@@ -1,3 +1,5 @@
+import { sumNumbers } from '../math/arithmetic';
+
 export interface PackedRows<Item> {
   rows: Item[][];
   /** Items that did not fit. When above 0, the last row has room for the overflow label. */
@@ -10,10 +12,6 @@ interface PackOptions<Item> {
   /** At least 1. */
   maxRowCount: number;
   overflowLabelSize: number;
-}
-
-export function sumNumbers(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Fills rows in order. */

@@ -1,7 +1,7 @@
 import type { PitchStyle } from '../../data/pitchStyles';
 import type { Kit } from '../../types/badge';
+import { getColorDistance } from '../color/colorDistance';
 import { BLACK, WHITE, ensureContrast } from '../color/contrast';
-import { getColorDistance } from '../color/goalkeeperKit';
 import { mixColors } from '../color/mixColors';
 
 /** A primary color closer than this to white would turn gray when darkened. */

@@ -1,5 +1,6 @@
 import type { PitchStyle } from '../../data/pitchStyles';
 import type { Formation } from '../../types/formation';
+import { clampNumber } from '../math/arithmetic';
 import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
 import { getMarkerHeight } from './markerMetrics';
 import { createProjection } from './projection';
@@ -65,7 +66,7 @@ function tryLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayou
   };
   const fontSize = Math.min(
     Math.max(minFontSize * 1.08, shirtSize * FONT_TO_SHIRT_RATIO.preferred) *
-      Math.min(Math.max(textScale, 1), MAX_TEXT_SCALE),
+      clampNumber(textScale, 1, MAX_TEXT_SCALE),
     shirtSize * FONT_TO_SHIRT_RATIO.max,
   );
   const columnWidth = (bounds.right - bounds.left) / MAX_PLAYERS_ABREAST;

@@ -1,7 +1,7 @@
 import { isNationCode } from '../../data/nations';
 import type { CalendarDate, NationCode, Player, Position } from '../../types/player';
 import { isCalendarDate } from '../formatting/calendarDate';
-import { collapseWhitespace, countCodePoints } from '../formatting/text';
+import { collapseWhitespace, countCodePoints, validateRequiredText } from '../formatting/text';
 import { parseKitNumber } from './kitNumber';
 import { getDefaultShortName, SHORT_NAME_MAX_LENGTH } from './shortName';
 
@@ -23,11 +23,7 @@ export interface CustomPlayerFields {
 // Each validator returns an error code, or null for a valid value. Lengths are in code points.
 
 export function validatePlayerName(name: string): 'required' | 'tooLong' | null {
-  const length = countCodePoints(collapseWhitespace(name));
-  if (length === 0) {
-    return 'required';
-  }
-  return length > PLAYER_NAME_MAX_LENGTH ? 'tooLong' : null;
+  return validateRequiredText(name, PLAYER_NAME_MAX_LENGTH);
 }
 
 export function validateShortName(shortName: string): 'tooLong' | null {

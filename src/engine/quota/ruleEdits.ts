@@ -1,6 +1,7 @@
 import { DEFAULT_RULE_PRESET } from '../../data/rulePresets';
 import type { ForeignRule } from '../../types/quota';
 import type { Squad } from '../../types/squad';
+import { clampNumber } from '../math/arithmetic';
 import { createDefaultRule, type RuleDefaults } from './defaultRule';
 
 /** The largest foreignMax or youngForeignMax. */
@@ -9,7 +10,7 @@ export const QUOTA_MAX = 30;
 export type RuleChanges = Partial<Omit<ForeignRule, 'id'>>;
 
 function clampMaximum(value: number): number {
-  return Math.min(Math.max(Math.trunc(value), 0), QUOTA_MAX);
+  return clampNumber(Math.trunc(value), 0, QUOTA_MAX);
 }
 
 /** Keeps the maximums in range, and a threshold exactly when the rule has young capacity. */

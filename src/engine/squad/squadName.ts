@@ -1,20 +1,17 @@
-import { collapseWhitespace, countCodePoints, truncateCodePoints } from '../formatting/text';
+import {
+  collapseWhitespace,
+  countCodePoints,
+  truncateCodePoints,
+  validateRequiredText,
+} from '../formatting/text';
 
 export const SQUAD_NAME_MAX_LENGTH = 40;
 
 type SquadNameError = 'required' | 'tooLong';
 
-function normalizeSquadName(name: string): string {
-  return collapseWhitespace(name);
-}
-
 /** Returns null for a valid name. Lengths are in code points. */
 export function validateSquadName(name: string): SquadNameError | null {
-  const length = countCodePoints(normalizeSquadName(name));
-  if (length === 0) {
-    return 'required';
-  }
-  return length > SQUAD_NAME_MAX_LENGTH ? 'tooLong' : null;
+  return validateRequiredText(name, SQUAD_NAME_MAX_LENGTH);
 }
 
 /** Returns the normalized name, and throws if it is invalid. */
@@ -22,7 +19,7 @@ export function parseSquadName(name: string): string {
   if (validateSquadName(name) !== null) {
     throw new RangeError(`name must be 1-${SQUAD_NAME_MAX_LENGTH} code points, received "${name}"`);
   }
-  return normalizeSquadName(name);
+  return collapseWhitespace(name);
 }
 
 /** Shortens the original name, never the localized text that formatCopyName puts around it. */

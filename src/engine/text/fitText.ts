@@ -1,3 +1,4 @@
+import { clampNumber } from '../math/arithmetic';
 import type { FontRole } from './advanceWidths';
 import { estimateTextWidth } from './estimateTextWidth';
 
@@ -29,7 +30,7 @@ export function fitFontSize({
   if (widthPerPoint * maxFontSize <= maxWidth) {
     return maxFontSize;
   }
-  return Math.min(maxFontSize, Math.max(minFontSize, maxWidth / widthPerPoint));
+  return clampNumber(maxWidth / widthPerPoint, minFontSize, maxFontSize);
 }
 
 export function findWidestLine(lines: readonly string[], font: FontRole): string {
@@ -38,13 +39,27 @@ export function findWidestLine(lines: readonly string[], font: FontRole): string
   );
 }
 
-/** Splits after the space or hyphen that gives the narrowest result, if there is one. */
-function splitIntoLines(text: string, font: FontRole): string[] {
+/** Returns the candidate whose widest line is narrowest, or the unsplit text if none is narrower. */
+export function findNarrowestSplit(
+  text: string,
+  candidates: readonly string[][],
+  font: FontRole,
+): string[] {
   const getWidth = (lines: string[]): number =>
     estimateTextWidth(findWidestLine(lines, font), font, 1);
-  return Array.from(text.matchAll(/[ -]/g))
-    .map(({ index }) => [text.slice(0, index + 1).trim(), text.slice(index + 1).trim()])
-    .reduce((best, lines) => (getWidth(lines) < getWidth(best) ? lines : best), [text]);
+  return candidates.reduce(
+    (best, lines) => (getWidth(lines) < getWidth(best) ? lines : best),
+    [text],
+  );
+}
+
+/** Splits after the space or hyphen that gives the narrowest result, if there is one. */
+function splitIntoLines(text: string, font: FontRole): string[] {
+  const candidates = Array.from(text.matchAll(/[ -]/g)).map(({ index }) => [
+    text.slice(0, index + 1).trim(),
+    text.slice(index + 1).trim(),
+  ]);
+  return findNarrowestSplit(text, candidates, font);
 }
 
 /** Shrinks text on one line down to minFontSize, then wraps it onto two lines. */

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OptionTile, SectionHeader, SPACING, Text, useTheme } from '../../design-system';
+import { clampNumber } from '../../engine/math/arithmetic';
 
 const MIN_TILE_WIDTH = 80;
 const TILE_GAP = SPACING.sm;
@@ -27,7 +28,7 @@ export function TilePicker<Value extends string>({
   const { textScale } = useTheme();
   const widthWithGap = useWindowDimensions().width - 2 * SPACING.lg + TILE_GAP;
   const maxColumnCount = Math.floor(widthWithGap / (MIN_TILE_WIDTH * textScale + TILE_GAP));
-  const columnCount = Math.min(Math.max(maxColumnCount, 1), values.length);
+  const columnCount = clampNumber(maxColumnCount, 1, values.length);
   const width = Math.floor(widthWithGap / columnCount) - TILE_GAP;
   return (
     <View style={styles.section}>

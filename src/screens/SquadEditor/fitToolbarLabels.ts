@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE, SPACING } from '../../design-system';
+import { sumNumbers } from '../../engine/math/arithmetic';
 import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
 import { fitTextLines } from '../../engine/text/fitText';
 
@@ -20,7 +21,7 @@ function findLayout(
 ): ToolbarLayout | null {
   for (let fontSize = maxFontSize; fontSize >= minFontSize; fontSize -= FONT_SIZE_STEP) {
     const layout = measureItems(linesByItem, fontSize);
-    if (layout.items.reduce((sum, item) => sum + item.width, 0) <= toolbarWidth) {
+    if (sumNumbers(layout.items.map((item) => item.width)) <= toolbarWidth) {
       return layout;
     }
   }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { KIT_PATTERNS } from '../../../types/badge';
+import { getColorDistance } from '../colorDistance';
 import { BLACK, WHITE, ensureContrast, getContrastRatio } from '../contrast';
-import { MIN_KIT_COLOR_DISTANCE, getColorDistance, getGoalkeeperKit } from '../goalkeeperKit';
+import { MIN_KIT_COLOR_DISTANCE, getGoalkeeperKit } from '../goalkeeperKit';
 import { getKitNumberColors } from '../kitNumberColors';
 import { mixColors } from '../mixColors';
 

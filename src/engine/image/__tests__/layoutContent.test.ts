@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { FORMATIONS } from '../../../data/formations';
 import { PITCH_STYLES } from '../../../data/pitchStyles';
+import { sumNumbers } from '../../math/arithmetic';
 import { layoutMarkers } from '../../pitch/layoutMarkers';
 import type { ImageEntry } from '../imageEntry';
 import { BORDER_WIDTH, CONTENT_WIDTH, MIN_NAME_FONT_SIZE, SECTION_GAP } from '../imageMetrics';
 import { layoutBench, MIN_PITCH_HEIGHT } from '../layoutBench';
 import { estimateEntryWidth, layoutLists } from '../layoutLists';
 import { layoutPanels } from '../layoutPanels';
-import { sumNumbers } from '../packRows';
 
 const CONTENT_HEIGHT = 549;
 const PANELS_HEIGHT = 450;
