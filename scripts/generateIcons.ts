@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import which from 'which';
 
+import playwrightConfig from '../playwright.config';
 import { drawLaunchLogo, FONT_FAMILY, ICON_SVG, LAUNCH_LOGO_SIZE_PT } from './icons/artwork';
 
 interface ImageTarget {
@@ -74,9 +74,7 @@ async function generateIcons(): Promise<void> {
   const css = `body { margin: 0 } svg { display: block }
     @font-face { font-family: ${FONT_FAMILY}; src: url(data:font/ttf;base64,${fontBase64}) }`;
   const targets = [...listAndroidTargets(), ...listIosTargets()];
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
-  });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   try {
     const page = await browser.newPage();
     for (const target of targets) {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { LicenseCatalog } from '../src/screens/Licenses/licenseCatalog';
 import { readJson } from './checkNative/projectFiles';
-import { runReactNativeCli } from './checkNative/runCommand';
+import { runReactNativeCli } from './runCommand';
 
 const BUNDLE_DIRECTORY = 'build/licenses';
 const OUTPUT_PATH = 'src/screens/Licenses/licenses.generated.json';

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { DEFAULT_INPUT_DIRECTORY, DEFAULT_SNAPSHOT_DIRECTORY } from './directories';
 import { publishDirectory } from './publisher/publishDirectory';
-import { runCommand } from './runCommand';
+import { runEntryPoint } from './runEntryPoint';
 
 const USAGE = `Usage: npm run data:publish -- [--input-directory DIR] [--output-directory DIR]
 
@@ -23,4 +23,4 @@ async function publishData(): Promise<void> {
   );
 }
 
-runCommand(publishData);
+runEntryPoint(publishData);

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createServer } from './http/createServer';
 import { readServerConfig } from './http/readServerConfig';
-import { runCommand } from './runCommand';
+import { runEntryPoint } from './runEntryPoint';
 import { readCurrentVersion } from './snapshotFiles';
 
 /** The app abandons a download after 30 s, so a connection that outlasts this is stalled. */
@@ -26,7 +26,7 @@ async function startServer(): Promise<void> {
   const server = createServer({ ...options, logger: true });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => runCommand(() => stopServer(server)));
+    process.once(signal, () => runEntryPoint(() => stopServer(server)));
   }
 
   if ((await readCurrentVersion(options.snapshotDirectory)) === null) {
@@ -36,4 +36,4 @@ async function startServer(): Promise<void> {
   await server.listen({ host, port });
 }
 
-runCommand(startServer);
+runEntryPoint(startServer);

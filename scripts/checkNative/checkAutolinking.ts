@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 
+import { runReactNativeCli } from '../runCommand';
 import { readJson } from './projectFiles';
-import { runReactNativeCli } from './runCommand';
 
 interface CliConfig {
   dependencies: Partial<Record<string, { platforms: Record<'ios' | 'android', object | null> }>>;

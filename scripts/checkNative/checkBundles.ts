@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
+import { runCommand, runReactNativeCli } from '../runCommand';
 import { OUTPUT_DIRECTORY, readJson } from './projectFiles';
-import { runCommand, runReactNativeCli } from './runCommand';
 
 type Platform = 'ios' | 'android';
 

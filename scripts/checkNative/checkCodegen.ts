@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 
+import { runReactNativeCli } from '../runCommand';
 import {
   ANDROID_SOURCE_DIRECTORY,
   IOS_APP_DIRECTORY,
@@ -8,7 +9,6 @@ import {
   OUTPUT_DIRECTORY,
   readText,
 } from './projectFiles';
-import { runReactNativeCli } from './runCommand';
 
 const CODEGEN_DIRECTORY = `${OUTPUT_DIRECTORY}/codegen`;
 
