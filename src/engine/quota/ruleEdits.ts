@@ -1,8 +1,10 @@
 import { DEFAULT_RULE_PRESET } from '../../data/rulePresets';
+import type { NationCode } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
 import type { Squad } from '../../types/squad';
 import { clampNumber } from '../math/arithmetic';
 import { createDefaultRule, type RuleDefaults } from './defaultRule';
+import { findPresetForNation } from './presets';
 
 /** The largest foreignMax or youngForeignMax. */
 export const QUOTA_MAX = 30;
@@ -48,4 +50,14 @@ export function enableRule(squad: Squad, defaults: RuleDefaults): Squad {
 
 export function disableRule(squad: Squad): Squad {
   return updateRule(squad, { enabled: false });
+}
+
+/** Also takes the limits of the nation's preset, when it has one. */
+export function changeHomeNation(squad: Squad, homeNation: NationCode): Squad {
+  const preset = findPresetForNation(homeNation);
+  if (!preset) {
+    return updateRule(squad, { homeNation });
+  }
+  const { foreignMax, youngForeignMax, youngThreshold } = preset;
+  return updateRule(squad, { homeNation, foreignMax, youngForeignMax, youngThreshold });
 }

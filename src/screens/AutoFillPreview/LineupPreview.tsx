@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Screen, SPACING, Text } from '../../design-system';
-import { findPresetForNation } from '../../engine/quota/presets';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
-import { updateRule } from '../../engine/quota/ruleEdits';
+import { changeHomeNation } from '../../engine/quota/ruleEdits';
 import { autoFill } from '../../engine/squad/autoFill';
 import { getMemberCount } from '../../engine/squad/selectors';
-import type { NationCode, Player } from '../../types/player';
+import type { Player } from '../../types/player';
 import type { Club, Competition } from '../../types/snapshot';
 import type { Squad } from '../../types/squad';
 import { useSquad } from '../shared/useSquad';
@@ -16,16 +15,6 @@ import { ClubSummary } from './ClubSummary';
 import { HomeNationOffer } from './HomeNationOffer';
 import { PreviewPitch } from './PreviewPitch';
 import { useReturnToEditor } from './useReturnToEditor';
-
-/** Also takes the limits of the nation's preset, when it has one. */
-function changeHomeNation(squad: Squad, homeNation: NationCode): Squad {
-  const preset = findPresetForNation(homeNation);
-  if (!preset) {
-    return updateRule(squad, { homeNation });
-  }
-  const { foreignMax, youngForeignMax, youngThreshold } = preset;
-  return updateRule(squad, { homeNation, foreignMax, youngForeignMax, youngThreshold });
-}
 
 interface LineupPreviewProps {
   header: ReactElement;
