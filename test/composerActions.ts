@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Squad } from '../src/types/squad';
 import { pressControl, renderApp, type RenderOptions } from './renderApp';
@@ -19,4 +19,10 @@ export function getImageTexts(root = screen.getByTestId('capture-target')): stri
   return within(root)
     .queryAllByText(/./, { includeHiddenElements: true })
     .map((element) => element.children.join(''));
+}
+
+/** Title and Subtitle each label both a field and a switch. */
+export async function typeComposerText(label: string, text: string) {
+  const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);
+  await act(async () => fireEvent.changeText(field, text));
 }

@@ -26,14 +26,14 @@ export function getSlotIndex(formationId: string, role: SlotRole) {
 }
 
 /** Jest has no layout engine, so the pitch and the bench appear only after this. */
-export async function layOutEditor() {
+export async function fireBoardLayout() {
   const board = await screen.findByTestId('board');
   await act(async () => fireEvent(board, 'layout', { nativeEvent: { layout: BOARD_SIZE } }));
 }
 
 export async function openEditor(squadName: string) {
   await pressControl(squadName);
-  await layOutEditor();
+  await fireBoardLayout();
 }
 
 export async function pressSlot(role: SlotRole) {
@@ -80,21 +80,23 @@ export async function touchPlayer(playerId: string) {
   const viewTop = role ? getSlotOrigin(role).y : BENCH_LIST_TOP;
   let isActive = false;
 
-  async function send(sendEvent: () => void) {
+  async function dispatchGestureEvent(sendEvent: () => void) {
     await act(async () => sendEvent());
     await flushPendingWork();
   }
-  await send(() => gesture.begin());
+  await dispatchGestureEvent(() => gesture.begin());
 
   return {
     async moveTo(destination: DragDestination) {
       const { x, y } = getBoardPoint(destination);
       const event = { absoluteX: x, y: y - viewTop };
-      await send(() => (isActive ? gesture.update(event) : gesture.activate(event)));
+      await dispatchGestureEvent(() =>
+        isActive ? gesture.update(event) : gesture.activate(event),
+      );
       isActive = true;
     },
-    release: () => send(() => gesture.end()),
-    cancel: () => send(() => gesture.cancel()),
+    release: () => dispatchGestureEvent(() => gesture.end()),
+    cancel: () => dispatchGestureEvent(() => gesture.cancel()),
   };
 }
 

@@ -44,12 +44,12 @@ export async function renderApp({
   }
   await beforeLaunch?.({ services, fakes });
 
-  async function launch() {
+  async function launchApp() {
     render(<App services={services} />);
     await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
     await flushPendingWork();
   }
-  await launch();
+  await launchApp();
 
   return {
     services,
@@ -58,7 +58,7 @@ export async function renderApp({
     async relaunch() {
       await flushPendingWork();
       screen.unmount();
-      await launch();
+      await launchApp();
     },
     /** Every squad as SQLite holds it, oldest first. */
     async loadStoredSquads() {

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSquad } from '../builders';
-import { pressControl, renderApp } from '../renderApp';
-
-async function deleteSquad(name: string) {
-  await pressControl(`Options for ${name}`);
-  await pressControl('Delete');
-  await screen.findByRole('button', { name: 'Cancel' });
-  await pressControl('Delete');
-}
+import { renderApp } from '../renderApp';
+import { deleteSquad } from '../squadListActions';
 
 it('acceptance check 12: deleting a squad after confirmation removes it', async () => {
   const app = await renderApp({

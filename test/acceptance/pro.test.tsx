@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { FREE_ENTITLEMENT } from '../../dev/fakes/createFakeBilling';
 import { openEditor } from '../editorActions';
 import { buildNumberedSquads } from '../proFixtures';
 import { pressControl, renderApp } from '../renderApp';
+import { deleteSquad } from '../squadListActions';
 
 const SQUAD_LIMIT_REASON = 'The free plan holds 3 squads. Go Pro to add more.';
 const AD_TEXT = 'Advertisement';
@@ -22,14 +23,6 @@ async function renderLapsedApp(squadCount: number) {
   });
   await screen.findByRole('button', { name: `Plan ${squadCount}` });
   return app;
-}
-
-async function deleteSquad(name: string) {
-  await pressControl(`Options for ${name}`);
-  await pressControl('Delete');
-  await screen.findByRole('button', { name: 'Cancel' });
-  await pressControl('Delete');
-  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
 }
 
 it('acceptance check 1: a free user with 3 squads who taps New squad sees the Paywall', async () => {

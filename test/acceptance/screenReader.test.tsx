@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { layOutEditor } from '../editorActions';
+import { fireBoardLayout } from '../editorActions';
 import { pressControl, renderApp } from '../renderApp';
 
 async function runNamedAction(controlName: RegExp, actionLabel: string) {
@@ -17,7 +17,7 @@ it('does the main job through roles, labels and accessibility actions alone', as
 
   await pressControl('New squad');
   await pressControl('Create squad');
-  await layOutEditor();
+  await fireBoardLayout();
   await pressControl('Start from a real club');
   await pressControl(/^Süper Lig,/);
   await pressControl(/^Galatasaray,/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { navigateToComposer } from '../composerActions';
+import { navigateToComposer, typeComposerText } from '../composerActions';
 import { openEditor, pressSlot } from '../editorActions';
 import { typeText } from '../pickerActions';
 import { buildNumberedSquads } from '../proFixtures';
@@ -17,7 +17,6 @@ import {
   openEditPlayerForm,
   openSquadAction,
   SQUAD,
-  typeImageText,
 } from './stressActions';
 
 describe('leaving during pending work', () => {
@@ -130,7 +129,7 @@ describe('closing the app right after an edit', () => {
   it("stores an image's title without waiting for a timer", async () => {
     const app = await renderApp({ squads: [SQUAD] });
     await navigateToComposer(SQUAD.name);
-    await typeImageText('Title', 'Derby day');
+    await typeComposerText('Title', 'Derby day');
 
     await changeAppState('background');
 

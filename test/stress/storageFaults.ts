@@ -57,12 +57,12 @@ export function createStorageFaults() {
     });
     interceptor = (signature) => (pattern.test(signature) ? settled : undefined);
 
-    async function finish(error?: Error) {
+    async function settleCalls(error?: Error) {
       interceptor = () => undefined;
       await act(async () => settle(error));
       await flushPendingWork();
     }
-    return { resume: () => finish(), fail: () => finish(new Error('Injected failure')) };
+    return { resume: () => settleCalls(), fail: () => settleCalls(new Error('Injected failure')) };
   }
 
   /**

@@ -6,7 +6,7 @@ import turkish from '../../src/i18n/locales/tr.json';
 import { ENTITLEMENT_KEY } from '../../src/store/proStore';
 import { SETTINGS_KEY } from '../../src/store/settingsStore';
 import { createTestDatabase } from '../createTestDatabase';
-import { layOutEditor, pressSlot } from '../editorActions';
+import { fireBoardLayout, pressSlot } from '../editorActions';
 import releasedValues from '../fixtures/key-values-v1.json';
 import { pressControl, renderApp } from '../renderApp';
 
@@ -33,7 +33,7 @@ describe('a launch on the data of version 1', () => {
   it('shows a stored player in the stored language, units and currency', async () => {
     await launchOnFixtures();
     await pressControl(SQUAD_NAME);
-    await layOutEditor();
+    await fireBoardLayout();
 
     await pressSlot('LB');
 

@@ -23,12 +23,6 @@ export async function openDeleteDialog() {
   await screen.findByRole('button', { name: 'Cancel' });
 }
 
-/** The composer has a field and a switch with each of these labels. */
-export async function typeImageText(label: 'Title' | 'Subtitle', text: string) {
-  const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
 export async function openBadgeEditor() {
   await pressControl(SQUAD.name);
   await pressControl('Badge');

@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { getMembers } from '../../src/engine/squad/selectors';
-import { getImageTexts, navigateToComposer } from '../composerActions';
+import { getImageTexts, navigateToComposer, typeComposerText } from '../composerActions';
 import { openBenchPicker, typeText } from '../pickerActions';
 import { pressControl, renderApp } from '../renderApp';
-import {
-  openBadgeEditor,
-  openNewPlayerForm,
-  openSquadAction,
-  SQUAD,
-  typeImageText,
-} from './stressActions';
+import { openBadgeEditor, openNewPlayerForm, openSquadAction, SQUAD } from './stressActions';
 
 const MIXED_TEXT = `🦁 علي "O'Neil" %;--`;
 const TEMPLATE_TEXT = '{{name}} $t(x) $& <b>';
@@ -51,7 +45,7 @@ describe.each([
     await renderApp({ squads: [SQUAD] });
     await navigateToComposer(SQUAD.name);
 
-    await typeImageText('Subtitle', text);
+    await typeComposerText('Subtitle', text);
 
     expect(getImageTexts().map((imageText) => imageText.toLowerCase())).toContain(
       expectedText.toLowerCase(),
@@ -86,7 +80,7 @@ it('shortens a very long image title without splitting an emoji', async () => {
   const app = await renderApp({ squads: [SQUAD] });
   await navigateToComposer(SQUAD.name);
 
-  await typeImageText('Title', '🦁'.repeat(5000));
+  await typeComposerText('Title', '🦁'.repeat(5000));
   await pressControl('Back');
 
   expect((await app.loadStoredSquads())[0].imagePrefs.squad.title).toMatch(/^🦁{1,100}$/u);

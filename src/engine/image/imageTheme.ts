@@ -64,10 +64,10 @@ export function createImageTheme({ primary, secondary }: ThemeSource): ImageThem
   const isLight = getRelativeLuminance(primary) >= LUMINANCE.light;
   const gradientColors = isLight ? createLightGradient(primary) : createDarkGradient(primary);
   const lowestContrastColor = gradientColors[isLight ? 1 : 0];
-  const makeReadable = (color: HexColor): HexColor =>
+  const toReadableColor = (color: HexColor): HexColor =>
     ensureContrast(color, lowestContrastColor, MIN_TEXT_CONTRAST);
 
-  const textColor = makeReadable(isLight ? mixColors(primary, BLACK, 0.9) : WHITE);
+  const textColor = toReadableColor(isLight ? mixColors(primary, BLACK, 0.9) : WHITE);
   const isSecondaryUsable =
     getContrastRatio(secondary, lowestContrastColor) >= MIN_ACCENT_CONTRAST &&
     getRelativeLuminance(secondary) < getRelativeLuminance(lowestContrastColor) === isLight;
@@ -78,8 +78,8 @@ export function createImageTheme({ primary, secondary }: ThemeSource): ImageThem
     gradientColors,
     stripeColor: isLight ? WHITE : BLACK,
     textColor,
-    subtleTextColor: makeReadable(mixColors(textColor, lowestContrastColor, 0.28)),
-    accentColor: makeReadable(isSecondaryUsable ? secondary : fallbackAccentColor),
+    subtleTextColor: toReadableColor(mixColors(textColor, lowestContrastColor, 0.28)),
+    accentColor: toReadableColor(isSecondaryUsable ? secondary : fallbackAccentColor),
     titleShadowColor: isLight ? lightShadowColor : mixColors(primary, BLACK, 0.9),
     tagColor,
     tagTextColor: pickReadableColor(tagColor, [WHITE, BLACK]),

@@ -51,7 +51,7 @@ const MIN_WIDTH_TO_SHIRT_RATIO = 1.3;
 const MAX_PLAYERS_ABREAST = 5;
 const BISECTION_STEP_COUNT = 6;
 
-function tryLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayout | null {
+function findLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayout | null {
   const { formation, pitchStyle, width, height, hasDetailLine = false, hasBackupLine } = options;
   const { textScale = 1, minFontSize = DEFAULT_MIN_FONT_SIZE } = options;
   const { projectPoint } = createProjection(pitchStyle, width, height);
@@ -117,7 +117,7 @@ function tryLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayou
 function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
   const { width, height } = options;
   const maxShirtSize = Math.min(width * 0.14, height * 0.115);
-  const fullSizeLayout = tryLayout(options, maxShirtSize);
+  const fullSizeLayout = findLayout(options, maxShirtSize);
   if (fullSizeLayout) {
     return fullSizeLayout;
   }
@@ -125,7 +125,7 @@ function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
   let upperSize = maxShirtSize;
   for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
     const shirtSize: number = ((layout?.shirtSize ?? 0) + upperSize) / 2;
-    const candidate = tryLayout(options, shirtSize);
+    const candidate = findLayout(options, shirtSize);
     if (candidate) {
       layout = candidate;
     } else {

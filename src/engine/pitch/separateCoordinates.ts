@@ -7,7 +7,7 @@ interface AxisConstraints<Item> {
 }
 
 /** Raises each coordinate just enough to clear those with lower targets, stopping at its limit. */
-function pushUpward<Item>(
+function raiseCoordinates<Item>(
   items: readonly Item[],
   { getTarget, getMinDistance, getMin, getMax }: AxisConstraints<Item>,
 ): Map<Item, number> {
@@ -43,11 +43,11 @@ export function separateCoordinates<Item>(
   constraints: AxisConstraints<Item>,
 ): number[] | null {
   const { getTarget, getMinDistance, getMin, getMax } = constraints;
-  const raised = pushUpward(items, constraints);
+  const raised = raiseCoordinates(items, constraints);
   if ([...raised].some(([item, coordinate]) => coordinate < getMin(item) - TOLERANCE)) {
     return null;
   }
-  const mirrored = pushUpward(items, {
+  const mirrored = raiseCoordinates(items, {
     getTarget: (item) => -getTarget(item),
     getMinDistance: (lower, upper) => getMinDistance(upper, lower),
     getMin: (item) => -getMax(item),

@@ -35,7 +35,7 @@ interface ImageControlsProps extends ImagePrefsControls {
 export function ImageControls({
   prefs,
   savePrefs,
-  draftPrefs,
+  updatePrefsDraft,
   texts,
   kit,
 }: ImageControlsProps): ReactElement {
@@ -58,7 +58,7 @@ export function ImageControls({
             label={t(`composer.${name}`)}
             value={texts[name]}
             onChangeText={(text) =>
-              draftPrefs({
+              updatePrefsDraft({
                 [name]: truncateCodePoints(text, IMAGE_TEXT_MAX_LENGTHS[name]),
                 [toggle]: true,
               })
@@ -93,7 +93,7 @@ export function ImageControls({
         selectedIndex={THEME_IDS.indexOf(prefs.themeId)}
         onChange={(color, swatchIndex) =>
           swatchIndex === undefined
-            ? draftPrefs({ themeId: color })
+            ? updatePrefsDraft({ themeId: color })
             : savePrefs({ themeId: THEME_IDS[swatchIndex] ?? SQUAD_THEME_ID })
         }
       />

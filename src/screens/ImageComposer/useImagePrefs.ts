@@ -17,7 +17,7 @@ export interface ImagePrefsControls {
   prefs: ImagePrefs;
   savePrefs: (changes: Partial<ImagePrefs>) => void;
   /** For typing and dragging: shows changes at once and saves them after a pause or on leaving. */
-  draftPrefs: (changes: Partial<ImagePrefs>) => void;
+  updatePrefsDraft: (changes: Partial<ImagePrefs>) => void;
 }
 
 export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls {
@@ -48,7 +48,7 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
     return () => subscription.remove();
   }, [saveDraft]);
 
-  function draftPrefs(changes: Partial<ImagePrefs>): void {
+  function updatePrefsDraft(changes: Partial<ImagePrefs>): void {
     unsavedDraftRef.current = {
       kind,
       changes: { ...unsavedDraftRef.current?.changes, ...changes },
@@ -58,9 +58,9 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
 
   return {
     prefs: { ...squad.imagePrefs[kind], ...(draft?.kind === kind ? draft.changes : null) },
-    draftPrefs,
+    updatePrefsDraft,
     savePrefs(changes) {
-      draftPrefs(changes);
+      updatePrefsDraft(changes);
       saveDraft();
     },
   };

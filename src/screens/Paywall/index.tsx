@@ -32,7 +32,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const isPro = useIsPro();
   const purchasePlan = useProStore((state) => state.purchasePlan);
   const restorePurchases = useProStore((state) => state.restorePurchases);
-  const { run, isPending, outcome } = useBillingAction(
+  const { runAction, isPending, outcome } = useBillingAction(
     (request: PlanId | 'restore'): Promise<BillingOutcome> =>
       request === 'restore' ? restorePurchases() : purchasePlan(request),
   );
@@ -68,13 +68,13 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             <ProBenefits />
           </View>
           <View style={styles.form}>
-            <PurchaseForm outcome={outcome} isBusy={isPending} onPurchase={run} />
+            <PurchaseForm outcome={outcome} isBusy={isPending} onPurchase={runAction} />
           </View>
           <View style={styles.links}>
             <TextButton
               label={t('pro.restore')}
               isDisabled={isPending}
-              onPress={() => run('restore')}
+              onPress={() => runAction('restore')}
             />
             {LEGAL_DOCUMENTS.map((document) => (
               <TextButton

@@ -19,7 +19,7 @@ export function SubscriptionSection(): ReactElement {
     );
   }
 
-  const { run, isPending, outcome } = useBillingAction((request: 'restore' | 'manage') =>
+  const { runAction, isPending, outcome } = useBillingAction((request: 'restore' | 'manage') =>
     request === 'restore' ? restorePurchases() : manageSubscription(),
   );
 
@@ -33,7 +33,7 @@ export function SubscriptionSection(): ReactElement {
           icon="restore"
           title={t('settings.subscription.restore')}
           isDisabled={isPending}
-          onPress={() => run('restore')}
+          onPress={() => runAction('restore')}
         />
         <Divider />
         <ListRow
@@ -41,7 +41,7 @@ export function SubscriptionSection(): ReactElement {
           title={t('settings.subscription.manage')}
           trailing={<Icon name="external" size={18} color="textSubtle" />}
           isDisabled={isPending}
-          onPress={() => run('manage')}
+          onPress={() => runAction('manage')}
         />
       </SettingsSection>
     </>

@@ -4,7 +4,7 @@ const MUTATION_KEY = ['billing'];
 
 interface BillingAction<Outcome, Input> {
   /** Does nothing while any billing action is running, so a double tap opens one store sheet. */
-  run: (input: Input) => void;
+  runAction: (input: Input) => void;
   isPending: boolean;
   /** Undefined while the action runs and before its first run. */
   outcome: Outcome | undefined;
@@ -20,11 +20,11 @@ export function useBillingAction<Outcome, Input = void>(
     mutationFn: action,
   });
 
-  function run(input: Input): void {
+  function runAction(input: Input): void {
     if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) {
       mutate(input);
     }
   }
 
-  return { run, isPending, outcome: data };
+  return { runAction, isPending, outcome: data };
 }

@@ -86,9 +86,9 @@ it('keeps the invariants through any sequence of edits, undo, redo and reload', 
           stores.editSquad(SQUAD_ID, (squad) => nextStep.edit(squad, ...nextStep.values));
         }
         const { slots, benchPlayerIds, membersById } = stores.getSquad();
-        const placedIds = [...slots.flatMap((slot) => slot.playerId ?? []), ...benchPlayerIds];
+        const lineupIds = [...slots.flatMap((slot) => slot.playerId ?? []), ...benchPlayerIds];
         expect(slots).toHaveLength(11);
-        expect(placedIds.sort()).toEqual(Object.keys(membersById).sort());
+        expect(lineupIds.sort()).toEqual(Object.keys(membersById).sort());
         expect(benchPlayerIds).toEqual(
           expect.arrayContaining(slots.flatMap((slot) => slot.backupPlayerIds)),
         );

@@ -6,16 +6,12 @@ import {
   getImageTexts,
   navigateToComposer,
   renderComposer,
+  typeComposerText,
 } from '../../../../test/composerActions';
 import { pressControl } from '../../../../test/renderApp';
 import * as benchLayout from '../../../engine/image/layoutBench';
 
 const squad = buildSquad({ starters: [buildPlayer({ id: 'Valcourt' })], foreignCount: 2 });
-
-function typeText(label: string, text: string) {
-  const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);
-  return act(async () => fireEvent.changeText(field, text));
-}
 
 function queryImageElements(testID: string | RegExp) {
   return within(screen.getByTestId('capture-target')).queryAllByTestId(testID, {
@@ -30,7 +26,7 @@ describe('title and subtitle', () => {
   it('draws a typed title', async () => {
     await renderComposer(squad);
 
-    await typeText('Title', 'Derby day');
+    await typeComposerText('Title', 'Derby day');
 
     expect(getImageTexts()).toContain('DERBY DAY');
   });
@@ -39,7 +35,7 @@ describe('title and subtitle', () => {
     await renderComposer(squad);
     const layoutBench = jest.spyOn(benchLayout, 'layoutBench');
 
-    await typeText('Title', 'Derby');
+    await typeComposerText('Title', 'Derby');
 
     expect(layoutBench).not.toHaveBeenCalled();
   });
@@ -55,14 +51,14 @@ describe('title and subtitle', () => {
   it('draws no title when the field is emptied', async () => {
     await renderComposer(squad);
 
-    await typeText('Title', '');
+    await typeComposerText('Title', '');
 
     expect(queryImageElements('image-title')).toHaveLength(0);
   });
 
   it('returns to the squad name on reset', async () => {
     await renderComposer(squad);
-    await typeText('Title', '');
+    await typeComposerText('Title', '');
 
     await pressControl('Reset title and subtitle');
 
@@ -71,7 +67,7 @@ describe('title and subtitle', () => {
 
   it('stores text typed just before leaving', async () => {
     const app = await renderComposer(squad);
-    await typeText('Subtitle', 'January window');
+    await typeComposerText('Subtitle', 'January window');
 
     await pressControl('Back');
 
@@ -81,7 +77,7 @@ describe('title and subtitle', () => {
 
   it('keeps typed text with the kind of image that it was typed for', async () => {
     const app = await renderComposer(squad);
-    await typeText('Title', 'Derby day');
+    await typeComposerText('Title', 'Derby day');
 
     await pressControl('Foreign players', 'radio');
 
@@ -143,7 +139,7 @@ describe('themes', () => {
     const app = await renderComposer(squad);
     await pressControl('Any colour');
 
-    await typeText('Colour code', '0e7c86');
+    await typeComposerText('Colour code', '0e7c86');
     await pressControl('Back');
 
     expect((await app.loadStoredSquads())[0].imagePrefs.squad.themeId).toBe('#0E7C86');
@@ -153,7 +149,7 @@ describe('themes', () => {
     await renderComposer(squad);
     await pressControl('Any colour');
 
-    await typeText('Colour code', '#0E7');
+    await typeComposerText('Colour code', '#0E7');
 
     expect(screen.getByText('Enter six characters, like #C8102E.')).toBeOnTheScreen();
   });

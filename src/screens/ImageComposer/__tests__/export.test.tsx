@@ -8,7 +8,7 @@ import { EXPORT_COUNT_KEY } from '../../../store/exportCounter';
 const CAPTURE_URI = 'file:///cache/capture.png';
 const squad = buildSquad();
 
-function layOutImage() {
+function fireImageLayout() {
   fireEvent(screen.getByTestId('capture-target'), 'layout', { nativeEvent: { layout: {} } });
 }
 
@@ -73,7 +73,7 @@ it('saves once for a double tap', async () => {
 it('is busy during the capture', async () => {
   const { fakes } = await renderComposer(squad);
   deferCapture(fakes);
-  layOutImage();
+  fireImageLayout();
 
   await pressControl('Save to Photos');
 
@@ -83,7 +83,7 @@ it('is busy during the capture', async () => {
 it('opens no share sheet after the screen has closed', async () => {
   const { fakes } = await renderComposer(squad);
   const finishCapture = deferCapture(fakes);
-  layOutImage();
+  fireImageLayout();
   await pressControl('Share');
 
   await pressControl('Back');
@@ -116,7 +116,7 @@ it('captures only after the badge photo has loaded', async () => {
     ...squad,
     badge: { ...squad.badge, photoFileName: 'badge.jpg' },
   });
-  layOutImage();
+  fireImageLayout();
   await pressControl('Save to Photos');
   await flushPendingWork();
   expect(fakes.capturePng).not.toHaveBeenCalled();

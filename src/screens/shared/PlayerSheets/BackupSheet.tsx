@@ -15,10 +15,16 @@ export function BackupSheet({ squad, member, controller }: PlayerSheetProps): Re
     return listBackupLinks(squad, memberId)
       .filter((link) => !link.isLinked)
       .map(({ playerId, slotIndex }) => {
-        const link = (): void => controller.applyEdit({ type: 'backup', playerId, slotIndex });
+        const linkBackup = (): void =>
+          controller.applyEdit({ type: 'backup', playerId, slotIndex });
         return playerId === memberId
-          ? createSlotChoice(squad, slotIndex, t, link)
-          : createSubstituteChoice(getMember(squad, playerId), t('editor.bench.title'), t, link);
+          ? createSlotChoice(squad, slotIndex, t, linkBackup)
+          : createSubstituteChoice(
+              getMember(squad, playerId),
+              t('editor.bench.title'),
+              t,
+              linkBackup,
+            );
       });
   }
 
