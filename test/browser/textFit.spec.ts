@@ -1,18 +1,26 @@
-import { LANGUAGE_CODES } from '../../src/types/settings';
+import { LANGUAGE_CODES, type LanguageCode } from '../../src/types/settings';
 import { SCENES } from '../scenes';
 import { findTextFaults } from './findTextFaults';
 import { expect, test } from './previewApp';
+import { switchLanguage } from './switchLanguage';
 
 // The export scenes visit no state. The composer's scenes check the text of the images.
 const SCREEN_SCENES = Object.entries(SCENES).filter(([name]) => !name.startsWith('exports'));
 
-const CASES = [
-  ...LANGUAGE_CODES.map((language) => ({ language, textScale: 1 })),
-  { language: 'en', textScale: 2 },
-] as const;
+// Switching languages in each state is much faster than running each scene once per language.
+const CASES: { language: LanguageCode; textScale: number; checkedLanguages: LanguageCode[] }[] = [
+  {
+    language: 'en',
+    textScale: 1,
+    checkedLanguages: LANGUAGE_CODES.filter((code) => code !== 'ar'),
+  },
+  { language: 'ar', textScale: 1, checkedLanguages: ['ar'] },
+  { language: 'en', textScale: 2, checkedLanguages: ['en'] },
+];
 
-for (const { language, textScale } of CASES) {
-  test.describe(`text fits in ${language} at ${textScale * 100}%`, () => {
+for (const { language, textScale, checkedLanguages } of CASES) {
+  test.describe(`text fits in ${checkedLanguages.join(' ')} at ${textScale * 100}%`, () => {
+    test.describe.configure({ timeout: 600_000 });
     test.use({
       language,
       textScale,
@@ -22,16 +30,19 @@ for (const { language, textScale } of CASES) {
     });
 
     for (const [sceneName, runScene] of SCREEN_SCENES) {
-      test(sceneName, async ({ app }) => {
+      test(sceneName, async ({ app, page }) => {
         const faults: string[] = [];
 
         await runScene({
           app,
-          async visitState(name, area = app.page.locator('body')) {
+          async visitState(name, area = page.locator('body')) {
             await app.waitForTransitions();
-            faults.push(
-              ...(await area.evaluate(findTextFaults)).map((fault) => `${name}: ${fault}`),
-            );
+            for (const checkedLanguage of checkedLanguages) {
+              await page.evaluate(switchLanguage, checkedLanguage);
+              const stateFaults = await area.evaluate(findTextFaults);
+              faults.push(...stateFaults.map((fault) => `${name} in ${checkedLanguage}: ${fault}`));
+            }
+            await page.evaluate(switchLanguage, language);
           },
           visitExport: async () => undefined,
         });

@@ -43,6 +43,6 @@ export const squadsScenes: Record<string, Scene> = {
       y: y + height / 2,
     });
     await app.getControl(app.t('squads.duplicate')).waitFor();
-    await visitState('squads-swipe', app.getControl(app.t('squads.duplicate')).locator('..'));
+    await visitState('squads-swipe', app.page.getByTestId('swipe-actions').first());
   },
 };

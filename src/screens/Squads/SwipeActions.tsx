@@ -72,7 +72,7 @@ function ActionButtons({
       aria-hidden={!isOpen}
       style={[{ pointerEvents: isOpen ? 'auto' : 'none' }, fadeStyle]}
     >
-      <DirectionView dir={direction} style={styles.actions}>
+      <DirectionView dir={direction} testID="swipe-actions" style={styles.actions}>
         {SQUAD_MENU_ITEMS.map(({ action, icon, labelKey }) => {
           const contentColor = action === 'delete' ? 'onError' : 'text';
           return (
