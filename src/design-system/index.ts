@@ -29,6 +29,7 @@ export type { IconName } from './primitives/iconRegistry';
 export { Pressable } from './primitives/Pressable';
 export { ProgressBar } from './primitives/ProgressBar';
 export { Text } from './primitives/Text';
+export { getWordFitScale } from './themes/getWordFitScale';
 export { ThemeProvider, useTheme } from './themes/ThemeProvider';
 export { INK, LIGHT_COLORS, PAPER, type ColorToken } from './tokens/colors';
 export { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SHADOW_OFFSET, SPACING } from './tokens/dimensions';

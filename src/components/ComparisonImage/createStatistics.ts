@@ -4,7 +4,7 @@ import { joinDetails } from '../../engine/formatting/details';
 import type { SquadComparison, ValueChange } from '../../engine/squad/compareSquads';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { QuotaSummary } from '../../types/quota';
-import { formatVerdict } from '../ImageParts/formatVerdict';
+import { getVerdictTitle } from '../QuotaVerdict';
 
 const UNKNOWN_VALUE = '–';
 const STATISTIC_COUNT = 3;
@@ -57,7 +57,7 @@ function createQuotaStatistic(
     difference: formatDifference(before && getTotal(after) - getTotal(before), String),
     note: joinDetails([
       hasChanged && t('images.comparison.previousValue', { value: formatCounts(before) }),
-      formatVerdict(after, t),
+      getVerdictTitle(after, t),
     ]),
     isWarning: after.excessCount > 0,
   };

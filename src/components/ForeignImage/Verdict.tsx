@@ -7,7 +7,7 @@ import { CONTENT_WIDTH } from '../../engine/image/imageMetrics';
 import type { QuotaSummary } from '../../types/quota';
 import { FittedLabel } from '../ImageParts/FittedLabel';
 import { Panel } from '../ImageParts/Panel';
-import { formatVerdict } from '../ImageParts/formatVerdict';
+import { getVerdictTitle } from '../QuotaVerdict';
 
 export const VERDICT_HEIGHT = 36;
 
@@ -26,7 +26,7 @@ export function Verdict({ summary }: { summary: QuotaSummary }): ReactElement {
       <Icon name={isOver ? 'warning' : 'radioOn'} size={20} tint={PAPER} strokeWidth={2.6} />
       <View style={styles.text}>
         <FittedLabel
-          text={formatVerdict(summary, t)}
+          text={getVerdictTitle(summary, t)}
           font="display"
           fontSize={21}
           maxWidth={TEXT_WIDTH * (hasOverflow ? 0.38 : 1)}

@@ -32,3 +32,9 @@ it('uses the system font without letter spacing in Arabic', () => {
     letterSpacing: 0,
   });
 });
+
+it('uses the system font for a script that Barlow lacks, in any language', () => {
+  render(<Text>Зенит</Text>);
+
+  expect(screen.getByText('Зенит')).toHaveStyle({ fontFamily: undefined, fontWeight: '500' });
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
@@ -10,6 +10,7 @@ import {
   Card,
   Chip,
   COMPACT_MAX_TEXT_SCALE,
+  getWordFitScale,
   IconButton,
   OUTLINE_WIDTH,
   Pressable,
@@ -25,6 +26,10 @@ import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 
 export const SQUAD_CARD_MIN_HEIGHT = 124;
 const THUMBNAIL_WIDTH = 92;
+const BADGE_SIZE = 50;
+/** The screen's margins and the card's outlines, paddings, badge, options button and thumbnail. */
+const WIDTH_BESIDE_TITLE =
+  3 * SPACING.lg + 3 * OUTLINE_WIDTH + 2 * SPACING.md + SPACING.sm + BADGE_SIZE + THUMBNAIL_WIDTH;
 
 interface SquadCardProps {
   squad: Squad;
@@ -33,7 +38,12 @@ interface SquadCardProps {
 
 export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const titleScale = getWordFitScale(
+    theme,
+    squad.name,
+    useWindowDimensions().width - WIDTH_BESIDE_TITLE,
+  );
   const photoUri = useBadgePhotoUri(squad.badge);
   const [thumbnailHeight, setThumbnailHeight] = useState(SQUAD_CARD_MIN_HEIGHT);
   const formationLabel = getFormation(squad.formationId).label;
@@ -59,9 +69,11 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
       >
         <View style={styles.details}>
           <View style={styles.titleRow}>
-            <TeamBadge badge={squad.badge} photoUri={photoUri} size={50} />
+            <TeamBadge badge={squad.badge} photoUri={photoUri} size={BADGE_SIZE} />
             <View style={styles.titleText}>
-              <Text variant="title">{squad.name}</Text>
+              <Text variant="title" maxScale={titleScale}>
+                {squad.name}
+              </Text>
               <Text variant="caption" color="textSubtle">
                 {playerCountLabel}
               </Text>
@@ -73,7 +85,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           </View>
         </View>
         <View
-          style={[styles.thumbnail, { borderColor: colors.outline }]}
+          style={[styles.thumbnail, { borderColor: theme.colors.outline }]}
           onLayout={({ nativeEvent }) => setThumbnailHeight(nativeEvent.layout.height)}
         >
           <View style={StyleSheet.absoluteFill}>
