@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
 import { BORDER_WIDTH, CONTENT_WIDTH, SECTION_GAP } from '../../engine/image/imageMetrics';
+import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
 import { FittedLabel } from '../ImageParts/FittedLabel';
 import { Panel } from '../ImageParts/Panel';
 import type { Statistic } from './createStatistics';
@@ -10,51 +11,89 @@ import type { Statistic } from './createStatistics';
 export const STATISTIC_ROW_HEIGHT = 80;
 
 const PADDING = 9;
+const INLINE_VALUE_SHARE = 0.56;
+const MIN_INLINE_VALUE_FONT_SIZE = 22;
 
 export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
   const width = (CONTENT_WIDTH + SECTION_GAP) / statistics.length - SECTION_GAP;
-  const textWidth = width - 2 * (PADDING + BORDER_WIDTH);
   return (
     <View style={styles.row}>
-      {statistics.map(({ label, value, difference, note, isWarning }) => (
-        <Panel key={label} style={{ width }} contentStyle={styles.content}>
-          <FittedLabel
-            text={label}
-            font="display"
-            fontSize={13}
-            maxWidth={textWidth}
-            color={LIGHT_COLORS.textSubtle}
-            isUpperCase
-          />
-          <View style={styles.valueRow}>
-            <FittedLabel
-              text={value}
-              font="display"
-              fontSize={30}
-              maxWidth={textWidth * (difference === null ? 1 : 0.56)}
-              color={isWarning ? LIGHT_COLORS.error : INK}
-            />
-            {difference !== null && (
-              <View style={styles.difference}>
-                <FittedLabel
-                  text={difference}
-                  font="display"
-                  fontSize={15}
-                  maxWidth={textWidth * 0.44 - 12}
-                  color={PAPER}
-                />
-              </View>
-            )}
-          </View>
-          <FittedLabel
-            text={note}
-            font="heading"
-            fontSize={13}
-            maxWidth={textWidth}
-            color={isWarning ? LIGHT_COLORS.error : LIGHT_COLORS.textSubtle}
-          />
-        </Panel>
+      {statistics.map((statistic) => (
+        <StatisticPanel key={statistic.label} {...statistic} width={width} />
       ))}
+    </View>
+  );
+}
+
+/** Beside a long value, such as "341 Mio. €", the difference takes the note's line instead. */
+function StatisticPanel({
+  label,
+  value,
+  difference,
+  note,
+  isWarning,
+  width,
+}: Statistic & { width: number }): ReactElement {
+  const textWidth = width - 2 * (PADDING + BORDER_WIDTH);
+  const inlineValueWidth = textWidth * INLINE_VALUE_SHARE;
+  const isDifferenceInline =
+    difference !== null &&
+    estimateTextWidth(value, 'display', MIN_INLINE_VALUE_FONT_SIZE) <= inlineValueWidth;
+  return (
+    <Panel style={{ width }} contentStyle={styles.content}>
+      <FittedLabel
+        text={label}
+        font="display"
+        fontSize={13}
+        maxWidth={textWidth}
+        color={LIGHT_COLORS.textSubtle}
+        isUpperCase
+      />
+      <View style={styles.valueRow}>
+        <FittedLabel
+          text={value}
+          font="display"
+          fontSize={30}
+          maxWidth={isDifferenceInline ? inlineValueWidth : textWidth}
+          color={isWarning ? LIGHT_COLORS.error : INK}
+        />
+        {isDifferenceInline && (
+          <DifferenceTag text={difference} fontSize={15} maxWidth={textWidth - inlineValueWidth} />
+        )}
+      </View>
+      {difference === null || isDifferenceInline ? (
+        <FittedLabel
+          text={note}
+          font="heading"
+          fontSize={13}
+          maxWidth={textWidth}
+          color={isWarning ? LIGHT_COLORS.error : LIGHT_COLORS.textSubtle}
+        />
+      ) : (
+        <DifferenceTag text={difference} fontSize={12} maxWidth={textWidth} />
+      )}
+    </Panel>
+  );
+}
+
+function DifferenceTag({
+  text,
+  fontSize,
+  maxWidth,
+}: {
+  text: string;
+  fontSize: number;
+  maxWidth: number;
+}): ReactElement {
+  return (
+    <View style={styles.difference}>
+      <FittedLabel
+        text={text}
+        font="display"
+        fontSize={fontSize}
+        maxWidth={maxWidth - 12}
+        color={PAPER}
+      />
     </View>
   );
 }
@@ -71,7 +110,6 @@ const styles = StyleSheet.create({
     marginTop: -2,
   },
   difference: {
-    marginTop: 3,
     paddingHorizontal: 4,
     paddingBottom: 2,
     borderRadius: 3,

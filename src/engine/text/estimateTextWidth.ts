@@ -14,6 +14,7 @@ const ASCII_EQUIVALENTS: Readonly<Record<string, string>> = {
   ł: 'o',
   Ł: 'M',
   ß: 'N',
+  '\u00a0': ' ',
   '·': ':',
   '’': ':',
 };
@@ -21,6 +22,7 @@ const ASCII_EQUIVALENTS: Readonly<Record<string, string>> = {
 /** Upper bounds for the system fonts that draw the scripts that Barlow lacks. */
 const FALLBACK_WIDTHS: readonly { pattern: RegExp; width: number }[] = [
   { pattern: /[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e\u064b-\u065f]/, width: 0 }, // Thai and Arabic marks
+  { pattern: /[\u200e\u200f\u2066-\u2069]/, width: 0 }, // Direction marks
   { pattern: /[жмфшщыюЖМФШЩЫЮω]/, width: 960 },
   { pattern: /[α-ωа-џґ]/, width: 630 },
   { pattern: /[\u0370-\u052f]/, width: 760 }, // Greek and Cyrillic capitals
