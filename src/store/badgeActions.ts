@@ -56,12 +56,10 @@ export function createBadgeActions({
       await writeQueue.enqueue(async () => {
         const photoFileName =
           pickedPhotoUri === null ? badge.photoFileName : await importPhoto(pickedPhotoUri);
-        squadsStore
-          .getState()
-          .editSquad(squadId, (squad) => ({
-            ...squad,
-            badge: { ...badge, photoFileName, isUserEdited: true },
-          }));
+        squadsStore.getState().editSquad(squadId, (squad) => ({
+          ...squad,
+          badge: { ...badge, photoFileName, isUserEdited: true },
+        }));
       });
       void deleteUnusedPhotos();
     },
