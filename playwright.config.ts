@@ -42,7 +42,7 @@ export default defineConfig({
           gracefulShutdown: { signal: 'SIGTERM', timeout: 2000 },
         },
         {
-          command: `vite build ${VITE_CONFIG} --logLevel warn && vite preview ${VITE_CONFIG} --host 127.0.0.1 --port ${BUILT_PREVIEW_PORT} --strictPort`,
+          command: `vite build ${VITE_CONFIG} --logLevel error && vite preview ${VITE_CONFIG} --host 127.0.0.1 --port ${BUILT_PREVIEW_PORT} --strictPort`,
           port: BUILT_PREVIEW_PORT,
           timeout: 300_000,
         },

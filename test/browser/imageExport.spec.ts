@@ -65,7 +65,7 @@ for (const buildLargeSquad of [buildLongNameSquad, buildFortyPlayerSquad]) {
 
     for (const kind of ['squad', 'foreign'] as const) {
       await selectImageKind(app, kind);
-      expect(await app.page.evaluate(findTextFaults)).toEqual([]);
+      expect(await app.page.locator('body').evaluate(findTextFaults)).toEqual([]);
     }
   });
 }
