@@ -4,10 +4,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { OverlayProvider, ToastHost } from './src/design-system';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { ErrorBoundary } from './src/screens/AppShell/ErrorBoundary';
-import { LaunchGate } from './src/screens/AppShell/LaunchGate';
-import { PreferencesProvider } from './src/screens/AppShell/PreferencesProvider';
-import { AppFrame } from './src/screens/AppShell/AppFrame';
+import { ErrorBoundary } from './src/app/ErrorBoundary';
+import { LaunchGate } from './src/app/LaunchGate';
+import { PreferencesProvider } from './src/app/PreferencesProvider';
+import { AppFrame } from './src/app/AppFrame';
 import type { AppServices } from './src/services/appServices';
 import { StoreProvider } from './src/store/StoreProvider';
 

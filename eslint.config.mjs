@@ -6,29 +6,32 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['test/**', '**/__tests__/**'];
 
+const PURE_LAYERS = ['graphics', 'engine', 'data', 'types'];
+const FEATURE_IMPORTS = [
+  'store',
+  'services',
+  'components',
+  'design-system',
+  'i18n',
+  ...PURE_LAYERS,
+];
+
 /** For each directory of src/, the other directories that it may import. */
 const ALLOWED_IMPORTS = {
   types: [],
   data: ['types'],
   engine: ['data', 'types'],
-  services: ['engine', 'data', 'types'],
-  api: ['services', 'engine', 'data', 'types'],
-  store: ['api', 'services', 'engine', 'data', 'types'],
-  i18n: ['engine', 'data', 'types'],
-  'design-system': ['engine', 'data', 'types'],
-  components: ['design-system', 'i18n', 'engine', 'data', 'types'],
-  screens: [
-    'store',
-    'api',
-    'services',
-    'components',
-    'design-system',
-    'i18n',
-    'engine',
-    'data',
-    'types',
-  ],
-  navigation: ['screens', 'store', 'design-system', 'types'],
+  graphics: ['engine', 'data', 'types'],
+  services: PURE_LAYERS,
+  api: ['services', ...PURE_LAYERS],
+  store: ['api', 'services', ...PURE_LAYERS],
+  i18n: PURE_LAYERS,
+  'design-system': ['i18n', ...PURE_LAYERS],
+  components: ['design-system', 'i18n', ...PURE_LAYERS],
+  features: FEATURE_IMPORTS,
+  screens: ['features', ...FEATURE_IMPORTS],
+  app: ['features', ...FEATURE_IMPORTS],
+  navigation: ['screens', 'features', ...FEATURE_IMPORTS],
 };
 
 const DEV_IMPORT = {

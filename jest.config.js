@@ -16,6 +16,7 @@ const NODE_TEST_DIRECTORIES = [
   'src/api',
   'src/data',
   'src/engine',
+  'src/graphics',
 ];
 
 module.exports = {

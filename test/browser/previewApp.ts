@@ -15,7 +15,7 @@ import { seedDatabase, type SeedOptions } from '../seedDatabase';
 
 const DRAG_STEP_COUNT = 8;
 /** Chromium starts a fling when a moving finger lifts, and discards the tap that ends the fling. */
-const REST_BEFORE_RELEASE_MS = 200;
+const RELEASE_DELAY_MS = 200;
 /** Longer than the slowest transition. */
 const TRANSITION_DELAY_MS = 450;
 
@@ -116,7 +116,7 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
         };
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
       }
-      await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
+      await page.waitForTimeout(RELEASE_DELAY_MS);
       await beforeRelease?.();
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
       await session.detach();

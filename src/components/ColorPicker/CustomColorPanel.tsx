@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, SPACING, TextField } from '../../design-system';
-import { BLACK } from '../../engine/color/contrast';
+import { BLACK } from '../../graphics/color/contrast';
 import type { HexColor } from '../../types/badge';
 import { ColorSlider } from './ColorSlider';
 import {

@@ -1,5 +1,5 @@
-import { BLACK, WHITE } from '../../engine/color/contrast';
-import { mixColors, parseHexColor } from '../../engine/color/mixColors';
+import { BLACK, WHITE } from '../../graphics/color/contrast';
+import { mixColors, parseHexColor } from '../../graphics/color/mixColors';
 import type { HexColor } from '../../types/badge';
 
 /** Each channel runs from 0 to 1. */

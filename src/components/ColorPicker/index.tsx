@@ -15,7 +15,7 @@ import {
   SPACING,
   useTheme,
 } from '../../design-system';
-import { pickReadableColor } from '../../engine/color/contrast';
+import { pickReadableColor } from '../../graphics/color/contrast';
 import type { HexColor } from '../../types/badge';
 import { CustomColorPanel } from './CustomColorPanel';
 import { convertHsvToHex } from './hsvColor';

@@ -7,7 +7,7 @@ import { getRoleLabel } from '../../data/roles';
 import { DirectionView } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails } from '../../engine/formatting/details';
-import { layoutMarkers } from '../../engine/pitch/layoutMarkers';
+import { layoutMarkers } from '../../graphics/pitch/layoutMarkers';
 import { getDisplayNames } from '../../engine/squad/displayNames';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
 import type { CalendarDate, Player } from '../../types/player';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { StadiumStyle } from '../../data/pitchStyles';
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
-import { ensureContrast } from '../../engine/color/contrast';
-import { createRange, getNoise, joinPoints } from '../../engine/pitch/groundPaths';
-import type { Point, Projection } from '../../engine/pitch/projection';
+import { ensureContrast } from '../../graphics/color/contrast';
+import { createRange, getNoise, joinPoints } from '../../graphics/pitch/groundPaths';
+import type { Point, Projection } from '../../graphics/pitch/projection';
 import type { Kit } from '../../types/badge';
 import { useSvgId } from '../Graphic/useSvgId';
 

@@ -3,8 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 import { getFormation } from '../../data/formations';
 import { getPitchStyle } from '../../data/pitchStyles';
 import { INK, PAPER } from '../../design-system';
-import { pickReadableColor } from '../../engine/color/contrast';
-import { createProjection } from '../../engine/pitch/projection';
+import { pickReadableColor } from '../../graphics/color/contrast';
+import { createProjection } from '../../graphics/pitch/projection';
 import { Graphic } from '../Graphic';
 import { PitchLayers, type PitchProps } from '../Pitch/PitchLayers';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
-import { LABEL_RATIOS } from '../../engine/pitch/markerMetrics';
-import { fitFontSize } from '../../engine/text/fitText';
+import { LABEL_RATIOS } from '../../graphics/pitch/markerMetrics';
+import { fitFontSize } from '../../graphics/text/fitText';
 import { GraphicText } from '../Graphic/GraphicText';
 
 interface BackupLabelProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
-import { INLINE_DETAIL_GAP, type FittedNameLabel } from '../../engine/pitch/fitNameLabel';
-import { LABEL_RATIOS } from '../../engine/pitch/markerMetrics';
+import { INLINE_DETAIL_GAP, type FittedNameLabel } from '../../graphics/pitch/fitNameLabel';
+import { LABEL_RATIOS } from '../../graphics/pitch/markerMetrics';
 import { GraphicText } from '../Graphic/GraphicText';
 
 interface NameLabelProps {

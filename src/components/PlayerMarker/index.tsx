@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../../design-system';
-import { fitNameLabel } from '../../engine/pitch/fitNameLabel';
-import { DEFAULT_MIN_FONT_SIZE } from '../../engine/pitch/layoutMarkers';
+import { fitNameLabel } from '../../graphics/pitch/fitNameLabel';
+import { DEFAULT_MIN_FONT_SIZE } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
 import type { NationCode } from '../../types/player';
 import type { MemberStatus } from '../../types/squad';

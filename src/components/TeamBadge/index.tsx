@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { INK, PAPER } from '../../design-system';
-import { fitFontSize } from '../../engine/text/fitText';
+import { fitFontSize } from '../../graphics/text/fitText';
 import type { Badge, KitPattern } from '../../types/badge';
 import { Flag } from '../Flag';
 import { Graphic } from '../Graphic';

@@ -1,4 +1,4 @@
-import { getContrastRatio } from '../../engine/color/contrast';
+import { getContrastRatio } from '../../graphics/color/contrast';
 import { DARK_COLORS, LIGHT_COLORS } from '../tokens/colors';
 
 const WCAG_AA_RATIO = 4.5;

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { needsSystemFont } from '../../engine/text/estimateTextWidth';
+import { needsSystemFont } from '../../graphics/text/estimateTextWidth';
 import {
   BARLOW_FONTS,
   MAX_TEXT_SCALE,

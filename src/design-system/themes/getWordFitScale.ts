@@ -1,5 +1,5 @@
 import { toUpperCase } from '../../engine/formatting/upperCase';
-import { estimateTextWidth, needsSystemFont } from '../../engine/text/estimateTextWidth';
+import { estimateTextWidth, needsSystemFont } from '../../graphics/text/estimateTextWidth';
 import { TEXT_VARIANTS } from '../tokens/typography';
 import type { Theme } from './createTheme';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../design-system';
 import { useAppStores } from '../../store/StoreProvider';
-import { ClubList } from '../shared/ClubList';
-import { QueryContent } from '../shared/QueryContent';
+import { ClubList } from '../../features/ClubList';
+import { QueryContent } from '../../components/QueryContent';
 import { CompetitionList } from './CompetitionList';
 
 interface CatalogResultsProps {

@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { CompetitionSummary } from '../../api/database/catalogRepository';
 import { Flag } from '../../components/Flag';
 import { Card, ListRow, SectionHeader, SPACING } from '../../design-system';
-import { useAppNavigation } from '../shared/navigation';
-import { useDescribeCompetition } from '../shared/useDescribeCompetition';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useDescribeCompetition } from '../../features/ClubList/useDescribeCompetition';
 
 interface CompetitionListProps {
   squadId: string;

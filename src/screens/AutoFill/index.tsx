@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen, SearchField, SPACING } from '../../design-system';
 import { usePlayerDatabaseStore } from '../../store/StoreProvider';
-import { MissingDatabase } from '../shared/MissingDatabase';
-import type { ScreenProps } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { MissingDatabase } from '../../features/MissingDatabase';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { CatalogResults } from './CatalogResults';
 
 export function AutoFillScreen({ route }: ScreenProps<'AutoFill'>): ReactElement {

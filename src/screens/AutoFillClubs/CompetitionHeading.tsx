@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Flag } from '../../components/Flag';
 import { Card, SPACING, Text } from '../../design-system';
 import type { Competition } from '../../types/snapshot';
-import { useDescribeCompetition } from '../shared/useDescribeCompetition';
+import { useDescribeCompetition } from '../../features/ClubList/useDescribeCompetition';
 
 interface CompetitionHeadingProps {
   competition: Competition;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../design-system';
 import { useAppStores } from '../../store/StoreProvider';
-import { ClubList } from '../shared/ClubList';
-import type { ScreenProps } from '../shared/navigation';
-import { QueryContent } from '../shared/QueryContent';
-import { RemovedEntryState } from '../shared/RemovedEntryState';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ClubList } from '../../features/ClubList';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { QueryContent } from '../../components/QueryContent';
+import { RemovedEntryState } from '../../features/Routing/RemovedEntryState';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { CompetitionHeading } from './CompetitionHeading';
 
 export function AutoFillClubsScreen({ route }: ScreenProps<'AutoFillClubs'>): ReactElement {

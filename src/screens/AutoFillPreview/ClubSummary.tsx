@@ -6,7 +6,7 @@ import { Chip, COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../des
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import type { Club, Competition } from '../../types/snapshot';
 import type { Lineup } from '../../types/squad';
-import { ClubBadge } from '../shared/ClubBadge';
+import { ClubBadge } from '../../components/ClubBadge';
 
 interface ClubSummaryProps {
   club: Club;

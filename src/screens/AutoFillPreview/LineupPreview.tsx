@@ -10,7 +10,7 @@ import { getMemberCount } from '../../engine/squad/selectors';
 import type { Player } from '../../types/player';
 import type { Club, Competition } from '../../types/snapshot';
 import type { Squad } from '../../types/squad';
-import { useSquad } from '../shared/useSquad';
+import { useSquad } from '../../store/useSquad';
 import { ClubSummary } from './ClubSummary';
 import { HomeNationOffer } from './HomeNationOffer';
 import { PreviewPitch } from './PreviewPitch';

@@ -6,9 +6,9 @@ import { addPlayerToBench } from '../../engine/squad/memberEdits';
 import { hasPlayer } from '../../engine/squad/selectors';
 import { POSITIONS, type Player } from '../../types/player';
 import type { Club } from '../../types/snapshot';
-import { ClubBadge } from '../shared/ClubBadge';
-import { useGoBack } from '../shared/navigation';
-import { useSquad } from '../shared/useSquad';
+import { ClubBadge } from '../../components/ClubBadge';
+import { useGoBack } from '../../features/Routing/useAppNavigation';
+import { useSquad } from '../../store/useSquad';
 import { useReturnToEditor } from './useReturnToEditor';
 
 interface NoLineupStateProps {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../design-system';
 import { hasClubLineup } from '../../engine/squad/autoFill';
 import { useAppStores } from '../../store/StoreProvider';
-import type { ScreenProps } from '../shared/navigation';
-import { QueryContent } from '../shared/QueryContent';
-import { RemovedEntryState } from '../shared/RemovedEntryState';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { QueryContent } from '../../components/QueryContent';
+import { RemovedEntryState } from '../../features/Routing/RemovedEntryState';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { LineupPreview } from './LineupPreview';
 import { NoLineupState } from './NoLineupState';
 

@@ -1,6 +1,6 @@
 import type { SquadEdit } from '../../store/squadsStore';
-import { useAppNavigation } from '../shared/navigation';
-import { useEditSquad } from '../shared/useSquad';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useEditSquad } from '../../store/useSquad';
 
 /** The returned function applies `edit` as one undo step. Only its first call has an effect. */
 export function useReturnToEditor(squadId: string): (edit?: SquadEdit) => void {

@@ -6,7 +6,7 @@ import { Flag } from '../../components/Flag';
 import { BottomSheet } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { NationCode } from '../../types/player';
-import { NationList } from '../shared/NationList';
+import { NationList } from '../../components/NationList';
 import { RemovableField } from './RemovableField';
 
 interface FlagFieldProps {

@@ -5,7 +5,7 @@ import { Image, Keyboard, StyleSheet } from 'react-native';
 
 import { RADII } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
-import { useTapGuard } from '../shared/useTapGuard';
+import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { RemovableField } from './RemovableField';
 
 interface PhotoFieldProps {

@@ -15,12 +15,12 @@ import {
 } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
 import { useAppStores } from '../../store/StoreProvider';
-import { DiscardGuard } from '../shared/DiscardGuard';
-import { useGoBack, type ScreenProps } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
-import { useSquad } from '../shared/useSquad';
-import { useTapGuard } from '../shared/useTapGuard';
+import { DiscardGuard } from '../../features/Routing/DiscardGuard';
+import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
+import { useSquad } from '../../store/useSquad';
+import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import {
   convertDraftToBadge,
   createDraft,

@@ -8,7 +8,7 @@ import { Card, Icon, OUTLINE_WIDTH, SectionHeader, SPACING, Text } from '../../d
 import { compareSquads } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
-import { useToday } from '../shared/useToday';
+import { useToday } from '../../store/useToday';
 import { ChangeTable } from './ChangeTable';
 
 const PITCH_ASPECT_RATIO = 0.62;

@@ -15,10 +15,10 @@ import {
 } from '../../design-system';
 import { useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
-import { LoadFailedState } from '../shared/LoadFailedState';
-import { useAppNavigation, useGoBack } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useLoadedSquad } from '../shared/useLoadedSquad';
+import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
+import { useAppNavigation, useGoBack } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useLoadedSquad } from '../../store/queries/useLoadedSquad';
 import { Comparison } from './Comparison';
 
 const SIDES = ['from', 'to'] as const;

@@ -12,8 +12,8 @@ import {
 import { findMember } from '../../engine/squad/selectors';
 import { useAppStores } from '../../store/StoreProvider';
 import type { Player } from '../../types/player';
-import { CustomPlayerForm } from '../shared/CustomPlayerForm';
-import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
+import { CustomPlayerForm } from '../../features/CustomPlayerForm';
+import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 
 interface EditPlayerFormProps {
   header: ReactElement;
@@ -24,7 +24,7 @@ interface EditPlayerFormProps {
 export function EditPlayerForm({ header, player }: EditPlayerFormProps): ReactElement {
   const { t } = useTranslation();
   const { playerActions, squadsStore } = useAppStores();
-  const reportAfterLeaving = useReportAfterLeaving();
+  const reportAfterLeaving = useUnfocusedErrorToast();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const [playerSquads] = useState(() =>
     Object.values(squadsStore.getState().squadsById).filter((squad) =>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '../../design-system';
 import { useAppStores } from '../../store/StoreProvider';
-import { useGoBack, type ScreenProps } from '../shared/navigation';
-import { QueryContent } from '../shared/QueryContent';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNavigation';
+import { QueryContent } from '../../components/QueryContent';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { EditPlayerForm } from './EditPlayerForm';
 
 export function EditCustomPlayerScreen({ route }: ScreenProps<'EditCustomPlayer'>): ReactElement {

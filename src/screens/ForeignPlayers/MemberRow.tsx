@@ -11,7 +11,7 @@ import { isBirthDateMissing } from '../../engine/quota/classifyMember';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ForeignRule } from '../../types/quota';
 import type { SquadMember } from '../../types/squad';
-import { useToday } from '../shared/useToday';
+import { useToday } from '../../store/useToday';
 
 const MARK_SIZE = 20;
 

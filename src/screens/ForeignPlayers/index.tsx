@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, EmptyState, IconButton, Screen } from '../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
-import { findMemberOrCopy } from '../shared/findMemberOrCopy';
-import { ForeignRuleSheet } from '../shared/ForeignRuleSheet';
-import { LiveQuotaCard } from '../shared/ForeignRuleSheet/LiveQuotaCard';
-import { RuleOffState } from '../shared/ForeignRuleSheet/RuleOffState';
-import { useEnableRule } from '../shared/ForeignRuleSheet/useEnableRule';
-import { MemberControls } from '../shared/MemberControls';
-import { useGoBack, type ScreenProps } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useSquad } from '../shared/useSquad';
+import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
+import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
+import { LiveQuotaCard } from '../../features/ForeignRuleSheet/LiveQuotaCard';
+import { RuleOffState } from '../../features/ForeignRuleSheet/RuleOffState';
+import { useEnableRule } from '../../features/ForeignRuleSheet/useEnableRule';
+import { MemberControls } from '../../features/PlayerSheets/MemberControls';
+import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useSquad } from '../../store/useSquad';
 import { QuotaList } from './QuotaList';
 
 export function ForeignPlayersScreen({

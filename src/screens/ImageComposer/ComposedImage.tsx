@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { ComparisonImage } from '../../components/ComparisonImage';
-import { ForeignImage } from '../../components/ForeignImage';
-import type { ImageProps } from '../../components/ImageParts/imageProps';
-import { SquadImage } from '../../components/SquadImage';
-import { createImageTheme, getThemeSource } from '../../engine/image/imageTheme';
+import { ComparisonImage } from '../../components/images/ComparisonImage';
+import { ForeignImage } from '../../components/images/ForeignImage';
+import type { ImageProps } from '../../components/images/parts/imageProps';
+import { SquadImage } from '../../components/images/SquadImage';
+import { createImageTheme, getThemeSource } from '../../graphics/image/imageTheme';
 import { useServices } from '../../store/StoreProvider';
 import type { ImageKind, ImagePrefs } from '../../types/image';
 import type { Squad } from '../../types/squad';
-import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
-import { useToday } from '../shared/useToday';
+import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
+import { useToday } from '../../store/useToday';
 
 interface ComposedImageProps {
   kind: ImageKind;

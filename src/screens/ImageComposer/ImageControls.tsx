@@ -6,8 +6,8 @@ import { ColorPicker, type Swatch } from '../../components/ColorPicker';
 import { IMAGE_THEMES, SQUAD_THEME_ID } from '../../data/imageThemes';
 import { SelectableChip, SPACING, TextButton, TextField, useTheme } from '../../design-system';
 import { truncateCodePoints } from '../../engine/formatting/text';
-import { IMAGE_TEXT_MAX_LENGTHS } from '../../engine/image/imagePrefs';
-import { getThemeSource } from '../../engine/image/imageTheme';
+import { IMAGE_TEXT_MAX_LENGTHS } from '../../graphics/image/imagePrefs';
+import { getThemeSource } from '../../graphics/image/imageTheme';
 import type { Kit } from '../../types/badge';
 import type { ImagePrefsControls } from './useImagePrefs';
 

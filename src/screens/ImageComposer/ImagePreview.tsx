@@ -9,7 +9,7 @@ import {
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { DirectionView, INK, SPACING, useTheme } from '../../design-system';
-import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../engine/image/imageMetrics';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../graphics/image/imageMetrics';
 import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
 import { createSignal } from './createSignal';
 

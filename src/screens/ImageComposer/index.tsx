@@ -14,11 +14,11 @@ import {
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { IMAGE_KINDS, type ImageKind } from '../../types/image';
 import type { Squad } from '../../types/squad';
-import { ForeignRuleSheet } from '../shared/ForeignRuleSheet';
-import type { ScreenProps } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useIsKeyboardVisible } from '../shared/useIsKeyboardVisible';
-import { useSquad } from '../shared/useSquad';
+import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useIsKeyboardVisible } from '../../design-system/primitives/useIsKeyboardVisible';
+import { useSquad } from '../../store/useSquad';
 import { ComposedImage } from './ComposedImage';
 import { ExportBar } from './ExportBar';
 import { ImageControls } from './ImageControls';

@@ -7,8 +7,8 @@ import { useShowToast } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
 import { useAppStores } from '../../store/StoreProvider';
 import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
-import { useAppNavigation } from '../shared/navigation';
-import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 import type { ImagePreviewHandle } from './ImagePreview';
 
 type ExportDestination = 'photos' | 'share';
@@ -30,7 +30,7 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   const { services, exportCounter } = useAppStores();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const reportAfterLeaving = useReportAfterLeaving();
+  const reportAfterLeaving = useUnfocusedErrorToast();
   // isPending changes only with the next render, which a double tap does not wait for.
   const isRunningRef = useRef(false);
 

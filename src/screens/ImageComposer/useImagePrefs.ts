@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { updateImagePrefs } from '../../engine/image/imagePrefs';
+import { updateImagePrefs } from '../../graphics/image/imagePrefs';
 import type { ImageKind, ImagePrefs } from '../../types/image';
 import type { Squad } from '../../types/squad';
-import { useEditSquad } from '../shared/useSquad';
+import { useEditSquad } from '../../store/useSquad';
 
 const SAVE_DELAY_MS = 400;
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/ProPromotion';
 import { Card, Screen, SectionHeader, SPACING, Text } from '../../design-system';
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
-import type { ScreenProps } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 
 const SECTION_KEYS = {
   terms: ['terms.free', 'terms.subscription', 'terms.cancelling', 'terms.data', 'terms.content'],

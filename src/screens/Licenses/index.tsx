@@ -11,7 +11,7 @@ import {
   SPACING,
   Text,
 } from '../../design-system';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import type { LicenseEntry } from './licenseCatalog';
 // Metro inlines named imports, so the file is evaluated only when this screen first renders.
 import { entries, paragraphs } from './licenses.generated.json';

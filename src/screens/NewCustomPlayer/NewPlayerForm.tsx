@@ -10,11 +10,14 @@ import { useAppStores } from '../../store/StoreProvider';
 import type { PlayerDestination } from '../../types/navigation';
 import type { NationCode, Position } from '../../types/player';
 import type { Squad } from '../../types/squad';
-import { CustomPlayerForm } from '../shared/CustomPlayerForm';
-import { useAppNavigation } from '../shared/navigation';
-import { addPlayerToDestination, findDestinationPosition } from '../shared/playerDestination';
-import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
-import { useEditSquad } from '../shared/useSquad';
+import { CustomPlayerForm } from '../../features/CustomPlayerForm';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import {
+  addPlayerToDestination,
+  findDestinationPosition,
+} from '../../engine/squad/playerDestination';
+import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
+import { useEditSquad } from '../../store/useSquad';
 
 const DEFAULT_POSITION: Position = 'MF';
 
@@ -45,7 +48,7 @@ export function NewPlayerForm({
   const navigation = useAppNavigation();
   const editSquad = useEditSquad(squad.id);
   const showToast = useShowToast();
-  const reportAfterLeaving = useReportAfterLeaving();
+  const reportAfterLeaving = useUnfocusedErrorToast();
 
   function createDraft(
     draftDestination: PlayerDestination,

@@ -6,10 +6,10 @@ import { getNationForRegion } from '../../data/nations';
 import { Screen } from '../../design-system';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { useAppStores } from '../../store/StoreProvider';
-import type { ScreenProps } from '../shared/navigation';
-import { QueryContent } from '../shared/QueryContent';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useSquad } from '../shared/useSquad';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { QueryContent } from '../../components/QueryContent';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useSquad } from '../../store/useSquad';
 import { NewPlayerForm } from './NewPlayerForm';
 
 export function NewCustomPlayerScreen({ route }: ScreenProps<'NewCustomPlayer'>): ReactElement {

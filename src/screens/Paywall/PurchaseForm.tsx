@@ -7,7 +7,7 @@ import { Button, LoadingState, SPACING, Text } from '../../design-system';
 import { getAnnualSaving } from '../../engine/entitlement/annualSaving';
 import { useServices } from '../../store/StoreProvider';
 import type { PlanId } from '../../types/billing';
-import { BillingNotice, type BillingOutcome } from '../shared/BillingNotice';
+import { BillingNotice, type BillingOutcome } from '../../features/Billing/BillingNotice';
 import { PlanOption } from './PlanOption';
 
 const PLAN_ORDER: readonly PlanId[] = ['annual', 'monthly'];

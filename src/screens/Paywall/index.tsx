@@ -14,9 +14,9 @@ import { SPACING, TextButton, useShowToast, useTheme } from '../../design-system
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
 import { useIsPro, useProStore } from '../../store/StoreProvider';
 import type { PlanId } from '../../types/billing';
-import type { BillingOutcome } from '../shared/BillingNotice';
-import { useGoBack, type ScreenProps } from '../shared/navigation';
-import { useBillingAction } from '../shared/useBillingAction';
+import type { BillingOutcome } from '../../features/Billing/BillingNotice';
+import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNavigation';
+import { useBillingAction } from '../../features/Billing/useBillingAction';
 import { PurchaseForm } from './PurchaseForm';
 
 const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;

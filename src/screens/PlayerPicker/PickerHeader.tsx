@@ -7,9 +7,9 @@ import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, TextButton } from '../../design-
 import { getSlotRole } from '../../engine/squad/selectors';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Squad } from '../../types/squad';
-import { findMemberOrCopy } from '../shared/findMemberOrCopy';
-import { useGoBack } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
+import { useGoBack } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 
 interface PickerHeaderProps {
   squad: Squad;

@@ -8,7 +8,7 @@ import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { getMember, hasPlayer } from '../../engine/squad/selectors';
 import type { Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
-import { SearchResultList } from '../shared/SearchResultList';
+import { SearchResultList } from '../../design-system/components/SearchResultList';
 import { PickerRow } from './PickerRow';
 import type { PlayerSearchResults } from './usePlayerSearch';
 

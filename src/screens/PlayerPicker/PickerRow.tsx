@@ -8,8 +8,8 @@ import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Player } from '../../types/player';
-import { useAppNavigation } from '../shared/navigation';
-import { useToday } from '../shared/useToday';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useToday } from '../../store/useToday';
 
 interface PickerRowProps {
   player: Player;

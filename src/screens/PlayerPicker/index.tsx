@@ -7,12 +7,15 @@ import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary'
 import { findMember, getBenchMembers } from '../../engine/squad/selectors';
 import { usePlayerDatabaseStore } from '../../store/StoreProvider';
 import type { Player } from '../../types/player';
-import { LoadFailedState } from '../shared/LoadFailedState';
-import { MissingDatabase } from '../shared/MissingDatabase';
-import type { ScreenProps } from '../shared/navigation';
-import { addPlayerToDestination, findDestinationPosition } from '../shared/playerDestination';
-import { useIsKeyboardVisible } from '../shared/useIsKeyboardVisible';
-import { useEditSquad, useSquad } from '../shared/useSquad';
+import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
+import { MissingDatabase } from '../../features/MissingDatabase';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import {
+  addPlayerToDestination,
+  findDestinationPosition,
+} from '../../engine/squad/playerDestination';
+import { useIsKeyboardVisible } from '../../design-system/primitives/useIsKeyboardVisible';
+import { useEditSquad, useSquad } from '../../store/useSquad';
 import { AdditionNotice } from './AdditionNotice';
 import { FilterChips } from './FilterChips';
 import { NoPlayersState } from './NoPlayersState';

@@ -5,7 +5,7 @@ import { CURRENCY_CODES } from '../../data/currencies';
 import { EmptyState, ListRow } from '../../design-system';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import { useFormatters } from '../../i18n/useFormatters';
-import { SearchableCodeList } from '../shared/SearchableCodeList';
+import { SearchableCodeList } from '../../design-system/components/SearchableCodeList';
 import { CodeTag } from './CodeTag';
 
 interface CurrencyListProps {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ProgressBar, SPACING, Text } from '../../design-system';
 import { useIsPro, usePlayerDatabaseStore } from '../../store/StoreProvider';
-import { AnnouncedBanner } from '../shared/AnnouncedBanner';
-import { MissingDatabase } from '../shared/MissingDatabase';
-import { useOpenPaywall } from '../shared/useOpenPaywall';
-import { DatabaseFacts } from './DatabaseFacts';
+import { AnnouncedBanner } from '../../design-system/components/Banner/AnnouncedBanner';
+import { MissingDatabase } from '../../features/MissingDatabase';
+import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
+import { DatabaseMetadata } from './DatabaseMetadata';
 import { SettingsSection } from './SettingsSection';
 
 export function DatabaseSection(): ReactElement {
@@ -18,7 +18,7 @@ export function DatabaseSection(): ReactElement {
       <View style={styles.content}>
         {dbMeta ? (
           <>
-            <DatabaseFacts dbMeta={dbMeta} />
+            <DatabaseMetadata dbMeta={dbMeta} />
             <Text variant="caption" color="textSubtle">
               {t('settings.database.estimates')}
             </Text>

@@ -6,7 +6,7 @@ import { PitchBackdrop, ShirtTrio } from '../../components/ProPromotion';
 import { Button, Card, PAPER, SPACING, Text, useTheme } from '../../design-system';
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
 import { useIsPro, useProStore, useServices } from '../../store/StoreProvider';
-import { useOpenPaywall } from '../shared/useOpenPaywall';
+import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { useFormatInstant } from './useFormatInstant';
 
 /** With less room than this for the text, the shirts move below it. */

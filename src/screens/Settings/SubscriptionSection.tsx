@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Divider, Icon, ListRow } from '../../design-system';
 import { useProStore, useServices } from '../../store/StoreProvider';
-import { BillingNotice, type BillingOutcome } from '../shared/BillingNotice';
-import { useBillingAction } from '../shared/useBillingAction';
+import { BillingNotice, type BillingOutcome } from '../../features/Billing/BillingNotice';
+import { useBillingAction } from '../../features/Billing/useBillingAction';
 import { SettingsSection } from './SettingsSection';
 
 export function SubscriptionSection(): ReactElement {

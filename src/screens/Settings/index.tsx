@@ -7,10 +7,10 @@ import { Wordmark } from '../../components/Wordmark';
 import { APP_VERSION } from '../../config';
 import { Divider, ListRow, Screen, SPACING, Text } from '../../design-system';
 import { useSettingsStore } from '../../store/StoreProvider';
-import { AnnouncedBanner } from '../shared/AnnouncedBanner';
-import type { ScreenProps } from '../shared/navigation';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { useReportAfterLeaving } from '../shared/useReportAfterLeaving';
+import { AnnouncedBanner } from '../../design-system/components/Banner/AnnouncedBanner';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 import { DatabaseSection } from './DatabaseSection';
 import { PlanCard } from './PlanCard';
 import { PreferencesSection } from './PreferencesSection';
@@ -21,7 +21,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = useTranslation();
   const settings = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const reportAfterLeaving = useReportAfterLeaving();
+  const reportAfterLeaving = useUnfocusedErrorToast();
   const { mutate: saveSettings, isError } = useMutation({
     mutationFn: updateSettings,
     onError: () => reportAfterLeaving(t('settings.saveFailed.title')),

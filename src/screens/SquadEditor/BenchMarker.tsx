@@ -5,7 +5,7 @@ import { PlayerMarker } from '../../components/PlayerMarker';
 import { COMPACT_MAX_TEXT_SCALE, SPACING, useTheme } from '../../design-system';
 import type { Kit } from '../../types/badge';
 import type { SquadMember } from '../../types/squad';
-import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { BENCH_ITEM_WIDTH, BENCH_LIST_HEIGHT } from './drag/boardGeometry';
 import { DropHighlight } from './drag/DropHighlight';
 import { DraggablePlayer } from './DraggablePlayer';

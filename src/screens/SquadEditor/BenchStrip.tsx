@@ -17,8 +17,8 @@ import {
 } from '../../design-system';
 import { getBenchMembers } from '../../engine/squad/selectors';
 import type { Squad } from '../../types/squad';
-import { getSubstituteLabel } from '../shared/lineupLabels';
-import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import { getSubstituteLabel } from '../../i18n/lineupLabels';
+import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { BenchMarker } from './BenchMarker';
 import {
   BENCH_HEADER_HEIGHT,

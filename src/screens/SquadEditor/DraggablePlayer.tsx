@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Pressable } from '../../design-system';
-import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { useDragState } from './drag/dragState';
 import { usePlayerDrag, type PlayerDragOptions } from './drag/usePlayerDrag';
 

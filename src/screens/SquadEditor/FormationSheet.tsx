@@ -5,7 +5,7 @@ import { FormationGrid } from '../../components/FormationGrid';
 import { BottomSheet } from '../../design-system';
 import { changeFormation } from '../../engine/formation/changeFormation';
 import type { Squad } from '../../types/squad';
-import { useEditSquad } from '../shared/useSquad';
+import { useEditSquad } from '../../store/useSquad';
 
 interface FormationSheetProps {
   squad: Squad;

@@ -6,7 +6,7 @@ import { ThumbnailGrid } from '../../components/ThumbnailGrid';
 import { getPitchStyle, PITCH_STYLES } from '../../data/pitchStyles';
 import { BottomSheet } from '../../design-system';
 import type { Squad } from '../../types/squad';
-import { useEditSquad } from '../shared/useSquad';
+import { useEditSquad } from '../../store/useSquad';
 
 interface PitchStyleSheetProps {
   squad: Squad;

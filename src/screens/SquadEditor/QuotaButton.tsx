@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
 import { COMPACT_MAX_TEXT_SCALE, MIN_TOUCH_SIZE, Pressable, useTheme } from '../../design-system';
-import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
+import { estimateTextWidth } from '../../graphics/text/estimateTextWidth';
 import type { QuotaSummary } from '../../types/quota';
 
 interface QuotaButtonProps {

@@ -9,11 +9,11 @@ import Animated, {
 
 import { PlayerMarker } from '../../components/PlayerMarker';
 import { DURATIONS_MS, MIN_TOUCH_SIZE } from '../../design-system';
-import type { MarkerBox, MarkerLayout } from '../../engine/pitch/layoutMarkers';
+import type { MarkerBox, MarkerLayout } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
 import type { SlotRole } from '../../types/formation';
 import type { SquadMember } from '../../types/squad';
-import type { PlayerActionName } from '../shared/PlayerSheets/usePlayerSheets';
+import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { PITCH_ORIGIN, type Point } from './drag/boardGeometry';
 import { DraggablePlayer } from './DraggablePlayer';
 

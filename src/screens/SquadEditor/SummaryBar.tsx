@@ -10,11 +10,11 @@ import { joinDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
-import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
+import { estimateTextWidth } from '../../graphics/text/estimateTextWidth';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
-import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
-import { useToday } from '../shared/useToday';
+import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
+import { useToday } from '../../store/useToday';
 import { PITCH_MARGIN } from './drag/boardGeometry';
 import { QuotaButton } from './QuotaButton';
 

@@ -1,7 +1,7 @@
 import { MIN_TOUCH_SIZE, SPACING } from '../../design-system';
 import { sumNumbers } from '../../engine/math/arithmetic';
-import { estimateTextWidth } from '../../engine/text/estimateTextWidth';
-import { fitTextLines } from '../../engine/text/fitText';
+import { estimateTextWidth } from '../../graphics/text/estimateTextWidth';
+import { fitTextLines } from '../../graphics/text/fitText';
 
 interface ToolbarLayout {
   fontSize: number;

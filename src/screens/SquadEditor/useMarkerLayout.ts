@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { getFormation } from '../../data/formations';
 import { getPitchStyle } from '../../data/pitchStyles';
 import { useTheme } from '../../design-system';
-import { layoutMarkers, type MarkerLayout } from '../../engine/pitch/layoutMarkers';
+import { layoutMarkers, type MarkerLayout } from '../../graphics/pitch/layoutMarkers';
 import type { Squad } from '../../types/squad';
 
 /** Returns the same layout after a swap, so that the other markers do not render again. */

@@ -8,7 +8,7 @@ import { BottomSheet, Button } from '../../design-system';
 import { getDefaultKit } from '../../engine/squad/defaultBadge';
 import { validateSquadName } from '../../engine/squad/squadName';
 import { useSquadsStore } from '../../store/StoreProvider';
-import { useTapGuard } from '../shared/useTapGuard';
+import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { SquadNameField } from './SquadNameField';
 
 const SUGGESTED_NAME_KEYS = ['current', 'transfer', 'dream'] as const;

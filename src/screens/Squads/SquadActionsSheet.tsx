@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BottomSheet, ListRow } from '../../design-system';
 import type { SquadSummary } from '../../types/squad';
-import { useTapGuard } from '../shared/useTapGuard';
+import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { SQUAD_MENU_ITEMS, type SquadActionHandler } from './squadActions';
 
 interface SquadActionsSheetProps {

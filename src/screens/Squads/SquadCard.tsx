@@ -21,7 +21,7 @@ import {
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
 import type { Squad } from '../../types/squad';
-import { useBadgePhotoUri } from '../shared/useBadgePhotoUri';
+import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 
 export const SQUAD_CARD_MIN_HEIGHT = 124;

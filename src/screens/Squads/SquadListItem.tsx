@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Card, SPACING, Text } from '../../design-system';
 import type { SquadSummary } from '../../types/squad';
-import { useLoadedSquad } from '../shared/useLoadedSquad';
+import { useLoadedSquad } from '../../store/queries/useLoadedSquad';
 import type { SquadAction, SquadActionHandler } from './squadActions';
 import { SQUAD_CARD_MIN_HEIGHT, SquadCard } from './SquadCard';
 import { SwipeActions } from './SwipeActions';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Wordmark } from '../../components/Wordmark';
 import { IconButton, OUTLINE_WIDTH, SPACING, useTheme } from '../../design-system';
-import { useAppNavigation } from '../shared/navigation';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
 
 export function SquadsHeader(): ReactElement {
   const { t } = useTranslation();

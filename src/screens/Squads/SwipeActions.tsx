@@ -15,7 +15,7 @@ import {
   Text,
   useTheme,
 } from '../../design-system';
-import { useTapGuard } from '../shared/useTapGuard';
+import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 
 interface SwipeActionsProps {

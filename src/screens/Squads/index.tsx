@@ -6,8 +6,8 @@ import { Button, Dialog, EmptyState, Screen, SectionHeader, SPACING } from '../.
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
 import { PRELOADED_SQUAD_COUNT } from '../../store/squadsStore';
 import { useIsPro, useServices, useSquadsStore } from '../../store/StoreProvider';
-import { MissingDatabase } from '../shared/MissingDatabase';
-import { useOpenPaywall } from '../shared/useOpenPaywall';
+import { MissingDatabase } from '../../features/MissingDatabase';
+import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { EmptyPitchIllustration } from './EmptyPitchIllustration';
 import { NewSquadSheet } from './NewSquadSheet';
 import { RenameSheet } from './RenameSheet';

@@ -6,8 +6,8 @@ import { canCreateSquad } from '../../engine/entitlement/squadLimit';
 import { createDuplicateName } from '../../engine/squad/squadName';
 import { useAppStores, useIsPro, useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
-import { useAppNavigation } from '../shared/navigation';
-import { useOpenPaywall } from '../shared/useOpenPaywall';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import type { SquadActionHandler } from './squadActions';
 
 type Overlay = { kind: 'new' } | { kind: 'actions' | 'rename' | 'delete'; summary: SquadSummary };

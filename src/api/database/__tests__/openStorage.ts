@@ -14,7 +14,7 @@ import { createSquadRepository } from '../squadRepository';
 import { MAX_PARAMETER_COUNT } from '../statements';
 
 /** Binds as the worse of Android and iOS does: reads get strings, and writes lose ''. */
-function bindLikePhone({ sql, parameters = [] }: SqlStatement): SqlStatement {
+function coerceNativeParameters({ sql, parameters = [] }: SqlStatement): SqlStatement {
   if (parameters.length > MAX_PARAMETER_COUNT) {
     throw new RangeError(`too many SQL variables: ${parameters.length}`);
   }
@@ -36,11 +36,11 @@ export async function openStorage(bytes?: Uint8Array) {
   const database: SqlDatabase = {
     selectRows(sql, parameters) {
       queries.push({ sql, parameters });
-      return sqlDatabase.selectRows(sql, bindLikePhone({ sql, parameters }).parameters);
+      return sqlDatabase.selectRows(sql, coerceNativeParameters({ sql, parameters }).parameters);
     },
     executeBatch(statements) {
       batches.push(statements);
-      return sqlDatabase.executeBatch(statements.map(bindLikePhone));
+      return sqlDatabase.executeBatch(statements.map(coerceNativeParameters));
     },
   };
   const players = createPlayerRepository(database);

@@ -9,7 +9,7 @@ import {
   typeComposerText,
 } from '../../../../test/composerActions';
 import { pressControl } from '../../../../test/renderApp';
-import * as benchLayout from '../../../engine/image/layoutBench';
+import * as benchLayout from '../../../graphics/image/layoutBench';
 
 const squad = buildSquad({ starters: [buildPlayer({ id: 'Valcourt' })], foreignCount: 2 });
 

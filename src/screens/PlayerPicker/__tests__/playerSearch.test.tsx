@@ -6,7 +6,7 @@ import { typeText } from '../../../../test/pickerActions';
 import { flushPendingWork, renderApp, type RenderOptions } from '../../../../test/renderApp';
 import { createI18n } from '../../../i18n/createI18n';
 import type { LanguageCode } from '../../../types/settings';
-import { SearchResultList } from '../../shared/SearchResultList';
+import { SearchResultList } from '../../../design-system/components/SearchResultList';
 import { PLAYER_PAGE_SIZE } from '../usePlayerSearch';
 
 /** Returns a function that types into the search field. */

@@ -6,7 +6,7 @@ import { Shirt } from '../../../components/Shirt';
 import { DirectionView, DURATIONS_MS } from '../../../design-system';
 import { findMember } from '../../../engine/squad/selectors';
 import type { Squad } from '../../../types/squad';
-import { wearsGoalkeeperKit } from '../../shared/wearsGoalkeeperKit';
+import { isGoalkeeper } from '../../../engine/squad/isGoalkeeper';
 import { useDragState } from './dragState';
 
 interface DragOverlayProps {
@@ -45,7 +45,7 @@ export function DragOverlay({ squad, playerId, shirtSize }: DragOverlayProps): R
             kit={squad.badge}
             size={size}
             kitNumber={member.kitNumber}
-            isGoalkeeper={wearsGoalkeeperKit(squad, member)}
+            isGoalkeeper={isGoalkeeper(squad, member)}
           />
         )}
       </Animated.View>

@@ -1,6 +1,6 @@
 import { OUTLINE_WIDTH, SPACING } from '../../../design-system';
-import { findSlotAtPoint } from '../../../engine/pitch/findSlotAtPoint';
-import type { MarkerLayout } from '../../../engine/pitch/layoutMarkers';
+import { findSlotAtPoint } from '../../../graphics/pitch/findSlotAtPoint';
+import type { MarkerLayout } from '../../../graphics/pitch/layoutMarkers';
 import type { DropTarget } from '../../../engine/squad/resolveDropAction';
 
 /** The board is the pitch above the bench. It spans the window, and its origin is its top left. */

@@ -1,7 +1,7 @@
 import { buildPlayers } from '../../../../../test/builders';
 import { getFormation } from '../../../../data/formations';
 import { getPitchStyle } from '../../../../data/pitchStyles';
-import { layoutMarkers } from '../../../../engine/pitch/layoutMarkers';
+import { layoutMarkers } from '../../../../graphics/pitch/layoutMarkers';
 import {
   BENCH_ITEM_WIDTH,
   BENCH_LIST_INSET,

@@ -1,0 +1,57 @@
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner, SPACING } from '../design-system';
+import { useAppStores, useSquadsStore } from '../store/StoreProvider';
+
+/** Keeps the screens above the keyboard, and below a banner while a squad is unsaved or stale. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const { playerActions } = useAppStores();
+  const hasFailedSave = useSquadsStore((state) => state.unsavedSquadIds.length > 0);
+  const hasFailure = useSquadsStore((state) => state.hasStalePlayers) || hasFailedSave;
+  const failureKey = hasFailedSave ? 'saveFailed' : 'loadFailed';
+  const insets = useSafeAreaInsets();
+  const screenInsets = useMemo(
+    () => (hasFailure ? { ...insets, top: 0 } : insets),
+    [hasFailure, insets],
+  );
+  const title = t(`app.${failureKey}.title`);
+
+  useEffect(() => {
+    if (hasFailure) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [hasFailure, title]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      {hasFailure && (
+        <View style={{ paddingHorizontal: SPACING.sm, paddingTop: insets.top + SPACING.xs }}>
+          <Banner
+            tone="error"
+            title={title}
+            message={t(`app.${failureKey}.message`)}
+            action={{
+              label: t('common.retry'),
+              onPress: () => void playerActions.retryFailedSaves(),
+            }}
+          />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={screenInsets}>
+        <View style={styles.fill}>{children}</View>
+      </SafeAreaInsetsContext>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewerDatabaseError } from '../api/database/migrateDatabase';
+import { Button, EmptyState, LoadingState, Screen } from '../design-system';
+import { launchApp } from '../store/launchApp';
+import { useAppStores } from '../store/StoreProvider';
+import { useTapGuard } from '../design-system/primitives/useTapGuard';
+
+/** Renders its children once storage is open, and explains why when it cannot be opened. */
+export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const stores = useAppStores();
+  const { mutate: launch, isSuccess, error } = useMutation({ mutationFn: () => launchApp(stores) });
+  const retryLaunch = useTapGuard(() => launch());
+
+  useEffect(() => launch(), [launch]);
+
+  if (isSuccess) {
+    return children;
+  }
+  if (!error) {
+    return <LoadingState label={t('common.loading')} />;
+  }
+  if (error instanceof NewerDatabaseError) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="refresh"
+          title={t('app.newerDatabase.title')}
+          message={t('app.newerDatabase.message')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen footer={<Button label={t('common.retry')} icon="refresh" onPress={retryLaunch} />}>
+      <EmptyState
+        icon="database"
+        title={t('app.launchFailed.title')}
+        message={t('app.launchFailed.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { TFunction } from 'i18next';
+
+import { joinDetails } from '../../../engine/formatting/details';
+import type { SquadComparison, ValueChange } from '../../../engine/squad/compareSquads';
+import type { Formatters } from '../../../i18n/createFormatters';
+import type { QuotaSummary } from '../../../types/quota';
+import { getVerdictTitle } from '../../QuotaVerdict';
+
+const UNKNOWN_VALUE = '–';
+const STATISTIC_COUNT = 3;
+
+export interface Statistic {
+  label: string;
+  value: string;
+  /** Signed. Null when nothing changed or a side is unknown. */
+  difference: string | null;
+  note: string;
+  isWarning?: boolean;
+}
+
+interface Localization extends Pick<Formatters, 'formatDifference'> {
+  t: TFunction;
+}
+
+function createStatistic(
+  label: string,
+  { before, after, difference }: ValueChange,
+  format: (value: number) => string,
+  { t, formatDifference }: Localization,
+): Statistic {
+  const differenceText = formatDifference(difference, format);
+  const previousText =
+    before === null ? '' : t('images.comparison.previousValue', { value: format(before) });
+  return {
+    label,
+    value: after === null ? UNKNOWN_VALUE : format(after),
+    difference: differenceText,
+    note: difference !== null && !differenceText ? t('images.comparison.unchanged') : previousText,
+  };
+}
+
+function createQuotaStatistic(
+  before: QuotaSummary | null,
+  after: QuotaSummary,
+  { t, formatDifference }: Localization,
+): Statistic {
+  const getTotal = (summary: QuotaSummary): number =>
+    summary.foreignCount + summary.youngForeignCount;
+  const formatCounts = (summary: QuotaSummary): string =>
+    summary.youngForeignMax === 0
+      ? String(summary.foreignCount)
+      : `${summary.foreignCount}+${summary.youngForeignCount}`;
+  const hasChanged = before !== null && formatCounts(before) !== formatCounts(after);
+  return {
+    label: t('images.comparison.foreignCount'),
+    value: formatCounts(after),
+    difference: formatDifference(before && getTotal(after) - getTotal(before), String),
+    note: joinDetails([
+      hasChanged && t('images.comparison.previousValue', { value: formatCounts(before) }),
+      getVerdictTitle(after, t),
+    ]),
+    isWarning: after.excessCount > 0,
+  };
+}
+
+/** The player count stands in for a hidden average age or a rule that is off. */
+export function createStatistics(
+  { averageAge, totalValue, playerCount, quota }: SquadComparison,
+  showAges: boolean,
+  { formatDecimal, formatDifference, formatInteger, formatMoney }: Formatters,
+  t: TFunction,
+): Statistic[] {
+  const localization = { t, formatDifference };
+  return [
+    showAges
+      ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, localization)
+      : null,
+    createStatistic(t('images.comparison.totalValue'), totalValue, formatMoney, localization),
+    quota.after && createQuotaStatistic(quota.before, quota.after, localization),
+    createStatistic(t('images.comparison.playerCount'), playerCount, formatInteger, localization),
+  ]
+    .filter((statistic) => statistic !== null)
+    .slice(0, STATISTIC_COUNT);
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, LIGHT_COLORS, PAPER } from '../../../design-system';
+import { CONTENT_WIDTH } from '../../../graphics/image/imageMetrics';
+import type { QuotaSummary } from '../../../types/quota';
+import { FittedLabel } from '../parts/FittedLabel';
+import { Panel } from '../parts/Panel';
+import { getVerdictTitle } from '../../QuotaVerdict';
+
+export const VERDICT_HEIGHT = 36;
+
+const TEXT_WIDTH = CONTENT_WIDTH - 70;
+
+export function Verdict({ summary }: { summary: QuotaSummary }): ReactElement {
+  const { t } = useTranslation();
+  const isOver = summary.excessCount > 0;
+  const hasOverflow = summary.youngOverflowCount > 0;
+  return (
+    <Panel
+      color={isOver ? LIGHT_COLORS.error : LIGHT_COLORS.primary}
+      style={styles.panel}
+      contentStyle={styles.content}
+    >
+      <Icon name={isOver ? 'warning' : 'radioOn'} size={20} tint={PAPER} strokeWidth={2.6} />
+      <View style={styles.text}>
+        <FittedLabel
+          text={getVerdictTitle(summary, t)}
+          font="display"
+          fontSize={21}
+          maxWidth={TEXT_WIDTH * (hasOverflow ? 0.38 : 1)}
+          color={PAPER}
+          isUpperCase
+        />
+      </View>
+      {hasOverflow && (
+        <View style={styles.explanation}>
+          <FittedLabel
+            text={t('images.foreign.overflow', { count: summary.youngOverflowCount })}
+            font="heading"
+            fontSize={14}
+            maxWidth={TEXT_WIDTH * 0.62}
+            color={PAPER}
+          />
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { height: VERDICT_HEIGHT },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+  },
+  text: { marginBottom: 2 },
+  explanation: { flex: 1, alignItems: 'flex-end' },
+});

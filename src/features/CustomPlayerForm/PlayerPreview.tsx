@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Flag } from '../../components/Flag';
+import { PositionTag } from '../../components/PositionTag';
+import { Shirt } from '../../components/Shirt';
+import { Card, SPACING, Text } from '../../design-system';
+import { getAge } from '../../engine/formatting/calendarDate';
+import type { CustomPlayerFields } from '../../engine/player/customPlayer';
+import { parseKitNumber } from '../../engine/player/kitNumber';
+import { getDefaultShortName } from '../../engine/player/shortName';
+import type { Kit } from '../../types/badge';
+import { useToday } from '../../store/useToday';
+
+interface PlayerPreviewProps {
+  control: Control<CustomPlayerFields>;
+  kit: Kit;
+}
+
+/** Repeats the fields as they are typed, so screen readers skip it. */
+export function PlayerPreview({ control, kit }: PlayerPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [name, shortName, kitNumber, position, nationalityCode, birthDate] = useWatch({
+    control,
+    name: ['name', 'shortName', 'kitNumber', 'position', 'nationalityCode', 'birthDate'],
+  });
+  const shownName = shortName.trim() || getDefaultShortName(name);
+  return (
+    <View aria-hidden>
+      <Card fill="panel" contentStyle={styles.card}>
+        <Shirt
+          kit={kit}
+          size={68}
+          kitNumber={parseKitNumber(kitNumber)}
+          isGoalkeeper={position === 'GK'}
+        />
+        <View style={styles.text}>
+          {shownName === '' ? (
+            <Text variant="title" color="textSubtle" keepsCase>
+              {t('players.form.unnamed')}
+            </Text>
+          ) : (
+            <Text variant="title" keepsCase numberOfLines={1}>
+              {shownName}
+            </Text>
+          )}
+          <View style={styles.details}>
+            <Flag nationCode={nationalityCode} width={27} />
+            <PositionTag position={position} />
+            {birthDate !== null && (
+              <Text variant="caption" color="textSubtle">
+                {t('players.row.age', { age: getAge(birthDate, today) })}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  text: { flex: 1, gap: SPACING.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+});

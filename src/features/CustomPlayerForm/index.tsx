@@ -1,0 +1,92 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, Screen, SPACING } from '../../design-system';
+import type { CustomPlayerFields } from '../../engine/player/customPlayer';
+import type { Kit } from '../../types/badge';
+import { DiscardGuard } from '../Routing/DiscardGuard';
+import { useGoBack } from '../Routing/useAppNavigation';
+import { PlayerFields } from './PlayerFields';
+import { PlayerPreview } from './PlayerPreview';
+
+interface CustomPlayerFormProps {
+  header: ReactElement;
+  defaultValues: CustomPlayerFields;
+  /** The kit of the preview's shirt. */
+  kit: Kit;
+  isBusy: boolean;
+  /** Shown above the Save button. */
+  failureMessage: string | undefined;
+  /** Leaves the screen without asking about changes. */
+  isFinished: boolean;
+  onSave: (fields: CustomPlayerFields) => void;
+  onSaveAndAddAnother?: (fields: CustomPlayerFields) => void;
+}
+
+/** The whole screen for a new or an existing custom player. The children are further actions. */
+export function CustomPlayerForm({
+  header,
+  defaultValues,
+  kit,
+  isBusy,
+  failureMessage,
+  isFinished,
+  onSave,
+  onSaveAndAddAnother,
+  children,
+}: PropsWithChildren<CustomPlayerFormProps>): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const form = useForm({ defaultValues });
+  const { isDirty } = form.formState;
+
+  // An effect, so that DiscardGuard has been switched off before the screen is left.
+  useEffect(() => {
+    if (isFinished) {
+      goBack();
+    }
+  }, [isFinished, goBack]);
+
+  const footer = (
+    <>
+      {failureMessage !== undefined && <Banner tone="error" title={failureMessage} />}
+      <Button
+        label={t('common.save')}
+        icon="check"
+        isBusy={isBusy || isFinished}
+        onPress={() => void form.handleSubmit(onSave)()}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} isScrollable>
+      <PlayerPreview control={form.control} kit={kit} />
+      <PlayerFields form={form} />
+      <View style={styles.actions}>
+        {onSaveAndAddAnother && (
+          <Button
+            label={t('players.form.saveAndAddAnother')}
+            icon="addPlayer"
+            variant="secondary"
+            isDisabled={isBusy || isFinished}
+            onPress={() => void form.handleSubmit(onSaveAndAddAnother)()}
+          />
+        )}
+        {children}
+      </View>
+      <DiscardGuard hasChanges={isDirty && !isFinished} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.md,
+  },
+});

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyShirt } from '../../components/Shirt';
+import {
+  BottomSheet,
+  Divider,
+  Icon,
+  ListRow,
+  SectionHeader,
+  SPACING,
+  useTheme,
+} from '../../design-system';
+import type { Squad } from '../../types/squad';
+import type { Choice } from './choices';
+import { MemberShirt } from './MemberShirt';
+
+interface ChoiceSheetProps {
+  squad: Squad;
+  /** Null closes the sheet. */
+  content: { title: string; choices: readonly Choice[] } | null;
+  onClose: () => void;
+}
+
+const SHIRT_SIZE = 38;
+
+/** A virtualized list of slots and players, since the bench has no size limit. */
+export function ChoiceSheet({ squad, content, onClose }: ChoiceSheetProps): ReactElement {
+  const { colors } = useTheme();
+
+  function renderPicture({ member, roleLabel }: Choice): ReactElement {
+    if (member) {
+      return <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />;
+    }
+    return roleLabel === undefined ? (
+      <View style={styles.icon}>
+        <Icon name="bench" size={26} />
+      </View>
+    ) : (
+      <EmptyShirt size={SHIRT_SIZE} color={colors.textSubtle} label={roleLabel} />
+    );
+  }
+
+  return (
+    <BottomSheet
+      isFullHeight
+      title={content?.title ?? ''}
+      keepsTitleCase
+      isVisible={content !== null}
+      onClose={onClose}
+    >
+      <FlashList
+        testID="choice-list"
+        data={content?.choices}
+        keyExtractor={(choice) => choice.key}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: choice, index }) => (
+          <>
+            {choice.section !== content?.choices[index - 1]?.section && (
+              <View style={styles.section}>
+                <SectionHeader title={choice.section} />
+              </View>
+            )}
+            <ListRow
+              title={choice.title}
+              subtitle={choice.subtitle}
+              leading={renderPicture(choice)}
+              onPress={choice.onPress}
+            />
+            <Divider />
+          </>
+        )}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  section: { paddingTop: SPACING.lg },
+  icon: { width: SHIRT_SIZE, alignItems: 'center' },
+});

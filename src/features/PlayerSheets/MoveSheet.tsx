@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findSlotIndex, getBenchMembers } from '../../engine/squad/selectors';
+import { ChoiceSheet } from './ChoiceSheet';
+import { createSlotChoice, createSubstituteChoice, type Choice } from './choices';
+import type { PlayerSheetProps } from './sheetProps';
+
+/** Offers every target that dragging the player does. */
+export function MoveSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { dropPlayer, closeSheet } = controller;
+
+  function listChoices(playerId: string): Choice[] {
+    const currentSlotIndex = findSlotIndex(squad, playerId);
+    const slotChoices = [...squad.slots.keys()]
+      .filter((slotIndex) => slotIndex !== currentSlotIndex)
+      .map((slotIndex) =>
+        createSlotChoice(squad, slotIndex, t, () =>
+          dropPlayer(playerId, { type: 'slot', slotIndex }),
+        ),
+      );
+    if (currentSlotIndex === null) {
+      return slotChoices;
+    }
+    const benchChoice = {
+      key: 'bench',
+      section: t('editor.bench.title'),
+      title: t('editor.move.toBench'),
+      onPress: () => dropPlayer(playerId, { type: 'bench' }),
+    };
+    const substituteChoices = getBenchMembers(squad).map((substitute) =>
+      createSubstituteChoice(substitute, t('editor.move.swapWithBench'), t, () =>
+        dropPlayer(playerId, { type: 'benchPlayer', playerId: substitute.player.id }),
+      ),
+    );
+    return [benchChoice, ...slotChoices, ...substituteChoices];
+  }
+
+  const content = member && {
+    title: t('editor.move.title', { name: member.player.shortName }),
+    choices: listChoices(member.player.id),
+  };
+  return <ChoiceSheet squad={squad} content={content ?? null} onClose={closeSheet} />;
+}

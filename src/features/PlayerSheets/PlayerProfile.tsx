@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Flag } from '../../components/Flag';
+import { PositionTag } from '../../components/PositionTag';
+import { Card, Icon, Pressable, SPACING, Text, useTheme } from '../../design-system';
+import { getAge } from '../../engine/formatting/calendarDate';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
+import { MemberShirt } from './MemberShirt';
+import type { MemberProps } from './sheetProps';
+
+const SHIRT_SIZE = 56;
+const MISSING_VALUE = '–';
+
+/** Shirt, nation and club above a table of age, height, value and kit number. */
+export function PlayerProfile({ squad, member, controller }: MemberProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatters = useFormatters();
+  const today = useToday();
+  const { id, nationalityCode, position, clubName, birthDate, heightCm, marketValue } =
+    member.player;
+  const facts = [
+    {
+      label: t('editor.member.age'),
+      value: birthDate === null ? null : formatters.formatInteger(getAge(birthDate, today)),
+    },
+    {
+      label: t('editor.member.height'),
+      value: heightCm === null ? null : formatters.formatHeight(heightCm),
+    },
+    {
+      label: t('editor.member.value'),
+      value: marketValue === null ? null : formatters.formatMoney(marketValue),
+    },
+  ];
+  const cellStyle = [styles.cell, { backgroundColor: colors.panel }];
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Flag nationCode={nationalityCode} width={27} />
+            <Text variant="bodyBold" style={styles.text}>
+              {formatters.getNationName(nationalityCode)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <PositionTag position={position} />
+            <Text color="textSubtle" style={styles.text}>
+              {clubName ?? t(`common.positionName.${position}`)}
+            </Text>
+          </View>
+        </View>
+      </View>
+      <Card isRaised={false} fill="outlineMuted" contentStyle={styles.table}>
+        {facts.map(({ label, value }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}, ${value ?? t('editor.member.unknown')}`}
+            style={cellStyle}
+          >
+            <Text variant="numeral">{value ?? MISSING_VALUE}</Text>
+            <Text variant="caption" color="textSubtle" align="center">
+              {label}
+            </Text>
+          </View>
+        ))}
+        <Pressable
+          label={`${t('editor.member.kitNumber')}, ${member.kitNumber ?? t('common.none')}`}
+          testID="kit-number"
+          onPress={() => controller.runAction('kitNumber', id)}
+          style={[styles.cell, { backgroundColor: colors.primaryTint }]}
+        >
+          <View style={styles.kitNumber}>
+            <Text variant="numeral">{member.kitNumber ?? MISSING_VALUE}</Text>
+            <Icon name="edit" size={14} color="onPrimaryTint" />
+          </View>
+          <Text variant="caption" color="textSubtle" align="center">
+            {t('editor.member.kitNumber')}
+          </Text>
+        </Pressable>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { flex: 1, gap: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flexShrink: 1 },
+  table: { flexDirection: 'row', flexWrap: 'wrap', gap: 1 },
+  cell: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: 6 },
+  kitNumber: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+
+import { findMember, getSlot } from '../../engine/squad/selectors';
+import type { Lineup, SquadMember } from '../../types/squad';
+import { getSlotAbbreviation, getSlotName } from '../../i18n/lineupLabels';
+
+export interface Choice {
+  key: string;
+  /** The heading of the group that the choice belongs to. */
+  section: string;
+  title: string;
+  subtitle?: string;
+  member?: SquadMember;
+  roleLabel?: string;
+  onPress: () => void;
+}
+
+export function createSlotChoice(
+  lineup: Lineup,
+  slotIndex: number,
+  t: TFunction,
+  onPress: () => void,
+): Choice {
+  const member = findMember(lineup, getSlot(lineup, slotIndex).playerId);
+  return {
+    key: `slot-${slotIndex}`,
+    section: t('editor.move.pitch'),
+    title: getSlotName(lineup, slotIndex, t),
+    subtitle: member?.player.name ?? t('editor.marker.empty'),
+    member,
+    roleLabel: getSlotAbbreviation(lineup, slotIndex, t),
+    onPress,
+  };
+}
+
+export function createSubstituteChoice(
+  member: SquadMember,
+  section: string,
+  t: TFunction,
+  onPress: () => void,
+): Choice {
+  const { id, name, position } = member.player;
+  return {
+    key: `player-${id}`,
+    section,
+    title: name,
+    subtitle: t(`common.positionName.${position}`),
+    member,
+    onPress,
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { Squad } from '../../types/squad';
+import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
+import { BackupSheet } from './BackupSheet';
+import { DetailsSheet } from './DetailsSheet';
+import { KitNumberSheet } from './KitNumberSheet';
+import { MoveSheet } from './MoveSheet';
+import type { PlayerSheetProps } from './sheetProps';
+import { StartOrBackupSheet } from './StartOrBackupSheet';
+import type { OpenSheet, PlayerSheetsController } from './usePlayerSheets';
+
+interface PlayerSheetsProps {
+  squad: Squad;
+  controller: PlayerSheetsController;
+}
+
+export function PlayerSheets({ squad, controller }: PlayerSheetsProps): ReactElement {
+  const { openSheet } = controller;
+
+  function getSheetProps(type: OpenSheet['type']): PlayerSheetProps {
+    const member =
+      openSheet?.type === type ? findMemberOrCopy(squad, openSheet.playerId) : undefined;
+    return { squad, member, controller };
+  }
+
+  return (
+    <>
+      <DetailsSheet {...getSheetProps('details')} />
+      <KitNumberSheet {...getSheetProps('kitNumber')} />
+      <MoveSheet {...getSheetProps('move')} />
+      <BackupSheet {...getSheetProps('backup')} />
+      <StartOrBackupSheet
+        {...getSheetProps('prompt')}
+        slotIndex={openSheet?.type === 'prompt' ? openSheet.slotIndex : 0}
+      />
+    </>
+  );
+}

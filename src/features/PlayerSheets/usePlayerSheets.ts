@@ -1,0 +1,109 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useShowToast } from '../../design-system';
+import { removeMember } from '../../engine/squad/memberEdits';
+import {
+  applyDropAction,
+  getDragSource,
+  resolveDropAction,
+  type DropEdit,
+  type DropTarget,
+} from '../../engine/squad/resolveDropAction';
+import { findMember } from '../../engine/squad/selectors';
+import { selectSquad } from '../../store/squadsStore';
+import { useAppStores } from '../../store/StoreProvider';
+import { useAppNavigation } from '../Routing/useAppNavigation';
+import { useEditSquad } from '../../store/useSquad';
+import { describeDropEdit } from './describeDropEdit';
+
+type SheetName = 'details' | 'move' | 'backup' | 'kitNumber';
+
+export type PlayerActionName = SheetName | 'bench' | 'replace' | 'edit' | 'remove';
+
+export type OpenSheet =
+  { type: SheetName; playerId: string } | { type: 'prompt'; playerId: string; slotIndex: number };
+
+/** The functions keep their identity, so that memoized markers can take them as props. */
+export interface PlayerSheetsController {
+  openSheet: OpenSheet | null;
+  closeSheet: () => void;
+  runAction: (name: PlayerActionName, playerId: string) => void;
+  /** Applies the drop, or asks Start or Backup when a substitute is dropped on a slot. */
+  dropPlayer: (playerId: string, target: DropTarget) => void;
+  applyEdit: (edit: DropEdit) => void;
+}
+
+/** Everything that can be done with one member. Pass the result to PlayerSheets. */
+export function usePlayerSheets(squadId: string): PlayerSheetsController {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  const { squadsStore, services } = useAppStores();
+  const editSquad = useEditSquad(squadId);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = useCallback(() => setOpenSheet(null), []);
+  const getSquad = useCallback(
+    () => selectSquad(squadsStore.getState(), squadId),
+    [squadsStore, squadId],
+  );
+
+  const applyEdit = useCallback(
+    (edit: DropEdit) => {
+      const previousSquad = getSquad();
+      closeSheet();
+      editSquad((squad) => applyDropAction(squad, edit));
+      if (getSquad() !== previousSquad) {
+        services.haptics.playFeedback('impact');
+        AccessibilityInfo.announceForAccessibility(describeDropEdit(previousSquad, edit, t));
+      }
+    },
+    [getSquad, closeSheet, editSquad, services, t],
+  );
+
+  const dropPlayer = useCallback(
+    (playerId: string, target: DropTarget) => {
+      const squad = getSquad();
+      const action = resolveDropAction(squad, getDragSource(squad, playerId), target);
+      if (action.type === 'prompt') {
+        setOpenSheet(action);
+      } else if (action.type !== 'none') {
+        applyEdit(action);
+      }
+    },
+    [getSquad, applyEdit],
+  );
+
+  const runAction = useCallback(
+    (name: PlayerActionName, playerId: string) => {
+      const member = findMember(getSquad(), playerId);
+      closeSheet();
+      if (!member) {
+        return;
+      }
+      switch (name) {
+        case 'bench':
+          return applyEdit({ type: 'bench', playerId });
+        case 'replace':
+          return navigation.navigate('PlayerPicker', {
+            squadId,
+            destination: { kind: 'replace', playerId },
+          });
+        case 'edit':
+          return navigation.navigate('EditCustomPlayer', { playerId });
+        case 'remove':
+          editSquad((squad) => removeMember(squad, playerId));
+          return showToast({
+            tone: 'success',
+            title: t('editor.member.removed', { name: member.player.name }),
+          });
+        default:
+          return setOpenSheet({ type: name, playerId });
+      }
+    },
+    [getSquad, closeSheet, applyEdit, navigation, squadId, editSquad, showToast, t],
+  );
+
+  return { openSheet, closeSheet, runAction, dropPlayer, applyEdit };
+}

@@ -1,0 +1,36 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '../../design-system';
+import { useAppNavigation } from './useAppNavigation';
+import { useTapGuard } from '../../design-system/primitives/useTapGuard';
+
+/** Asks before the screen is left while hasChanges is true. To leave after a save, render it false first. */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  const discardChanges = useTapGuard(() => {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  });
+
+  return (
+    <Dialog
+      isVisible={blockedAction !== null}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      isDestructive
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import type { PitchStyle } from '../../data/pitchStyles';
+import type { Formation } from '../../types/formation';
+import { clampNumber } from '../../engine/math/arithmetic';
+import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
+import { getMarkerHeight } from './markerMetrics';
+import { createProjection } from './projection';
+
+interface MarkerLayoutOptions {
+  formation: Formation;
+  pitchStyle: PitchStyle;
+  width: number;
+  height: number;
+  /** Requests a line for the detail. It is dropped when it would leave the shirts too small. */
+  hasDetailLine?: boolean;
+  /** One value for all slots, or one for each slot, which leaves more room for the shirts. */
+  hasBackupLine?: boolean | readonly boolean[];
+  /** The system's text scale. Values above 1.2 count as 1.2. */
+  textScale?: number;
+  /** Names wrap rather than shrink below this size. */
+  minFontSize?: number;
+}
+
+/** The bounding box of a marker with its labels. Its width is also the maximum label width. */
+export interface MarkerBox {
+  /** The center of the shirt, which is at the top of the box. */
+  centerX: number;
+  centerY: number;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface MarkerLayout {
+  width: number;
+  height: number;
+  shirtSize: number;
+  fontSize: number;
+  minFontSize: number;
+  hasDetailLine: boolean;
+  /** In the order of the formation's slots. */
+  slots: readonly MarkerBox[];
+}
+
+export const DEFAULT_MIN_FONT_SIZE = 10;
+const MAX_TEXT_SCALE = 1.2;
+const FONT_TO_SHIRT_RATIO = { preferred: 0.29, withDetailLine: 0.37, max: 0.62 };
+const LABEL_WIDTH_EMS = { preferred: 7, max: 11 };
+/** Room for the flag and the status icon beside the shirt. */
+const MIN_WIDTH_TO_SHIRT_RATIO = 1.3;
+const MAX_MARKERS_PER_ROW = 5;
+const BISECTION_STEP_COUNT = 6;
+
+function findLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayout | null {
+  const { formation, pitchStyle, width, height, hasDetailLine = false, hasBackupLine } = options;
+  const { textScale = 1, minFontSize = DEFAULT_MIN_FONT_SIZE } = options;
+  const { projectPoint } = createProjection(pitchStyle, width, height);
+  const gap = Math.min(width, height) * 0.005;
+  const padding = gap * 2;
+  const bounds = {
+    left: padding,
+    right: width - padding,
+    // A forward may stand in front of the far boards, but not in the stands.
+    top: Math.max(padding, projectPoint(0.5, 0).y - shirtSize * 0.55),
+    bottom: height - gap,
+  };
+  const fontSize = Math.min(
+    Math.max(minFontSize * 1.08, shirtSize * FONT_TO_SHIRT_RATIO.preferred) *
+      clampNumber(textScale, 1, MAX_TEXT_SCALE),
+    shirtSize * FONT_TO_SHIRT_RATIO.max,
+  );
+  const columnWidth = (bounds.right - bounds.left) / MAX_MARKERS_PER_ROW;
+  const cellWidth = Math.max(
+    shirtSize * MIN_WIDTH_TO_SHIRT_RATIO,
+    Math.min(columnWidth, fontSize * LABEL_WIDTH_EMS.preferred),
+  );
+  const markerSize = { shirtSize, fontSize, hasDetailLine };
+  const targets = formation.slots.map(({ x, y }, slotIndex): Cell => {
+    const point = projectPoint(x, y);
+    const slotHasBackupLine =
+      typeof hasBackupLine === 'object' ? hasBackupLine[slotIndex] : hasBackupLine;
+    return {
+      centerX: point.x,
+      top: point.y - getMarkerHeight(markerSize) / 2,
+      height: getMarkerHeight({ ...markerSize, hasBackupLine: slotHasBackupLine }) + gap,
+    };
+  });
+  const cells = arrangeCells(targets, cellWidth, bounds);
+  if (!cells) {
+    return null;
+  }
+  const slots = cells.map((cell) => {
+    const boxWidth = Math.min(
+      getAvailableWidth(cell, cells, bounds) - gap,
+      fontSize * LABEL_WIDTH_EMS.max,
+    );
+    return {
+      centerX: cell.centerX,
+      centerY: cell.top + shirtSize / 2,
+      left: cell.centerX - boxWidth / 2,
+      top: cell.top,
+      width: boxWidth,
+      height: cell.height - gap,
+    };
+  });
+  return {
+    width,
+    height,
+    shirtSize,
+    fontSize,
+    minFontSize: Math.min(minFontSize, fontSize),
+    hasDetailLine,
+    slots,
+  };
+}
+
+function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
+  const { width, height } = options;
+  const maxShirtSize = Math.min(width * 0.14, height * 0.115);
+  const fullSizeLayout = findLayout(options, maxShirtSize);
+  if (fullSizeLayout) {
+    return fullSizeLayout;
+  }
+  let layout: MarkerLayout | null = null;
+  let upperSize = maxShirtSize;
+  for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
+    const shirtSize: number = ((layout?.shirtSize ?? 0) + upperSize) / 2;
+    const candidate = findLayout(options, shirtSize);
+    if (candidate) {
+      layout = candidate;
+    } else {
+      upperSize = shirtSize;
+    }
+  }
+  if (!layout) {
+    throw new RangeError(
+      `Formation ${options.formation.id} does not fit width ${width} and height ${height}`,
+    );
+  }
+  return layout;
+}
+
+/** Lays out the largest markers that neither overlap nor leave the view. */
+export function layoutMarkers(options: MarkerLayoutOptions): MarkerLayout {
+  const layout = findLargestLayout(options);
+  const areShirtsTooSmall = layout.fontSize / layout.shirtSize > FONT_TO_SHIRT_RATIO.withDetailLine;
+  return layout.hasDetailLine && areShirtsTooSmall
+    ? findLargestLayout({ ...options, hasDetailLine: false })
+    : layout;
+}

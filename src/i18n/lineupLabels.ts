@@ -1,0 +1,57 @@
+import type { TFunction } from 'i18next';
+
+import { getRoleLabel } from '../data/roles';
+import {
+  findMember,
+  getBackupMembers,
+  getBackupSlotIndexes,
+  getSlot,
+  getSlotRole,
+} from '../engine/squad/selectors';
+import type { Lineup, SquadMember } from '../types/squad';
+
+/** Names the side of a slot that shares its role label with another: "Centre-back (left)". */
+export function getSlotName(lineup: Lineup, slotIndex: number, t: TFunction): string {
+  const slotRole = getSlotRole(lineup, slotIndex);
+  const roleLabel = getRoleLabel(slotRole);
+  const role = t(`common.roleName.${roleLabel}`);
+  if (slotRole === `L${roleLabel}`) {
+    return t('editor.side.left', { role });
+  }
+  return slotRole === `R${roleLabel}` ? t('editor.side.right', { role }) : role;
+}
+
+export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunction): string {
+  return t(`common.role.${getRoleLabel(getSlotRole(lineup, slotIndex))}`);
+}
+
+function describeMember({ player, kitNumber, status }: SquadMember, t: TFunction): string[] {
+  return [
+    player.name,
+    ...(kitNumber === null ? [] : [t('editor.marker.kitNumber', { number: kitNumber })]),
+    ...(status === 'none' ? [] : [t(`common.status.${status}`)]),
+  ];
+}
+
+/** What a screen reader announces for a slot: role, name, number, status and backups. */
+export function getSlotLabel(lineup: Lineup, slotIndex: number, t: TFunction): string {
+  const member = findMember(lineup, getSlot(lineup, slotIndex).playerId);
+  const names = getBackupMembers(lineup, slotIndex).map(({ player }) => player.name);
+  return [
+    getSlotName(lineup, slotIndex, t),
+    ...(member ? describeMember(member, t) : [t('editor.marker.empty')]),
+    ...(names.length === 0 ? [] : [t('editor.marker.backups', { names: names.join(', ') })]),
+  ].join(', ');
+}
+
+/** What a screen reader announces for a bench player. */
+export function getSubstituteLabel(lineup: Lineup, member: SquadMember, t: TFunction): string {
+  const roles = getBackupSlotIndexes(lineup, member.player.id).map((slotIndex) =>
+    getSlotName(lineup, slotIndex, t),
+  );
+  return [
+    t('editor.bench.substitute'),
+    ...describeMember(member, t),
+    ...(roles.length === 0 ? [] : [t('editor.bench.backupFor', { roles: roles.join(', ') })]),
+  ].join(', ');
+}

@@ -1,7 +1,0 @@
-import { toCalendarDate } from '../../engine/formatting/calendarDate';
-import { useServices } from '../../store/StoreProvider';
-import type { CalendarDate } from '../../types/player';
-
-export function useToday(): CalendarDate {
-  return toCalendarDate(useServices().clock.getNow());
-}
