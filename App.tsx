@@ -20,7 +20,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
             <OverlayProvider>
               <LaunchGate>
                 <AppFrame>
-                  <ErrorBoundary>
+                  <ErrorBoundary logger={services.logger}>
                     <RootNavigator />
                   </ErrorBoundary>
                   <ToastHost />

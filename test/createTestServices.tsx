@@ -34,6 +34,7 @@ export function createTestServices(
     pickPhoto: jest.fn().mockResolvedValue('file:///tmp/picked.jpg'),
     shareImage: jest.fn().mockResolvedValue(undefined),
     playFeedback: jest.fn(),
+    logError: jest.fn(),
     openAppSettings: jest.fn().mockResolvedValue(undefined),
   };
   const { billing, device, backend, storedValues, photoUrisByFileName } = fakes;
@@ -71,6 +72,7 @@ export function createTestServices(
       shareSheet: { shareImage: fakes.shareImage },
       haptics: { playFeedback: fakes.playFeedback },
       deviceLocale,
+      logger: { logError: fakes.logError },
       backendUrl: 'http://127.0.0.1',
       clock: { getNow: () => TEST_NOW },
       createId: () => `id-${++idCount}`,

@@ -1,18 +1,35 @@
-import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  Component,
+  type ErrorInfo,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '../design-system';
+import type { Logger } from '../services/logger';
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
 /** The stores live above this boundary, so a reset loses no edit. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<
+  PropsWithChildren<{ logger: Logger }>,
+  ErrorBoundaryState
+> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown, { componentStack }: ErrorInfo): void {
+    this.props.logger.logError(
+      'render',
+      Object.assign(new Error(`A component threw${componentStack ?? ''}`), { cause: error }),
+    );
   }
 
   render(): ReactNode {

@@ -9,6 +9,7 @@ import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
 import type { HttpClient } from './httpClient';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Logger } from './logger';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PhotoLibrary } from './photoLibrary';
 import type { ShareSheet } from './shareSheet';
@@ -29,6 +30,7 @@ export interface AppServices {
   shareSheet: ShareSheet;
   haptics: Haptics;
   deviceLocale: DeviceLocale;
+  logger: Logger;
   /** Base URL of the player database API, without a trailing slash. */
   backendUrl: string;
   clock: { getNow: () => Date };

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { createCatalogRepository, type CatalogRepository } from '../api/database/catalogRepository';
@@ -31,7 +31,13 @@ export interface AppStores {
 }
 
 export function createAppStores(services: AppServices): AppStores {
+  const { logger } = services;
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // Only the first part of a key is logged, because the others can hold the user's text.
+      onError: (error, { queryKey }) => logger.logError(`query ${String(queryKey[0])}`, error),
+    }),
+    mutationCache: new MutationCache({ onError: (error) => logger.logError('mutation', error) }),
     // Queries read local storage, so they neither wait for a network nor gain from a retry.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: 0 },

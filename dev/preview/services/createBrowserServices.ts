@@ -3,6 +3,7 @@ import { nanoid } from 'nanoid/non-secure';
 import type { AppServices } from '../../../src/services/appServices';
 import type { DeviceLocale } from '../../../src/services/deviceLocale';
 import { fetchHttpClient } from '../../../src/services/httpClient';
+import { consoleLogger } from '../../../src/services/logger';
 import { FAKE_SERVER_PORT } from '../../fakes/fakeServerSwitches';
 import { BrowserDatePicker, BrowserGradientBackground } from './browserComponents';
 import { createBrowserFileStorage } from './browserFileStorage';
@@ -43,6 +44,7 @@ export async function createBrowserServices(): Promise<
     shareSheet: { shareImage: (uri) => downloadImage(uri, 'shared.png') },
     haptics: { playFeedback: (kind) => console.info(`Haptic feedback: ${kind}`) },
     deviceLocale: getDeviceLocale(),
+    logger: consoleLogger,
     backendUrl: `http://${location.hostname}:${FAKE_SERVER_PORT}`,
     clock: { getNow: () => new Date() },
     createId: nanoid,

@@ -5,6 +5,7 @@ import { Appearance, Linking, useWindowDimensions } from 'react-native';
 import { BACKEND_URL } from '../../config';
 import type { AppServices } from '../appServices';
 import { fetchHttpClient } from '../httpClient';
+import { consoleLogger } from '../logger';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
 import { createNativeSqlDatabase } from './createNativeSqlDatabase';
 import { nativeBilling } from './nativeBilling';
@@ -35,6 +36,7 @@ export function createNativeServices(): Omit<AppServices, 'adSlot'> {
     shareSheet: nativeShareSheet,
     haptics: nativeHaptics,
     deviceLocale: readDeviceLocale(),
+    logger: consoleLogger,
     backendUrl: BACKEND_URL,
     clock: { getNow: () => new Date() },
     createId: () => nanoid(),
