@@ -28,3 +28,11 @@ input {
 [dir='rtl'] [style*='text-align: right']:not([dir='rtl'] [dir='ltr'] *, input) {
   text-align: left !important;
 }
+
+/* On a phone, a list still scrolls from a touch that starts on a pan gesture's view. */
+[data-testid='bench-list'] * {
+  touch-action: pan-x !important;
+}
+[role='slider'] {
+  touch-action: pan-y !important;
+}

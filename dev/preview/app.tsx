@@ -1,12 +1,14 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../App';
-import { FONT_FAMILIES } from '../../src/design-system';
+import { FONT_FAMILIES, HostComponentsContext } from '../../src/design-system';
 import { createFakeAdSlot } from '../fakes/createFakeAdSlot';
 import { createFakeBilling } from '../fakes/createFakeBilling';
 import { applyDeviceSwitches, createDeviceSwitches } from '../fakes/deviceSwitches';
+import { createHostComponents } from './createHostComponents';
 import { persistSwitches } from './previewSwitches';
 import { createBrowserServices } from './services/createBrowserServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const billing = createFakeBilling();
 const deviceSwitches = createDeviceSwitches();
@@ -23,4 +25,9 @@ const services = applyDeviceSwitches(
   deviceSwitches,
 );
 
-createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
+suppressClickAfterDrag();
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <HostComponentsContext value={createHostComponents(services.useTextScale)}>
+    <App services={services} />
+  </HostComponentsContext>,
+);

@@ -3,10 +3,9 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewerDatabaseError } from '../api/database/migrateDatabase';
-import { Button, EmptyState, LoadingState, Screen } from '../design-system';
+import { Button, EmptyState, LoadingState, Screen, useTapGuard } from '../design-system';
 import { launchApp } from '../store/launchApp';
 import { useAppStores } from '../store/StoreProvider';
-import { useTapGuard } from '../design-system/primitives/useTapGuard';
 
 /** Renders its children once storage is open, and explains why when it cannot be opened. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {

@@ -46,7 +46,10 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactEleme
 function ThemedRoot({ children }: PropsWithChildren): ReactElement {
   const { colors, colorScheme, direction } = useTheme();
   return (
-    <DirectionView dir={direction} style={[styles.root, { backgroundColor: colors.background }]}>
+    <DirectionView
+      direction={direction}
+      style={[styles.root, { backgroundColor: colors.background }]}
+    >
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       {children}
     </DirectionView>

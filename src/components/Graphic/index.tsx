@@ -14,7 +14,7 @@ interface GraphicProps {
 export function Graphic({ width, height, style, testID, children }: GraphicProps): ReactElement {
   return (
     <DirectionView
-      dir="ltr"
+      direction="ltr"
       aria-hidden
       testID={testID}
       style={[styles.root, { width, height }, style]}

@@ -69,7 +69,7 @@ export const LineupPitch = memo(function LineupPitch({
   }
 
   return (
-    <DirectionView dir="ltr" testID="lineup-pitch" style={{ width, height }}>
+    <DirectionView direction="ltr" testID="lineup-pitch" style={{ width, height }}>
       <Pitch pitchStyleId={pitchStyle.id} width={width} height={height} kit={squad.badge} />
       {layout.slots.map((box, slotIndex) => {
         const { playerId, backupPlayerIds } = getSlot(squad, slotIndex);

@@ -2,12 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Flag } from '../Flag';
-import { EmptyState, ListRow, useTheme } from '../../design-system';
+import { EmptyState, ListRow, SearchableCodeList, useTheme } from '../../design-system';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import { findNationCodes, getNationName, listNationCodes } from '../../i18n/nationNames';
 import type { NationCode } from '../../types/player';
 import type { LanguageCode } from '../../types/settings';
-import { SearchableCodeList } from '../../design-system/components/SearchableCodeList';
 
 /** Names that start with the text come first, then names that contain it and aliases. */
 function searchNations(

@@ -1,13 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { getPitchStyle } from '../../data/pitchStyles';
-import { INK } from '../../design-system';
+import { INK, useSvgId } from '../../design-system';
 import { applyKitColors } from '../../graphics/pitch/applyKitColors';
 import { drawMarkings, drawZones } from '../../graphics/pitch/markingPaths';
 import { createProjection } from '../../graphics/pitch/projection';
 import { drawTexture } from '../../graphics/pitch/texturePaths';
 import type { Kit } from '../../types/badge';
-import { useSvgId } from '../Graphic/useSvgId';
 import { Stadium } from './Stadium';
 
 export interface PitchProps {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { StadiumStyle } from '../../data/pitchStyles';
-import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
+import { INK, LIGHT_COLORS, PAPER, useSvgId } from '../../design-system';
 import { ensureContrast } from '../../graphics/color/contrast';
 import { createRange, getNoise, joinPoints } from '../../graphics/pitch/groundPaths';
 import type { Point, Projection } from '../../graphics/pitch/projection';
 import type { Kit } from '../../types/badge';
-import { useSvgId } from '../Graphic/useSvgId';
 
 const CROWD_ROW_COUNT = 16;
 const FLOODLIGHT_POSITIONS = [0.09, 0.91];

@@ -68,7 +68,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   const size = Math.min(shirtSize, visibleShirtHeight / (1 - HEM_RATIO));
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
   return (
-    <DirectionView dir="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
+    <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <View style={{ height: visibleShirtHeight }}>
         <Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
         {flagCode !== null && (
@@ -115,7 +115,7 @@ export const EmptySlotMarker = memo(function EmptySlotMarker({
   testID,
 }: EmptySlotMarkerProps): ReactElement {
   return (
-    <DirectionView dir="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
+    <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <EmptyShirt size={shirtSize} color={color} label={roleLabel} />
       {backupName !== null && (
         <BackupLabel

@@ -67,7 +67,7 @@ export function QuotaCounter({
     </View>
   );
   const fraction = (
-    <DirectionView dir="ltr" style={styles.fraction}>
+    <DirectionView direction="ltr" style={styles.fraction}>
       <Text
         variant={isCompact ? 'numeral' : 'numeralLarge'}
         color={cells.includes('excess') ? 'onErrorTint' : 'text'}

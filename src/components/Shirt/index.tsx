@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
-import { INK, PAPER } from '../../design-system';
+import { INK, PAPER, useSvgId } from '../../design-system';
 import { getRelativeLuminance } from '../../graphics/color/contrast';
 import { getGoalkeeperKit } from '../../graphics/color/goalkeeperKit';
 import { getKitNumberColors } from '../../graphics/color/kitNumberColors';
@@ -10,7 +10,6 @@ import type { Kit } from '../../types/badge';
 import { Graphic } from '../Graphic';
 import { GraphicText } from '../Graphic/GraphicText';
 import { PATTERN_PATHS } from '../Graphic/patternPaths';
-import { useSvgId } from '../Graphic/useSvgId';
 
 const OUTLINE_PATH =
   'M36 6Q50 18 64 6L84 14 96.5 39 81 47 75 38 76 92Q50 98 24 92L25 38 19 47 3.5 39 16 14Z';

@@ -1,14 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
-import { INK, PAPER } from '../../design-system';
+import { INK, PAPER, useSvgId } from '../../design-system';
 import { fitFontSize } from '../../graphics/text/fitText';
 import type { Badge, KitPattern } from '../../types/badge';
 import { Flag } from '../Flag';
 import { Graphic } from '../Graphic';
 import { GraphicText } from '../Graphic/GraphicText';
 import { PATTERN_PATHS } from '../Graphic/patternPaths';
-import { useSvgId } from '../Graphic/useSvgId';
 import { arrangeBadge, type BadgeElement } from './arrangeBadge';
 import { BadgePhoto } from './BadgePhoto';
 import { BADGE_SHAPES } from './badgeShapes';

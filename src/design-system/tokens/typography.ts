@@ -52,6 +52,7 @@ export const TEXT_VARIANTS = {
   label: { font: 'textBold', fontSize: 14, systemFontSize: 13 },
   chip: { font: 'textBold', fontSize: 13, systemFontSize: 12 },
   caption: { font: 'text', fontSize: 13, systemFontSize: 12 },
+  captionSmall: { font: 'text', fontSize: 11.5 },
   micro: { font: 'textBold', fontSize: 11, systemFontSize: 10 },
 } satisfies Record<string, TextVariantSpec>;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RestoreOutcome } from '../../store/proStore';
 import type { PurchaseResult } from '../../types/billing';
-import { AnnouncedBanner } from '../../design-system/components/Banner/AnnouncedBanner';
+import { AnnouncedBanner } from '../../design-system';
 
 export type BillingOutcome = PurchaseResult['outcome'] | RestoreOutcome;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ListRow, useTheme } from '../../design-system';
+import { ListRow, SearchResultList, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { joinDetails } from '../../engine/formatting/details';
 import { hasClubLineup } from '../../engine/squad/autoFill';
@@ -10,7 +10,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { Club } from '../../types/snapshot';
 import { ClubBadge } from '../../components/ClubBadge';
 import { useAppNavigation } from '../Routing/useAppNavigation';
-import { SearchResultList } from '../../design-system/components/SearchResultList';
 
 interface ClubListProps {
   squadId: string;

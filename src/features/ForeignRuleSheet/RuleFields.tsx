@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { Stepper } from '../../components/Stepper';
-import { SelectField, SPACING } from '../../design-system';
+import { SelectField, SPACING, Stepper } from '../../design-system';
 import { applyPreset } from '../../engine/quota/presets';
 import { QUOTA_MAX, type RuleChanges } from '../../engine/quota/ruleEdits';
 import { useFormatters } from '../../i18n/useFormatters';

@@ -2,9 +2,8 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../../design-system';
+import { Dialog, useTapGuard } from '../../design-system';
 import { useAppNavigation } from './useAppNavigation';
-import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 
 /** Asks before the screen is left while hasChanges is true. To leave after a save, render it false first. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {

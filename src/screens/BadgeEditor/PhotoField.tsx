@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Keyboard, StyleSheet } from 'react-native';
 
-import { RADII } from '../../design-system';
+import { RADII, useTapGuard } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
-import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { RemovableField } from './RemovableField';
 
 interface PhotoFieldProps {

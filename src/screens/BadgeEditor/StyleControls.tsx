@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorPicker } from '../../components/ColorPicker';
+import { ColorPicker } from '../../design-system';
 import { Shirt } from '../../components/Shirt';
 import { TeamBadge } from '../../components/TeamBadge';
 import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge, type Kit } from '../../types/badge';

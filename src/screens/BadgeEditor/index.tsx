@@ -11,6 +11,7 @@ import {
   SPACING,
   TextField,
   useShowToast,
+  useTapGuard,
   useTheme,
 } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
@@ -20,7 +21,6 @@ import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNaviga
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
 import { useSquad } from '../../store/useSquad';
-import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import {
   convertDraftToBadge,
   createDraft,

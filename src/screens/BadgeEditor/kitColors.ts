@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Swatch } from '../../components/ColorPicker';
+import { type Swatch } from '../../design-system';
 import type { HexColor } from '../../types/badge';
 
 /** Includes the main color of each default kit. */

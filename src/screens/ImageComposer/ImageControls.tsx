@@ -2,9 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ColorPicker, type Swatch } from '../../components/ColorPicker';
 import { IMAGE_THEMES, SQUAD_THEME_ID } from '../../data/imageThemes';
-import { SelectableChip, SPACING, TextButton, TextField, useTheme } from '../../design-system';
+import {
+  ColorPicker,
+  SelectableChip,
+  SPACING,
+  TextButton,
+  TextField,
+  useTheme,
+  type Swatch,
+} from '../../design-system';
 import { truncateCodePoints } from '../../engine/formatting/text';
 import { IMAGE_TEXT_MAX_LENGTHS } from '../../graphics/image/imagePrefs';
 import { getThemeSource } from '../../graphics/image/imageTheme';

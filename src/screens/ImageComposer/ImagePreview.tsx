@@ -64,7 +64,7 @@ export function ImagePreview({
   const previewScale = previewWidth > 0 ? previewWidth / targetSize.width : 1;
   return (
     <DirectionView
-      dir="ltr"
+      direction="ltr"
       style={styles.stage}
       onLayout={({ nativeEvent: { layout } }) =>
         setPreviewWidth(Math.min(layout.width, (layout.height * CANVAS_WIDTH) / CANVAS_HEIGHT))

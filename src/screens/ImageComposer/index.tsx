@@ -9,6 +9,7 @@ import {
   Screen,
   SegmentedControl,
   SPACING,
+  useIsKeyboardVisible,
   useTheme,
 } from '../../design-system';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
@@ -17,7 +18,6 @@ import type { Squad } from '../../types/squad';
 import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
-import { useIsKeyboardVisible } from '../../design-system/primitives/useIsKeyboardVisible';
 import { useSquad } from '../../store/useSquad';
 import { ComposedImage } from './ComposedImage';
 import { ExportBar } from './ExportBar';

@@ -47,7 +47,7 @@ export function LicensesScreen(): ReactElement {
         keepsTitleCase
         onClose={() => setOpenEntry(null)}
       >
-        <DirectionView dir="ltr" style={styles.licenseText}>
+        <DirectionView direction="ltr" style={styles.licenseText}>
           {openEntry?.paragraphIndexes.map((paragraphIndex, orderIndex) => (
             <Text key={orderIndex} variant="caption">
               {paragraphs[paragraphIndex]}

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader, SPACING } from '../../design-system';
+import { SearchResultList, SectionHeader, SPACING } from '../../design-system';
 import { classifyMember, classifyPlayer } from '../../engine/quota/classifyMember';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { getMember, hasPlayer } from '../../engine/squad/selectors';
 import type { Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
-import { SearchResultList } from '../../design-system/components/SearchResultList';
 import { PickerRow } from './PickerRow';
 import type { PlayerSearchResults } from './usePlayerSearch';
 

@@ -2,7 +2,14 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, LoadingState, Screen, SearchField, SPACING } from '../../design-system';
+import {
+  Button,
+  LoadingState,
+  Screen,
+  SearchField,
+  SPACING,
+  useIsKeyboardVisible,
+} from '../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { findMember, getBenchMembers } from '../../engine/squad/selectors';
 import { usePlayerDatabaseStore } from '../../store/StoreProvider';
@@ -14,7 +21,6 @@ import {
   addPlayerToDestination,
   findDestinationPosition,
 } from '../../engine/squad/playerDestination';
-import { useIsKeyboardVisible } from '../../design-system/primitives/useIsKeyboardVisible';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 import { AdditionNotice } from './AdditionNotice';
 import { FilterChips } from './FilterChips';

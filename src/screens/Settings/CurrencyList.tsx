@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CURRENCY_CODES } from '../../data/currencies';
-import { EmptyState, ListRow } from '../../design-system';
+import { EmptyState, ListRow, SearchableCodeList } from '../../design-system';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import { useFormatters } from '../../i18n/useFormatters';
-import { SearchableCodeList } from '../../design-system/components/SearchableCodeList';
 import { CodeTag } from './CodeTag';
 
 interface CurrencyListProps {

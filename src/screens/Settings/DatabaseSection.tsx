@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ProgressBar, SPACING, Text } from '../../design-system';
+import { AnnouncedBanner, Button, ProgressBar, SPACING, Text } from '../../design-system';
 import { useIsPro, usePlayerDatabaseStore } from '../../store/StoreProvider';
-import { AnnouncedBanner } from '../../design-system/components/Banner/AnnouncedBanner';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { DatabaseMetadata } from './DatabaseMetadata';

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Wordmark } from '../../components/Wordmark';
 import { APP_VERSION } from '../../config';
-import { Divider, ListRow, Screen, SPACING, Text } from '../../design-system';
+import { AnnouncedBanner, Divider, ListRow, Screen, SPACING, Text } from '../../design-system';
 import { useSettingsStore } from '../../store/StoreProvider';
-import { AnnouncedBanner } from '../../design-system/components/Banner/AnnouncedBanner';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';

@@ -79,7 +79,7 @@ export function BenchStrip({
           <Icon name="add" />
         </Pressable>
         {/* FlatList reads I18nManager and not the direction style, so inversion mirrors it. */}
-        <DirectionView dir="ltr" style={styles.fill}>
+        <DirectionView direction="ltr" style={styles.fill}>
           <Animated.FlatList
             testID="bench-list"
             horizontal

@@ -30,7 +30,7 @@ export function DraggablePlayer({
   const { t } = useTranslation();
   const { playerId, slotIndex } = dragOptions;
   const { draggedPlayerId, target } = useDragState();
-  const { gesture, isPressSuppressed } = usePlayerDrag(dragOptions);
+  const gesture = usePlayerDrag(dragOptions);
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: draggedPlayerId.get() === playerId ? DRAGGED_OPACITY : 1,
   }));
@@ -43,7 +43,7 @@ export function DraggablePlayer({
     { name: 'remove', label: t('editor.member.remove') },
   ];
 
-  // An unmounted gesture reports no end, as when a second finger presses Undo during the drag.
+  // An unmounted gesture reports no end, as when a second pointer presses Undo during the drag.
   useEffect(
     () => () => {
       if (draggedPlayerId.get() === playerId) {
@@ -55,7 +55,7 @@ export function DraggablePlayer({
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction={slotIndex === null ? 'pan-x' : 'none'}>
+    <GestureDetector gesture={gesture}>
       <Animated.View style={opacityStyle}>
         <Pressable
           label={label}
@@ -65,11 +65,7 @@ export function DraggablePlayer({
             const action = actions.find(({ name }) => name === nativeEvent.actionName);
             onAction(action?.name ?? 'details', playerId);
           }}
-          onPress={() => {
-            if (!isPressSuppressed.get()) {
-              onAction('details', playerId);
-            }
-          }}
+          onPress={() => onAction('details', playerId)}
           style={style}
         >
           {children}

@@ -59,7 +59,7 @@ export function EditorPitch({
   const { width, height } = layout;
   return (
     <Card style={styles.card}>
-      <DirectionView dir="ltr" testID="editor-pitch" style={{ width, height }}>
+      <DirectionView direction="ltr" testID="editor-pitch" style={{ width, height }}>
         <Pitch pitchStyleId={squad.pitchStyleId} width={width} height={height} kit={squad.badge} />
         <SlotHighlights layout={layout} />
         {layout.slots.map((box, slotIndex) => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TeamBadge } from '../../components/TeamBadge';
 import { getFormation } from '../../data/formations';
@@ -10,7 +10,6 @@ import { joinDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
-import { estimateTextWidth } from '../../graphics/text/estimateTextWidth';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
@@ -24,13 +23,10 @@ interface SummaryBarProps {
 }
 
 const BADGE_SIZE = 34;
-const GAP = SPACING.xs;
-const DETAIL_FONT_SIZE = 11.5;
 
 export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactElement {
   const { t } = useTranslation();
-  const { direction, textScale } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
+  const { direction } = useTheme();
   const { formatDecimal, formatMoney } = useFormatters();
   const photoUri = useBadgePhotoUri(squad.badge);
   const averageAge = getAverageAge(squad, useToday());
@@ -43,9 +39,6 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
   const textWithoutStatistics =
     memberCount === 0 ? t('editor.emptyHint') : t('common.playerCount', { count: memberCount });
   const detail = joinDetails(statistics) || textWithoutStatistics;
-  const fontSize = DETAIL_FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE);
-  const usedWidth =
-    2 * (PITCH_MARGIN + GAP) + BADGE_SIZE + estimateTextWidth(detail, 'text', fontSize);
 
   return (
     <View style={styles.bar}>
@@ -54,20 +47,11 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
         <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.formation}>
           {isolateLeftToRight(getFormation(squad.formationId).label, direction)}
         </Text>
-        <Text
-          variant="caption"
-          color="textSubtle"
-          maxScale={COMPACT_MAX_TEXT_SCALE}
-          style={{ fontSize }}
-        >
+        <Text variant="captionSmall" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {detail}
         </Text>
       </View>
-      <QuotaButton
-        summary={getQuotaSummary(squad)}
-        maxWidth={windowWidth - usedWidth}
-        onPress={onQuotaPress}
-      />
+      <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
     </View>
   );
 }
@@ -76,11 +60,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP,
+    gap: SPACING.xs,
     minHeight: 52,
     paddingHorizontal: PITCH_MARGIN,
     paddingVertical: SPACING.xs,
   },
   text: { flex: 1 },
-  formation: { marginBottom: -2 },
+  formation: { marginBottom: -SPACING.xxs },
 });

@@ -13,7 +13,6 @@ import {
   useTheme,
   type IconName,
 } from '../../design-system';
-import { fitToolbarLabels } from './fitToolbarLabels';
 
 const TOOLS = [
   { name: 'formation', icon: 'formation' },
@@ -26,8 +25,8 @@ const TOOLS = [
 
 export type ToolName = (typeof TOOLS)[number]['name'];
 
-const FONT_SIZE = 11;
-const LINE_HEIGHT_RATIO = 1.3;
+/** On a narrower window, six enlarged labels do not fit in one row. */
+const MIN_WIDTH_FOR_LARGE_TEXT = 375;
 
 export const Toolbar = memo(function Toolbar({
   onPress,
@@ -35,31 +34,25 @@ export const Toolbar = memo(function Toolbar({
   onPress: (name: ToolName) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors, textScale } = useTheme();
-  const { fontSize, items } = fitToolbarLabels(
-    TOOLS.map(({ name }) => t(`editor.toolbar.${name}`)),
-    useWindowDimensions().width - 2 * SPACING.xs,
-    FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE),
-  );
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const maxScale = width >= MIN_WIDTH_FOR_LARGE_TEXT ? COMPACT_MAX_TEXT_SCALE : 1;
   return (
     <View style={[styles.toolbar, { backgroundColor: colors.panel, borderColor: colors.outline }]}>
-      {TOOLS.map(({ name, icon }, index) => {
+      {TOOLS.map(({ name, icon }) => {
         const color = name === 'share' ? 'primary' : 'text';
+        const label = t(`editor.toolbar.${name}`);
+        const canWrap = label.includes(' ');
         return (
           <Pressable
             key={name}
-            label={t(`editor.toolbar.${name}`)}
+            label={label}
             onPress={() => onPress(name)}
-            style={[styles.tool, { flexBasis: items[index]?.width }]}
+            style={[styles.tool, canWrap && styles.wrappingTool]}
           >
             <Icon name={icon} color={color} />
-            <Text
-              variant="micro"
-              color={color}
-              align="center"
-              style={{ fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }}
-            >
-              {items[index]?.lines.join('\n')}
+            <Text variant="micro" color={color} align="center" maxScale={maxScale}>
+              {label}
             </Text>
           </Pressable>
         );
@@ -72,11 +65,13 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderTopWidth: OUTLINE_WIDTH },
   tool: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
-    gap: 2,
+    gap: SPACING.xxs,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingTop: SPACING.sm,
-    paddingBottom: 6,
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
   },
+  wrappingTool: { flexShrink: 1 },
 });

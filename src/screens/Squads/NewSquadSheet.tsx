@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FormationGrid } from '../../components/FormationGrid';
 import { DEFAULT_FORMATION_ID } from '../../data/formations';
 import { DEFAULT_PITCH_STYLE_ID } from '../../data/pitchStyles';
-import { BottomSheet, Button } from '../../design-system';
+import { BottomSheet, Button, useTapGuard } from '../../design-system';
 import { getDefaultKit } from '../../engine/squad/defaultBadge';
 import { validateSquadName } from '../../engine/squad/squadName';
 import { useSquadsStore } from '../../store/StoreProvider';
-import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { SquadNameField } from './SquadNameField';
 
 const SUGGESTED_NAME_KEYS = ['current', 'transfer', 'dream'] as const;

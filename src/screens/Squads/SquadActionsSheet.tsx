@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, ListRow } from '../../design-system';
+import { BottomSheet, ListRow, useTapGuard } from '../../design-system';
 import type { SquadSummary } from '../../types/squad';
-import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { SQUAD_MENU_ITEMS, type SquadActionHandler } from './squadActions';
 
 interface SquadActionsSheetProps {

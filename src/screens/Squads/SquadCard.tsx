@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
@@ -10,7 +10,6 @@ import {
   Card,
   Chip,
   COMPACT_MAX_TEXT_SCALE,
-  getWordFitScale,
   IconButton,
   OUTLINE_WIDTH,
   Pressable,
@@ -27,9 +26,8 @@ import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 export const SQUAD_CARD_MIN_HEIGHT = 124;
 const THUMBNAIL_WIDTH = 92;
 const BADGE_SIZE = 50;
-/** The screen's margins and the card's outlines, paddings, badge, options button and thumbnail. */
-const WIDTH_BESIDE_TITLE =
-  3 * SPACING.lg + 3 * OUTLINE_WIDTH + 2 * SPACING.md + SPACING.sm + BADGE_SIZE + THUMBNAIL_WIDTH;
+/** With less width beside the badge, the title wraps below it. */
+const MIN_TITLE_WIDTHS = { barlow: 120, system: 150 };
 
 interface SquadCardProps {
   squad: Squad;
@@ -39,11 +37,7 @@ interface SquadCardProps {
 export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const titleScale = getWordFitScale(
-    theme,
-    squad.name,
-    useWindowDimensions().width - WIDTH_BESIDE_TITLE,
-  );
+  const minTitleWidth = theme.usesSystemFont ? MIN_TITLE_WIDTHS.system : MIN_TITLE_WIDTHS.barlow;
   const photoUri = useBadgePhotoUri(squad.badge);
   const [thumbnailHeight, setThumbnailHeight] = useState(SQUAD_CARD_MIN_HEIGHT);
   const formationLabel = getFormation(squad.formationId).label;
@@ -70,10 +64,8 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
         <View style={styles.details}>
           <View style={styles.titleRow}>
             <TeamBadge badge={squad.badge} photoUri={photoUri} size={BADGE_SIZE} />
-            <View style={styles.titleText}>
-              <Text variant="title" maxScale={titleScale}>
-                {squad.name}
-              </Text>
+            <View style={[styles.titleText, { flexBasis: minTitleWidth * theme.textScale }]}>
+              <Text variant="title">{squad.name}</Text>
               <Text variant="caption" color="textSubtle">
                 {playerCountLabel}
               </Text>
@@ -114,8 +106,14 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', minHeight: SQUAD_CARD_MIN_HEIGHT },
   details: { flex: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingEnd: SPACING.lg },
-  titleText: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingEnd: SPACING.lg,
+  },
+  titleText: { flexGrow: 1, maxWidth: '100%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   thumbnail: { width: THUMBNAIL_WIDTH + OUTLINE_WIDTH, borderStartWidth: OUTLINE_WIDTH },
   optionsButton: { position: 'absolute', top: 0, end: THUMBNAIL_WIDTH - SPACING.xs },

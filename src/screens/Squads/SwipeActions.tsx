@@ -13,9 +13,9 @@ import {
   RADII,
   SPACING,
   Text,
+  useTapGuard,
   useTheme,
 } from '../../design-system';
-import { useTapGuard } from '../../design-system/primitives/useTapGuard';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 
 interface SwipeActionsProps {
@@ -43,7 +43,7 @@ export function SwipeActions({
 
   // Swipeable works in physical sides, so it stays left-to-right and its content is mirrored.
   return (
-    <DirectionView dir="ltr">
+    <DirectionView direction="ltr">
       <Swipeable
         ref={swipeableRef}
         overshootLeft={false}
@@ -53,7 +53,7 @@ export function SwipeActions({
         onSwipeableWillOpen={() => setIsOpen(true)}
         onSwipeableWillClose={() => setIsOpen(false)}
       >
-        <DirectionView dir={direction}>{children}</DirectionView>
+        <DirectionView direction={direction}>{children}</DirectionView>
       </Swipeable>
     </DirectionView>
   );
@@ -72,7 +72,7 @@ function ActionButtons({
       aria-hidden={!isOpen}
       style={[{ pointerEvents: isOpen ? 'auto' : 'none' }, fadeStyle]}
     >
-      <DirectionView dir={direction} testID="swipe-actions" style={styles.actions}>
+      <DirectionView direction={direction} testID="swipe-actions" style={styles.actions}>
         {SQUAD_MENU_ITEMS.map(({ action, icon, labelKey }) => {
           const contentColor = action === 'delete' ? 'onError' : 'text';
           return (

@@ -1,9 +1,18 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
+import { HostComponentsContext } from '../../primitives/hostComponents';
 import { getTextStyle } from '../../themes/getTextStyle';
 import { useTheme } from '../../themes/ThemeProvider';
 import { DURATIONS_MS } from '../../tokens/motion';
+import { MAX_TEXT_SCALE } from '../../tokens/typography';
 
 export interface ThemedInputProps extends TextInputProps {
   label: string;
@@ -18,6 +27,7 @@ export function ThemedInput({
   ...inputProps
 }: ThemedInputProps): ReactElement {
   const theme = useTheme();
+  const { TextInput: NativeInput } = useContext(HostComponentsContext);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
@@ -33,12 +43,12 @@ export function ThemedInput({
   // lineHeight is left out because it shifts the text of an iOS input off center.
   const { fontFamily, fontWeight, fontSize } = getTextStyle(theme, 'body', inputProps.value ?? '');
   return (
-    <TextInput
+    <NativeInput
       autoCorrect={false}
       {...inputProps}
       ref={inputRef}
       aria-label={label}
-      allowFontScaling={false}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       keyboardAppearance={theme.colorScheme}
       placeholderTextColor={theme.colors.textSubtle}
       style={[

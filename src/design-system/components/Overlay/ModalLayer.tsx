@@ -105,7 +105,7 @@ function QueuedModal({
       <SafeAreaInsetsContext value={windowInsets}>
         <GestureHandlerRootView style={styles.fill}>
           <DirectionView
-            dir={direction}
+            direction={direction}
             // A flattened view would not receive the escape gesture.
             collapsable={false}
             // React would bubble focus to the form that rendered this modal, which then scrolls.

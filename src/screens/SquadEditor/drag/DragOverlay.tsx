@@ -38,7 +38,7 @@ export function DragOverlay({ squad, playerId, shirtSize }: DragOverlayProps): R
   }));
 
   return (
-    <DirectionView dir="ltr" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <DirectionView direction="ltr" style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Animated.View testID="dragged-shirt" style={[{ width: size, height: size }, shirtStyle]}>
         {member && (
           <Shirt

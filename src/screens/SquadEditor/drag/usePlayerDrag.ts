@@ -1,5 +1,4 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
@@ -19,22 +18,15 @@ export interface PlayerDragOptions {
   onSlotDrop?: (position: Point) => void;
 }
 
-interface PlayerDrag {
-  gesture: PanGesture;
-  /** True from activation until the frame after the release, which a mouse also reports as a press. */
-  isPressSuppressed: SharedValue<boolean>;
-}
-
 const ACTIVATION_DISTANCE = 6;
 /** Larger than the list's own threshold, so that one event of a fast diagonal drag stays within it. */
 const SCROLL_DISTANCE = 40;
 
 /** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
-export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PlayerDrag {
+export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PanGesture {
   const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
     useDragState();
   const { onTouch, onTargetChange, onDrop } = callbacks;
-  const isPressSuppressed = useSharedValue(false);
   const isSubstitute = slotIndex === null;
 
   const trackPointer = (event: { absoluteX: number; y: number }): void => {
@@ -60,7 +52,7 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     }
   };
 
-  const gesture = usePanGesture({
+  return usePanGesture({
     testID: `drag-${playerId}`,
     minDistance: isSubstitute ? undefined : ACTIVATION_DISTANCE,
     activeOffsetY: isSubstitute ? -ACTIVATION_DISTANCE : undefined,
@@ -71,8 +63,7 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
       }
     },
     onActivate: (event) => {
-      isPressSuppressed.set(true);
-      // A second finger on another player must not take over the drag.
+      // A second pointer on another player must not take over the drag.
       if (draggedPlayerId.get() === null) {
         draggedPlayerId.set(playerId);
         trackPointer(event);
@@ -80,7 +71,6 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     },
     onUpdate: (event) => trackPointer(event),
     onDeactivate: (event) => {
-      requestAnimationFrame(() => isPressSuppressed.set(false));
       if (draggedPlayerId.get() !== playerId) {
         return;
       }
@@ -95,6 +85,4 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
       }
     },
   });
-
-  return { gesture, isPressSuppressed };
 }

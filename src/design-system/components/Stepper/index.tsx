@@ -2,15 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  IconButton,
-  MIN_TOUCH_SIZE,
-  OUTLINE_WIDTH,
-  RADII,
-  SPACING,
-  Text,
-  useTheme,
-} from '../../design-system';
+import { IconButton } from '../IconButton';
+import { Text } from '../../primitives/Text';
+import { useTheme } from '../../themes/ThemeProvider';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, SPACING, TextField } from '../../design-system';
-import { BLACK } from '../../graphics/color/contrast';
-import type { HexColor } from '../../types/badge';
+import { Card } from '../Card';
+import { TextField } from '../Field/TextField';
+import { SPACING } from '../../tokens/dimensions';
+import { BLACK } from '../../../graphics/color/contrast';
+import type { HexColor } from '../../../types/badge';
 import { ColorSlider } from './ColorSlider';
 import {
   convertHexToHsv,

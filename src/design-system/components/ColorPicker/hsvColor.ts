@@ -1,6 +1,6 @@
-import { BLACK, WHITE } from '../../graphics/color/contrast';
-import { mixColors, parseHexColor } from '../../graphics/color/mixColors';
-import type { HexColor } from '../../types/badge';
+import { BLACK, WHITE } from '../../../graphics/color/contrast';
+import { mixColors, parseHexColor } from '../../../graphics/color/mixColors';
+import type { HexColor } from '../../../types/badge';
 
 /** Each channel runs from 0 to 1. */
 export interface HsvColor {

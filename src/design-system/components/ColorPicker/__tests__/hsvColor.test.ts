@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseHexColor } from '../../../graphics/color/mixColors';
+import { parseHexColor } from '../../../../graphics/color/mixColors';
 import { convertHexToHsv, convertHsvToHex, parseColorCode } from '../hsvColor';
 
 it('converts any color to HSV and back within one step of each channel', () => {

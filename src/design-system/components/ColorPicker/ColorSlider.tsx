@@ -8,19 +8,14 @@ import {
 } from 'react-native-gesture-handler';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import {
-  DirectionView,
-  INK,
-  MIN_TOUCH_SIZE,
-  OUTLINE_WIDTH,
-  PAPER,
-  RADII,
-  Text,
-  useTheme,
-} from '../../design-system';
-import { clampNumber } from '../../engine/math/arithmetic';
-import type { HexColor } from '../../types/badge';
-import { useSvgId } from '../Graphic/useSvgId';
+import { DirectionView } from '../../primitives/DirectionView';
+import { Text } from '../../primitives/Text';
+import { useTheme } from '../../themes/ThemeProvider';
+import { INK, PAPER } from '../../tokens/colors';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII } from '../../tokens/dimensions';
+import { clampNumber } from '../../../engine/math/arithmetic';
+import type { HexColor } from '../../../types/badge';
+import { useSvgId } from '../../primitives/useSvgId';
 
 const THUMB_WIDTH = 16;
 const TRACK_HEIGHT = 22;
@@ -63,8 +58,8 @@ export function ColorSlider({
       <Text aria-hidden variant="caption" color="textSubtle">
         {label}
       </Text>
-      <DirectionView dir="ltr">
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+      <DirectionView direction="ltr">
+        <GestureDetector gesture={gesture}>
           <View
             accessible
             // role="slider" does not set the adjustable trait on iOS.

@@ -3,20 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import {
-  Icon,
-  INK,
-  MIN_TOUCH_SIZE,
-  OUTLINE_WIDTH,
-  PAPER,
-  Pressable,
-  RADII,
-  SectionHeader,
-  SPACING,
-  useTheme,
-} from '../../design-system';
-import { pickReadableColor } from '../../graphics/color/contrast';
-import type { HexColor } from '../../types/badge';
+import { SectionHeader } from '../SectionHeader';
+import { Icon } from '../../primitives/Icon';
+import { Pressable } from '../../primitives/Pressable';
+import { useTheme } from '../../themes/ThemeProvider';
+import { INK, PAPER } from '../../tokens/colors';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { pickReadableColor } from '../../../graphics/color/contrast';
+import type { HexColor } from '../../../types/badge';
 import { CustomColorPanel } from './CustomColorPanel';
 import { convertHsvToHex } from './hsvColor';
 
