@@ -14,14 +14,14 @@ export interface BadgeActions {
 }
 
 interface Dependencies {
-  services: Pick<AppServices, 'fileStorage' | 'createId'>;
+  services: Pick<AppServices, 'fileStorage' | 'createId' | 'logger'>;
   squadRepository: SquadRepository;
   writeQueue: WriteQueue;
   squadsStore: StoreApi<SquadsState>;
 }
 
 export function createBadgeActions({
-  services: { fileStorage, createId },
+  services: { fileStorage, createId, logger },
   squadRepository,
   writeQueue,
   squadsStore,
@@ -45,7 +45,7 @@ export function createBadgeActions({
         );
         await Promise.all(unusedFileNames.map((fileName) => fileStorage.deletePhoto(fileName)));
       })
-      .catch(() => undefined);
+      .catch((error: unknown) => logger.logError('deleteUnusedPhotos', error));
   }
 
   return {

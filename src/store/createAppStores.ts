@@ -57,6 +57,7 @@ export function createAppStores(services: AppServices): AppStores {
     playerRepository,
     writeQueue,
     squadsStore,
+    logger,
     onPlayersChanged: () => void queryClient.invalidateQueries(),
   });
 

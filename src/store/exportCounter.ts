@@ -14,7 +14,7 @@ export interface ExportCounter {
 }
 
 export function createExportCounter(
-  { keyValueStorage, adSlot }: Pick<AppServices, 'keyValueStorage' | 'adSlot'>,
+  { keyValueStorage, adSlot, logger }: Pick<AppServices, 'keyValueStorage' | 'adSlot' | 'logger'>,
   getIsPro: () => boolean,
 ): ExportCounter {
   return {
@@ -29,8 +29,9 @@ export function createExportCounter(
         if (exportCount % EXPORTS_PER_INTERSTITIAL === 0) {
           await adSlot.showInterstitial();
         }
-      } catch {
+      } catch (error) {
         // A failed count or ad means that no ad is shown. The export itself has succeeded.
+        logger.logError('recordExport', error);
       }
     },
   };

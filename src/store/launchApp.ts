@@ -28,6 +28,8 @@ export async function launchApp({
     void playerDatabaseStore.getState().downloadDatabase();
   } else {
     // This only frees the space of an interrupted refresh, so a failure affects nothing else.
-    clearStagedSnapshot(services.sqlDatabase).catch(() => undefined);
+    clearStagedSnapshot(services.sqlDatabase).catch((error: unknown) =>
+      services.logger.logError('clearStagedSnapshot', error),
+    );
   }
 }

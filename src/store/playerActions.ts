@@ -7,6 +7,7 @@ import { mapHistory } from '../engine/squad/history';
 import { removeMember, setMemberKitNumber } from '../engine/squad/memberEdits';
 import { replacePlayers } from '../engine/squad/replacePlayers';
 import { findMember, getMembers } from '../engine/squad/selectors';
+import type { Logger } from '../services/logger';
 import type { Player } from '../types/player';
 import type { Squad } from '../types/squad';
 import type { SquadEdit, SquadsState } from './squadsStore';
@@ -27,6 +28,7 @@ interface Dependencies {
   playerRepository: PlayerRepository;
   writeQueue: WriteQueue;
   squadsStore: StoreApi<SquadsState>;
+  logger: Logger;
   onPlayersChanged: () => void;
 }
 
@@ -50,6 +52,7 @@ export function createPlayerActions({
   playerRepository,
   writeQueue,
   squadsStore,
+  logger,
   onPlayersChanged,
 }: Dependencies): PlayerActions {
   function updateLoadedSquads(update: SquadEdit): void {
@@ -95,7 +98,10 @@ export function createPlayerActions({
       }),
 
     async applyDatabaseRefresh() {
-      await reloadMemberPlayers().catch(() => squadsStore.setState({ hasStalePlayers: true }));
+      await reloadMemberPlayers().catch((error: unknown) => {
+        logger.logError('reloadMemberPlayers', error);
+        squadsStore.setState({ hasStalePlayers: true });
+      });
       squadsStore.setState({ historiesById: {} });
       onPlayersChanged();
     },
@@ -105,7 +111,9 @@ export function createPlayerActions({
       if (unsavedSquadIds.length > 0 || hasStalePlayers) {
         // A save also fails when a refresh removed a member's player. If the reload fails,
         // hasStalePlayers or the saves below report it.
-        await writeQueue.enqueue(reloadMemberPlayers).catch(() => undefined);
+        await writeQueue
+          .enqueue(reloadMemberPlayers)
+          .catch((error: unknown) => logger.logError('reloadMemberPlayers', error));
         await Promise.all(unsavedSquadIds.map(saveSquad));
       }
     },

@@ -58,7 +58,7 @@ export function createPlayerDatabaseStore({
   getIsPro,
   onActivated,
 }: Dependencies): StoreApi<PlayerDatabaseState> {
-  const { sqlDatabase, clock } = services;
+  const { sqlDatabase, clock, logger } = services;
   const client = createSnapshotClient(services);
 
   return createStore<PlayerDatabaseState>((set, get) => {
@@ -87,7 +87,9 @@ export function createPlayerDatabaseStore({
         });
       } catch (error) {
         // The install error is the one to report. The next install clears the tables again.
-        await clearStagedSnapshot(sqlDatabase).catch(() => undefined);
+        await clearStagedSnapshot(sqlDatabase).catch((clearError: unknown) =>
+          logger.logError('clearStagedSnapshot', clearError),
+        );
         throw error;
       }
     }
@@ -120,6 +122,7 @@ export function createPlayerDatabaseStore({
           }
           set({ downloadStatus: { phase: isUpToDate ? 'upToDate' : 'updated' } });
         } catch (error) {
+          logger.logError('downloadDatabase', error);
           set({ downloadStatus: { phase: 'failed', reason: getFailureReason(error) } });
         }
       },

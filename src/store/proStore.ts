@@ -34,7 +34,8 @@ export function createProStore({
   billing,
   keyValueStorage,
   clock,
-}: Pick<AppServices, 'billing' | 'keyValueStorage' | 'clock'>): StoreApi<ProState> {
+  logger,
+}: Pick<AppServices, 'billing' | 'keyValueStorage' | 'clock' | 'logger'>): StoreApi<ProState> {
   let lastSequenceNumber = 0;
   let appliedSequenceNumber = 0;
 
@@ -48,7 +49,9 @@ export function createProStore({
       const cachedEntitlement = { ...entitlement, checkedAt: clock.getNow().toISOString() };
       set({ entitlement: cachedEntitlement });
       // The store remains the source of truth, and its next answer writes the cache again.
-      writeStoredValue(keyValueStorage, ENTITLEMENT_KEY, cachedEntitlement).catch(() => undefined);
+      writeStoredValue(keyValueStorage, ENTITLEMENT_KEY, cachedEntitlement).catch(
+        (error: unknown) => logger.logError('cacheEntitlement', error),
+      );
     }
 
     return {
@@ -65,9 +68,10 @@ export function createProStore({
 
       async refreshEntitlement() {
         const sequenceNumber = ++lastSequenceNumber;
-        const entitlement = await billing.getEntitlement().catch(() => null);
-        if (entitlement) {
-          applyEntitlement(entitlement, sequenceNumber);
+        try {
+          applyEntitlement(await billing.getEntitlement(), sequenceNumber);
+        } catch (error) {
+          logger.logError('refreshEntitlement', error);
         }
       },
 
@@ -87,7 +91,8 @@ export function createProStore({
           }
           applyEntitlement(entitlement, ++lastSequenceNumber);
           return entitlement.isPro ? 'restored' : 'nothingToRestore';
-        } catch {
+        } catch (error) {
+          logger.logError('restorePurchases', error);
           return 'unreachable';
         }
       },

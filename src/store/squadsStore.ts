@@ -53,7 +53,7 @@ export interface SquadsState {
 }
 
 interface Dependencies {
-  services: Pick<AppServices, 'clock' | 'createId'>;
+  services: Pick<AppServices, 'clock' | 'createId' | 'logger'>;
   squadRepository: SquadRepository;
   writeQueue: WriteQueue;
   getIsPro: () => boolean;
@@ -79,7 +79,7 @@ function omitKey<Value>(
 }
 
 export function createSquadsStore({
-  services: { clock, createId },
+  services: { clock, createId, logger },
   squadRepository,
   writeQueue,
   getIsPro,
@@ -225,7 +225,10 @@ export function createSquadsStore({
           if (squad) {
             await squadRepository.saveSquad(squad).then(
               () => setIsUnsaved(squadId, false),
-              () => setIsUnsaved(squadId, true),
+              (error: unknown) => {
+                logger.logError('saveSquad', error);
+                setIsUnsaved(squadId, true);
+              },
             );
           }
         });

@@ -4,7 +4,8 @@ import { createExportCounter, EXPORT_COUNT_KEY } from '../exportCounter';
 function setUpCounter({ isPro = false, keyValueStorage = createMemoryStorage() } = {}) {
   const showInterstitial = jest.fn().mockResolvedValue(undefined);
   const adSlot = { Banner: () => null, InterstitialHost: () => null, showInterstitial };
-  const { recordExport } = createExportCounter({ keyValueStorage, adSlot }, () => isPro);
+  const logger = { logError: jest.fn() };
+  const { recordExport } = createExportCounter({ keyValueStorage, adSlot, logger }, () => isPro);
 
   /** Returns the numbers, counted from 1, of the exports that an interstitial followed. */
   async function recordExports(exportCount: number) {

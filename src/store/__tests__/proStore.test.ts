@@ -14,6 +14,7 @@ function setUpStore(keyValueStorage = createMemoryStorage()) {
     billing,
     keyValueStorage,
     clock: { getNow: () => new Date(NOW) },
+    logger: { logError: jest.fn() },
   });
   return {
     ...store.getState(),
