@@ -11,6 +11,6 @@ export interface TestDatabase {
 /** Opens an in-memory database, empty or from a copy of `bytes`. It runs no migration. */
 export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDatabase> {
   const { Database } = await initSqlJs();
-  const database = new Database(bytes && Uint8Array.from(bytes));
+  const database = new Database(bytes && new Uint8Array(bytes));
   return { sqlDatabase: createSqlJsDatabase(database), exportBytes: () => database.export() };
 }

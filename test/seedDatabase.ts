@@ -10,6 +10,7 @@ import type { Squad } from '../src/types/squad';
 import { autoFill } from '../src/engine/squad/autoFill';
 import { buildSquad, type SquadOptions } from './builders';
 import { createTestDatabase, type TestDatabase } from './createTestDatabase';
+import { readCachedFile, writeCachedFile } from './fileCache';
 import { installSnapshot } from './fixtures/installSnapshot';
 
 export interface SeedOptions {
@@ -19,12 +20,24 @@ export interface SeedOptions {
   hasDatabase?: boolean;
 }
 
+const SNAPSHOT_FILE_NAME = 'snapshot.json';
+const DATABASE_FILE_NAME = 'installed.sqlite';
+
 let realSnapshot: Snapshot | undefined;
-let installedBytes: Uint8Array | undefined;
+
+function loadRealSnapshot(): Snapshot {
+  const cachedJson = readCachedFile(SNAPSHOT_FILE_NAME);
+  if (cachedJson) {
+    return JSON.parse(cachedJson.toString());
+  }
+  const snapshot = buildSnapshot(DEFAULT_INPUT_DIRECTORY);
+  writeCachedFile(SNAPSHOT_FILE_NAME, JSON.stringify(snapshot));
+  return snapshot;
+}
 
 /** The snapshot of server/data. */
 export function getRealSnapshot(): Snapshot {
-  realSnapshot ??= buildSnapshot(DEFAULT_INPUT_DIRECTORY);
+  realSnapshot ??= loadRealSnapshot();
   return realSnapshot;
 }
 
@@ -46,13 +59,20 @@ export function buildClubSquad(clubId: string, options: SquadOptions = {}): Squa
   return autoFill(buildSquad(options), club, clubPlayers);
 }
 
-async function createMigratedDatabase(hasDatabase: boolean): Promise<TestDatabase> {
-  const database = await createTestDatabase(hasDatabase ? installedBytes : undefined);
+async function createMigratedDatabase(): Promise<TestDatabase> {
+  const database = await createTestDatabase();
   await migrateDatabase(database.sqlDatabase);
-  if (hasDatabase && !installedBytes) {
-    await installSnapshot(database.sqlDatabase, getRealSnapshot());
-    installedBytes = database.exportBytes();
+  return database;
+}
+
+async function createInstalledDatabase(): Promise<TestDatabase> {
+  const cachedBytes = readCachedFile(DATABASE_FILE_NAME);
+  if (cachedBytes) {
+    return createTestDatabase(cachedBytes);
   }
+  const database = await createMigratedDatabase();
+  await installSnapshot(database.sqlDatabase, getRealSnapshot());
+  writeCachedFile(DATABASE_FILE_NAME, database.exportBytes());
   return database;
 }
 
@@ -60,7 +80,7 @@ export async function seedDatabase({
   squads = [],
   hasDatabase = true,
 }: SeedOptions = {}): Promise<TestDatabase> {
-  const database = await createMigratedDatabase(hasDatabase);
+  const database = hasDatabase ? await createInstalledDatabase() : await createMigratedDatabase();
   const playerRepository = createPlayerRepository(database.sqlDatabase);
   for (const squad of squads) {
     for (const { player } of getMembers(squad)) {

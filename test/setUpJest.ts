@@ -48,6 +48,9 @@ console.error = (message, ...details) => {
 // By default, query results are delivered by a timer, which can fire between two act() scopes.
 notifyManager.setScheduler(queueMicrotask);
 
+// React captures a stack trace for each element that it creates, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
