@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { OverlayProvider, ToastHost } from './src/design-system';
+import { OverlayProvider, TapShield, ToastHost } from './src/design-system';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
 import { LaunchGate } from './src/app/LaunchGate';
@@ -18,14 +18,16 @@ export function App({ services }: { services: AppServices }): ReactElement {
         <StoreProvider services={services}>
           <PreferencesProvider>
             <OverlayProvider>
-              <LaunchGate>
-                <AppFrame>
-                  <ErrorBoundary logger={services.logger}>
-                    <RootNavigator />
-                  </ErrorBoundary>
-                  <ToastHost />
-                </AppFrame>
-              </LaunchGate>
+              <TapShield>
+                <LaunchGate>
+                  <AppFrame>
+                    <ErrorBoundary logger={services.logger}>
+                      <RootNavigator />
+                    </ErrorBoundary>
+                    <ToastHost />
+                  </AppFrame>
+                </LaunchGate>
+              </TapShield>
             </OverlayProvider>
           </PreferencesProvider>
         </StoreProvider>

@@ -3,7 +3,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewerDatabaseError } from '../api/database/migrateDatabase';
-import { Button, EmptyState, LoadingState, Screen, useTapGuard } from '../design-system';
+import { Button, EmptyState, LoadingState, Screen } from '../design-system';
 import { launchApp } from '../store/launchApp';
 import { useAppStores } from '../store/StoreProvider';
 
@@ -12,7 +12,6 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const stores = useAppStores();
   const { mutate: launch, isSuccess, error } = useMutation({ mutationFn: () => launchApp(stores) });
-  const retryLaunch = useTapGuard(() => launch());
 
   useEffect(() => launch(), [launch]);
 
@@ -34,7 +33,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
     );
   }
   return (
-    <Screen footer={<Button label={t('common.retry')} icon="refresh" onPress={retryLaunch} />}>
+    <Screen footer={<Button label={t('common.retry')} icon="refresh" onPress={() => launch()} />}>
       <EmptyState
         icon="database"
         title={t('app.launchFailed.title')}

@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useTheme } from '../design-system';
+import { useBlockTaps, useTheme } from '../design-system';
 import { AutoFillScreen } from '../screens/AutoFill';
 import { AutoFillClubsScreen } from '../screens/AutoFillClubs';
 import { AutoFillPreviewScreen } from '../screens/AutoFillPreview';
@@ -34,6 +34,7 @@ export function RootNavigator(): ReactElement {
   const { InterstitialHost } = useServices().adSlot;
   const { colors, colorScheme, direction } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const blockTaps = useBlockTaps();
   const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(
     () => ({
@@ -45,7 +46,12 @@ export function RootNavigator(): ReactElement {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} direction={direction}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      direction={direction}
+      onStateChange={blockTaps}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >

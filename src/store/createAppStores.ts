@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { createCatalogRepository, type CatalogRepository } from '../api/database/catalogRepository';
@@ -13,6 +13,9 @@ import { createPlayerDatabaseStore, type PlayerDatabaseState } from './playerDat
 import { createProStore, selectIsPro, type ProState } from './proStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createSquadsStore, type SquadsState } from './squadsStore';
+
+// With the default timer, a second tap can arrive before a pending mutation disables its button.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export interface AppStores {
   services: AppServices;

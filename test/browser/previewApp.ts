@@ -61,13 +61,25 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     return page.getByRole(role, { name, exact: true }).last();
   }
 
+  /** Resolves once the app accepts touches again after a sheet or screen has opened or closed. */
+  async function waitForTapShield() {
+    await page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
+  }
+
+  async function tapControl(...query: Parameters<typeof getControl>) {
+    await waitForTapShield();
+    await getControl(...query).tap();
+  }
+
   return {
     page,
     /** Translates into the app's language, so that one test can run in all of them. */
     t: createI18n(language).t,
     /** The control with this label on the top screen or sheet. */
     getControl,
-    tapControl: (...query: Parameters<typeof getControl>) => getControl(...query).tap(),
+    tapControl,
+    /** Needed only before raw mouse or touch input, since a locator's tap() waits by itself. */
+    waitForTapShield,
 
     waitForTransitions: () => page.waitForTimeout(TRANSITION_DELAY_MS),
 
@@ -104,6 +116,8 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
       target: Locator | { x: number; y: number },
       beforeRelease?: () => Promise<void>,
     ) {
+      await source.waitFor();
+      await waitForTapShield();
       const start = await getCenter(source);
       const end = 'x' in target ? target : await getCenter(target);
       const session = await page.context().newCDPSession(page);

@@ -48,7 +48,7 @@ describe('repeated taps', () => {
   it('create one duplicate from the swipe actions', async () => {
     const app = await renderApp({ squads: [SQUAD] });
     // Without a layout engine the row cannot open, and fireEvent skips its closed actions.
-    const { onPress } = screen.UNSAFE_getByProps({ label: 'Duplicate' }).props;
+    const { onPress } = screen.UNSAFE_getByProps({ 'aria-label': 'Duplicate' }).props;
 
     await act(async () => {
       onPress();

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import {
   Pressable as NativePressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps as NativePressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+import { useTapGuard } from './useTapGuard';
 
 interface PressableProps extends Omit<NativePressableProps, 'style'> {
   /** What a screen reader announces. */
@@ -19,15 +22,18 @@ export function Pressable({
   label,
   role = 'button',
   disabled,
+  onPress,
   style,
   ...nativeProps
 }: PressableProps): ReactElement {
+  const handlePress = useTapGuard((event: GestureResponderEvent) => onPress?.(event));
   return (
     <NativePressable
       {...nativeProps}
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

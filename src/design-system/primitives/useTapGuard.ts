@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 /**
  * Ignores further calls until the next render. That render disables or hides the control, but a
- * second tap can arrive before it.
+ * second tap can arrive before it. Pressable and Button apply it, so their callers need no guard.
  */
 export function useTapGuard<Input extends unknown[]>(
   handler: (...input: Input) => void,

@@ -2,7 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, useTapGuard } from '../../design-system';
+import { Dialog } from '../../design-system';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Asks before the screen is left while hasChanges is true. To leave after a save, render it false first. */
@@ -13,12 +13,12 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
-  const discardChanges = useTapGuard(() => {
+  function discardChanges(): void {
     setBlockedAction(null);
     if (blockedAction) {
       navigation.dispatch(blockedAction);
     }
-  });
+  }
 
   return (
     <Dialog

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Keyboard, StyleSheet } from 'react-native';
 
-import { RADII, useTapGuard } from '../../design-system';
+import { RADII } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
 import { RemovableField } from './RemovableField';
 
@@ -25,12 +25,12 @@ export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): Rea
     },
   });
 
-  const openPhotoPicker = useTapGuard(() => {
+  function openPhotoPicker(): void {
     if (!photoPick.isPending) {
       Keyboard.dismiss();
       photoPick.mutate();
     }
-  });
+  }
 
   return (
     <RemovableField

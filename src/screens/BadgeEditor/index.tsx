@@ -11,7 +11,6 @@ import {
   SPACING,
   TextField,
   useShowToast,
-  useTapGuard,
   useTheme,
 } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
@@ -71,7 +70,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
     setDraft((latest) => ({ ...latest, ...changes }));
   }
 
-  const submitDraft = useTapGuard(() => {
+  function submitDraft(): void {
     if (hasInitialsError(draft)) {
       initialsInputRef.current?.focus();
     } else if (hasKitNumberError(draft)) {
@@ -82,7 +81,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
       // A save would set isUserEdited, which stops auto-fill from applying a club's colors.
       goBack();
     }
-  });
+  }
 
   return (
     <Screen

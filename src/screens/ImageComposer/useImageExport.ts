@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -31,8 +31,6 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const reportAfterLeaving = useUnfocusedErrorToast();
-  // isPending changes only with the next render, which a double tap does not wait for.
-  const isRunningRef = useRef(false);
 
   async function runExport(destination: ExportDestination): Promise<'done' | 'denied' | 'left'> {
     const target = await previewRef.current?.waitForCaptureTarget();
@@ -67,17 +65,11 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
       }
     },
     onError: (error) => reportProblem(classifyError(error)),
-    onSettled() {
-      isRunningRef.current = false;
-    },
   });
 
   function exportImage(destination: ExportDestination): void {
-    if (!isRunningRef.current) {
-      isRunningRef.current = true;
-      Keyboard.dismiss();
-      mutation.mutate(destination);
-    }
+    Keyboard.dismiss();
+    mutation.mutate(destination);
   }
 
   const deniedProblem = mutation.data === 'denied' ? 'denied' : null;

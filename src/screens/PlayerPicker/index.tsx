@@ -58,10 +58,6 @@ export function PlayerPickerScreen({
 
   const pickPlayer = useCallback(
     (player: Player) => {
-      // A second tap can land while the screen slides away.
-      if (!navigation.isFocused()) {
-        return;
-      }
       editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, destination));
       if (destination.kind === 'bench') {
         setAddedPlayerId(player.id);

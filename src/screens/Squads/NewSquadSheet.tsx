@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormationGrid } from '../../components/FormationGrid';
 import { DEFAULT_FORMATION_ID } from '../../data/formations';
 import { DEFAULT_PITCH_STYLE_ID } from '../../data/pitchStyles';
-import { BottomSheet, Button, useTapGuard } from '../../design-system';
+import { BottomSheet, Button } from '../../design-system';
 import { getDefaultKit } from '../../engine/squad/defaultBadge';
 import { validateSquadName } from '../../engine/squad/squadName';
 import { useSquadsStore } from '../../store/StoreProvider';
@@ -32,8 +32,6 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
     ) ?? t('squads.suggestedName.numbered', { number: summaries.length + 1 });
   const name = typedName ?? suggestedName;
 
-  const createSquad = useTapGuard(() => onCreate(name, formationId, () => setTypedName(null)));
-
   return (
     <BottomSheet
       isVisible={isVisible}
@@ -43,7 +41,7 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
         <Button
           label={t('squads.create')}
           isDisabled={validateSquadName(name) !== null}
-          onPress={createSquad}
+          onPress={() => onCreate(name, formationId, () => setTypedName(null))}
         />
       }
     >

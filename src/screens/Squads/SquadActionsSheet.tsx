@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, ListRow, useTapGuard } from '../../design-system';
+import { BottomSheet, ListRow } from '../../design-system';
 import type { SquadSummary } from '../../types/squad';
 import { SQUAD_MENU_ITEMS, type SquadActionHandler } from './squadActions';
 
@@ -19,7 +19,6 @@ export function SquadActionsSheet({
   onClose,
 }: SquadActionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const runAction = useTapGuard(onAction);
   return (
     <BottomSheet isVisible={summary !== null} title={summary?.name ?? ''} onClose={onClose}>
       {summary && (
@@ -30,7 +29,7 @@ export function SquadActionsSheet({
               icon={icon}
               title={t(labelKey)}
               isDestructive={action === 'delete'}
-              onPress={() => runAction(action, summary)}
+              onPress={() => onAction(action, summary)}
             />
           ))}
         </View>

@@ -13,7 +13,6 @@ import {
   RADII,
   SPACING,
   Text,
-  useTapGuard,
   useTheme,
 } from '../../design-system';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
@@ -31,11 +30,11 @@ export function SwipeActions({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  const runAction = useTapGuard((action: SquadAction) => {
+  function runAction(action: SquadAction): void {
     setIsOpen(false);
     swipeableRef.current?.close();
     onAction(action);
-  });
+  }
 
   function renderActions(progress: SharedValue<number>): ReactElement {
     return <ActionButtons progress={progress} isOpen={isOpen} onAction={runAction} />;

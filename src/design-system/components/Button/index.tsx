@@ -12,6 +12,7 @@ import { HardShadow, offsetStyles } from '../../primitives/HardShadow';
 import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Text } from '../../primitives/Text';
+import { useTapGuard } from '../../primitives/useTapGuard';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
@@ -46,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const handlePress = useTapGuard(onPress);
   const { fill, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const borderColor = isDisabled ? colors.outlineMuted : colors.outline;
   return (
@@ -54,7 +56,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
+      onPress={handlePress}
       style={style}
     >
       {({ pressed }) => (

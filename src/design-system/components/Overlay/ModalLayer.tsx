@@ -16,7 +16,8 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DirectionView } from '../../primitives/DirectionView';
 import { useTheme } from '../../themes/ThemeProvider';
 import { DURATIONS_MS } from '../../tokens/motion';
-import { useOverlayStore, useWindowInsets } from './overlayStore';
+import { useBlockTaps, useOverlayStore, useWindowInsets } from './overlayStore';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 const PRESENTATION_TIMEOUT_MS = 1500;
@@ -50,6 +51,7 @@ function QueuedModal({
   const isFirstInQueue = useOverlayStore((state) => state.modalIds[0] === modalId);
   const enqueueModal = useOverlayStore((state) => state.enqueueModal);
   const dequeueModal = useOverlayStore((state) => state.dequeueModal);
+  const blockTaps = useBlockTaps();
   const windowInsets = useWindowInsets();
   const [hasShown, setHasShown] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -60,6 +62,8 @@ function QueuedModal({
     enqueueModal(modalId);
     return () => dequeueModal(modalId);
   }, [modalId, enqueueModal, dequeueModal]);
+
+  useEffect(() => blockTaps(), [isVisible, blockTaps]);
 
   // iOS silently refuses a modal while a system sheet, such as the share sheet, is still closing.
   useEffect(() => {
@@ -104,36 +108,38 @@ function QueuedModal({
     >
       <SafeAreaInsetsContext value={windowInsets}>
         <GestureHandlerRootView style={styles.fill}>
-          <DirectionView
-            direction={direction}
-            // A flattened view would not receive the escape gesture.
-            collapsable={false}
-            // React would bubble focus to the form that rendered this modal, which then scrolls.
-            onFocus={(event) => event.stopPropagation()}
-            aria-hidden={!isVisible}
-            onAccessibilityEscape={onClose}
-            style={[styles.fill, !isVisible && styles.inert]}
-          >
-            <Animated.View
-              style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
-            >
-              <Pressable
-                aria-hidden
-                accessible={false}
-                tabIndex={-1}
-                onPress={onClose}
-                style={styles.fill}
-              />
-            </Animated.View>
-            <KeyboardAvoidingView
-              behavior="padding"
+          <TapShield>
+            <DirectionView
+              direction={direction}
+              // A flattened view would not receive the escape gesture.
               collapsable={false}
-              style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
+              // React would bubble focus to the form that rendered this modal, which then scrolls.
+              onFocus={(event) => event.stopPropagation()}
+              aria-hidden={!isVisible}
+              onAccessibilityEscape={onClose}
+              style={[styles.fill, !isVisible && styles.inert]}
             >
-              <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
-            </KeyboardAvoidingView>
-            <ToastHost modalId={modalId} />
-          </DirectionView>
+              <Animated.View
+                style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+              >
+                <Pressable
+                  aria-hidden
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={onClose}
+                  style={styles.fill}
+                />
+              </Animated.View>
+              <KeyboardAvoidingView
+                behavior="padding"
+                collapsable={false}
+                style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
+              >
+                <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
+              </KeyboardAvoidingView>
+              <ToastHost modalId={modalId} />
+            </DirectionView>
+          </TapShield>
         </GestureHandlerRootView>
       </SafeAreaInsetsContext>
     </Modal>

@@ -10,6 +10,9 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { BannerTone, LabelledAction } from '../Banner';
 
+/** Longer than the platforms' double-tap intervals: 300 ms on Android and 350 ms on iOS. */
+export const TAP_BLOCK_DURATION_MS = 400;
+
 interface ToastMessage {
   tone: BannerTone;
   title: string;
@@ -20,6 +23,9 @@ interface OverlayState {
   toast: ToastMessage | null;
   /** iOS presents one modal at a time, so only the first in this queue is presented. */
   modalIds: readonly string[];
+  isTapBlocked: boolean;
+  /** Raises every TapShield until TAP_BLOCK_DURATION_MS after the latest call. */
+  blockTaps: () => void;
   showToast: (toast: ToastMessage) => void;
   hideToast: () => void;
   enqueueModal: (modalId: string) => void;
@@ -27,9 +33,17 @@ interface OverlayState {
 }
 
 function createOverlayStore(): StoreApi<OverlayState> {
+  let unblockTimer: ReturnType<typeof setTimeout> | undefined;
+
   return createStore<OverlayState>((set) => ({
     toast: null,
     modalIds: [],
+    isTapBlocked: false,
+    blockTaps() {
+      clearTimeout(unblockTimer);
+      unblockTimer = setTimeout(() => set({ isTapBlocked: false }), TAP_BLOCK_DURATION_MS);
+      set({ isTapBlocked: true });
+    },
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
     enqueueModal: (modalId) => set(({ modalIds }) => ({ modalIds: [...modalIds, modalId] })),
@@ -62,6 +76,10 @@ export function useOverlayStore<Slice>(selector: (state: OverlayState) => Slice)
     throw new Error('useOverlayStore must be called inside OverlayProvider');
   }
   return useStore(store, selector);
+}
+
+export function useBlockTaps(): () => void {
+  return useOverlayStore((state) => state.blockTaps);
 }
 
 export function useShowToast(): (toast: ToastMessage) => void {

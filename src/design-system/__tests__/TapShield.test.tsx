@@ -1,0 +1,61 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { Dialog, OverlayProvider, TapShield } from '..';
+import { TAP_BLOCK_DURATION_MS } from '../components/Overlay/overlayStore';
+
+function ShieldedDialog({ isVisible }) {
+  return (
+    <OverlayProvider>
+      <TapShield>
+        <Dialog
+          isVisible={isVisible}
+          title="Delete?"
+          message=""
+          confirmLabel="Yes"
+          cancelLabel="No"
+          onConfirm={jest.fn()}
+          onCancel={jest.fn()}
+        />
+      </TapShield>
+    </OverlayProvider>
+  );
+}
+
+/** Runs the responder system's capture phase over the ancestors of the confirm button. */
+function isTouchCaptured() {
+  let element = screen.getByRole('button', { name: 'Yes' });
+  while (element && !element.props.onStartShouldSetResponderCapture?.()) {
+    element = element.parent;
+  }
+  return element !== null;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('captures a touch on a dialog that has just opened', () => {
+  render(<ShieldedDialog isVisible />);
+
+  act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS - 1));
+
+  expect(isTouchCaptured()).toBe(true);
+});
+
+it('lets a touch through after TAP_BLOCK_DURATION_MS', () => {
+  render(<ShieldedDialog isVisible />);
+
+  act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS));
+
+  expect(isTouchCaptured()).toBe(false);
+  expect(screen.queryByTestId('tap-shield')).toBeNull();
+});
+
+it('covers the screen behind a dialog that has just closed', () => {
+  render(<ShieldedDialog isVisible />);
+  act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS));
+
+  screen.rerender(<ShieldedDialog isVisible={false} />);
+  act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS - 1));
+
+  expect(screen.getByTestId('tap-shield')).toBeOnTheScreen();
+});

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOverlayStore } from './overlayStore';
+
+/**
+ * Discards touches for a moment after a sheet, dialog or screen has opened or closed, so that the
+ * second tap of a double tap does not act on whatever is now under the finger.
+ */
+export function TapShield({ children }: PropsWithChildren): ReactElement {
+  const isTapBlocked = useOverlayStore((state) => state.isTapBlocked);
+  return (
+    // The capture takes a touch that was hit-tested before the cover view was mounted.
+    <View onStartShouldSetResponderCapture={() => isTapBlocked} style={styles.fill}>
+      {children}
+      {isTapBlocked && (
+        <View testID="tap-shield" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
