@@ -3,24 +3,32 @@ import { DEFAULT_INPUT_DIRECTORY, DEFAULT_SNAPSHOT_DIRECTORY } from './directori
 import { publishDirectory } from './publisher/publishDirectory';
 import { runEntryPoint } from './runEntryPoint';
 
-const USAGE = `Usage: npm run data:publish -- [--input-directory DIR] [--output-directory DIR]
+const USAGE = `Usage: npm run data:publish -- [OPTIONS]
 
-  --input-directory   the CSV files (default: server/data)
-  --output-directory  the directory that the server reads (default: server/snapshots)`;
+  --input-directory DIR   the CSV files (default: server/data)
+  --output-directory DIR  the directory that the server reads (default: server/snapshots)
+  --dry-run               validate and list the changes, but write nothing
+  --allow-removals        publish although many rows of the current snapshot are gone`;
 
 async function publishData(): Promise<void> {
   const { values } = parseArgs({
     options: {
       'input-directory': { type: 'string', default: DEFAULT_INPUT_DIRECTORY },
       'output-directory': { type: 'string', default: DEFAULT_SNAPSHOT_DIRECTORY },
+      'dry-run': { type: 'boolean' },
+      'allow-removals': { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
     },
   });
-  console.log(
-    values.help
-      ? USAGE
-      : await publishDirectory(values['input-directory'], values['output-directory']),
-  );
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
+  const report = await publishDirectory(values['input-directory'], values['output-directory'], {
+    isDryRun: values['dry-run'],
+    allowsRemovals: values['allow-removals'],
+  });
+  console.log(report);
 }
 
 runEntryPoint(publishData);

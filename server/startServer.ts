@@ -29,9 +29,10 @@ async function startServer(): Promise<void> {
     process.once(signal, () => runEntryPoint(() => stopServer(server)));
   }
 
-  if ((await readCurrentVersion(options.snapshotDirectory)) === null) {
-    const { snapshotDirectory } = options;
-    server.log.warn({ snapshotDirectory }, 'No snapshot is published; run "npm run data:publish"');
+  const { snapshotDirectory } = options;
+  // A corrupt current.json must not stop the start: the next publish repairs it.
+  if ((await readCurrentVersion(snapshotDirectory).catch(() => null)) === null) {
+    server.log.warn({ snapshotDirectory }, 'No snapshot is current; run "npm run data:publish"');
   }
   await server.listen({ host, port });
 }

@@ -3,13 +3,20 @@ import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import * as v from 'valibot';
 import { versionSchema } from '../../src/engine/snapshot/snapshotSchema';
-import { getSnapshotFileName, readCurrentVersion } from '../snapshotFiles';
+import {
+  assertSnapshotIsServable,
+  getSnapshotFileName,
+  readCurrentVersion,
+} from '../snapshotFiles';
+
+/** Above the app's request timeout of 30 s, so only an abandoned connection is inactive this long. */
+const INACTIVITY_TIMEOUT_MS = 35_000;
 
 const snapshotQuerySchema = v.object({ version: versionSchema });
 
 export interface ServerOptions extends Pick<
   FastifyServerOptions,
-  'logger' | 'forceCloseConnections'
+  'logger' | 'connectionTimeout' | 'forceCloseConnections'
 > {
   snapshotDirectory: string;
   /** PEM contents. Without them the server speaks plain HTTP. */
@@ -22,7 +29,11 @@ export function createServer({
   https,
   ...fastifyOptions
 }: ServerOptions): FastifyInstance {
-  const server = Fastify({ ...fastifyOptions, https: https ?? null });
+  const server = Fastify({
+    connectionTimeout: INACTIVITY_TIMEOUT_MS,
+    ...fastifyOptions,
+    https: https ?? null,
+  });
 
   server.register(fastifyStatic, {
     root: path.resolve(snapshotDirectory),
@@ -51,6 +62,9 @@ export function createServer({
 
   server.get('/health', { logLevel: 'warn' }, async () => {
     const current = await readCurrentVersion(snapshotDirectory);
+    if (current) {
+      await assertSnapshotIsServable(snapshotDirectory, current);
+    }
     return { status: 'ok', version: current?.version ?? null };
   });
 

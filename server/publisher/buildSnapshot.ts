@@ -8,7 +8,8 @@ import {
 } from '../../src/engine/snapshot/snapshotSchema';
 import type { Snapshot } from '../../src/types/snapshot';
 import { createSnapshot } from './createSnapshot';
-import { findInputProblems } from './findInputProblems';
+import { findInputProblems, hasEveryTable } from './findInputProblems';
+import { findRemovalProblems } from './findRemovalProblems';
 import { InvalidInputError } from './inputProblem';
 import { type InputTables, readInputTables } from './readInputTables';
 
@@ -17,8 +18,11 @@ interface DraftLineupEntry {
   playerId: string;
 }
 
-/** Reads and validates the CSV files. Throws an InvalidInputError that lists every problem. */
-export function buildSnapshot(inputDirectory: string): Snapshot {
+/**
+ * Reads and validates the CSV files, and throws an InvalidInputError that lists the problems.
+ * With `previous`, losing many of its rows is a problem too.
+ */
+export function buildSnapshot(inputDirectory: string, previous: Snapshot | null = null): Snapshot {
   const tables = readInputTables(inputDirectory);
   const lineupsByClubId = groupLineups(tables);
   const draft = {
@@ -31,7 +35,10 @@ export function buildSnapshot(inputDirectory: string): Snapshot {
     rates: tables.rates.rows.map(({ fields }) => fields),
   };
 
-  const problems = findInputProblems(tables, draft);
+  const problems = [
+    ...findInputProblems(tables, draft),
+    ...(previous && hasEveryTable(tables) ? findRemovalProblems(previous, tables) : []),
+  ];
   if (problems.length > 0) {
     throw new InvalidInputError(problems);
   }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { BASE_CURRENCY_CODE } from '../../src/data/currencies';
 import {
   findReferenceProblems,
   type ReferenceTables,
@@ -12,8 +13,9 @@ import {
   rateSchema,
 } from '../../src/engine/snapshot/snapshotSchema';
 import { createCellProblem, type Table } from './csv/readTable';
+import { PLAYER_FILES_GLOB } from './inputFiles';
 import type { InputProblem } from './inputProblem';
-import { type InputTables, PLAYERS_DIRECTORY } from './readInputTables';
+import type { InputTables } from './readInputTables';
 
 /** A line-up is checked against its formation instead, which names the player's row. */
 const ROW_SCHEMAS: Record<TableName, v.GenericSchema> = {
@@ -24,17 +26,20 @@ const ROW_SCHEMAS: Record<TableName, v.GenericSchema> = {
 };
 const TABLE_NAMES = ['competitions', 'clubs', 'players', 'rates'] as const;
 
-/** Lists the problems of all files, at most one for each cell. */
-export function findInputProblems(tables: InputTables, draft: ReferenceTables): InputProblem[] {
-  const hasEveryTable = TABLE_NAMES.every(
+/** When false, every reference to the unreadable table would be reported, hiding the cause. */
+export function hasEveryTable(tables: InputTables): boolean {
+  return TABLE_NAMES.every(
     (tableName) => tables[tableName].isComplete && tables[tableName].rows.length > 0,
   );
+}
+
+/** Lists the problems of all files, at most one for each cell. */
+export function findInputProblems(tables: InputTables, draft: ReferenceTables): InputProblem[] {
   const rowProblems = [
     ...TABLE_NAMES.flatMap((tableName) => findSchemaProblems(tableName, draft[tableName])),
-    ...findSeasonProblems(tables),
     ...findFreeAgentProblems(tables),
-    // Every reference to an unreadable table would be reported, hiding the cause.
-    ...(hasEveryTable ? findReferenceProblems(draft) : []),
+    ...findBaseRateProblems(tables),
+    ...(hasEveryTable(tables) ? findReferenceProblems(draft) : []),
   ];
   return keepFirstProblemPerCell([
     ...TABLE_NAMES.flatMap((tableName) => tables[tableName].problems),
@@ -47,7 +52,7 @@ function findEmptyTableProblems(tables: InputTables): InputProblem[] {
   return TABLE_NAMES.filter(
     (tableName) => tables[tableName].isComplete && tables[tableName].rows.length === 0,
   ).map((tableName) => ({
-    filePath: tableName === 'players' ? `${PLAYERS_DIRECTORY}/*.csv` : `${tableName}.csv`,
+    filePath: tableName === 'players' ? PLAYER_FILES_GLOB : `${tableName}.csv`,
     message: 'must have at least one row',
   }));
 }
@@ -63,11 +68,12 @@ function findSchemaProblems(table: TableName, rows: readonly unknown[]): RowProb
   );
 }
 
-function findSeasonProblems({ competitions }: InputTables): RowProblem[] {
-  const season = competitions.rows[0]?.fields.season;
-  const message = `must equal the season of the first competition, ${season}`;
-  return competitions.rows.flatMap(({ fields }, rowIndex) =>
-    fields.season === season ? [] : [{ table: 'competitions', rowIndex, field: 'season', message }],
+function findBaseRateProblems({ rates }: InputTables): RowProblem[] {
+  const message = `must be 1 for ${BASE_CURRENCY_CODE}`;
+  return rates.rows.flatMap(({ fields }, rowIndex) =>
+    fields.currencyCode === BASE_CURRENCY_CODE && fields.unitsPerEuro !== 1
+      ? [{ table: 'rates', rowIndex, field: 'unitsPerEuro', message }]
+      : [],
   );
 }
 
@@ -92,13 +98,15 @@ function locateProblem(table: Table<Record<string, unknown>>, problem: RowProble
   return createCellProblem(row, column.name, problem.message + suffix);
 }
 
+/** A problem of a whole row, such as shifted cells, stands for every cell of that row. */
 function keepFirstProblemPerCell(problems: readonly InputProblem[]): InputProblem[] {
-  const problemsByCell = new Map<string, InputProblem>();
+  const problemsByLocation = new Map<string, InputProblem>();
   for (const problem of problems) {
-    const cellKey = [problem.filePath, problem.rowNumber, problem.column].join();
-    if (!problemsByCell.has(cellKey)) {
-      problemsByCell.set(cellKey, problem);
+    const rowKey = [problem.filePath, problem.rowNumber].join();
+    const key = problem.column === undefined ? rowKey : [rowKey, problem.column].join();
+    if (!problemsByLocation.has(rowKey) && !problemsByLocation.has(key)) {
+      problemsByLocation.set(key, problem);
     }
   }
-  return [...problemsByCell.values()];
+  return [...problemsByLocation.values()];
 }

@@ -1,3 +1,5 @@
+const MAX_LISTED_PROBLEM_COUNT = 50;
+
 export interface InputProblem {
   /** Relative to the input directory. */
   filePath: string;
@@ -12,7 +14,7 @@ function formatProblem({ filePath, rowNumber, column, message }: InputProblem): 
   return `${location.filter(Boolean).join(', ')}: ${message}`;
 }
 
-/** Lists every problem, one a line, ordered by file and row. */
+/** Lists the first problems, one a line, ordered by file and row. */
 export class InvalidInputError extends Error {
   constructor(problems: readonly InputProblem[]) {
     const lines = [...problems]
@@ -21,8 +23,12 @@ export class InvalidInputError extends Error {
           first.filePath.localeCompare(second.filePath) ||
           (first.rowNumber ?? 0) - (second.rowNumber ?? 0),
       )
+      .slice(0, MAX_LISTED_PROBLEM_COUNT)
       .map(formatProblem);
-    super([`Found ${lines.length} problem(s) in the input files:`, ...lines].join('\n'));
+    if (problems.length > lines.length) {
+      lines.push(`and ${problems.length - lines.length} more`);
+    }
+    super([`Found ${problems.length} problem(s) in the input files:`, ...lines].join('\n'));
     this.name = 'InvalidInputError';
   }
 }

@@ -1,20 +1,38 @@
-import { publishSnapshot, readCurrentSnapshot } from '../snapshotFiles';
+import { listOutdatedFiles, readLastSnapshot, writeOutputFiles } from '../snapshotFiles';
 import { buildSnapshot } from './buildSnapshot';
 import { describeChanges } from './describeChanges';
+
+interface PublishOptions {
+  /** Skips the check that refuses a large loss of rows since the last snapshot. */
+  allowsRemovals?: boolean;
+  /** Validates and reports, but writes nothing. */
+  isDryRun?: boolean;
+}
 
 /** Publishes the CSV files and resolves with a report. Invalid input leaves the output untouched. */
 export async function publishDirectory(
   inputDirectory: string,
   outputDirectory: string,
+  { allowsRemovals = false, isDryRun = false }: PublishOptions = {},
 ): Promise<string> {
-  const snapshot = buildSnapshot(inputDirectory);
-  const previous = await readCurrentSnapshot(outputDirectory);
-  if (previous?.dbMeta.version === snapshot.dbMeta.version) {
-    return `No changes: version ${snapshot.dbMeta.version} is already current in ${outputDirectory}`;
+  const previous = await readLastSnapshot(outputDirectory);
+  const snapshot = buildSnapshot(inputDirectory, allowsRemovals ? null : previous);
+  const { version } = snapshot.dbMeta;
+  const files = listOutdatedFiles(outputDirectory, snapshot);
+  if (files.length === 0) {
+    return `No changes: version ${version} is already current in ${outputDirectory}`;
   }
-  const { version, sizeBytes } = await publishSnapshot(outputDirectory, snapshot);
+  if (!isDryRun) {
+    await writeOutputFiles(outputDirectory, files);
+  }
+
+  if (previous?.dbMeta.version === version) {
+    const fileNames = files.map(({ fileName }) => fileName).join(', ');
+    return `${isDryRun ? 'Dry run: would repair' : 'Repaired'} ${fileNames} in ${outputDirectory}`;
+  }
   return [
-    `Published version ${version} (${sizeBytes} bytes) to ${outputDirectory}`,
+    `${isDryRun ? 'Dry run: would publish' : 'Published'} version ${version} to ${outputDirectory}`,
     ...describeChanges(previous, snapshot),
+    ...(previous ? [] : ['Removals were not checked: the directory had no earlier snapshot']),
   ].join('\n');
 }

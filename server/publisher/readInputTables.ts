@@ -1,15 +1,23 @@
-import { existsSync, readdirSync } from 'node:fs';
-import path from 'node:path';
+import { CURRENCY_CODES, isCurrencyCode } from '../../src/data/currencies';
+import { toCalendarDate } from '../../src/engine/formatting/calendarDate';
 import { KIT_PATTERNS } from '../../src/types/badge';
+import type { CalendarDate } from '../../src/types/player';
+import { CellError } from './csv/cellError';
 import { createDateParser } from './csv/createDateParser';
 import { createNumberParser, parseEuroCents } from './csv/createNumberParser';
+import { parseName, parsePersonName } from './csv/parseName';
 import { type Column, type Columns, readTable, type Table } from './csv/readTable';
+import {
+  assertInputSize,
+  CLUBS_FILE,
+  COMPETITIONS_FILE,
+  listPlayerFilePaths,
+  RATES_FILE,
+} from './inputFiles';
 
-export const PLAYERS_DIRECTORY = 'players';
-
-/** Spreadsheets and macOS leave lock and metadata files that start with "~" or ".". */
-const PLAYER_FILE_PATTERN = /^[^.~].*\.csv$/i;
-const UNKNOWN_VALUE_PATTERN = /^(|[-–—?]|#?n\/a|nan?|null|none|unknown)$/i;
+/** A smaller value is an amount in millions, or the first digits of a truncated one. */
+const MIN_MARKET_VALUE_EUROS = 1000;
+const UNKNOWN_VALUE_PATTERN = /^(|[-–—?]|n\/a|nan?|null|none|unknown)$/i;
 
 function defineColumn<Value>(name: string, parseCell: (cell: string) => Value): Column<Value> {
   return { name, createParser: () => parseCell };
@@ -52,23 +60,54 @@ function parseKitPattern(cell: string): string {
 }
 
 function parseAliases(cell: string): string[] {
-  return cell.split(/ ?\| ?/).filter(Boolean);
+  return cell
+    .split(/ ?\| ?/)
+    .filter(Boolean)
+    .map(parseName);
+}
+
+function createBirthDateParser(columnCells: readonly string[]): (cell: string) => CalendarDate {
+  const parseDate = createDateParser(columnCells);
+  const today = toCalendarDate(new Date());
+  return (cell) => {
+    const date = parseDate(cell);
+    if (date > today) {
+      throw new CellError('must not be in the future');
+    }
+    return date;
+  };
+}
+
+function parseMarketValue(cell: string): number {
+  const cents = parseEuroCents(cell);
+  if (cents > 0 && cents < MIN_MARKET_VALUE_EUROS * 100) {
+    throw new CellError(`must be 0 or at least ${MIN_MARKET_VALUE_EUROS}; the unit is one euro`);
+  }
+  return cents;
+}
+
+function parseCurrencyCode(cell: string): string {
+  const code = parseCode(cell);
+  if (code !== '' && !isCurrencyCode(code)) {
+    throw new CellError(`must be a currency that the app offers: ${CURRENCY_CODES.join(' ')}`);
+  }
+  return code;
 }
 
 const COMPETITION_COLUMNS = {
   id: defineColumn('id', parseId),
-  name: defineColumn('name', String),
+  name: defineColumn('name', parseName),
   countryCode: defineColumn('country', parseCode),
   season: defineColumn('season', parseSeason),
 };
 
 const CLUB_COLUMNS = {
   id: defineColumn('id', parseId),
-  name: defineColumn('name', String),
+  name: defineColumn('name', parseName),
   competitionId: defineColumn('competition_id', parseId),
   countryCode: defineColumn('country', parseCode),
   formationId: defineNullableColumn('formation', () => parseFormationId),
-  initials: defineColumn('initials', String),
+  initials: defineColumn('initials', parseName),
   primaryColor: defineColumn('primary_color', parseCode),
   secondaryColor: defineColumn('secondary_color', parseCode),
   kitPattern: defineColumn('kit_pattern', parseKitPattern),
@@ -77,20 +116,20 @@ const CLUB_COLUMNS = {
 
 const PLAYER_COLUMNS = {
   id: defineColumn('id', parseId),
-  name: defineColumn('name', String),
-  shortName: defineColumn('short_name', String),
+  name: defineColumn('name', parsePersonName),
+  shortName: defineColumn('short_name', parsePersonName),
   clubId: defineNullableColumn('club_id', () => parseId),
   position: defineColumn('position', parseCode),
   nationalityCode: defineColumn('nationality', parseCode),
-  birthDate: defineNullableColumn('birth_date', createDateParser),
+  birthDate: defineNullableColumn('birth_date', createBirthDateParser),
   heightCm: defineNullableColumn('height_cm', createNumberParser),
-  marketValue: defineNullableColumn('market_value_eur', () => parseEuroCents),
+  marketValue: defineNullableColumn('market_value_eur', () => parseMarketValue),
   kitNumber: defineNullableColumn('kit_number', createNumberParser),
   slotRole: defineNullableColumn('lineup_role', () => parseCode),
 };
 
 const RATE_COLUMNS = {
-  currencyCode: defineColumn('currency', parseCode),
+  currencyCode: defineColumn('currency', parseCurrencyCode),
   unitsPerEuro: defineNullableColumn('units_per_euro', createNumberParser),
 };
 
@@ -103,20 +142,14 @@ export interface InputTables {
   rates: TableOf<typeof RATE_COLUMNS>;
 }
 
-function listPlayerFilePaths(inputDirectory: string): string[] {
-  const directory = path.join(inputDirectory, PLAYERS_DIRECTORY);
-  return (existsSync(directory) ? readdirSync(directory) : [])
-    .filter((fileName) => PLAYER_FILE_PATTERN.test(fileName))
-    .sort()
-    .map((fileName) => `${PLAYERS_DIRECTORY}/${fileName}`);
-}
-
-/** Converts the CSV cells to the snapshot's field names and units, without validating the values. */
+/** Converts the CSV cells to the snapshot's field names and units, without checking references. */
 export function readInputTables(inputDirectory: string): InputTables {
+  const playerFilePaths = listPlayerFilePaths(inputDirectory);
+  assertInputSize(inputDirectory, [COMPETITIONS_FILE, CLUBS_FILE, RATES_FILE, ...playerFilePaths]);
   return {
-    competitions: readTable(inputDirectory, ['competitions.csv'], COMPETITION_COLUMNS),
-    clubs: readTable(inputDirectory, ['clubs.csv'], CLUB_COLUMNS),
-    players: readTable(inputDirectory, listPlayerFilePaths(inputDirectory), PLAYER_COLUMNS),
-    rates: readTable(inputDirectory, ['rates.csv'], RATE_COLUMNS),
+    competitions: readTable(inputDirectory, [COMPETITIONS_FILE], COMPETITION_COLUMNS),
+    clubs: readTable(inputDirectory, [CLUBS_FILE], CLUB_COLUMNS),
+    players: readTable(inputDirectory, playerFilePaths, PLAYER_COLUMNS),
+    rates: readTable(inputDirectory, [RATES_FILE], RATE_COLUMNS),
   };
 }

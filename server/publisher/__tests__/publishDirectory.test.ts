@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { MAX_SNAPSHOT_BYTES } from '../../../src/engine/snapshot/snapshotSchema';
@@ -14,6 +14,8 @@ import { publishDirectory } from '../publishDirectory';
 
 const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
 const { version } = snapshot.dbMeta;
+const snapshotFileName = getSnapshotFileName(version);
+const ALLOW_REMOVALS = { allowsRemovals: true };
 let outputDirectory: string;
 
 function createTransferInput() {
@@ -29,7 +31,7 @@ beforeEach(async () => {
 });
 
 it('writes the snapshot with an identical compressed copy', () => {
-  const filePath = path.join(outputDirectory, getSnapshotFileName(version));
+  const filePath = path.join(outputDirectory, snapshotFileName);
 
   expect(gunzipSync(readFileSync(`${filePath}.gz`))).toEqual(readFileSync(filePath));
 });
@@ -48,7 +50,7 @@ it('reports that unchanged data keeps its version', async () => {
 });
 
 it('reports added, removed and changed rows', async () => {
-  expect(await publishDirectory(createTransferInput(), outputDirectory)).toContain(
+  expect(await publishDirectory(createTransferInput(), outputDirectory, ALLOW_REMOVALS)).toContain(
     [
       'players: 1 added, 1 removed, 1 changed',
       '  - south-striker',
@@ -59,9 +61,9 @@ it('reports added, removed and changed rows', async () => {
 });
 
 it('returns to an earlier version when its data is published again', async () => {
-  await publishDirectory(createTransferInput(), outputDirectory);
+  await publishDirectory(createTransferInput(), outputDirectory, ALLOW_REMOVALS);
 
-  await publishDirectory(FIXTURE_DIRECTORY, outputDirectory);
+  await publishDirectory(FIXTURE_DIRECTORY, outputDirectory, ALLOW_REMOVALS);
 
   expect(await readCurrentVersion(outputDirectory)).toMatchObject({ version });
 });
@@ -80,7 +82,9 @@ it('keeps the current version when a snapshot file cannot be written', async () 
   const fileName = getSnapshotFileName(buildSnapshot(inputDirectory).dbMeta.version);
   mkdirSync(path.join(outputDirectory, `${fileName}.gz`));
 
-  await expect(publishDirectory(inputDirectory, outputDirectory)).rejects.toThrow(fileName);
+  await expect(publishDirectory(inputDirectory, outputDirectory, ALLOW_REMOVALS)).rejects.toThrow(
+    fileName,
+  );
 
   expect(await readCurrentVersion(outputDirectory)).toMatchObject({ version });
 });
@@ -90,3 +94,52 @@ it('refuses a snapshot that is too large for the app', async () => {
 
   await expect(publishSnapshot(outputDirectory, largeSnapshot)).rejects.toThrow('at most');
 });
+
+it('refuses removals unless they are allowed', async () => {
+  await expect(publishDirectory(createTransferInput(), outputDirectory)).rejects.toThrow(
+    'pass --allow-removals',
+  );
+});
+
+it('reports the changes of a dry run', async () => {
+  const options = { ...ALLOW_REMOVALS, isDryRun: true };
+
+  expect(await publishDirectory(createTransferInput(), outputDirectory, options)).toMatch(
+    /^Dry run: would publish .* {2}\+ newcomer/s,
+  );
+});
+
+it('writes nothing in a dry run', async () => {
+  const emptyDirectory = createTemporaryDirectory();
+
+  await publishDirectory(FIXTURE_DIRECTORY, emptyDirectory, { isDryRun: true });
+
+  expect(readdirSync(emptyDirectory)).toEqual([]);
+});
+
+describe.each([snapshotFileName, `${snapshotFileName}.gz`, 'current.json'])(
+  'with a truncated %s',
+  (fileName) => {
+    let filePath: string;
+    let expectedContent: Buffer;
+
+    beforeEach(() => {
+      filePath = path.join(outputDirectory, fileName);
+      expectedContent = readFileSync(filePath);
+      truncateSync(filePath, 10);
+    });
+
+    it('repairs the file', async () => {
+      const report = await publishDirectory(FIXTURE_DIRECTORY, outputDirectory);
+
+      expect(report).toContain(`Repaired ${fileName} in`);
+      expect(readFileSync(filePath)).toEqual(expectedContent);
+    });
+
+    it('still refuses removals', async () => {
+      await expect(publishDirectory(createTransferInput(), outputDirectory)).rejects.toThrow(
+        'pass --allow-removals',
+      );
+    });
+  },
+);

@@ -20,15 +20,29 @@ const MONTH_NAMES = [
 /** Spreadsheets append midnight to dates. Any other time may be a date shifted by a time zone. */
 const MIDNIGHT_SUFFIX = /[ T](0?0:00(:00(\.0+)?)?(Z|\+00:?00)?|12:00(:00)? AM)$/i;
 
-const DAY_FIRST_PATTERN = /^(?<day>\d\d?)[-/.] ?(?<month>\d\d?)[-/.] ?(?<year>\d{4})$/;
-const MONTH_FIRST_PATTERN = /^(?<month>\d\d?)[-/.] ?(?<day>\d\d?)[-/.] ?(?<year>\d{4})$/;
+/** The fraction of a column that must be valid in one order for the other cells to be outliers. */
+const MIN_ORDER_FRACTION = 0.8;
+
+interface DateOrder {
+  name: string;
+  pattern: RegExp;
+}
+
+const DAY_FIRST: DateOrder = {
+  name: 'day/month/year',
+  pattern: /^(?<day>\d\d?)[-/.] ?(?<month>\d\d?)[-/.] ?(?<year>\d{4})$/,
+};
+const MONTH_FIRST: DateOrder = {
+  name: 'month/day/year',
+  pattern: /^(?<month>\d\d?)[-/.] ?(?<day>\d\d?)[-/.] ?(?<year>\d{4})$/,
+};
 const DATE_PATTERNS = [
   /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)$/,
   /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)$/,
   /^(?<day>\d\d?)(st|nd|rd|th|\.)?[- /](?<month>[a-z]{3,})[.,]?[- /](?<year>\d{4})$/i,
   /^(?<month>[a-z]{3,})\.? (?<day>\d\d?)(st|nd|rd|th)?,? (?<year>\d{4})$/i,
-  DAY_FIRST_PATTERN,
-  MONTH_FIRST_PATTERN,
+  DAY_FIRST.pattern,
+  MONTH_FIRST.pattern,
 ];
 
 function parseWithPattern(cell: string, pattern: RegExp): CalendarDate | null {
@@ -43,25 +57,48 @@ function parseWithPattern(cell: string, pattern: RegExp): CalendarDate | null {
   return isCalendarDate(date) ? date : null;
 }
 
+function listReadings(cell: string): CalendarDate[] {
+  return [...new Set(DATE_PATTERNS.flatMap((pattern) => parseWithPattern(cell, pattern) ?? []))];
+}
+
+function parseUnambiguousDate(cell: string): CalendarDate {
+  const [date, otherDate] = listReadings(cell);
+  if (date === undefined) {
+    throw new CellError('must be a valid date with a four-digit year, such as 2003-01-31');
+  }
+  if (otherDate !== undefined) {
+    throw new CellError(`is ambiguous; write ${date} or ${otherDate}`);
+  }
+  return date;
+}
+
+/** Returns the order in which nearly all cells are valid, and more cells than in the other. */
+function findColumnOrder(columnCells: readonly string[]): DateOrder | null {
+  const countValidCells = ({ pattern }: DateOrder): number =>
+    columnCells.filter((cell) => parseWithPattern(cell, pattern) !== null).length;
+  const dayFirstCount = countValidCells(DAY_FIRST);
+  const monthFirstCount = countValidCells(MONTH_FIRST);
+  const hasMajority =
+    Math.max(dayFirstCount, monthFirstCount) >= columnCells.length * MIN_ORDER_FRACTION;
+  if (!hasMajority || dayFirstCount === monthFirstCount) {
+    return null;
+  }
+  return dayFirstCount > monthFirstCount ? DAY_FIRST : MONTH_FIRST;
+}
+
 /**
- * Accepts every spelling with one reading. A value such as 01/02/2003 has two, so it is accepted
- * only when the whole column is valid in exactly one of the two orders.
+ * Accepts every spelling with one reading. A value such as 01/02/2003 has two, so its whole column
+ * must be valid in exactly one order. If a few cells break that order, those are the errors.
  */
 export function createDateParser(columnCells: readonly string[]): (cell: string) => CalendarDate {
-  const columnPatterns = [DAY_FIRST_PATTERN, MONTH_FIRST_PATTERN].filter((pattern) =>
-    columnCells.every((cell) => parseWithPattern(cell, pattern) !== null),
-  );
-  const patterns = columnPatterns.length === 1 ? columnPatterns : DATE_PATTERNS;
-
+  const order = findColumnOrder(columnCells);
+  if (!order || !columnCells.some((cell) => listReadings(cell).length > 1)) {
+    return parseUnambiguousDate;
+  }
   return (cell) => {
-    const [date, otherDate] = new Set(
-      patterns.flatMap((pattern) => parseWithPattern(cell, pattern) ?? []),
-    );
-    if (date === undefined) {
-      throw new CellError('must be a valid date with a four-digit year, such as 2003-01-31');
-    }
-    if (otherDate !== undefined) {
-      throw new CellError(`is ambiguous; write ${date} or ${otherDate}`);
+    const date = parseWithPattern(cell, order.pattern);
+    if (date === null) {
+      throw new CellError(`must be a valid ${order.name} date, like the rest of its column`);
     }
     return date;
   };

@@ -59,7 +59,6 @@ export function readCsvFile(
   }
 
   const rows: CsvRow[] = [];
-  const columnCount = header.columnKeys.findLastIndex(Boolean) + 1;
   const cellIndexesByColumn = columns.map(
     (column) => [column, header.columnKeys.indexOf(toColumnKey(column))] as const,
   );
@@ -69,8 +68,8 @@ export function readCsvFile(
       return;
     }
     const rowNumber = rowIndex + 1;
-    if (cells.slice(columnCount).some(Boolean)) {
-      const message = `has ${cells.length} cells but the header has ${columnCount}; quote values that contain "${header.delimiter}"`;
+    const message = describeCellCountProblem(cells, header);
+    if (message) {
       problems.push({ filePath, rowNumber, message });
     }
     const cellsByColumn = new Map(
@@ -79,6 +78,20 @@ export function readCsvFile(
     rows.push({ filePath, rowNumber, cellsByColumn });
   });
   return { rows, problems };
+}
+
+/** Empty cells count too: an unquoted 500,000 shifts an empty last cell past the header. */
+function describeCellCountProblem(cells: readonly string[], header: Header): string | null {
+  const { columnKeys, delimiter } = header;
+  const counts = `has ${cells.length} cells but the header has ${columnKeys.length}`;
+  if (cells.length < columnKeys.length) {
+    return `${counts}; the row is truncated or lacks a "${delimiter}"`;
+  }
+  if (cells.length > columnKeys.length) {
+    return `${counts}; quote values that contain "${delimiter}"`;
+  }
+  const unlabeledCell = cells.slice(columnKeys.findLastIndex(Boolean) + 1).find(Boolean);
+  return unlabeledCell ? `has ${JSON.stringify(unlabeledCell)} after the last heading` : null;
 }
 
 /** The header is the row, and the delimiter the one, that yields most of the expected columns. */

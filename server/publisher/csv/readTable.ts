@@ -2,6 +2,8 @@ import type { InputProblem } from '../inputProblem';
 import { CellError } from './cellError';
 import { type CsvRow, ENCODING_MESSAGE, readCsvFile, REPLACEMENT_CHARACTER } from './readCsvFile';
 
+const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
+
 export interface Column<Value> {
   name: string;
   /** Receives all cells of the column, which can settle how an ambiguous one is meant. */
@@ -55,6 +57,9 @@ export function readTable<Fields>(
       }
       if (/\p{Cc}/u.test(getCell(row))) {
         problems.push(createCellProblem(row, column.name, 'must not contain control characters'));
+      }
+      if (FORMULA_ERROR_PATTERN.test(getCell(row))) {
+        problems.push(createCellProblem(row, column.name, 'is the error of a spreadsheet formula'));
       }
       try {
         return parseCell(getCell(row));

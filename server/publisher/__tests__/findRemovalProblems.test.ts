@@ -1,0 +1,77 @@
+import { createInputDirectory, type FileEdits, PLAYERS_FILE } from '../../__tests__/fixtureFiles';
+import { buildSnapshot } from '../buildSnapshot';
+
+/** Builds the fixture with `edits`, after a snapshot of the fixture with `previousEdits`. */
+function buildAfter(previousEdits: FileEdits, edits: FileEdits) {
+  const previous = buildSnapshot(createInputDirectory(previousEdits));
+  return buildSnapshot(createInputDirectory(edits), previous);
+}
+
+function createRows(clubId: string, rowCount: number) {
+  return Array.from(
+    { length: rowCount },
+    (_, index) => `${clubId || 'free'}-${index},Ali,Ali,${clubId},MF,TUR,,,,,\n`,
+  ).join('');
+}
+
+function appendPlayers(rows: string): FileEdits {
+  return { [PLAYERS_FILE]: (text) => text + rows };
+}
+
+describe('of 100 players', () => {
+  const previousEdits = appendPlayers(createRows('', 87));
+
+  it('accepts the removal of 2', () => {
+    expect(buildAfter(previousEdits, appendPlayers(createRows('', 85))).players).toHaveLength(98);
+  });
+
+  it('refuses the removal of 3', () => {
+    expect(() => buildAfter(previousEdits, appendPlayers(createRows('', 84)))).toThrow(
+      'players/*.csv: 3 of the 100 players would be removed (free-84, free-85, free-86)',
+    );
+  });
+});
+
+describe('of a club of 16 players', () => {
+  const freeAgentRows = createRows('', 300);
+  const clubRows = createRows('north', 4);
+  const previousEdits = appendPlayers(freeAgentRows + clubRows);
+
+  it('accepts the removal of 3', () => {
+    const edits = appendPlayers(freeAgentRows + createRows('north', 1));
+
+    expect(buildAfter(previousEdits, edits).players).toHaveLength(314);
+  });
+
+  it("refuses the removal of 4, at the club's last row", () => {
+    expect(() => buildAfter(previousEdits, appendPlayers(freeAgentRows))).toThrow(
+      `${PLAYERS_FILE}, row 13: 4 of the 16 players of north would be removed`,
+    );
+  });
+
+  it('refuses an emptied club_id in 4 rows', () => {
+    const edits = appendPlayers(freeAgentRows + clubRows.replaceAll(',north,', ',,'));
+
+    expect(() => buildAfter(previousEdits, edits)).toThrow('4 of the 16 players of north');
+  });
+
+  it('accepts 4 transfers', () => {
+    const edits = appendPlayers(freeAgentRows + clubRows.replaceAll(',north,', ',south,'));
+
+    expect(buildAfter(previousEdits, edits).players).toHaveLength(317);
+  });
+});
+
+it('names the row in clubs.csv of a club that has no player left', () => {
+  const edits = { [PLAYERS_FILE]: (text: string) => text.replace(/south-striker.*/, '') };
+
+  expect(() => buildAfter({}, edits)).toThrow('clubs.csv, row 3: 1 of the 1 players of south');
+});
+
+it('refuses a truncated rates.csv', () => {
+  const edits = { 'rates.csv': (text: string) => text.replace(/IDR.*/, '') };
+
+  expect(() => buildAfter({}, edits)).toThrow(
+    'rates.csv, row 4: 1 of the 4 rates would be removed',
+  );
+});
