@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { SquadRepository } from '../api/database/squadRepository';
 import type { WriteQueue } from '../api/database/writeQueue';
+import { setEditedBadge } from '../engine/squad/appearanceEdits';
 import type { AppServices } from '../services/appServices';
 import type { Badge } from '../types/badge';
 import type { SquadsState } from './squadsStore';
@@ -56,10 +57,9 @@ export function createBadgeActions({
       await writeQueue.enqueue(async () => {
         const photoFileName =
           pickedPhotoUri === null ? badge.photoFileName : await importPhoto(pickedPhotoUri);
-        squadsStore.getState().editSquad(squadId, (squad) => ({
-          ...squad,
-          badge: { ...badge, photoFileName, isUserEdited: true },
-        }));
+        squadsStore
+          .getState()
+          .editSquad(squadId, (squad) => setEditedBadge(squad, { ...badge, photoFileName }));
       });
       void deleteUnusedPhotos();
     },

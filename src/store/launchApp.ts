@@ -1,6 +1,11 @@
-import { migrateDatabase } from '../api/database/migrateDatabase';
+import { migrateDatabase, NewerDatabaseError } from '../api/database/migrateDatabase';
 import { clearStagedSnapshot } from '../api/database/snapshotInstaller';
 import type { AppStores } from './createAppStores';
+
+/** Whether launchApp failed because a newer version of the app wrote the database. */
+export function isNewerDatabaseError(error: Error): boolean {
+  return error instanceof NewerDatabaseError;
+}
 
 /** Loads what the first screen needs, then starts the work that may finish in the background. */
 export async function launchApp({

@@ -1,3 +1,4 @@
+import type { Squad } from '../../types/squad';
 import {
   collapseWhitespace,
   countCodePoints,
@@ -20,6 +21,10 @@ export function parseSquadName(name: string): string {
     throw new RangeError(`name must be 1-${SQUAD_NAME_MAX_LENGTH} code points, received "${name}"`);
   }
   return collapseWhitespace(name);
+}
+
+export function renameSquad(squad: Squad, name: string): Squad {
+  return { ...squad, name: parseSquadName(name) };
 }
 
 /** Shortens the original name, never the localized text that formatCopyName puts around it. */

@@ -1,9 +1,8 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../design-system';
-import { useAppStores } from '../../store/StoreProvider';
+import { useCatalogSearch } from '../../store/queries/useCatalogSearch';
 import { ClubList } from '../../features/ClubList';
 import { QueryContent } from '../../components/QueryContent';
 import { CompetitionList } from './CompetitionList';
@@ -14,23 +13,13 @@ interface CatalogResultsProps {
   onClearSearch: () => void;
 }
 
-/** The competitions while searchText is empty, otherwise the matching clubs of all of them. */
 export function CatalogResults({
   squadId,
   searchText,
   onClearSearch,
 }: CatalogResultsProps): ReactElement {
   const { t } = useTranslation();
-  const { catalogRepository } = useAppStores();
-  // One query serves both lists, so that either stays on show until the other has loaded.
-  const catalogQuery = useQuery({
-    queryKey: ['catalog', searchText],
-    queryFn: async () =>
-      searchText === ''
-        ? { competitions: await catalogRepository.listCompetitions() }
-        : { clubs: await catalogRepository.searchClubs(searchText) },
-    placeholderData: keepPreviousData,
-  });
+  const catalogQuery = useCatalogSearch(searchText);
 
   return (
     <QueryContent query={catalogQuery}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { CompetitionSummary } from '../../api/database/catalogRepository';
+import type { CompetitionSummary } from '../../store/queries/useCatalogSearch';
 import { Flag } from '../../components/Flag';
 import { Card, ListRow, SectionHeader, SPACING } from '../../design-system';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../design-system';
-import { useAppStores } from '../../store/StoreProvider';
+import { useCompetitionClubs } from '../../store/queries/useCompetitionClubs';
 import { ClubList } from '../../features/ClubList';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { QueryContent } from '../../components/QueryContent';
@@ -14,14 +13,7 @@ import { CompetitionHeading } from './CompetitionHeading';
 export function AutoFillClubsScreen({ route }: ScreenProps<'AutoFillClubs'>): ReactElement {
   const { squadId, competitionId } = route.params;
   const { t } = useTranslation();
-  const { catalogRepository } = useAppStores();
-  const clubsQuery = useQuery({
-    queryKey: ['competitionClubs', competitionId],
-    queryFn: async () => ({
-      competition: await catalogRepository.findCompetition(competitionId),
-      clubs: await catalogRepository.listClubs(competitionId),
-    }),
-  });
+  const clubsQuery = useCompetitionClubs(competitionId);
 
   return (
     <Screen header={<ScreenHeader title={t('autoFill.pickClub')} />}>

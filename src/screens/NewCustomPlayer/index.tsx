@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNationForRegion } from '../../data/nations';
 import { Screen } from '../../design-system';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
-import { useAppStores } from '../../store/StoreProvider';
+import { useLastCustomNationality } from '../../store/queries/useLastCustomNationality';
+import { useServices } from '../../store/StoreProvider';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { QueryContent } from '../../components/QueryContent';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
@@ -15,14 +15,9 @@ import { NewPlayerForm } from './NewPlayerForm';
 export function NewCustomPlayerScreen({ route }: ScreenProps<'NewCustomPlayer'>): ReactElement {
   const { squadId, destination, initialName = '' } = route.params;
   const { t } = useTranslation();
-  const { playerRepository, services } = useAppStores();
+  const { deviceLocale } = useServices();
   const squad = useSquad(squadId);
-  const lastNationQuery = useQuery({
-    queryKey: ['lastCustomNationality', route.key],
-    queryFn: () => playerRepository.findLastCustomNationality(),
-    // A failed reload would unmount the form and lose what has been typed.
-    staleTime: 'static',
-  });
+  const lastNationQuery = useLastCustomNationality();
   const header = <ScreenHeader title={t('players.form.newTitle')} exit="close" />;
 
   if (!lastNationQuery.isSuccess) {
@@ -41,7 +36,7 @@ export function NewCustomPlayerScreen({ route }: ScreenProps<'NewCustomPlayer'>)
       initialNationCode={
         lastNationQuery.data ??
         getActiveRule(squad)?.homeNation ??
-        getNationForRegion(services.deviceLocale.regionCode)
+        getNationForRegion(deviceLocale.regionCode)
       }
     />
   );

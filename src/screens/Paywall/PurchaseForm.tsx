@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, LoadingState, SPACING, Text } from '../../design-system';
 import { getAnnualSaving } from '../../engine/entitlement/annualSaving';
-import { useServices } from '../../store/StoreProvider';
+import { usePlans } from '../../store/queries/usePlans';
 import type { PlanId } from '../../types/billing';
 import { BillingNotice, type BillingOutcome } from '../../features/Billing/BillingNotice';
 import { PlanOption } from './PlanOption';
@@ -21,9 +20,8 @@ interface PurchaseFormProps {
 
 export function PurchaseForm({ outcome, isBusy, onPurchase }: PurchaseFormProps): ReactElement {
   const { t } = useTranslation();
-  const { billing } = useServices();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('annual');
-  const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  const plansQuery = usePlans();
   const plans = PLAN_ORDER.flatMap((planId) =>
     (plansQuery.data ?? []).filter(({ id }) => id === planId),
   );

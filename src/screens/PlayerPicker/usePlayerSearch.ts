@@ -1,12 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-
 import { useTheme } from '../../design-system';
 import { findNationCodes } from '../../i18n/nationNames';
-import { useAppStores } from '../../store/StoreProvider';
+import { usePlayerPages } from '../../store/queries/usePlayerPages';
 import type { Player, NationCode } from '../../types/player';
 import { searchBench, toPlayerFilters, type PickerSearch } from './pickerSearch';
-
-export const PLAYER_PAGE_SIZE = 40;
 
 export interface PlayerSearchResults {
   status: 'pending' | 'error' | 'success';
@@ -22,32 +18,24 @@ export function usePlayerSearch(
   search: PickerSearch,
   benchPlayers: readonly Player[],
 ): PlayerSearchResults {
-  const { playerRepository } = useAppStores();
   const { language } = useTheme();
   const matchNations = (phrase: string): NationCode[] => findNationCodes(phrase, language);
-  const query = useInfiniteQuery({
-    queryKey: ['playerSearch', search, language],
-    queryFn: ({ pageParam: offset }) =>
-      playerRepository.searchPlayers({
-        text: search.text,
-        findNationCodes: matchNations,
-        preferredPosition: search.preferredPosition,
-        filters: toPlayerFilters(search),
-        limit: PLAYER_PAGE_SIZE,
-        offset,
-      }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, _pages, lastOffset) =>
-      lastPage.length === PLAYER_PAGE_SIZE ? lastOffset + PLAYER_PAGE_SIZE : null,
-    placeholderData: keepPreviousData,
-  });
+  const query = usePlayerPages(
+    {
+      text: search.text,
+      findNationCodes: matchNations,
+      preferredPosition: search.preferredPosition,
+      filters: toPlayerFilters(search),
+    },
+    language,
+  );
 
   const benchMatches = searchBench(benchPlayers, search, matchNations);
   const benchMatchIds = new Set(benchMatches.map(({ id }) => id));
   return {
     status: query.status,
     benchMatches,
-    otherMatches: query.data?.pages.flat().filter(({ id }) => !benchMatchIds.has(id)) ?? [],
+    otherMatches: query.data?.filter(({ id }) => !benchMatchIds.has(id)) ?? [],
     loadNextPage: () => {
       if (query.hasNextPage && !query.isFetching) {
         void query.fetchNextPage();

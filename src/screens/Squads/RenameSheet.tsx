@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button } from '../../design-system';
-import { parseSquadName, validateSquadName } from '../../engine/squad/squadName';
+import { renameSquad, validateSquadName } from '../../engine/squad/squadName';
 import { useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
 import { SquadNameField } from './SquadNameField';
@@ -36,7 +36,7 @@ function RenameForm({
 
   function saveName(): void {
     if (isValid) {
-      editSquad(summary.id, (squad) => ({ ...squad, name: parseSquadName(name) }));
+      editSquad(summary.id, (squad) => renameSquad(squad, name));
       onSaved();
     }
   }

@@ -7,7 +7,7 @@ import { flushPendingWork, renderApp, type RenderOptions } from '../../../../tes
 import { createI18n } from '../../../i18n/createI18n';
 import type { LanguageCode } from '../../../types/settings';
 import { SearchResultList } from '../../../design-system/components/SearchResultList';
-import { PLAYER_PAGE_SIZE } from '../usePlayerSearch';
+import { PLAYER_PAGE_SIZE } from '../../../store/queries/usePlayerPages';
 
 /** Returns a function that types into the search field. */
 async function openPicker(language: LanguageCode = 'en', options: RenderOptions = {}) {
