@@ -1,5 +1,6 @@
-import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+
+import { workletsPlugin } from './workletsPlugin.mjs';
 
 const WEB_FIRST_EXTENSIONS = [
   '.web.tsx',
@@ -11,30 +12,6 @@ const WEB_FIRST_EXTENSIONS = [
   '.tsx',
   '.json',
 ];
-const WORKLET_PACKAGE_PATTERN =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
-const WORKLET_SOURCE_PATTERN =
-  /worklet|react-native-reanimated|react-native-gesture-handler|useAnimated|useDerivedValue/;
-
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  async transform(code, filename) {
-    const isCandidate =
-      !filename.includes('node_modules') || WORKLET_PACKAGE_PATTERN.test(filename);
-    if (!isCandidate || !/\.[jt]sx?$/.test(filename) || !WORKLET_SOURCE_PATTERN.test(code)) {
-      return null;
-    }
-    const result = await transformAsync(code, {
-      filename,
-      configFile: false,
-      sourceMaps: true,
-      parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-      plugins: ['react-native-worklets/plugin'],
-    });
-    return result?.code ? { code: result.code, map: result.map } : null;
-  },
-};
 
 export default defineConfig(({ command }) => ({
   root: import.meta.dirname,

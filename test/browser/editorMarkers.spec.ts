@@ -1,4 +1,4 @@
-import { FORMATIONS } from '../../src/data/formations';
+import { getFormation } from '../../src/data/formations';
 import { buildMember, buildPlayer, buildSquad } from '../builders';
 import { expect, test } from './previewApp';
 
@@ -6,6 +6,9 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 430, height: 932 },
 ];
+
+/** The most rows, the widest rows and the default. layoutMarkers.test.ts covers every formation. */
+const FORMATION_IDS = ['3-1-2-1-3', '3-2-5', '5-4-1', '4-3-3'];
 
 const STARTER_NAMES = [
   ['Giorgi Mamardashvili', 'Mamardashvili'],
@@ -79,14 +82,13 @@ for (const pitchStyleId of ['stripes', 'stadium']) {
       app,
       page,
     }) => {
-      test.slow();
       const squad = buildSquad({ starters, bench, backupIdsBySlotIndex, pitchStyleId });
       await page.setViewportSize(viewport);
       await app.open({ squads: [squad] });
       await app.tapControl(squad.name);
 
       const problems: string[] = [];
-      for (const { id, label } of FORMATIONS) {
+      for (const { id, label } of FORMATION_IDS.map(getFormation)) {
         await page.getByLabel('Formation', { exact: true }).tap();
         await page.getByLabel(label, { exact: true }).tap();
         await page.locator('[aria-modal]').waitFor({ state: 'detached' });

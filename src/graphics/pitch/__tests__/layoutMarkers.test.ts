@@ -47,6 +47,13 @@ function findOverlappingBoxes({ slots }: MarkerLayout) {
   return slots.filter((box) => slots.some((other) => other !== box && doBoxesOverlap(box, other)));
 }
 
+function findClippedBoxes({ slots }: MarkerLayout, view: { width: number; height: number }) {
+  return slots.filter(
+    ({ left, top, width, height }) =>
+      left < 0 || top < 0 || left + width > view.width || top + height > view.height,
+  );
+}
+
 function layoutEveryFormation(options: {
   width: number;
   height: number;
@@ -78,11 +85,7 @@ describe('layoutMarkers', () => {
   it('keeps every marker inside the view', () => {
     fc.assert(
       fc.property(layoutOptions, (options) => {
-        const clippedBoxes = layoutMarkers(options).slots.filter(
-          ({ left, top, width, height }) =>
-            left < 0 || top < 0 || left + width > options.width || top + height > options.height,
-        );
-        expect(clippedBoxes).toEqual([]);
+        expect(findClippedBoxes(layoutMarkers(options), options)).toEqual([]);
       }),
       PARAMETERS,
     );
@@ -106,10 +109,19 @@ describe('layoutMarkers', () => {
     );
   });
 
-  it('fits every formation on the smallest phone without overlap', () => {
-    expect(layoutEveryFormation({ width: 296, height: 300 }).flatMap(findOverlappingBoxes)).toEqual(
-      [],
-    );
+  describe.each([
+    { phone: 'smallest', width: 296, height: 300 },
+    { phone: 'largest', width: 406, height: 620 },
+  ])('with every formation on the $phone phone', ({ width, height }) => {
+    const layouts = layoutEveryFormation({ width, height });
+
+    it('overlaps no markers', () => {
+      expect(layouts.flatMap(findOverlappingBoxes)).toEqual([]);
+    });
+
+    it('clips no marker', () => {
+      expect(layouts.flatMap((layout) => findClippedBoxes(layout, { width, height }))).toEqual([]);
+    });
   });
 
   it('keeps names at 10 pt or more on the smallest phone', () => {
