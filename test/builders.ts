@@ -1,5 +1,7 @@
 import { DEFAULT_FORMATION_ID } from '../src/data/formations';
+import { UNKNOWN_PLAYER_DETAILS } from '../src/engine/player/unknownPlayerDetails';
 import { createSquad } from '../src/engine/squad/createSquad';
+import { createMember } from '../src/engine/squad/memberEdits';
 import type { Player } from '../src/types/player';
 import type { ForeignRule } from '../src/types/quota';
 import type { Club } from '../src/types/snapshot';
@@ -10,6 +12,7 @@ export function buildPlayer(overrides: Partial<Player> = {}): Player {
   const id = overrides.id ?? 'player-1';
   const name = overrides.name ?? id;
   return {
+    ...UNKNOWN_PLAYER_DETAILS,
     id,
     source: 'db',
     name,
@@ -19,10 +22,7 @@ export function buildPlayer(overrides: Partial<Player> = {}): Player {
     position: 'MF',
     heightCm: 180,
     marketValue: 100_000_000,
-    clubId: null,
-    clubName: null,
     kitNumber: null,
-    originalPlayerId: null,
     ...overrides,
   };
 }
@@ -38,9 +38,11 @@ export function buildPlayers(
   );
 }
 
+const DEPARTURE_WITHOUT_FEE = { direction: 'out', kind: 'permanent', fee: null, clubName: null, previousStatus: 'none' } as const;
+
 export function buildMember(overrides: Partial<SquadMember> = {}): SquadMember {
   const player = overrides.player ?? buildPlayer();
-  return { player, status: 'none', countAs: 'auto', kitNumber: player.kitNumber, ...overrides };
+  return { ...createMember(player), transfer: overrides.status === 'outgoing' ? DEPARTURE_WITHOUT_FEE : null, ...overrides };
 }
 
 /** An enabled 10+4 rule with the home nation ENG. */
@@ -97,7 +99,8 @@ export function buildSquad({
   const members = [...slotMembers.filter((member) => member !== null), ...benchMembers];
   return {
     ...squad,
-    slots: squad.slots.map((_, slotIndex) => ({
+    slots: squad.slots.map((slot, slotIndex) => ({
+      ...slot,
       playerId: slotMembers[slotIndex]?.player.id ?? null,
       backupPlayerIds: backupIdsBySlotIndex[slotIndex] ?? [],
     })),
@@ -113,6 +116,7 @@ export function buildClub(overrides: Partial<Club> = {}): Club {
   return {
     id: 'club-1',
     name: 'Harbour Athletic',
+    localNames: {},
     competitionId: 'competition-1',
     countryCode: 'ENG',
     formationId: null,

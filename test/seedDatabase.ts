@@ -54,6 +54,7 @@ export function buildClubSquad(clubId: string, options: SquadOptions = {}): Squa
       ...player,
       source: 'db',
       clubName: club.name,
+      clubLocalNames: club.localNames,
       originalPlayerId: null,
     }));
   return autoFill(buildSquad(options), club, clubPlayers);

@@ -78,6 +78,13 @@ function createPlayer(index: number, playerCount: number, random: Random): Snaps
     id: `player-${index + 1}`,
     name: `${random.pickItem(GIVEN_NAMES)} ${familyName}`,
     shortName: familyName,
+    localNames: {},
+    localShortNames: {},
+    searchAliases: [],
+    secondNationalityCode: null,
+    domesticNationCodes: [],
+    isUnregistered: false,
+    roles: [],
     birthDate: birthDate.toISOString().slice(0, 10),
     nationalityCode: random.pickItem(SYNTHETIC_NATION_CODES),
     position: LINEUP_POSITIONS[indexInClub] ?? random.pickItem(LINEUP_POSITIONS),
@@ -95,6 +102,7 @@ function createClub(index: number, playerCount: number, random: Random): Club {
   return {
     id: `club-${index + 1}`,
     name: `${cityName} ${random.pickItem(CLUB_NAME_SUFFIXES)}`,
+    localNames: {},
     competitionId: `competition-${Math.floor(index / CLUBS_PER_COMPETITION) + 1}`,
     countryCode: 'ENG',
     formationId: hasLineup ? '4-3-3' : null,
@@ -112,7 +120,7 @@ function createClub(index: number, playerCount: number, random: Random): Club {
 
 function createCompetition(index: number): Competition {
   const id = `competition-${index + 1}`;
-  return { id, name: `Division ${index + 1}`, countryCode: 'ENG', season: SEASON };
+  return { id, name: `Division ${index + 1}`, localNames: {}, countryCode: 'ENG', season: SEASON };
 }
 
 /** A valid snapshot of invented players, with ids from player-1 and 25 players in each club. */
@@ -125,6 +133,7 @@ export function createSyntheticSnapshot(playerCount: number, seed: number): Snap
     dbMeta: { version: `synthetic-${playerCount}-${seed}`, season: SEASON },
     competitions: Array.from({ length: competitionCount }, (_, index) => createCompetition(index)),
     clubs: Array.from({ length: clubCount }, (_, index) => createClub(index, playerCount, random)),
+    nationalTeams: [],
     players: Array.from({ length: playerCount }, (_, index) =>
       createPlayer(index, playerCount, random),
     ),

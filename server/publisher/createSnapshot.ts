@@ -20,6 +20,7 @@ export function createSnapshot(tables: SnapshotTables): Snapshot {
   const content = {
     competitions,
     clubs,
+    nationalTeams: [],
     players: [...tables.players].sort(compareSearchRank),
     rates,
   };

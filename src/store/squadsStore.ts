@@ -44,8 +44,8 @@ export interface SquadsState {
   addDuplicate: (squadId: string, name: string) => string | null;
   /** Unlists the squad at once, so that it cannot be opened. Rejects and relists it on failure. */
   deleteSquad: (squadId: string) => Promise<void>;
-  /** Shows the edit at once, records it for undo and queues the write. */
-  editSquad: (squadId: string, edit: SquadEdit) => void;
+  /** Shows the edit at once, records it for undo and queues the write. See recordEdit for groupId. */
+  editSquad: (squadId: string, edit: SquadEdit, groupId?: string) => void;
   undo: (squadId: string) => void;
   redo: (squadId: string) => void;
   /** Never rejects: a failure is listed in unsavedSquadIds. */
@@ -204,10 +204,10 @@ export function createSquadsStore({
         }
       },
 
-      editSquad: (squadId, edit) =>
+      editSquad: (squadId, edit, groupId) =>
         applyStep(squadId, (history, previousSquad) => {
           const squad = edit(previousSquad);
-          return { squad, history: recordEdit(history, previousSquad, squad) };
+          return { squad, history: recordEdit(history, previousSquad, squad, groupId) };
         }),
 
       undo: (squadId) => applyStep(squadId, undoEdit),

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useId, useState } from 'react';
 
 import { selectSquad, type SquadEdit } from './squadsStore';
 import { useSquadsStore } from './StoreProvider';
@@ -9,8 +9,21 @@ export function useSquad(squadId: string): Squad {
   return useSquadsStore((state) => selectSquad(state, squadId));
 }
 
-/** Returns a stable function that applies an engine edit to the latest state of the squad. */
-export function useEditSquad(squadId: string): (edit: SquadEdit) => void {
+/**
+ * Returns a stable function that applies an engine edit to the latest state of the squad.
+ * Consecutive edits with the same groupId are one undo step.
+ */
+export function useEditSquad(squadId: string, groupId?: string): (edit: SquadEdit) => void {
   const editSquad = useSquadsStore((state) => state.editSquad);
-  return useCallback((edit) => editSquad(squadId, edit), [editSquad, squadId]);
+  return useCallback((edit) => editSquad(squadId, edit, groupId), [editSquad, squadId, groupId]);
+}
+
+/** Returns a groupId for useEditSquad that changes whenever a sheet opens or closes. */
+export function useUndoGroupId(isVisible: boolean): string {
+  const componentId = useId();
+  const [visit, setVisit] = useState({ isVisible, index: 0 });
+  if (visit.isVisible !== isVisible) {
+    setVisit({ isVisible, index: visit.index + 1 });
+  }
+  return `${componentId}-${visit.index}`;
 }

@@ -1,20 +1,6 @@
-/** The label shown for a slot. Several slot roles share one: LCB and RCB are both CB. */
-export type RoleLabel =
-  | 'GK'
-  | 'LB'
-  | 'CB'
-  | 'RB'
-  | 'LWB'
-  | 'RWB'
-  | 'DM'
-  | 'CM'
-  | 'AM'
-  | 'LM'
-  | 'RM'
-  | 'LW'
-  | 'RW'
-  | 'SS'
-  | 'ST';
+/** The labels shown for slots. Several slot roles share one: LCB and RCB are both CB. */
+export const ROLE_LABELS = ['GK','LB','CB','RB','LWB','RWB','DM','CM','AM','LM','RM','LW','RW','SS','ST'] as const;
+export type RoleLabel = (typeof ROLE_LABELS)[number];
 
 /** Unique within a formation. */
 export type SlotRole = RoleLabel | 'SW' | `${'L' | 'R'}${'CB' | 'DM' | 'CM' | 'AM' | 'SS' | 'ST'}`;
@@ -27,9 +13,10 @@ export interface FormationSlot {
   y: number;
 }
 
+/** The template from which a squad takes its slots. */
 export interface Formation {
   id: string;
   label: string;
-  /** Eleven slots. Index 0 is the goalkeeper. */
+  /** Five to eleven slots. Index 0 is the goalkeeper. */
   slots: readonly FormationSlot[];
 }

@@ -1,3 +1,6 @@
+import type { RoleLabel } from './formation';
+import type { LocalNames } from './settings';
+
 /** A Gregorian date with no time zone, formatted as YYYY-MM-DD. */
 export type CalendarDate = string;
 
@@ -12,15 +15,29 @@ export interface Player {
   source: 'db' | 'custom';
   name: string;
   shortName: string;
+  localNames: LocalNames;
+  localShortNames: LocalNames;
+  /** Nicknames and other spellings, which are searched but never shown. */
+  searchAliases: readonly string[];
   birthDate: CalendarDate | null;
   nationalityCode: NationCode;
+  /** A second passport. It matters only against a rule's exempt nations. */
+  secondNationalityCode: NationCode | null;
+  /** Further nations whose league registers the player as domestic or home-grown. */
+  domesticNationCodes: readonly NationCode[];
+  /** True when the club left the player off its league registration list. */
+  isUnregistered: boolean;
   position: Position;
+  /** Best first. Empty when only the position is known. */
+  roles: readonly RoleLabel[];
   heightCm: number | null;
   /** Euro cents. */
   marketValue: number | null;
   clubId: string | null;
   /** Joined from the club on read. */
   clubName: string | null;
+  /** Joined from the club on read. */
+  clubLocalNames: LocalNames;
   kitNumber: number | null;
   /** On a custom copy, the id of the database player that a refresh removed. */
   originalPlayerId: string | null;

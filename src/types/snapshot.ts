@@ -1,10 +1,12 @@
 import type { HexColor, KitPattern } from './badge';
 import type { SlotRole } from './formation';
 import type { NationCode, Player } from './player';
+import type { LocalNames } from './settings';
 
 export interface Competition {
   id: string;
   name: string;
+  localNames: LocalNames;
   countryCode: NationCode;
   season: string;
 }
@@ -14,10 +16,9 @@ interface LineupEntry {
   playerId: string;
 }
 
-export interface Club {
+/** What clubs and national teams share. */
+export interface Team {
   id: string;
-  name: string;
-  competitionId: string;
   countryCode: NationCode;
   /** Null when lastLineup is empty. */
   formationId: string | null;
@@ -30,12 +31,23 @@ export interface Club {
   searchAliases: readonly string[];
 }
 
+export interface Club extends Team {
+  name: string;
+  localNames: LocalNames;
+  competitionId: string;
+}
+
+/** Its name is that of countryCode in the app's language. */
+export interface NationalTeam extends Team {
+  members: readonly { playerId: string; kitNumber: number | null }[];
+}
+
 export interface ExchangeRate {
   currencyCode: string;
   unitsPerEuro: number;
 }
 
-export type SnapshotPlayer = Omit<Player, 'source' | 'clubName' | 'originalPlayerId'>;
+export type SnapshotPlayer = Omit<Player, 'source' | 'clubName' | 'clubLocalNames' | 'originalPlayerId'>;
 
 /** The body of GET /db/snapshot. */
 export interface Snapshot {
@@ -43,6 +55,7 @@ export interface Snapshot {
   dbMeta: { version: string; season: string };
   competitions: readonly Competition[];
   clubs: readonly Club[];
+  nationalTeams: readonly NationalTeam[];
   /** In search rank order: highest market value first. */
   players: readonly SnapshotPlayer[];
   rates: readonly ExchangeRate[];

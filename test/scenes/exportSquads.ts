@@ -1,5 +1,5 @@
 import { changeFormation } from '../../src/engine/formation/changeFormation';
-import { updateImagePrefs } from '../../src/graphics/image/imagePrefs';
+import { updateImagePrefs } from '../../src/engine/squad/imagePrefs';
 import { linkBackup } from '../../src/engine/squad/backupEdits';
 import { addPlayerToBench, setMemberStatus } from '../../src/engine/squad/memberEdits';
 import { getMemberCount, getMembers, getStarters } from '../../src/engine/squad/selectors';

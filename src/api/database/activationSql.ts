@@ -14,6 +14,13 @@ const COPIED_COLUMNS = [
   'height_cm',
   'market_value',
   'kit_number',
+  'local_names_json',
+  'local_short_names_json',
+  'search_aliases_json',
+  'roles_json',
+  'second_nationality_code',
+  'domestic_nation_codes_json',
+  'is_unregistered',
   'search_text',
 ];
 
@@ -45,6 +52,7 @@ const REPLACE_MISSING_MEMBERS = [
 const DELETE_OLD_ROWS = [
   `DELETE FROM players WHERE ${IS_DATABASE_PLAYER} AND NOT ${IS_SQUAD_MEMBER}`,
   'DELETE FROM clubs',
+  'DELETE FROM national_teams',
   'DELETE FROM competitions',
   'DELETE FROM exchange_rates',
   'DELETE FROM db_meta',
@@ -58,6 +66,7 @@ const COPY_STAGED_ROWS = [
   'INSERT INTO exchange_rates SELECT * FROM staged_exchange_rates',
   'INSERT INTO competitions SELECT * FROM staged_competitions',
   'INSERT INTO clubs SELECT * FROM staged_clubs',
+  'INSERT INTO national_teams SELECT * FROM staged_national_teams',
   // ON DELETE RESTRICT protects squad members, so they are updated in place. Their old ranks
   // are vacated first, because uniqueness is checked after each row.
   `UPDATE players SET search_rank = search_rank + ${TEMPORARY_RANK_OFFSET}

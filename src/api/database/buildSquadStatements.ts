@@ -1,17 +1,20 @@
 import type { SqlStatement } from '../../services/sqlDatabase';
-import { IMAGE_KINDS } from '../../types/image';
 import type { Squad } from '../../types/squad';
+import { formatJsonColumn } from './jsonColumns';
 import { buildInsertStatements, buildUpsertStatements, type TableRow } from './statements';
 
-function toMemberRows({ id, membersById, benchPlayerIds }: Squad): TableRow[] {
+function toMemberRows({ id, membersById, benchPlayerIds, captainId }: Squad): TableRow[] {
   const benchIndexes = new Map(benchPlayerIds.map((playerId, index) => [playerId, index]));
-  return Object.values(membersById).map(({ player, status, countAs, kitNumber }) => ({
+  return Object.values(membersById).map(({ player, status, countAs, kitNumber, shirtName, transfer }) => ({
     squad_id: id,
     player_id: player.id,
     bench_index: benchIndexes.get(player.id) ?? null,
     status,
     count_as: countAs,
     kit_number: kitNumber,
+    shirt_name: shirtName,
+    is_captain: Number(player.id === captainId),
+    transfer_json: formatJsonColumn(transfer),
   }));
 }
 
@@ -66,9 +69,7 @@ function toForeignRuleRows({ id, foreignRule }: Squad): TableRow[] {
 }
 
 function toImagePrefsRows({ id, imagePrefs }: Squad): TableRow[] {
-  return IMAGE_KINDS.map((kind) => {
-    const prefs = imagePrefs[kind];
-    return {
+  return Object.entries(imagePrefs).map(([kind, prefs]) => ({
       squad_id: id,
       kind,
       title: prefs.title,
@@ -80,8 +81,7 @@ function toImagePrefsRows({ id, imagePrefs }: Squad): TableRow[] {
       show_flags: Number(prefs.showFlags),
       show_subs: Number(prefs.showSubs),
       theme_id: prefs.themeId,
-    };
-  });
+  }));
 }
 
 /** The statements that make the stored squad equal to `squad`, whether or not it exists. */
@@ -100,6 +100,10 @@ export function buildSquadStatements(squad: Squad): SqlStatement[] {
       id: squad.id,
       name: squad.name,
       formation_id: squad.formationId,
+      slots_json: formatJsonColumn(squad.slots.map(({ id, role, x, y }) => ({ id, role, x, y }))),
+      is_name_user_edited: Number(squad.isNameUserEdited),
+      source_team_json: formatJsonColumn(squad.sourceTeam),
+      budget_json: formatJsonColumn(squad.budget),
       pitch_style_id: squad.pitchStyleId,
       created_at: squad.createdAt,
       updated_at: squad.updatedAt,

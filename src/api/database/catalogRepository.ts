@@ -1,6 +1,7 @@
 import { getSearchWords } from '../../engine/search/parseSearchText';
 import type { SqlDatabase } from '../../services/sqlDatabase';
-import type { Club, Competition, DbMeta, ExchangeRate } from '../../types/snapshot';
+import type { Club, Competition, DbMeta, ExchangeRate, NationalTeam, Team } from '../../types/snapshot';
+import { parseJsonColumn, type Stored } from './jsonColumns';
 import { formatWordPrefixCondition } from './statements';
 
 export interface CompetitionSummary extends Competition {
@@ -19,34 +20,39 @@ export interface CatalogRepository {
   /** Every word of `text` must start a word of the name or an alias. No words match no club. */
   searchClubs(text: string): Promise<Club[]>;
   findClub(id: string): Promise<Club | null>;
+  /** In snapshot order. */
+  listNationalTeams(): Promise<NationalTeam[]>;
 }
 
-type ClubRow = Omit<Club, 'lastLineup' | 'searchAliases'> & {
-  lastLineupJson: string;
-  searchAliasesJson: string;
-};
+const COMPETITION_COLUMNS = `id, name, local_names_json AS localNames,
+  country_code AS countryCode, season`;
 
-const COMPETITION_COLUMNS = 'id, name, country_code AS countryCode, season';
+const TEAM_COLUMNS = `id, country_code AS countryCode, formation_id AS formationId,
+  last_lineup_json AS lastLineup, initials, primary_color AS primaryColor,
+  secondary_color AS secondaryColor, kit_pattern AS kitPattern,
+  search_aliases_json AS searchAliases`;
 
-function toClub({ lastLineupJson, searchAliasesJson, ...fields }: ClubRow): Club {
+function toCompetition(row: Stored<Competition>): Competition {
+  return { ...row, localNames: parseJsonColumn(row.localNames) };
+}
+
+function toTeam(row: Stored<Team>): Team {
   return {
-    ...fields,
-    lastLineup: JSON.parse(lastLineupJson) as Club['lastLineup'],
-    searchAliases: JSON.parse(searchAliasesJson) as Club['searchAliases'],
+    ...row,
+    lastLineup: parseJsonColumn(row.lastLineup),
+    searchAliases: parseJsonColumn(row.searchAliases),
   };
 }
 
 export function createCatalogRepository(database: SqlDatabase): CatalogRepository {
   async function selectClubs(condition: string, parameters: readonly string[]): Promise<Club[]> {
-    const rows = await database.selectRows<ClubRow>(
-      `SELECT id, name, competition_id AS competitionId, country_code AS countryCode,
-        formation_id AS formationId, last_lineup_json AS lastLineupJson, initials,
-        primary_color AS primaryColor, secondary_color AS secondaryColor,
-        kit_pattern AS kitPattern, search_aliases_json AS searchAliasesJson
+    const rows = await database.selectRows<Stored<Club>>(
+      `SELECT ${TEAM_COLUMNS}, name, local_names_json AS localNames,
+        competition_id AS competitionId
       FROM clubs WHERE ${condition} ORDER BY search_text`,
       parameters,
     );
-    return rows.map(toClub);
+    return rows.map((row) => ({ ...row, ...toTeam(row), localNames: parseJsonColumn(row.localNames) }));
   }
 
   return {
@@ -65,18 +71,19 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
       );
     },
 
-    listCompetitions() {
-      return database.selectRows<CompetitionSummary>(
+    async listCompetitions() {
+      const rows = await database.selectRows<Stored<CompetitionSummary>>(
         `SELECT ${COMPETITION_COLUMNS},
           (SELECT count(*) FROM clubs WHERE competition_id = competitions.id) AS clubCount
         FROM competitions ORDER BY sort_index`,
       );
+      return rows.map((row) => ({ ...row, ...toCompetition(row) }));
     },
 
     async findCompetition(id) {
       const sql = `SELECT ${COMPETITION_COLUMNS} FROM competitions WHERE id = ?`;
-      const [competition] = await database.selectRows<Competition>(sql, [id]);
-      return competition ?? null;
+      const [row] = await database.selectRows<Stored<Competition>>(sql, [id]);
+      return row ? toCompetition(row) : null;
     },
 
     listClubs(competitionId) {
@@ -91,6 +98,13 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
     async findClub(id) {
       const [club] = await selectClubs('id = ?', [id]);
       return club ?? null;
+    },
+
+    async listNationalTeams() {
+      const rows = await database.selectRows<Stored<NationalTeam>>(
+        `SELECT ${TEAM_COLUMNS}, members_json AS members FROM national_teams ORDER BY rowid`,
+      );
+      return rows.map((row) => ({ ...toTeam(row), members: parseJsonColumn(row.members) }));
     },
   };
 }

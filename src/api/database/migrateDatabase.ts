@@ -1,8 +1,9 @@
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
+import { PLANNING_SCHEMA } from './migrations/002-planning';
 
 /** The migration at index n produces schema version n + 1. A released one never changes. */
-const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA];
+const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_SCHEMA, PLANNING_SCHEMA];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 

@@ -1,9 +1,10 @@
 import { getCustomCopyId } from '../../engine/player/createCustomCopy';
 import type { PlayerQuery } from '../../engine/search/playerQuery';
-import type { SqlDatabase, SqlStatement } from '../../services/sqlDatabase';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../../services/sqlDatabase';
 import type { NationCode, Player } from '../../types/player';
 import { buildPlayerSearch } from './buildPlayerSearch';
-import { CLUB_JOIN, MIN_SEARCH_RANK, PLAYER_COLUMNS, toPlayerRow } from './playerRows';
+import type { Stored } from './jsonColumns';
+import { CLUB_JOIN, MIN_SEARCH_RANK, PLAYER_COLUMNS, toPlayer, toPlayerRow } from './playerRows';
 import { buildUpsertStatements, selectRowsByIds } from './statements';
 
 export interface PlayerRepository {
@@ -11,6 +12,8 @@ export interface PlayerRepository {
   findPlayer(id: string): Promise<Player | null>;
   /** In rank order. */
   listClubPlayers(clubId: string): Promise<Player[]>;
+  /** In no fixed order, omitting unknown ids. */
+  listPlayers(ids: readonly string[]): Promise<Player[]>;
   /** Inserts or updates. Each membership that has the player's old number takes the new one. */
   saveCustomPlayer(player: Player): Promise<void>;
   /** Also removes the player from every stored squad. Ignores the id of a database player. */
@@ -42,21 +45,36 @@ function buildIndexInsertion(id: string): SqlStatement {
 }
 
 export function createPlayerRepository(database: SqlDatabase): PlayerRepository {
+  async function selectPlayers(sql: string, parameters?: readonly SqlValue[]): Promise<Player[]> {
+    return (await database.selectRows<Stored<Player>>(sql, parameters)).map(toPlayer);
+  }
+
+  async function listPlayers(ids: readonly string[]): Promise<Player[]> {
+    const rows = await selectRowsByIds<Stored<Player>>(
+      database,
+      ids,
+      (placeholders) => `${SELECT_PLAYERS} WHERE players.id IN (${placeholders})`,
+    );
+    return rows.map(toPlayer);
+  }
+
   return {
+    listPlayers,
+
     async searchPlayers(query) {
       const statement = buildPlayerSearch(query);
-      return statement ? database.selectRows<Player>(statement.sql, statement.parameters) : [];
+      return statement ? selectPlayers(statement.sql, statement.parameters) : [];
     },
 
     async findPlayer(id) {
       const sql = `${SELECT_PLAYERS} WHERE players.id = ?`;
-      const [player] = await database.selectRows<Player>(sql, [id]);
+      const [player] = await selectPlayers(sql, [id]);
       return player ?? null;
     },
 
     listClubPlayers(clubId) {
       const sql = `${SELECT_PLAYERS} WHERE club_id = ? ORDER BY search_rank`;
-      return database.selectRows<Player>(sql, [clubId]);
+      return selectPlayers(sql, [clubId]);
     },
 
     async saveCustomPlayer(player) {
@@ -93,11 +111,7 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
     },
 
     async resolvePlayers(ids) {
-      const players = await selectRowsByIds<Player>(
-        database,
-        [...ids, ...ids.map(getCustomCopyId)],
-        (placeholders) => `${SELECT_PLAYERS} WHERE players.id IN (${placeholders})`,
-      );
+      const players = await listPlayers([...ids, ...ids.map(getCustomCopyId)]);
       const playersById = new Map(players.map((player) => [player.id, player]));
       return new Map(
         ids.flatMap((id) => {

@@ -1,18 +1,37 @@
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
+import type { Player } from '../../types/player';
 import type { SnapshotPlayer } from '../../types/snapshot';
+import { parseJsonColumn, type Stored } from './jsonColumns';
 import type { TableRow } from './statements';
 
-/** Selects a Player from `players` joined with CLUB_JOIN. */
+/** Selects a Stored<Player> from `players` joined with CLUB_JOIN. */
 export const PLAYER_COLUMNS = `players.id AS id, source, players.name AS name,
   short_name AS shortName, birth_date AS birthDate, nationality_code AS nationalityCode,
   position, height_cm AS heightCm, market_value AS marketValue, club_id AS clubId,
   clubs.name AS clubName, players.kit_number AS kitNumber,
-  original_player_id AS originalPlayerId`;
+  original_player_id AS originalPlayerId, players.local_names_json AS localNames,
+  local_short_names_json AS localShortNames, players.search_aliases_json AS searchAliases,
+  roles_json AS roles, second_nationality_code AS secondNationalityCode,
+  domestic_nation_codes_json AS domesticNationCodes, is_unregistered AS isUnregistered,
+  ifnull(clubs.local_names_json, '{}') AS clubLocalNames`;
 
 export const CLUB_JOIN = 'LEFT JOIN clubs ON clubs.id = players.club_id';
 
 /** The lowest search_rank in use, or 0. A new custom player takes a rank below it. */
 export const MIN_SEARCH_RANK = 'min(0, ifnull((SELECT min(search_rank) FROM players), 0))';
+
+export function toPlayer(row: Stored<Player>): Player {
+  return {
+    ...row,
+    localNames: parseJsonColumn(row.localNames),
+    localShortNames: parseJsonColumn(row.localShortNames),
+    searchAliases: parseJsonColumn(row.searchAliases),
+    roles: parseJsonColumn(row.roles),
+    domesticNationCodes: parseJsonColumn(row.domesticNationCodes),
+    isUnregistered: Boolean(row.isUnregistered),
+    clubLocalNames: parseJsonColumn(row.clubLocalNames),
+  };
+}
 
 /** The columns that custom and database players share. */
 export function toPlayerRow(player: SnapshotPlayer): TableRow & { id: string } {
@@ -28,6 +47,13 @@ export function toPlayerRow(player: SnapshotPlayer): TableRow & { id: string } {
     market_value: player.marketValue,
     club_id: player.clubId,
     kit_number: player.kitNumber,
+    local_names_json: JSON.stringify(player.localNames),
+    local_short_names_json: JSON.stringify(player.localShortNames),
+    search_aliases_json: JSON.stringify(player.searchAliases),
+    roles_json: JSON.stringify(player.roles),
+    second_nationality_code: player.secondNationalityCode,
+    domestic_nation_codes_json: JSON.stringify(player.domesticNationCodes),
+    is_unregistered: Number(player.isUnregistered),
     search_text: normalizeSearchText(
       name.endsWith(` ${shortName}`) ? name : `${name} ${shortName}`,
     ),

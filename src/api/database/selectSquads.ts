@@ -1,28 +1,27 @@
+import { getTemplate } from '../../engine/formation/getTemplate';
+import { createSlots } from '../../engine/squad/createSlots';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import type { Badge } from '../../types/badge';
 import type { ImageKind, ImagePrefs } from '../../types/image';
 import type { Player } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
-import type { Squad, SquadMember, SquadSlot } from '../../types/squad';
-import { CLUB_JOIN, PLAYER_COLUMNS } from './playerRows';
+import type { Lineup, Squad, SquadMember, SquadSlot } from '../../types/squad';
+import { parseJsonColumn, type Stored } from './jsonColumns';
+import { CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
 import { selectRowsByIds } from './statements';
 
-const SLOT_COUNT = 11;
+type SlotShape = Omit<SquadSlot, 'playerId' | 'backupPlayerIds'>;
 
-/** SQLite returns booleans as 0 and 1. */
-type Stored<Model> = { [Key in keyof Model]: Model[Key] extends boolean ? number : Model[Key] };
-
-type SquadRow = Pick<
-  Squad,
-  'id' | 'name' | 'formationId' | 'pitchStyleId' | 'createdAt' | 'updatedAt'
+type SquadRow = Stored<
+  Pick<Squad, 'id' | 'name' | 'isNameUserEdited' | 'formationId' | 'pitchStyleId' | 'sourceTeam' | 'budget' | 'createdAt' | 'updatedAt'> & { slots: SlotShape[] | null }
 >;
 
-type MemberRow = Player &
-  Pick<SquadMember, 'status' | 'countAs'> & {
-    memberKitNumber: number | null;
-    benchIndex: number | null;
-    slotIndex: number | null;
-  };
+type MemberRow = Stored<Player & Omit<SquadMember, 'player' | 'kitNumber'>> & {
+  memberKitNumber: number | null;
+  isCaptain: number;
+  benchIndex: number | null;
+  slotIndex: number | null;
+};
 
 interface BackupRow {
   slotIndex: number;
@@ -33,11 +32,14 @@ type ImagePrefsRow = Stored<ImagePrefs> & { kind: ImageKind };
 
 const buildSquadSql = (placeholders: string): string =>
   `SELECT id, name, formation_id AS formationId, pitch_style_id AS pitchStyleId,
+    slots_json AS slots, is_name_user_edited AS isNameUserEdited,
+    source_team_json AS sourceTeam, budget_json AS budget,
     created_at AS createdAt, updated_at AS updatedAt
   FROM squads WHERE id IN (${placeholders})`;
 
 const buildMemberSql = (placeholders: string): string =>
   `SELECT squad_id AS squadId, ${PLAYER_COLUMNS}, status, count_as AS countAs,
+    shirt_name AS shirtName, transfer_json AS transfer, is_captain AS isCaptain,
     squad_members.kit_number AS memberKitNumber, bench_index AS benchIndex, slot_index AS slotIndex
   FROM squad_members LEFT JOIN squad_slots USING (squad_id, player_id)
     CROSS JOIN players ON players.id = player_id ${CLUB_JOIN}
@@ -65,35 +67,39 @@ const buildImagePrefsSql = (placeholders: string): string =>
   FROM image_prefs WHERE squad_id IN (${placeholders})`;
 
 function toLineup(
+  { formationId, slots: slotsJson }: SquadRow,
   memberRows: readonly MemberRow[],
   backupRows: readonly BackupRow[],
-): Pick<Squad, 'slots' | 'benchPlayerIds' | 'membersById'> {
+): Lineup {
   const starterIds = new Map<number, string>();
   const benchPlayerIds: string[] = [];
   const membersById: Record<string, SquadMember> = {};
-  for (const { status, countAs, memberKitNumber, benchIndex, slotIndex, ...player } of memberRows) {
-    membersById[player.id] = { player, status, countAs, kitNumber: memberKitNumber };
+  let captainId: string | null = null;
+  for (const row of memberRows) {
+    const { status, countAs, memberKitNumber, shirtName, transfer, isCaptain, benchIndex, slotIndex, ...playerRow } = row;
+    membersById[row.id] = { player: toPlayer(playerRow), status, countAs, kitNumber: memberKitNumber, shirtName, transfer: parseJsonColumn(transfer) };
     if (slotIndex !== null) {
-      starterIds.set(slotIndex, player.id);
+      starterIds.set(slotIndex, row.id);
     }
     if (benchIndex !== null) {
-      benchPlayerIds.push(player.id);
+      benchPlayerIds.push(row.id);
+    }
+    if (isCaptain) {
+      captainId = row.id;
     }
   }
-  const slots = Array.from({ length: SLOT_COUNT }, (_, slotIndex): SquadSlot => ({
+  const shapes = parseJsonColumn<SlotShape[] | null>(slotsJson) ?? createSlots(getTemplate(formationId));
+  const slots = shapes.map((shape, slotIndex): SquadSlot => ({
+    ...shape,
     playerId: starterIds.get(slotIndex) ?? null,
     backupPlayerIds: backupRows
       .filter((row) => row.slotIndex === slotIndex)
       .map((row) => row.playerId),
   }));
-  return { slots, benchPlayerIds, membersById };
+  return { formationId, slots, benchPlayerIds, membersById, captainId };
 }
 
-function toImagePrefs(rows: readonly ImagePrefsRow[], kind: ImageKind): ImagePrefs {
-  const row = rows.find((candidate) => candidate.kind === kind);
-  if (row === undefined) {
-    throw new Error(`image_prefs has no row with kind '${kind}'`);
-  }
+function toImagePrefs(row: ImagePrefsRow): ImagePrefs {
   return {
     title: row.title,
     subtitle: row.subtitle,
@@ -142,14 +148,13 @@ export async function selectSquads(
     const imagePrefsRows = imagePrefs.get(id) ?? [];
     return {
       ...squadRow,
-      ...toLineup(members.get(id) ?? [], backups.get(id) ?? []),
+      ...toLineup(squadRow, members.get(id) ?? [], backups.get(id) ?? []),
+      isNameUserEdited: Boolean(squadRow.isNameUserEdited),
+      sourceTeam: parseJsonColumn(squadRow.sourceTeam),
+      budget: parseJsonColumn(squadRow.budget),
       badge: { ...badgeRow, isUserEdited: Boolean(badgeRow.isUserEdited) },
       foreignRule: ruleRow ? { ...ruleRow, enabled: Boolean(ruleRow.enabled) } : null,
-      imagePrefs: {
-        squad: toImagePrefs(imagePrefsRows, 'squad'),
-        foreign: toImagePrefs(imagePrefsRows, 'foreign'),
-        comparison: toImagePrefs(imagePrefsRows, 'comparison'),
-      },
+      imagePrefs: Object.fromEntries(imagePrefsRows.map((row) => [row.kind, toImagePrefs(row)])),
     };
   }
 

@@ -5,8 +5,10 @@ import type {
   Competition,
   DbMeta,
   ExchangeRate,
+  NationalTeam,
   Snapshot,
   SnapshotPlayer,
+  Team,
 } from '../../types/snapshot';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { ACTIVATION_SQL } from './activationSql';
@@ -20,6 +22,7 @@ const CLEAR_STAGING_TABLES: readonly SqlStatement[] = [
   { sql: 'DELETE FROM staged_exchange_rates' },
   { sql: 'DELETE FROM staged_competitions' },
   { sql: 'DELETE FROM staged_clubs' },
+  { sql: 'DELETE FROM staged_national_teams' },
   { sql: 'DELETE FROM staged_players' },
 ];
 
@@ -31,27 +34,39 @@ function toCompetitionRow(competition: Competition, index: number): TableRow {
   return {
     id: competition.id,
     name: competition.name,
+    local_names_json: JSON.stringify(competition.localNames),
     country_code: competition.countryCode,
     season: competition.season,
     sort_index: index,
   };
 }
 
+function toTeamRow(team: Team): TableRow {
+  return {
+    id: team.id,
+    country_code: team.countryCode,
+    formation_id: team.formationId,
+    last_lineup_json: JSON.stringify(team.lastLineup),
+    initials: team.initials,
+    primary_color: team.primaryColor,
+    secondary_color: team.secondaryColor,
+    kit_pattern: team.kitPattern,
+    search_aliases_json: JSON.stringify(team.searchAliases),
+  };
+}
+
 function toClubRow(club: Club): TableRow {
   return {
-    id: club.id,
+    ...toTeamRow(club),
     name: club.name,
+    local_names_json: JSON.stringify(club.localNames),
     competition_id: club.competitionId,
-    country_code: club.countryCode,
-    formation_id: club.formationId,
-    last_lineup_json: JSON.stringify(club.lastLineup),
-    initials: club.initials,
-    primary_color: club.primaryColor,
-    secondary_color: club.secondaryColor,
-    kit_pattern: club.kitPattern,
-    search_aliases_json: JSON.stringify(club.searchAliases),
     search_text: normalizeSearchText([club.name, ...club.searchAliases].join(' ')),
   };
+}
+
+function toNationalTeamRow(team: NationalTeam): TableRow {
+  return { ...toTeamRow(team), members_json: JSON.stringify(team.members) };
 }
 
 function toStagedPlayerRow(player: SnapshotPlayer, index: number): TableRow {
@@ -86,6 +101,7 @@ export async function stageSnapshot(
     ...createBatchBuilders('staged_exchange_rates', snapshot.rates, toRateRow),
     ...createBatchBuilders('staged_competitions', snapshot.competitions, toCompetitionRow),
     ...createBatchBuilders('staged_clubs', snapshot.clubs, toClubRow),
+    ...createBatchBuilders('staged_national_teams', snapshot.nationalTeams, toNationalTeamRow),
     ...createBatchBuilders('staged_players', snapshot.players, toStagedPlayerRow),
   ];
   await clearStagedSnapshot(database);

@@ -17,7 +17,8 @@ export interface SquadRepository {
   listPhotoFileNames(): Promise<string[]>;
 }
 
-const OLDEST_FIRST = 'ORDER BY created_at, rowid';
+/** Insertion order, which unlike created_at does not depend on the device's clock. */
+const OLDEST_FIRST = 'ORDER BY rowid';
 
 export function createSquadRepository(database: SqlDatabase): SquadRepository {
   return {

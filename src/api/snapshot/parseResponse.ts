@@ -35,6 +35,7 @@ export async function parseSnapshot(text: string): Promise<Snapshot> {
     ...envelope,
     competitions: await validateRows(competitionSchema, envelope.competitions, 'competitions'),
     clubs: await validateRows(downloadedClubSchema, envelope.clubs, 'clubs'),
+    nationalTeams: [],
     players: await validateRows(playerSchema, envelope.players, 'players'),
     rates: await validateRows(rateSchema, envelope.rates, 'rates'),
   };

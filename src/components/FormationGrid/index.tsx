@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FORMATIONS, getBackLineSize } from '../../data/formations';
+import { FORMATIONS, getBackLineSize, getFormation } from '../../data/formations';
 import { SectionHeader, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
 import { PitchThumbnail } from '../PitchThumbnail';
@@ -47,7 +47,7 @@ export const FormationGrid = memo(function FormationGrid({
               renderThumbnail={(formationId, size) => (
                 <PitchThumbnail
                   {...size}
-                  formationId={formationId}
+                  slots={getFormation(formationId).slots}
                   pitchStyleId={pitchStyleId}
                   kit={kit}
                 />

@@ -1,7 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getFormation } from '../../data/formations';
 import { getPitchStyle } from '../../data/pitchStyles';
 import { getRoleLabel } from '../../data/roles';
 import { DirectionView } from '../../design-system';
@@ -41,7 +40,7 @@ export const LineupPitch = memo(function LineupPitch({
   minFontSize,
 }: LineupPitchProps): ReactElement {
   const { t } = useTranslation();
-  const formation = getFormation(squad.formationId);
+  const { slots } = squad;
   const pitchStyle = getPitchStyle(squad.pitchStyleId);
   const hasDetailLine = showAges || showPositions;
   const hasBackupLine = useMemo(
@@ -51,7 +50,7 @@ export const LineupPitch = memo(function LineupPitch({
   const layout = useMemo(
     () =>
       layoutMarkers({
-        formation,
+        formation: { slots },
         pitchStyle,
         width,
         height,
@@ -59,7 +58,7 @@ export const LineupPitch = memo(function LineupPitch({
         hasBackupLine,
         minFontSize,
       }),
-    [formation, pitchStyle, width, height, hasDetailLine, hasBackupLine, minFontSize],
+    [slots, pitchStyle, width, height, hasDetailLine, hasBackupLine, minFontSize],
   );
   const displayNames = getDisplayNames(squad);
 

@@ -1,27 +1,26 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { getFormation } from '../../data/formations';
 import { getPitchStyle } from '../../data/pitchStyles';
 import { INK, PAPER } from '../../design-system';
 import { pickReadableColor } from '../../graphics/color/contrast';
 import { createProjection } from '../../graphics/pitch/projection';
+import type { FormationSlot } from '../../types/formation';
 import { Graphic } from '../Graphic';
 import { PitchLayers, type PitchProps } from '../Pitch/PitchLayers';
 
 interface PitchThumbnailProps extends PitchProps {
-  formationId?: string;
+  slots?: readonly FormationSlot[];
 }
 
 /** A small pitch with one dot for each slot. All dots share one path, to keep long grids cheap. */
 export const PitchThumbnail = memo(function PitchThumbnail({
-  formationId,
+  slots = [],
   ...pitchProps
 }: PitchThumbnailProps): ReactElement {
   const { pitchStyleId, width, height, kit } = pitchProps;
   const { projectPoint } = createProjection(getPitchStyle(pitchStyleId), width, height);
   const radius = Math.min(width, height) * 0.046;
   const dotColor = kit?.primary ?? PAPER;
-  const slots = formationId === undefined ? [] : getFormation(formationId).slots;
   const dotsPath = slots
     .map((slot) => {
       const { x, y } = projectPoint(slot.x, slot.y);

@@ -1,5 +1,6 @@
 import { getRoleLabel } from '../../data/roles';
-import type { Formation, FormationSlot, RoleLabel } from '../../types/formation';
+import type { FormationSlot, RoleLabel } from '../../types/formation';
+import type { SquadSlot } from '../../types/squad';
 import { solveAssignment } from './solveAssignment';
 
 /** Each cost exceeds the sum of all lesser ones, so that they rank the criteria. */
@@ -46,13 +47,30 @@ function getMoveCost(source: FormationSlot, target: FormationSlot): number {
   );
 }
 
-/** Returns, for each slot of the target formation, the index of the source slot that moves there. */
-export function matchSlots(source: Formation, target: Formation): number[] {
-  const outfieldSourceSlots = source.slots.slice(1);
-  const costs = target.slots
-    .slice(1)
-    .map((targetSlot) =>
-      outfieldSourceSlots.map((sourceSlot) => getMoveCost(sourceSlot, targetSlot)),
-    );
-  return [0, ...solveAssignment(costs).map((outfieldIndex) => outfieldIndex + 1)];
+/** Exceeds the cost of any move, so that an empty slot is dropped before an occupied one. */
+const BENCH_COST = 1_000_000;
+
+/**
+ * Returns, for each target slot, the source slot that moves there, or null when none is left.
+ * The lists may differ in length. Index 0 of each is the goalkeeper.
+ */
+export function matchSlots(
+  sourceSlots: readonly SquadSlot[],
+  targetSlots: readonly FormationSlot[],
+): (SquadSlot | null)[] {
+  // The shorter list is padded with undefined, which makes the cost matrix square.
+  const size = Math.max(sourceSlots.length, targetSlots.length) - 1;
+  const outfieldIndexes = Array.from({ length: size }, (_, index) => index + 1);
+  const costs = outfieldIndexes.map((targetIndex) =>
+    outfieldIndexes.map((sourceIndex) => {
+      const source = sourceSlots[sourceIndex];
+      const target = targetSlots[targetIndex];
+      if (source && target) {
+        return getMoveCost(source, target);
+      }
+      return source?.playerId ? BENCH_COST : 0;
+    }),
+  );
+  const sourceIndexes = [0, ...solveAssignment(costs).map((column) => column + 1)];
+  return sourceIndexes.slice(0, targetSlots.length).map((index) => sourceSlots[index] ?? null);
 }

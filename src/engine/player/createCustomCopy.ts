@@ -15,6 +15,7 @@ export function createCustomCopy(player: Player): Player {
     source: 'custom',
     clubId: null,
     clubName: null,
+    clubLocalNames: {},
     originalPlayerId: player.id,
   };
 }

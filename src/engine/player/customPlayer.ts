@@ -4,6 +4,7 @@ import { isCalendarDate } from '../formatting/calendarDate';
 import { collapseWhitespace, countCodePoints, validateRequiredText } from '../formatting/text';
 import { parseKitNumber } from './kitNumber';
 import { getDefaultShortName, SHORT_NAME_MAX_LENGTH } from './shortName';
+import { UNKNOWN_PLAYER_DETAILS } from './unknownPlayerDetails';
 
 export const PLAYER_NAME_MAX_LENGTH = 60;
 export const MIN_BIRTH_DATE: CalendarDate = '1900-01-01';
@@ -72,16 +73,7 @@ function parseFields(fields: CustomPlayerFields): Pick<Player, keyof CustomPlaye
 
 /** fields must have passed validation. */
 export function createCustomPlayer(id: string, fields: CustomPlayerFields): Player {
-  return {
-    id,
-    source: 'custom',
-    ...parseFields(fields),
-    heightCm: null,
-    marketValue: null,
-    clubId: null,
-    clubName: null,
-    originalPlayerId: null,
-  };
+  return { ...UNKNOWN_PLAYER_DETAILS, id, source: 'custom', ...parseFields(fields) };
 }
 
 /** Keeps what the form does not show, such as the height and value of a custom copy. */

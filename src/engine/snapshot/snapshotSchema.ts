@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import { findFormation, FORMATIONS } from '../../data/formations';
 import { isNationCode } from '../../data/nations';
 import { KIT_PATTERNS } from '../../types/badge';
+import { ROLE_LABELS } from '../../types/formation';
 import { POSITIONS } from '../../types/player';
+import { LANGUAGE_CODES } from '../../types/settings';
 import { isCalendarDate } from '../formatting/calendarDate';
 
 /** Increment when an installed app could not read the new snapshots. New fields need no increment. */
@@ -52,6 +54,8 @@ const seasonSchema = createPatternSchema(
 );
 const kitPatternSchema = v.picklist(KIT_PATTERNS, `must be one of ${KIT_PATTERNS.join(', ')}`);
 
+const localNamesSchema = v.optional(v.record(v.picklist(LANGUAGE_CODES), textSchema), {});
+
 /** A version is part of a file name on the server, so it has no dot or path separator. */
 export const versionSchema = createPatternSchema(
   /^[a-z0-9-]{1,64}$/,
@@ -66,6 +70,7 @@ export const snapshotVersionSchema = v.object({
 export const competitionSchema = v.object({
   id: idSchema,
   name: textSchema,
+  localNames: localNamesSchema,
   countryCode: nationCodeSchema,
   season: seasonSchema,
 });
@@ -73,6 +78,7 @@ export const competitionSchema = v.object({
 export const clubSchema = v.object({
   id: idSchema,
   name: textSchema,
+  localNames: localNamesSchema,
   competitionId: v.string(),
   countryCode: nationCodeSchema,
   formationId: v.nullable(v.string()),
@@ -106,6 +112,9 @@ export const playerSchema = v.object({
   id: idSchema,
   name: textSchema,
   shortName: textSchema,
+  localNames: localNamesSchema,
+  localShortNames: localNamesSchema,
+  searchAliases: v.optional(v.array(textSchema), []),
   birthDate: v.nullable(
     v.pipe(
       v.string(),
@@ -117,6 +126,10 @@ export const playerSchema = v.object({
   ),
   nationalityCode: nationCodeSchema,
   position: v.picklist(POSITIONS, `must be one of ${POSITIONS.join(', ')}`),
+  roles: v.optional(v.array(v.picklist(ROLE_LABELS)), []),
+  secondNationalityCode: v.optional(v.nullable(nationCodeSchema), null),
+  domesticNationCodes: v.optional(v.array(nationCodeSchema), []),
+  isUnregistered: v.optional(v.boolean(), false),
   heightCm: v.nullable(createIntegerSchema(120, 230)),
   marketValue: v.nullable(
     createIntegerSchema(

@@ -3,6 +3,7 @@ import type { Badge } from '../../types/badge';
 import { POSITIONS, type Player } from '../../types/player';
 import type { Club } from '../../types/snapshot';
 import type { Lineup, Squad } from '../../types/squad';
+import { createSlots } from './createSlots';
 import { createMember } from './memberEdits';
 
 export function hasClubLineup(club: Club): club is Club & { formationId: string } {
@@ -16,11 +17,11 @@ function createClubLineup(
   const membersById = Object.fromEntries(
     clubPlayers.map((player) => [player.id, createMember(player)]),
   );
-  const slots = getFormation(club.formationId).slots.map(({ role }) => {
+  const slots = createSlots(getFormation(club.formationId)).map((slot) => {
     const entry = club.lastLineup.find(
-      ({ slotRole, playerId }) => slotRole === role && playerId in membersById,
+      ({ slotRole, playerId }) => slotRole === slot.role && playerId in membersById,
     );
-    return { playerId: entry?.playerId ?? null, backupPlayerIds: [] };
+    return { ...slot, playerId: entry?.playerId ?? null };
   });
   const substitutes = clubPlayers.filter(
     (player) => !slots.some((slot) => slot.playerId === player.id),
@@ -28,7 +29,7 @@ function createClubLineup(
   const benchPlayerIds = POSITIONS.flatMap((position) =>
     substitutes.filter((player) => player.position === position).map((player) => player.id),
   );
-  return { formationId: club.formationId, slots, benchPlayerIds, membersById };
+  return { formationId: club.formationId, slots, benchPlayerIds, membersById, captainId: null };
 }
 
 function applyClubKit(badge: Badge, club: Club): Badge {

@@ -1,22 +1,10 @@
 import { getFormation } from '../../data/formations';
 import { DEFAULT_PITCH_STYLE_ID } from '../../data/pitchStyles';
-import type { ImagePrefs } from '../../types/image';
 import type { LanguageCode } from '../../types/settings';
 import type { Squad } from '../../types/squad';
+import { createSlots } from './createSlots';
 import { createDefaultBadge, getInitials } from './defaultBadge';
 import { parseSquadName } from './squadName';
-
-const DEFAULT_IMAGE_PREFS: ImagePrefs = {
-  title: null,
-  subtitle: null,
-  showTitle: true,
-  showSubtitle: true,
-  showAges: true,
-  showPositions: true,
-  showFlags: true,
-  showSubs: true,
-  themeId: 'squad',
-};
 
 export interface SquadIdentity {
   /** Also the id of the squad's badge and rule, since a squad has one of each. */
@@ -28,6 +16,7 @@ export interface SquadIdentity {
 
 export interface NewSquadOptions extends SquadIdentity {
   formationId: string;
+  isNameUserEdited?: boolean;
   /** Selects the default kit. The number of existing squads makes neighbors differ. */
   kitIndex?: number;
   /** Selects the upper-casing rules for the badge initials. */
@@ -39,24 +28,25 @@ export function createSquad({
   name,
   createdAt,
   formationId,
+  isNameUserEdited = true,
   kitIndex = 0,
   language = 'en',
 }: NewSquadOptions): Squad {
   return {
     id,
     name: parseSquadName(name),
+    isNameUserEdited,
     formationId,
-    slots: getFormation(formationId).slots.map(() => ({ playerId: null, backupPlayerIds: [] })),
+    slots: createSlots(getFormation(formationId)),
     benchPlayerIds: [],
     membersById: {},
+    captainId: null,
+    sourceTeam: null,
+    budget: null,
     pitchStyleId: DEFAULT_PITCH_STYLE_ID,
     badge: createDefaultBadge(id, getInitials(name, language), kitIndex),
     foreignRule: null,
-    imagePrefs: {
-      squad: DEFAULT_IMAGE_PREFS,
-      foreign: DEFAULT_IMAGE_PREFS,
-      comparison: DEFAULT_IMAGE_PREFS,
-    },
+    imagePrefs: {},
     createdAt,
     updatedAt: createdAt,
   };

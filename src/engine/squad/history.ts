@@ -1,4 +1,4 @@
-import type { Lineup, Squad } from '../../types/squad';
+import type { Squad } from '../../types/squad';
 
 export const HISTORY_LIMIT = 50;
 
@@ -6,6 +6,8 @@ export const HISTORY_LIMIT = 50;
 export interface SquadHistory {
   past: readonly Squad[];
   future: readonly Squad[];
+  /** The group of the latest recorded edit. */
+  groupId?: string;
 }
 
 export interface HistoryStep {
@@ -15,32 +17,40 @@ export interface HistoryStep {
 
 export const EMPTY_HISTORY: SquadHistory = { past: [], future: [] };
 
-/** Compares by reference, since edits keep the unchanged parts of a squad. */
-function hasLineupChanged(previous: Lineup, next: Lineup): boolean {
-  return (
-    previous.formationId !== next.formationId ||
-    previous.slots !== next.slots ||
-    previous.benchPlayerIds !== next.benchPlayerIds ||
-    previous.membersById !== next.membersById
-  );
+/** Returns recordedSquad with the values that undo leaves alone taken from squad. */
+function restoreSquad(squad: Squad, recordedSquad: Squad): Squad {
+  return {
+    ...recordedSquad,
+    name: squad.isNameUserEdited ? squad.name : recordedSquad.name,
+    isNameUserEdited: squad.isNameUserEdited,
+    badge: squad.badge.isUserEdited ? squad.badge : recordedSquad.badge,
+    imagePrefs: squad.imagePrefs,
+    updatedAt: squad.updatedAt,
+  };
 }
 
-/** Ignores an edit that leaves the line-up unchanged, such as a rename. */
+/** Compares by reference, since edits keep the unchanged parts of a squad. */
+function isUndoable(previousSquad: Squad, nextSquad: Squad): boolean {
+  const restoredSquad = restoreSquad(nextSquad, previousSquad);
+  const fields = Object.keys(nextSquad) as (keyof Squad)[];
+  return fields.some((field) => restoredSquad[field] !== nextSquad[field]);
+}
+
+/**
+ * Ignores an edit that undo would not revert, such as a rename. Consecutive edits with the same
+ * groupId form one step.
+ */
 export function recordEdit(
   history: SquadHistory,
   previousSquad: Squad,
   nextSquad: Squad,
+  groupId?: string,
 ): SquadHistory {
-  if (!hasLineupChanged(previousSquad, nextSquad)) {
+  const isSameGroup = groupId !== undefined && groupId === history.groupId;
+  if (isSameGroup || !isUndoable(previousSquad, nextSquad)) {
     return history;
   }
-  return { past: [...history.past, previousSquad].slice(-HISTORY_LIMIT), future: [] };
-}
-
-function restoreLineup(squad: Squad, recordedSquad: Squad): Squad {
-  const { formationId, slots, benchPlayerIds, membersById } = recordedSquad;
-  const badge = squad.badge.isUserEdited ? squad.badge : recordedSquad.badge;
-  return { ...squad, formationId, slots, benchPlayerIds, membersById, badge };
+  return { past: [...history.past, previousSquad].slice(-HISTORY_LIMIT), future: [], groupId };
 }
 
 export function undoEdit(history: SquadHistory, squad: Squad): HistoryStep {
@@ -49,7 +59,7 @@ export function undoEdit(history: SquadHistory, squad: Squad): HistoryStep {
     return { squad, history };
   }
   return {
-    squad: restoreLineup(squad, recordedSquad),
+    squad: restoreSquad(squad, recordedSquad),
     history: { past: history.past.slice(0, -1), future: [...history.future, squad] },
   };
 }
@@ -60,12 +70,12 @@ export function redoEdit(history: SquadHistory, squad: Squad): HistoryStep {
     return { squad, history };
   }
   return {
-    squad: restoreLineup(squad, recordedSquad),
+    squad: restoreSquad(squad, recordedSquad),
     history: { past: [...history.past, squad], future: history.future.slice(0, -1) },
   };
 }
 
 /** With replacePlayers as mapSquad, this stops undo from restoring an outdated player record. */
 export function mapHistory(history: SquadHistory, mapSquad: (squad: Squad) => Squad): SquadHistory {
-  return { past: history.past.map(mapSquad), future: history.future.map(mapSquad) };
+  return { ...history, past: history.past.map(mapSquad), future: history.future.map(mapSquad) };
 }

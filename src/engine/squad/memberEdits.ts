@@ -1,12 +1,13 @@
 import type { Player } from '../../types/player';
 import type { CountAs, MemberStatus, Squad, SquadMember } from '../../types/squad';
+import type { Departure } from '../../types/transfer';
 import { isKitNumber, KIT_NUMBER_MAX } from '../player/kitNumber';
 import { appendToBench, mapBackupIds, mapPlayerIds, putMember, removeId } from './lineupUpdates';
 import { findMember, hasPlayer, isCountedMember } from './selectors';
 import { benchPlayer, startPlayer } from './slotEdits';
 
 export function createMember(player: Player): SquadMember {
-  return { player, status: 'none', countAs: 'auto', kitNumber: player.kitNumber };
+  return { player, status: 'none', countAs: 'auto', kitNumber: player.kitNumber, shirtName: null, transfer: null };
 }
 
 /** A player who is already in the squad is not added again. */
@@ -29,7 +30,7 @@ export function removeMember(squad: Squad, playerId: string): Squad {
   const { slots } = mapBackupIds(benchPlayer(squad, playerId), (ids) => removeId(ids, playerId));
   const membersById = { ...squad.membersById };
   delete membersById[playerId];
-  return { ...squad, slots, benchPlayerIds: removeId(squad.benchPlayerIds, playerId), membersById };
+  return { ...squad, slots, benchPlayerIds: removeId(squad.benchPlayerIds, playerId), membersById, captainId: squad.captainId === playerId ? null : squad.captainId };
 }
 
 /**
@@ -59,8 +60,17 @@ function setMemberField<Key extends keyof SquadMember>(
   return !member || member[key] === value ? squad : putMember(squad, { ...member, [key]: value });
 }
 
+/** The outgoing status comes with a departure that has no fee, and any other status ends it. */
 export function setMemberStatus(squad: Squad, playerId: string, status: MemberStatus): Squad {
-  return setMemberField(squad, playerId, 'status', status);
+  const member = findMember(squad, playerId);
+  if (!member || member.status === status) {
+    return squad;
+  }
+  if (member.status === 'outgoing') {
+    return putMember(squad, { ...member, status, transfer: null });
+  }
+  const departure: Departure = { direction: 'out', kind: 'permanent', fee: null, clubName: null, previousStatus: member.status };
+  return putMember(squad, { ...member, status, transfer: status === 'outgoing' ? departure : member.transfer });
 }
 
 export function setMemberCountAs(squad: Squad, playerId: string, countAs: CountAs): Squad {

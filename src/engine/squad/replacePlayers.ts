@@ -15,8 +15,10 @@ export function replacePlayers(squad: Squad, playersByOldId: ReadonlyMap<string,
   if (updatedMembers === members) {
     return squad;
   }
+  const getNewId = (playerId: string): string => playersByOldId.get(playerId)?.id ?? playerId;
   return {
-    ...mapPlayerIds(squad, (playerId) => playersByOldId.get(playerId)?.id ?? playerId),
+    ...mapPlayerIds(squad, getNewId),
+    captainId: squad.captainId === null ? null : getNewId(squad.captainId),
     membersById: Object.fromEntries(updatedMembers.map((member) => [member.player.id, member])),
   };
 }

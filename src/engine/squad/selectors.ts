@@ -1,22 +1,17 @@
-import { getFormation } from '../../data/formations';
 import type { SlotRole } from '../../types/formation';
 import type { Player } from '../../types/player';
 import type { Lineup, SquadMember, SquadSlot } from '../../types/squad';
 
-function getSlotItem<Item>(items: readonly Item[], slotIndex: number): Item {
-  const item = items[slotIndex];
-  if (item === undefined) {
-    throw new RangeError(`slotIndex must be 0-${items.length - 1}, received ${slotIndex}`);
-  }
-  return item;
-}
-
 export function getSlot(lineup: Lineup, slotIndex: number): SquadSlot {
-  return getSlotItem(lineup.slots, slotIndex);
+  const slot = lineup.slots[slotIndex];
+  if (slot === undefined) {
+    throw new RangeError(`slotIndex must be 0-${lineup.slots.length - 1}, received ${slotIndex}`);
+  }
+  return slot;
 }
 
 export function getSlotRole(lineup: Lineup, slotIndex: number): SlotRole {
-  return getSlotItem(getFormation(lineup.formationId).slots, slotIndex).role;
+  return getSlot(lineup, slotIndex).role;
 }
 
 export function findMember(lineup: Lineup, playerId: string | null): SquadMember | undefined {

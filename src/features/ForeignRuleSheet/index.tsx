@@ -6,7 +6,7 @@ import { BottomSheet, Button, Divider, SPACING, Switch } from '../../design-syst
 import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { disableRule, updateRule, type RuleChanges } from '../../engine/quota/ruleEdits';
 import { NationList } from '../../components/NationList';
-import { useEditSquad, useSquad } from '../../store/useSquad';
+import { useEditSquad, useSquad, useUndoGroupId } from '../../store/useSquad';
 import { LiveQuotaCard } from './LiveQuotaCard';
 import { RuleFields } from './RuleFields';
 import { RuleOffState } from './RuleOffState';
@@ -26,8 +26,9 @@ export function ForeignRuleSheet({
 }: ForeignRuleSheetProps): ReactElement {
   const { t } = useTranslation();
   const squad = useSquad(squadId);
-  const editSquad = useEditSquad(squadId);
-  const enableRule = useEnableRule(squadId);
+  const undoGroupId = useUndoGroupId(isVisible);
+  const editSquad = useEditSquad(squadId, undoGroupId);
+  const enableRule = useEnableRule(squadId, undoGroupId);
   const [isNationListOpen, setIsNationListOpen] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const rule = getActiveRule(squad);

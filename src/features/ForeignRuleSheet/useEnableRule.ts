@@ -8,11 +8,11 @@ import { useAppStores } from '../../store/StoreProvider';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 
 /** The first switch-on reads the squad's most common club, whose nation selects the preset. */
-export function useEnableRule(squadId: string): () => void {
+export function useEnableRule(squadId: string, undoGroupId?: string): () => void {
   const { t } = useTranslation();
   const { catalogRepository, services } = useAppStores();
   const squad = useSquad(squadId);
-  const editSquad = useEditSquad(squadId);
+  const editSquad = useEditSquad(squadId, undoGroupId);
   const showToast = useShowToast();
   const { mutate } = useMutation({
     async mutationFn() {

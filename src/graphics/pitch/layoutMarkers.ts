@@ -1,12 +1,12 @@
 import type { PitchStyle } from '../../data/pitchStyles';
-import type { Formation } from '../../types/formation';
+import type { FormationSlot } from '../../types/formation';
 import { clampNumber } from '../../engine/math/arithmetic';
 import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
 import { getMarkerHeight } from './markerMetrics';
 import { createProjection } from './projection';
 
 interface MarkerLayoutOptions {
-  formation: Formation;
+  formation: { slots: readonly Pick<FormationSlot, 'x' | 'y'>[] };
   pitchStyle: PitchStyle;
   width: number;
   height: number;
@@ -134,7 +134,7 @@ function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
   }
   if (!layout) {
     throw new RangeError(
-      `Formation ${options.formation.id} does not fit width ${width} and height ${height}`,
+      `${options.formation.slots.length} slots do not fit width ${width} and height ${height}`,
     );
   }
   return layout;

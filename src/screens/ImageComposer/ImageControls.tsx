@@ -13,7 +13,7 @@ import {
   type Swatch,
 } from '../../design-system';
 import { truncateCodePoints } from '../../engine/formatting/text';
-import { IMAGE_TEXT_MAX_LENGTHS } from '../../graphics/image/imagePrefs';
+import { IMAGE_TEXT_MAX_LENGTHS } from '../../engine/squad/imagePrefs';
 import { getThemeSource } from '../../graphics/image/imageTheme';
 import type { Kit } from '../../types/badge';
 import type { ImagePrefsControls } from './useImagePrefs';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { updateImagePrefs } from '../../graphics/image/imagePrefs';
+import { getImagePrefs, updateImagePrefs } from '../../engine/squad/imagePrefs';
 import type { ImageKind, ImagePrefs } from '../../types/image';
 import type { Squad } from '../../types/squad';
 import { useEditSquad } from '../../store/useSquad';
@@ -57,7 +57,7 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
   }
 
   return {
-    prefs: { ...squad.imagePrefs[kind], ...(draft?.kind === kind ? draft.changes : null) },
+    prefs: { ...getImagePrefs(squad, kind), ...(draft?.kind === kind ? draft.changes : null) },
     updatePrefsDraft,
     savePrefs(changes) {
       updatePrefsDraft(changes);

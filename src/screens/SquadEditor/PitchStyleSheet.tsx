@@ -36,7 +36,7 @@ export function PitchStyleSheet({ squad, isVisible, onClose }: PitchStyleSheetPr
           <PitchThumbnail
             {...size}
             pitchStyleId={pitchStyleId}
-            formationId={squad.formationId}
+            slots={squad.slots}
             kit={squad.badge}
           />
         )}

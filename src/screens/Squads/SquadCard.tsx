@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
 import { TeamBadge } from '../../components/TeamBadge';
-import { getFormation } from '../../data/formations';
+import { getTemplate } from '../../engine/formation/getTemplate';
 import {
   Card,
   Chip,
@@ -40,7 +40,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const minTitleWidth = theme.usesSystemFont ? MIN_TITLE_WIDTHS.system : MIN_TITLE_WIDTHS.barlow;
   const photoUri = useBadgePhotoUri(squad.badge);
   const [thumbnailHeight, setThumbnailHeight] = useState(SQUAD_CARD_MIN_HEIGHT);
-  const formationLabel = getFormation(squad.formationId).label;
+  const formationLabel = getTemplate(squad.formationId).label;
   const playerCountLabel = t('common.playerCount', { count: getMemberCount(squad) });
   const quotaSummary = getQuotaSummary(squad);
 
@@ -83,7 +83,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           <View style={StyleSheet.absoluteFill}>
             <PitchThumbnail
               pitchStyleId={squad.pitchStyleId}
-              formationId={squad.formationId}
+              slots={squad.slots}
               kit={squad.badge}
               width={THUMBNAIL_WIDTH}
               height={thumbnailHeight}

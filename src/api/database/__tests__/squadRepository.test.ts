@@ -1,4 +1,5 @@
 import { buildPlayers, buildSquad } from '../../../../test/builders';
+import { getImagePrefs } from '../../../engine/squad/imagePrefs';
 import { installSnapshot } from '../../../../test/fixtures/installSnapshot';
 import {
   buildSampleSnapshot,
@@ -20,7 +21,7 @@ describe('saveSquad', () => {
   it('keeps an empty title distinct from a null one', async () => {
     const { squads } = await openStorage();
     const squad = buildSquad();
-    const prefs = { ...squad.imagePrefs.squad, title: '', subtitle: null };
+    const prefs = { ...getImagePrefs(squad, 'squad'), title: '', subtitle: null };
 
     await squads.saveSquad({ ...squad, imagePrefs: { ...squad.imagePrefs, squad: prefs } });
 
@@ -113,14 +114,14 @@ describe('loadSquads', () => {
   });
 });
 
-it('lists squads oldest first, whichever was saved last', async () => {
+it('lists squads in creation order, also after the clock was set back', async () => {
   const { squads } = await openStorage();
   await squads.saveSquad(buildSquad({ id: 'c' }));
   await squads.saveSquad(buildSquad({ id: 'b' }));
-  await squads.saveSquad(buildSquad({ id: 'oldest', createdAt: '2020-01-01T00:00:00.000Z' }));
+  await squads.saveSquad(buildSquad({ id: 'backdated', createdAt: '2020-01-01T00:00:00.000Z' }));
   await squads.saveSquad(buildSquad({ id: 'c' }));
 
-  expect((await squads.listSummaries()).map(({ id }) => id)).toEqual(['oldest', 'c', 'b']);
+  expect((await squads.listSummaries()).map(({ id }) => id)).toEqual(['c', 'b', 'backdated']);
 });
 
 it.each([

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getFormation } from '../../../data/formations';
+import { getTemplate } from '../../../engine/formation/getTemplate';
 import {
   BORDER_WIDTH,
   CONTENT_WIDTH,
@@ -30,7 +30,7 @@ export function SquadImage({ frame, ...content }: ImageProps): ReactElement {
       {...frame}
       badge={content.squad.badge}
       theme={content.theme}
-      tag={getFormation(content.squad.formationId).label}
+      tag={getTemplate(content.squad.formationId).label}
       renderContent={(height) => <SquadContent {...content} height={height} />}
     />
   );

@@ -1,5 +1,6 @@
-import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
+import { buildPlayer, buildPlayers, buildRule, buildSquad } from '../../../../test/builders';
 import { EMPTY_HISTORY, mapHistory, recordEdit, redoEdit, undoEdit } from '../history';
+import { updateImagePrefs } from '../imagePrefs';
 import { addPlayerToBench, setMemberStatus } from '../memberEdits';
 import { replacePlayers } from '../replacePlayers';
 import { getMember } from '../selectors';
@@ -45,10 +46,43 @@ it('does not record a rename', () => {
   expect(recordEdit(history, editedSquad, { ...editedSquad, name: 'Renamed' })).toBe(history);
 });
 
-it('keeps a later name and pitch style', () => {
-  const changes = { name: 'Renamed', pitchStyleId: 'snow' };
+it('keeps a later name', () => {
+  expect(undoEdit(history, { ...editedSquad, name: 'Renamed' }).squad.name).toBe('Renamed');
+});
 
-  expect(undoEdit(history, { ...editedSquad, ...changes }).squad).toMatchObject(changes);
+it('reverts a name that the user never typed', () => {
+  const proposedSquad = { ...squad, isNameUserEdited: false };
+  const renamedSquad = { ...proposedSquad, name: 'Arsenal' };
+
+  const step = undoEdit(recordEdit(EMPTY_HISTORY, proposedSquad, renamedSquad), renamedSquad);
+
+  expect(step.squad.name).toBe(squad.name);
+});
+
+it.each([
+  { pitchStyleId: 'snow' },
+  { foreignRule: buildRule() },
+  { budget: { cents: 100, currencyCode: 'EUR' } },
+])('undoes %j as a step of its own', (changes) => {
+  const changedSquad = { ...editedSquad, ...changes };
+
+  const step = undoEdit(recordEdit(history, editedSquad, changedSquad), changedSquad);
+
+  expect(step.squad).toEqual(editedSquad);
+});
+
+it('does not record image preferences', () => {
+  const changedSquad = updateImagePrefs(editedSquad, 'squad', { showAges: false });
+
+  expect(recordEdit(history, editedSquad, changedSquad)).toBe(history);
+});
+
+it('records consecutive edits of one group as one step', () => {
+  const firstHistory = recordEdit(EMPTY_HISTORY, squad, editedSquad, 'group');
+
+  const { past } = recordEdit(firstHistory, editedSquad, { ...editedSquad, pitchStyleId: 'snow' }, 'group');
+
+  expect(past).toEqual([squad]);
 });
 
 it('reverts a badge that the user has not edited', () => {
