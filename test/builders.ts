@@ -38,11 +38,21 @@ export function buildPlayers(
   );
 }
 
-const DEPARTURE_WITHOUT_FEE = { direction: 'out', kind: 'permanent', fee: null, clubName: null, previousStatus: 'none' } as const;
+const DEPARTURE_WITHOUT_FEE = {
+  direction: 'out',
+  kind: 'permanent',
+  fee: null,
+  clubName: null,
+  previousStatus: 'none',
+} as const;
 
 export function buildMember(overrides: Partial<SquadMember> = {}): SquadMember {
   const player = overrides.player ?? buildPlayer();
-  return { ...createMember(player), transfer: overrides.status === 'outgoing' ? DEPARTURE_WITHOUT_FEE : null, ...overrides };
+  return {
+    ...createMember(player),
+    transfer: overrides.status === 'outgoing' ? DEPARTURE_WITHOUT_FEE : null,
+    ...overrides,
+  };
 }
 
 /** An enabled 10+4 rule with the home nation ENG. */

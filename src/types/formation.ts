@@ -1,5 +1,21 @@
 /** The labels shown for slots. Several slot roles share one: LCB and RCB are both CB. */
-export const ROLE_LABELS = ['GK','LB','CB','RB','LWB','RWB','DM','CM','AM','LM','RM','LW','RW','SS','ST'] as const;
+export const ROLE_LABELS = [
+  'GK',
+  'LB',
+  'CB',
+  'RB',
+  'LWB',
+  'RWB',
+  'DM',
+  'CM',
+  'AM',
+  'LM',
+  'RM',
+  'LW',
+  'RW',
+  'SS',
+  'ST',
+] as const;
 export type RoleLabel = (typeof ROLE_LABELS)[number];
 
 /** Unique within a formation. */

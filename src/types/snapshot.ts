@@ -47,7 +47,10 @@ export interface ExchangeRate {
   unitsPerEuro: number;
 }
 
-export type SnapshotPlayer = Omit<Player, 'source' | 'clubName' | 'clubLocalNames' | 'originalPlayerId'>;
+export type SnapshotPlayer = Omit<
+  Player,
+  'source' | 'clubName' | 'clubLocalNames' | 'originalPlayerId'
+>;
 
 /** The body of GET /db/snapshot. */
 export interface Snapshot {

@@ -5,17 +5,19 @@ import { buildInsertStatements, buildUpsertStatements, type TableRow } from './s
 
 function toMemberRows({ id, membersById, benchPlayerIds, captainId }: Squad): TableRow[] {
   const benchIndexes = new Map(benchPlayerIds.map((playerId, index) => [playerId, index]));
-  return Object.values(membersById).map(({ player, status, countAs, kitNumber, shirtName, transfer }) => ({
-    squad_id: id,
-    player_id: player.id,
-    bench_index: benchIndexes.get(player.id) ?? null,
-    status,
-    count_as: countAs,
-    kit_number: kitNumber,
-    shirt_name: shirtName,
-    is_captain: Number(player.id === captainId),
-    transfer_json: formatJsonColumn(transfer),
-  }));
+  return Object.values(membersById).map(
+    ({ player, status, countAs, kitNumber, shirtName, transfer }) => ({
+      squad_id: id,
+      player_id: player.id,
+      bench_index: benchIndexes.get(player.id) ?? null,
+      status,
+      count_as: countAs,
+      kit_number: kitNumber,
+      shirt_name: shirtName,
+      is_captain: Number(player.id === captainId),
+      transfer_json: formatJsonColumn(transfer),
+    }),
+  );
 }
 
 function toSlotRows({ id, slots }: Squad): TableRow[] {
@@ -70,17 +72,17 @@ function toForeignRuleRows({ id, foreignRule }: Squad): TableRow[] {
 
 function toImagePrefsRows({ id, imagePrefs }: Squad): TableRow[] {
   return Object.entries(imagePrefs).map(([kind, prefs]) => ({
-      squad_id: id,
-      kind,
-      title: prefs.title,
-      subtitle: prefs.subtitle,
-      show_title: Number(prefs.showTitle),
-      show_subtitle: Number(prefs.showSubtitle),
-      show_ages: Number(prefs.showAges),
-      show_positions: Number(prefs.showPositions),
-      show_flags: Number(prefs.showFlags),
-      show_subs: Number(prefs.showSubs),
-      theme_id: prefs.themeId,
+    squad_id: id,
+    kind,
+    title: prefs.title,
+    subtitle: prefs.subtitle,
+    show_title: Number(prefs.showTitle),
+    show_subtitle: Number(prefs.showSubtitle),
+    show_ages: Number(prefs.showAges),
+    show_positions: Number(prefs.showPositions),
+    show_flags: Number(prefs.showFlags),
+    show_subs: Number(prefs.showSubs),
+    theme_id: prefs.themeId,
   }));
 }
 

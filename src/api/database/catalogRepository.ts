@@ -1,6 +1,13 @@
 import { getSearchWords } from '../../engine/search/parseSearchText';
 import type { SqlDatabase } from '../../services/sqlDatabase';
-import type { Club, Competition, DbMeta, ExchangeRate, NationalTeam, Team } from '../../types/snapshot';
+import type {
+  Club,
+  Competition,
+  DbMeta,
+  ExchangeRate,
+  NationalTeam,
+  Team,
+} from '../../types/snapshot';
 import { parseJsonColumn, type Stored } from './jsonColumns';
 import { formatWordPrefixCondition } from './statements';
 
@@ -52,7 +59,11 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
       FROM clubs WHERE ${condition} ORDER BY search_text`,
       parameters,
     );
-    return rows.map((row) => ({ ...row, ...toTeam(row), localNames: parseJsonColumn(row.localNames) }));
+    return rows.map((row) => ({
+      ...row,
+      ...toTeam(row),
+      localNames: parseJsonColumn(row.localNames),
+    }));
   }
 
   return {

@@ -13,7 +13,18 @@ import { selectRowsByIds } from './statements';
 type SlotShape = Omit<SquadSlot, 'playerId' | 'backupPlayerIds'>;
 
 type SquadRow = Stored<
-  Pick<Squad, 'id' | 'name' | 'isNameUserEdited' | 'formationId' | 'pitchStyleId' | 'sourceTeam' | 'budget' | 'createdAt' | 'updatedAt'> & { slots: SlotShape[] | null }
+  Pick<
+    Squad,
+    | 'id'
+    | 'name'
+    | 'isNameUserEdited'
+    | 'formationId'
+    | 'pitchStyleId'
+    | 'sourceTeam'
+    | 'budget'
+    | 'createdAt'
+    | 'updatedAt'
+  > & { slots: SlotShape[] | null }
 >;
 
 type MemberRow = Stored<Player & Omit<SquadMember, 'player' | 'kitNumber'>> & {
@@ -76,8 +87,25 @@ function toLineup(
   const membersById: Record<string, SquadMember> = {};
   let captainId: string | null = null;
   for (const row of memberRows) {
-    const { status, countAs, memberKitNumber, shirtName, transfer, isCaptain, benchIndex, slotIndex, ...playerRow } = row;
-    membersById[row.id] = { player: toPlayer(playerRow), status, countAs, kitNumber: memberKitNumber, shirtName, transfer: parseJsonColumn(transfer) };
+    const {
+      status,
+      countAs,
+      memberKitNumber,
+      shirtName,
+      transfer,
+      isCaptain,
+      benchIndex,
+      slotIndex,
+      ...playerRow
+    } = row;
+    membersById[row.id] = {
+      player: toPlayer(playerRow),
+      status,
+      countAs,
+      kitNumber: memberKitNumber,
+      shirtName,
+      transfer: parseJsonColumn(transfer),
+    };
     if (slotIndex !== null) {
       starterIds.set(slotIndex, row.id);
     }
@@ -88,7 +116,8 @@ function toLineup(
       captainId = row.id;
     }
   }
-  const shapes = parseJsonColumn<SlotShape[] | null>(slotsJson) ?? createSlots(getTemplate(formationId));
+  const shapes =
+    parseJsonColumn<SlotShape[] | null>(slotsJson) ?? createSlots(getTemplate(formationId));
   const slots = shapes.map((shape, slotIndex): SquadSlot => ({
     ...shape,
     playerId: starterIds.get(slotIndex) ?? null,

@@ -21,6 +21,8 @@ export function changeFormation(squad: Squad, formationId: string): Squad {
     .filter((slot) => !sourceSlots.includes(slot))
     .flatMap(({ playerId }) => playerId ?? []);
   const benchPlayerIds =
-    benchedPlayerIds.length === 0 ? squad.benchPlayerIds : [...squad.benchPlayerIds, ...benchedPlayerIds];
+    benchedPlayerIds.length === 0
+      ? squad.benchPlayerIds
+      : [...squad.benchPlayerIds, ...benchedPlayerIds];
   return { ...squad, formationId, slots, benchPlayerIds };
 }

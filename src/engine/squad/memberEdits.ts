@@ -7,7 +7,14 @@ import { findMember, hasPlayer, isCountedMember } from './selectors';
 import { benchPlayer, startPlayer } from './slotEdits';
 
 export function createMember(player: Player): SquadMember {
-  return { player, status: 'none', countAs: 'auto', kitNumber: player.kitNumber, shirtName: null, transfer: null };
+  return {
+    player,
+    status: 'none',
+    countAs: 'auto',
+    kitNumber: player.kitNumber,
+    shirtName: null,
+    transfer: null,
+  };
 }
 
 /** A player who is already in the squad is not added again. */
@@ -30,7 +37,13 @@ export function removeMember(squad: Squad, playerId: string): Squad {
   const { slots } = mapBackupIds(benchPlayer(squad, playerId), (ids) => removeId(ids, playerId));
   const membersById = { ...squad.membersById };
   delete membersById[playerId];
-  return { ...squad, slots, benchPlayerIds: removeId(squad.benchPlayerIds, playerId), membersById, captainId: squad.captainId === playerId ? null : squad.captainId };
+  return {
+    ...squad,
+    slots,
+    benchPlayerIds: removeId(squad.benchPlayerIds, playerId),
+    membersById,
+    captainId: squad.captainId === playerId ? null : squad.captainId,
+  };
 }
 
 /**
@@ -69,8 +82,18 @@ export function setMemberStatus(squad: Squad, playerId: string, status: MemberSt
   if (member.status === 'outgoing') {
     return putMember(squad, { ...member, status, transfer: null });
   }
-  const departure: Departure = { direction: 'out', kind: 'permanent', fee: null, clubName: null, previousStatus: member.status };
-  return putMember(squad, { ...member, status, transfer: status === 'outgoing' ? departure : member.transfer });
+  const departure: Departure = {
+    direction: 'out',
+    kind: 'permanent',
+    fee: null,
+    clubName: null,
+    previousStatus: member.status,
+  };
+  return putMember(squad, {
+    ...member,
+    status,
+    transfer: status === 'outgoing' ? departure : member.transfer,
+  });
 }
 
 export function setMemberCountAs(squad: Squad, playerId: string, countAs: CountAs): Squad {

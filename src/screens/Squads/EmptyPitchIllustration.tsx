@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PitchThumbnail } from '../../components/PitchThumbnail';
+import { getFormation } from '../../data/formations';
 import { Card, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
 
@@ -34,7 +35,7 @@ const FANNED_PITCHES: readonly {
 export function EmptyPitchIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.fan}>
-      {FANNED_PITCHES.map(({ rotation, ...pitchProps }, index) => (
+      {FANNED_PITCHES.map(({ rotation, formationId, ...pitchProps }, index) => (
         <Card
           key={pitchProps.pitchStyleId}
           style={[
@@ -42,7 +43,12 @@ export function EmptyPitchIllustration(): ReactElement {
             { transform: [{ rotate: rotation }] },
           ]}
         >
-          <PitchThumbnail {...pitchProps} width={96} height={128} />
+          <PitchThumbnail
+            {...pitchProps}
+            slots={getFormation(formationId).slots}
+            width={96}
+            height={128}
+          />
         </Card>
       ))}
     </View>

@@ -59,7 +59,10 @@ describe.each(SCHEMA_VERSIONS)('a database of version %i', (version) => {
   });
 
   it('has a departure without a fee for the outgoing member', async () => {
-    expect((await loadSquad())?.membersById['custom-1'].transfer).toMatchObject({ direction: 'out', fee: null });
+    expect((await loadSquad())?.membersById['custom-1'].transfer).toMatchObject({
+      direction: 'out',
+      fee: null,
+    });
   });
 
   it('keeps the badge', async () => {

@@ -80,7 +80,12 @@ it('does not record image preferences', () => {
 it('records consecutive edits of one group as one step', () => {
   const firstHistory = recordEdit(EMPTY_HISTORY, squad, editedSquad, 'group');
 
-  const { past } = recordEdit(firstHistory, editedSquad, { ...editedSquad, pitchStyleId: 'snow' }, 'group');
+  const { past } = recordEdit(
+    firstHistory,
+    editedSquad,
+    { ...editedSquad, pitchStyleId: 'snow' },
+    'group',
+  );
 
   expect(past).toEqual([squad]);
 });

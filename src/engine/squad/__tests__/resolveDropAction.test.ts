@@ -60,7 +60,7 @@ it.each([
   ['start', { playerId: 'bench-1', backupPlayerIds: [] }],
   ['backup', { playerId: 'starter-2', backupPlayerIds: ['bench-1'] }],
 ] as const)('applies the answer %s', (type, expectedSlot) => {
-  expect(applyDropAction(squad, { type, playerId: 'bench-1', slotIndex: 1 }).slots[1]).toMatchObject(
-    expectedSlot,
-  );
+  expect(
+    applyDropAction(squad, { type, playerId: 'bench-1', slotIndex: 1 }).slots[1],
+  ).toMatchObject(expectedSlot);
 });
