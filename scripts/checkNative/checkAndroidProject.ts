@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
-import { ANDROID_MAIN_DIRECTORY, FONT_DIRECTORY, listFiles, readText } from './projectFiles';
+import {
+  ANDROID_MAIN_DIRECTORY,
+  ANDROID_SOURCE_DIRECTORY,
+  FONT_DIRECTORY,
+  listFiles,
+  readText,
+} from './projectFiles';
 
 type Attributes = Partial<Record<string, string>>;
 
@@ -12,24 +18,72 @@ interface Manifest {
   application: Attributes & { activity: Attributes };
 }
 
+interface Style {
+  name: string;
+  item: Attributes[];
+}
+
 const RESOURCE_DIRECTORY = `${ANDROID_MAIN_DIRECTORY}/res`;
 
-function checkManifest(): void {
+function readXml<Content>(filePath: string): Content {
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
     removeNSPrefix: true,
+    parseTagValue: false,
+    isArray: (tagName) => tagName === 'item',
   });
-  const xml = readText(`${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`);
-  const { manifest } = parser.parse(xml) as { manifest: Manifest };
+  return parser.parse(readText(filePath)) as Content;
+}
+
+function checkManifest(): void {
+  const { manifest } = readXml<{ manifest: Manifest }>(
+    `${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`,
+  );
   assert.deepEqual(manifest['uses-permission'], [
     { name: 'android.permission.INTERNET' },
     { name: 'android.permission.WRITE_EXTERNAL_STORAGE', maxSdkVersion: '28' },
   ]);
   assert.equal(manifest.application.activity.screenOrientation, 'portrait');
+  assert.equal(
+    manifest.application.activity.launchMode,
+    'singleTop',
+    'launchMode must be singleTop, or a return from a bank app destroys the Play payment',
+  );
   assert.ok(
     manifest.application.dataExtractionRules && manifest.application.fullBackupContent,
     'Without dataExtractionRules and fullBackupContent, Android uploads squads to the cloud',
+  );
+}
+
+function checkTextLineBreaking(): void {
+  const { resources } = readXml<{ resources: { style: Style[] } }>(
+    `${RESOURCE_DIRECTORY}/values/styles.xml`,
+  );
+  const getItemValue = (styleName: string, itemName: string): string | undefined =>
+    resources.style
+      .find(({ name }) => name === styleName)
+      ?.item.find(({ name }) => name === itemName)?.['#text'];
+  assert.equal(getItemValue('AppTheme', 'android:textViewStyle'), '@style/AppTextView');
+  assert.equal(
+    getItemValue('AppTextView', 'android:useBoundsForWidth'),
+    'false',
+    'useBoundsForWidth must be false, or Android 15 hides the last word of a tightly measured text',
+  );
+}
+
+function checkKotlinSources(): void {
+  assert.ok(
+    /fun onConfigurationChanged\([^}]*enableEdgeToEdge\(\)/.test(
+      readText(`${ANDROID_SOURCE_DIRECTORY}/MainActivity.kt`),
+    ),
+    'onConfigurationChanged must call enableEdgeToEdge, or the navigation bar ignores the theme',
+  );
+  assert.ok(
+    readText(`${ANDROID_SOURCE_DIRECTORY}/billing/NativeBillingModule.kt`).includes(
+      '.includeSuspendedSubscriptions(true)',
+    ),
+    'getPurchases must include suspended subscriptions, or they read as no subscription',
   );
 }
 
@@ -71,6 +125,8 @@ export function checkAndroidProject(): string {
     }
   }
   checkManifest();
+  checkTextLineBreaking();
+  checkKotlinSources();
   checkGradleConfiguration();
   return `${xmlPaths.length} XML files`;
 }

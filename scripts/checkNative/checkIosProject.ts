@@ -13,6 +13,8 @@ const ASSET_CATALOG = `${IOS_APP_DIRECTORY}/Images.xcassets`;
 const PRIVACY_MANIFEST = `${IOS_APP_DIRECTORY}/PrivacyInfo.xcprivacy`;
 const USAGE_KEYS = ['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'];
 const REQUIRED_REASON_APIS = ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'];
+const IMAGE_PICKER_DIRECTORY = 'node_modules/react-native-image-picker/ios';
+const CAMERA_API_PATTERN = /AVCapture\w+|UIImagePickerController(SourceType)?Camera\w*/;
 const LOCALIZATIONS = LANGUAGE_CODES.map((code) => (code === 'zh' ? 'zh-Hans' : code));
 
 function getStringsPath(localization: string): string {
@@ -57,6 +59,16 @@ export function checkPlists(): string {
     assert.ok(privacyManifest.includes(category), `${PRIVACY_MANIFEST} lacks ${category}`);
   }
   return `${fontFileNames.length} fonts and ${LOCALIZATIONS.length} languages`;
+}
+
+/** App Review rejects a binary that links a camera API without NSCameraUsageDescription. */
+export function checkCameraApis(): string {
+  const sourcePaths = listFiles(IMAGE_PICKER_DIRECTORY, /\.mm?$/);
+  for (const sourcePath of sourcePaths) {
+    const apiName = CAMERA_API_PATTERN.exec(readText(sourcePath))?.[0];
+    assert.ok(!apiName, `${sourcePath} uses ${apiName}. Apply patches/ with npm ci`);
+  }
+  return `${sourcePaths.length} image picker sources use no camera API`;
 }
 
 export function checkAssetCatalog(): string {

@@ -5,7 +5,12 @@ import { checkAppIdentity } from './checkAppIdentity';
 import { checkAutolinking } from './checkAutolinking';
 import { checkDebugBundle, checkReleaseBundle } from './checkBundles';
 import { checkCodegen } from './checkCodegen';
-import { checkAssetCatalog, checkPlists, checkXcodeProject } from './checkIosProject';
+import {
+  checkAssetCatalog,
+  checkCameraApis,
+  checkPlists,
+  checkXcodeProject,
+} from './checkIosProject';
 import { checkSyntax } from './checkSyntax';
 import { OUTPUT_DIRECTORY } from './projectFiles';
 
@@ -17,6 +22,7 @@ const CHECKS: Record<string, () => string> = {
   'xcode-project': checkXcodeProject,
   plists: checkPlists,
   'asset-catalog': checkAssetCatalog,
+  'camera-apis': checkCameraApis,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   'ios-bundle': () => checkReleaseBundle('ios'),

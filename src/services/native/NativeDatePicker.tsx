@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { toCalendarDate, toLocalNoon } from '../../engine/formatting/calendarDate';
 import type { DatePickerProps } from '../../types/injectedComponents';
+import { consoleLogger } from '../logger';
 
 /** The pickers work in instants. Local noon stays on its calendar date across clock changes. */
 function getDateProps({
@@ -34,7 +35,10 @@ function AndroidDateDialog(props: DatePickerProps): null {
       startOnYearSelection: true,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => closeDialog(),
-      onError: () => closeDialog(),
+      onError: (error) => {
+        consoleLogger.logError('openDateDialog', error);
+        closeDialog();
+      },
     });
     return () => void DateTimePickerAndroid.dismiss('date');
   }, []);

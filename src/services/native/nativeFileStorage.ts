@@ -23,6 +23,8 @@ async function downloadFile(
   if (signal.aborted) {
     throw new Error(`The download of ${url} was aborted before it started`);
   }
+  let rejectDownload: (error: Error) => void;
+  const interruption = new Promise<never>((_resolve, reject) => (rejectDownload = reject));
   const { jobId, promise } = RNFS.downloadFile({
     fromUrl: url,
     toFile: path,
@@ -32,11 +34,13 @@ async function downloadFile(
     // iOS reports progress only when begin is set.
     begin: () => onProgress(0),
     progress: ({ bytesWritten }) => onProgress(bytesWritten),
+    // When iOS could resume a failed download, it calls only this and never settles the promise.
+    resumable: () => rejectDownload(new Error(`The download of ${url} was interrupted`)),
   });
   const stopDownload = (): void => RNFS.stopDownload(jobId);
   signal.addEventListener('abort', stopDownload);
   try {
-    return (await promise).statusCode;
+    return (await Promise.race([promise, interruption])).statusCode;
   } finally {
     signal.removeEventListener('abort', stopDownload);
   }

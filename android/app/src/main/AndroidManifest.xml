@@ -17,11 +17,12 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
+      <!-- singleTask would destroy a Play payment when the user returns from a bank app. -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
         android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-        android:launchMode="singleTask"
+        android:launchMode="singleTop"
         android:screenOrientation="portrait"
         android:theme="@style/LaunchTheme"
         android:windowSoftInputMode="adjustResize"

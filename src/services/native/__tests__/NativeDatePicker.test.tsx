@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { DatePickerProps } from '../../../types/injectedComponents';
+import { consoleLogger } from '../../logger';
 import { NativeDatePicker } from '../NativeDatePicker';
 import { setPlatform } from './setPlatform';
 
@@ -85,9 +86,13 @@ describe('NativeDatePicker on Android', () => {
     expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('closes when the dialog cannot open', () => {
-    getDialogOptions()?.onError?.(new Error('No activity'));
+  it('logs the error and closes when the dialog cannot open', () => {
+    const logError = jest.spyOn(consoleLogger, 'logError').mockImplementation(() => undefined);
+    const error = new Error('No activity');
 
+    getDialogOptions()?.onError?.(error);
+
+    expect(logError).toHaveBeenCalledWith('openDateDialog', error);
     expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 

@@ -77,6 +77,12 @@ describe.each(PLATFORMS)('nativeFileStorage on %s', (platform) => {
     expect(files.size).toBe(0);
   });
 
+  it('rejects when a lost connection is reported only as resumable', async () => {
+    setDownload(({ resumable }) => new Promise(() => queueMicrotask(() => resumable?.())));
+
+    await expect(downloadText()).rejects.toThrow('was interrupted');
+  });
+
   it('reports the received bytes', async () => {
     const onProgress = jest.fn();
     setDownload(async ({ begin, progress }) => {

@@ -12,6 +12,8 @@ export interface StorePurchase {
   productId: string;
   /** False while Google Play awaits the payment or has suspended the subscription. */
   isActive: boolean;
+  /** True while a Google Play subscription is paused or on account hold. Absent on iOS. */
+  isSuspended?: boolean;
   /** Present until Google Play has the acknowledgement. StoreKit transactions finish in Swift. */
   acknowledgementToken?: string;
   /** Milliseconds since the epoch. Absent on Android. */
