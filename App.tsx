@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,7 +11,11 @@ import { AppFrame } from './src/app/AppFrame';
 import type { AppServices } from './src/services/appServices';
 import { StoreProvider } from './src/store/StoreProvider';
 
-export function App({ services }: { services: AppServices }): ReactElement {
+/** children are mounted beside the screens and can read the stores. */
+export function App({
+  services,
+  children,
+}: PropsWithChildren<{ services: AppServices }>): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -30,6 +34,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
               </TapShield>
             </OverlayProvider>
           </PreferencesProvider>
+          {children}
         </StoreProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

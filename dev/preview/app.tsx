@@ -6,6 +6,7 @@ import { createFakeAdSlot } from '../fakes/createFakeAdSlot';
 import { createFakeBilling } from '../fakes/createFakeBilling';
 import { applyDeviceSwitches, createDeviceSwitches } from '../fakes/deviceSwitches';
 import { createHostComponents } from './createHostComponents';
+import { LanguageSwitch } from './LanguageSwitch';
 import { persistSwitches } from './previewSwitches';
 import { createBrowserServices } from './services/createBrowserServices';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
@@ -28,6 +29,8 @@ const services = applyDeviceSwitches(
 suppressClickAfterDrag();
 createRoot(document.getElementById('root') as HTMLElement).render(
   <HostComponentsContext value={createHostComponents(services.useTextScale)}>
-    <App services={services} />
+    <App services={services}>
+      <LanguageSwitch />
+    </App>
   </HostComponentsContext>,
 );

@@ -12,12 +12,15 @@ import type { DeviceSwitches } from '../../dev/fakes/deviceSwitches';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { LanguageCode } from '../../src/types/settings';
 import { seedDatabase, type SeedOptions } from '../seedDatabase';
+import { waitForStableDom } from './waitForStableDom';
 
 const DRAG_STEP_COUNT = 8;
-/** Chromium starts a fling when a moving finger lifts, and discards the tap that ends the fling. */
-const RELEASE_DELAY_MS = 200;
-/** Longer than the slowest transition. */
-const TRANSITION_DELAY_MS = 450;
+/**
+ * Chromium starts a fling when touchEnd directly follows a touchMove, and discards the tap that
+ * ends the fling. The events before touchEnd are backdated by this interval.
+ */
+const RELEASE_INTERVAL_MS = 200;
+const SEEDED_DATABASE_PATH = '/seeded.sqlite';
 
 export interface OpenOptions extends SeedOptions {
   isPro?: boolean;
@@ -28,7 +31,7 @@ export interface OpenOptions extends SeedOptions {
 }
 
 interface BrowserStorage {
-  databaseBase64: string;
+  databasePath: string;
   storedValues: Record<string, unknown>;
 }
 
@@ -41,11 +44,11 @@ export async function getCenter(locator: Locator) {
 }
 
 /** Runs in the page, and writes where the preview's services read. */
-async function writeBrowserStorage({ databaseBase64, storedValues }: BrowserStorage) {
+async function writeBrowserStorage({ databasePath, storedValues }: BrowserStorage) {
   for (const [key, value] of Object.entries(storedValues)) {
     localStorage.setItem(key, JSON.stringify(value));
   }
-  const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
+  const bytes = new Uint8Array(await (await fetch(databasePath)).arrayBuffer());
   const request = indexedDB.open('keyval-store');
   request.onupgradeneeded = () => request.result.createObjectStore('keyval');
   await new Promise((resolve) => (request.onsuccess = resolve));
@@ -81,7 +84,23 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     /** Needed only before raw mouse or touch input, since a locator's tap() waits by itself. */
     waitForTapShield,
 
-    waitForTransitions: () => page.waitForTimeout(TRANSITION_DELAY_MS),
+    /** Resolves once sheets, screens and markers have stopped moving. */
+    async waitForTransitions() {
+      await page.evaluate(waitForStableDom);
+      await waitForTapShield();
+      await page.evaluate(waitForStableDom);
+    },
+
+    /** Changes the language of the current screen, and waits for its new layout. */
+    async switchLanguage(locale: LanguageCode) {
+      await page.evaluate((languageCode) => {
+        if (!window.switchLanguage) {
+          throw new Error('window.switchLanguage is undefined: LanguageSwitch is not mounted');
+        }
+        window.switchLanguage(languageCode);
+      }, locale);
+      await page.evaluate(waitForStableDom);
+    },
 
     /** Launches the app on seeded storage. */
     async open({ isPro, device, billing, databaseBytes, ...seedOptions }: OpenOptions = {}) {
@@ -89,9 +108,12 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
       await page.route('**/blank', (route) =>
         route.fulfill({ contentType: 'text/html', body: '' }),
       );
+      await page.route(`**${SEEDED_DATABASE_PATH}`, (route) =>
+        route.fulfill({ body: Buffer.from(bytes) }),
+      );
       await page.goto('/blank');
       await page.evaluate(writeBrowserStorage, {
-        databaseBase64: Buffer.from(bytes).toString('base64'),
+        databasePath: SEEDED_DATABASE_PATH,
         storedValues: {
           settings: { locale: language },
           'preview.device': { textScale, ...device },
@@ -101,6 +123,9 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
           },
         },
       });
+      // While any route is registered, every request passes through the test process.
+      await page.unroute('**/blank');
+      await page.unroute(`**${SEEDED_DATABASE_PATH}`);
       await page.goto('/app.html');
       await page.getByRole('heading').first().waitFor();
     },
@@ -110,7 +135,7 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     setBillingSwitches: (changes: Partial<FakeBillingSwitches>) =>
       page.evaluate((state) => window.previewSwitches?.billing.setState(state), changes),
 
-    /** Drags with touch input. beforeRelease runs while the finger is still down. */
+    /** Drags with touch input. beforeRelease runs before touchEnd. */
     async dragTo(
       source: Locator,
       target: Locator | { x: number; y: number },
@@ -121,16 +146,19 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
       const start = await getCenter(source);
       const end = 'x' in target ? target : await getCenter(target);
       const session = await page.context().newCDPSession(page);
-      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+      function dispatchBackdatedTouch(type: 'touchStart' | 'touchMove', point: typeof start) {
+        const timestamp = (Date.now() - RELEASE_INTERVAL_MS) / 1000;
+        return session.send('Input.dispatchTouchEvent', { type, touchPoints: [point], timestamp });
+      }
+      await dispatchBackdatedTouch('touchStart', start);
       for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
         const fraction = stepIndex / DRAG_STEP_COUNT;
-        const point = {
+        await dispatchBackdatedTouch('touchMove', {
           x: start.x + (end.x - start.x) * fraction,
           y: start.y + (end.y - start.y) * fraction,
-        };
-        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+        });
       }
-      await page.waitForTimeout(RELEASE_DELAY_MS);
+      await page.evaluate(waitForStableDom);
       await beforeRelease?.();
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
       await session.detach();

@@ -1,28 +1,25 @@
-import { LANGUAGE_CODES, type LanguageCode } from '../../src/types/settings';
+import type { LanguageCode } from '../../src/types/settings';
 import { SCENES } from '../scenes';
 import { findTextFaults } from './findTextFaults';
+import { getRequestedLanguages } from './getRequestedLanguages';
 import { expect, test } from './previewApp';
-import { switchLanguage } from './switchLanguage';
 
 // The export scenes visit no state. The composer's scenes check the text of the images.
 const SCREEN_SCENES = Object.entries(SCENES).filter(([name]) => !name.startsWith('exports'));
 
+/** The longest texts (fr), the longest words (de), wide scripts (el, ru) and right-to-left (ar). */
+const HARDEST_LANGUAGES: LanguageCode[] = ['de', 'el', 'fr', 'ru', 'ar'];
+
 // Switching languages in each state is much faster than running each scene once per language.
-const CASES: { language: LanguageCode; textScale: number; checkedLanguages: LanguageCode[] }[] = [
-  {
-    language: 'en',
-    textScale: 1,
-    checkedLanguages: LANGUAGE_CODES.filter((code) => code !== 'ar'),
-  },
-  { language: 'ar', textScale: 1, checkedLanguages: ['ar'] },
-  { language: 'en', textScale: 2, checkedLanguages: ['en'] },
+const CASES: { textScale: number; checkedLanguages: readonly LanguageCode[] }[] = [
+  { textScale: 1, checkedLanguages: getRequestedLanguages(HARDEST_LANGUAGES) },
+  { textScale: 2, checkedLanguages: ['en'] },
 ];
 
-for (const { language, textScale, checkedLanguages } of CASES) {
+for (const { textScale, checkedLanguages } of CASES) {
   test.describe(`text fits in ${checkedLanguages.join(' ')} at ${textScale * 100}%`, () => {
     test.describe.configure({ timeout: 600_000 });
     test.use({
-      language,
       textScale,
       viewport: { width: 360, height: 640 },
       deviceScaleFactor: 1,
@@ -38,11 +35,11 @@ for (const { language, textScale, checkedLanguages } of CASES) {
           async visitState(name, area = page.locator('body')) {
             await app.waitForTransitions();
             for (const checkedLanguage of checkedLanguages) {
-              await page.evaluate(switchLanguage, checkedLanguage);
+              await app.switchLanguage(checkedLanguage);
               const stateFaults = await area.evaluate(findTextFaults);
               faults.push(...stateFaults.map((fault) => `${name} in ${checkedLanguage}: ${fault}`));
             }
-            await page.evaluate(switchLanguage, language);
+            await app.switchLanguage('en');
           },
           visitExport: async () => undefined,
         });

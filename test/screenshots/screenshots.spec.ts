@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import type { LanguageCode } from '../../src/types/settings';
+import { getRequestedLanguages } from '../browser/getRequestedLanguages';
 import { test } from '../browser/previewApp';
 import { SCENES } from '../scenes';
 
@@ -12,7 +12,7 @@ const VARIANTS = {
   'large-text': { textScale: 2 },
 } as const;
 
-const languages = (process.env.LANGUAGES ?? 'en').split(',') as LanguageCode[];
+const languages = getRequestedLanguages(['en']);
 const variantNames = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
 for (const language of languages) {
