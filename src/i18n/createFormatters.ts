@@ -9,7 +9,7 @@ import { formatDifference } from '../engine/formatting/difference';
 import { formatImperialHeight } from '../engine/formatting/height';
 import { formatCompactMoney } from '../engine/formatting/money';
 import { formatNumber } from '../engine/formatting/number';
-import { toUpperCase } from '../engine/formatting/upperCase';
+import { mustKeepCase, toUpperCase } from '../engine/formatting/upperCase';
 import type { CalendarDate, NationCode } from '../types/player';
 import type { LanguageCode, UnitSystem } from '../types/settings';
 import type { ExchangeRate } from '../types/snapshot';
@@ -47,6 +47,8 @@ export interface Formatters {
   getCurrencyName: (code: string) => string;
   getCurrencySymbol: (code: string) => string;
   toUpperCase: (text: string) => string;
+  /** True when a text that the user typed must not be upper-cased. */
+  mustKeepCase: (text: string) => boolean;
 }
 
 /** Uses generated tables, because Intl on Hermes lacks compact notation and differs by platform. */
@@ -100,5 +102,6 @@ export function createFormatters({
     getCurrencyName: (code) => currencies[code]?.name ?? code,
     getCurrencySymbol,
     toUpperCase: (text) => toUpperCase(text, language),
+    mustKeepCase: (text) => mustKeepCase(text, language),
   };
 }

@@ -9,6 +9,7 @@ export interface MoneyUnit {
 }
 
 const MIN_GROUPED_COMPACT_VALUE = 10_000;
+const BILLION = 1e9;
 const NO_BREAK_SPACE = '\u00a0';
 
 function findUnit(amount: number, units: readonly MoneyUnit[]): MoneyUnit {
@@ -19,9 +20,16 @@ function findUnit(amount: number, units: readonly MoneyUnit[]): MoneyUnit {
   return unit;
 }
 
-/** Keeps one fraction digit below 100 of a unit: 9.5M, 14.5M, 184M. */
+/** 9.5M, 14.5M and 184M, but 1.04B: with one digit, a signing would not change a squad's total. */
+function getMaxFractionDigitCount(amount: number, divisor: number): number {
+  if (divisor >= BILLION && amount < 10 * divisor) {
+    return 2;
+  }
+  return divisor > 1 && amount < 100 * divisor ? 1 : 0;
+}
+
 function roundToUnit(amount: number, { divisor }: MoneyUnit): number {
-  const step = divisor > 1 && amount < 100 * divisor ? divisor / 10 : divisor;
+  const step = divisor / 10 ** getMaxFractionDigitCount(amount, divisor);
   return Math.round(amount / step) * step;
 }
 
@@ -36,7 +44,8 @@ export function formatCompactMoney(
   // Rounding can reach the next unit: 999,960 is 1M and not 1000K.
   const { divisor, pattern } = findUnit(magnitude, units);
   const value = magnitude / divisor;
-  const numberText = formatNumber(value, Number.isInteger(value) ? 0 : 1, {
+  const [, fractionDigits = ''] = String(value).split('.');
+  const numberText = formatNumber(value, fractionDigits.length, {
     ...symbols,
     minGroupedValue: divisor > 1 ? MIN_GROUPED_COMPACT_VALUE : symbols.minGroupedValue,
   });

@@ -2,6 +2,9 @@ import type { LanguageCode } from '../../types/settings';
 
 const GREEK_WORD_PATTERN = /[\u0386-\u03ce]+/g;
 const ACCENTED_DIPHTHONG_PATTERN = /([αεου])\u0301(ι)|([αεο])\u0301(υ)/gi;
+const TURKISH_LETTER_PATTERN = /[ğĞıİşŞ]/;
+/** ß becomes SS, and Georgian becomes an alphabet that older phones cannot draw. */
+const UNSAFE_LETTER_PATTERN = /[ß\u10d0-\u10ff]/;
 
 /** Capitals drop the accent, so a diaeresis marks the vowels that it kept apart: Μάιος, ΜΑΪΟΣ. */
 function removeGreekAccents(word: string): string {
@@ -10,6 +13,15 @@ function removeGreekAccents(word: string): string {
     .replace(ACCENTED_DIPHTHONG_PATTERN, '$&\u0308')
     .replace(/\u0301/g, '')
     .normalize('NFC');
+}
+
+/**
+ * True when upper-casing could misspell a text whose language is unknown, such as a typed name.
+ * The capital of i is İ in "Beşiktaş" and I in "Liverpool".
+ */
+export function mustKeepCase(text: string, appLanguage: LanguageCode): boolean {
+  const mayBeTurkish = appLanguage === 'tr' || TURKISH_LETTER_PATTERN.test(text);
+  return (mayBeTurkish && text.includes('i')) || UNSAFE_LETTER_PATTERN.test(text);
 }
 
 export function toUpperCase(text: string, language: LanguageCode): string {

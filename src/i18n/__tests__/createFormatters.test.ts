@@ -28,6 +28,11 @@ it.each([
   ['en', 'EUR', 9_500_000, '€9.5M'],
   ['en', 'EUR', 14_000_000, '€14M'],
   ['en', 'EUR', 184_400_000, '€184M'],
+  ['en', 'EUR', 999_600_000, '€1B'],
+  ['en', 'EUR', 1_160_000_000, '€1.16B'],
+  ['en', 'EUR', 1_200_000_000, '€1.2B'],
+  ['en', 'EUR', 1_243_000_000, '€1.24B'],
+  ['en', 'EUR', 12_430_000_000, '€12.4B'],
   ['en', 'EUR', -14_000_000, '-€14M'],
   ['en', 'USD', 7_000_000, '$14M'],
   ['en', 'SAR', 1_000_000, 'SAR 4M'],
@@ -36,7 +41,7 @@ it.each([
   ['de', 'EUR', 900_000, '900.000 €'],
   ['es', 'EUR', 1_200_000_000, '1200 M €'],
   ['ja', 'EUR', 14_000_000, '€1400万'],
-  ['tr', 'TRY', 75_000_000, '₺3,8 Mr'],
+  ['tr', 'TRY', 75_000_000, '₺3,75 Mr'],
 ] as const)('in %s and %s, formats %i euros as %s', (language, currency, euros, expectedText) => {
   expect(
     replaceNoBreakSpaces(buildFormatters({ language, currency }).formatMoney(euros * 100)),

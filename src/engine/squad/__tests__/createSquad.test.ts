@@ -73,6 +73,12 @@ it.each([
   ['Galatasaray', 'en', 'GAL'],
   ['my "best" ever eleven', 'en', 'MBE'],
   ['ilk on bir', 'tr', 'İOB'],
+  ['Liverpool', 'tr', 'Liv'],
+  ['الهلال', 'ar', 'هلا'],
+  ['النادي الملكي', 'ar', 'نم'],
+  ['فريق عبد الله', 'ar', 'فعا'],
+  ['Al-Hilal', 'en', 'HIL'],
+  ['Real Alavés', 'en', 'RA'],
   ['😀 🔥', 'en', 'XI'],
 ] as const)('takes the initials of "%s" in %s as %s', (name, language, expectedInitials) => {
   expect(getInitials(name, language)).toBe(expectedInitials);
