@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewerDatabaseError } from '../api/database/migrateDatabase';
 import { Button, EmptyState, LoadingState, Screen } from '../design-system';
-import { launchApp } from '../store/launchApp';
+import { isNewerDatabaseError, launchApp } from '../store/launchApp';
 import { useAppStores } from '../store/StoreProvider';
 
 /** Renders its children once storage is open, and explains why when it cannot be opened. */
@@ -21,7 +20,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   if (!error) {
     return <LoadingState label={t('common.loading')} />;
   }
-  if (error instanceof NewerDatabaseError) {
+  if (isNewerDatabaseError(error)) {
     return (
       <Screen>
         <EmptyState

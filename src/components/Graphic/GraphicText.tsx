@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, type FontRole } from '../../design-system';
-import { needsSystemFont } from '../../graphics/text/estimateTextWidth';
+import { needsSystemFont } from '../../graphics/text/needsSystemFont';
 
 interface GraphicTextProps {
   font: FontRole;

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { needsSystemFont } from '../../graphics/text/estimateTextWidth';
+import { needsSystemFont } from '../../graphics/text/needsSystemFont';
 import {
   BARLOW_FONTS,
   SYSTEM_FONTS,

@@ -4,24 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../design-system';
 import { findMostCommonClubId } from '../../engine/quota/defaultRule';
 import { enableRule } from '../../engine/quota/ruleEdits';
-import { useAppStores } from '../../store/StoreProvider';
+import { useFetchClub } from '../../store/queries/useFetchClub';
+import { useServices } from '../../store/StoreProvider';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 
-/** The first switch-on reads the squad's most common club, whose nation selects the preset. */
+/** For a squad without a rule, the nation of its most common club selects the preset. */
 export function useEnableRule(squadId: string, undoGroupId?: string): () => void {
   const { t } = useTranslation();
-  const { catalogRepository, services } = useAppStores();
+  const { deviceLocale } = useServices();
+  const fetchClub = useFetchClub();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId, undoGroupId);
   const showToast = useShowToast();
   const { mutate } = useMutation({
     async mutationFn() {
       const clubId = squad.foreignRule ? null : findMostCommonClubId(squad);
-      const club = clubId === null ? null : await catalogRepository.findClub(clubId);
+      const club = clubId === null ? null : await fetchClub(clubId);
       editSquad((latest) =>
         enableRule(latest, {
           clubNation: club?.countryCode ?? null,
-          regionCode: services.deviceLocale.regionCode,
+          regionCode: deviceLocale.regionCode,
         }),
       );
     },

@@ -1,31 +1,24 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
 import type { HexColor } from '../../types/badge';
-import { mixColors, parseHexColor } from './mixColors';
+import { mixColors } from './mixColors';
+
+extend([a11yPlugin]);
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 
 const ADJUSTMENT_STEP_COUNT = 20;
 
-function linearizeChannel(channel: number): number {
-  const fraction = channel / 255;
-  return fraction <= 0.04045 ? fraction / 12.92 : ((fraction + 0.055) / 1.055) ** 2.4;
-}
-
-/** WCAG 2 relative luminance, from 0 to 1. */
+/** WCAG 2 relative luminance, from 0 to 1, with two decimals. */
 export function getRelativeLuminance(color: HexColor): number {
-  const [red, green, blue] = parseHexColor(color);
-  return (
-    0.2126 * linearizeChannel(red) +
-    0.7152 * linearizeChannel(green) +
-    0.0722 * linearizeChannel(blue)
-  );
+  return colord(color).luminance();
 }
 
-/** WCAG 2 contrast ratio, from 1 to 21. */
+/** WCAG 2 contrast ratio, from 1 to 21, rounded down to two decimals. */
 export function getContrastRatio(firstColor: HexColor, secondColor: HexColor): number {
-  const first = getRelativeLuminance(firstColor) + 0.05;
-  const second = getRelativeLuminance(secondColor) + 0.05;
-  return Math.max(first, second) / Math.min(first, second);
+  return colord(firstColor).contrast(secondColor);
 }
 
 /** Returns the candidate with the highest contrast against background. */

@@ -15,7 +15,7 @@ type ThemeSource = Pick<Kit, 'primary' | 'secondary'>;
 /** Every text color reaches MIN_TEXT_CONTRAST anywhere on the gradient and on its stripes. */
 export interface ImageTheme {
   gradientColors: readonly [top: HexColor, bottom: HexColor];
-  /** Drawn at STRIPE_OPACITY. It moves the background away from the text colors. */
+  /** Drawn at STRIPE_OPACITY. It increases the background's contrast with the text. */
   stripeColor: HexColor;
   textColor: HexColor;
   subtleTextColor: HexColor;
@@ -31,11 +31,11 @@ export const STRIPE_OPACITY = 0.16;
 const DEFAULT_ACCENT_COLOR = '#FFD12E';
 /** Shades a white background, which black would turn gray. */
 const PAPER_SHADE_COLOR = '#D8CCA8';
-/** Leaves room for text colors that are less extreme than black or white. */
+/** Above MIN_TEXT_CONTRAST, so that text colors other than black and white can reach it. */
 const BACKGROUND_CONTRAST = { dark: 5.5, light: 8 };
 const LUMINANCE = { nearBlack: 0.012, light: 0.3 };
 const MIN_NEAR_WHITE_CHANNEL = 215;
-/** A secondary color with less contrast would lose its character on the way to being readable. */
+/** Below this ratio, ensureContrast would mix in so much black or white that the hue is lost. */
 const MIN_ACCENT_CONTRAST = 2.2;
 
 /** An unknown themeId gives the kit's colors. */
@@ -68,9 +68,12 @@ export function createImageTheme({ primary, secondary }: ThemeSource): ImageThem
     ensureContrast(color, lowestContrastColor, MIN_TEXT_CONTRAST);
 
   const textColor = toReadableColor(isLight ? mixColors(primary, BLACK, 0.9) : WHITE);
+  const isSecondaryDarker =
+    getRelativeLuminance(secondary) < getRelativeLuminance(lowestContrastColor);
+  // Text is darker than a light background, and lighter than a dark one.
+  const hasTextPolarity = isLight ? isSecondaryDarker : !isSecondaryDarker;
   const isSecondaryUsable =
-    getContrastRatio(secondary, lowestContrastColor) >= MIN_ACCENT_CONTRAST &&
-    getRelativeLuminance(secondary) < getRelativeLuminance(lowestContrastColor) === isLight;
+    getContrastRatio(secondary, lowestContrastColor) >= MIN_ACCENT_CONTRAST && hasTextPolarity;
   const fallbackAccentColor = isLight ? textColor : DEFAULT_ACCENT_COLOR;
   const tagColor = isSecondaryUsable ? secondary : DEFAULT_ACCENT_COLOR;
   const lightShadowColor = isSecondaryUsable ? WHITE : secondary;

@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '../../engine/formatting/text';
-import { estimateTextWidth, needsSystemFont } from '../text/estimateTextWidth';
+import { estimateTextWidth } from '../text/estimateTextWidth';
+import { needsSystemFont } from '../text/needsSystemFont';
 import {
   findNarrowestSplit,
   findWidestLine,

@@ -1,6 +1,8 @@
-import { ADVANCE_WIDTHS, FIRST_CODE_POINT, type FontRole } from './advanceWidths';
+import { ADVANCE_WIDTHS, FIRST_CODE_POINT, UNITS_PER_EM, type FontRole } from './advanceWidths';
+import { needsSystemFont } from './needsSystemFont';
 
-const UNITS_PER_EM = 1000;
+export { needsSystemFont };
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Characters with no Unicode decomposition, mapped to ASCII text that is at least as wide. */
@@ -36,11 +38,6 @@ const EMOJI_WIDTH = 1300;
 /** A bold system font's Latin letters and digits are up to 15% wider than Barlow Bold's. */
 const SYSTEM_LATIN_WIDTHS = ADVANCE_WIDTHS.textBold.map((width) => width * 1.15);
 
-/** Whether text has a script that Barlow lacks. */
-export function needsSystemFont(text: string): boolean {
-  return /[\u0370-\u0e7f\u1100-\u11ff\u2e80-\ud7af]/.test(text);
-}
-
 function getAdvanceWidth(character: string, latinWidths: readonly number[]): number {
   const baseCharacter = character.normalize('NFD').replace(COMBINING_MARKS, '').charAt(0);
   if (baseCharacter === '') {
@@ -57,7 +54,7 @@ function getAdvanceWidth(character: string, latinWidths: readonly number[]): num
 /** Covers positive kerning and the rounding of glyph advances to device pixels. */
 const SAFETY_FACTOR = 1.03;
 
-/** Returns the width of one line of text, in the unit of fontSize, erring on the wide side. */
+/** Returns the width of one line of text, in the unit of fontSize, as an upper bound. */
 export function estimateTextWidth(text: string, font: FontRole, fontSize: number): number {
   const latinWidths = needsSystemFont(text) ? SYSTEM_LATIN_WIDTHS : ADVANCE_WIDTHS[font];
   const units = Array.from(text).reduce(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { FontRole } from '../../../design-system';
-import { needsSystemFont } from '../../../graphics/text/estimateTextWidth';
+import { needsSystemFont } from '../../../graphics/text/needsSystemFont';
 import { fitFontSize } from '../../../graphics/text/fitText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { GraphicText } from '../../Graphic/GraphicText';

@@ -1,5 +1,6 @@
-import { BLACK, WHITE } from '../../../graphics/color/contrast';
-import { mixColors, parseHexColor } from '../../../graphics/color/mixColors';
+import { colord } from 'colord';
+
+import { parseHexColor } from '../../../graphics/color/mixColors';
 import type { HexColor } from '../../../types/badge';
 
 /** Each channel runs from 0 to 1. */
@@ -22,12 +23,11 @@ export const HUE_STOPS = [
 const SECTOR_COUNT = HUE_STOPS.length - 1;
 
 export function convertHsvToHex({ hue, saturation, brightness }: HsvColor): HexColor {
-  const sectorIndex = Math.floor(hue * SECTOR_COUNT);
-  const [startColor = HUE_STOPS[0], endColor = startColor] = HUE_STOPS.slice(sectorIndex);
-  const pureColor = mixColors(startColor, endColor, hue * SECTOR_COUNT - sectorIndex);
-  return mixColors(BLACK, mixColors(WHITE, pureColor, saturation), brightness);
+  const color = colord({ h: hue * 360, s: saturation * 100, v: brightness * 100 });
+  return color.toHex().toUpperCase();
 }
 
+/** colord's toHsv() rounds to whole degrees and percents, which would shift the other channels. */
 export function convertHexToHsv(color: HexColor): HsvColor {
   const [red, green, blue] = parseHexColor(color);
   const maxChannel = Math.max(red, green, blue);

@@ -1,5 +1,4 @@
 import {
-  memo,
   useCallback,
   useEffect,
   useId,
@@ -147,12 +146,16 @@ function QueuedModal({
 }
 
 /** Keeps its last children during the exit transition, when the caller has already cleared them. */
-const RetainedContent = memo(
-  function RetainedContent({ children }: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
-    return children;
-  },
-  (_previousProps, nextProps) => !nextProps.isVisible,
-);
+function RetainedContent({
+  isVisible,
+  children,
+}: PropsWithChildren<{ isVisible: boolean }>): ReactNode {
+  const [lastVisibleChildren, setLastVisibleChildren] = useState(children);
+  if (isVisible && children !== lastVisibleChildren) {
+    setLastVisibleChildren(children);
+  }
+  return isVisible ? children : lastVisibleChildren;
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
