@@ -39,7 +39,20 @@ export { Text } from './primitives/Text';
 export { useIsKeyboardVisible } from './primitives/useIsKeyboardVisible';
 export { useSvgId } from './primitives/useSvgId';
 export { ThemeProvider, useTheme } from './themes/ThemeProvider';
-export { INK, LIGHT_COLORS, PAPER, type ColorToken } from './tokens/colors';
-export { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SHADOW_OFFSET, SPACING } from './tokens/dimensions';
+export { ARTWORK_COLORS, INK, LIGHT_COLORS, PAPER, type ColorToken } from './tokens/colors';
+export {
+  MIN_TOUCH_SIZE,
+  OPACITIES,
+  OUTLINE_WIDTH,
+  RADII,
+  SHADOW_OFFSET,
+  SPACING,
+  THIN_OUTLINE_WIDTH,
+} from './tokens/dimensions';
 export { DURATIONS_MS } from './tokens/motion';
-export { COMPACT_MAX_TEXT_SCALE, FONT_FAMILIES, type FontRole } from './tokens/typography';
+export {
+  COMPACT_MAX_TEXT_SCALE,
+  FONT_FAMILIES,
+  TEXT_VARIANTS,
+  type FontRole,
+} from './tokens/typography';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { getPitchStyle } from '../../data/pitchStyles';
-import { INK, useSvgId } from '../../design-system';
+import { ARTWORK_COLORS, INK, useSvgId } from '../../design-system';
 import { applyKitColors } from '../../graphics/pitch/applyKitColors';
 import { drawMarkings, drawZones } from '../../graphics/pitch/markingPaths';
 import { createProjection } from '../../graphics/pitch/projection';
@@ -91,8 +91,8 @@ export const PitchLayers = memo(function PitchLayers({
         <>
           <Defs>
             <RadialGradient id={vignetteId} cx="50%" cy="50%" r="72%">
-              <Stop offset={0.35} stopColor="#020612" stopOpacity={0} />
-              <Stop offset={1} stopColor="#020612" stopOpacity={0.6} />
+              <Stop offset={0.35} stopColor={ARTWORK_COLORS.vignette} stopOpacity={0} />
+              <Stop offset={1} stopColor={ARTWORK_COLORS.vignette} stopOpacity={0.6} />
             </RadialGradient>
           </Defs>
           <Rect width={width} height={height} fill={`url(#${vignetteId})`} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { StadiumStyle } from '../../data/pitchStyles';
-import { INK, LIGHT_COLORS, PAPER, useSvgId } from '../../design-system';
+import { ARTWORK_COLORS, INK, LIGHT_COLORS, PAPER, useSvgId } from '../../design-system';
 import { ensureContrast } from '../../graphics/color/contrast';
 import { createRange, getNoise, joinPoints } from '../../graphics/pitch/groundPaths';
 import type { Point, Projection } from '../../graphics/pitch/projection';
@@ -11,7 +11,6 @@ const CROWD_ROW_COUNT = 16;
 const FLOODLIGHT_POSITIONS = [0.09, 0.91];
 /** Dash and gap lengths that suggest words on the boards. */
 const BOARD_LETTERING = [3, 0.6, 1.5, 0.6, 2.2, 4];
-const LAMP_COLOR = '#FFF8D6';
 
 interface StadiumProps {
   projection: Projection;
@@ -44,7 +43,7 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
   const crowdRows = createRange(CROWD_ROW_COUNT).map((row) =>
     joinPoints(raisePerimeter(unit * (2.9 + row * 1.25 + (row > 2 ? 0.9 : 0)))),
   );
-  const crowdColors = [primary, PAPER, secondary, '#D9A47C'];
+  const crowdColors = [primary, PAPER, secondary, ARTWORK_COLORS.crowd];
 
   const goalLeft = projectPoint(0.41, 0);
   const goalRight = projectPoint(0.59, 0);
@@ -54,9 +53,9 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
     <G>
       <Defs>
         <RadialGradient id={glowId}>
-          <Stop offset={0} stopColor={LAMP_COLOR} stopOpacity={0.85} />
-          <Stop offset={0.25} stopColor={LAMP_COLOR} stopOpacity={0.25} />
-          <Stop offset={1} stopColor={LAMP_COLOR} stopOpacity={0} />
+          <Stop offset={0} stopColor={ARTWORK_COLORS.floodlight} stopOpacity={0.85} />
+          <Stop offset={0.25} stopColor={ARTWORK_COLORS.floodlight} stopOpacity={0.25} />
+          <Stop offset={1} stopColor={ARTWORK_COLORS.floodlight} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       <Path d={standPath} fill={stadium.standColor} />
@@ -124,7 +123,7 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
             />
             <Path
               d={`M${x - unit * 2.25} ${unit * 1.9}h${unit * 4.8}M${x - unit * 2.25} ${unit * 3.3}h${unit * 4.8}`}
-              stroke={LAMP_COLOR}
+              stroke={ARTWORK_COLORS.floodlight}
               strokeWidth={unit * 1.1}
               strokeLinecap="round"
               strokeDasharray={[unit * 0.1, unit * 1.4]}

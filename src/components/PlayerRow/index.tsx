@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
   title: { flexShrink: 1 },
   trailing: { maxWidth: '38%', alignItems: 'flex-end' },
   stackedTrailing: {

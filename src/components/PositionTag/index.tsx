@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, Text, useTheme, type ColorToken } from '../../design-system';
+import { RADII, SPACING, Text, useTheme, type ColorToken } from '../../design-system';
 import type { Position } from '../../types/player';
 
 const POSITION_COLORS: Record<Position, { fill: ColorToken; content: ColorToken }> = {
@@ -26,5 +26,5 @@ export function PositionTag({ position }: { position: Position }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADII.sm },
+  tag: { paddingHorizontal: SPACING.tight, paddingVertical: SPACING.xxs, borderRadius: RADII.sm },
 });

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { INK, PAPER } from '../../design-system';
+import { ARTWORK_COLORS, INK, PAPER } from '../../design-system';
 import type { Kit } from '../../types/badge';
 import { Graphic } from '../Graphic';
 import { Shirt } from '../Shirt';
 
-const LEFT_KIT: Kit = { primary: '#1B2A6B', secondary: PAPER, kitPattern: 'sleeves' };
-const CENTER_KIT: Kit = { primary: '#B3202C', secondary: '#FFD12E', kitPattern: 'sleeves' };
-const RIGHT_KIT: Kit = { primary: INK, secondary: '#E5B44B', kitPattern: 'sleeves' };
+const LEFT_KIT: Kit = { primary: ARTWORK_COLORS.navy, secondary: PAPER, kitPattern: 'sleeves' };
+const CENTER_KIT: Kit = {
+  primary: ARTWORK_COLORS.red,
+  secondary: ARTWORK_COLORS.yellow,
+  kitPattern: 'sleeves',
+};
+const RIGHT_KIT: Kit = { primary: INK, secondary: ARTWORK_COLORS.gold, kitPattern: 'sleeves' };
 const SIDE_SIZE_RATIO = 0.76;
 
 export function ShirtTrio({ height }: { height: number }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { FONT_FAMILIES, useTheme } from '../../design-system';
+import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from '../../design-system';
 
 /** The app's name is never translated. */
 const NAME_PARTS = ['SQUAD', 'SHEET'] as const;
@@ -16,6 +16,13 @@ export function Wordmark(): ReactElement {
   );
 }
 
+const { fontSize } = TEXT_VARIANTS.display;
+const LINE_HEIGHT_RATIO = 1.25;
+
 const styles = StyleSheet.create({
-  wordmark: { fontFamily: FONT_FAMILIES.display, fontSize: 32, lineHeight: 40 },
+  wordmark: {
+    fontFamily: FONT_FAMILIES.display,
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT_RATIO,
+  },
 });

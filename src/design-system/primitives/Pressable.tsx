@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { OPACITIES } from '../tokens/dimensions';
 import { useTapGuard } from './useTapGuard';
 
 interface PressableProps extends Omit<NativePressableProps, 'style'> {
@@ -40,6 +41,6 @@ export function Pressable({
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
+  pressed: { opacity: OPACITIES.pressed },
+  disabled: { opacity: OPACITIES.disabled },
 });

@@ -2,6 +2,20 @@
 export const INK = '#16150F';
 export const PAPER = '#FCFAF3';
 
+/** Illustrations and stadium scenery, which are the same in both themes. */
+export const ARTWORK_COLORS = {
+  navy: '#1B2A6B',
+  red: '#B3202C',
+  yellow: '#FFD12E',
+  gold: '#E5B44B',
+  white: '#FFFFFF',
+  grass: '#0E6B35',
+  grassStripe: '#0B5E2E',
+  floodlight: '#FFF8D6',
+  crowd: '#D9A47C',
+  vignette: '#020612',
+} as const;
+
 export const LIGHT_COLORS = {
   background: '#F3EEE2',
   panel: PAPER,

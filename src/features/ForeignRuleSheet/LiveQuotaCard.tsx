@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   verdict: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.tight,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },

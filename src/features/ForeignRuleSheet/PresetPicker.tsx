@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, gap: 0 },
-  limits: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  limits: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
 });

@@ -79,9 +79,9 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: 2,
+    gap: SPACING.xxs,
     maxWidth: '100%',
-    padding: 6,
+    padding: SPACING.tight,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.md,
   },

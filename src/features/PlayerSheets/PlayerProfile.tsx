@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1 },
-  table: { flexDirection: 'row', flexWrap: 'wrap', gap: 1 },
-  cell: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: 6 },
+  table: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.hairline },
+  cell: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: SPACING.tight },
   kitNumber: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -41,5 +41,5 @@ export function CompetitionList({ squadId, competitions }: CompetitionListProps)
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
-  card: { paddingHorizontal: SPACING.md, paddingVertical: 6 },
+  card: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.tight },
 });

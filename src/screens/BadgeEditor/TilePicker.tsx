@@ -56,6 +56,6 @@ export function TilePicker<Value extends string>({
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
-  tile: { justifyContent: 'flex-start', gap: 2, paddingTop: 6 },
+  tile: { justifyContent: 'flex-start', gap: SPACING.xxs, paddingTop: SPACING.tight },
   name: { alignSelf: 'stretch' },
 });

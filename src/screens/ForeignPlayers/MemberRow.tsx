@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
 import { StatusIcon } from '../../components/StatusIcon';
-import { Divider, Icon, INK, RADII, SPACING, Text, useTheme } from '../../design-system';
+import {
+  Divider,
+  Icon,
+  INK,
+  OUTLINE_WIDTH,
+  RADII,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { isBirthDateMissing } from '../../engine/quota/classifyMember';
@@ -84,7 +93,7 @@ const styles = StyleSheet.create({
     height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
+    borderWidth: OUTLINE_WIDTH,
     borderColor: INK,
     borderRadius: RADII.sm,
   },

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   header: { gap: SPACING.md, paddingTop: SPACING.md },
   counters: { padding: SPACING.md },
-  notes: { gap: 2 },
-  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  notes: { gap: SPACING.xxs },
+  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
   noteText: { flex: 1 },
 });

@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   field: { flexGrow: 1, flexShrink: 1 },
   resetRow: { alignItems: 'flex-start', marginVertical: -SPACING.sm },
-  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
 });

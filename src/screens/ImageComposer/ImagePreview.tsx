@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { DirectionView, INK, SPACING, useTheme } from '../../design-system';
+import { DirectionView, INK, SPACING, THIN_OUTLINE_WIDTH, useTheme } from '../../design-system';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../graphics/image/imageMetrics';
 import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
 import { createSignal } from './createSignal';
@@ -99,7 +99,7 @@ export function ImagePreview({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.md },
-  outline: { position: 'absolute', borderWidth: 1 },
+  outline: { position: 'absolute', borderWidth: THIN_OUTLINE_WIDTH },
   viewport: { overflow: 'hidden' },
   scaled: { position: 'absolute', top: 0, start: 0, transformOrigin: 'top left' },
   target: { backgroundColor: INK },

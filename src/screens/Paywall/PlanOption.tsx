@@ -2,7 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, INK, Pressable, RADII, SPACING, Text, useTheme } from '../../design-system';
+import {
+  Card,
+  Icon,
+  INK,
+  Pressable,
+  RADII,
+  SPACING,
+  Text,
+  THIN_OUTLINE_WIDTH,
+  useTheme,
+} from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Plan } from '../../types/billing';
 
@@ -90,8 +100,8 @@ const styles = StyleSheet.create({
   savingTag: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
-    paddingVertical: 1,
-    borderWidth: 1,
+    paddingVertical: SPACING.hairline,
+    borderWidth: THIN_OUTLINE_WIDTH,
     borderRadius: RADII.sm,
     borderColor: INK,
   },

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { QuotaChip } from '../../components/QuotaChip';
-import { COMPACT_MAX_TEXT_SCALE, Icon, SPACING, Text, useTheme } from '../../design-system';
+import {
+  COMPACT_MAX_TEXT_SCALE,
+  Icon,
+  SPACING,
+  Text,
+  THIN_OUTLINE_WIDTH,
+  useTheme,
+} from '../../design-system';
 import type { QuotaSummary } from '../../types/quota';
 
 interface AdditionNoticeProps {
@@ -40,8 +47,8 @@ const styles = StyleSheet.create({
     minHeight: 44,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
+    borderTopWidth: THIN_OUTLINE_WIDTH,
+    borderBottomWidth: THIN_OUTLINE_WIDTH,
   },
   message: { flex: 1 },
 });

@@ -71,5 +71,5 @@ export function FilterChips({ filters, rule, onChange }: FilterChipsProps): Reac
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  content: { gap: SPACING.tight, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     height: BENCH_HEADER_HEIGHT,
-    paddingBottom: 2,
+    paddingBottom: SPACING.xxs,
     paddingHorizontal: PITCH_MARGIN,
   },
   // The touch area is taller than the header and extends over the corner of the pitch.
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     width: MIN_TOUCH_SIZE,
     marginStart: PITCH_MARGIN,
     marginEnd: ADD_BUTTON_MARGIN,
-    marginTop: 2,
+    marginTop: SPACING.xxs,
     marginBottom: SPACING.sm,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.md,

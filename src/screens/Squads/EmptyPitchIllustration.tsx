@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { getFormation } from '../../data/formations';
-import { Card, SPACING } from '../../design-system';
+import { ARTWORK_COLORS, Card, INK, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
 
 const FANNED_PITCHES: readonly {
@@ -16,19 +16,19 @@ const FANNED_PITCHES: readonly {
     pitchStyleId: 'night',
     formationId: '3-5-2',
     rotation: '-10deg',
-    kit: { primary: '#FFD12E', secondary: '#16150F', kitPattern: 'solid' },
+    kit: { primary: ARTWORK_COLORS.yellow, secondary: INK, kitPattern: 'solid' },
   },
   {
     pitchStyleId: 'stripes',
     formationId: '4-3-3',
     rotation: '0deg',
-    kit: { primary: '#B3202C', secondary: '#FFD12E', kitPattern: 'solid' },
+    kit: { primary: ARTWORK_COLORS.red, secondary: ARTWORK_COLORS.yellow, kitPattern: 'solid' },
   },
   {
     pitchStyleId: 'clay',
     formationId: '4-4-2',
     rotation: '10deg',
-    kit: { primary: '#16150F', secondary: '#FFFFFF', kitPattern: 'solid' },
+    kit: { primary: INK, secondary: ARTWORK_COLORS.white, kitPattern: 'solid' },
   },
 ];
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { INK, LIGHT_COLORS, PAPER } from '../../../design-system';
+import { INK, LIGHT_COLORS, PAPER, RADII, SPACING } from '../../../design-system';
 import { BORDER_WIDTH, CONTENT_WIDTH, SECTION_GAP } from '../../../graphics/image/imageMetrics';
 import { estimateTextWidth } from '../../../graphics/text/estimateTextWidth';
 import { FittedLabel } from '../parts/FittedLabel';
@@ -100,19 +100,23 @@ function DifferenceTag({
 
 const styles = StyleSheet.create({
   row: { height: STATISTIC_ROW_HEIGHT, flexDirection: 'row', gap: SECTION_GAP },
-  content: { alignItems: 'flex-start', paddingHorizontal: PADDING, paddingTop: 5 },
+  content: {
+    alignItems: 'flex-start',
+    paddingHorizontal: PADDING,
+    paddingTop: SPACING.xs + SPACING.hairline,
+  },
   valueRow: {
     height: 34,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: -2,
+    marginTop: -SPACING.xxs,
   },
   difference: {
-    paddingHorizontal: 4,
-    paddingBottom: 2,
-    borderRadius: 3,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.xxs,
+    borderRadius: RADII.sm,
     backgroundColor: INK,
   },
 });

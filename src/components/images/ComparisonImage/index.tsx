@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { LIGHT_COLORS, PAPER } from '../../../design-system';
+import { LIGHT_COLORS, PAPER, SPACING } from '../../../design-system';
 import { SECTION_GAP } from '../../../graphics/image/imageMetrics';
 import { compareSquads, type SquadComparison } from '../../../engine/squad/compareSquads';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -101,5 +101,5 @@ const ComparisonContent = memo(function ComparisonContent({
 });
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xxs },
 });

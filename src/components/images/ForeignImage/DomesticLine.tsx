@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../../design-system';
 import { CONTENT_WIDTH } from '../../../graphics/image/imageMetrics';
 import type { ImageTheme } from '../../../graphics/image/imageTheme';
 import { LIST } from '../../../graphics/image/layoutLists';
@@ -69,5 +70,5 @@ export function DomesticLine({ rows, overflowText, theme }: DomesticLineProps): 
 const styles = StyleSheet.create({
   row: { height: LIST.rowHeight, flexDirection: 'row', alignItems: 'center' },
   separator: { width: SEPARATOR_WIDTH, alignItems: 'center' },
-  dot: { width: 2, height: 2, marginTop: 2 },
+  dot: { width: 2, height: 2, marginTop: SPACING.xxs },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, LIGHT_COLORS, PAPER } from '../../../design-system';
+import { Icon, LIGHT_COLORS, PAPER, SPACING } from '../../../design-system';
 import { CONTENT_WIDTH } from '../../../graphics/image/imageMetrics';
 import type { QuotaSummary } from '../../../types/quota';
 import { FittedLabel } from '../parts/FittedLabel';
@@ -55,9 +55,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
   },
-  text: { marginBottom: 2 },
+  text: { marginBottom: SPACING.xxs },
   explanation: { flex: 1, alignItems: 'flex-end' },
 });

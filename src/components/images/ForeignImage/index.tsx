@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { INK, LIGHT_COLORS, PAPER } from '../../../design-system';
+import { INK, LIGHT_COLORS, PAPER, SPACING } from '../../../design-system';
 import { joinDetails } from '../../../engine/formatting/details';
 import { SECTION_GAP } from '../../../graphics/image/imageMetrics';
 import { LIST } from '../../../graphics/image/layoutLists';
@@ -133,5 +133,5 @@ const ForeignContent = memo(function ForeignContent({
 });
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OPACITIES, SPACING } from '../../../design-system';
 import { getTemplate } from '../../../engine/formation/getTemplate';
 import {
   BORDER_WIDTH,
@@ -108,6 +109,11 @@ const SquadContent = memo(function SquadContent({
 });
 
 const styles = StyleSheet.create({
-  headingRow: { height: LIST.rowHeight, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  rule: { flex: 1, height: 1, marginTop: 2, opacity: 0.45 },
+  headingRow: {
+    height: LIST.rowHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  rule: { flex: 1, height: 1, marginTop: SPACING.xxs, opacity: OPACITIES.muted },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../../design-system';
 import { formatListDetail, type ImageEntry } from '../../../graphics/image/imageEntry';
 import { MIN_NAME_FONT_SIZE } from '../../../graphics/image/imageMetrics';
 import type { ImageTheme } from '../../../graphics/image/imageTheme';
@@ -80,5 +81,5 @@ const styles = StyleSheet.create({
   number: { width: LIST.numberWidth },
   name: { flexShrink: 1 },
   // Puts the smaller text on the name's baseline.
-  detail: { marginTop: 1 },
+  detail: { marginTop: SPACING.hairline },
 });

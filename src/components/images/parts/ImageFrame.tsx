@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { SPACING } from '../../../design-system';
 import type { FontRole } from '../../../design-system';
 import {
   CANVAS_HEIGHT,
@@ -148,13 +149,18 @@ const styles = StyleSheet.create({
   rightToLeft: { alignItems: 'flex-end' },
   titleShadow: { position: 'absolute' },
   // On a phone, a growing child makes its unstretched parent take all the available height.
-  tag: { flexGrow: 0, paddingHorizontal: FRAME.tagPadding, paddingTop: 1, paddingBottom: 3 },
+  tag: {
+    flexGrow: 0,
+    paddingHorizontal: FRAME.tagPadding,
+    paddingTop: SPACING.hairline,
+    paddingBottom: SPACING.xxs + SPACING.hairline,
+  },
   content: { marginHorizontal: CANVAS_MARGIN, gap: SECTION_GAP },
   footer: {
     height: FRAME.footerHeight,
     alignItems: 'flex-end',
     justifyContent: 'center',
     marginHorizontal: CANVAS_MARGIN,
-    paddingTop: 2,
+    paddingTop: SPACING.xxs,
   },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { INK, LIGHT_COLORS, PAPER } from '../../../design-system';
+import { INK, LIGHT_COLORS, OPACITIES, PAPER, SPACING } from '../../../design-system';
 import { joinDetails } from '../../../engine/formatting/details';
 import { formatMarkerDetail } from '../../../graphics/image/imageEntry';
 import { BORDER_WIDTH, MIN_NAME_FONT_SIZE } from '../../../graphics/image/imageMetrics';
@@ -153,12 +153,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: PANEL.padding + 2,
-    paddingBottom: 2,
+    paddingBottom: SPACING.xxs,
     borderBottomWidth: BORDER_WIDTH,
     borderColor: INK,
   },
   heading: { alignItems: 'flex-start' },
-  caption: { marginTop: -3 },
+  caption: { marginTop: -(SPACING.xxs + SPACING.hairline) },
   body: {
     flex: 1,
     justifyContent: 'space-evenly',
@@ -166,6 +166,11 @@ const styles = StyleSheet.create({
     paddingVertical: PANEL.verticalPadding,
   },
   markerRow: { flexDirection: 'row', justifyContent: 'center', gap: MARKER_GAP },
-  openShirt: { alignItems: 'center', opacity: 0.45 },
-  emptyRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
+  openShirt: { alignItems: 'center', opacity: OPACITIES.muted },
+  emptyRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm + SPACING.xxs,
+  },
 });

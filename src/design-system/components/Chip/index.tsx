@@ -7,7 +7,7 @@ import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII } from '../../tokens/dimensions';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 const TONE_COLORS = {
   neutral: { fill: 'panel', border: 'outlineMuted', content: 'text' },
@@ -75,11 +75,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
+    gap: SPACING.xs,
     minHeight: 32,
     maxWidth: '100%',
-    paddingHorizontal: 10,
-    paddingVertical: 2,
+    paddingHorizontal: SPACING.sm + SPACING.xxs,
+    paddingVertical: SPACING.xxs,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.pill,
   },
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingVertical: 2,
+    paddingVertical: SPACING.xxs,
   },
 });

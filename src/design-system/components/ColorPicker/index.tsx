@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
     height: 22,
     transform: [{ rotate: '45deg' }],
   },
-  customColor: { padding: 2, borderRadius: RADII.sm },
+  customColor: { padding: SPACING.xxs, borderRadius: RADII.sm },
 });

@@ -50,7 +50,7 @@ export function FieldFrame({
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   box: { borderWidth: OUTLINE_WIDTH, borderRadius: RADII.md },
-  label: { paddingHorizontal: SPACING.md, paddingTop: 5 },
+  label: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
   error: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   errorText: { flex: 1 },
 });

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: 30,
     paddingHorizontal: SPACING.md,
-    paddingBottom: 6,
+    paddingBottom: SPACING.tight,
   },
   value: { flex: 1 },
 });

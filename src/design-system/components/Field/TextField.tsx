@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     minHeight: 50,
     marginTop: -LABEL_OVERLAP,
     paddingTop: LABEL_OVERLAP,
-    paddingBottom: 6,
+    paddingBottom: SPACING.tight,
     paddingHorizontal: SPACING.md,
   },
 });

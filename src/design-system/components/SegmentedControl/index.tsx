@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 1,
+    gap: SPACING.hairline,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.md,
     overflow: 'hidden',

@@ -56,7 +56,7 @@ export function Switch({ label, description, isOn, onChange }: SwitchProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
   text: { flex: 1 },
-  track: { width: 54, padding: 2, borderWidth: OUTLINE_WIDTH, borderRadius: RADII.lg },
+  track: { width: 54, padding: SPACING.xxs, borderWidth: OUTLINE_WIDTH, borderRadius: RADII.lg },
   thumb: {
     width: 24,
     height: 24,
