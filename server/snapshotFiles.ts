@@ -7,11 +7,12 @@ import { gunzip, gunzipSync, gzipSync } from 'node:zlib';
 import * as v from 'valibot';
 import { MAX_SNAPSHOT_BYTES, snapshotVersionSchema } from '../src/engine/snapshot/snapshotSchema';
 import type { Snapshot, SnapshotVersion } from '../src/types/snapshot';
+import { deserializeSnapshot, serializeSnapshot } from './snapshotJson';
 
 const CURRENT_VERSION_FILE_NAME = 'current.json';
 const SNAPSHOT_FILE_PATTERN = /^snapshot-.+\.json(\.gz)?$/;
 
-export interface OutputFile {
+interface OutputFile {
   fileName: string;
   content: Buffer;
 }
@@ -56,7 +57,7 @@ function readSnapshotFile(filePath: string): Snapshot | null {
   try {
     const content = readFileSync(filePath);
     const body = filePath.endsWith('.gz') ? gunzipSync(content) : content;
-    return JSON.parse(body.toString()) as Snapshot;
+    return deserializeSnapshot(body.toString());
   } catch {
     return null;
   }
@@ -88,7 +89,7 @@ export async function readLastSnapshot(directory: string): Promise<Snapshot | nu
 
 /** Lists the files of `snapshot` that are missing or differ in `directory`, current.json last. */
 export function listOutdatedFiles(directory: string, snapshot: Snapshot): OutputFile[] {
-  const body = Buffer.from(JSON.stringify(snapshot));
+  const body = Buffer.from(serializeSnapshot(snapshot));
   if (body.length > MAX_SNAPSHOT_BYTES) {
     throw new RangeError(
       `The snapshot has ${body.length} bytes, and the app accepts at most ${MAX_SNAPSHOT_BYTES}`,

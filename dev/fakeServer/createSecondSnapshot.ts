@@ -1,5 +1,5 @@
 import { createSnapshot } from '../../server/publisher/createSnapshot';
-import type { Club, Snapshot, SnapshotPlayer } from '../../src/types/snapshot';
+import type { Club, NationalTeam, Snapshot, SnapshotPlayer } from '../../src/types/snapshot';
 
 const CHANGED_CLUB_ID = 'galatasaray';
 const REMOVED_STARTER_COUNT = 3;
@@ -10,6 +10,14 @@ function listReserves(club: Club, players: readonly SnapshotPlayer[]): SnapshotP
   return players.filter(
     ({ id, clubId, position }) => clubId === club.id && position !== 'GK' && !starterIds.has(id),
   );
+}
+
+/** A national team that loses a starter has no line-up any more. */
+function removeMembers(team: NationalTeam, isRemoved: (playerId: string) => boolean): NationalTeam {
+  const members = team.members.filter(({ playerId }) => !isRemoved(playerId));
+  return team.lastLineup.some(({ playerId }) => isRemoved(playerId))
+    ? { ...team, members, formationId: null, lastLineup: [] }
+    : { ...team, members };
 }
 
 /** The last starters of the line-up leave the database, and reserves take their roles. */
@@ -28,10 +36,12 @@ function removeStarters(snapshot: Snapshot): Snapshot {
     ...entry,
     playerId: replacementIds.get(entry.playerId) ?? entry.playerId,
   }));
+  const isRemoved = (playerId: string): boolean => replacementIds.get(playerId) !== undefined;
   return {
     ...snapshot,
     clubs: snapshot.clubs.map((other) => (other === club ? { ...club, lastLineup } : other)),
-    players: snapshot.players.filter(({ id }) => replacementIds.get(id) === undefined),
+    nationalTeams: snapshot.nationalTeams.map((team) => removeMembers(team, isRemoved)),
+    players: snapshot.players.filter(({ id }) => !isRemoved(id)),
   };
 }
 

@@ -1,6 +1,8 @@
+import { gzipSync } from 'node:zlib';
 import { CURRENCY_CODES } from '../../src/data/currencies';
 import { DEFAULT_INPUT_DIRECTORY } from '../directories';
 import { buildSnapshot } from '../publisher/buildSnapshot';
+import { serializeSnapshot } from '../snapshotJson';
 
 const snapshot = buildSnapshot(DEFAULT_INPUT_DIRECTORY);
 
@@ -23,4 +25,8 @@ it('lists the leagues with a foreign-player quota first', () => {
     'super-lig',
     'saudi-pro-league',
   ]);
+});
+
+it('is under 400 KB gzipped', () => {
+  expect(gzipSync(serializeSnapshot(snapshot), { level: 9 }).length).toBeLessThan(400_000);
 });

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 export const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures', 'data');
+/** Some CSV rows of release 1.0, the snapshot that it published from them, and its validation. */
+export const RELEASE_DIRECTORY = path.join(__dirname, 'fixtures', 'release-1.0');
 export const PLAYERS_FILE = 'players/test-league.csv';
 
 const temporaryDirectories: string[] = [];

@@ -1,21 +1,17 @@
 import * as v from 'valibot';
 import { findFormation } from '../../src/data/formations';
-import {
-  clubSchema,
-  competitionSchema,
-  playerSchema,
-  rateSchema,
-} from '../../src/engine/snapshot/snapshotSchema';
+import type { ReferenceTables } from '../../src/engine/snapshot/findReferenceProblems';
 import type { Snapshot } from '../../src/types/snapshot';
+import { snapshotTablesSchema } from '../snapshotJson';
 import { createSnapshot } from './createSnapshot';
 import { findInputProblems, hasEveryTable } from './findInputProblems';
 import { findRemovalProblems } from './findRemovalProblems';
 import { InvalidInputError } from './inputProblem';
-import { type InputTables, readInputTables } from './readInputTables';
+import { type InputTables, listMemberRows, readInputTables } from './readInputTables';
 
-interface DraftLineupEntry {
-  slotRole: string;
+interface Candidate {
   playerId: string;
+  slotRole: string | null;
 }
 
 /**
@@ -24,17 +20,7 @@ interface DraftLineupEntry {
  */
 export function buildSnapshot(inputDirectory: string, previous: Snapshot | null = null): Snapshot {
   const tables = readInputTables(inputDirectory);
-  const lineupsByClubId = groupLineups(tables);
-  const draft = {
-    competitions: tables.competitions.rows.map(({ fields }) => fields),
-    clubs: tables.clubs.rows.map(({ fields }) => ({
-      ...fields,
-      lastLineup: sortLineup(lineupsByClubId.get(fields.id) ?? [], fields.formationId),
-    })),
-    players: tables.players.rows.map(({ fields }) => fields),
-    rates: tables.rates.rows.map(({ fields }) => fields),
-  };
-
+  const draft = createDraft(tables);
   const problems = [
     ...findInputProblems(tables, draft),
     ...(previous && hasEveryTable(tables) ? findRemovalProblems(previous, tables) : []),
@@ -42,31 +28,41 @@ export function buildSnapshot(inputDirectory: string, previous: Snapshot | null 
   if (problems.length > 0) {
     throw new InvalidInputError(problems);
   }
-  return createSnapshot({
-    competitions: v.parse(v.array(competitionSchema), draft.competitions),
-    clubs: v.parse(v.array(clubSchema), draft.clubs),
-    players: v.parse(v.array(playerSchema), draft.players),
-    rates: v.parse(v.array(rateSchema), draft.rates),
-  });
+  return createSnapshot(v.parse(snapshotTablesSchema, draft));
 }
 
-function groupLineups({ players }: InputTables): Map<string, DraftLineupEntry[]> {
-  const lineupsByClubId = new Map<string, DraftLineupEntry[]>();
-  for (const { id, clubId, slotRole } of players.rows.map(({ fields }) => fields)) {
-    if (clubId !== null && slotRole !== null) {
-      const lineup = lineupsByClubId.get(clubId) ?? [];
-      lineup.push({ slotRole, playerId: id });
-      lineupsByClubId.set(clubId, lineup);
-    }
+/** Joins the rows of the files into the snapshot's tables, with values that may be invalid. */
+function createDraft(tables: InputTables): ReferenceTables {
+  const players = tables.players.rows.map(({ fields }) => fields);
+  const candidatesByClubId = new Map<string | null, Candidate[]>(
+    tables.clubs.rows.map(({ fields }) => [fields.id, []]),
+  );
+  for (const { id, clubId, slotRole } of players) {
+    candidatesByClubId.get(clubId)?.push({ playerId: id, slotRole });
   }
-  return lineupsByClubId;
+  return {
+    competitions: tables.competitions.rows.map(({ fields }) => fields),
+    clubs: tables.clubs.rows.map(({ fields }) => ({
+      ...fields,
+      lastLineup: createLineup(candidatesByClubId.get(fields.id) ?? [], fields.formationId),
+    })),
+    nationalTeams: tables.nationalTeams.rows.map(({ fields }) => {
+      const members = listMemberRows(tables, fields.id).map((row) => row.fields);
+      return { ...fields, members, lastLineup: createLineup(members, fields.formationId) };
+    }),
+    players,
+    rates: tables.rates.rows.map(({ fields }) => fields),
+  };
 }
 
 /** Slot order keeps the version independent of the order of the player rows. */
-function sortLineup(lineup: DraftLineupEntry[], formationId: string | null): DraftLineupEntry[] {
+function createLineup(
+  candidates: readonly Candidate[],
+  formationId: string | null,
+): { slotRole: string; playerId: string }[] {
   const slots = (formationId === null ? undefined : findFormation(formationId))?.slots ?? [];
   const roles: string[] = slots.map(({ role }) => role);
-  return [...lineup].sort(
-    (first, second) => roles.indexOf(first.slotRole) - roles.indexOf(second.slotRole),
-  );
+  return candidates
+    .flatMap(({ slotRole, playerId }) => (slotRole === null ? [] : { slotRole, playerId }))
+    .sort((first, second) => roles.indexOf(first.slotRole) - roles.indexOf(second.slotRole));
 }

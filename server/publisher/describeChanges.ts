@@ -8,7 +8,7 @@ function describeChangedFields(previousRow: object, row: object): string {
   return Object.entries(row)
     .filter(([field, value]) => !isDeepStrictEqual(previousValues.get(field), value))
     .map(([field, value]) =>
-      Array.isArray(value)
+      typeof value === 'object' && value !== null
         ? field
         : `${field} ${String(previousValues.get(field))} -> ${String(value)}`,
     )
@@ -52,6 +52,12 @@ export function describeChanges(previous: Snapshot | null, snapshot: Snapshot): 
   return [
     ...describeTable('competitions', previous?.competitions, snapshot.competitions, ({ id }) => id),
     ...describeTable('clubs', previous?.clubs, snapshot.clubs, ({ id }) => id),
+    ...describeTable(
+      'national teams',
+      previous?.nationalTeams,
+      snapshot.nationalTeams,
+      ({ id }) => id,
+    ),
     ...describeTable('players', previous?.players, snapshot.players, ({ id }) => id),
     ...describeTable('rates', previous?.rates, snapshot.rates, ({ currencyCode }) => currencyCode),
   ];

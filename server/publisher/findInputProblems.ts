@@ -9,93 +9,118 @@ import {
 import {
   clubSchema,
   competitionSchema,
+  nationalTeamMemberSchema,
+  nationalTeamSchema,
   playerSchema,
   rateSchema,
 } from '../../src/engine/snapshot/snapshotSchema';
 import { createCellProblem, type Table } from './csv/readTable';
-import { PLAYER_FILES_GLOB } from './inputFiles';
+import { CLUBS_FILE, COMPETITIONS_FILE, PLAYER_FILES_GLOB, RATES_FILE } from './inputFiles';
 import type { InputProblem } from './inputProblem';
-import type { InputTables } from './readInputTables';
+import { type InputTables, listMemberRows } from './readInputTables';
+
+type AnyTable = Table<Record<string, unknown>>;
 
 /** A line-up is checked against its formation instead, which names the player's row. */
-const ROW_SCHEMAS: Record<TableName, v.GenericSchema> = {
-  competitions: competitionSchema,
-  clubs: v.omit(clubSchema, ['lastLineup']),
-  players: playerSchema,
-  rates: rateSchema,
-};
-const TABLE_NAMES = ['competitions', 'clubs', 'players', 'rates'] as const;
+const ROW_SCHEMAS: [keyof InputTables, v.GenericSchema][] = [
+  ['competitions', competitionSchema],
+  ['clubs', v.omit(clubSchema, ['lastLineup'])],
+  ['nationalTeams', v.omit(nationalTeamSchema, ['lastLineup', 'members'])],
+  ['nationalTeamPlayers', nationalTeamMemberSchema],
+  ['players', playerSchema],
+  ['rates', rateSchema],
+];
+
+const REQUIRED_TABLE_FILES: [TableName, string][] = [
+  ['competitions', COMPETITIONS_FILE],
+  ['clubs', CLUBS_FILE],
+  ['players', PLAYER_FILES_GLOB],
+  ['rates', RATES_FILE],
+];
 
 /** When false, every reference to the unreadable table would be reported, hiding the cause. */
 export function hasEveryTable(tables: InputTables): boolean {
-  return TABLE_NAMES.every(
-    (tableName) => tables[tableName].isComplete && tables[tableName].rows.length > 0,
+  return (
+    ROW_SCHEMAS.every(([tableName]) => tables[tableName].isComplete) &&
+    findEmptyTableProblems(tables).length === 0
   );
 }
 
 /** Lists the problems of all files, at most one for each cell. */
 export function findInputProblems(tables: InputTables, draft: ReferenceTables): InputProblem[] {
-  const rowProblems = [
-    ...TABLE_NAMES.flatMap((tableName) => findSchemaProblems(tableName, draft[tableName])),
+  return keepFirstProblemPerCell([
+    ...ROW_SCHEMAS.flatMap(([tableName]) => tables[tableName].problems),
+    ...findEmptyTableProblems(tables),
+    ...ROW_SCHEMAS.flatMap(([tableName, schema]) => findSchemaProblems(tables[tableName], schema)),
     ...findFreeAgentProblems(tables),
     ...findBaseRateProblems(tables),
-    ...(hasEveryTable(tables) ? findReferenceProblems(draft) : []),
-  ];
-  return keepFirstProblemPerCell([
-    ...TABLE_NAMES.flatMap((tableName) => tables[tableName].problems),
-    ...findEmptyTableProblems(tables),
-    ...rowProblems.map((problem) => locateProblem(tables[problem.table], problem)),
+    ...(hasEveryTable(tables)
+      ? [
+          ...findUnknownTeamProblems(tables),
+          ...findReferenceProblems(draft).map((problem) => locateProblem(tables, problem)),
+        ]
+      : []),
   ]);
 }
 
 function findEmptyTableProblems(tables: InputTables): InputProblem[] {
-  return TABLE_NAMES.filter(
-    (tableName) => tables[tableName].isComplete && tables[tableName].rows.length === 0,
-  ).map((tableName) => ({
-    filePath: tableName === 'players' ? PLAYER_FILES_GLOB : `${tableName}.csv`,
-    message: 'must have at least one row',
-  }));
+  return REQUIRED_TABLE_FILES.filter(
+    ([tableName]) => tables[tableName].isComplete && tables[tableName].rows.length === 0,
+  ).map(([, filePath]) => ({ filePath, message: 'must have at least one row' }));
 }
 
-function findSchemaProblems(table: TableName, rows: readonly unknown[]): RowProblem[] {
-  return rows.flatMap((row, rowIndex) =>
-    (v.safeParse(ROW_SCHEMAS[table], row).issues ?? []).map(({ path, message }) => ({
-      table,
-      rowIndex,
-      field: String(path?.[0].key),
-      message,
-    })),
-  );
-}
-
-function findBaseRateProblems({ rates }: InputTables): RowProblem[] {
-  const message = `must be 1 for ${BASE_CURRENCY_CODE}`;
-  return rates.rows.flatMap(({ fields }, rowIndex) =>
-    fields.currencyCode === BASE_CURRENCY_CODE && fields.unitsPerEuro !== 1
-      ? [{ table: 'rates', rowIndex, field: 'unitsPerEuro', message }]
-      : [],
-  );
-}
-
-function findFreeAgentProblems({ players }: InputTables): RowProblem[] {
-  const message = 'must be empty when club_id is empty';
-  return players.rows.flatMap(({ fields }, rowIndex) =>
-    fields.clubId === null && fields.slotRole !== null
-      ? [{ table: 'players', rowIndex, field: 'slotRole', message }]
-      : [],
-  );
-}
-
-function locateProblem(table: Table<Record<string, unknown>>, problem: RowProblem): InputProblem {
-  const row = table.rows[problem.rowIndex];
-  const column = table.columns[problem.field];
-  if (!row || !column) {
-    throw new RangeError(`${problem.table}[${problem.rowIndex}].${problem.field} has no cell`);
+function getColumnName(table: AnyTable, field: string): string {
+  const column = table.columns[field];
+  if (!column) {
+    throw new RangeError(`field must have a column, received "${field}"`);
   }
-  const firstRow =
-    problem.firstRowIndex === undefined ? undefined : table.rows[problem.firstRowIndex];
+  return column.name;
+}
+
+function findSchemaProblems(table: AnyTable, schema: v.GenericSchema): InputProblem[] {
+  return table.rows.flatMap((row) =>
+    (v.safeParse(schema, row.fields).issues ?? []).map(({ path, message }) =>
+      createCellProblem(row, getColumnName(table, String(path?.[0].key)), message),
+    ),
+  );
+}
+
+function findFreeAgentProblems({ players }: InputTables): InputProblem[] {
+  const message = 'must be empty when club_id is empty';
+  return players.rows
+    .filter(({ fields }) => fields.clubId === null && fields.slotRole !== null)
+    .map((row) => createCellProblem(row, players.columns.slotRole.name, message));
+}
+
+function findBaseRateProblems({ rates }: InputTables): InputProblem[] {
+  const message = `must be 1 for ${BASE_CURRENCY_CODE}`;
+  return rates.rows
+    .filter(({ fields }) => fields.currencyCode === BASE_CURRENCY_CODE && fields.unitsPerEuro !== 1)
+    .map((row) => createCellProblem(row, rates.columns.unitsPerEuro.name, message));
+}
+
+function findUnknownTeamProblems(tables: InputTables): InputProblem[] {
+  const teamIds = new Set(tables.nationalTeams.rows.map(({ fields }) => fields.id));
+  const { rows, columns } = tables.nationalTeamPlayers;
+  return rows
+    .filter(({ fields }) => !teamIds.has(fields.teamId))
+    .map((row) => createCellProblem(row, columns.teamId.name, 'must be the id of a national team'));
+}
+
+function locateProblem(tables: InputTables, problem: RowProblem): InputProblem {
+  const { rowIndex, memberIndex, firstRowIndex, field, message } = problem;
+  const table: AnyTable =
+    memberIndex === undefined ? tables[problem.table] : tables.nationalTeamPlayers;
+  const row =
+    memberIndex === undefined
+      ? table.rows[rowIndex]
+      : listMemberRows(tables, tables.nationalTeams.rows[rowIndex]?.fields.id ?? '')[memberIndex];
+  if (!row) {
+    throw new RangeError(`${problem.table}[${rowIndex}].${field} has no row`);
+  }
+  const firstRow = firstRowIndex === undefined ? undefined : table.rows[firstRowIndex];
   const suffix = firstRow ? `; it is also in ${firstRow.filePath}, row ${firstRow.rowNumber}` : '';
-  return createCellProblem(row, column.name, problem.message + suffix);
+  return createCellProblem(row, getColumnName(table, field), message + suffix);
 }
 
 /** A problem of a whole row, such as shifted cells, stands for every cell of that row. */

@@ -1,7 +1,12 @@
 import type { Snapshot } from '../../src/types/snapshot';
-import { CLUBS_FILE, PLAYER_FILES_GLOB, RATES_FILE } from './inputFiles';
+import {
+  CLUBS_FILE,
+  NATIONAL_TEAM_PLAYERS_FILE,
+  PLAYER_FILES_GLOB,
+  RATES_FILE,
+} from './inputFiles';
 import type { InputProblem } from './inputProblem';
-import type { InputTables } from './readInputTables';
+import { type InputTables, listMemberRows } from './readInputTables';
 
 const MAX_REMOVED_PLAYER_PERCENT = 2;
 /** A team must lose less than this fraction of its players. */
@@ -50,6 +55,24 @@ function findClubRemovals(previous: Snapshot, { clubs, players }: InputTables): 
   });
 }
 
+/** Call-ups change often, so only a squad that shrinks counts. */
+function findNationalTeamRemovals(previous: Snapshot, tables: InputTables): InputProblem[] {
+  return previous.nationalTeams.flatMap(({ id, members }) => {
+    const rows = listMemberRows(tables, id);
+    if (members.length - rows.length < members.length * TEAM_REMOVAL_LIMIT) {
+      return [];
+    }
+    const removedIds = members
+      .map(({ playerId }) => playerId)
+      .filter((playerId) => !rows.some(({ fields }) => fields.playerId === playerId));
+    return {
+      filePath: NATIONAL_TEAM_PLAYERS_FILE,
+      rowNumber: rows.at(-1)?.rowNumber,
+      message: describeRemoval(removedIds, `${members.length} players of ${id}`),
+    };
+  });
+}
+
 function findRateRemovals(previous: Snapshot, { rates }: InputTables): InputProblem[] {
   const codes = new Set(rates.rows.map(({ fields }) => fields.currencyCode));
   const removedCodes = previous.rates
@@ -67,6 +90,7 @@ export function findRemovalProblems(previous: Snapshot, tables: InputTables): In
   return [
     ...findDatabaseRemovals(previous, tables),
     ...findClubRemovals(previous, tables),
+    ...findNationalTeamRemovals(previous, tables),
     ...findRateRemovals(previous, tables),
   ];
 }

@@ -5,6 +5,8 @@ import { InvalidInputError } from './inputProblem';
 
 export const COMPETITIONS_FILE = 'competitions.csv';
 export const CLUBS_FILE = 'clubs.csv';
+export const NATIONAL_TEAMS_FILE = 'national_teams.csv';
+export const NATIONAL_TEAM_PLAYERS_FILE = 'national_team_players.csv';
 export const RATES_FILE = 'rates.csv';
 export const PLAYERS_DIRECTORY = 'players';
 export const PLAYER_FILES_GLOB = `${PLAYERS_DIRECTORY}/*.csv`;
@@ -30,6 +32,13 @@ export function listPlayerFilePaths(inputDirectory: string): string[] {
     throw new InvalidInputError(otherPaths.map((filePath) => ({ filePath, message })));
   }
   return filePaths;
+}
+
+/** The two files are optional, but only together. */
+export function hasNationalTeamFiles(inputDirectory: string): boolean {
+  return [NATIONAL_TEAMS_FILE, NATIONAL_TEAM_PLAYERS_FILE].some((filePath) =>
+    existsSync(path.join(inputDirectory, filePath)),
+  );
 }
 
 /** Throws, naming the largest file, when the files together are too large to parse. */

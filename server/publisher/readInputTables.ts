@@ -1,22 +1,31 @@
-import { CURRENCY_CODES, isCurrencyCode } from '../../src/data/currencies';
-import { toCalendarDate } from '../../src/engine/formatting/calendarDate';
-import { KIT_PATTERNS } from '../../src/types/badge';
-import type { CalendarDate } from '../../src/types/player';
-import { CellError } from './csv/cellError';
-import { createDateParser } from './csv/createDateParser';
-import { createNumberParser, parseEuroCents } from './csv/createNumberParser';
+import { createNumberParser } from './csv/createNumberParser';
 import { parseName, parsePersonName } from './csv/parseName';
 import { type Column, type Columns, readTable, type Table } from './csv/readTable';
+import {
+  createBirthDateParser,
+  parseAliases,
+  parseBoolean,
+  parseCode,
+  parseCodes,
+  parseCurrencyCode,
+  parseFormationId,
+  parseId,
+  parseKitPattern,
+  parseLocalNames,
+  parseMarketValue,
+  parseSeason,
+} from './fieldParsers';
 import {
   assertInputSize,
   CLUBS_FILE,
   COMPETITIONS_FILE,
+  hasNationalTeamFiles,
   listPlayerFilePaths,
+  NATIONAL_TEAM_PLAYERS_FILE,
+  NATIONAL_TEAMS_FILE,
   RATES_FILE,
 } from './inputFiles';
 
-/** A smaller value is an amount in millions, or the first digits of a truncated one. */
-const MIN_MARKET_VALUE_EUROS = 1000;
 const UNKNOWN_VALUE_PATTERN = /^(|[-–—?]|n\/a|nan?|null|none|unknown)$/i;
 
 function defineColumn<Value>(name: string, parseCell: (cell: string) => Value): Column<Value> {
@@ -37,61 +46,15 @@ function defineNullableColumn<Value>(
   };
 }
 
-function parseId(cell: string): string {
-  return cell.toLowerCase();
+function makeOptional<Value>(column: Column<Value>): Column<Value> {
+  return { ...column, isOptional: true };
 }
 
-function parseCode(cell: string): string {
-  return cell.toUpperCase();
-}
-
-function parseSeason(cell: string): string {
-  return cell.replace(/^(\d{4})[-–/](?:\d\d)?(\d\d)$/, '$1-$2');
-}
-
-/** Spreadsheets take 4-3-3 for a date and save it as 04/03/2003. */
-function parseFormationId(cell: string): string {
-  return cell.replace(/^0?(\d)[-/.]0?(\d)[-/.](?:20)?0(\d)$/, '$1-$2-$3');
-}
-
-function parseKitPattern(cell: string): string {
-  const key = cell.toLowerCase().replace(/[-_ ]/g, '');
-  return KIT_PATTERNS.find((pattern) => pattern.toLowerCase() === key) ?? cell;
-}
-
-function parseAliases(cell: string): string[] {
-  return cell
-    .split(/ ?\| ?/)
-    .filter(Boolean)
-    .map(parseName);
-}
-
-function createBirthDateParser(columnCells: readonly string[]): (cell: string) => CalendarDate {
-  const parseDate = createDateParser(columnCells);
-  const today = toCalendarDate(new Date());
-  return (cell) => {
-    const date = parseDate(cell);
-    if (date > today) {
-      throw new CellError('must not be in the future');
-    }
-    return date;
-  };
-}
-
-function parseMarketValue(cell: string): number {
-  const cents = parseEuroCents(cell);
-  if (cents > 0 && cents < MIN_MARKET_VALUE_EUROS * 100) {
-    throw new CellError(`must be 0 or at least ${MIN_MARKET_VALUE_EUROS}; the unit is one euro`);
-  }
-  return cents;
-}
-
-function parseCurrencyCode(cell: string): string {
-  const code = parseCode(cell);
-  if (code !== '' && !isCurrencyCode(code)) {
-    throw new CellError(`must be a currency that the app offers: ${CURRENCY_CODES.join(' ')}`);
-  }
-  return code;
+function defineLocalNamesColumn(
+  name: string,
+  parseLocalName: (localName: string) => string,
+): Column<Record<string, string>> {
+  return makeOptional(defineColumn(name, (cell) => parseLocalNames(cell, parseLocalName)));
 }
 
 const COMPETITION_COLUMNS = {
@@ -99,19 +62,41 @@ const COMPETITION_COLUMNS = {
   name: defineColumn('name', parseName),
   countryCode: defineColumn('country', parseCode),
   season: defineColumn('season', parseSeason),
+  localNames: defineLocalNamesColumn('local_names', parseName),
 };
 
-const CLUB_COLUMNS = {
+const TEAM_COLUMNS = {
   id: defineColumn('id', parseId),
-  name: defineColumn('name', parseName),
-  competitionId: defineColumn('competition_id', parseId),
-  countryCode: defineColumn('country', parseCode),
   formationId: defineNullableColumn('formation', () => parseFormationId),
   initials: defineColumn('initials', parseName),
   primaryColor: defineColumn('primary_color', parseCode),
   secondaryColor: defineColumn('secondary_color', parseCode),
   kitPattern: defineColumn('kit_pattern', parseKitPattern),
   searchAliases: defineColumn('search_aliases', parseAliases),
+};
+
+const CLUB_COLUMNS = {
+  ...TEAM_COLUMNS,
+  name: defineColumn('name', parseName),
+  competitionId: defineColumn('competition_id', parseId),
+  countryCode: defineColumn('country', parseCode),
+  localNames: defineLocalNamesColumn('local_names', parseName),
+};
+
+const NATIONAL_TEAM_COLUMNS = {
+  ...TEAM_COLUMNS,
+  countryCode: defineColumn('nation', parseCode),
+};
+
+const MEMBER_COLUMNS = {
+  kitNumber: defineNullableColumn('kit_number', createNumberParser),
+  slotRole: defineNullableColumn('lineup_role', () => parseCode),
+};
+
+const NATIONAL_TEAM_PLAYER_COLUMNS = {
+  teamId: defineColumn('team_id', parseId),
+  playerId: defineColumn('player_id', parseId),
+  ...MEMBER_COLUMNS,
 };
 
 const PLAYER_COLUMNS = {
@@ -124,8 +109,14 @@ const PLAYER_COLUMNS = {
   birthDate: defineNullableColumn('birth_date', createBirthDateParser),
   heightCm: defineNullableColumn('height_cm', createNumberParser),
   marketValue: defineNullableColumn('market_value_eur', () => parseMarketValue),
-  kitNumber: defineNullableColumn('kit_number', createNumberParser),
-  slotRole: defineNullableColumn('lineup_role', () => parseCode),
+  ...MEMBER_COLUMNS,
+  roles: makeOptional(defineColumn('roles', parseCodes)),
+  secondNationalityCode: makeOptional(defineNullableColumn('second_nationality', () => parseCode)),
+  domesticNationCodes: makeOptional(defineColumn('domestic_nations', parseCodes)),
+  isUnregistered: makeOptional(defineColumn('unregistered', parseBoolean)),
+  localNames: defineLocalNamesColumn('local_names', parsePersonName),
+  localShortNames: defineLocalNamesColumn('local_short_names', parsePersonName),
+  searchAliases: makeOptional(defineColumn('search_aliases', parseAliases)),
 };
 
 const RATE_COLUMNS = {
@@ -138,6 +129,8 @@ type TableOf<Definition> = Definition extends Columns<infer Fields> ? Table<Fiel
 export interface InputTables {
   competitions: TableOf<typeof COMPETITION_COLUMNS>;
   clubs: TableOf<typeof CLUB_COLUMNS>;
+  nationalTeams: TableOf<typeof NATIONAL_TEAM_COLUMNS>;
+  nationalTeamPlayers: TableOf<typeof NATIONAL_TEAM_PLAYER_COLUMNS>;
   players: TableOf<typeof PLAYER_COLUMNS>;
   rates: TableOf<typeof RATE_COLUMNS>;
 }
@@ -145,11 +138,37 @@ export interface InputTables {
 /** Converts the CSV cells to the snapshot's field names and units, without checking references. */
 export function readInputTables(inputDirectory: string): InputTables {
   const playerFilePaths = listPlayerFilePaths(inputDirectory);
-  assertInputSize(inputDirectory, [COMPETITIONS_FILE, CLUBS_FILE, RATES_FILE, ...playerFilePaths]);
+  const hasNationalTeams = hasNationalTeamFiles(inputDirectory);
+  assertInputSize(inputDirectory, [
+    COMPETITIONS_FILE,
+    CLUBS_FILE,
+    NATIONAL_TEAMS_FILE,
+    NATIONAL_TEAM_PLAYERS_FILE,
+    RATES_FILE,
+    ...playerFilePaths,
+  ]);
   return {
     competitions: readTable(inputDirectory, [COMPETITIONS_FILE], COMPETITION_COLUMNS),
     clubs: readTable(inputDirectory, [CLUBS_FILE], CLUB_COLUMNS),
+    nationalTeams: readTable(
+      inputDirectory,
+      hasNationalTeams ? [NATIONAL_TEAMS_FILE] : [],
+      NATIONAL_TEAM_COLUMNS,
+    ),
+    nationalTeamPlayers: readTable(
+      inputDirectory,
+      hasNationalTeams ? [NATIONAL_TEAM_PLAYERS_FILE] : [],
+      NATIONAL_TEAM_PLAYER_COLUMNS,
+    ),
     players: readTable(inputDirectory, playerFilePaths, PLAYER_COLUMNS),
     rates: readTable(inputDirectory, [RATES_FILE], RATE_COLUMNS),
   };
+}
+
+/** Returns the rows of a national team's squad, in file order. */
+export function listMemberRows(
+  tables: InputTables,
+  teamId: string,
+): InputTables['nationalTeamPlayers']['rows'] {
+  return tables.nationalTeamPlayers.rows.filter(({ fields }) => fields.teamId === teamId);
 }

@@ -22,7 +22,7 @@ export interface Team {
   countryCode: NationCode;
   /** Null when lastLineup is empty. */
   formationId: string | null;
-  /** One entry for each slot of the formation, or none when the line-up is unknown. */
+  /** One entry for each slot whose starter is installed, or none when the line-up is unknown. */
   lastLineup: readonly LineupEntry[];
   initials: string;
   primaryColor: HexColor;

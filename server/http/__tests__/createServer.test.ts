@@ -8,6 +8,7 @@ import { createTemporaryDirectory, FIXTURE_DIRECTORY } from '../../__tests__/fix
 import { buildSnapshot } from '../../publisher/buildSnapshot';
 import { createSnapshot } from '../../publisher/createSnapshot';
 import { getSnapshotFileName, publishSnapshot } from '../../snapshotFiles';
+import { serializeSnapshot } from '../../snapshotJson';
 import { createServer } from '../createServer';
 
 const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
@@ -50,7 +51,7 @@ describe('after a publish', () => {
   it('returns the snapshot as immutable JSON', async () => {
     const response = await server.inject(snapshotUrl);
 
-    expect(response.json()).toEqual(snapshot);
+    expect(response.body).toBe(serializeSnapshot(snapshot));
     expect(response.headers).toMatchObject({
       'content-type': 'application/json; charset=utf-8',
       'cache-control': 'public, max-age=31536000, immutable',
@@ -64,7 +65,7 @@ describe('after a publish', () => {
     const response = await server.inject({ url: snapshotUrl, headers });
 
     expect(response.headers['content-encoding']).toBe('gzip');
-    expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(snapshot);
+    expect(gunzipSync(response.rawPayload).toString()).toBe(serializeSnapshot(snapshot));
   });
 
   it('answers a matching ETag with 304', async () => {
@@ -114,7 +115,7 @@ describe('after a publish', () => {
   it('keeps serving an earlier version', async () => {
     await publishSnapshot(snapshotDirectory, secondSnapshot);
 
-    expect((await server.inject(snapshotUrl)).json()).toEqual(snapshot);
+    expect((await server.inject(snapshotUrl)).body).toBe(serializeSnapshot(snapshot));
   });
 
   it('is healthy, with the current version', async () => {
@@ -171,7 +172,7 @@ describe('after a publish', () => {
       const current = (await (await fetch(`${baseUrl}/db/version`)).json()) as { version: string };
       const text = await (await fetch(`${baseUrl}/db/snapshot?version=${current.version}`)).text();
       const expected = current.version === snapshot.dbMeta.version ? snapshot : secondSnapshot;
-      return text === JSON.stringify(expected);
+      return text === serializeSnapshot(expected);
     }
 
     const downloads = Array.from({ length: 100 }, downloadCurrentSnapshot);

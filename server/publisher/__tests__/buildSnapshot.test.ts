@@ -30,9 +30,16 @@ describe('content', () => {
       id: 'striker',
       name: 'Tunde Bello',
       shortName: 'Bello',
+      localNames: { ar: 'توندي بيلو', ru: 'Тунде Белло' },
+      localShortNames: { ar: 'بيلو' },
+      searchAliases: ['TB9', '贝洛'],
       birthDate: '1998-12-29',
       nationalityCode: 'NGA',
+      secondNationalityCode: 'PRT',
+      domesticNationCodes: ['ENG', 'ITA'],
+      isUnregistered: true,
       position: 'FW',
+      roles: ['ST', 'SS'],
       heightCm: 186,
       marketValue: 7_500_000_000,
       clubId: 'north',
@@ -72,8 +79,18 @@ describe('content', () => {
     ]);
   });
 
+  it('reads the local names of competitions and clubs', () => {
+    const { competitions, clubs } = expectedSnapshot;
+
+    expect([...competitions, ...clubs].map(({ localNames }) => localNames)).toEqual([
+      { en: 'Test League' },
+      { ar: 'قوة الشمال', ja: 'クゼイ・ギュジュ' },
+      {},
+    ]);
+  });
+
   it('gives each competition its own season', () => {
-    const edits = { 'competitions.csv': (text: string) => `${text}other,Other,BRA,2025\n` };
+    const edits = { 'competitions.csv': (text: string) => `${text}other,Other,BRA,2025,\n` };
 
     expect(buildEditedSnapshot(edits).competitions.map(({ season }) => season)).toEqual([
       '2025-26',
@@ -111,6 +128,8 @@ describe('files saved by a spreadsheet', () => {
       'competitions.csv': editText,
       'clubs.csv': editText,
       'rates.csv': editText,
+      'national_teams.csv': editText,
+      'national_team_players.csv': editText,
       [PLAYERS_FILE]: editText,
     });
 
@@ -146,10 +165,10 @@ describe('invalid input', () => {
     ['a role without a club', 'Bello,north', 'Bello,', 'row 11, column lineup_role: "ST" must'],
     ['a height in meters', ',191,', ',1.91,', 'row 2, column height_cm: "1.91" must be an'],
     ['a control character', 'Uğur Çelik', 'U\0', 'row 2, column name: "U\\u0000" must not'],
-    ['an unquoted delimiter', 'Uğur Çelik', 'Çelik, Uğur', 'row 2: has 12 cells'],
+    ['an unquoted delimiter', 'Uğur Çelik', 'Çelik, Uğur', 'row 2: has 19 cells'],
     ['an unclosed quote', 'Uğur Çelik', '"Uğur', 'row 2: Quoted field unterminated'],
-    ['a truncated row', ',250000,9,', ',25', 'row 14: has 9 cells but the header has 11'],
-    ['unquoted digit grouping', ',250000,', ',250,000,', 'row 14: has 12 cells but the header'],
+    ['a truncated row', ',250000,9,,,,,,,,', ',25', 'row 14: has 9 cells but the header has 18'],
+    ['unquoted digit grouping', ',250000,', ',250,000,', 'row 14: has 19 cells but the header'],
     ['a value in millions', ',250000,', ',19,', 'row 14, column market_value_eur: "19" must be 0'],
     [
       'a garbled name',
@@ -173,6 +192,10 @@ describe('invalid input', () => {
       '2901-03',
       'row 14, column birth_date: "2901-03-22" must not be in',
     ],
+    ['an unknown role', 'ST|SS', 'ST|CF', 'row 11, column roles: "ST|CF" must use the roles GK'],
+    ['an unknown second passport', 'PRT', 'POR', 'row 11, column second_nationality: "POR" must'],
+    ['an unknown domestic nation', 'ENG|ITA', 'GER', 'row 11, column domestic_nations: "GER" must'],
+    ['an unknown flag value', ',yes,', ',maybe,', 'row 11, column unregistered: "maybe" must be'],
     ['a missing column', 'birth_date', 'born', 'row 1, column birth_date: must appear once'],
   ])('locates %s', (_description, original, replacement, expectedText) => {
     expect(() => buildEditedSnapshot(replaceInFile(PLAYERS_FILE, original, replacement))).toThrow(
@@ -216,6 +239,17 @@ describe('invalid input', () => {
   ])('locates %s', (_description, original, replacement, expectedText) => {
     expect(() => buildEditedSnapshot(replaceInFile('rates.csv', original, replacement))).toThrow(
       `rates.csv, ${expectedText}`,
+    );
+  });
+
+  it.each([
+    ['no language', 'Bello', 'must list language:name entries'],
+    ['an unknown language', 'xx:Bello', 'must use the languages en tr'],
+    ['a repeated language', 'it:Bello|it:Belo', 'must have one name for it'],
+    ['lost characters', 'ar:????', 'must not contain "?"'],
+  ])('locates a local name with %s', (_description, cell, expectedText) => {
+    expect(() => buildEditedSnapshot(replaceInFile(PLAYERS_FILE, 'ar:بيلو', cell))).toThrow(
+      `row 11, column local_short_names: "${cell}" ${expectedText}`,
     );
   });
 

@@ -10,7 +10,7 @@ function buildAfter(previousEdits: FileEdits, edits: FileEdits) {
 function createRows(clubId: string, rowCount: number) {
   return Array.from(
     { length: rowCount },
-    (_, index) => `${clubId || 'free'}-${index},Ali,Ali,${clubId},MF,TUR,,,,,\n`,
+    (_, index) => `${clubId || 'free'}-${index},Ali,Ali,${clubId},MF,TUR,,,,,,,,,,,,\n`,
   ).join('');
 }
 
@@ -74,4 +74,26 @@ it('refuses a truncated rates.csv', () => {
   expect(() => buildAfter({}, edits)).toThrow(
     'rates.csv, row 4: 1 of the 4 rates would be removed',
   );
+});
+
+describe('of a national team', () => {
+  const TEAM_PLAYERS_FILE = 'national_team_players.csv';
+
+  it('refuses the removal of a quarter', () => {
+    const edits = { [TEAM_PLAYERS_FILE]: (text: string) => text.replace(/(.*\n){3}$/, '') };
+
+    expect(() => buildAfter({}, edits)).toThrow(
+      `${TEAM_PLAYERS_FILE}, row 10: 3 of the 12 players of turkiye would be removed`,
+    );
+  });
+
+  it('accepts other call-ups', () => {
+    const edits = {
+      ...appendPlayers(createRows('', 3)),
+      [TEAM_PLAYERS_FILE]: (text: string) =>
+        text.replace('keeper', 'free-0').replace('striker', 'free-1').replace('reserve', 'free-2'),
+    };
+
+    expect(buildAfter({}, edits).nationalTeams[0]?.members).toHaveLength(12);
+  });
 });

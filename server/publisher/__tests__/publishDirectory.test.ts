@@ -39,7 +39,24 @@ it('writes the snapshot with an identical compressed copy', () => {
 it('records the uncompressed size in bytes', async () => {
   expect(await readCurrentVersion(outputDirectory)).toEqual({
     version,
-    sizeBytes: Buffer.byteLength(JSON.stringify(snapshot)),
+    sizeBytes: readFileSync(path.join(outputDirectory, snapshotFileName)).length,
+  });
+});
+
+it('omits the optional fields that are empty', () => {
+  const body = readFileSync(path.join(outputDirectory, snapshotFileName), 'utf8');
+
+  expect((JSON.parse(body) as typeof snapshot).players.at(-1)).toEqual({
+    id: 'reserve',
+    name: 'Ali Şahin',
+    shortName: 'Ali',
+    birthDate: null,
+    nationalityCode: 'TUR',
+    position: 'MF',
+    heightCm: null,
+    marketValue: null,
+    clubId: 'north',
+    kitNumber: null,
   });
 });
 

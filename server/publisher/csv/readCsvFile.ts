@@ -9,6 +9,12 @@ const MAX_HEADER_ROW_NUMBER = 20;
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 export const ENCODING_MESSAGE = 'is not UTF-8 text; save the file as "CSV UTF-8"';
 
+export interface CsvColumn {
+  name: string;
+  /** When the header lacks an optional column, its cells read as empty. */
+  isOptional?: boolean;
+}
+
 export interface CsvRow {
   filePath: string;
   rowNumber: number;
@@ -32,7 +38,7 @@ interface Header {
 export function readCsvFile(
   inputDirectory: string,
   filePath: string,
-  columns: readonly string[],
+  columns: readonly CsvColumn[],
 ): CsvFile {
   const absolutePath = path.resolve(inputDirectory, filePath);
   if (!existsSync(absolutePath)) {
@@ -46,7 +52,8 @@ export function readCsvFile(
 
   const header = findHeader(text, columns);
   if (!header) {
-    const message = `has no header row with the columns ${columns.join(', ')}`;
+    const names = columns.filter(({ isOptional }) => !isOptional).map(({ name }) => name);
+    const message = `has no header row with the columns ${names.join(', ')}`;
     return { rows: null, problems: [{ filePath, message }] };
   }
   const problems = findHeaderProblems(filePath, header, columns);
@@ -60,7 +67,7 @@ export function readCsvFile(
 
   const rows: CsvRow[] = [];
   const cellIndexesByColumn = columns.map(
-    (column) => [column, header.columnKeys.indexOf(toColumnKey(column))] as const,
+    ({ name }) => [name, header.columnKeys.indexOf(toColumnKey(name))] as const,
   );
   records.forEach((record, rowIndex) => {
     const cells = record.map(normalizeCell);
@@ -95,12 +102,12 @@ function describeCellCountProblem(cells: readonly string[], header: Header): str
 }
 
 /** The header is the row, and the delimiter the one, that yields most of the expected columns. */
-function findHeader(text: string, columns: readonly string[]): Header | undefined {
+function findHeader(text: string, columns: readonly CsvColumn[]): Header | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data.map(
       (cells, rowIndex) => {
         const columnKeys = cells.map(toColumnKey);
-        const matches = columns.filter((column) => columnKeys.includes(toColumnKey(column)));
+        const matches = columns.filter(({ name }) => columnKeys.includes(toColumnKey(name)));
         return { delimiter, rowIndex, columnKeys, matchCount: matches.length };
       },
     ),
@@ -113,12 +120,13 @@ function findHeader(text: string, columns: readonly string[]): Header | undefine
 function findHeaderProblems(
   filePath: string,
   header: Header,
-  columns: readonly string[],
+  columns: readonly CsvColumn[],
 ): InputProblem[] {
-  return columns.flatMap((column) => {
+  return columns.flatMap(({ name: column, isOptional }) => {
     const count = header.columnKeys.filter((key) => key === toColumnKey(column)).length;
     const message = `must appear once in the header, found ${count} times`;
-    return count === 1 ? [] : [{ filePath, rowNumber: header.rowIndex + 1, column, message }];
+    const isValid = count === 1 || (count === 0 && isOptional);
+    return isValid ? [] : [{ filePath, rowNumber: header.rowIndex + 1, column, message }];
   });
 }
 

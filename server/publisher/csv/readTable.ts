@@ -1,11 +1,16 @@
 import type { InputProblem } from '../inputProblem';
 import { CellError } from './cellError';
-import { type CsvRow, ENCODING_MESSAGE, readCsvFile, REPLACEMENT_CHARACTER } from './readCsvFile';
+import {
+  type CsvColumn,
+  type CsvRow,
+  ENCODING_MESSAGE,
+  readCsvFile,
+  REPLACEMENT_CHARACTER,
+} from './readCsvFile';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 
-export interface Column<Value> {
-  name: string;
+export interface Column<Value> extends CsvColumn {
   /** Receives all cells of the column, which can settle how an ambiguous one is meant. */
   createParser: (columnCells: readonly string[]) => (cell: string) => Value;
 }
@@ -41,8 +46,8 @@ export function readTable<Fields>(
   columns: Columns<Fields>,
 ): Table<Fields> {
   const columnEntries = Object.entries<Column<unknown>>(columns);
-  const columnNames = columnEntries.map(([, { name }]) => name);
-  const files = filePaths.map((filePath) => readCsvFile(inputDirectory, filePath, columnNames));
+  const csvColumns = columnEntries.map(([, column]) => column);
+  const files = filePaths.map((filePath) => readCsvFile(inputDirectory, filePath, csvColumns));
   const problems = files.flatMap((file) => file.problems);
 
   function createFieldReader(

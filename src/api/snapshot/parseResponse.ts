@@ -1,9 +1,13 @@
 import * as v from 'valibot';
+import {
+  downloadedClubSchema,
+  downloadedCompetitionSchema,
+  downloadedNationalTeamSchema,
+  downloadedPlayerSchema,
+} from '../../engine/snapshot/downloadedSchemas';
+import { dropUnsupportedRows } from '../../engine/snapshot/dropUnsupportedRows';
 import { findReferenceProblems } from '../../engine/snapshot/findReferenceProblems';
 import {
-  competitionSchema,
-  downloadedClubSchema,
-  playerSchema,
   rateSchema,
   SCHEMA_VERSION,
   schemaVersionSchema,
@@ -31,20 +35,34 @@ export async function parseSnapshot(text: string): Promise<Snapshot> {
   }
 
   const envelope = validateValue(snapshotEnvelopeSchema, body, 'body');
-  const snapshot = {
+  const downloadedSnapshot = {
     ...envelope,
-    competitions: await validateRows(competitionSchema, envelope.competitions, 'competitions'),
+    competitions: await validateRows(
+      downloadedCompetitionSchema,
+      envelope.competitions,
+      'competitions',
+    ),
     clubs: await validateRows(downloadedClubSchema, envelope.clubs, 'clubs'),
-    nationalTeams: [],
-    players: await validateRows(playerSchema, envelope.players, 'players'),
+    nationalTeams: await validateRows(
+      downloadedNationalTeamSchema,
+      envelope.nationalTeams,
+      'nationalTeams',
+    ),
+    players: await validateRows(downloadedPlayerSchema, envelope.players, 'players'),
     rates: await validateRows(rateSchema, envelope.rates, 'rates'),
   };
 
   await yieldToEventLoop();
-  const [problem] = findReferenceProblems(snapshot);
+  const [problem] = findReferenceProblems(downloadedSnapshot);
   if (problem) {
     const { table, rowIndex, field, message } = problem;
     throw new SnapshotError('invalidResponse', `${table}[${rowIndex}].${field}: ${message}`);
+  }
+
+  await yieldToEventLoop();
+  const snapshot = dropUnsupportedRows(downloadedSnapshot);
+  if (snapshot.players.length === 0) {
+    throw new SnapshotError('invalidResponse', 'players: none has a known nation and position');
   }
   return snapshot;
 }

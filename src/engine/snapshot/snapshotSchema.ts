@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { findFormation, FORMATIONS } from '../../data/formations';
+import { FORMATIONS } from '../../data/formations';
 import { isNationCode } from '../../data/nations';
 import { KIT_PATTERNS } from '../../types/badge';
 import { ROLE_LABELS } from '../../types/formation';
@@ -30,7 +30,7 @@ function createPatternSchema(pattern: RegExp, message: string): v.GenericSchema<
   return v.pipe(v.string(), v.regex(pattern, message));
 }
 
-const textSchema = v.pipe(
+export const textSchema = v.pipe(
   v.string(),
   v.nonEmpty('must not be empty'),
   v.maxLength(MAX_TEXT_LENGTH, `must have at most ${MAX_TEXT_LENGTH} characters`),
@@ -54,7 +54,14 @@ const seasonSchema = createPatternSchema(
 );
 const kitPatternSchema = v.picklist(KIT_PATTERNS, `must be one of ${KIT_PATTERNS.join(', ')}`);
 
-const localNamesSchema = v.optional(v.record(v.picklist(LANGUAGE_CODES), textSchema), {});
+const kitNumberSchema = v.nullable(createIntegerSchema(0, 99));
+const localNamesSchema = v.optional(
+  v.record(
+    v.picklist(LANGUAGE_CODES, `must use the languages ${LANGUAGE_CODES.join(' ')}`),
+    textSchema,
+  ),
+  {},
+);
 
 /** A version is part of a file name on the server, so it has no dot or path separator. */
 export const versionSchema = createPatternSchema(
@@ -90,23 +97,15 @@ export const clubSchema = v.object({
   searchAliases: v.array(textSchema),
 });
 
-/**
- * A newer publisher may know more kit patterns and formations than this app.
- * Such a club gets a solid kit or no line-up, and the rest of the snapshot stays usable.
- */
-export const downloadedClubSchema = v.pipe(
-  v.looseObject({
-    kitPattern: v.fallback(kitPatternSchema, 'solid'),
-    formationId: v.nullable(v.string()),
-  }),
-  v.transform((club): unknown =>
-    club.formationId === null || findFormation(club.formationId)
-      ? club
-      : { ...club, formationId: null, lastLineup: [] },
-  ),
-  v.unknown(),
-  clubSchema,
-);
+export const nationalTeamMemberSchema = v.object({
+  playerId: v.string(),
+  kitNumber: kitNumberSchema,
+});
+
+export const nationalTeamSchema = v.object({
+  ...v.omit(clubSchema, ['name', 'localNames', 'competitionId']).entries,
+  members: v.array(nationalTeamMemberSchema),
+});
 
 export const playerSchema = v.object({
   id: idSchema,
@@ -126,7 +125,10 @@ export const playerSchema = v.object({
   ),
   nationalityCode: nationCodeSchema,
   position: v.picklist(POSITIONS, `must be one of ${POSITIONS.join(', ')}`),
-  roles: v.optional(v.array(v.picklist(ROLE_LABELS)), []),
+  roles: v.optional(
+    v.array(v.picklist(ROLE_LABELS, `must use the roles ${ROLE_LABELS.join(' ')}`)),
+    [],
+  ),
   secondNationalityCode: v.optional(v.nullable(nationCodeSchema), null),
   domesticNationCodes: v.optional(v.array(nationCodeSchema), []),
   isUnregistered: v.optional(v.boolean(), false),
@@ -139,7 +141,7 @@ export const playerSchema = v.object({
     ),
   ),
   clubId: v.nullable(v.string()),
-  kitNumber: v.nullable(createIntegerSchema(0, 99)),
+  kitNumber: kitNumberSchema,
 });
 
 export const rateSchema = v.object({
@@ -162,6 +164,7 @@ export const snapshotEnvelopeSchema = v.object({
   dbMeta: v.object({ version: versionSchema, season: seasonSchema }),
   competitions: rowsSchema,
   clubs: rowsSchema,
+  nationalTeams: v.optional(rowsSchema, []),
   players: v.pipe(rowsSchema, v.nonEmpty('must not be empty')),
   rates: rowsSchema,
 });

@@ -40,6 +40,68 @@ describe('parseSnapshot', () => {
     });
   });
 
+  describe.each([{ nationalityCode: 'XYZ' }, { position: 'LIBERO' }])(
+    'with a starter of %j',
+    (changes) => {
+      const players = snapshot.players.map((player) =>
+        player.id === 'keeper' ? { ...player, ...changes } : player,
+      );
+
+      it('drops only that player', async () => {
+        expect((await parseChangedSnapshot({ players })).players).toEqual(
+          snapshot.players.filter(({ id }) => id !== 'keeper'),
+        );
+      });
+
+      it('keeps the rest of his teams', async () => {
+        const { clubs, nationalTeams } = await parseChangedSnapshot({ players });
+
+        expect(clubs[0]?.lastLineup).toEqual(snapshot.clubs[0]?.lastLineup.slice(1));
+        expect(nationalTeams[0]).toMatchObject({
+          lastLineup: snapshot.nationalTeams[0]?.lastLineup.slice(1),
+          members: snapshot.nationalTeams[0]?.members.slice(1),
+        });
+      });
+    },
+  );
+
+  it('rejects a snapshot in which every player is unsupported', async () => {
+    const players = changeEveryRow(snapshot.players, { position: 'LIBERO' });
+
+    await expect(parseChangedSnapshot({ players })).rejects.toMatchObject({
+      reason: 'invalidResponse',
+    });
+  });
+
+  it.each([
+    ['roles', ['CF', 'ST'], ['ST']],
+    ['secondNationalityCode', 'XYZ', null],
+    ['domesticNationCodes', ['XYZ', 'ENG'], ['ENG']],
+    ['localNames', { hi: 'बेलो', ru: 'Белло' }, { ru: 'Белло' }],
+  ])("drops the unknown values of a player's %s", async (field, value, expectedValue) => {
+    const players = changeEveryRow(snapshot.players, { [field]: value });
+
+    expect((await parseChangedSnapshot({ players })).players[0]).toHaveProperty(
+      field,
+      expectedValue,
+    );
+  });
+
+  it('drops the national team of an unknown nation', async () => {
+    const nationalTeams = changeEveryRow(snapshot.nationalTeams, { countryCode: 'XYZ' });
+
+    expect((await parseChangedSnapshot({ nationalTeams })).nationalTeams).toEqual([]);
+  });
+
+  it('rejects a national team whose players are not in the snapshot', async () => {
+    const nationalTeams = snapshot.nationalTeams.map((team) => ({
+      ...team,
+      members: [...team.members, { playerId: 'nobody', kitNumber: null }],
+    }));
+
+    await expect(parseChangedSnapshot({ nationalTeams })).rejects.toThrow('the id of a player');
+  });
+
   it('reports a newer schemaVersion whatever its shape', async () => {
     await expect(parseSnapshot('{"schemaVersion":2}')).rejects.toMatchObject({
       reason: 'newerSchema',
@@ -55,7 +117,7 @@ describe('parseSnapshot', () => {
     { id: '__proto__' },
     { id: 'constructor' },
     { name: '' },
-    { nationalityCode: 'GBR' },
+    { nationalityCode: null },
     { birthDate: '2003-02-29' },
     { marketValue: 1.5 },
     { kitNumber: 100 },

@@ -13,6 +13,7 @@ function findProblems(overrides: Partial<ReferenceTables>) {
     competitions: [{ id: 'league' }],
     clubs: [club],
     players,
+    nationalTeams: [],
     rates: [{ currencyCode: 'USD' }],
     ...overrides,
   });
