@@ -35,7 +35,7 @@ const ASSET_LICENSES: readonly LicenseFile[] = [
   },
 ];
 
-/** Reads the release bundle's source map, so that server and build packages are left out. */
+/** Reads the release bundle's source map, so that server and build packages are excluded. */
 function listBundledPackageDirectories(platform: string): string[] {
   const bundlePath = `${BUNDLE_DIRECTORY}/${platform}.bundle`;
   runReactNativeCli([

@@ -4,7 +4,7 @@ import { readServerConfig } from './http/readServerConfig';
 import { runEntryPoint } from './runEntryPoint';
 import { readCurrentVersion } from './snapshotFiles';
 
-/** The app abandons a download after 30 s, so a connection that outlasts this is stalled. */
+/** The app aborts a download after 30 s, so a connection that exceeds this timeout is stalled. */
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 

@@ -5,7 +5,7 @@ import type { FakeServerFailure } from '../fakes/fakeServerSwitches';
 
 const CAPTIVE_PORTAL_HTML = '<!doctype html><title>Stadium Wi-Fi</title><h1>Sign in</h1>';
 
-/** Answers a /db request with the failure. Returns undefined when the real route should answer. */
+/** Sends the failure as the response to a /db request. Returns undefined to use the real route. */
 export function sendFailure(
   failure: FakeServerFailure,
   reply: FastifyReply,

@@ -26,7 +26,7 @@ const RESPONSE_HEADERS = {
   'access-control-allow-origin': '*',
   'access-control-allow-methods': 'GET, PUT',
   'access-control-allow-headers': 'content-type',
-  // A cached snapshot would hide the switches from the next download.
+  // A cached response would bypass the switches on the next download.
   'cache-control': 'no-store',
 };
 

@@ -27,7 +27,7 @@ export function createDeviceSwitches(): StoreApi<DeviceSwitches> {
 
 type WorkingServices = Omit<AppServices, 'networkMonitor' | 'useTextScale'>;
 
-/** Wraps services so that they fail the way a phone does while a switch is on. */
+/** Wraps services so that they reject with the native errors while a switch is on. */
 export function applyDeviceSwitches(
   services: WorkingServices,
   switches: StoreApi<DeviceSwitches>,

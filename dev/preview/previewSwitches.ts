@@ -15,7 +15,9 @@ declare global {
   }
 }
 
-/** Keeps store across reloads, as a store account and device settings outlive an app launch. */
+/**
+ * Persists store under storageKey, as a store account and device settings persist across launches.
+ */
 export function persistSwitches<State>(storageKey: string, store: StoreApi<State>): void {
   store.setState(JSON.parse(localStorage.getItem(storageKey) ?? '{}') as Partial<State>);
   store.subscribe((state) => localStorage.setItem(storageKey, JSON.stringify(state)));

@@ -19,7 +19,7 @@ export interface ServerOptions extends Pick<
   'logger' | 'connectionTimeout' | 'forceCloseConnections'
 > {
   snapshotDirectory: string;
-  /** PEM contents. Without them the server speaks plain HTTP. */
+  /** PEM contents. Without them the server uses plain HTTP. */
   https?: { cert: Buffer; key: Buffer };
 }
 

@@ -9,7 +9,7 @@ interface PublishOptions {
   isDryRun?: boolean;
 }
 
-/** Publishes the CSV files and resolves with a report. Invalid input leaves the output untouched. */
+/** Publishes the CSV files and resolves with a report. Invalid input does not modify the output. */
 export async function publishDirectory(
   inputDirectory: string,
   outputDirectory: string,

@@ -14,7 +14,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** The stores live above this boundary, so a reset loses no edit. */
+/** The stores are mounted above this boundary, so a reset discards no edit. */
 export class ErrorBoundary extends Component<
   PropsWithChildren<{ logger: Logger }>,
   ErrorBoundaryState

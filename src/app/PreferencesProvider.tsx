@@ -8,7 +8,7 @@ import { createI18n } from '../i18n/createI18n';
 import { FormattersContext } from '../i18n/useFormatters';
 import { usePlayerDatabaseStore, useServices, useSettingsStore } from '../store/StoreProvider';
 
-/** Turns the settings into the translations, formatters, theme and layout direction. */
+/** Converts the settings to the translations, formatters, theme and layout direction. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
   const { useTextScale, applyAppearance } = useServices();
   const textScale = useTextScale();

@@ -6,7 +6,7 @@ export const FIRST_DEFAULT_KIT: Kit = {
   kitPattern: 'sleeves',
 };
 
-/** New squads take these kits in turn. None is green, so that each stands out on grass. */
+/** Assigned to new squads in rotation. None is green, so that each contrasts with grass. */
 export const DEFAULT_KITS: readonly Kit[] = [
   FIRST_DEFAULT_KIT,
   { primary: '#1B2A6B', secondary: '#FFFFFF', kitPattern: 'stripes' },

@@ -9,7 +9,7 @@ import { getLocaleData } from './localeData/getLocaleData';
 
 const matchersByLanguage = new Map<LanguageCode, NationMatcher[]>();
 
-/** Returns the code itself for a nation that this version of the app does not know. */
+/** Returns the code itself for a nation that this version of the app does not define. */
 export function getNationName(code: NationCode, language: LanguageCode): string {
   return getLocaleData(language).nationNames[code] ?? code;
 }

@@ -41,10 +41,10 @@ export function createAppStores(services: AppServices): AppStores {
       onError: (error, { queryKey }) => logger.logError(`query ${String(queryKey[0])}`, error),
     }),
     mutationCache: new MutationCache({ onError: (error) => logger.logError('mutation', error) }),
-    // Queries read local storage, so they neither wait for a network nor gain from a retry.
+    // Queries read local storage, so they need neither a network nor a retry.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: 0 },
-      // A finite gcTime would poll for as long as a mutation outlives its screen.
+      // A finite gcTime would poll for as long as a mutation is pending after its screen unmounts.
       mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });

@@ -40,7 +40,7 @@ export function createSettingsStore({
   deviceLocale,
 }: Pick<AppServices, 'keyValueStorage' | 'deviceLocale'>): StoreApi<SettingsState> {
   const defaults = getDefaultSettings(deviceLocale);
-  // An invalid field falls back alone, so the other choices survive.
+  // Only an invalid field falls back to its default; the other fields keep their values.
   const settingsSchema = v.object({
     locale: v.fallback(v.picklist(LANGUAGE_CODES), defaults.locale),
     units: v.fallback(v.picklist(UNIT_SYSTEMS), defaults.units),

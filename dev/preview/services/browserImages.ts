@@ -33,7 +33,7 @@ export async function capturePng(view: View, widthPx: number, heightPx: number):
   return canvas.toDataURL('image/png');
 }
 
-/** A download stands in for the photo library and the share sheet. */
+/** A download substitutes for the photo library and the share sheet. */
 export function downloadImage(uri: string, fileName: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   return Promise.resolve();

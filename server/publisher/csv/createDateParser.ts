@@ -57,12 +57,12 @@ function parseWithPattern(cell: string, pattern: RegExp): CalendarDate | null {
   return isCalendarDate(date) ? date : null;
 }
 
-function listReadings(cell: string): CalendarDate[] {
+function listParseCandidates(cell: string): CalendarDate[] {
   return [...new Set(DATE_PATTERNS.flatMap((pattern) => parseWithPattern(cell, pattern) ?? []))];
 }
 
 function parseUnambiguousDate(cell: string): CalendarDate {
-  const [date, otherDate] = listReadings(cell);
+  const [date, otherDate] = listParseCandidates(cell);
   if (date === undefined) {
     throw new CellError('must be a valid date with a four-digit year, such as 2003-01-31');
   }
@@ -87,12 +87,12 @@ function findColumnOrder(columnCells: readonly string[]): DateOrder | null {
 }
 
 /**
- * Accepts every spelling with one reading. A value such as 01/02/2003 has two, so its whole column
- * must be valid in exactly one order. If a few cells break that order, those are the errors.
+ * Accepts every format with one interpretation. A value such as 01/02/2003 has two, so its whole
+ * column must be valid in exactly one order. If a few cells break that order, those are the errors.
  */
 export function createDateParser(columnCells: readonly string[]): (cell: string) => CalendarDate {
   const order = findColumnOrder(columnCells);
-  if (!order || !columnCells.some((cell) => listReadings(cell).length > 1)) {
+  if (!order || !columnCells.some((cell) => listParseCandidates(cell).length > 1)) {
     return parseUnambiguousDate;
   }
   return (cell) => {

@@ -2,7 +2,7 @@ import { CellError } from './cellError';
 
 type DecimalSeparator = '.' | ',';
 
-interface Reading {
+interface ParseCandidate {
   decimalSeparator: DecimalSeparator;
   value: number;
 }
@@ -15,7 +15,7 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^[+-]?(\d+|[1-9]\d{0,2}([. ']\d{3})+|(?=,))(,\d+)?(e[+-]?\d+)?$/i,
 };
 
-function listReadings(cell: string): Reading[] {
+function listParseCandidates(cell: string): ParseCandidate[] {
   const text = cell.replace(UNIT_PATTERN, '');
   return DECIMAL_SEPARATORS.filter((separator) => NUMBER_PATTERNS[separator].test(text)).map(
     (decimalSeparator) => {
@@ -25,25 +25,25 @@ function listReadings(cell: string): Reading[] {
   );
 }
 
-/** Lists the separators of the cells that have only one reading. */
+/** Lists the separators of the cells that have only one candidate. */
 function listUsedSeparators(columnCells: readonly string[]): DecimalSeparator[] {
   const separators = columnCells
-    .map(listReadings)
-    .flatMap((readings) => (readings.length === 1 ? readings : []))
+    .map(listParseCandidates)
+    .flatMap((candidates) => (candidates.length === 1 ? candidates : []))
     .map(({ decimalSeparator }) => decimalSeparator);
   return [...new Set(separators)];
 }
 
-function requireReadings(cell: string): Reading[] {
-  const readings = listReadings(cell);
-  if (readings.length === 0) {
+function requireParseCandidates(cell: string): ParseCandidate[] {
+  const candidates = listParseCandidates(cell);
+  if (candidates.length === 0) {
     throw new CellError('must be a number');
   }
-  return readings;
+  return candidates;
 }
 
 /**
- * Accepts decimal points or commas and digit grouping. A value such as 1,234 has two readings,
+ * Accepts decimal points or commas and digit grouping. A value such as 1,234 has two candidates,
  * so it is accepted only when exactly one of them is consistent with the rest of the column.
  */
 export function createNumberParser(columnCells: readonly string[]): (cell: string) => number {
@@ -51,9 +51,9 @@ export function createNumberParser(columnCells: readonly string[]): (cell: strin
   const allowsGrouping = !columnCells.some((cell) => UNGROUPED_THOUSANDS_PATTERN.test(cell));
 
   return (cell) => {
-    const readings = requireReadings(cell);
-    const values = [...new Set(readings.map(({ value }) => value))];
-    const consistentValues = readings
+    const candidates = requireParseCandidates(cell);
+    const values = [...new Set(candidates.map(({ value }) => value))];
+    const consistentValues = candidates
       .filter(({ decimalSeparator }) => usedSeparators.every((used) => used === decimalSeparator))
       .filter(({ decimalSeparator }) => allowsGrouping || cell.includes(decimalSeparator))
       .map(({ value }) => value);
@@ -69,6 +69,6 @@ export function createNumberParser(columnCells: readonly string[]): (cell: strin
 
 /** An amount in euros never has three decimals, so 500.000 and 500,000 are both grouped digits. */
 export function parseEuroCents(cell: string): number {
-  const euros = Math.max(...requireReadings(cell).map(({ value }) => value));
+  const euros = Math.max(...requireParseCandidates(cell).map(({ value }) => value));
   return Math.round(euros * 100);
 }

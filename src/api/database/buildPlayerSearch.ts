@@ -49,7 +49,7 @@ function formatPrefixTerms(words: readonly string[]): string {
   return words.map((word) => `${word}*`).join(' ');
 }
 
-// Both FTS syntaxes read this alike: the enhanced one honors the parentheses, and the standard
+// Both FTS syntaxes match the same rows: the enhanced one parses the parentheses, and the standard
 // one (Android) ignores them but binds OR more tightly than AND.
 function formatNationTerms({ nationCodes, remainingWords }: NationPhrase): string {
   const nationTokens = nationCodes.map((code) => NATION_TOKEN_PREFIX + code);

@@ -17,7 +17,7 @@ export interface PitchProps {
   kit?: Kit;
 }
 
-/** Dash and gap lengths in line widths, irregular enough to look hand-drawn. */
+/** Dash and gap lengths in line widths, irregular to simulate a hand-drawn line. */
 const CHALK_DASHES = [9, 1.4, 3, 1.2, 14, 1.6, 6, 1.3];
 
 /** The contents of a pitch's SVG. */

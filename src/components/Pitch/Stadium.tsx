@@ -9,7 +9,7 @@ import type { Kit } from '../../types/badge';
 
 const CROWD_ROW_COUNT = 16;
 const FLOODLIGHT_POSITIONS = [0.09, 0.91];
-/** Dash and gap lengths that suggest words on the boards. */
+/** Dash and gap lengths that simulate text on the boards. */
 const BOARD_LETTERING = [3, 0.6, 1.5, 0.6, 2.2, 4];
 
 interface StadiumProps {

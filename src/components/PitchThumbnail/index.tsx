@@ -12,7 +12,10 @@ interface PitchThumbnailProps extends PitchProps {
   slots?: readonly FormationSlot[];
 }
 
-/** A small pitch with one dot for each slot. All dots share one path, to keep long grids cheap. */
+/**
+ * A small pitch with one dot for each slot. All dots share one path, to limit the view count of
+ * long grids.
+ */
 export const PitchThumbnail = memo(function PitchThumbnail({
   slots = [],
   ...pitchProps

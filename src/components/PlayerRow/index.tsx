@@ -7,7 +7,10 @@ import { Flag } from '../Flag';
 import { PositionTag } from '../PositionTag';
 
 const FLAG_WIDTH = 30;
-/** Above this text scale, `trailing` moves below the name, which would otherwise have no room. */
+/**
+ * Above this text scale, `trailing` moves below the name, which would otherwise have too little
+ * width.
+ */
 const MAX_INLINE_TEXT_SCALE = 1.4;
 
 interface PlayerRowProps {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, PAPER, RADII, SPACING } from '../../design-system';
 import { PRO_BACKGROUND_COLOR } from './PitchBackdrop';
 
-/** Floats in its parent's top corner. Its own fill keeps it visible once the hero scrolls away. */
+/** Absolutely positioned in its parent's top corner, with a fill for contrast on any background. */
 export function HeroCloseButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -23,7 +23,7 @@ function describeUnusedCapacity(summary: QuotaSummary, t: TFunction): string {
   return sentences.length > 0 ? sentences.join(' ') : t('quota.verdict.full');
 }
 
-/** Says whether the squad fits its rule, and how far it is from the maximums. */
+/** Shows whether the squad is within its rule, and the difference from each maximum. */
 export function QuotaVerdict({ summary }: { summary: QuotaSummary }): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();

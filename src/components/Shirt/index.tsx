@@ -18,7 +18,10 @@ const SLEEVES_PATH = 'M30 8.4 25 38 19 47 3 39 16 14ZM70 8.4 75 38 81 47 97 39 8
 const CUFFS_PATH = 'M3 39 19 47 22.5 41.5 6 33.3ZM97 39 81 47 77.5 41.5 94 33.3Z';
 const COLLAR_PATH = 'M36 6Q50 18 64 6L69 8Q50 28 31 8Z';
 
-/** A darker shirt gets a light keyline, since its ink outline disappears on a dark ground. */
+/**
+ * A darker shirt gets a light keyline, since its INK outline has no contrast with a dark
+ * background.
+ */
 const MAX_DARK_LUMINANCE = 0.05;
 
 interface ShirtProps {

@@ -20,7 +20,7 @@ const WITH_INITIALS: BadgePositions = {
   roundel: { centerY: 74.5, height: 20 },
 };
 
-/** Keeps the middle of the photo clear. */
+/** These positions do not overlap the center of the photo. */
 const WITH_PHOTO: BadgePositions = {
   flag: { centerY: 12, height: 14 },
   band: { centerY: 68.5, height: 18 },
@@ -39,7 +39,7 @@ const SINGLE_ELEMENT: BadgePositions = {
   roundel: { centerY: 49, height: 48 },
 };
 
-function choosePositions(badge: Badge, hasPhoto: boolean): BadgePositions {
+function selectPositions(badge: Badge, hasPhoto: boolean): BadgePositions {
   if (hasPhoto) {
     return WITH_PHOTO;
   }
@@ -50,7 +50,7 @@ function choosePositions(badge: Badge, hasPhoto: boolean): BadgePositions {
 }
 
 export function arrangeBadge(badge: Badge, hasPhoto: boolean): BadgeArrangement {
-  const { band, flag, roundel } = choosePositions(badge, hasPhoto);
+  const { band, flag, roundel } = selectPositions(badge, hasPhoto);
   return {
     band: badge.initials === '' ? null : band,
     flag: badge.flagCode === null ? null : flag,

@@ -146,7 +146,7 @@ interface BadgeTextProps {
 function BadgeText({ text, color, maxWidth, maxFontSize }: BadgeTextProps): ReactElement {
   const fontSize = fitFontSize({ text, font: 'display', maxWidth, maxFontSize });
   return (
-    // Barlow's capitals sit 0.05 em below the middle of the line.
+    // Barlow's capitals are offset 0.05 em below the center of the line.
     <View style={{ marginTop: -0.1 * fontSize }}>
       <GraphicText font="display" fontSize={fontSize} color={color}>
         {text}

@@ -1,5 +1,5 @@
 /**
- * Returns the column of each row in the cheapest one-to-one assignment of a square cost matrix.
+ * Returns the column of each row in the minimum-cost one-to-one assignment of a square cost matrix.
  * Dynamic programming over the subsets of columns: 2^n states, which suits the 11 slots of a team.
  */
 export function solveAssignment(costs: readonly (readonly number[])[]): number[] {

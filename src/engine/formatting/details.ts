@@ -1,4 +1,4 @@
-/** Null, undefined, false and empty text are left out. The number 0 is kept. */
+/** Null, undefined, false and empty text are omitted. The number 0 is kept. */
 type Detail = string | number | false | null | undefined;
 
 function isPresent(detail: Detail): boolean {

@@ -6,7 +6,7 @@ const TURKISH_LETTER_PATTERN = /[ğĞıİşŞ]/;
 /** ß becomes SS, and Georgian becomes an alphabet that older phones cannot draw. */
 const UNSAFE_LETTER_PATTERN = /[ß\u10d0-\u10ff]/;
 
-/** Capitals drop the accent, so a diaeresis marks the vowels that it kept apart: Μάιος, ΜΑΪΟΣ. */
+/** Upper case omits the accent, so a diaeresis marks the vowels that it separated: Μάιος, ΜΑΪΟΣ. */
 function removeGreekAccents(word: string): string {
   return word
     .normalize('NFD')

@@ -13,7 +13,10 @@ export function classifyPlayer(player: Player, rule: ForeignRule): QuotaCategory
   return isYoung ? 'youngForeign' : 'foreign';
 }
 
-/** An override wins, but a rule without young capacity counts every foreign player together. */
+/**
+ * An override takes precedence, but a rule without young capacity counts every foreign player
+ * together.
+ */
 export function classifyMember(member: SquadMember, rule: ForeignRule): QuotaCategory {
   const category = member.countAs === 'auto' ? classifyPlayer(member.player, rule) : member.countAs;
   return category === 'youngForeign' && rule.youngForeignMax === 0 ? 'foreign' : category;

@@ -32,7 +32,7 @@ export function getQuotaSummary(squad: Squad): QuotaSummary | null {
   const groups = groupMembersByCategory(squad);
   const foreignCount = groups.foreign.length;
   const youngForeignCount = groups.youngForeign.length;
-  const youngSurplusCount = Math.max(youngForeignCount - youngForeignMax, 0);
+  const youngExcessCount = Math.max(youngForeignCount - youngForeignMax, 0);
   const unusedForeignCount = Math.max(foreignMax - foreignCount, 0);
   return {
     domesticCount: groups.domestic.length,
@@ -40,7 +40,7 @@ export function getQuotaSummary(squad: Squad): QuotaSummary | null {
     youngForeignCount,
     foreignMax,
     youngForeignMax,
-    youngOverflowCount: Math.min(youngSurplusCount, unusedForeignCount),
-    excessCount: Math.max(foreignCount + youngSurplusCount - foreignMax, 0),
+    youngOverflowCount: Math.min(youngExcessCount, unusedForeignCount),
+    excessCount: Math.max(foreignCount + youngExcessCount - foreignMax, 0),
   };
 }

@@ -41,7 +41,7 @@ export function updateRule(squad: Squad, changes: RuleChanges): Squad {
   return isUnchanged ? squad : { ...squad, foreignRule };
 }
 
-/** The defaults apply to the first switch-on only. Later ones restore the rule's values. */
+/** The defaults apply only to a squad without a rule. An existing rule keeps its values. */
 export function enableRule(squad: Squad, defaults: RuleDefaults): Squad {
   return squad.foreignRule
     ? updateRule(squad, { enabled: true })
@@ -52,7 +52,7 @@ export function disableRule(squad: Squad): Squad {
   return updateRule(squad, { enabled: false });
 }
 
-/** Also takes the limits of the nation's preset, when it has one. */
+/** Also applies the limits of the nation's preset, when it has one. */
 export function changeHomeNation(squad: Squad, homeNation: NationCode): Squad {
   const preset = findPresetForNation(homeNation);
   if (!preset) {

@@ -42,7 +42,7 @@ function foldCharacter(character: string): string {
 
 /**
  * Returns lower-case words without diacritics or punctuation, separated by single spaces.
- * The result is independent of the locale. An apostrophe joins: "N'Golo" becomes "ngolo".
+ * The result is independent of the locale. An apostrophe is deleted: "N'Golo" becomes "ngolo".
  */
 export function normalizeSearchText(text: string): string {
   return text

@@ -5,7 +5,7 @@ import type { NationMatcher } from './playerQuery';
 /** Bounds the size of the SQL statement for pasted text. */
 const MAX_WORD_COUNT = 12;
 
-/** A reading of the search words in which a leading or trailing phrase names a nation. */
+/** An interpretation of the search words in which a leading or trailing phrase names a nation. */
 export interface NationPhrase {
   nationCodes: readonly NationCode[];
   remainingWords: readonly string[];

@@ -17,7 +17,7 @@ export interface SquadIdentity {
 export interface NewSquadOptions extends SquadIdentity {
   formationId: string;
   isNameUserEdited?: boolean;
-  /** Selects the default kit. The number of existing squads makes neighbors differ. */
+  /** Selects the default kit. Passing the squad count gives consecutive squads different kits. */
   kitIndex?: number;
   /** Selects the upper-casing rules for the badge initials. */
   language?: LanguageCode;

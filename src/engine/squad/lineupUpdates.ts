@@ -37,7 +37,7 @@ export function mapBackupIds(
   return { ...squad, slots };
 }
 
-export function putMember(squad: Squad, member: SquadMember): Squad {
+export function upsertMember(squad: Squad, member: SquadMember): Squad {
   return { ...squad, membersById: { ...squad.membersById, [member.player.id]: member } };
 }
 

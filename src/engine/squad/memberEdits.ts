@@ -2,7 +2,7 @@ import type { Player } from '../../types/player';
 import type { CountAs, MemberStatus, Squad, SquadMember } from '../../types/squad';
 import type { Departure } from '../../types/transfer';
 import { isKitNumber, KIT_NUMBER_MAX } from '../player/kitNumber';
-import { appendToBench, mapBackupIds, mapPlayerIds, putMember, removeId } from './lineupUpdates';
+import { appendToBench, mapBackupIds, mapPlayerIds, upsertMember, removeId } from './lineupUpdates';
 import { findMember, hasPlayer, isCountedMember } from './selectors';
 import { benchPlayer, startPlayer } from './slotEdits';
 
@@ -22,7 +22,7 @@ export function addPlayerToBench(squad: Squad, player: Player): Squad {
   if (hasPlayer(squad, player)) {
     return squad;
   }
-  return appendToBench(putMember(squad, createMember(player)), player.id);
+  return appendToBench(upsertMember(squad, createMember(player)), player.id);
 }
 
 /** Takes a new player or one from the bench. The slot's previous starter goes to the bench. */
@@ -55,7 +55,7 @@ export function replaceMember(squad: Squad, playerId: string, newPlayer: Player)
   if (!member || hasPlayer(squad, newPlayer)) {
     return squad;
   }
-  const updatedSquad = mapPlayerIds(putMember(squad, createMember(newPlayer)), (id) =>
+  const updatedSquad = mapPlayerIds(upsertMember(squad, createMember(newPlayer)), (id) =>
     id === playerId ? newPlayer.id : id,
   );
   return isCountedMember(member)
@@ -70,7 +70,9 @@ function setMemberField<Key extends keyof SquadMember>(
   value: SquadMember[Key],
 ): Squad {
   const member = findMember(squad, playerId);
-  return !member || member[key] === value ? squad : putMember(squad, { ...member, [key]: value });
+  return !member || member[key] === value
+    ? squad
+    : upsertMember(squad, { ...member, [key]: value });
 }
 
 /** The outgoing status comes with a departure that has no fee, and any other status ends it. */
@@ -80,7 +82,7 @@ export function setMemberStatus(squad: Squad, playerId: string, status: MemberSt
     return squad;
   }
   if (member.status === 'outgoing') {
-    return putMember(squad, { ...member, status, transfer: null });
+    return upsertMember(squad, { ...member, status, transfer: null });
   }
   const departure: Departure = {
     direction: 'out',
@@ -89,7 +91,7 @@ export function setMemberStatus(squad: Squad, playerId: string, status: MemberSt
     clubName: null,
     previousStatus: member.status,
   };
-  return putMember(squad, {
+  return upsertMember(squad, {
     ...member,
     status,
     transfer: status === 'outgoing' ? departure : member.transfer,

@@ -3,8 +3,8 @@ import type { Squad } from '../../types/squad';
 import { mapItems, mapPlayerIds } from './lineupUpdates';
 
 /**
- * Swaps in newer records of the same people, whose ids may differ. Each keeps their slot or bench
- * index, backup links, status, override and kit number.
+ * Substitutes newer records of the same players, whose ids may differ. Each keeps their slot or
+ * bench index, backup links, status, override and kit number.
  */
 export function replacePlayers(squad: Squad, playersByOldId: ReadonlyMap<string, Player>): Squad {
   const members = Object.values(squad.membersById);

@@ -15,7 +15,7 @@ export type DropEdit =
   | { type: 'bench'; playerId: string }
   | { type: 'start' | 'backup'; playerId: string; slotIndex: number };
 
-/** The user's answer turns 'prompt' into a 'start' or 'backup' edit with the same fields. */
+/** The user's choice converts 'prompt' to a 'start' or 'backup' edit with the same fields. */
 export type DropAction =
   DropEdit | { type: 'prompt'; playerId: string; slotIndex: number } | { type: 'none' };
 

@@ -19,7 +19,7 @@ interface CustomPlayerFormProps {
   isBusy: boolean;
   /** Shown above the Save button. */
   failureMessage: string | undefined;
-  /** Leaves the screen without asking about changes. */
+  /** Closes the screen without the discard confirmation. */
   isFinished: boolean;
   onSave: (fields: CustomPlayerFields) => void;
   onSaveAndAddAnother?: (fields: CustomPlayerFields) => void;
@@ -42,7 +42,7 @@ export function CustomPlayerForm({
   const form = useForm({ defaultValues });
   const { isDirty } = form.formState;
 
-  // An effect, so that DiscardGuard has been switched off before the screen is left.
+  // An effect, so that DiscardGuard is disabled before the screen closes.
   useEffect(() => {
     if (isFinished) {
       goBack();

@@ -5,7 +5,7 @@ import { Banner, Button, EmptyState, ProgressBar } from '../../design-system';
 import { usePlayerDatabaseStore } from '../../store/StoreProvider';
 
 interface MissingDatabaseProps {
-  /** 'screen' fills its parent. 'banner' leaves room for other content. */
+  /** 'screen' fills its parent. 'banner' has only its content's height. */
   layout: 'screen' | 'banner';
 }
 

@@ -22,7 +22,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
   const today = useToday();
   const { id, nationalityCode, position, clubName, birthDate, heightCm, marketValue } =
     member.player;
-  const facts = [
+  const attributes = [
     {
       label: t('editor.member.age'),
       value: birthDate === null ? null : formatters.formatInteger(getAge(birthDate, today)),
@@ -58,7 +58,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
         </View>
       </View>
       <Card isRaised={false} fill="outlineMuted" contentStyle={styles.table}>
-        {facts.map(({ label, value }) => (
+        {attributes.map(({ label, value }) => (
           <View
             key={label}
             accessible

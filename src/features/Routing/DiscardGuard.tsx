@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../design-system';
 import { useAppNavigation } from './useAppNavigation';
 
-/** Asks before the screen is left while hasChanges is true. To leave after a save, render it false first. */
+/**
+ * Confirms navigation while hasChanges is true. After a save, render it false before navigating.
+ */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -16,7 +16,7 @@ export function useAppNavigation(): NativeStackNavigationProp<RootStackParamList
   return useNavigation();
 }
 
-/** Does nothing once the screen has been left, so a double tap or late callback pops only one. */
+/** Does nothing while the screen is unfocused, so a double tap or late callback pops only one. */
 export function useGoBack(): () => void {
   const navigation = useAppNavigation();
   return useCallback(() => {

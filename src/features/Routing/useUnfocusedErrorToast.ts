@@ -1,7 +1,9 @@
 import { useShowToast } from '../../design-system';
 import { useAppNavigation } from './useAppNavigation';
 
-/** Shows a failure as a toast once the screen, whose own banner would show it, has been left. */
+/**
+ * Shows an error toast only while the screen is unfocused. A focused screen shows its own banner.
+ */
 export function useUnfocusedErrorToast(): (title: string) => void {
   const navigation = useAppNavigation();
   const showToast = useShowToast();

@@ -2,7 +2,7 @@ import type { NationCode } from '../../types/player';
 import type { MemberStatus } from '../../types/squad';
 import { joinDetails } from '../../engine/formatting/details';
 
-/** A player as an image shows them. What a toggle hides is null or left out. */
+/** A player as an image shows them. A field that a toggle hides is null or omitted. */
 export interface ImageEntry {
   id: string;
   name: string;

@@ -29,7 +29,7 @@ export const MIN_TEXT_CONTRAST = 4.5;
 export const STRIPE_OPACITY = 0.16;
 
 const DEFAULT_ACCENT_COLOR = '#FFD12E';
-/** Shades a white background, which black would turn gray. */
+/** Mixed into a near-white background instead of BLACK, which would produce gray. */
 const PAPER_SHADE_COLOR = '#D8CCA8';
 /** Above MIN_TEXT_CONTRAST, so that text colors other than black and white can reach it. */
 const BACKGROUND_CONTRAST = { dark: 5.5, light: 8 };

@@ -21,7 +21,7 @@ export const FRAME = {
 /** By the number of texts in the header. */
 const BADGE_SIZES = [52, 62, 74] as const;
 /** A break inside a word must give type this much larger than a break between words. */
-const WORD_BREAK_GAIN = 1.35;
+const MIN_WORD_BREAK_SIZE_RATIO = 1.35;
 
 export interface HeaderText extends FittedText {
   lineHeight: number;
@@ -59,7 +59,7 @@ function fitHeaderText(options: TextFitOptions, wrappedFontSize: number): Fitted
   }
   const wrappedOptions = { ...options, maxFontSize: wrappedFontSize };
   const atSpace = fitTwoLines(wrappedOptions, (character) => character === ' ');
-  if (atSpace.fontSize * WORD_BREAK_GAIN >= wrappedFontSize) {
+  if (atSpace.fontSize * MIN_WORD_BREAK_SIZE_RATIO >= wrappedFontSize) {
     return atSpace;
   }
   // A combining mark has no width and stays with its base character.
@@ -67,7 +67,9 @@ function fitHeaderText(options: TextFitOptions, wrappedFontSize: number): Fitted
     wrappedOptions,
     (character) => estimateTextWidth(character, options.font, 1) > 0,
   );
-  return atCharacter.fontSize > atSpace.fontSize * WORD_BREAK_GAIN ? atCharacter : atSpace;
+  return atCharacter.fontSize > atSpace.fontSize * MIN_WORD_BREAK_SIZE_RATIO
+    ? atCharacter
+    : atSpace;
 }
 
 function layoutTitle(text: string, maxWidth: number): HeaderText {

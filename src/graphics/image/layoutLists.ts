@@ -16,7 +16,7 @@ export const LIST = {
 
 const MIN_COLUMN_COUNT = 2;
 const COLUMN_COUNTS = [5, 4, 3];
-/** With more entries that span columns, a list stops reading as a table. */
+/** The limit on entries that span columns, above which the columns appear misaligned. */
 const MAX_SPANNING_SHARE = 0.2;
 
 interface ListCell {
@@ -40,7 +40,7 @@ export function estimateEntryWidth(entry: ImageEntry, nameFontSize = MIN_NAME_FO
   return sumNumbers(partWidths.map((width) => (width > 0 ? width + LIST.gap : 0)));
 }
 
-/** Takes rows from the longest list first, so a short list is never cut for a long one. */
+/** Removes rows from the longest list first, so a short list is truncated last. */
 function allocateRows(neededCounts: readonly number[], maxRowCount: number): number[] {
   const rowCounts = [...neededCounts];
   while (sumNumbers(rowCounts) > maxRowCount && Math.max(...rowCounts) > 1) {

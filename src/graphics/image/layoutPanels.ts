@@ -14,7 +14,7 @@ const EMPTY_BODY_HEIGHT = 36;
 const COLUMN_COUNTS = [3, 4, 5, 6];
 const SHIRT_SIZE = { max: 104, min: 34, step: 2 };
 export const MARKER_GAP = 5;
-/** Room for the flag and the status icon beside the shirt. */
+/** Reserves width for the flag and the status icon beside the shirt. */
 const MIN_WIDTH_TO_SHIRT_RATIO = 1.4;
 
 export interface MarkerGrid {

@@ -2,7 +2,7 @@ import { sumNumbers } from '../../engine/math/arithmetic';
 
 export interface PackedRows<Item> {
   rows: Item[][];
-  /** Items that did not fit. When above 0, the last row has room for the overflow label. */
+  /** Items that did not fit. When above 0, the last row reserves width for the overflow label. */
   hiddenCount: number;
 }
 
@@ -19,12 +19,12 @@ export function packRows<Item>(
   items: readonly Item[],
   { getSize, rowSize, maxRowCount, overflowLabelSize }: PackOptions<Item>,
 ): PackedRows<Item> {
-  const hasRoom = (row: Item[], size: number): boolean =>
+  const hasCapacity = (row: Item[], size: number): boolean =>
     sumNumbers(row.map(getSize)) + size <= rowSize;
   const allRows: Item[][] = [];
   for (const item of items) {
     const row = allRows[allRows.length - 1];
-    if (row && hasRoom(row, getSize(item))) {
+    if (row && hasCapacity(row, getSize(item))) {
       row.push(item);
     } else {
       allRows.push([item]);
@@ -35,7 +35,7 @@ export function packRows<Item>(
   while (
     allRows.length > maxRowCount &&
     lastRow.length > 0 &&
-    !hasRoom(lastRow, overflowLabelSize)
+    !hasCapacity(lastRow, overflowLabelSize)
   ) {
     lastRow.pop();
   }

@@ -4,10 +4,12 @@ import { getColorDistance } from '../color/colorDistance';
 import { BLACK, WHITE, ensureContrast } from '../color/contrast';
 import { mixColors } from '../color/mixColors';
 
-/** A primary color closer than this to white would turn gray when darkened. */
+/** A primary color within this distance of white becomes gray when darkened. */
 const MIN_DISTANCE_FROM_WHITE = 60;
 
-/** Recolors a style that uses kit colors, with a ground dark enough to set the shirts off. */
+/**
+ * Recolors a style that uses kit colors, darkening groundColor until it contrasts with the shirts.
+ */
 export function applyKitColors(style: PitchStyle, kit: Kit | undefined): PitchStyle {
   if (!style.usesKitColors || !kit) {
     return style;

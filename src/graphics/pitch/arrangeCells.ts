@@ -1,6 +1,6 @@
 import { separateCoordinates } from './separateCoordinates';
 
-/** The room that one marker needs. All cells have the same minimum width. */
+/** The minimum size of one marker. All cells have the same minimum width. */
 export interface Cell {
   centerX: number;
   top: number;
@@ -22,7 +22,8 @@ const TOLERANCE = 1e-6;
 
 /**
  * Moves targets apart until none overlaps another, or returns null when they do not fit in bounds.
- * The first target is the goalkeeper, who stays behind the defense and never pushes it apart.
+ * The first target is the goalkeeper, which is constrained behind the defense and never displaces
+ * it.
  */
 export function arrangeCells(
   targets: readonly Cell[],

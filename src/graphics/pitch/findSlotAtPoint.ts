@@ -2,7 +2,7 @@ import type { MarkerLayout } from './layoutMarkers';
 
 /**
  * Returns the index of the slot whose box contains the point or is nearest to it, within half a
- * shirt. Returns null for open ground and for points outside the pitch.
+ * shirt. Returns null when no slot is that near and for points outside the pitch.
  */
 export function findSlotAtPoint(layout: MarkerLayout, x: number, y: number): number | null {
   'worklet';

@@ -72,7 +72,7 @@ export function fitNameLabel(options: NameLabelOptions): FittedNameLabel {
         }
       : fitTextLines({ ...fitOptions, minFontSize });
   const nameWidth = estimateTextWidth(findWidestLine(lines, 'heading'), 'heading', nameFontSize);
-  const spareWidth = maxTextWidth - Math.max(nameWidth + suffixWidth, detailWidth);
+  const remainingWidth = maxTextWidth - Math.max(nameWidth + suffixWidth, detailWidth);
 
   const isWrapped = lines.length > 1;
   const lineHeight = nameFontSize * (isWrapped ? LINE_HEIGHT.wrapped : LINE_HEIGHT.single);
@@ -91,7 +91,7 @@ export function fitNameLabel(options: NameLabelOptions): FittedNameLabel {
     borderWidth,
     horizontalPadding: Math.min(
       fontSize * PADDING.max,
-      fontSize * PADDING.min + Math.max(0, spareWidth) / 2,
+      fontSize * PADDING.min + Math.max(0, remainingWidth) / 2,
     ),
     height: nameHeight + detailHeight,
     excessHeight: nameHeight - singleLineHeight + (hasDetailLine ? 0 : detailHeight),

@@ -8,7 +8,10 @@ export function createRange(length: number, start = 0): number[] {
   return Array.from({ length }, (_, index) => start + index);
 }
 
-/** A repeatable, evenly scattered value from 0 to 1. Each channel gives an independent sequence. */
+/**
+ * A deterministic, uniformly distributed value from 0 to 1. Each channel gives an independent
+ * sequence.
+ */
 export function getNoise(index: number, channel: number): number {
   const value = Math.sin(index * 12.9898 + channel * 78.233) * 43758.5453;
   return value - Math.floor(value);

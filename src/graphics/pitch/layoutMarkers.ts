@@ -10,9 +10,9 @@ interface MarkerLayoutOptions {
   pitchStyle: PitchStyle;
   width: number;
   height: number;
-  /** Requests a line for the detail. It is dropped when it would leave the shirts too small. */
+  /** Requests a line for the detail. It is omitted when it would make the shirts too small. */
   hasDetailLine?: boolean;
-  /** One value for all slots, or one for each slot, which leaves more room for the shirts. */
+  /** One value for all slots, or one for each slot, which allows larger shirts. */
   hasBackupLine?: boolean | readonly boolean[];
   /** The system's text scale. Values above 1.2 count as 1.2. */
   textScale?: number;
@@ -46,7 +46,7 @@ export const DEFAULT_MIN_FONT_SIZE = 10;
 const MAX_TEXT_SCALE = 1.2;
 const FONT_TO_SHIRT_RATIO = { preferred: 0.29, withDetailLine: 0.37, max: 0.62 };
 const LABEL_WIDTH_EMS = { preferred: 7, max: 11 };
-/** Room for the flag and the status icon beside the shirt. */
+/** Reserves width for the flag and the status icon beside the shirt. */
 const MIN_WIDTH_TO_SHIRT_RATIO = 1.3;
 const MAX_MARKERS_PER_ROW = 5;
 const BISECTION_STEP_COUNT = 6;
@@ -60,7 +60,7 @@ function findLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayo
   const bounds = {
     left: padding,
     right: width - padding,
-    // A forward may stand in front of the far boards, but not in the stands.
+    // A marker may overlap the far boards, but not the stands.
     top: Math.max(padding, projectPoint(0.5, 0).y - shirtSize * 0.55),
     bottom: height - gap,
   };
@@ -140,7 +140,7 @@ function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
   return layout;
 }
 
-/** Lays out the largest markers that neither overlap nor leave the view. */
+/** Lays out the largest markers that neither overlap nor overflow the view. */
 export function layoutMarkers(options: MarkerLayoutOptions): MarkerLayout {
   const layout = findLargestLayout(options);
   const areShirtsTooSmall = layout.fontSize / layout.shirtSize > FONT_TO_SHIRT_RATIO.withDetailLine;

@@ -6,14 +6,16 @@ interface AxisConstraints<Item> {
   getMax: (item: Item) => number;
 }
 
-/** Raises each coordinate just enough to clear those with lower targets, stopping at its limit. */
+/**
+ * Raises each coordinate to its minimum distance from those with lower targets, up to its limit.
+ */
 function raiseCoordinates<Item>(
   items: readonly Item[],
   { getTarget, getMinDistance, getMin, getMax }: AxisConstraints<Item>,
 ): Map<Item, number> {
   const ascendingItems = [...items].sort((first, second) => getTarget(first) - getTarget(second));
 
-  // The highest coordinate that leaves room for every item with a higher target.
+  // The highest coordinate at which every item with a higher target is still within its limits.
   const limits = new Map<Item, number>();
   for (const item of [...ascendingItems].reverse()) {
     const upperLimits = [...limits]

@@ -85,7 +85,7 @@ function drawSpecks(
     .join('');
 }
 
-/** Broad curved strokes across the view, as a brush or an eraser leaves them. */
+/** Wide curved strokes across the view, which simulate brush or eraser marks. */
 function drawSweeps({ width, height }: Projection, count: number, channel: number): string {
   return createRange(count)
     .map((index) => {
@@ -96,17 +96,17 @@ function drawSweeps({ width, height }: Projection, count: number, channel: numbe
     .join('');
 }
 
-/** Overlapping mounds along the four edges of the view, as one stroked outline. */
+/** Overlapping mounds pathFraction the four edges of the view, as one stroked outline. */
 function drawSnowBanks({ width, height }: Projection): string {
   return createRange(24)
     .map((index) => {
-      const along = (index + 0.5) / 24;
+      const pathFraction = (index + 0.5) / 24;
       const getInset = (channel: number): number => (getNoise(index, channel) - 0.7) * width * 0.05;
       return [
-        [along * width, getInset(1)],
-        [along * width, height - getInset(2)],
-        [getInset(3), along * height],
-        [width - getInset(4), along * height],
+        [pathFraction * width, getInset(1)],
+        [pathFraction * width, height - getInset(2)],
+        [getInset(3), pathFraction * height],
+        [width - getInset(4), pathFraction * height],
       ]
         .map((point) => `M${point.join(' ')}h0.1`)
         .join('');

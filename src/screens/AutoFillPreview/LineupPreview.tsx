@@ -33,7 +33,7 @@ export function LineupPreview({
 }: LineupPreviewProps): ReactElement {
   const { t } = useTranslation();
   const returnToEditor = useReturnToEditor(squadId);
-  // The squad on opening, so that the preview does not change while the screen slides away.
+  // The squad at mount, so that the preview does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
   // Off by default, because undo does not restore the limits that a preset overwrites.
   const [isOfferAccepted, setIsOfferAccepted] = useState(false);

@@ -21,7 +21,7 @@ export function NoLineupState({ squadId, club, clubPlayers }: NoLineupStateProps
   const { t } = useTranslation();
   const goBack = useGoBack();
   const returnToEditor = useReturnToEditor(squadId);
-  // The squad on opening, so that the offer does not change while the screen slides away.
+  // The squad at mount, so that the offer does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
   const newPlayers = POSITIONS.flatMap((position) =>
     clubPlayers.filter((player) => player.position === position && !hasPlayer(squad, player)),

@@ -7,7 +7,7 @@ import { Card } from '../../design-system';
 import { getStarters } from '../../engine/squad/selectors';
 import type { Squad } from '../../types/squad';
 
-/** Takes the height that the rest of the screen leaves. */
+/** Fills the remaining height of the screen. */
 export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);

@@ -15,7 +15,7 @@ interface BadgePreviewProps {
   photoUri: string | null;
 }
 
-/** Takes a share of its parent's height, so it shrinks when the keyboard opens. */
+/** Its height is a fraction of its parent's, so it shrinks when the keyboard opens. */
 export function BadgePreview({ badge, photoUri }: BadgePreviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -22,7 +22,9 @@ const KIT_COLORS = [
   { color: '#9A9CA0', labelKey: 'badge.grey' },
 ] as const;
 
-/** A savedColor that is not listed, such as a club's, leads the row so that it can be chosen again. */
+/**
+ * A savedColor that is not listed, such as a club's, is prepended so that it can be selected again.
+ */
 export function createSwatches(savedColor: HexColor, t: TFunction): Swatch[] {
   const swatches = KIT_COLORS.map(({ color, labelKey }) => ({ color, label: t(labelKey) }));
   return swatches.some(({ color }) => color === savedColor)

@@ -68,7 +68,7 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
   const kindOptions = IMAGE_KINDS.filter(
     (value) => value !== 'comparison' || baseSquadId !== undefined,
   ).map((value) => ({ value, label: t(`composer.kind.${value}`) }));
-  // The controls get the larger share when they need it: above the keyboard and at large text.
+  // The preview's flex is lower while the keyboard is visible and at a large text scale.
   const previewFlex = isKeyboardVisible ? 0.9 : 1.55 / textScale;
 
   function changeKind(nextKind: ImageKind): void {

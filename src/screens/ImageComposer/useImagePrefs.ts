@@ -16,7 +16,10 @@ interface Draft {
 export interface ImagePrefsControls {
   prefs: ImagePrefs;
   savePrefs: (changes: Partial<ImagePrefs>) => void;
-  /** For typing and dragging: shows changes at once and saves them after a pause or on leaving. */
+  /**
+   * For typing and dragging: shows changes at once and saves them after SAVE_DELAY_MS or on
+   * unmount.
+   */
   updatePrefsDraft: (changes: Partial<ImagePrefs>) => void;
 }
 
@@ -42,7 +45,7 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
   // The cleanup runs when kind changes and when the screen closes.
   useEffect(() => saveDraft, [kind, saveDraft]);
 
-  // In the background the timer may never fire, and the system may end the app.
+  // In the background the timer may never fire, and the system may terminate the app.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveDraft);
     return () => subscription.remove();

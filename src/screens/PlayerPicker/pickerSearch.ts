@@ -5,7 +5,7 @@ import type { NationMatcher, PlayerFilters } from '../../engine/search/playerQue
 import type { Player, Position } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
 
-/** The chips that are switched on. */
+/** The selected chips. */
 export interface PickerFilters {
   position?: Position;
   isCustomOnly?: boolean;

@@ -13,7 +13,10 @@ export interface PlayerSearchResults {
   retry: () => void;
 }
 
-/** The previous results stay until the latest search has its own, and a late one is discarded. */
+/**
+ * The previous results stay until the latest search has its own, and an outdated response is
+ * discarded.
+ */
 export function usePlayerSearch(
   search: PickerSearch,
   benchPlayers: readonly Player[],

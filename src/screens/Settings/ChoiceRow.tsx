@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, SegmentedControl, SPACING, Text, type IconName } from '../../design-system';
 
-/** The control sits beside the label when both fit, and below it otherwise. */
+/** The control is beside the label when both fit, and below it otherwise. */
 export function ChoiceRow<Value extends string>({
   icon,
   ...controlProps

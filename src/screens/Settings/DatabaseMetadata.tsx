@@ -15,21 +15,24 @@ export function DatabaseMetadata({ dbMeta }: { dbMeta: DbMeta }): ReactElement {
   const formatInstant = useFormatInstant();
   return (
     <>
-      <View style={styles.figures}>
-        <Figure label={t('settings.database.players')} value={formatInteger(dbMeta.playerCount)} />
-        <Figure
+      <View style={styles.countTiles}>
+        <CountTile
+          label={t('settings.database.players')}
+          value={formatInteger(dbMeta.playerCount)}
+        />
+        <CountTile
           label={t('settings.database.season')}
           value={isolateLeftToRight(dbMeta.season, direction)}
         />
       </View>
       <Divider />
-      <View style={styles.facts}>
-        <Fact
+      <View style={styles.rows}>
+        <MetadataRow
           label={t('settings.database.downloaded')}
           value={formatInstant(dbMeta.downloadedAt)}
         />
-        <Fact label={t('settings.database.size')} value={formatFileSize(dbMeta.sizeBytes)} />
-        <Fact
+        <MetadataRow label={t('settings.database.size')} value={formatFileSize(dbMeta.sizeBytes)} />
+        <MetadataRow
           label={t('settings.database.version')}
           value={isolateLeftToRight(dbMeta.version, direction)}
         />
@@ -38,14 +41,14 @@ export function DatabaseMetadata({ dbMeta }: { dbMeta: DbMeta }): ReactElement {
   );
 }
 
-interface FactProps {
+interface MetadataEntryProps {
   label: string;
   value: string;
 }
 
-function Figure({ label, value }: FactProps): ReactElement {
+function CountTile({ label, value }: MetadataEntryProps): ReactElement {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={styles.countTile}>
       <Text variant="caption" color="textSubtle">
         {label}
       </Text>
@@ -54,9 +57,9 @@ function Figure({ label, value }: FactProps): ReactElement {
   );
 }
 
-function Fact({ label, value }: FactProps): ReactElement {
+function MetadataRow({ label, value }: MetadataEntryProps): ReactElement {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.row}>
       <Text variant="caption" color="textSubtle" style={styles.shrinkable}>
         {label}
       </Text>
@@ -68,10 +71,10 @@ function Fact({ label, value }: FactProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  figure: { flexGrow: 1 },
-  facts: { gap: SPACING.xs },
-  fact: {
+  countTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  countTile: { flexGrow: 1 },
+  rows: { gap: SPACING.xs },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

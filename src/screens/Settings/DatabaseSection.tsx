@@ -37,7 +37,7 @@ function RefreshControls(): ReactElement {
   const openPaywall = useOpenPaywall();
   const status = usePlayerDatabaseStore((state) => state.downloadStatus);
   const downloadDatabase = usePlayerDatabaseStore((state) => state.downloadDatabase);
-  // A success from before this visit says nothing about the server's current version.
+  // A success from before this mount does not reflect the server's current version.
   const [initialStatus] = useState(status);
   const isNewStatus = status !== initialStatus;
 

@@ -9,7 +9,7 @@ import { useIsPro, useProStore, useServices } from '../../store/StoreProvider';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { useFormatInstant } from './useFormatInstant';
 
-/** With less room than this for the text, the shirts move below it. */
+/** Below this text width, the shirts wrap below the text. */
 const MIN_TEXT_WIDTH = 130;
 
 export function PlanCard(): ReactElement {

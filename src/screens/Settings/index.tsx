@@ -20,10 +20,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = useTranslation();
   const settings = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const reportAfterLeaving = useUnfocusedErrorToast();
+  const showErrorIfUnfocused = useUnfocusedErrorToast();
   const { mutate: saveSettings, isError } = useMutation({
     mutationFn: updateSettings,
-    onError: () => reportAfterLeaving(t('settings.saveFailed.title')),
+    onError: () => showErrorIfUnfocused(t('settings.saveFailed.title')),
   });
 
   return (

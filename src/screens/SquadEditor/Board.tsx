@@ -88,6 +88,6 @@ function MeasuredBoard({
 }
 
 const styles = StyleSheet.create({
-  // The dragged shirt passes over the summary and the toolbar.
+  // The dragged shirt is drawn above the summary and the toolbar.
   board: { flex: 1, zIndex: 1 },
 });

@@ -24,7 +24,7 @@ interface EditorPitchProps {
   onEmptySlotPress: (slotIndex: number) => void;
 }
 
-/** The highlight is larger than the lifted shirt, so that it shows around the finger. */
+/** The highlight is larger than the lifted shirt, so that it is visible around the touch point. */
 const HIGHLIGHT_TO_SHIRT_RATIO = 2;
 
 const SlotHighlights = memo(function SlotHighlights({

@@ -6,7 +6,7 @@ import { getFormation } from '../../data/formations';
 import { ARTWORK_COLORS, Card, INK, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
 
-const FANNED_PITCHES: readonly {
+const ROTATED_PITCHES: readonly {
   pitchStyleId: string;
   formationId: string;
   rotation: string;
@@ -35,7 +35,7 @@ const FANNED_PITCHES: readonly {
 export function EmptyPitchIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.fan}>
-      {FANNED_PITCHES.map(({ rotation, formationId, ...pitchProps }, index) => (
+      {ROTATED_PITCHES.map(({ rotation, formationId, ...pitchProps }, index) => (
         <Card
           key={pitchProps.pitchStyleId}
           style={[

@@ -22,7 +22,7 @@ interface NewSquadSheetProps {
 export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useSquadsStore((state) => state.summaries);
-  // The draft outlives the sheet, so an accidental dismissal loses nothing.
+  // The draft is stored outside the sheet, so a dismissal does not discard it.
   const [typedName, setTypedName] = useState<string | null>(null);
   const [formationId, setFormationId] = useState(DEFAULT_FORMATION_ID);
 

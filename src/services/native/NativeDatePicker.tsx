@@ -6,7 +6,9 @@ import { toCalendarDate, toLocalNoon } from '../../engine/formatting/calendarDat
 import type { DatePickerProps } from '../../types/injectedComponents';
 import { consoleLogger } from '../logger';
 
-/** The pickers work in instants. Local noon stays on its calendar date across clock changes. */
+/**
+ * The pickers take and return instants. Local noon stays on its calendar date across clock changes.
+ */
 function getDateProps({
   value,
   minimumDate,

@@ -3,7 +3,7 @@ import RNFS from 'react-native-fs';
 import type { DownloadOptions, FileStorage } from '../fileStorage';
 import { allocateCacheFile, deleteFileIfExists, listFileNames, toFileUri } from './files';
 
-/** Longer than the caller's timeout, which the library's 5 s and 15 s defaults would pre-empt. */
+/** Longer than the caller's timeout, which exceeds the library's 5 s and 15 s defaults. */
 const SOCKET_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_MS = 100;
 

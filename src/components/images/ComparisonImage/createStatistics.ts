@@ -63,7 +63,7 @@ function createQuotaStatistic(
   };
 }
 
-/** The player count stands in for a hidden average age or a rule that is off. */
+/** The player count replaces the average age when hidden, and the quota when the rule is off. */
 export function createStatistics(
   { averageAge, totalValue, playerCount, quota }: SquadComparison,
   showAges: boolean,

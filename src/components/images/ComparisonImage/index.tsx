@@ -26,7 +26,7 @@ interface ComparisonImageProps extends ImageProps {
   baseSquad: Squad;
 }
 
-/** Who joins and who leaves between baseSquad and squad, and what that changes. */
+/** The members added and removed between baseSquad and squad, and the changed statistics. */
 export function ComparisonImage({ frame, ...content }: ComparisonImageProps): ReactElement {
   const { baseSquad, squad, today, theme } = content;
   const comparison = useMemo(

@@ -48,8 +48,8 @@ interface EntryCellProps {
 }
 
 function EntryCell({ entry, width, colors }: EntryCellProps): ReactElement {
-  const hasRoom = estimateEntryWidth(entry, LIST.nameFontSize) <= width;
-  const nameFontSize = hasRoom ? LIST.nameFontSize : MIN_NAME_FONT_SIZE;
+  const fitsAtFullSize = estimateEntryWidth(entry, LIST.nameFontSize) <= width;
+  const nameFontSize = fitsAtFullSize ? LIST.nameFontSize : MIN_NAME_FONT_SIZE;
   return (
     <View style={[styles.cell, { width }]}>
       <View style={styles.number}>

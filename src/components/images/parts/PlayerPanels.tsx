@@ -33,7 +33,7 @@ const LIST_COLORS: ListColors = {
 export interface PlayerGroup extends PanelContent {
   heading: string;
   caption?: string;
-  /** Fills the header in place of paper, and makes its text light. */
+  /** Replaces PAPER as the header's fill, and makes its text light. */
   headerColor?: string;
   /** The end of the header. */
   summary: ReactNode;
@@ -138,7 +138,7 @@ function MarkerRows({ grid, kit }: { grid: MarkerGrid; kit: Kit }): ReactElement
         />
       ))}
       {Array.from({ length: openCount }, (_, index) => (
-        <View key={index} style={[styles.openShirt, { width: labelWidth }]}>
+        <View key={index} style={[styles.emptyShirt, { width: labelWidth }]}>
           <EmptyShirt size={shirtSize} color={INK} />
         </View>
       ))}
@@ -166,7 +166,7 @@ const styles = StyleSheet.create({
     paddingVertical: PANEL.verticalPadding,
   },
   markerRow: { flexDirection: 'row', justifyContent: 'center', gap: MARKER_GAP },
-  openShirt: { alignItems: 'center', opacity: OPACITIES.muted },
+  emptyShirt: { alignItems: 'center', opacity: OPACITIES.muted },
   emptyRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,7 +14,7 @@ interface EntryContext extends Omit<ContentProps, 'theme'> {
   formatMoney?: (euroCents: number) => string;
 }
 
-/** Applies the display toggles to members of squad. showSubs leaves out its bench players. */
+/** Applies the display toggles to members of squad. A false showSubs omits its bench players. */
 export function createEntries(
   members: readonly SquadMember[],
   { squad, options, today, t, formatMoney }: EntryContext,

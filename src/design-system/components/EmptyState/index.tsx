@@ -11,7 +11,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   icon?: IconName;
-  /** Shown in place of the icon. */
+  /** Replaces the icon. */
   illustration?: ReactNode;
 }
 

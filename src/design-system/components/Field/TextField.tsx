@@ -39,7 +39,7 @@ export function TextField({
 const LABEL_OVERLAP = 20;
 
 const styles = StyleSheet.create({
-  // The input extends under the label, so that the whole box takes the tap.
+  // The input extends under the label, so that the whole box is its touch target.
   input: {
     minHeight: 50,
     marginTop: -LABEL_OVERLAP,

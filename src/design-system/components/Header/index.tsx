@@ -14,7 +14,7 @@ interface HeaderProps {
 
 export function Header({ title, leading, trailing }: HeaderProps): ReactElement {
   const { colors } = useTheme();
-  // Both sides take the same width, which centers the title.
+  // Both sides have the same width, which centers the title.
   const [sideWidth, setSideWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View style={[styles.header, { borderColor: colors.outline }]}>

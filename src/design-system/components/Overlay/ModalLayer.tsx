@@ -64,7 +64,7 @@ function QueuedModal({
 
   useEffect(() => blockTaps(), [isVisible, blockTaps]);
 
-  // iOS silently refuses a modal while a system sheet, such as the share sheet, is still closing.
+  // iOS does not present a modal while a system sheet, such as the share sheet, is still closing.
   useEffect(() => {
     if (Platform.OS !== 'ios' || !isVisible || !isFirstInQueue || hasShown) {
       return;

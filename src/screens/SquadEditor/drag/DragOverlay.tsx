@@ -18,7 +18,7 @@ interface DragOverlayProps {
 const LIFTED_SCALE = 1.5;
 const LIFTED_ROTATION_DEGREES = -6;
 
-/** The lifted shirt, centered under the finger. */
+/** The dragged shirt, centered on the pointer. */
 export function DragOverlay({ squad, playerId, shirtSize }: DragOverlayProps): ReactElement {
   const { draggedPlayerId, pointerPosition } = useDragState();
   const member = findMember(squad, playerId);

@@ -22,7 +22,7 @@ export interface StorePurchase {
 
 /** StoreKit 2 on iOS, Play Billing on Android. Every method rejects on a store error. */
 export interface Spec extends TurboModule {
-  /** Omits the products that the store does not know. */
+  /** Omits the product ids that the store does not list. */
   getOffers(productIds: string[]): Promise<StoreOffer[]>;
   /**
    * Shows the payment sheet for an offer that getOffers has returned.
