@@ -5,6 +5,7 @@ import { checkAppIdentity } from './checkAppIdentity';
 import { checkAutolinking } from './checkAutolinking';
 import { checkDebugBundle, checkReleaseBundle } from './checkBundles';
 import { checkCodegen } from './checkCodegen';
+import { checkGlyphBounds } from './checkGlyphBounds';
 import {
   checkAssetCatalog,
   checkCameraApis,
@@ -12,6 +13,7 @@ import {
   checkXcodeProject,
 } from './checkIosProject';
 import { checkSyntax } from './checkSyntax';
+import { checkWorklets } from './checkWorklets';
 import { OUTPUT_DIRECTORY } from './projectFiles';
 
 /** Each check returns a summary or throws. The slow bundle checks run last. */
@@ -25,6 +27,8 @@ const CHECKS: Record<string, () => string> = {
   'camera-apis': checkCameraApis,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
+  'glyph-bounds': checkGlyphBounds,
+  worklets: checkWorklets,
   'ios-bundle': () => checkReleaseBundle('ios'),
   'android-bundle': () => checkReleaseBundle('android'),
   'debug-bundle': checkDebugBundle,

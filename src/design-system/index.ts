@@ -36,6 +36,7 @@ export type { IconName } from './primitives/iconRegistry';
 export { Pressable } from './primitives/Pressable';
 export { ProgressBar } from './primitives/ProgressBar';
 export { Text } from './primitives/Text';
+export { useContentColumn } from './primitives/useContentColumn';
 export { useIsKeyboardVisible } from './primitives/useIsKeyboardVisible';
 export { useSvgId } from './primitives/useSvgId';
 export { ThemeProvider, useTheme } from './themes/ThemeProvider';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, type FontRole } from '../../design-system';
 import { needsSystemFont } from '../../graphics/text/needsSystemFont';
+import { getTextBleed } from '../../graphics/text/getTextBleed';
 
 interface GraphicTextProps {
   font: FontRole;
@@ -29,8 +30,8 @@ export function GraphicText({
   lineCount = 1,
   children,
 }: GraphicTextProps): ReactElement {
-  // Keeps accents and descenders inside the text's box when lineHeight is tighter than the font.
-  const bleed = Math.max(0, (fontSize * 1.2 - lineHeight) / 2);
+  // The padding keeps accents and descenders inside the text's box, and the margin cancels its size.
+  const { top, bottom } = getTextBleed(fontSize, lineHeight);
   return (
     <Text
       allowFontScaling={false}
@@ -39,7 +40,7 @@ export function GraphicText({
         styles.text,
         needsSystemFont(String(children)) ? styles.systemFont : { fontFamily: FONT_FAMILIES[font] },
         { fontSize: getRenderedFontSize(fontSize), lineHeight, color },
-        { paddingVertical: bleed, marginVertical: -bleed },
+        { paddingTop: top, marginTop: -top, paddingBottom: bottom, marginBottom: -bottom },
       ]}
     >
       {children}

@@ -13,4 +13,5 @@ export const OUTLINE_WIDTH = 2;
 export const THIN_OUTLINE_WIDTH = 1;
 export const SHADOW_OFFSET = 3;
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_CONTENT_WIDTH = 600;
 export const OPACITIES = { pressed: 0.6, muted: 0.45, disabled: 0.4 } as const;

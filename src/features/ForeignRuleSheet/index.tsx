@@ -70,7 +70,11 @@ export function ForeignRuleSheet({
         </>
       }
     >
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.switch}>
           <Switch
             label={t('quota.rule.switch')}

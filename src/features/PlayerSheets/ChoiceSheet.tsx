@@ -52,6 +52,7 @@ export function ChoiceSheet({ squad, content, onClose }: ChoiceSheetProps): Reac
     >
       <FlashList
         testID="choice-list"
+        keyboardShouldPersistTaps="handled"
         data={content?.choices}
         keyExtractor={(choice) => choice.key}
         contentContainerStyle={styles.list}

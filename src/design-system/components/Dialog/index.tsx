@@ -43,7 +43,7 @@ export function Dialog({
         style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }, entryStyle]}
       >
         <Card style={styles.card}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
               {title}
             </Text>

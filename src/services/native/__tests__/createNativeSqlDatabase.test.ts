@@ -1,61 +1,20 @@
-import { NativeModules } from 'react-native';
 import initSqlJs, { type Database } from 'sql.js';
 
 import { isStorageFullError } from '../../fileStorage';
-import type { SqlValue } from '../../sqlDatabase';
 import { createNativeSqlDatabase, OPEN_TIMEOUT_MS } from '../createNativeSqlDatabase';
+import { installFakeSqliteModule } from './fakeSqliteModule';
+import { PLATFORMS } from './setPlatform';
 
-type Callback = (result?: unknown) => void;
-interface NativeBatch {
-  executes: { sql: string; params: SqlValue[] }[];
-}
-
-const { SQLitePlugin } = jest.requireActual('react-native-sqlite-storage/lib/sqlite.core');
-const open = jest.fn<void, [options: object, onSuccess: Callback, onError: Callback]>();
 let database: Database;
-
-function selectRows(sql: string, parameters: SqlValue[]) {
-  const statement = database.prepare(sql, parameters);
-  const rows = [];
-  while (statement.step()) {
-    rows.push(statement.getAsObject());
-  }
-  statement.free();
-  return rows;
-}
-
-/** Like the patched native modules, it skips the statements after a failure. */
-function installNativeModule(errorCode: number | undefined) {
-  NativeModules.SQLite = {
-    open,
-    backgroundExecuteSqlBatch({ executes }: NativeBatch, onSuccess: Callback) {
-      let failure: object | null = null;
-      const results = executes.map(({ sql, params }) => {
-        try {
-          return failure ?? { type: 'success', result: { rows: selectRows(sql, params) } };
-        } catch (error) {
-          const result = { code: errorCode, message: (error as Error).message };
-          failure = { type: 'error', result };
-          return failure;
-        }
-      });
-      onSuccess(results);
-    },
-  };
-}
+let open: jest.Mock;
 
 // The library's own JavaScript runs in these tests, over a native module backed by sql.js.
-describe.each([
-  { platform: 'ios', errorCode: 6 },
-  { platform: 'android', errorCode: undefined },
-])('createNativeSqlDatabase on $platform', ({ errorCode }) => {
+describe.each(PLATFORMS)('createNativeSqlDatabase on %s', (platform) => {
   beforeEach(async () => {
     database = new (await initSqlJs()).Database();
     database.run('CREATE TABLE club (id TEXT PRIMARY KEY)');
     database.run('CREATE TABLE player (name TEXT, club_id TEXT REFERENCES club (id))');
-    SQLitePlugin.prototype.openDBs = {};
-    open.mockReset().mockImplementation((_options, onSuccess) => onSuccess());
-    installNativeModule(errorCode);
+    ({ open } = installFakeSqliteModule(platform, database));
   });
 
   afterEach(() => {
