@@ -58,7 +58,7 @@ export function createFakeBilling(): FakeBilling {
     async purchase(planId) {
       await waitForDelay();
       const { isReachable, purchaseOutcome } = switches.getState();
-      const outcome = isReachable ? purchaseOutcome : 'failed';
+      const outcome = isReachable ? purchaseOutcome : 'unreachable';
       if (outcome !== 'purchased') {
         return { outcome };
       }

@@ -8,6 +8,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBlockTaps, useTheme } from '../design-system';
+import { useBillingToast } from '../features/Billing/useBillingToast';
 import { AutoFillScreen } from '../screens/AutoFill';
 import { AutoFillClubsScreen } from '../screens/AutoFillClubs';
 import { AutoFillPreviewScreen } from '../screens/AutoFillPreview';
@@ -44,6 +45,8 @@ export function RootNavigator(): ReactElement {
     }),
     [colors, colorScheme],
   );
+
+  useBillingToast(navigationRef);
 
   return (
     <NavigationContainer

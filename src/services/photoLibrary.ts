@@ -3,4 +3,6 @@ export interface PhotoLibrary {
   saveImage: (uri: string) => Promise<'saved' | 'denied'>;
   /** Resolves to the temporary URI of a downscaled photo, or to null when the user cancels. */
   pickPhoto: () => Promise<string | null>;
+  /** Deletes the temporary file at a uri from pickPhoto, if it still exists. */
+  deletePickedPhoto: (uri: string) => Promise<void>;
 }

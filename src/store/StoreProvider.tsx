@@ -26,13 +26,14 @@ export function StoreProvider({
   const [stores] = useState(() => createAppStores(services));
 
   useEffect(() => {
-    const { refreshEntitlement } = stores.proStore.getState();
+    const { refreshEntitlement, retryFailedCacheWrite } = stores.proStore.getState();
     const unsubscribeFromBilling = stores.services.billing.subscribeToUpdates(
       () => void refreshEntitlement(),
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      // On the way to the background this is the last chance to store a failed edit.
+      // On the way to the background this is the last chance to repeat a failed write.
       void stores.playerActions.retryFailedSaves();
+      void retryFailedCacheWrite();
       if (appState === 'active') {
         void refreshEntitlement();
       }

@@ -10,19 +10,21 @@ import type { SquadsState } from './squadsStore';
 export interface BadgeActions {
   /** pickedPhotoUri is a newly picked photo to import. Rejects, changing nothing, if that fails. */
   saveBadge: (squadId: string, badge: Badge, pickedPhotoUri: string | null) => Promise<void>;
+  /** Deletes the photo picker's temporary file, after any pending import of it. Never rejects. */
+  deletePickedPhoto: (uri: string) => Promise<void>;
   /** Never rejects: a file that could not be deleted is found again at the next launch. */
   deleteUnusedPhotos: () => Promise<void>;
 }
 
 interface Dependencies {
-  services: Pick<AppServices, 'fileStorage' | 'createId' | 'logger'>;
+  services: Pick<AppServices, 'fileStorage' | 'photoLibrary' | 'createId' | 'logger'>;
   squadRepository: SquadRepository;
   writeQueue: WriteQueue;
   squadsStore: StoreApi<SquadsState>;
 }
 
 export function createBadgeActions({
-  services: { fileStorage, createId, logger },
+  services: { fileStorage, photoLibrary, createId, logger },
   squadRepository,
   writeQueue,
   squadsStore,
@@ -51,6 +53,11 @@ export function createBadgeActions({
 
   return {
     deleteUnusedPhotos,
+
+    deletePickedPhoto: (uri) =>
+      writeQueue
+        .enqueue(() => photoLibrary.deletePickedPhoto(uri))
+        .catch((error: unknown) => logger.logError('deletePickedPhoto', error)),
 
     async saveBadge(squadId, badge, pickedPhotoUri) {
       // One task, so that no clean-up runs between the import and the edit that refers to it.

@@ -14,16 +14,34 @@ const entitlementSchema = v.object({
   checkedAt: timestampSchema,
 });
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled' | 'unreachable';
+export type BillingOutcome = PurchaseResult['outcome'] | 'restored' | 'nothingToRestore';
 
 export interface ProState {
   /** The store's latest answer. Null until it has answered once. */
   entitlement: CachedEntitlement | null;
+  /** True during a purchase, restore or manage request. Further requests do nothing meanwhile. */
+  isBusy: boolean;
+  /** The result of the latest request. Cleared by the next request and by a change of isPro. */
+  outcome: BillingOutcome | null;
+  /** True from a pending purchase until isPro changes or another purchase fails. */
+  isPurchasePending: boolean;
   loadCachedEntitlement: () => Promise<void>;
   /** Keeps the cached entitlement when the store is unreachable. */
   refreshEntitlement: () => Promise<void>;
-  purchasePlan: (planId: PlanId) => Promise<PurchaseResult['outcome']>;
-  restorePurchases: () => Promise<RestoreOutcome>;
+  /** Does nothing unless the latest write of the cache failed. Never rejects. */
+  retryFailedCacheWrite: () => Promise<void>;
+  purchasePlan: (planId: PlanId) => Promise<void>;
+  restorePurchases: () => Promise<void>;
+  manageSubscription: () => Promise<void>;
+  clearOutcome: () => void;
+}
+
+/** A purchase that awaits approval is reported whenever there is no newer outcome. */
+export function selectBillingOutcome({
+  outcome,
+  isPurchasePending,
+}: ProState): BillingOutcome | null {
+  return outcome ?? (isPurchasePending ? 'pending' : null);
 }
 
 export function selectIsPro(state: ProState): boolean {
@@ -38,24 +56,54 @@ export function createProStore({
 }: Pick<AppServices, 'billing' | 'keyValueStorage' | 'clock' | 'logger'>): StoreApi<ProState> {
   let lastSequenceNumber = 0;
   let appliedSequenceNumber = 0;
+  let hasFailedCacheWrite = false;
 
-  return createStore<ProState>((set) => {
+  return createStore<ProState>((set, get) => {
+    async function writeCache(): Promise<void> {
+      hasFailedCacheWrite = false;
+      try {
+        await writeStoredValue(keyValueStorage, ENTITLEMENT_KEY, get().entitlement);
+      } catch (error) {
+        logger.logError('cacheEntitlement', error);
+        hasFailedCacheWrite = true;
+      }
+    }
+
     /** Discards an answer whose read started before the answer that is already applied. */
     function applyEntitlement(entitlement: Entitlement, sequenceNumber: number): void {
       if (sequenceNumber < appliedSequenceNumber) {
         return;
       }
       appliedSequenceNumber = sequenceNumber;
-      const cachedEntitlement = { ...entitlement, checkedAt: clock.getNow().toISOString() };
-      set({ entitlement: cachedEntitlement });
-      // The store remains the source of truth, and its next answer writes the cache again.
-      writeStoredValue(keyValueStorage, ENTITLEMENT_KEY, cachedEntitlement).catch(
-        (error: unknown) => logger.logError('cacheEntitlement', error),
-      );
+      if (entitlement.isPro !== selectIsPro(get())) {
+        set({ outcome: null, isPurchasePending: false });
+      }
+      set({ entitlement: { ...entitlement, checkedAt: clock.getNow().toISOString() } });
+      void writeCache();
+    }
+
+    /** A rejection of request becomes the outcome 'unreachable', and is logged under operation. */
+    async function runRequest(
+      operation: string,
+      request: () => Promise<BillingOutcome | null>,
+    ): Promise<void> {
+      if (get().isBusy) {
+        return;
+      }
+      set({ isBusy: true, outcome: null });
+      try {
+        set({ outcome: await request(), isBusy: false });
+      } catch (error) {
+        logger.logError(operation, error);
+        set({ outcome: 'unreachable', isBusy: false });
+      }
     }
 
     return {
       entitlement: null,
+      isBusy: false,
+      outcome: null,
+      isPurchasePending: false,
 
       async loadCachedEntitlement() {
         const cachedEntitlement = await readStoredValue(
@@ -75,27 +123,40 @@ export function createProStore({
         }
       },
 
-      async purchasePlan(planId) {
-        const result = await billing.purchase(planId);
-        if (result.outcome === 'purchased') {
-          applyEntitlement(result.entitlement, ++lastSequenceNumber);
+      async retryFailedCacheWrite() {
+        if (hasFailedCacheWrite) {
+          await writeCache();
         }
-        return result.outcome;
       },
 
-      async restorePurchases() {
-        try {
+      purchasePlan: (planId) =>
+        runRequest('purchasePlan', async () => {
+          const result = await billing.purchase(planId);
+          if (result.outcome === 'purchased') {
+            applyEntitlement(result.entitlement, ++lastSequenceNumber);
+          } else if (result.outcome === 'pending' || result.outcome === 'failed') {
+            set({ isPurchasePending: result.outcome === 'pending' });
+          }
+          return result.outcome;
+        }),
+
+      restorePurchases: () =>
+        runRequest('restorePurchases', async () => {
           const entitlement = await billing.restore();
           if (!entitlement) {
-            return 'cancelled';
+            return null;
           }
           applyEntitlement(entitlement, ++lastSequenceNumber);
           return entitlement.isPro ? 'restored' : 'nothingToRestore';
-        } catch (error) {
-          logger.logError('restorePurchases', error);
-          return 'unreachable';
-        }
-      },
+        }),
+
+      manageSubscription: () =>
+        runRequest('manageSubscription', async () => {
+          await billing.manage();
+          return null;
+        }),
+
+      clearOutcome: () => set({ outcome: null }),
     };
   });
 }

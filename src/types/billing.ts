@@ -21,4 +21,4 @@ export interface CachedEntitlement extends Entitlement {
 
 export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
-  | { outcome: 'pending' | 'cancelled' | 'failed' | 'timedOut' };
+  | { outcome: 'pending' | 'cancelled' | 'failed' | 'timedOut' | 'unreachable' };

@@ -15,7 +15,8 @@ export type RootStackParamList = {
   Bench: { squadId: string };
   PlayerPicker: { squadId: string; destination: PlayerDestination };
   NewCustomPlayer: { squadId: string; destination: PlayerDestination; initialName?: string };
-  EditCustomPlayer: { playerId: string };
+  /** squadId is the squad from which the form was opened. The player need not be its member. */
+  EditCustomPlayer: { squadId: string; playerId: string };
   AutoFill: { squadId: string };
   AutoFillClubs: { squadId: string; competitionId: string };
   AutoFillPreview: { squadId: string; clubId: string };

@@ -33,6 +33,8 @@ export const playersScenes: Record<string, Scene> = {
     await app.tapControl(app.t('common.positionName.DF'), 'checkbox');
     await visitState('players-picker-search');
     await getSearchField(app).fill('Zinedine Zidane');
+    await visitState('players-picker-no-filter-results');
+    await app.tapControl(app.t('players.filters.clear'));
     await visitState('players-picker-no-results');
     await app.tapControl(app.t('common.close'));
 

@@ -39,6 +39,8 @@ export async function createBrowserServices(): Promise<
     viewCapture: { capturePng },
     photoLibrary: {
       pickPhoto,
+      // A picked photo is a data URI, which has no file.
+      deletePickedPhoto: () => Promise.resolve(),
       saveImage: (uri) => downloadImage(uri, 'saved.png').then(() => 'saved'),
     },
     shareSheet: { shareImage: (uri) => downloadImage(uri, 'shared.png') },

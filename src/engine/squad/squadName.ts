@@ -27,11 +27,23 @@ export function renameSquad(squad: Squad, name: string): Squad {
   return { ...squad, name: parseSquadName(name) };
 }
 
-/** Shortens the original name, never the localized text that formatCopyName puts around it. */
+/**
+ * Returns the name of the lowest copyNumber, from 1, that is not in existingNames. Shortens the
+ * original name, never the localized text that formatCopyName puts around it.
+ */
 export function createDuplicateName(
   name: string,
-  formatCopyName: (name: string) => string,
+  existingNames: readonly string[],
+  formatCopyName: (name: string, copyNumber: number) => string,
 ): string {
-  const availableLength = SQUAD_NAME_MAX_LENGTH - countCodePoints(formatCopyName(''));
-  return formatCopyName(truncateCodePoints(name, availableLength).trimEnd());
+  for (let copyNumber = 1; ; copyNumber++) {
+    const availableLength = SQUAD_NAME_MAX_LENGTH - countCodePoints(formatCopyName('', copyNumber));
+    const copyName = formatCopyName(
+      truncateCodePoints(name, availableLength).trimEnd(),
+      copyNumber,
+    );
+    if (!existingNames.includes(copyName)) {
+      return copyName;
+    }
+  }
 }

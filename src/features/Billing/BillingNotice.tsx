@@ -1,16 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RestoreOutcome } from '../../store/proStore';
-import type { PurchaseResult } from '../../types/billing';
+import type { BillingOutcome } from '../../store/proStore';
 import { AnnouncedBanner } from '../../design-system';
-
-export type BillingOutcome = PurchaseResult['outcome'] | RestoreOutcome;
 
 type NoticeOutcome = Exclude<BillingOutcome, 'purchased' | 'cancelled'>;
 type BannerProps = ComponentProps<typeof AnnouncedBanner>;
 
-const NOTICE_STYLES: Record<NoticeOutcome, Pick<BannerProps, 'tone' | 'icon'>> = {
+export const NOTICE_STYLES: Record<NoticeOutcome, Pick<BannerProps, 'tone' | 'icon'>> = {
   pending: { tone: 'notice', icon: 'pending' },
   failed: { tone: 'error' },
   timedOut: { tone: 'error' },
@@ -19,10 +16,18 @@ const NOTICE_STYLES: Record<NoticeOutcome, Pick<BannerProps, 'tone' | 'icon'>> =
   unreachable: { tone: 'error', icon: 'offline' },
 };
 
-/** Explains a store outcome. A completed or cancelled purchase needs no explanation. */
-export function BillingNotice({ outcome }: { outcome?: BillingOutcome }): ReactElement | null {
+/** A completed or cancelled purchase needs no explanation. */
+export function hasNotice(outcome: BillingOutcome | null): outcome is NoticeOutcome {
+  return outcome !== null && outcome !== 'purchased' && outcome !== 'cancelled';
+}
+
+export function BillingNotice({
+  outcome,
+}: {
+  outcome: BillingOutcome | null;
+}): ReactElement | null {
   const { t } = useTranslation();
-  if (outcome === undefined || outcome === 'purchased' || outcome === 'cancelled') {
+  if (!hasNotice(outcome)) {
     return null;
   }
   return (

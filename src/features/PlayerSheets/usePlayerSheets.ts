@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useShowToast } from '../../design-system';
 import { removeMember } from '../../engine/squad/memberEdits';
 import {
   applyDropAction,
@@ -16,6 +15,7 @@ import { selectSquad } from '../../store/squadsStore';
 import { useAppStores } from '../../store/StoreProvider';
 import { useAppNavigation } from '../Routing/useAppNavigation';
 import { useEditSquad } from '../../store/useSquad';
+import { useShowSquadToast } from '../SquadToast/useShowSquadToast';
 import { describeDropEdit } from './describeDropEdit';
 
 type SheetName = 'details' | 'move' | 'backup' | 'kitNumber';
@@ -39,7 +39,7 @@ export interface PlayerSheetsController {
 export function usePlayerSheets(squadId: string): PlayerSheetsController {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const showToast = useShowToast();
+  const showSquadToast = useShowSquadToast();
   const { squadsStore, services } = useAppStores();
   const editSquad = useEditSquad(squadId);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
@@ -91,18 +91,15 @@ export function usePlayerSheets(squadId: string): PlayerSheetsController {
             destination: { kind: 'replace', playerId },
           });
         case 'edit':
-          return navigation.navigate('EditCustomPlayer', { playerId });
+          return navigation.navigate('EditCustomPlayer', { squadId, playerId });
         case 'remove':
           editSquad((squad) => removeMember(squad, playerId));
-          return showToast({
-            tone: 'success',
-            title: t('editor.member.removed', { name: member.player.name }),
-          });
+          return showSquadToast(squadId, t('editor.member.removed', { name: member.player.name }));
         default:
           return setOpenSheet({ type: name, playerId });
       }
     },
-    [getSquad, closeSheet, applyEdit, navigation, squadId, editSquad, showToast, t],
+    [getSquad, closeSheet, applyEdit, navigation, squadId, editSquad, showSquadToast, t],
   );
 
   return { openSheet, closeSheet, runAction, dropPlayer, applyEdit };

@@ -66,6 +66,12 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
     }
   }, [badgeSave.isSuccess, goBack]);
 
+  // The temporary file is obsolete once the photo is replaced or removed, or the screen is left.
+  useEffect(() => {
+    const uri = draft.pickedPhotoUri;
+    return uri === null ? undefined : () => void badgeActions.deletePickedPhoto(uri);
+  }, [draft.pickedPhotoUri, badgeActions]);
+
   function updateDraft(changes: Partial<BadgeDraft>): void {
     setDraft((latest) => ({ ...latest, ...changes }));
   }

@@ -2,39 +2,59 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIRST_DEFAULT_KIT } from '../../data/defaultKits';
 import { Button, Dialog } from '../../design-system';
 import {
   getCustomPlayerFields,
   updateCustomPlayer,
   type CustomPlayerFields,
 } from '../../engine/player/customPlayer';
+import { setMemberKitNumber } from '../../engine/squad/memberEdits';
 import { findMember } from '../../engine/squad/selectors';
 import { useAppStores } from '../../store/StoreProvider';
+import { useEditSquad, useSquad } from '../../store/useSquad';
 import type { Player } from '../../types/player';
 import { CustomPlayerForm } from '../../features/CustomPlayerForm';
 import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 
 interface EditPlayerFormProps {
   header: ReactElement;
+  /** The form shows and changes the number that the player has in this squad. */
+  squadId: string;
   /** Every squad that holds the player must be loaded. */
   player: Player;
 }
 
-export function EditPlayerForm({ header, player }: EditPlayerFormProps): ReactElement {
+export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps): ReactElement {
   const { t } = useTranslation();
   const { playerActions, squadsStore } = useAppStores();
+  const squad = useSquad(squadId);
+  const editSquad = useEditSquad(squadId);
   const reportAfterLeaving = useUnfocusedErrorToast();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const [playerSquads] = useState(() =>
-    Object.values(squadsStore.getState().squadsById).filter((squad) =>
-      findMember(squad, player.id),
+    Object.values(squadsStore.getState().squadsById).filter((loadedSquad) =>
+      findMember(loadedSquad, player.id),
     ),
   );
 
+  const [initialKitNumber] = useState(() => (findMember(squad, player.id) ?? player).kitNumber);
+
+  async function savePlayer(fields: CustomPlayerFields): Promise<void> {
+    const editedPlayer = updateCustomPlayer(player, fields);
+    const { kitNumber } = editedPlayer;
+    if (kitNumber === initialKitNumber) {
+      // This squad's number must not become the player's own, which other squads follow.
+      await playerActions.saveCustomPlayer({ ...editedPlayer, kitNumber: player.kitNumber });
+      return;
+    }
+    await playerActions.saveCustomPlayer(editedPlayer);
+    editSquad((latest) =>
+      findMember(latest, player.id) ? setMemberKitNumber(latest, player.id, kitNumber) : latest,
+    );
+  }
+
   const saveMutation = useMutation({
-    mutationFn: (fields: CustomPlayerFields) =>
-      playerActions.saveCustomPlayer(updateCustomPlayer(player, fields)),
+    mutationFn: savePlayer,
     onError: () => reportAfterLeaving(t('players.form.saveFailed')),
   });
   const deleteMutation = useMutation({
@@ -65,8 +85,8 @@ export function EditPlayerForm({ header, player }: EditPlayerFormProps): ReactEl
   return (
     <CustomPlayerForm
       header={header}
-      defaultValues={getCustomPlayerFields(player)}
-      kit={playerSquads[0]?.badge ?? FIRST_DEFAULT_KIT}
+      defaultValues={getCustomPlayerFields({ ...player, kitNumber: initialKitNumber })}
+      kit={squad.badge}
       isBusy={isBusy}
       failureMessage={getFailureMessage()}
       isFinished={isFinished}

@@ -9,14 +9,14 @@ import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { EditPlayerForm } from './EditPlayerForm';
 
 export function EditCustomPlayerScreen({ route }: ScreenProps<'EditCustomPlayer'>): ReactElement {
-  const { playerId } = route.params;
+  const { squadId, playerId } = route.params;
   const { t } = useTranslation();
   const goBack = useGoBack();
   const playerQuery = useEditedPlayer(playerId);
   const header = <ScreenHeader title={t('players.form.editTitle')} exit="close" />;
 
   if (playerQuery.data) {
-    return <EditPlayerForm header={header} player={playerQuery.data} />;
+    return <EditPlayerForm header={header} squadId={squadId} player={playerQuery.data} />;
   }
   return (
     <Screen header={header}>

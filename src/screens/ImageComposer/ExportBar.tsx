@@ -15,6 +15,7 @@ export function ExportBar({
   retryExport,
   pendingDestination,
   problem,
+  dismissProblem,
 }: ImageExport): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
@@ -33,6 +34,7 @@ export function ExportBar({
           tone="error"
           title={t(`composer.problem.${problem}.title`)}
           message={t(`composer.problem.${problem}.message`)}
+          secondaryAction={{ label: t('common.dismiss'), onPress: dismissProblem }}
           action={
             problem === 'denied'
               ? { label: t('composer.openSettings'), onPress: () => settingsMutation.mutate() }

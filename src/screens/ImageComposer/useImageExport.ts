@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import type { RefObject } from 'react';
+import { useEffect, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 
 import { useShowToast } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
@@ -19,6 +19,7 @@ export interface ImageExport {
   retryExport: () => void;
   pendingDestination: ExportDestination | null;
   problem: ExportProblem | null;
+  dismissProblem: () => void;
 }
 
 function classifyError(error: Error): ExportProblem {
@@ -73,10 +74,27 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   }
 
   const deniedProblem = mutation.data === 'denied' ? 'denied' : null;
+  const problem = mutation.error ? classifyError(mutation.error) : deniedProblem;
+  const dismissProblem = mutation.reset;
+
+  // Outside the app the user can grant access or free space, which makes the problem obsolete.
+  useEffect(() => {
+    if (problem === null) {
+      return;
+    }
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') {
+        dismissProblem();
+      }
+    });
+    return () => subscription.remove();
+  }, [problem, dismissProblem]);
+
   return {
     exportImage,
     retryExport: () => exportImage(mutation.variables ?? 'photos'),
     pendingDestination: mutation.isPending ? mutation.variables : null,
-    problem: mutation.error ? classifyError(mutation.error) : deniedProblem,
+    problem,
+    dismissProblem,
   };
 }

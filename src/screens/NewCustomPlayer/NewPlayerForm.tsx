@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../../design-system';
 import { createCustomPlayer, type CustomPlayerFields } from '../../engine/player/customPlayer';
 import { getDefaultShortName } from '../../engine/player/shortName';
 import { useAppStores } from '../../store/StoreProvider';
@@ -16,6 +15,7 @@ import {
   addPlayerToDestination,
   findDestinationPosition,
 } from '../../engine/squad/playerDestination';
+import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 import { useEditSquad } from '../../store/useSquad';
 
@@ -47,7 +47,7 @@ export function NewPlayerForm({
   const { playerActions, services } = useAppStores();
   const navigation = useAppNavigation();
   const editSquad = useEditSquad(squad.id);
-  const showToast = useShowToast();
+  const showSquadToast = useShowSquadToast();
   const reportAfterLeaving = useUnfocusedErrorToast();
 
   function createDraft(
@@ -92,11 +92,11 @@ export function NewPlayerForm({
     saveMutation.mutate(fields, {
       onSuccess: ({ shortName: name, nationalityCode, position }) => {
         if (draft.destination.kind === 'bench') {
-          showToast({ tone: 'success', title: t('players.addedToBench', { name }) });
+          showSquadToast(squad.id, t('players.addedToBench', { name }));
         } else {
           // The picker was opened for one player, who has now been chosen.
           removePickerRoute();
-          showToast({ tone: 'success', title: t('players.addedToSquad', { name }) });
+          showSquadToast(squad.id, t('players.addedToSquad', { name }));
         }
         if (nextStep === 'finish') {
           setIsFinished(true);

@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button, LoadingState, SPACING, Text } from '../../design-system';
 import { getAnnualSaving } from '../../engine/entitlement/annualSaving';
 import { usePlans } from '../../store/queries/usePlans';
+import type { BillingOutcome } from '../../store/proStore';
 import type { PlanId } from '../../types/billing';
-import { BillingNotice, type BillingOutcome } from '../../features/Billing/BillingNotice';
+import { BillingNotice } from '../../features/Billing/BillingNotice';
 import { PlanOption } from './PlanOption';
 
 const PLAN_ORDER: readonly PlanId[] = ['annual', 'monthly'];
 
 interface PurchaseFormProps {
   /** The result of the latest purchase or restore. */
-  outcome: BillingOutcome | undefined;
+  outcome: BillingOutcome | null;
   isBusy: boolean;
   onPurchase: (planId: PlanId) => void;
 }

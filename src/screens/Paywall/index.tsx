@@ -13,10 +13,8 @@ import {
 import { SPACING, TextButton, useShowToast, useTheme } from '../../design-system';
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
 import { useIsPro, useProStore } from '../../store/StoreProvider';
-import type { PlanId } from '../../types/billing';
-import type { BillingOutcome } from '../../features/Billing/BillingNotice';
 import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNavigation';
-import { useBillingAction } from '../../features/Billing/useBillingAction';
+import { useBillingStatus } from '../../features/Billing/useBillingStatus';
 import { PurchaseForm } from './PurchaseForm';
 
 const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
@@ -32,10 +30,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const isPro = useIsPro();
   const purchasePlan = useProStore((state) => state.purchasePlan);
   const restorePurchases = useProStore((state) => state.restorePurchases);
-  const { runAction, isPending, outcome } = useBillingAction(
-    (request: PlanId | 'restore'): Promise<BillingOutcome> =>
-      request === 'restore' ? restorePurchases() : purchasePlan(request),
-  );
+  const { isBusy, outcome } = useBillingStatus();
 
   // Watching the entitlement covers a purchase, a restore and an approved pending purchase alike.
   useEffect(() => {
@@ -47,7 +42,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   /** On a short screen, the outcome's notice pushes the buttons out of view. */
   function revealOutcome(): void {
-    if (outcome !== undefined) {
+    if (outcome !== null) {
       scrollViewRef.current?.scrollToEnd();
     }
   }
@@ -68,13 +63,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             <ProBenefits />
           </View>
           <View style={styles.form}>
-            <PurchaseForm outcome={outcome} isBusy={isPending} onPurchase={runAction} />
+            <PurchaseForm
+              outcome={outcome}
+              isBusy={isBusy}
+              onPurchase={(planId) => void purchasePlan(planId)}
+            />
           </View>
           <View style={styles.links}>
             <TextButton
               label={t('pro.restore')}
-              isDisabled={isPending}
-              onPress={() => runAction('restore')}
+              isDisabled={isBusy}
+              onPress={() => void restorePurchases()}
             />
             {LEGAL_DOCUMENTS.map((document) => (
               <TextButton

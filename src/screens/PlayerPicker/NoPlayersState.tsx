@@ -6,6 +6,7 @@ import { hasActiveFilter, type PickerSearch } from './pickerSearch';
 
 interface NoPlayersStateProps {
   search: PickerSearch;
+  hasDatabase: boolean;
   /** Shown in place of the icon. */
   banner: ReactNode;
   onAddCustomPlayer: () => void;
@@ -14,6 +15,7 @@ interface NoPlayersStateProps {
 
 export function NoPlayersState({
   search,
+  hasDatabase,
   banner,
   onAddCustomPlayer,
   onClearFilters,
@@ -21,19 +23,29 @@ export function NoPlayersState({
   const { t } = useTranslation();
   const hasText = search.text !== '';
   const icon = hasText ? 'search' : 'addPlayer';
+  const hasFilter = hasActiveFilter(search.filters);
+
+  function getMessage(): string {
+    if (!hasDatabase) {
+      return t('players.picker.noDatabaseMessage');
+    }
+    if (hasFilter) {
+      return t('players.picker.noFilterResultsMessage');
+    }
+    return hasText
+      ? t('players.picker.noResultsMessage', { name: search.text })
+      : t('players.picker.noPlayersMessage');
+  }
+
   return (
     <EmptyState
       illustration={banner}
       icon={banner ? undefined : icon}
       title={t(hasText ? 'players.picker.noResults' : 'players.picker.noPlayers')}
-      message={
-        hasText
-          ? t('players.picker.noResultsMessage', { name: search.text })
-          : t('players.picker.noPlayersMessage')
-      }
+      message={getMessage()}
     >
       <Button label={t('players.picker.addCustom')} icon="addPlayer" onPress={onAddCustomPlayer} />
-      {hasActiveFilter(search.filters) && (
+      {hasFilter && (
         <Button label={t('players.filters.clear')} variant="secondary" onPress={onClearFilters} />
       )}
     </EmptyState>

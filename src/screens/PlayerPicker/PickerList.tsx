@@ -67,6 +67,7 @@ export function PickerList({
     }
     return (
       <PickerRow
+        squadId={squad.id}
         player={player}
         note={isBench ? getBenchNote(player) : getOtherNote(player)}
         isDisabled={!isBench && hasPlayer(squad, player)}

@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../features/Routing/useAppNavigation';
 import { useToday } from '../../store/useToday';
 
 interface PickerRowProps {
+  squadId: string;
   player: Player;
   /** How the player would count, or why they cannot be picked. */
   note: string | null;
@@ -20,6 +21,7 @@ interface PickerRowProps {
 }
 
 export const PickerRow = memo(function PickerRow({
+  squadId,
   player,
   note,
   isDisabled,
@@ -72,7 +74,7 @@ export const PickerRow = memo(function PickerRow({
           icon="edit"
           label={t('players.row.edit', { name: player.name })}
           color="textSubtle"
-          onPress={() => navigation.navigate('EditCustomPlayer', { playerId: player.id })}
+          onPress={() => navigation.navigate('EditCustomPlayer', { squadId, playerId: player.id })}
         />
       )}
     </View>

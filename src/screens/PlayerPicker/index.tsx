@@ -12,7 +12,7 @@ import {
 } from '../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { findMember, getBenchMembers } from '../../engine/squad/selectors';
-import { usePlayerDatabaseStore } from '../../store/StoreProvider';
+import { usePlayerDatabaseStore, useSquadsStore } from '../../store/StoreProvider';
 import type { Player } from '../../types/player';
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import { MissingDatabase } from '../../features/MissingDatabase';
@@ -39,6 +39,7 @@ export function PlayerPickerScreen({
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId);
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
+  const isUnsaved = useSquadsStore((state) => state.unsavedSquadIds.includes(squadId));
   const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<PickerFilters>({});
@@ -87,6 +88,7 @@ export function PlayerPickerScreen({
     return isEmpty ? (
       <NoPlayersState
         search={search}
+        hasDatabase={hasDatabase}
         banner={banner}
         onAddCustomPlayer={() => openCustomPlayerForm(search.text)}
         onClearFilters={() => setFilters({})}
@@ -119,7 +121,7 @@ export function PlayerPickerScreen({
       </View>
       <FilterChips filters={filters} rule={rule} onChange={setFilters} />
       {renderResults()}
-      {addedMember && (
+      {addedMember && !isUnsaved && (
         <AdditionNotice
           playerName={addedMember.player.shortName}
           quotaSummary={getQuotaSummary(squad)}

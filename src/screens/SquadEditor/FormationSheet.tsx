@@ -17,7 +17,12 @@ export function FormationSheet({ squad, isVisible, onClose }: FormationSheetProp
   const { t } = useTranslation();
   const editSquad = useEditSquad(squad.id);
   return (
-    <BottomSheet title={t('editor.toolbar.formation')} isVisible={isVisible} onClose={onClose}>
+    <BottomSheet
+      title={t('editor.toolbar.formation')}
+      isVisible={isVisible}
+      scrollsToSelection
+      onClose={onClose}
+    >
       <FormationGrid
         selectedId={squad.formationId}
         pitchStyleId={squad.pitchStyleId}

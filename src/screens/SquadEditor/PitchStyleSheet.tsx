@@ -21,7 +21,7 @@ export function PitchStyleSheet({ squad, isVisible, onClose }: PitchStyleSheetPr
   const editSquad = useEditSquad(squad.id);
   const title = t('editor.toolbar.pitchStyle');
   return (
-    <BottomSheet title={title} isVisible={isVisible} onClose={onClose}>
+    <BottomSheet title={title} isVisible={isVisible} scrollsToSelection onClose={onClose}>
       <ThumbnailGrid
         label={title}
         options={PITCH_STYLES.map(({ id }) => ({ id, label: t(`editor.pitchStyle.${id}`) }))}

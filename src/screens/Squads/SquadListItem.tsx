@@ -11,11 +11,15 @@ import { SwipeActions } from './SwipeActions';
 
 interface SquadListItemProps {
   summary: SquadSummary;
+  isSwipedOpen: boolean;
+  onSwipe: (squadId: string, isOpen: boolean) => void;
   onAction: SquadActionHandler;
 }
 
 export const SquadListItem = memo(function SquadListItem({
   summary,
+  isSwipedOpen,
+  onSwipe,
   onAction,
 }: SquadListItemProps): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +31,11 @@ export const SquadListItem = memo(function SquadListItem({
 
   if (squad) {
     return (
-      <SwipeActions onAction={runAction}>
+      <SwipeActions
+        isOpen={isSwipedOpen}
+        onOpenChange={(isOpen) => onSwipe(summary.id, isOpen)}
+        onAction={runAction}
+      >
         <View style={styles.item}>
           <SquadCard squad={squad} onAction={runAction} />
         </View>

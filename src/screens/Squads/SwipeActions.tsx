@@ -1,4 +1,4 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,22 +17,30 @@ import {
 } from '../../design-system';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
 
-interface SwipeActionsProps {
+interface ActionButtonsProps {
+  isOpen: boolean;
   onAction: (action: SquadAction) => void;
+}
+
+interface SwipeActionsProps extends ActionButtonsProps {
+  onOpenChange: (isOpen: boolean) => void;
 }
 
 /** Reveals the squad's actions on a swipe toward the start of the line. */
 export function SwipeActions({
+  isOpen,
+  onOpenChange,
   onAction,
   children,
 }: PropsWithChildren<SwipeActionsProps>): ReactElement {
   const { direction } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
+
+  // The cleanup closes the row when isOpen turns false.
+  useEffect(() => (isOpen ? swipeableRef.current?.close : undefined), [isOpen]);
 
   function runAction(action: SquadAction): void {
-    setIsOpen(false);
-    swipeableRef.current?.close();
+    onOpenChange(false);
     onAction(action);
   }
 
@@ -49,8 +57,8 @@ export function SwipeActions({
         overshootRight={false}
         renderLeftActions={direction === 'rtl' ? renderActions : undefined}
         renderRightActions={direction === 'ltr' ? renderActions : undefined}
-        onSwipeableWillOpen={() => setIsOpen(true)}
-        onSwipeableWillClose={() => setIsOpen(false)}
+        onSwipeableWillOpen={() => onOpenChange(true)}
+        onSwipeableWillClose={() => onOpenChange(false)}
       >
         <DirectionView direction={direction}>{children}</DirectionView>
       </Swipeable>
@@ -62,7 +70,7 @@ function ActionButtons({
   progress,
   isOpen,
   onAction,
-}: SwipeActionsProps & { progress: SharedValue<number>; isOpen: boolean }): ReactElement {
+}: ActionButtonsProps & { progress: SharedValue<number> }): ReactElement {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, progress.get()) }));

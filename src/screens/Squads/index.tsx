@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,14 @@ export function SquadsScreen(): ReactElement {
   const summaries = useSquadsStore((state) => state.summaries);
   const { overlay, closeOverlay, openNewSquadSheet, runSquadAction, createSquad, deleteSquad } =
     useSquadListActions();
+  const [swipedSquadId, setSwipedSquadId] = useState<string | null>(null);
+  const handleSwipe = useCallback((squadId: string, isOpen: boolean) => {
+    if (isOpen) {
+      setSwipedSquadId(squadId);
+    } else {
+      setSwipedSquadId((openSquadId) => (openSquadId === squadId ? null : openSquadId));
+    }
+  }, []);
   const freeCountLabel =
     summaries.length > FREE_SQUAD_LIMIT
       ? t('squads.overFreeLimit')
@@ -34,7 +42,14 @@ export function SquadsScreen(): ReactElement {
       <FlatList
         data={summaries}
         keyExtractor={(summary) => summary.id}
-        renderItem={({ item }) => <SquadListItem summary={item} onAction={runSquadAction} />}
+        renderItem={({ item }) => (
+          <SquadListItem
+            summary={item}
+            isSwipedOpen={item.id === swipedSquadId}
+            onSwipe={handleSwipe}
+            onAction={runSquadAction}
+          />
+        )}
         initialNumToRender={PRELOADED_SQUAD_COUNT}
         windowSize={5}
         contentContainerStyle={styles.list}

@@ -8,6 +8,7 @@ import { useAppStores, useIsPro, useSquadsStore } from '../../store/StoreProvide
 import type { SquadSummary } from '../../types/squad';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
+import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import type { SquadActionHandler } from './squadActions';
 
 type Overlay = { kind: 'new' } | { kind: 'actions' | 'rename' | 'delete'; summary: SquadSummary };
@@ -28,6 +29,7 @@ export function useSquadListActions(): SquadListActions {
   const navigation = useAppNavigation();
   const openPaywall = useOpenPaywall();
   const showToast = useShowToast();
+  const showSquadToast = useShowSquadToast();
   const { squadsStore, badgeActions } = useAppStores();
   const isPro = useIsPro();
   const squadCount = useSquadsStore((state) => state.summaries.length);
@@ -36,13 +38,21 @@ export function useSquadListActions(): SquadListActions {
   const runSquadAction = useCallback<SquadActionHandler>(
     (action, summary) => {
       function duplicateSquad(): void {
-        const name = createDuplicateName(summary.name, (originalName) =>
-          t('squads.copyName', { name: originalName }),
+        const { summaries, addDuplicate } = squadsStore.getState();
+        const name = createDuplicateName(
+          summary.name,
+          summaries.map((existingSummary) => existingSummary.name),
+          (originalName, number) =>
+            t(number === 1 ? 'squads.copyName' : 'squads.numberedCopyName', {
+              name: originalName,
+              number,
+            }),
         );
-        if (squadsStore.getState().addDuplicate(summary.id, name) === null) {
+        const duplicateId = addDuplicate(summary.id, name);
+        if (duplicateId === null) {
           openPaywall('squadLimit', duplicateSquad);
         } else {
-          showToast({ tone: 'success', title: t('squads.duplicated', { name }) });
+          showSquadToast(duplicateId, t('squads.duplicated', { name }));
         }
       }
 
@@ -55,7 +65,7 @@ export function useSquadListActions(): SquadListActions {
         setOverlay({ kind: action, summary });
       }
     },
-    [navigation, openPaywall, showToast, squadsStore, t],
+    [navigation, openPaywall, showSquadToast, squadsStore, t],
   );
 
   function openNewSquadSheet(): void {

@@ -5,6 +5,10 @@ export function toFileUri(path: string): string {
   return `file://${path}`;
 }
 
+export function toFilePath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
+
 /** RNFS.unlink rejects when the file is missing. */
 export async function deleteFileIfExists(path: string): Promise<void> {
   if (await RNFS.exists(path)) {

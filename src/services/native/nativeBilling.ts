@@ -66,8 +66,12 @@ async function getEntitlement(): Promise<Entitlement> {
 }
 
 async function runPurchaseFlow(planId: PlanId): Promise<PurchaseResult> {
-  // Google Play rejects stale product details, so the offers are queried again.
-  await getPlans();
+  try {
+    // Google Play rejects stale product details, so the offers are queried again.
+    await getPlans();
+  } catch (error) {
+    return { outcome: error instanceof TimeoutError ? 'timedOut' : 'unreachable' };
+  }
   const { productId, basePlanId } = getStoreIds(planId);
   const outcome = await NativeBilling.purchase(productId, basePlanId);
   switch (outcome) {
@@ -82,6 +86,7 @@ async function runPurchaseFlow(planId: PlanId): Promise<PurchaseResult> {
     }
     case 'pending':
     case 'cancelled':
+    case 'unreachable':
       return { outcome };
     default:
       return { outcome: 'failed' };

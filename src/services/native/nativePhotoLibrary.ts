@@ -3,6 +3,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import type { PhotoLibrary } from '../photoLibrary';
+import { deleteFileIfExists, toFilePath } from './files';
 
 const LAST_API_LEVEL_WITH_STORAGE_PERMISSION = 28;
 const IOS_DENIAL_CODES: unknown[] = [
@@ -60,4 +61,5 @@ export const nativePhotoLibrary: PhotoLibrary = {
     }
     return uri;
   },
+  deletePickedPhoto: (uri) => deleteFileIfExists(toFilePath(uri)),
 };

@@ -4,7 +4,7 @@ import {
   PRO_ENTITLEMENT,
 } from '../../../dev/fakes/createFakeBilling';
 import { createMemoryStorage } from '../../../test/createMemoryStorage';
-import { createProStore, ENTITLEMENT_KEY, selectIsPro } from '../proStore';
+import { createProStore, ENTITLEMENT_KEY, selectBillingOutcome, selectIsPro } from '../proStore';
 
 const NOW = '2026-01-15T12:00:00.000Z';
 
@@ -20,6 +20,7 @@ function setUpStore(keyValueStorage = createMemoryStorage()) {
     ...store.getState(),
     billing,
     keyValueStorage,
+    getOutcome: () => selectBillingOutcome(store.getState()),
     getIsPro: () => selectIsPro(store.getState()),
   };
 }
@@ -121,4 +122,35 @@ it('unlocks Pro when the cache cannot be written', async () => {
   await purchasePlan('annual');
 
   expect(getIsPro()).toBe(true);
+});
+
+it('caches a purchase on a retry once storage has room', async () => {
+  const { keyValueStorage, purchasePlan, retryFailedCacheWrite } = setUpStore();
+  jest.spyOn(keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+  await purchasePlan('annual');
+
+  await retryFailedCacheWrite();
+
+  expect(JSON.parse(await keyValueStorage.getItem(ENTITLEMENT_KEY)).isPro).toBe(true);
+});
+
+it('ignores a request while another is running', async () => {
+  const { billing, purchasePlan, restorePurchases } = setUpStore();
+  const restore = jest.spyOn(billing, 'restore');
+
+  await Promise.all([purchasePlan('annual'), restorePurchases()]);
+
+  expect(restore).not.toHaveBeenCalled();
+});
+
+it('stops reporting a pending purchase after a later one has failed', async () => {
+  const { billing, purchasePlan, clearOutcome, getOutcome } = setUpStore();
+  billing.switches.setState({ purchaseOutcome: 'pending' });
+  await purchasePlan('annual');
+  billing.switches.setState({ purchaseOutcome: 'failed' });
+
+  await purchasePlan('annual');
+  clearOutcome();
+
+  expect(getOutcome()).toBeNull();
 });

@@ -33,6 +33,8 @@ interface BannerProps {
   message?: string;
   icon?: IconName;
   action?: LabelledAction;
+  /** A quieter action before the main one, such as Dismiss. */
+  secondaryAction?: LabelledAction;
 }
 
 export function Banner({
@@ -41,6 +43,7 @@ export function Banner({
   message,
   icon,
   action,
+  secondaryAction,
   children,
 }: PropsWithChildren<BannerProps>): ReactElement {
   const { textScale } = useTheme();
@@ -65,6 +68,7 @@ export function Banner({
       </View>
       {action && (
         <View style={styles.action}>
+          {secondaryAction && <TextButton {...secondaryAction} color="textSubtle" />}
           <TextButton label={action.label} onPress={action.onPress} color={toneStyle.accent} />
         </View>
       )}
@@ -92,6 +96,12 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   // Yoga ignores the flexBasis of a row's only flexible child, so the action is flexible too.
-  action: { flexShrink: 1 },
+  action: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xl,
+  },
   content: { width: '100%', paddingBottom: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -17,6 +17,7 @@ import { useTheme } from '../../themes/ThemeProvider';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 import { DURATIONS_MS } from '../../tokens/motion';
 import { IconButton } from '../IconButton';
+import { SheetScrollView } from './SheetScrollView';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -29,6 +30,8 @@ interface SheetPanelProps {
   footer?: ReactNode;
   /** Gives the children the full height and no scroll view, for a virtualized list. */
   isFullHeight?: boolean;
+  /** Opens the sheet scrolled to its selected OptionTile. */
+  scrollsToSelection?: boolean;
 }
 
 /** The children are mounted each time the sheet opens. */
@@ -50,6 +53,7 @@ function SheetPanel({
   keepsTitleCase,
   footer,
   isFullHeight = false,
+  scrollsToSelection = false,
   progress,
   children,
 }: PropsWithChildren<SheetPanelProps & { progress: SharedValue<number> }>): ReactElement {
@@ -101,9 +105,7 @@ function SheetPanel({
         {isFullHeight ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView scrollsToSelection={scrollsToSelection}>{children}</SheetScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
@@ -128,6 +130,5 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     paddingEnd: SPACING.xs,
   },
-  content: { gap: SPACING.md, padding: SPACING.lg },
   footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

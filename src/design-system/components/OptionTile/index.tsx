@@ -1,10 +1,19 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../primitives/Icon';
 import { Pressable } from '../../primitives/Pressable';
 import { useTheme } from '../../themes/ThemeProvider';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+
+/** Receives the check mark of the selected tile, so that a scroll view can measure its position. */
+export const SelectionRefContext = createContext<Ref<View>>(null);
 
 interface OptionTileProps {
   label: string;
@@ -22,6 +31,7 @@ export function OptionTile({
   children,
 }: PropsWithChildren<OptionTileProps>): ReactElement {
   const { colors } = useTheme();
+  const selectionRef = useContext(SelectionRefContext);
   const stateColors = isSelected
     ? { backgroundColor: colors.primaryTint, borderColor: colors.outline }
     : { backgroundColor: colors.panel, borderColor: colors.outlineMuted };
@@ -36,6 +46,7 @@ export function OptionTile({
       {children}
       {isSelected && (
         <View
+          ref={selectionRef}
           style={[styles.mark, { backgroundColor: colors.primary, borderColor: colors.outline }]}
         >
           <Icon name="check" size={12} color="onPrimary" strokeWidth={4} />

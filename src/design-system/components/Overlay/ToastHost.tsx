@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +8,6 @@ import { SPACING } from '../../tokens/dimensions';
 import { DURATIONS_MS } from '../../tokens/motion';
 import { useOverlayStore } from './overlayStore';
 
-const TOAST_DURATION_MS = 3000;
-const LONG_TOAST_DURATION_MS = 7000;
 /** Keeps the toast below the header's buttons. */
 const TOAST_TOP_OFFSET = 58;
 
@@ -18,16 +16,6 @@ export function ToastHost({ modalId }: { modalId?: string }): ReactElement | nul
   const toast = useOverlayStore((state) => (state.modalIds[0] === modalId ? state.toast : null));
   const hideToast = useOverlayStore((state) => state.hideToast);
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.title);
-    const isLong = toast.tone === 'error' || toast.action !== undefined;
-    const timer = setTimeout(hideToast, isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
 
   if (!toast) {
     return null;

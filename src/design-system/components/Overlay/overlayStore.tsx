@@ -8,16 +8,10 @@ import {
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import type { BannerTone, LabelledAction } from '../Banner';
+import { useToastLifetime, type ToastMessage } from './useToastLifetime';
 
 /** Longer than the platforms' double-tap intervals: 300 ms on Android and 350 ms on iOS. */
 export const TAP_BLOCK_DURATION_MS = 400;
-
-interface ToastMessage {
-  tone: BannerTone;
-  title: string;
-  action?: LabelledAction;
-}
 
 interface OverlayState {
   toast: ToastMessage | null;
@@ -58,6 +52,9 @@ const WindowInsetsContext = createContext<EdgeInsets>({ top: 0, right: 0, bottom
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(createOverlayStore);
   const windowInsets = useSafeAreaInsets();
+  const toast = useStore(store, (state) => state.toast);
+  // Not in ToastHost, where the timer would restart each time the toast moves to another layer.
+  useToastLifetime(toast, store.getState().hideToast);
   return (
     <OverlayContext value={store}>
       <WindowInsetsContext value={windowInsets}>{children}</WindowInsetsContext>

@@ -58,13 +58,21 @@ describe('squad names', () => {
   });
 
   it('shortens a duplicate name by whole code points', () => {
-    expect(createDuplicateName('😀'.repeat(40), (name) => `${name} copy`)).toBe(
+    expect(createDuplicateName('😀'.repeat(40), [], (name) => `${name} copy`)).toBe(
       `${'😀'.repeat(35)} copy`,
     );
   });
 
   it('keeps a short duplicate name whole', () => {
-    expect(createDuplicateName('Plan', (name) => `Copia de ${name}`)).toBe('Copia de Plan');
+    expect(createDuplicateName('Plan', [], (name) => `Copia de ${name}`)).toBe('Copia de Plan');
+  });
+
+  it('takes the lowest copy number whose name is free', () => {
+    const existingNames = ['Plan', 'Plan #1', 'Plan #3'];
+
+    expect(createDuplicateName('Plan', existingNames, (name, number) => `${name} #${number}`)).toBe(
+      'Plan #2',
+    );
   });
 });
 

@@ -130,3 +130,30 @@ it('keeps the photo while a duplicate uses it', async () => {
   const [, duplicate] = await app.loadStoredSquads();
   expect([...app.fakes.photoUrisByFileName.keys()]).toEqual([duplicate.badge.photoFileName]);
 });
+
+describe("the picker's temporary file", () => {
+  it('is kept while the draft shows it', async () => {
+    const { fakes } = await openBadgeEditor();
+
+    await pickPhoto();
+
+    expect(fakes.deletePickedPhoto).not.toHaveBeenCalled();
+  });
+
+  it('is deleted after a save', async () => {
+    const { fakes } = await launchWithSavedPhoto();
+
+    await flushPendingWork();
+
+    expect(fakes.deletePickedPhoto.mock.calls).toEqual([[PICKED_URI]]);
+  });
+
+  it('is deleted when the photo is removed from the draft', async () => {
+    const { fakes } = await openBadgeEditor();
+    await pickPhoto();
+
+    await pressControl('Remove photo');
+
+    expect(fakes.deletePickedPhoto.mock.calls).toEqual([[PICKED_URI]]);
+  });
+});

@@ -16,9 +16,9 @@ const SQUADS = [
   }),
 ];
 
-async function openForm(squads = SQUADS) {
+async function openForm(squads = SQUADS, squadName = 'Current team') {
   const app = await renderApp({ squads });
-  await openBenchPicker('Current team');
+  await openBenchPicker(squadName);
   await pressControl('Edit Sam Custom');
   await screen.findByLabelText('Name');
   return { ...app, loadMembers: async () => (await app.loadStoredSquads()).flatMap(getMembers) };
@@ -84,4 +84,30 @@ it('shows a failed deletion and keeps the player', async () => {
 
   expect(await screen.findByText("The player couldn't be deleted. Try again.")).toBeVisible();
   expect(await loadMembers()).toHaveLength(2);
+});
+
+describe("in a squad whose number differs from the player's own", () => {
+  it("opens on the squad's number", async () => {
+    await openForm(SQUADS, 'Dream team');
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('99');
+  });
+
+  it('gives that squad the typed number', async () => {
+    const { loadMembers } = await openForm(SQUADS, 'Dream team');
+
+    await typeText('Number', '7');
+    await pressControl('Save');
+
+    expect((await loadMembers()).map(({ kitNumber }) => kitNumber)).toEqual([7, 7]);
+  });
+
+  it('changes no number when only the name is edited', async () => {
+    const { loadMembers } = await openForm(SQUADS, 'Dream team');
+
+    await typeText('Name', 'Sam Renamed');
+    await pressControl('Save');
+
+    expect((await loadMembers()).map(({ kitNumber }) => kitNumber)).toEqual([7, 99]);
+  });
 });

@@ -12,6 +12,11 @@ async function openPaywall(switches: Partial<FakeBillingSwitches> = {}) {
   return fakes.billing;
 }
 
+async function reopenPaywall() {
+  await pressControl('Close');
+  await pressControl('New squad');
+}
+
 function findButton(name: string, state = {}) {
   return screen.findByRole('button', { name, ...state });
 }
@@ -90,6 +95,7 @@ describe('purchase', () => {
   it.each([
     ['failed', "The purchase didn't go through"],
     ['timedOut', "The store didn't answer"],
+    ['unreachable', "The store can't be reached"],
     ['pending', 'Waiting for approval'],
   ] as const)('stays open and explains the outcome %s', async (purchaseOutcome, expectedTitle) => {
     await openPaywall({ purchaseOutcome });
@@ -151,6 +157,58 @@ describe('purchase', () => {
     await resolvePurchase({ outcome: 'purchased', entitlement: PRO_ENTITLEMENT });
 
     expect(await screen.findByText('Your subscription is active')).toBeOnTheScreen();
+  });
+});
+
+describe('closing and reopening', () => {
+  it('shows a running purchase as running', async () => {
+    deferPurchase(await openPaywall());
+    await pressControl('Purchase');
+
+    await reopenPaywall();
+
+    expect(await findButton('Waiting for the store', { busy: true })).toBeDisabled();
+    expect(await findButton('Restore')).toBeDisabled();
+  });
+
+  it('shows the failure of a purchase that started in the previous visit', async () => {
+    const { resolvePurchase } = deferPurchase(await openPaywall());
+    await pressControl('Purchase');
+    await reopenPaywall();
+
+    await resolvePurchase({ outcome: 'failed' });
+
+    expect(screen.getByText("The purchase didn't go through")).toBeOnTheScreen();
+  });
+
+  it('shows a failure on the screen that is open when it arrives', async () => {
+    const { resolvePurchase } = deferPurchase(await openPaywall());
+    await pressControl('Purchase');
+    await pressControl('Close');
+
+    await resolvePurchase({ outcome: 'failed' });
+
+    expect(screen.getByText("The purchase didn't go through")).toBeOnTheScreen();
+  });
+
+  it('forgets a failure that the user has seen', async () => {
+    await openPaywall({ purchaseOutcome: 'failed' });
+    await pressControl('Purchase');
+    await screen.findByRole('alert');
+
+    await reopenPaywall();
+
+    await findButton('Purchase');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('remembers a pending purchase', async () => {
+    await openPaywall({ purchaseOutcome: 'pending' });
+    await pressControl('Purchase');
+
+    await reopenPaywall();
+
+    expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
   });
 });
 

@@ -100,3 +100,15 @@ describe('squad actions', () => {
     expect(screen.getByRole('button', { name: 'Plan' })).toBeVisible();
   });
 });
+
+it('gives each duplicate of a squad its own name', async () => {
+  const app = await renderApp({ squads: [buildSquad({ name: 'Plan' })] });
+
+  await pressControl('Options for Plan');
+  await pressControl('Duplicate');
+  await pressControl('Options for Plan');
+  await pressControl('Duplicate');
+
+  const names = (await app.loadStoredSquads()).map(({ name }) => name);
+  expect(names).toEqual(['Plan', 'Plan copy', 'Plan copy 2']);
+});

@@ -124,7 +124,7 @@ describe.each(PLATFORMS)('nativeBilling on %s', (platform) => {
       });
     });
 
-    it.each(['pending', 'cancelled'])('reports the outcome %s', async (outcome) => {
+    it.each(['pending', 'cancelled', 'unreachable'])('reports the outcome %s', async (outcome) => {
       store.purchase.mockResolvedValue(outcome);
 
       expect(await nativeBilling.purchase('annual')).toEqual({ outcome });
@@ -134,6 +134,12 @@ describe.each(PLATFORMS)('nativeBilling on %s', (platform) => {
       store.purchase.mockRejectedValue(new Error('Payment declined'));
 
       expect(await nativeBilling.purchase('annual')).toEqual({ outcome: 'failed' });
+    });
+
+    it('reports an unreachable store when the offers query fails', async () => {
+      store.getOffers.mockRejectedValue(new Error('No connection'));
+
+      expect(await nativeBilling.purchase('annual')).toEqual({ outcome: 'unreachable' });
     });
 
     it('times out without a payment sheet when the offers do not load', async () => {

@@ -3,11 +3,13 @@ import { PermissionsAndroid, type PermissionStatus } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { nativePhotoLibrary } from '../nativePhotoLibrary';
+import { files } from './fakeFileSystem';
 import { PLATFORMS, setPlatform } from './setPlatform';
 
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
 }));
+jest.mock('react-native-fs', () => jest.requireActual('./fakeFileSystem').fakeFileSystem);
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 
 const IMAGE_URI = 'file:///cache/exports/squad.png';
@@ -99,4 +101,12 @@ describe.each(PLATFORMS)('pickPhoto on %s', (platform) => {
 
     await expect(nativePhotoLibrary.pickPhoto()).rejects.toThrow('errorCode others');
   });
+});
+
+it('deletes a picked photo by its percent-encoded URI', async () => {
+  files.set('/tmp/picked photo.jpg', 'bytes');
+
+  await nativePhotoLibrary.deletePickedPhoto('file:///tmp/picked%20photo.jpg');
+
+  expect(files.size).toBe(0);
 });

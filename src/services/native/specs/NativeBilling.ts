@@ -26,7 +26,7 @@ export interface Spec extends TurboModule {
   getOffers(productIds: string[]): Promise<StoreOffer[]>;
   /**
    * Shows the payment sheet for an offer that getOffers has returned.
-   * Resolves to 'purchased', 'alreadyOwned', 'pending' or 'cancelled'.
+   * Resolves to 'purchased', 'alreadyOwned', 'pending', 'cancelled' or 'unreachable'.
    */
   purchase(productId: string, basePlanId: string): Promise<string>;
   getPurchases(): Promise<StorePurchase[]>;

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { BannerTone, LabelledAction } from '../Banner';
+
+export const TOAST_DURATION_MS = 3000;
+const LONG_TOAST_DURATION_MS = 7000;
+
+export interface ToastMessage {
+  tone: BannerTone;
+  title: string;
+  action?: LabelledAction;
+  /** For a title that can become untrue: isValid is checked after each change that subscribe reports. */
+  validity?: { subscribe: (listener: () => void) => () => void; isValid: () => boolean };
+}
+
+/** Announces toast, and calls hideToast once its duration has passed or it has become invalid. */
+export function useToastLifetime(toast: ToastMessage | null, hideToast: () => void): void {
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const { tone, title, action, validity } = toast;
+    if (validity && !validity.isValid()) {
+      hideToast();
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(title);
+    const isLong = tone === 'error' || action !== undefined;
+    const timer = setTimeout(hideToast, isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    const unsubscribe = validity?.subscribe(() => {
+      if (!validity.isValid()) {
+        hideToast();
+      }
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe?.();
+    };
+  }, [toast, hideToast]);
+}

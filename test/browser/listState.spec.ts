@@ -1,0 +1,59 @@
+import { FORMATIONS } from '../../src/data/formations';
+import { buildPlayers, buildSquad } from '../builders';
+import { buildNumberedSquads } from '../proFixtures';
+import { expect, getCenter, test, type PreviewApp } from './previewApp';
+
+async function swipeCard(app: PreviewApp, squadName: string) {
+  const card = app.getControl(squadName);
+  await app.dragTo(card, { x: 10, y: (await getCenter(card)).y });
+}
+
+test('swiping a card open closes the card that was open', async ({ app }) => {
+  await app.open({ squads: buildNumberedSquads(2) });
+  await swipeCard(app, 'Plan 1');
+  await expect(app.getControl('Plan 1')).not.toBeInViewport({ ratio: 0.9 });
+
+  await swipeCard(app, 'Plan 2');
+
+  await expect(app.getControl('Plan 1')).toBeInViewport({ ratio: 1 });
+  await expect(app.page.getByRole('button', { name: 'Delete' })).toHaveCount(1);
+});
+
+test('the Formation sheet opens on the current formation', async ({ app }) => {
+  const squad = buildSquad({ formationId: FORMATIONS[FORMATIONS.length - 1].id });
+  await app.open({ squads: [squad] });
+  await app.tapControl(squad.name);
+
+  await app.tapControl('Formation');
+
+  await expect(app.page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('Undo on the Bench', () => {
+  const squad = buildSquad({ bench: buildPlayers(30, 'substitute') });
+  const FIRST_ROW_NAME = /substitute-1\b/;
+
+  test.beforeEach(async ({ app }) => {
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.tapControl(app.t('editor.bench.seeAll'));
+    await app.tapControl(FIRST_ROW_NAME);
+    await app.tapControl('Remove');
+    await app.getControl(/substitute-2\b/).hover();
+  });
+
+  test('shows a restored first row', async ({ app }) => {
+    await app.tapControl('Undo');
+
+    await expect(app.getControl(FIRST_ROW_NAME)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('scrolls back to a restored row', async ({ app }) => {
+    await app.page.mouse.wheel(0, 900);
+    await expect(app.getControl(/substitute-20\b/)).toBeInViewport();
+
+    await app.tapControl('Undo');
+
+    await expect(app.getControl(FIRST_ROW_NAME)).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -1,0 +1,135 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { PRO_ENTITLEMENT } from '../../dev/fakes/createFakeBilling';
+import { renderComposer } from '../composerActions';
+import { launchEditor, pressSlot } from '../editorActions';
+import { openBenchPicker, typeText } from '../pickerActions';
+import { flushPendingWork, pressControl, renderApp } from '../renderApp';
+import { changeAppState, expirePro, openNewPlayerForm, SQUAD } from './stressActions';
+
+const SAVE_FAILED = 'Changes not saved yet';
+const PHOTOS_DENIED = "Can't save to Photos";
+
+function queryAnyText(text) {
+  return screen.queryByText(text, { includeHiddenElements: true });
+}
+
+describe('the confirmation of an edit', () => {
+  it('ends when the edit is undone', async () => {
+    await launchEditor(SQUAD);
+    await pressSlot('GK');
+    await pressControl('Remove');
+    expect(queryAnyText(/left the squad/)).toBeOnTheScreen();
+
+    await pressControl('Undo');
+
+    expect(queryAnyText(/left the squad/)).toBeNull();
+  });
+
+  it('is not shown for a removal that could not be saved', async () => {
+    const { fakes } = await launchEditor(SQUAD);
+    await act(async () => fakes.device.setState({ isStorageFull: true }));
+    await pressSlot('GK');
+
+    await pressControl('Remove');
+
+    await screen.findByText(SAVE_FAILED);
+    expect(queryAnyText(/left the squad/)).toBeNull();
+  });
+
+  it('is not shown in the picker for an addition that could not be saved', async () => {
+    const { fakes } = await renderApp({ squads: [SQUAD] });
+    await openBenchPicker(SQUAD.name);
+    await act(async () => fakes.device.setState({ isStorageFull: true }));
+
+    await pressControl(/^Erling Haaland,/);
+
+    await screen.findByText(SAVE_FAILED);
+    expect(queryAnyText(/added/i)).toBeNull();
+  });
+
+  it('stays after a new custom player has been saved', async () => {
+    await renderApp({ squads: [SQUAD] });
+    await openNewPlayerForm();
+    await typeText('Name', 'Alex');
+
+    await pressControl('Save and add another');
+    await flushPendingWork();
+
+    expect(queryAnyText(/added/i)).toBeOnTheScreen();
+  });
+});
+
+describe('the outcome of a restore', () => {
+  it('stops denying a subscription once there is one', async () => {
+    const { fakes } = await renderApp();
+    await pressControl('Settings');
+    await pressControl('Restore purchases');
+    await screen.findByText('Nothing to restore');
+
+    await act(async () => fakes.billing.switches.setState({ entitlement: PRO_ENTITLEMENT }));
+
+    expect(queryAnyText('Nothing to restore')).toBeNull();
+  });
+
+  it('stops confirming Pro after a lapse', async () => {
+    const app = await renderApp({ isPro: true });
+    await pressControl('Settings');
+    await pressControl('Restore purchases');
+    await screen.findByText('Purchases restored');
+
+    await expirePro(app);
+
+    expect(queryAnyText('Purchases restored')).toBeNull();
+  });
+});
+
+describe('denied photo access', () => {
+  beforeEach(async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderComposer(SQUAD, { device: { isPhotoAccessDenied: true } });
+    await pressControl('Save to Photos');
+    await screen.findByText(PHOTOS_DENIED);
+  });
+
+  it('can be dismissed', async () => {
+    await pressControl('Dismiss');
+
+    expect(queryAnyText(PHOTOS_DENIED)).toBeNull();
+  });
+
+  it('is no longer reported after a visit to the system settings', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(queryAnyText(PHOTOS_DENIED)).toBeNull();
+  });
+
+  it('is still reported after the permission prompt has closed', async () => {
+    await changeAppState('active');
+
+    expect(queryAnyText(PHOTOS_DENIED)).toBeOnTheScreen();
+  });
+});
+
+describe('an empty player search', () => {
+  it('names an active filter as its cause', async () => {
+    await renderApp({ squads: [SQUAD] });
+    await openBenchPicker(SQUAD.name);
+    await pressControl(/^Goalkeeper/, 'checkbox');
+
+    await typeText('Name, club or nation', 'Haaland');
+
+    expect(await screen.findByText('Nobody matches with these filters on.')).toBeOnTheScreen();
+  });
+
+  it('names a missing database as its cause', async () => {
+    await renderApp({ squads: [SQUAD], hasDatabase: false, device: { isOffline: true } });
+    await openBenchPicker(SQUAD.name);
+
+    await typeText('Name, club or nation', 'Haaland');
+
+    expect(await screen.findByText(/^Until the player database has downloaded/)).toBeOnTheScreen();
+  });
+});
