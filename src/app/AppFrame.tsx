@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, SPACING } from '../design-system';
+import { Banner, SPACING, useContentColumn } from '../design-system';
 import { useAppStores, useSquadsStore } from '../store/StoreProvider';
 
-/** Keeps the screens above the keyboard, and below a banner while a squad is unsaved or stale. */
+/**
+ * Keeps the screens in the content column, above the keyboard, and below a banner while a squad is
+ * unsaved or stale.
+ */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { playerActions } = useAppStores();
@@ -14,6 +17,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const hasFailure = useSquadsStore((state) => state.hasStalePlayers) || hasFailedSave;
   const failureKey = hasFailedSave ? 'saveFailed' : 'loadFailed';
   const insets = useSafeAreaInsets();
+  const { margin } = useContentColumn();
   const screenInsets = useMemo(
     () => (hasFailure ? { ...insets, top: 0 } : insets),
     [hasFailure, insets],
@@ -30,7 +34,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={styles.fill}
+      style={[styles.fill, { marginHorizontal: margin }]}
     >
       {hasFailure && (
         <View style={{ paddingHorizontal: SPACING.sm, paddingTop: insets.top + SPACING.xs }}>

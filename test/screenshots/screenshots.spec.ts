@@ -9,6 +9,7 @@ const VARIANTS = {
   dark: { colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 } },
   large: { viewport: { width: 430, height: 932 } },
+  wide: { viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1 },
   'large-text': { textScale: 2 },
 } as const;
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   COMPACT_MAX_TEXT_SCALE,
@@ -8,6 +8,7 @@ import {
   RADII,
   SPACING,
   Text,
+  useContentColumn,
 } from '../../design-system';
 
 interface ThumbnailGridProps<Id extends string> {
@@ -35,7 +36,7 @@ export function ThumbnailGrid<Id extends string>({
   onSelect,
   renderThumbnail,
 }: ThumbnailGridProps<Id>): ReactElement {
-  const widthWithGap = useWindowDimensions().width - 2 * SPACING.lg + TILE_GAP;
+  const widthWithGap = useContentColumn().width - 2 * SPACING.lg + TILE_GAP;
   const columnCount = Math.max(1, Math.floor(widthWithGap / (minTileWidth + TILE_GAP)));
   const tileWidth = Math.floor(widthWithGap / columnCount) - TILE_GAP;
   const width = tileWidth - 2 * TILE_INSET;

@@ -6,17 +6,24 @@ import { useGoBack } from './useAppNavigation';
 
 interface ScreenHeaderProps {
   title: string;
+  keepsTitleCase?: boolean;
   /** 'close' suits a screen that slides up from the bottom. */
   exit?: 'back' | 'close';
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, exit = 'back', trailing }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  keepsTitleCase,
+  exit = 'back',
+  trailing,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
     <Header
       title={title}
+      keepsTitleCase={keepsTitleCase}
       leading={<IconButton icon={exit} label={t(`common.${exit}`)} onPress={goBack} />}
       trailing={trailing}
     />

@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { OptionTile, SectionHeader, SPACING, Text, useTheme } from '../../design-system';
+import {
+  OptionTile,
+  SectionHeader,
+  SPACING,
+  Text,
+  useContentColumn,
+  useTheme,
+} from '../../design-system';
 import { clampNumber } from '../../engine/math/arithmetic';
 
 const MIN_TILE_WIDTH = 80;
@@ -26,7 +33,7 @@ export function TilePicker<Value extends string>({
   onSelect,
 }: TilePickerProps<Value>): ReactElement {
   const { textScale } = useTheme();
-  const widthWithGap = useWindowDimensions().width - 2 * SPACING.lg + TILE_GAP;
+  const widthWithGap = useContentColumn().width - 2 * SPACING.lg + TILE_GAP;
   const maxColumnCount = Math.floor(widthWithGap / (MIN_TILE_WIDTH * textScale + TILE_GAP));
   const columnCount = clampNumber(maxColumnCount, 1, values.length);
   const width = Math.floor(widthWithGap / columnCount) - TILE_GAP;

@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
-import { MIN_TOUCH_SIZE, Pressable, useTheme } from '../../design-system';
+import { MIN_TOUCH_SIZE, Pressable, useContentColumn, useTheme } from '../../design-system';
 import type { QuotaSummary } from '../../types/quota';
 
 interface QuotaButtonProps {
@@ -19,7 +19,7 @@ const MIN_WIDTH_FOR_NAMES = 375;
 export function QuotaButton({ summary, onPress }: QuotaButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { textScale } = useTheme();
-  const isCompact = useWindowDimensions().width / textScale < MIN_WIDTH_FOR_NAMES;
+  const isCompact = useContentColumn().width / textScale < MIN_WIDTH_FOR_NAMES;
   const label = summary && getQuotaChipLabel(summary, t);
   const announcedLabelRef = useRef(label);
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   COMPACT_MAX_TEXT_SCALE,
@@ -10,6 +10,7 @@ import {
   Pressable,
   SPACING,
   Text,
+  useContentColumn,
   useTheme,
   type IconName,
 } from '../../design-system';
@@ -35,7 +36,7 @@ export const Toolbar = memo(function Toolbar({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width } = useContentColumn();
   const maxScale = width >= MIN_WIDTH_FOR_LARGE_TEXT ? COMPACT_MAX_TEXT_SCALE : 1;
   return (
     <View style={[styles.toolbar, { backgroundColor: colors.panel, borderColor: colors.outline }]}>

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { PlayerSheets } from '../../features/PlayerSheets';
 import { usePlayerSheets } from '../../features/PlayerSheets/usePlayerSheets';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useSquad } from '../../store/useSquad';
 import { Board } from './Board';
 import { PITCH_MARGIN } from './drag/boardGeometry';
@@ -22,6 +23,7 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
   const { squadId } = route.params;
   const { t } = useTranslation();
   const squad = useSquad(squadId);
+  const { mustKeepCase } = useFormatters();
   const playerSheets = usePlayerSheets(squadId);
   const [sheetName, setSheetName] = useState<ToolName | null>(null);
   const closeSheet = useCallback(() => setSheetName(null), []);
@@ -44,7 +46,13 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
 
   return (
     <Screen
-      header={<ScreenHeader title={squad.name} trailing={<HistoryButtons squadId={squadId} />} />}
+      header={
+        <ScreenHeader
+          title={squad.name}
+          keepsTitleCase={mustKeepCase(squad.name)}
+          trailing={<HistoryButtons squadId={squadId} />}
+        />
+      }
       bottomInsetFill="panel"
     >
       <SummaryBar

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BottomSheet, ListRow } from '../../design-system';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { SquadSummary } from '../../types/squad';
 import { SQUAD_MENU_ITEMS, type SquadActionHandler } from './squadActions';
 
@@ -19,8 +20,15 @@ export function SquadActionsSheet({
   onClose,
 }: SquadActionsSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { mustKeepCase } = useFormatters();
+  const name = summary?.name ?? '';
   return (
-    <BottomSheet isVisible={summary !== null} title={summary?.name ?? ''} onClose={onClose}>
+    <BottomSheet
+      isVisible={summary !== null}
+      title={name}
+      keepsTitleCase={mustKeepCase(name)}
+      onClose={onClose}
+    >
       {summary && (
         <View>
           {SQUAD_MENU_ITEMS.map(({ action, icon, labelKey }) => (

@@ -19,6 +19,7 @@ import {
 } from '../../design-system';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
 import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
@@ -36,6 +37,7 @@ interface SquadCardProps {
 
 export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const { t } = useTranslation();
+  const { mustKeepCase } = useFormatters();
   const theme = useTheme();
   const minTitleWidth = theme.usesSystemFont ? MIN_TITLE_WIDTHS.system : MIN_TITLE_WIDTHS.barlow;
   const photoUri = useBadgePhotoUri(squad.badge);
@@ -65,7 +67,9 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           <View style={styles.titleRow}>
             <TeamBadge badge={squad.badge} photoUri={photoUri} size={BADGE_SIZE} />
             <View style={[styles.titleText, { flexBasis: minTitleWidth * theme.textScale }]}>
-              <Text variant="title">{squad.name}</Text>
+              <Text variant="title" keepsCase={mustKeepCase(squad.name)}>
+                {squad.name}
+              </Text>
               <Text variant="caption" color="textSubtle">
                 {playerCountLabel}
               </Text>

@@ -52,8 +52,12 @@ export function ImageFrame({
   renderContent,
 }: ImageFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { toUpperCase } = useFormatters();
-  const layout = layoutFrame({ title: toUpperCase(title), subtitle, tag });
+  const { mustKeepCase, toUpperCase } = useFormatters();
+  const layout = layoutFrame({
+    title: mustKeepCase(title) ? title : toUpperCase(title),
+    subtitle,
+    tag,
+  });
   const alignment = getAlignment(title || subtitle);
   const shadowOffset = (layout.title?.fontSize ?? 0) * TITLE_SHADOW_RATIO;
   return (

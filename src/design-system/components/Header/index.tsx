@@ -8,11 +8,13 @@ import { COMPACT_MAX_TEXT_SCALE } from '../../tokens/typography';
 
 interface HeaderProps {
   title: string;
+  /** Keeps the title from being upper-cased. */
+  keepsTitleCase?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function Header({ title, leading, trailing }: HeaderProps): ReactElement {
+export function Header({ title, keepsTitleCase, leading, trailing }: HeaderProps): ReactElement {
   const { colors } = useTheme();
   // Both sides have the same width, which centers the title.
   const [sideWidth, setSideWidth] = useState(MIN_TOUCH_SIZE);
@@ -22,6 +24,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
       <Text
         role="heading"
         variant="heading"
+        keepsCase={keepsTitleCase}
         align="center"
         numberOfLines={2}
         maxScale={COMPACT_MAX_TEXT_SCALE}

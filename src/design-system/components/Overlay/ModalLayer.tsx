@@ -7,12 +7,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { DirectionView } from '../../primitives/DirectionView';
+import { useContentColumn } from '../../primitives/useContentColumn';
 import { useTheme } from '../../themes/ThemeProvider';
 import { DURATIONS_MS } from '../../tokens/motion';
 import { useBlockTaps, useOverlayStore, useWindowInsets } from './overlayStore';
@@ -52,6 +53,7 @@ function QueuedModal({
   const dequeueModal = useOverlayStore((state) => state.dequeueModal);
   const blockTaps = useBlockTaps();
   const windowInsets = useWindowInsets();
+  const { margin } = useContentColumn();
   const [hasShown, setHasShown] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
   const [hasExited, setHasExited] = useState(false);
@@ -129,14 +131,16 @@ function QueuedModal({
                   style={styles.fill}
                 />
               </Animated.View>
-              <KeyboardAvoidingView
-                behavior="padding"
-                collapsable={false}
-                style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
-              >
-                <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
-              </KeyboardAvoidingView>
-              <ToastHost modalId={modalId} />
+              <View style={[styles.fill, styles.passThrough, { marginHorizontal: margin }]}>
+                <KeyboardAvoidingView
+                  behavior="padding"
+                  collapsable={false}
+                  style={[styles.fill, isVisible ? styles.passThrough : styles.inert]}
+                >
+                  <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
+                </KeyboardAvoidingView>
+                <ToastHost modalId={modalId} />
+              </View>
             </DirectionView>
           </TapShield>
         </GestureHandlerRootView>

@@ -31,6 +31,14 @@ describe('title and subtitle', () => {
     expect(getImageTexts()).toContain('DERBY DAY');
   });
 
+  it('keeps the case of a title that capitals would misspell', async () => {
+    await renderComposer(squad);
+
+    await typeComposerText('Title', 'Beşiktaş');
+
+    expect(getImageTexts()).toContain('Beşiktaş');
+  });
+
   it('does not redraw the players for a keystroke', async () => {
     await renderComposer(squad);
     const layoutBench = jest.spyOn(benchLayout, 'layoutBench');

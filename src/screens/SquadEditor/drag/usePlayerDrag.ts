@@ -1,6 +1,7 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useContentColumn } from '../../../design-system';
 import {
   BENCH_LIST_HEIGHT,
   findDropTarget,
@@ -27,6 +28,7 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
   const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
     useDragState();
   const { onTouch, onTargetChange, onDrop } = callbacks;
+  const boardLeft = useContentColumn().margin;
   const isSubstitute = slotIndex === null;
 
   const trackPointer = (event: { absoluteX: number; y: number }): void => {
@@ -38,7 +40,7 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     const slotBox = slotIndex === null ? undefined : board.markerLayout.slots[slotIndex];
     const viewTop = slotBox ? PITCH_ORIGIN.y + slotBox.top : board.height - BENCH_LIST_HEIGHT;
     // y is relative to the view, so it stays valid when a banner moves the board in the window.
-    const position = { x: event.absoluteX, y: viewTop + event.y };
+    const position = { x: event.absoluteX - boardLeft, y: viewTop + event.y };
     const hitTarget = findDropTarget(board, benchScrollOffset.get(), position);
     const isAccepted =
       hitTarget?.type === 'slot' ? hitTarget.slotIndex !== slotIndex : !isSubstitute;
