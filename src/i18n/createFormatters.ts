@@ -7,12 +7,18 @@ import {
 import { parseCalendarDate } from '../engine/formatting/calendarDate';
 import { formatDifference } from '../engine/formatting/difference';
 import { formatImperialHeight } from '../engine/formatting/height';
+import {
+  getLocalClubName,
+  getLocalName,
+  getLocalShortName,
+  type LocallyNamed,
+} from '../engine/formatting/localNames';
 import { formatCompactMoney } from '../engine/formatting/money';
 import { formatNumber } from '../engine/formatting/number';
 import { mustKeepCase, toUpperCase } from '../engine/formatting/upperCase';
-import type { CalendarDate, NationCode } from '../types/player';
+import type { CalendarDate, NationCode, Player } from '../types/player';
 import type { LanguageCode, UnitSystem } from '../types/settings';
-import type { ExchangeRate } from '../types/snapshot';
+import type { Club, ExchangeRate, NationalTeam } from '../types/snapshot';
 import { getLocaleData } from './localeData/getLocaleData';
 import { getNationName } from './nationNames';
 
@@ -29,6 +35,7 @@ export interface FormatterOptions {
 
 /** Every language gets Latin digits and Gregorian dates. */
 export interface Formatters {
+  language: LanguageCode;
   /** Compact and converted to the chosen currency, or in euros when its rate is missing. */
   formatMoney: (euroCents: number) => string;
   formatHeight: (heightCm: number) => string;
@@ -43,6 +50,11 @@ export interface Formatters {
   ) => string | null;
   formatPercent: (fraction: number) => string;
   formatFileSize: (byteCount: number) => string;
+  /** The name of a player, a club or a competition in the language. */
+  getName: (subject: LocallyNamed) => string;
+  getShortName: (player: Player) => string;
+  getClubName: (player: Player) => string | null;
+  getTeamName: (team: Club | NationalTeam) => string;
   getNationName: (code: NationCode) => string;
   getCurrencyName: (code: string) => string;
   getCurrencySymbol: (code: string) => string;
@@ -71,6 +83,7 @@ export function createFormatters({
   const getCurrencySymbol = (code: string): string => currencies[code]?.symbol ?? code;
 
   return {
+    language,
     formatMoney: (euroCents) =>
       formatCompactMoney(
         (euroCents / CENTS_PER_EURO) * rate.unitsPerEuro,
@@ -98,6 +111,11 @@ export function createFormatters({
         ? patterns.kilobyte.replace('#', formatInteger(kilobyteCount))
         : patterns.megabyte.replace('#', formatDecimal(byteCount / BYTES_PER_KILOBYTE ** 2));
     },
+    getName: (subject) => getLocalName(subject, language),
+    getShortName: (player) => getLocalShortName(player, language),
+    getClubName: (player) => getLocalClubName(player, language),
+    getTeamName: (team) =>
+      'name' in team ? getLocalName(team, language) : getNationName(team.countryCode, language),
     getNationName: (code) => getNationName(code, language),
     getCurrencyName: (code) => currencies[code]?.name ?? code,
     getCurrencySymbol,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getRoleLabel } from '../data/roles';
+import { getLocalName } from '../engine/formatting/localNames';
 import {
   findMember,
   getBackupMembers,
@@ -8,6 +9,7 @@ import {
   getSlot,
   getSlotRole,
 } from '../engine/squad/selectors';
+import type { LanguageCode } from '../types/settings';
 import type { Lineup, SquadMember } from '../types/squad';
 
 /** Names the side of a slot that shares its role label with another: "Centre-back (left)". */
@@ -25,33 +27,49 @@ export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunct
   return t(`common.role.${getRoleLabel(getSlotRole(lineup, slotIndex))}`);
 }
 
-function describeMember({ player, kitNumber, status }: SquadMember, t: TFunction): string[] {
+function describeMember(
+  { player, kitNumber, status }: SquadMember,
+  t: TFunction,
+  language: LanguageCode,
+): string[] {
   return [
-    player.name,
+    getLocalName(player, language),
     ...(kitNumber === null ? [] : [t('editor.marker.kitNumber', { number: kitNumber })]),
     ...(status === 'none' ? [] : [t(`common.status.${status}`)]),
   ];
 }
 
 /** What a screen reader announces for a slot: role, name, number, status and backups. */
-export function getSlotLabel(lineup: Lineup, slotIndex: number, t: TFunction): string {
+export function getSlotLabel(
+  lineup: Lineup,
+  slotIndex: number,
+  t: TFunction,
+  language: LanguageCode,
+): string {
   const member = findMember(lineup, getSlot(lineup, slotIndex).playerId);
-  const names = getBackupMembers(lineup, slotIndex).map(({ player }) => player.name);
+  const names = getBackupMembers(lineup, slotIndex).map(({ player }) =>
+    getLocalName(player, language),
+  );
   return [
     getSlotName(lineup, slotIndex, t),
-    ...(member ? describeMember(member, t) : [t('editor.marker.empty')]),
+    ...(member ? describeMember(member, t, language) : [t('editor.marker.empty')]),
     ...(names.length === 0 ? [] : [t('editor.marker.backups', { names: names.join(', ') })]),
   ].join(', ');
 }
 
 /** What a screen reader announces for a bench player. */
-export function getSubstituteLabel(lineup: Lineup, member: SquadMember, t: TFunction): string {
+export function getSubstituteLabel(
+  lineup: Lineup,
+  member: SquadMember,
+  t: TFunction,
+  language: LanguageCode,
+): string {
   const roles = getBackupSlotIndexes(lineup, member.player.id).map((slotIndex) =>
     getSlotName(lineup, slotIndex, t),
   );
   return [
     t('editor.bench.substitute'),
-    ...describeMember(member, t),
+    ...describeMember(member, t, language),
     ...(roles.length === 0 ? [] : [t('editor.bench.backupFor', { roles: roles.join(', ') })]),
   ].join(', ');
 }

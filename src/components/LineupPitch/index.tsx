@@ -9,6 +9,7 @@ import { joinDetails } from '../../engine/formatting/details';
 import { layoutMarkers } from '../../graphics/pitch/layoutMarkers';
 import { getDisplayNames } from '../../engine/squad/displayNames';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { CalendarDate, Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { Pitch } from '../Pitch';
@@ -40,6 +41,7 @@ export const LineupPitch = memo(function LineupPitch({
   minFontSize,
 }: LineupPitchProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormatters();
   const { slots } = squad;
   const pitchStyle = getPitchStyle(squad.pitchStyleId);
   const hasDetailLine = showAges || showPositions;
@@ -60,7 +62,7 @@ export const LineupPitch = memo(function LineupPitch({
       }),
     [slots, pitchStyle, width, height, hasDetailLine, hasBackupLine, minFontSize],
   );
-  const displayNames = getDisplayNames(squad);
+  const displayNames = getDisplayNames(squad, language);
 
   function formatDetail({ birthDate }: Player, roleLabel: string): string | null {
     const age = showAges && today && birthDate ? getAge(birthDate, today) : null;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pressable, SPACING, Text, useTheme } from '../../design-system';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Player } from '../../types/player';
 import { Flag } from '../Flag';
 import { PositionTag } from '../PositionTag';
@@ -29,13 +30,14 @@ interface PlayerRowProps {
 /** Has no horizontal padding and no divider of its own. */
 export function PlayerRow({
   player,
-  title = player.name,
+  title,
   subtitle,
   trailing,
   label,
   onPress,
   isDisabled = false,
 }: PlayerRowProps): ReactElement {
+  const { getName } = useFormatters();
   const isTrailingInline = useTheme().textScale <= MAX_INLINE_TEXT_SCALE;
   const content = (
     <>
@@ -43,7 +45,7 @@ export function PlayerRow({
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text variant="bodyBold" style={styles.title}>
-            {title}
+            {title ?? getName(player)}
           </Text>
           <PositionTag position={player.position} />
         </View>

@@ -1,9 +1,13 @@
 import type { Player } from '../../types/player';
+import type { LanguageCode } from '../../types/settings';
 import type { Lineup } from '../../types/squad';
+import { getLocalName, getLocalShortName } from '../formatting/localNames';
 import { splitWords, truncateCodePoints } from '../formatting/text';
 
+type PlayerNames = Pick<Player, 'id' | 'name' | 'shortName'>;
+
 /** Abbreviates the part of the name that the short name omits: "B. Yılmaz" or "Arda G.". */
-function getNameWithInitial({ name, shortName }: Player, letterCount: number): string {
+function getNameWithInitial({ name, shortName }: PlayerNames, letterCount: number): string {
   const shortNameWords = splitWords(shortName);
   const words = splitWords(name);
   const omittedWords = words.filter((word) => !shortNameWords.includes(word));
@@ -18,7 +22,7 @@ function getNameWithInitial({ name, shortName }: Player, letterCount: number): s
 }
 
 /** Ordered from the shortest label to the longest. */
-const NAME_FORMATTERS: readonly ((player: Player) => string)[] = [
+const NAME_FORMATTERS: readonly ((player: PlayerNames) => string)[] = [
   (player) => player.shortName,
   (player) => getNameWithInitial(player, 1),
   (player) => getNameWithInitial(player, 2),
@@ -27,14 +31,18 @@ const NAME_FORMATTERS: readonly ((player: Player) => string)[] = [
 ];
 
 /** Maps each player id to the shortest label that no other member of the squad has. */
-export function getDisplayNames(lineup: Lineup): Record<string, string> {
+export function getDisplayNames(lineup: Lineup, language: LanguageCode): Record<string, string> {
   const namesByPlayerId: Record<string, string> = {};
   const usedNames = new Set<string>();
-  const assignName = (player: Player, name: string): void => {
+  const assignName = (player: PlayerNames, name: string): void => {
     namesByPlayerId[player.id] = name;
     usedNames.add(name);
   };
-  let pendingPlayers = Object.values(lineup.membersById).map((member) => member.player);
+  let pendingPlayers = Object.values(lineup.membersById).map(({ player }) => ({
+    id: player.id,
+    name: getLocalName(player, language),
+    shortName: getLocalShortName(player, language),
+  }));
 
   for (const formatName of NAME_FORMATTERS) {
     const candidateNames = pendingPlayers.map(formatName);

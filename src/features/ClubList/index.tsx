@@ -22,7 +22,7 @@ interface ClubListProps {
 /** Lists the clubs that have a line-up first. A row opens the auto-fill preview. */
 export function ClubList({ squadId, clubs, searchText, header }: ClubListProps): ReactElement {
   const { t } = useTranslation();
-  const { getNationName } = useFormatters();
+  const { getNationName, getName } = useFormatters();
   const { direction } = useTheme();
   const navigation = useAppNavigation();
 
@@ -46,7 +46,7 @@ export function ClubList({ squadId, clubs, searchText, header }: ClubListProps):
       ListHeaderComponent={header}
       renderItem={({ item: club }) => (
         <ListRow
-          title={club.name}
+          title={getName(club)}
           subtitle={getSubtitle(club)}
           leading={<ClubBadge club={club} size={46} />}
           hasChevron

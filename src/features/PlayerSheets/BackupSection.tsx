@@ -6,6 +6,7 @@ import { Icon, IconButton, ListRow, SectionHeader, SPACING, Text } from '../../d
 import { unlinkBackup } from '../../engine/squad/backupEdits';
 import { getMember, isOnBench } from '../../engine/squad/selectors';
 import { getSlotName } from '../../i18n/lineupLabels';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
 import { listBackupLinks } from './backupLinks';
 import type { MemberProps } from './sheetProps';
@@ -13,6 +14,7 @@ import type { MemberProps } from './sheetProps';
 /** A starter's backups, or the slots that a substitute backs up. */
 export function BackupSection({ squad, member, controller }: MemberProps): ReactElement | null {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const editSquad = useEditSquad(squad.id);
   const memberId = member.player.id;
   const isSubstitute = isOnBench(squad, memberId);
@@ -28,7 +30,7 @@ export function BackupSection({ squad, member, controller }: MemberProps): React
       {links
         .filter((link) => link.isLinked)
         .map(({ playerId, slotIndex }) => {
-          const { name } = getMember(squad, playerId).player;
+          const name = getName(getMember(squad, playerId).player);
           const role = getSlotName(squad, slotIndex, t);
           return (
             <View key={`${slotIndex}-${playerId}`} style={styles.row}>

@@ -12,6 +12,7 @@ import {
   Text,
   useTheme,
 } from '../../design-system';
+import { useFormatters } from '../../i18n/useFormatters';
 import { MemberControls } from './MemberControls';
 import { BackupSection } from './BackupSection';
 import { PlayerProfile } from './PlayerProfile';
@@ -25,9 +26,10 @@ const ACTIONS = [
 ] as const;
 
 export function DetailsSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
+  const { getName } = useFormatters();
   return (
     <BottomSheet
-      title={member?.player.name ?? ''}
+      title={member ? getName(member.player) : ''}
       keepsTitleCase
       isVisible={member !== undefined}
       onClose={controller.closeSheet}

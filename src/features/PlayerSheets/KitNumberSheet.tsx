@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, SPACING, TextField } from '../../design-system';
 import { parseKitNumber, validateKitNumber } from '../../engine/player/kitNumber';
 import { setMemberKitNumber } from '../../engine/squad/memberEdits';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
 import { MemberShirt } from './MemberShirt';
 import type { MemberProps, PlayerSheetProps } from './sheetProps';
@@ -12,9 +13,10 @@ import type { MemberProps, PlayerSheetProps } from './sheetProps';
 const SHIRT_SIZE = 60;
 
 export function KitNumberSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
+  const { getName } = useFormatters();
   return (
     <BottomSheet
-      title={member?.player.name ?? ''}
+      title={member ? getName(member.player) : ''}
       keepsTitleCase
       isVisible={member !== undefined}
       onClose={controller.closeSheet}

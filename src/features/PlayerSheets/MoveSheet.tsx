@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findSlotIndex, getBenchMembers } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import { ChoiceSheet } from './ChoiceSheet';
 import { createSlotChoice, createSubstituteChoice, type Choice } from './choices';
 import type { PlayerSheetProps } from './sheetProps';
@@ -9,6 +10,7 @@ import type { PlayerSheetProps } from './sheetProps';
 /** Offers every target that dragging the player does. */
 export function MoveSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { getShortName, language } = useFormatters();
   const { dropPlayer, closeSheet } = controller;
 
   function listChoices(playerId: string): Choice[] {
@@ -16,7 +18,7 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
     const slotChoices = [...squad.slots.keys()]
       .filter((slotIndex) => slotIndex !== currentSlotIndex)
       .map((slotIndex) =>
-        createSlotChoice(squad, slotIndex, t, () =>
+        createSlotChoice(squad, slotIndex, t, language, () =>
           dropPlayer(playerId, { type: 'slot', slotIndex }),
         ),
       );
@@ -30,7 +32,7 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
       onPress: () => dropPlayer(playerId, { type: 'bench' }),
     };
     const substituteChoices = getBenchMembers(squad).map((substitute) =>
-      createSubstituteChoice(substitute, t('editor.move.swapWithBench'), t, () =>
+      createSubstituteChoice(substitute, t('editor.move.swapWithBench'), t, language, () =>
         dropPlayer(playerId, { type: 'benchPlayer', playerId: substitute.player.id }),
       ),
     );
@@ -38,7 +40,7 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
   }
 
   const content = member && {
-    title: t('editor.move.title', { name: member.player.shortName }),
+    title: t('editor.move.title', { name: getShortName(member.player) }),
     choices: listChoices(member.player.id),
   };
   return <ChoiceSheet squad={squad} content={content ?? null} onClose={closeSheet} />;

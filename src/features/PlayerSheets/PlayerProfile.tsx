@@ -20,8 +20,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
   const { colors } = useTheme();
   const formatters = useFormatters();
   const today = useToday();
-  const { id, nationalityCode, position, clubName, birthDate, heightCm, marketValue } =
-    member.player;
+  const { id, nationalityCode, position, birthDate, heightCm, marketValue } = member.player;
   const attributes = [
     {
       label: t('editor.member.age'),
@@ -52,7 +51,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
           <View style={styles.line}>
             <PositionTag position={position} />
             <Text color="textSubtle" style={styles.text}>
-              {clubName ?? t(`common.positionName.${position}`)}
+              {formatters.getClubName(member.player) ?? t(`common.positionName.${position}`)}
             </Text>
           </View>
         </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Button, SPACING, Text } from '../../design-system';
 import { findMember, getSlot } from '../../engine/squad/selectors';
 import { getSlotAbbreviation } from '../../i18n/lineupLabels';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { PlayerSheetProps } from './sheetProps';
 
 export function StartOrBackupSheet({
@@ -14,6 +15,7 @@ export function StartOrBackupSheet({
   slotIndex,
 }: PlayerSheetProps & { slotIndex: number }): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const { playerId: starterId, backupPlayerIds } = getSlot(squad, slotIndex);
   const starter = findMember(squad, starterId);
 
@@ -29,7 +31,7 @@ export function StartOrBackupSheet({
           />
           <Text variant="caption" color="textSubtle" align="center">
             {starter
-              ? t('editor.prompt.startReplacing', { name: starter.player.name })
+              ? t('editor.prompt.startReplacing', { name: getName(starter.player) })
               : t('editor.prompt.startEmpty')}
           </Text>
         </View>
@@ -52,7 +54,7 @@ export function StartOrBackupSheet({
   return (
     <BottomSheet
       title={t('editor.prompt.title', {
-        name: member?.player.name,
+        name: member && getName(member.player),
         role: getSlotAbbreviation(squad, slotIndex, t),
       })}
       keepsTitleCase

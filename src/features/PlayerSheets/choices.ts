@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { getLocalName } from '../../engine/formatting/localNames';
 import { findMember, getSlot } from '../../engine/squad/selectors';
+import type { LanguageCode } from '../../types/settings';
 import type { Lineup, SquadMember } from '../../types/squad';
 import { getSlotAbbreviation, getSlotName } from '../../i18n/lineupLabels';
 
@@ -19,6 +21,7 @@ export function createSlotChoice(
   lineup: Lineup,
   slotIndex: number,
   t: TFunction,
+  language: LanguageCode,
   onPress: () => void,
 ): Choice {
   const member = findMember(lineup, getSlot(lineup, slotIndex).playerId);
@@ -26,7 +29,7 @@ export function createSlotChoice(
     key: `slot-${slotIndex}`,
     section: t('editor.move.pitch'),
     title: getSlotName(lineup, slotIndex, t),
-    subtitle: member?.player.name ?? t('editor.marker.empty'),
+    subtitle: member ? getLocalName(member.player, language) : t('editor.marker.empty'),
     member,
     roleLabel: getSlotAbbreviation(lineup, slotIndex, t),
     onPress,
@@ -37,13 +40,14 @@ export function createSubstituteChoice(
   member: SquadMember,
   section: string,
   t: TFunction,
+  language: LanguageCode,
   onPress: () => void,
 ): Choice {
-  const { id, name, position } = member.player;
+  const { id, position } = member.player;
   return {
     key: `player-${id}`,
     section,
-    title: name,
+    title: getLocalName(member.player, language),
     subtitle: t(`common.positionName.${position}`),
     member,
     onPress,

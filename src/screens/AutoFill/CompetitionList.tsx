@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useFormatters } from '../../i18n/useFormatters';
 import type { CompetitionSummary } from '../../store/queries/useCatalogSearch';
 import { Flag } from '../../components/Flag';
 import { Card, ListRow, SectionHeader, SPACING } from '../../design-system';
@@ -15,6 +16,7 @@ interface CompetitionListProps {
 
 export function CompetitionList({ squadId, competitions }: CompetitionListProps): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const describeCompetition = useDescribeCompetition();
   const navigation = useAppNavigation();
   return (
@@ -24,10 +26,10 @@ export function CompetitionList({ squadId, competitions }: CompetitionListProps)
       contentContainerStyle={styles.content}
     >
       <SectionHeader title={t('autoFill.competitions')} />
-      {competitions.map(({ id, name, countryCode, season, clubCount }) => (
+      {competitions.map(({ id, name, localNames, countryCode, season, clubCount }) => (
         <Card key={id} contentStyle={styles.card}>
           <ListRow
-            title={name}
+            title={getName({ name, localNames })}
             subtitle={describeCompetition(season, clubCount)}
             leading={<Flag nationCode={countryCode} width={48} />}
             hasChevron

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
 import { Card, SPACING, Text } from '../../design-system';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Competition } from '../../types/snapshot';
 import { useDescribeCompetition } from '../../features/ClubList/useDescribeCompetition';
 
@@ -15,13 +16,14 @@ export function CompetitionHeading({
   competition,
   clubCount,
 }: CompetitionHeadingProps): ReactElement {
+  const { getName } = useFormatters();
   const describeCompetition = useDescribeCompetition();
   return (
     <Card isRaised={false} style={styles.card} contentStyle={styles.content}>
       <Flag nationCode={competition.countryCode} width={48} />
       <View style={styles.text}>
         <Text role="heading" variant="title" keepsCase>
-          {competition.name}
+          {getName(competition)}
         </Text>
         <Text variant="caption" color="textSubtle">
           {describeCompetition(competition.season, clubCount)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Club, Competition } from '../../types/snapshot';
 import type { Lineup } from '../../types/squad';
 import { ClubBadge } from '../../components/ClubBadge';
@@ -16,6 +17,7 @@ interface ClubSummaryProps {
 
 export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const { direction } = useTheme();
   return (
     <View style={styles.summary}>
@@ -23,7 +25,7 @@ export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): Re
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="title" keepsCase style={styles.shrinkable}>
-            {club.name}
+            {getName(club)}
           </Text>
           <Chip
             label={isolateLeftToRight(lineup.formationId, direction)}
@@ -33,7 +35,7 @@ export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): Re
         </View>
         <View style={styles.competitionRow}>
           <Text variant="caption" color="textSubtle" style={styles.shrinkable}>
-            {competition.name}
+            {getName(competition)}
           </Text>
           <Text variant="caption" color="textSubtle">
             {isolateLeftToRight(competition.season, direction)}

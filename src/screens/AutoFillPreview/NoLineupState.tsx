@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../design-system';
 import { addPlayerToBench } from '../../engine/squad/memberEdits';
 import { hasPlayer } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import { POSITIONS, type Player } from '../../types/player';
 import type { Club } from '../../types/snapshot';
 import { ClubBadge } from '../../components/ClubBadge';
@@ -19,6 +20,7 @@ interface NoLineupStateProps {
 
 export function NoLineupState({ squadId, club, clubPlayers }: NoLineupStateProps): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const goBack = useGoBack();
   const returnToEditor = useReturnToEditor(squadId);
   // The squad at mount, so that the offer does not change during the exit transition.
@@ -33,7 +35,7 @@ export function NoLineupState({ squadId, club, clubPlayers }: NoLineupStateProps
       illustration={<ClubBadge club={club} size={120} />}
       title={t('autoFill.noLineup.title')}
       message={t(hasNewPlayers ? 'autoFill.noLineup.benchOffer' : 'autoFill.noLineup.message', {
-        club: club.name,
+        club: getName(club),
       })}
     >
       {hasNewPlayers && (

@@ -5,13 +5,15 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { LineupPitch } from '../../components/LineupPitch';
 import { Card } from '../../design-system';
 import { getStarters } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 
 /** Fills the remaining height of the screen. */
 export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const names = getStarters(squad).map(({ player }) => player.name);
+  const names = getStarters(squad).map(({ player }) => getName(player));
   return (
     <Card style={styles.card} contentStyle={styles.content}>
       <View

@@ -72,7 +72,7 @@ function TransferList({
   members: readonly SquadMember[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, getClubName, getName } = useFormatters();
   const { icon, color, emptyKey } = TRANSFER_LIST_STYLES[kind];
   return (
     <View style={styles.list}>
@@ -85,8 +85,8 @@ function TransferList({
         <PlayerRow
           key={player.id}
           player={player}
-          label={player.name}
-          subtitle={player.clubName ?? undefined}
+          label={getName(player)}
+          subtitle={getClubName(player) ?? undefined}
           trailing={
             player.marketValue !== null && (
               <Text variant="numeral">{formatMoney(player.marketValue)}</Text>

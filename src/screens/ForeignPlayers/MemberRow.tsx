@@ -37,7 +37,7 @@ export const MemberRow = memo(function MemberRow({
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { getNationName } = useFormatters();
+  const { getNationName, getName } = useFormatters();
   const today = useToday();
   const { player, status } = member;
   const age = player.birthDate === null ? null : getAge(player.birthDate, today);
@@ -49,7 +49,7 @@ export const MemberRow = memo(function MemberRow({
     isBirthDateMissing(member, rule) && t('quota.page.birthDateUnknown'),
   ];
   const spokenParts = [
-    player.name,
+    getName(player),
     t(`common.positionName.${player.position}`),
     age !== null && t('quota.page.age', { age }),
     ...details,

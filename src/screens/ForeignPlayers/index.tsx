@@ -12,6 +12,7 @@ import { useEnableRule } from '../../features/ForeignRuleSheet/useEnableRule';
 import { MemberControls } from '../../features/PlayerSheets/MemberControls';
 import { useGoBack, type ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useSquad } from '../../store/useSquad';
 import { QuotaList } from './QuotaList';
 
@@ -21,6 +22,7 @@ export function ForeignPlayersScreen({
 }: ScreenProps<'ForeignPlayers'>): ReactElement {
   const { squadId } = route.params;
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const goBack = useGoBack();
   const squad = useSquad(squadId);
   const enableRule = useEnableRule(squadId);
@@ -90,7 +92,7 @@ export function ForeignPlayersScreen({
       <BottomSheet
         keepsTitleCase
         isVisible={selectedPlayer !== undefined}
-        title={selectedPlayer?.name ?? ''}
+        title={selectedPlayer ? getName(selectedPlayer) : ''}
         onClose={closeMemberSheet}
         footer={
           <>

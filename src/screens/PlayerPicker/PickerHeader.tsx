@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getRoleLabel } from '../../data/roles';
 import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, TextButton } from '../../design-system';
 import { getSlotRole } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Squad } from '../../types/squad';
 import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
@@ -18,6 +19,7 @@ interface PickerHeaderProps {
 
 export function PickerHeader({ squad, destination }: PickerHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const goBack = useGoBack();
 
   if (destination.kind === 'slot') {
@@ -26,7 +28,8 @@ export function PickerHeader({ squad, destination }: PickerHeaderProps): ReactEl
   }
 
   if (destination.kind === 'replace') {
-    const replacedName = findMemberOrCopy(squad, destination.playerId)?.player.name;
+    const replacedMember = findMemberOrCopy(squad, destination.playerId);
+    const replacedName = replacedMember && getName(replacedMember.player);
     return (
       <>
         <ScreenHeader title={t('players.picker.replaceTitle')} exit="close" />

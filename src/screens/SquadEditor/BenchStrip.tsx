@@ -16,6 +16,7 @@ import {
   useTheme,
 } from '../../design-system';
 import { getBenchMembers } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { getSubstituteLabel } from '../../i18n/lineupLabels';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
@@ -49,6 +50,7 @@ export function BenchStrip({
   onSeeAllPress,
 }: BenchStripProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormatters();
   const { colors, direction } = useTheme();
   const { benchScrollOffset } = useDragState();
   const members = getBenchMembers(squad);
@@ -99,7 +101,7 @@ export function BenchStrip({
               <BenchMarker
                 member={member}
                 name={displayNames[member.player.id] ?? member.player.shortName}
-                label={getSubstituteLabel(squad, member, t)}
+                label={getSubstituteLabel(squad, member, t, language)}
                 kit={squad.badge}
                 onAction={onPlayerAction}
               />

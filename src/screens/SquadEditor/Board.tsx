@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useTheme } from '../../design-system';
 import { getDisplayNames } from '../../engine/squad/displayNames';
 import type { DropTarget } from '../../engine/squad/resolveDropAction';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Squad } from '../../types/squad';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
@@ -54,6 +55,7 @@ function MeasuredBoard({
   onDrop,
 }: BoardProps & BoardSize): ReactElement {
   const navigation = useAppNavigation();
+  const { language } = useFormatters();
   const isBenchMirrored = useTheme().direction === 'rtl';
   const { id: squadId, benchPlayerIds } = squad;
   const markerLayout = useMarkerLayout(squad, getPitchSize(width, height));
@@ -61,7 +63,7 @@ function MeasuredBoard({
     () => ({ width, height, markerLayout, benchPlayerIds, isBenchMirrored }),
     [width, height, markerLayout, benchPlayerIds, isBenchMirrored],
   );
-  const displayNames = getDisplayNames(squad);
+  const displayNames = getDisplayNames(squad, language);
 
   function openPicker(destination: PlayerDestination): void {
     navigation.navigate('PlayerPicker', { squadId, destination });

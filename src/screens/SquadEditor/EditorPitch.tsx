@@ -9,6 +9,7 @@ import { getRoleLabel } from '../../data/roles';
 import { Card, DirectionView, MIN_TOUCH_SIZE, Pressable, RADII } from '../../design-system';
 import type { MarkerLayout } from '../../graphics/pitch/layoutMarkers';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { getSlotLabel } from '../../i18n/lineupLabels';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
@@ -56,6 +57,7 @@ export function EditorPitch({
   onEmptySlotPress,
 }: EditorPitchProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormatters();
   const { width, height } = layout;
   return (
     <Card style={styles.card}>
@@ -66,7 +68,7 @@ export function EditorPitch({
           const { playerId, backupPlayerIds } = getSlot(squad, slotIndex);
           const member = findMember(squad, playerId);
           const role = getSlotRole(squad, slotIndex);
-          const label = getSlotLabel(squad, slotIndex, t);
+          const label = getSlotLabel(squad, slotIndex, t, language);
           const [firstBackupId] = backupPlayerIds;
           const backupProps = {
             backupName: firstBackupId && displayNames[firstBackupId],

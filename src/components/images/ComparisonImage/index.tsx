@@ -61,13 +61,21 @@ const ComparisonContent = memo(function ComparisonContent({
   height,
 }: ComparisonContentProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormatters();
   const formatters = useFormatters();
 
   function createGroup(direction: 'ins' | 'outs', sourceSquad: Squad): PlayerGroup {
     const members = comparison[direction];
     const { color, chevronsPath } = GROUP_STYLES[direction];
     const { formatMoney } = formatters;
-    const entries = createEntries(members, { squad: sourceSquad, options, today, t, formatMoney });
+    const entries = createEntries(members, {
+      squad: sourceSquad,
+      options,
+      today,
+      t,
+      language,
+      formatMoney,
+    });
     return {
       heading: t(`images.comparison.${direction}.heading`),
       headerColor: color,

@@ -59,8 +59,8 @@ const ForeignContent = memo(function ForeignContent({
   height,
 }: ContentProps & { height: number }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, toUpperCase } = useFormatters();
-  const context = { squad, options, today, t };
+  const { formatDate, toUpperCase, language } = useFormatters();
+  const context = { squad, options, today, t, language };
   const summary = requireQuotaSummary(squad);
   const members = groupMembersByCategory(squad);
   const meterCells = getMeterCells(summary);

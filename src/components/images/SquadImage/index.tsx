@@ -12,6 +12,7 @@ import {
 import { layoutBench } from '../../../graphics/image/layoutBench';
 import { LIST } from '../../../graphics/image/layoutLists';
 import { getBenchMembers, isCountedMember } from '../../../engine/squad/selectors';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { createEntries } from '../parts/createEntries';
 import { EntryList } from '../parts/EntryList';
 import { FittedLabel } from '../parts/FittedLabel';
@@ -45,7 +46,8 @@ const SquadContent = memo(function SquadContent({
   height,
 }: ContentProps & { height: number }): ReactElement {
   const { t } = useTranslation();
-  const context = { squad, options, today, t };
+  const { language } = useFormatters();
+  const context = { squad, options, today, t, language };
   const hasBackups =
     options.showSubs && squad.slots.some((slot) => slot.backupPlayerIds.length > 0);
   const benchMembers = getBenchMembers(squad);

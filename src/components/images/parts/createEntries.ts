@@ -5,11 +5,13 @@ import { getAge } from '../../../engine/formatting/calendarDate';
 import type { ImageEntry } from '../../../graphics/image/imageEntry';
 import { getDisplayNames } from '../../../engine/squad/displayNames';
 import { findSlotIndex, getSlotRole, isOnBench } from '../../../engine/squad/selectors';
+import type { LanguageCode } from '../../../types/settings';
 import type { SquadMember } from '../../../types/squad';
 import type { ContentProps } from './imageProps';
 
 interface EntryContext extends Omit<ContentProps, 'theme'> {
   t: TFunction;
+  language: LanguageCode;
   /** Adds the market value to the detail. */
   formatMoney?: (euroCents: number) => string;
 }
@@ -17,9 +19,9 @@ interface EntryContext extends Omit<ContentProps, 'theme'> {
 /** Applies the display toggles to members of squad. A false showSubs omits its bench players. */
 export function createEntries(
   members: readonly SquadMember[],
-  { squad, options, today, t, formatMoney }: EntryContext,
+  { squad, options, today, t, language, formatMoney }: EntryContext,
 ): ImageEntry[] {
-  const displayNames = getDisplayNames(squad);
+  const displayNames = getDisplayNames(squad, language);
   return members
     .filter(({ player }) => options.showSubs || !isOnBench(squad, player.id))
     .map(({ player, kitNumber, status }) => {

@@ -11,7 +11,7 @@ it.each([
 ])('labels players with %s', (_description, shortName, names, expectedLabels) => {
   const bench = names.map((name, index) => buildPlayer({ id: `player-${index}`, name, shortName }));
 
-  expect(Object.values(getDisplayNames(buildSquad({ bench })))).toEqual(expectedLabels);
+  expect(Object.values(getDisplayNames(buildSquad({ bench }), 'en'))).toEqual(expectedLabels);
 });
 
 it("does not give a player another player's short name", () => {
@@ -21,9 +21,29 @@ it("does not give a player another player's short name", () => {
     buildPlayer({ id: 'c', name: 'Burak Yılmaz', shortName: 'B. Yılmaz' }),
   ];
 
-  expect(getDisplayNames(buildSquad({ bench }))).toEqual({
+  expect(getDisplayNames(buildSquad({ bench }), 'en')).toEqual({
     a: 'Ba. Yılmaz',
     b: 'R. Yılmaz',
     c: 'B. Yılmaz',
+  });
+});
+
+it('tells apart players who share a short name only in the language', () => {
+  const bench = [
+    buildPlayer({
+      id: 'a',
+      localNames: { ru: 'Антон Миранчук' },
+      localShortNames: { ru: 'Миранчук' },
+    }),
+    buildPlayer({
+      id: 'b',
+      localNames: { ru: 'Алексей Миранчук' },
+      localShortNames: { ru: 'Миранчук' },
+    }),
+  ];
+
+  expect(getDisplayNames(buildSquad({ bench }), 'ru')).toEqual({
+    a: 'Ан. Миранчук',
+    b: 'Ал. Миранчук',
   });
 });
