@@ -20,7 +20,7 @@ function removeMembers(team: NationalTeam, isRemoved: (playerId: string) => bool
     : { ...team, members };
 }
 
-/** The last starters of the line-up leave the database, and reserves take their roles. */
+/** Deletes the last starters of the line-up, and assigns their roles to reserves. */
 function removeStarters(snapshot: Snapshot): Snapshot {
   const club = snapshot.clubs.find(({ id }) => id === CHANGED_CLUB_ID);
   if (!club) {
@@ -62,7 +62,7 @@ function transferReserves(snapshot: Snapshot): Snapshot {
   return { ...snapshot, players };
 }
 
-/** The same data after an invented transfer window, for trying a refresh. */
+/** The same data after an invented transfer window, for testing a refresh. */
 export function createSecondSnapshot(snapshot: Snapshot): Snapshot {
   return createSnapshot(transferReserves(removeStarters(snapshot)));
 }

@@ -26,7 +26,7 @@ export function parseSeason(cell: string): string {
   return cell.replace(/^(\d{4})[-–/](?:\d\d)?(\d\d)$/, '$1-$2');
 }
 
-/** Spreadsheets take 4-3-3 for a date and save it as 04/03/2003. */
+/** Spreadsheets parse 4-3-3 as a date and save it as 04/03/2003. */
 export function parseFormationId(cell: string): string {
   return cell.replace(/^0?(\d)[-/.]0?(\d)[-/.](?:20)?0(\d)$/, '$1-$2-$3');
 }

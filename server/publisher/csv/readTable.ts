@@ -11,7 +11,7 @@ import {
 const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 export interface Column<Value> extends CsvColumn {
-  /** Receives all cells of the column, which can settle how an ambiguous one is meant. */
+  /** Receives all cells of the column, which can determine the format of an ambiguous one. */
   createParser: (columnCells: readonly string[]) => (cell: string) => Value;
 }
 

@@ -11,7 +11,7 @@ import {
   textSchema,
 } from './snapshotSchema';
 
-// A newer publisher may know more languages, roles, nations, kit patterns and formations than this
+// A newer publisher may define more languages, roles, nations, kit patterns and formations than this
 // app. These schemas drop such a value, so that the rest of the snapshot stays usable.
 
 function createKnownValuesSchema<Value extends string>(

@@ -158,7 +158,7 @@ export const schemaVersionSchema = v.object({ schemaVersion: v.number() });
 
 const rowsSchema = v.custom<unknown[]>(Array.isArray, 'must be an array');
 
-/** Leaves the rows unchecked, so that they can be validated in chunks. */
+/** Does not validate the rows, so that they can be validated in chunks. */
 export const snapshotEnvelopeSchema = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   dbMeta: v.object({ version: versionSchema, season: seasonSchema }),

@@ -35,7 +35,7 @@ export interface PlayerSheetsController {
   applyEdit: (edit: DropEdit) => void;
 }
 
-/** Everything that can be done with one member. Pass the result to PlayerSheets. */
+/** The state and actions of the member sheets. Pass the result to PlayerSheets. */
 export function usePlayerSheets(squadId: string): PlayerSheetsController {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -59,7 +59,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
       }),
   });
 
-  // An effect, because DiscardGuard must have rendered without changes before the screen is left.
+  // An effect, because DiscardGuard must have rendered without changes before the screen closes.
   useEffect(() => {
     if (badgeSave.isSuccess) {
       goBack();

@@ -29,7 +29,7 @@ export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps)
   const { playerActions, squadsStore } = useAppStores();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId);
-  const reportAfterLeaving = useUnfocusedErrorToast();
+  const showErrorIfUnfocused = useUnfocusedErrorToast();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const [playerSquads] = useState(() =>
     Object.values(squadsStore.getState().squadsById).filter((loadedSquad) =>
@@ -55,11 +55,11 @@ export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps)
 
   const saveMutation = useMutation({
     mutationFn: savePlayer,
-    onError: () => reportAfterLeaving(t('players.form.saveFailed')),
+    onError: () => showErrorIfUnfocused(t('players.form.saveFailed')),
   });
   const deleteMutation = useMutation({
     mutationFn: () => playerActions.deleteCustomPlayer(player.id),
-    onError: () => reportAfterLeaving(t('players.delete.failed')),
+    onError: () => showErrorIfUnfocused(t('players.delete.failed')),
   });
   const isBusy = saveMutation.isPending || deleteMutation.isPending;
   const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;

@@ -31,7 +31,7 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   const { services, exportCounter } = useAppStores();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const reportAfterLeaving = useUnfocusedErrorToast();
+  const showErrorIfUnfocused = useUnfocusedErrorToast();
 
   async function runExport(destination: ExportDestination): Promise<'done' | 'denied' | 'left'> {
     const target = await previewRef.current?.waitForCaptureTarget();
@@ -50,7 +50,7 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   }
 
   function reportProblem(problem: ExportProblem): void {
-    reportAfterLeaving(t(`composer.problem.${problem}.title`));
+    showErrorIfUnfocused(t(`composer.problem.${problem}.title`));
   }
 
   const mutation = useMutation({

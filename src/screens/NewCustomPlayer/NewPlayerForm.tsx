@@ -48,7 +48,7 @@ export function NewPlayerForm({
   const navigation = useAppNavigation();
   const editSquad = useEditSquad(squad.id);
   const showSquadToast = useShowSquadToast();
-  const reportAfterLeaving = useUnfocusedErrorToast();
+  const showErrorIfUnfocused = useUnfocusedErrorToast();
 
   function createDraft(
     draftDestination: PlayerDestination,
@@ -77,7 +77,7 @@ export function NewPlayerForm({
       editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, draft.destination));
       return player;
     },
-    onError: () => reportAfterLeaving(t('players.form.saveFailed')),
+    onError: () => showErrorIfUnfocused(t('players.form.saveFailed')),
   });
 
   function removePickerRoute(): void {
@@ -87,7 +87,7 @@ export function NewPlayerForm({
     });
   }
 
-  // Callbacks given to mutate() do not run once the screen has been left.
+  // Callbacks given to mutate() do not run after the screen has unmounted.
   function savePlayer(fields: CustomPlayerFields, nextStep: 'finish' | 'addAnother'): void {
     saveMutation.mutate(fields, {
       onSuccess: ({ shortName: name, nationalityCode, position }) => {

@@ -75,6 +75,6 @@ export function PurchaseForm({ outcome, isBusy, onPurchase }: PurchaseFormProps)
 
 const styles = StyleSheet.create({
   plans: { gap: SPACING.md },
-  // The height of the loaded form, so that the screen does not jump when prices arrive.
+  // The height of the loaded form, so that the layout does not shift when prices load.
   loading: { minHeight: 248 },
 });

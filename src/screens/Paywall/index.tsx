@@ -40,7 +40,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     }
   }, [isPro, isFocused, goBack, showToast, t]);
 
-  /** On a short screen, the outcome's notice pushes the buttons out of view. */
+  /** On a short screen, the outcome's notice moves the buttons outside the viewport. */
   function revealOutcome(): void {
     if (outcome !== null) {
       scrollViewRef.current?.scrollToEnd();

@@ -7,7 +7,7 @@ import { hasActiveFilter, type PickerSearch } from './pickerSearch';
 interface NoPlayersStateProps {
   search: PickerSearch;
   hasDatabase: boolean;
-  /** Shown in place of the icon. */
+  /** Replaces the icon. */
   banner: ReactNode;
   onAddCustomPlayer: () => void;
   onClearFilters: () => void;

@@ -94,5 +94,5 @@ export function PickerList({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.sm, paddingBottom: 6 },
+  heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.tight },
 });

@@ -5,6 +5,7 @@ import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { ThumbnailGrid } from '../../components/ThumbnailGrid';
 import { getPitchStyle, PITCH_STYLES } from '../../data/pitchStyles';
 import { BottomSheet } from '../../design-system';
+import { setPitchStyle } from '../../engine/squad/appearanceEdits';
 import type { Squad } from '../../types/squad';
 import { useEditSquad } from '../../store/useSquad';
 
@@ -30,7 +31,7 @@ export function PitchStyleSheet({ squad, isVisible, onClose }: PitchStyleSheetPr
         labelVariant="label"
         onSelect={(pitchStyleId) => {
           onClose();
-          editSquad((latest) => ({ ...latest, pitchStyleId }));
+          editSquad((latest) => setPitchStyle(latest, pitchStyleId));
         }}
         renderThumbnail={(pitchStyleId, size) => (
           <PitchThumbnail

@@ -26,7 +26,7 @@ export async function listFileNames(directoryPath: string): Promise<string[]> {
 interface CacheFileOptions {
   directoryName: string;
   extension: string;
-  /** How many of the directory's newest files survive. */
+  /** The number of the directory's newest files to retain. */
   retainedFileCount: number;
 }
 

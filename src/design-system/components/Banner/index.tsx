@@ -10,7 +10,7 @@ import { SPACING } from '../../tokens/dimensions';
 import { Card } from '../Card';
 import { TextButton } from '../TextButton';
 
-/** With less room than this, the action moves below the text. */
+/** Below this summary width, the action wraps below the text. */
 const MIN_SUMMARY_WIDTH = 190;
 
 const TONE_STYLES = {

@@ -14,7 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ModalLayer } from '../Overlay/ModalLayer';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
-import { OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { OUTLINE_WIDTH, RADII, SPACING, THIN_OUTLINE_WIDTH } from '../../tokens/dimensions';
 import { DURATIONS_MS } from '../../tokens/motion';
 import { IconButton } from '../IconButton';
 import { SheetScrollView } from './SheetScrollView';
@@ -122,7 +122,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.lg,
     borderTopRightRadius: RADII.lg,
   },
-  header: { borderBottomWidth: 1, paddingTop: 6, paddingBottom: 2 },
+  header: {
+    borderBottomWidth: THIN_OUTLINE_WIDTH,
+    paddingTop: SPACING.tight,
+    paddingBottom: SPACING.xxs,
+  },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADII.pill },
   titleRow: {
     flexDirection: 'row',

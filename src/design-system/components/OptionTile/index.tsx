@@ -22,7 +22,7 @@ interface OptionTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A radio option that shows a picture, such as a formation or a kit pattern. */
+/** A radio option that shows a thumbnail, such as a formation or a kit pattern. */
 export function OptionTile({
   label,
   isSelected,

@@ -62,7 +62,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A modal covers the whole window, even when a banner has taken over the screens' top inset. */
+/** A modal covers the whole window, even when a banner has set the screens' top inset to 0. */
 export function useWindowInsets(): EdgeInsets {
   return useContext(WindowInsetsContext);
 }
