@@ -72,7 +72,7 @@ function getBoardPoint(destination: DragDestination): Point {
     : destination;
 }
 
-/** Puts a finger on the starter of a slot, or on a substitute, and returns its controls. */
+/** Begins the drag gesture of playerId, a starter or a substitute, and returns its controller. */
 export async function touchPlayer(playerId: string) {
   const gesture = createGestureController(`drag-${playerId}`);
   const [marker] = screen.UNSAFE_queryAllByProps({ playerId }).filter(({ props }) => props.testID);
@@ -101,9 +101,9 @@ export async function touchPlayer(playerId: string) {
 }
 
 export async function dragPlayer(playerId: string, destination: DragDestination) {
-  const finger = await touchPlayer(playerId);
-  await finger.moveTo(destination);
-  await finger.release();
+  const gestureController = await touchPlayer(playerId);
+  await gestureController.moveTo(destination);
+  await gestureController.release();
 }
 
 /** Runs one of a control's screen-reader actions. */

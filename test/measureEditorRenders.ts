@@ -18,14 +18,14 @@ export async function measureEditorRenders() {
   const squad = buildSquad({ starters: buildPlayers(11), bench: buildPlayers(5, 'substitute') });
   await launchEditor(squad);
 
-  const finger = await touchPlayer('player-2');
+  const gestureController = await touchPlayer('player-2');
   const propsBeforeDrag = capturePropsByElement();
   for (const destination of ['GK', 'bench', { benchIndex: 1 }, 'ST', 'RB'] as const) {
-    await finger.moveTo(destination);
+    await gestureController.moveTo(destination);
   }
   const dragRenderCount = listRenderedElements(propsBeforeDrag).length;
 
-  await finger.release();
+  await gestureController.release();
   const swapMarkerNames = listRenderedElements(propsBeforeDrag)
     .filter((element) => element.type === PlayerMarker.type)
     .map((element) => element.props.name);

@@ -34,13 +34,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 64, height: 64 }),
 }));
 
-// Lists render more rows from timers of their own, which no test can wrap in act().
-const LIST_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder/;
+// Lists and TapShield update from timers of their own, which no test can wrap in act().
+const TIMER_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder|TapShield/;
 const logError = console.error;
 console.error = (message, ...details) => {
-  const isListTimerWarning =
-    /not wrapped in act/.test(message) && LIST_COMPONENT_PATTERN.test(details[0]);
-  if (!isListTimerWarning) {
+  const isTimerWarning =
+    /not wrapped in act/.test(message) && TIMER_COMPONENT_PATTERN.test(details[0]);
+  if (!isTimerWarning) {
     logError(message, ...details);
   }
 };
@@ -50,6 +50,9 @@ notifyManager.setScheduler(queueMicrotask);
 
 // React captures a stack trace for each element that it creates, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
+
+// The preset's jest.fn() records each call, and React reads the time for every component it renders.
+performance.now = Date.now;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -45,14 +45,22 @@ it('opens the Paywall from the banner', async () => {
   expect(await screen.findByRole('button', { name: 'Purchase' })).toBeOnTheScreen();
 });
 
+it('shows no interstitial after two exports', async () => {
+  const { fakes } = await renderWithAds();
+  await openComposer();
+
+  await saveImages(fakes, 2);
+
+  expect(queryInterstitial()).toBeNull();
+});
+
 it('shows the interstitial after the third export, across a restart', async () => {
   const { fakes, relaunch } = await renderWithAds();
   await openComposer();
   await saveImages(fakes, 2);
-  expect(queryInterstitial()).toBeNull();
-
   await relaunch();
   await openComposer();
+
   await saveImages(fakes, 1);
 
   expect(queryInterstitial()).toBeOnTheScreen();

@@ -44,9 +44,20 @@ it('acceptance check 9: a free user who taps Refresh sees the Paywall', async ()
   expect(screen.getByText('Refreshing the player database is part of Pro.')).toBeOnTheScreen();
 });
 
+it('shows an ad to a free user', async () => {
+  await renderApp({ squads: buildNumberedSquads(3) });
+
+  expect(screen.getByText(AD_TEXT)).toBeOnTheScreen();
+});
+
+it('shows no ad to a subscriber', async () => {
+  await renderApp({ isPro: true });
+
+  expect(screen.queryByText(AD_TEXT)).toBeNull();
+});
+
 it('acceptance check 10: a purchase removes ads and allows a fourth squad', async () => {
   const { loadStoredSquads } = await renderApp({ squads: buildNumberedSquads(3) });
-  expect(screen.getByText(AD_TEXT)).toBeOnTheScreen();
 
   await pressControl('New squad');
   await pressControl('Purchase');
@@ -110,7 +121,6 @@ it('re-reads the entitlement on a return to the foreground', async () => {
   const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
   const { fakes } = await renderApp({ isPro: true });
   jest.spyOn(fakes.billing, 'getEntitlement').mockResolvedValue(FREE_ENTITLEMENT);
-  expect(screen.queryByText(AD_TEXT)).toBeNull();
 
   await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 

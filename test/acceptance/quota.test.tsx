@@ -10,18 +10,25 @@ import {
 } from '../quotaActions';
 import { pressControl, renderApp } from '../renderApp';
 
-it('acceptance check 4: 11 foreign players under 10+4 turn the chip red and show the warning', async () => {
+async function enableRuleWithElevenForeignPlayers() {
   const squad = buildSquad({ foreignCount: 11, foreignRule: null });
   await renderApp({ squads: [squad] });
   await pressControl(squad.name);
-
   await pressControl('Foreign rule');
   await pressControl('Count foreign players', 'switch');
   await screen.findByRole('button', { name: 'Home nation, England' });
   await closeSheet();
+}
+
+it('acceptance check 4: 11 foreign players under 10+4 turn the chip red', async () => {
+  await enableRuleWithElevenForeignPlayers();
 
   const [pill] = within(screen.getByTestId('quota-chip')).UNSAFE_getAllByProps({ tone: 'error' });
   expect(pill.findByType('View')).toHaveStyle({ backgroundColor: LIGHT_COLORS.error });
+});
+
+it('acceptance check 4: 11 foreign players under 10+4 show the warning', async () => {
+  await enableRuleWithElevenForeignPlayers();
 
   await pressControl(/^Foreign players: 11 of 10\./);
 
@@ -49,9 +56,14 @@ it('acceptance check 5: an override to domestic moves the player and updates the
   expect(screen.getByLabelText('Young foreign players: 0 of 4.')).toBeVisible();
 });
 
+it('counts every foreign player who has no status', async () => {
+  await openForeignPlayers(buildSquad({ foreignCount: 3 }));
+
+  expect(screen.getByLabelText('Foreign players: 3 of 10.')).toBeVisible();
+});
+
 it('acceptance check 6: setting a foreign player to outgoing lowers the foreign count by 1', async () => {
   await openForeignPlayers(buildSquad({ foreignCount: 3 }));
-  expect(screen.getByLabelText('Foreign players: 3 of 10.')).toBeVisible();
 
   await chooseMemberOption('foreign-1', 'Outgoing');
 

@@ -18,7 +18,7 @@ function getSubstitute(app: PreviewApp, number: number) {
   return app.page.getByTestId(`bench-substitute-${number}`);
 }
 
-/** Swipes the bench with touch input until it rests at its end. */
+/** Swipes the bench with touch input until its scroll offset is at the maximum. */
 async function scrollBenchToEnd(app: PreviewApp, direction: 'ltr' | 'rtl' = 'ltr') {
   const list = app.page.getByTestId('bench-list');
   const { y } = await getCenter(list);
@@ -73,19 +73,19 @@ test('dragging a starter to the bench empties the slot', async ({ app }) => {
   await expect(app.getControl('BENCH · 21', 'heading')).toBeVisible();
 });
 
-test('the last of 20 substitutes is dragged to ST with the shirt under the finger', async ({
+test('the last of 20 substitutes is dragged to ST with the shirt under the pointer', async ({
   app,
 }) => {
   await openEditor(app);
   await scrollBenchToEnd(app);
-  const fingerPosition = await getCenter(getSlot(app, 'ST'));
+  const pointerPosition = await getCenter(getSlot(app, 'ST'));
 
-  await app.dragTo(getSubstitute(app, 20), fingerPosition, () =>
+  await app.dragTo(getSubstitute(app, 20), pointerPosition, () =>
     expect
       .poll(() => getCenter(app.page.getByTestId('dragged-shirt')))
       .toEqual({
-        x: expect.closeTo(fingerPosition.x, -0.5),
-        y: expect.closeTo(fingerPosition.y, -0.5),
+        x: expect.closeTo(pointerPosition.x, -0.5),
+        y: expect.closeTo(pointerPosition.y, -0.5),
       }),
   );
 

@@ -1,6 +1,6 @@
 /**
- * Runs in the page. Lists each text in root that is truncated, broken inside a word, or drawn outside the
- * screen or the box around it.
+ * Runs in the page. Lists each text in root that is truncated, broken inside a word, or drawn
+ * outside the screen or the box around it.
  */
 export function findTextFaults(root: Element): string[] {
   const TOLERANCE_PX = 1.5;

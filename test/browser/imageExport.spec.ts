@@ -11,7 +11,7 @@ import { findTextFaults } from './findTextFaults';
 import { createPreviewApp, expect, test } from './previewApp';
 
 const BLOCK_SIZE_PX = 10;
-/** Of 255. Above what antialiasing changes, and below what a moved or missing word does. */
+/** In brightness levels of 255. Antialiasing differs by less, a moved or missing word by more. */
 const MAX_BLOCK_DIFFERENCE = 48;
 
 function getBlockBrightness(png: PNG, left: number, top: number) {

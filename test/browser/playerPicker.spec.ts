@@ -2,7 +2,7 @@ import { buildSquad } from '../builders';
 import { getRealSnapshot } from '../seedDatabase';
 import { expect, test, type PreviewApp } from './previewApp';
 
-/** Far enough to need several pages. */
+/** An index beyond the first pages of search results. */
 const DISTANT_PLAYER_INDEX = 100;
 
 async function scrollToDistantPlayer(app: PreviewApp) {

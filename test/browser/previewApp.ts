@@ -43,7 +43,7 @@ export async function getCenter(locator: Locator) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Runs in the page, and writes where the preview's services read. */
+/** Runs in the page. Writes the localStorage keys and the IndexedDB entry that the preview reads. */
 async function writeBrowserStorage({ databasePath, storedValues }: BrowserStorage) {
   for (const [key, value] of Object.entries(storedValues)) {
     localStorage.setItem(key, JSON.stringify(value));

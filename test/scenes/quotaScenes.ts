@@ -42,7 +42,7 @@ export const quotaScenes: Record<string, Scene> = {
   },
 
   async 'quota page over the quota'({ app, visitState }) {
-    const trialist = buildPlayer({
+    const customPlayer = buildPlayer({
       id: 'trialist',
       name: 'Jean-Baptiste Oyarzabal Nkemelu',
       nationalityCode: 'COD',
@@ -50,7 +50,7 @@ export const quotaScenes: Record<string, Scene> = {
     });
     const clubSquad = addPlayerToBench(
       buildClubSquad('galatasaray', { foreignRule: buildRule({ homeNation: 'TUR' }) }),
-      trialist,
+      customPlayer,
     );
     const squad = setMemberStatus(
       setMemberCountAs(clubSquad, 'ilkay-gundogan', 'youngForeign'),
@@ -65,7 +65,7 @@ export const quotaScenes: Record<string, Scene> = {
     await visitState('quota-page-member');
     await app.tapControl(app.t('common.status.injured'), 'radio');
     await app.tapControl(app.t('common.done'));
-    await scrollListTo(app, trialist.name);
+    await scrollListTo(app, customPlayer.name);
     await visitState('quota-page-unknown-birth-date');
     await scrollListTo(app, 'Berkan Kutlu');
     await visitState('quota-page-uncounted');

@@ -4,12 +4,11 @@ import type { PreviewApp } from '../browser/previewApp';
 
 export interface SceneContext {
   app: PreviewApp;
-  /** Reports that a screen, sheet or state is on show, to be photographed or checked. With
-   * area, only the text inside it has to fit. */
+  /** Captures or checks the current state as `name`. With area, only the text inside it is checked. */
   visitState: (name: string, area?: Locator) => Promise<void>;
   /** Reports an exported PNG. Only the screenshot run calls getBytes. */
   visitExport: (name: string, getBytes: () => Promise<Buffer>) => Promise<void>;
 }
 
-/** Walks through states of the app. It finds controls through app.t, so it runs in any language. */
+/** Visits states of the app. It finds controls through app.t, so it runs in any language. */
 export type Scene = (context: SceneContext) => Promise<void>;

@@ -101,8 +101,8 @@ describe('a refresh that finishes', () => {
   it("during a removed player's drag allows the next drag", async () => {
     const { finishRefresh, loadSquad } = await startRefresh();
     await openEditor(SQUAD.name);
-    const finger = await touchPlayer(REMOVED.id);
-    await finger.moveTo('bench');
+    const gestureController = await touchPlayer(REMOVED.id);
+    await gestureController.moveTo('bench');
 
     await finishRefresh();
     await dragPlayer(RENAMED.id, 'bench');

@@ -15,6 +15,19 @@ const METHOD_NAMES_BY_SERVICE = {
 
 type Interceptor = (signature: string) => void | Promise<void>;
 
+interface FailureOptions {
+  /** Performs the action for the first time. */
+  start: () => Promise<unknown>;
+  /** The text that must be on screen after each failure of a foreground call. */
+  explanation: string | RegExp;
+  /** Repeats the action. The default presses "Try again". */
+  retry?: () => Promise<unknown>;
+  /** For an action that takes several turns of the event loop. */
+  isFinished?: () => boolean;
+  /** Matches further background calls of this action. */
+  cleanUpPattern?: RegExp;
+}
+
 /** The method's name and its SQL, key or URI. */
 function getSignature(methodName: string, argument: unknown = '') {
   const subject = Array.isArray(argument) ? argument.map(({ sql }) => sql).join(';') : argument;
@@ -66,47 +79,49 @@ export function createStorageFaults() {
   }
 
   /**
-   * Runs start, then retry, each time failing the first call that has not failed yet, until an
-   * attempt has none left. Each failure must show explanation.
+   * Runs attempt, failing its first foreground call and all its background calls that are not in
+   * failedSignatures, and adds them to that set. Returns whether a foreground call failed.
    */
-  async function failEachCallInTurn({
-    start,
-    explanation,
-    retry = () => pressControl('Try again'),
-    isFinished = () => true,
-    cleanUpPattern,
-  }: {
-    start: () => Promise<unknown>;
-    explanation: string | RegExp;
-    retry?: () => Promise<unknown>;
-    /** For work that takes several turns of the event loop. */
-    isFinished?: () => boolean;
-    /** Further calls that need no explanation in this action. */
-    cleanUpPattern?: RegExp;
-  }) {
-    const failedSignatures = new Set<string>();
-    let hasAttemptFailed = false;
+  async function runFailingAttempt(
+    attempt: () => Promise<unknown>,
+    failedSignatures: Set<string>,
+    { isFinished = () => true, cleanUpPattern }: FailureOptions,
+  ) {
+    let hasForegroundFailure = false;
+    function failCall(signature: string) {
+      failedSignatures.add(signature);
+      throw new Error(`Injected failure of ${signature}`);
+    }
     interceptor = (signature) => {
-      const isBackgroundCall =
-        BACKGROUND_CALL_PATTERN.test(signature) || cleanUpPattern?.test(signature);
-      if (!failedSignatures.has(signature) && (isBackgroundCall || !hasAttemptFailed)) {
-        failedSignatures.add(signature);
-        hasAttemptFailed ||= !isBackgroundCall;
-        throw new Error(`Injected failure of ${signature}`);
+      if (failedSignatures.has(signature)) {
+        return;
+      }
+      if (BACKGROUND_CALL_PATTERN.test(signature) || cleanUpPattern?.test(signature)) {
+        failCall(signature);
+      } else if (!hasForegroundFailure) {
+        hasForegroundFailure = true;
+        failCall(signature);
       }
     };
 
-    for (let attempt = start; ; attempt = retry) {
-      hasAttemptFailed = false;
-      await attempt();
-      do {
-        await flushPendingWork();
-      } while (!isFinished());
-      if (!hasAttemptFailed) {
-        break;
-      }
+    await attempt();
+    do {
+      await flushPendingWork();
+    } while (!isFinished());
+    return hasForegroundFailure;
+  }
+
+  /** Fails each distinct storage call of an action once, and retries until the action succeeds. */
+  async function failEachCallInTurn(options: FailureOptions) {
+    const { start, explanation, retry = () => pressControl('Try again') } = options;
+    const failedSignatures = new Set<string>();
+
+    let hasFailed = await runFailingAttempt(start, failedSignatures, options);
+    while (hasFailed) {
       expect(await screen.findByText(explanation)).toBeOnTheScreen();
+      hasFailed = await runFailingAttempt(retry, failedSignatures, options);
     }
+
     interceptor = () => undefined;
     expect(failedSignatures.size).toBeGreaterThan(0);
   }

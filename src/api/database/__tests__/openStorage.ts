@@ -13,7 +13,7 @@ import { createPlayerRepository } from '../playerRepository';
 import { createSquadRepository } from '../squadRepository';
 import { MAX_PARAMETER_COUNT } from '../statements';
 
-/** Binds as the worse of Android and iOS does: reads get strings, and writes lose ''. */
+/** Applies the native modules' coercions: read parameters become strings, and '' becomes null. */
 function coerceNativeParameters({ sql, parameters = [] }: SqlStatement): SqlStatement {
   if (parameters.length > MAX_PARAMETER_COUNT) {
     throw new RangeError(`too many SQL variables: ${parameters.length}`);

@@ -57,12 +57,17 @@ describe('saveCustomPlayer', () => {
     expect(await searchIds('oneil')).toEqual([]);
   });
 
-  it.each(['db', 'custom'] as const)(
+  it.each([
+    ['db', "player.source must be 'custom'"],
+    ['custom', 'CHECK constraint failed'],
+  ] as const)(
     'never overwrites a database player, given source %s',
-    async (source) => {
+    async (source, expectedMessage) => {
       const { players } = await openSampleStorage();
 
-      await expect(players.saveCustomPlayer({ ...SAKA, source, name: 'Zico' })).rejects.toThrow();
+      await expect(players.saveCustomPlayer({ ...SAKA, source, name: 'Zico' })).rejects.toThrow(
+        expectedMessage,
+      );
 
       expect(await players.findPlayer(SAKA.id)).toEqual(SAKA);
     },

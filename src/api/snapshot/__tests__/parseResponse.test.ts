@@ -139,12 +139,12 @@ describe('parseSnapshot', () => {
 
   it('yields to the event loop at least every 500 players', async () => {
     const yieldSpy = jest.spyOn(eventLoop, 'yieldToEventLoop');
-    const reserves = Array.from({ length: 5000 }, (_, index) => ({
+    const extraPlayers = Array.from({ length: 5000 }, (_, index) => ({
       ...snapshot.players[0],
       id: `reserve-${index}`,
     }));
 
-    await parseChangedSnapshot({ players: [...snapshot.players, ...reserves] });
+    await parseChangedSnapshot({ players: [...snapshot.players, ...extraPlayers] });
 
     expect(yieldSpy.mock.calls.length).toBeGreaterThanOrEqual(10);
   });

@@ -98,9 +98,14 @@ it('returns to the rule when the nation list is closed', async () => {
   expect(screen.getByRole('button', { name: 'Home nation, England' })).toBeVisible();
 });
 
+it('shows the verdict of a squad that is over the quota', async () => {
+  await openRuleSheet(buildSquad({ foreignCount: 11 }));
+
+  expect(screen.getByText('1 over the quota')).toBeVisible();
+});
+
 it('updates the counter and the verdict when a maximum changes', async () => {
   await openRuleSheet(buildSquad({ foreignCount: 11 }));
-  expect(screen.getByText('1 over the quota')).toBeVisible();
 
   await pressControl('Foreign places: more');
 

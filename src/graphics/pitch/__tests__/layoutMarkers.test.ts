@@ -95,13 +95,15 @@ describe('layoutMarkers', () => {
     fc.assert(
       fc.property(layoutOptions, (options) => {
         const { slots } = layoutMarkers(options);
-        const ys = options.formation.slots.map(({ y }, index) => ({
+        const yPositions = options.formation.slots.map(({ y }, index) => ({
           fieldY: y,
           viewY: slots[index]?.centerY ?? NaN,
         }));
         expect(
-          ys.every((first) =>
-            ys.every((second) => first.fieldY >= second.fieldY || first.viewY < second.viewY),
+          yPositions.every((first) =>
+            yPositions.every(
+              (second) => first.fieldY >= second.fieldY || first.viewY < second.viewY,
+            ),
           ),
         ).toBe(true);
       }),

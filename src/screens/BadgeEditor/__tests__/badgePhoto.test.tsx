@@ -14,7 +14,7 @@ async function pickPhoto() {
   await flushPendingWork();
 }
 
-/** Leaves the squad editor on show. */
+/** Resolves with the squad editor as the focused screen. */
 async function launchWithSavedPhoto() {
   const app = await openBadgeEditor();
   await pickPhoto();

@@ -11,7 +11,7 @@ export async function openBadgeEditor(squad = buildSquad()) {
   return { ...app, loadStoredBadge: async () => (await app.loadStoredSquads())[0].badge };
 }
 
-/** Saves, and waits until the squad editor is on show again. */
+/** Saves, and waits until the squad editor is the focused screen. */
 export async function saveBadge() {
   await pressControl('Save badge');
   await screen.findByTestId('board');

@@ -3,19 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { buildPlayer, buildSquad } from '../../../../test/builders';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 
-const stayer = buildPlayer({ id: 'stayer' });
+const retainedPlayer = buildPlayer({ id: 'retained' });
 const before = buildSquad({
   id: 'a',
   name: 'Before',
-  bench: [stayer, buildPlayer({ id: 'leaver' })],
+  bench: [retainedPlayer, buildPlayer({ id: 'removed' })],
 });
 const after = buildSquad({
   id: 'b',
   name: 'After',
   bench: [
-    stayer,
-    buildPlayer({ id: 'signing', marketValue: 500_000_000 }),
-    buildPlayer({ id: 'loanee' }),
+    retainedPlayer,
+    buildPlayer({ id: 'added-1', marketValue: 500_000_000 }),
+    buildPlayer({ id: 'added-2' }),
   ],
 });
 

@@ -95,18 +95,25 @@ describe('title and subtitle', () => {
 });
 
 describe('toggles', () => {
-  it.each([
+  describe.each([
     ['Title', 'CURRENT TEAM'],
     ['Subtitle', 'Starting eleven'],
     ['Positions', 'GK · 30'],
     ['Substitutes', 'foreign-1'],
-  ])('removes what the %s toggle covers', async (toggleName, text) => {
-    await renderComposer(squad);
-    expect(getImageTexts()).toContain(text);
+  ])('%s', (toggleName, text) => {
+    it('draws its text by default', async () => {
+      await renderComposer(squad);
 
-    await pressControl(toggleName, 'checkbox');
+      expect(getImageTexts()).toContain(text);
+    });
 
-    expect(getImageTexts()).not.toContain(text);
+    it('removes its text when turned off', async () => {
+      await renderComposer(squad);
+
+      await pressControl(toggleName, 'checkbox');
+
+      expect(getImageTexts()).not.toContain(text);
+    });
   });
 
   it('removes the flags', async () => {

@@ -111,18 +111,30 @@ it('names a full disk as the cause', async () => {
   expect(await screen.findByText('Your phone is out of space')).toBeOnTheScreen();
 });
 
-it('captures only after the badge photo has loaded', async () => {
-  const { fakes } = await renderComposer({
-    ...squad,
-    badge: { ...squad.badge, photoFileName: 'badge.jpg' },
+describe('with a badge photo that is still loading', () => {
+  async function startExport() {
+    const { fakes } = await renderComposer({
+      ...squad,
+      badge: { ...squad.badge, photoFileName: 'badge.jpg' },
+    });
+    fireImageLayout();
+    await pressControl('Save to Photos');
+    await flushPendingWork();
+    return fakes;
+  }
+
+  it('does not capture', async () => {
+    const fakes = await startExport();
+
+    expect(fakes.capturePng).not.toHaveBeenCalled();
   });
-  fireImageLayout();
-  await pressControl('Save to Photos');
-  await flushPendingWork();
-  expect(fakes.capturePng).not.toHaveBeenCalled();
 
-  const target = within(screen.getByTestId('capture-target'));
-  fireEvent(target.getByTestId('badge-photo', { includeHiddenElements: true }), 'load');
+  it('saves the image once the photo has loaded', async () => {
+    await startExport();
+    const target = within(screen.getByTestId('capture-target'));
 
-  expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen();
+    fireEvent(target.getByTestId('badge-photo', { includeHiddenElements: true }), 'load');
+
+    expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen();
+  });
 });

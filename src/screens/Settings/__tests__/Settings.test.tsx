@@ -75,12 +75,20 @@ describe('preferences', () => {
     expect(await screen.findByText('NO CURRENCY FOUND')).toBeOnTheScreen();
   });
 
-  it('shows a failed write and stores the change on a retry', async () => {
+  it('shows a failed write', async () => {
+    await openSettings({ device: { isStorageFull: true } });
+
+    await pressControl('Imperial', 'radio');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/This setting wasn't saved/);
+  });
+
+  it('stores the change when a failed write is retried', async () => {
     const { fakes, getStoredSettings } = await openSettings({ device: { isStorageFull: true } });
     await pressControl('Imperial', 'radio');
-    expect(await screen.findByRole('alert')).toHaveTextContent(/This setting wasn't saved/);
-
+    await screen.findByRole('alert');
     act(() => fakes.device.setState({ isStorageFull: false }));
+
     await pressControl('Try again');
     await flushPendingWork();
 

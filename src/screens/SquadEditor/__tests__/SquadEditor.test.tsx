@@ -50,10 +50,10 @@ it('reads a slot as role, name, number, status and backups', async () => {
 });
 
 it('gives two players named Yılmaz different labels', async () => {
-  const namesakes = ['Barış Yılmaz', 'Rıdvan Yılmaz'].map((id) =>
+  const sameSurnamePlayers = ['Barış Yılmaz', 'Rıdvan Yılmaz'].map((id) =>
     buildPlayer({ id, shortName: 'Yılmaz' }),
   );
-  await launchEditor(buildSquad({ formationId: '5-3-2', starters: namesakes }));
+  await launchEditor(buildSquad({ formationId: '5-3-2', starters: sameSurnamePlayers }));
 
   expect(screen.getByText('B. Yılmaz', HIDDEN)).toBeOnTheScreen();
   expect(screen.getByText('R. Yılmaz', HIDDEN)).toBeOnTheScreen();
@@ -100,14 +100,22 @@ it('disables Undo and Redo before the first edit', async () => {
   expect(screen.getByRole('button', { name: 'Redo' })).toBeDisabled();
 });
 
-it('undoes and redoes a swap', async () => {
+it('undoes a swap', async () => {
   await launchEditor(buildSquad({ starters }));
   await dragPlayer('player-2', 'RB');
 
   await pressControl('Undo');
+
   expect(screen.getByTestId('slot-LB')).toHaveAccessibleName('Left-back, player-2');
+});
+
+it('redoes an undone swap', async () => {
+  await launchEditor(buildSquad({ starters }));
+  await dragPlayer('player-2', 'RB');
+  await pressControl('Undo');
 
   await pressControl('Redo');
+
   expect(screen.getByTestId('slot-LB')).toHaveAccessibleName('Left-back, player-5');
 });
 

@@ -53,32 +53,32 @@ it('benches a starter who is dropped on the rest of the bench', async () => {
 
 it('changes nothing when the gesture is cancelled over a slot', async () => {
   const { loadSquad } = await launchEditor(squad);
-  const finger = await touchPlayer('player-2');
-  await finger.moveTo('RB');
+  const gestureController = await touchPlayer('player-2');
+  await gestureController.moveTo('RB');
 
-  await finger.cancel();
-
-  expect((await loadSquad()).slots).toEqual(squad.slots);
-});
-
-it('changes nothing when the finger leaves a slot and lifts outside the pitch', async () => {
-  const { loadSquad } = await launchEditor(squad);
-  const finger = await touchPlayer('player-2');
-  await finger.moveTo('RB');
-  await finger.moveTo({ x: 200, y: -40 });
-
-  await finger.release();
+  await gestureController.cancel();
 
   expect((await loadSquad()).slots).toEqual(squad.slots);
 });
 
-it('ignores a second finger during a drag', async () => {
+it('changes nothing when the pointer leaves a slot and is released outside the pitch', async () => {
   const { loadSquad } = await launchEditor(squad);
-  const firstFinger = await touchPlayer('player-2');
-  await firstFinger.moveTo('RB');
+  const gestureController = await touchPlayer('player-2');
+  await gestureController.moveTo('RB');
+  await gestureController.moveTo({ x: 200, y: -40 });
+
+  await gestureController.release();
+
+  expect((await loadSquad()).slots).toEqual(squad.slots);
+});
+
+it('ignores a second pointer during a drag', async () => {
+  const { loadSquad } = await launchEditor(squad);
+  const firstGestureController = await touchPlayer('player-2');
+  await firstGestureController.moveTo('RB');
 
   await dragPlayer('player-1', 'ST');
-  await firstFinger.release();
+  await firstGestureController.release();
 
   const { slots } = await loadSquad();
   expect([slots[0].playerId, slots[RB].playerId]).toEqual(['player-1', 'player-2']);
@@ -86,8 +86,8 @@ it('ignores a second finger during a drag', async () => {
 
 it('allows a new drag after the dragged player has left the squad', async () => {
   const { loadSquad } = await launchEditor(squad);
-  const finger = await touchPlayer('player-1');
-  await finger.moveTo('ST');
+  const gestureController = await touchPlayer('player-1');
+  await gestureController.moveTo('ST');
   await runAccessibilityAction('slot-GK', 'remove');
 
   await dragPlayer('player-2', 'RB');
@@ -95,11 +95,11 @@ it('allows a new drag after the dragged player has left the squad', async () => 
   expect((await loadSquad()).slots[RB].playerId).toBe('player-2');
 });
 
-it('lights up the slot under the finger', async () => {
+it('highlights the slot under the pointer', async () => {
   await launchEditor(squad);
-  const finger = await touchPlayer('player-2');
+  const gestureController = await touchPlayer('player-2');
 
-  await finger.moveTo('RB');
+  await gestureController.moveTo('RB');
 
   await waitFor(() => expect(listLitHighlights()).toHaveLength(1));
 });

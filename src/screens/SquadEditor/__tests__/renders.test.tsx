@@ -1,6 +1,6 @@
 import { measureEditorRenders } from '../../../../test/measureEditorRenders';
 
-it('renders nothing while the finger moves', async () => {
+it('renders nothing while the pointer moves', async () => {
   const { dragRenderCount } = await measureEditorRenders();
 
   expect(dragRenderCount).toBe(0);

@@ -102,7 +102,7 @@ describe.each(PLATFORMS)('createNativeSqlDatabase on %s', (platform) => {
   it('opens again after a failed open', async () => {
     open.mockImplementationOnce((_options, _onSuccess, onError) => onError('Unable to open DB'));
     const sqlDatabase = createNativeSqlDatabase();
-    await expect(sqlDatabase.selectRows('SELECT 1')).rejects.toThrow();
+    await expect(sqlDatabase.selectRows('SELECT 1')).rejects.toThrow('Could not open database');
 
     expect(await sqlDatabase.selectRows('SELECT 1 AS value')).toEqual([{ value: 1 }]);
   });
