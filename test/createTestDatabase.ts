@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import { createSqlJsDatabase } from '../dev/sqlJs/createSqlJsDatabase';
+import { createSqlJsDatabase, exportDatabase } from '../dev/sqlJs/createSqlJsDatabase';
 import type { SqlDatabase } from '../src/services/sqlDatabase';
 
 export interface TestDatabase {
@@ -12,5 +12,8 @@ export interface TestDatabase {
 export async function createTestDatabase(bytes?: Uint8Array): Promise<TestDatabase> {
   const { Database } = await initSqlJs();
   const database = new Database(bytes && new Uint8Array(bytes));
-  return { sqlDatabase: createSqlJsDatabase(database), exportBytes: () => database.export() };
+  return {
+    sqlDatabase: createSqlJsDatabase(database),
+    exportBytes: () => exportDatabase(database),
+  };
 }

@@ -22,8 +22,6 @@ function readRows<Row>(database: Database, sql: string, parameters: readonly Sql
 }
 
 function runTransaction(database: Database, statements: readonly SqlStatement[]): void {
-  // export() reopens the connection, which resets this setting.
-  database.run('PRAGMA foreign_keys = ON');
   database.run('BEGIN');
   try {
     for (const { sql, parameters = [] } of statements) {
@@ -36,11 +34,19 @@ function runTransaction(database: Database, statements: readonly SqlStatement[])
   }
 }
 
+export function exportDatabase(database: Database): Uint8Array {
+  const bytes = database.export();
+  // export() reopens the connection, which resets this setting.
+  database.run('PRAGMA foreign_keys = ON');
+  return bytes;
+}
+
 /** A batch resolves after `onCommit`, which can persist the database. */
 export function createSqlJsDatabase(
   database: Database,
   onCommit?: () => Promise<void>,
 ): SqlDatabase {
+  database.run('PRAGMA foreign_keys = ON');
   return {
     selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
       return Promise.resolve().then(() => readRows<Row>(database, sql, parameters));

@@ -1,6 +1,12 @@
 import { createCatalogRepository } from '../../src/api/database/catalogRepository';
 import { migrateDatabase } from '../../src/api/database/migrateDatabase';
 import { createPlayerRepository } from '../../src/api/database/playerRepository';
+import { recreateTable } from '../../src/api/database/recreateTable';
+import {
+  rebuildSearchIndex,
+  repairCatalog,
+  isSearchIndexComplete,
+} from '../../src/api/database/repairDatabase';
 import { clearStagedSnapshot } from '../../src/api/database/snapshotInstaller';
 import { createSquadRepository } from '../../src/api/database/squadRepository';
 import { createCustomCopy } from '../../src/engine/player/createCustomCopy';
@@ -10,6 +16,7 @@ import type { SqlDatabase } from '../../src/services/sqlDatabase';
 import type { Squad } from '../../src/types/squad';
 import { buildPlayer, buildPlayers, buildRule, buildSquad } from '../../test/builders';
 import { installSnapshot } from '../../test/fixtures/installSnapshot';
+import { buildSampleSnapshot } from '../../test/fixtures/sampleData';
 import { createSyntheticSnapshot } from '../../test/syntheticSnapshot';
 
 const CUSTOM_PLAYER = buildPlayer({ id: 'custom-1', source: 'custom', name: "Mar O'محمد ⚽" });
@@ -51,7 +58,9 @@ function buildSquads(): Squad[] {
 async function runEveryQuery(database: SqlDatabase): Promise<void> {
   const catalog = createCatalogRepository(database);
   await catalog.getDbMeta();
+  await catalog.needsReinstall();
   await catalog.listRates();
+  await catalog.listNationalTeams();
   await catalog.listCompetitions();
   await catalog.findCompetition('competition-1');
   await catalog.listClubs('competition-1');
@@ -103,5 +112,18 @@ export async function runScenario(database: SqlDatabase): Promise<void> {
   await players.deleteCustomPlayer(CUSTOM_PLAYER.id);
   await squads.deleteSquad('squad-2');
   await clearStagedSnapshot(database);
+  await runEveryQuery(database);
+}
+
+/** Migrates a released database, then repairs and refreshes it. */
+export async function runUpgradeScenario(database: SqlDatabase): Promise<void> {
+  await migrateDatabase(database);
+  await runEveryQuery(database);
+
+  await recreateTable(database, 'clubs');
+  await repairCatalog(database);
+  await rebuildSearchIndex(database);
+  await isSearchIndexComplete(database);
+  await installSnapshot(database, buildSampleSnapshot());
   await runEveryQuery(database);
 }

@@ -50,6 +50,10 @@ const POSITIONS_BY_LABEL: Readonly<Record<RoleLabel, Position>> = {
   ST: 'FW',
 };
 
+export function isSlotRole(value: unknown): value is SlotRole {
+  return Object.keys(LABELS_BY_ROLE).some((role) => role === value);
+}
+
 export function getRoleLabel(role: SlotRole): RoleLabel {
   return LABELS_BY_ROLE[role];
 }

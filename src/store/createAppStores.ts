@@ -7,6 +7,7 @@ import { createSquadRepository, type SquadRepository } from '../api/database/squ
 import { createWriteQueue } from '../api/database/writeQueue';
 import type { AppServices } from '../services/appServices';
 import { createBadgeActions, type BadgeActions } from './badgeActions';
+import { createDatabaseRepair, type DatabaseRepair } from './databaseRepair';
 import { createExportCounter, type ExportCounter } from './exportCounter';
 import { createPlayerActions, type PlayerActions } from './playerActions';
 import { createPlayerDatabaseStore, type PlayerDatabaseState } from './playerDatabaseStore';
@@ -28,6 +29,7 @@ export interface AppStores {
   proStore: StoreApi<ProState>;
   squadsStore: StoreApi<SquadsState>;
   playerDatabaseStore: StoreApi<PlayerDatabaseState>;
+  databaseRepair: DatabaseRepair;
   playerActions: PlayerActions;
   badgeActions: BadgeActions;
   exportCounter: ExportCounter;
@@ -38,7 +40,10 @@ export function createAppStores(services: AppServices): AppStores {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       // Only the first part of a key is logged, because the others can hold the user's text.
-      onError: (error, { queryKey }) => logger.logError(`query ${String(queryKey[0])}`, error),
+      onError: (error, { queryKey }) => {
+        logger.logError(`query ${String(queryKey[0])}`, error);
+        databaseRepair.handleReadError(error);
+      },
     }),
     mutationCache: new MutationCache({ onError: (error) => logger.logError('mutation', error) }),
     // Queries read local storage, so they need neither a network nor a retry.
@@ -63,6 +68,19 @@ export function createAppStores(services: AppServices): AppStores {
     logger,
     onPlayersChanged: () => void queryClient.invalidateQueries(),
   });
+  const playerDatabaseStore = createPlayerDatabaseStore({
+    services,
+    catalogRepository,
+    writeQueue,
+    getIsPro,
+    onActivated: playerActions.applyDatabaseRefresh,
+  });
+  const databaseRepair = createDatabaseRepair({
+    services,
+    writeQueue,
+    playerDatabaseStore,
+    onRepaired: () => void queryClient.invalidateQueries(),
+  });
 
   return {
     services,
@@ -73,13 +91,8 @@ export function createAppStores(services: AppServices): AppStores {
     settingsStore: createSettingsStore(services),
     proStore,
     squadsStore,
-    playerDatabaseStore: createPlayerDatabaseStore({
-      services,
-      catalogRepository,
-      writeQueue,
-      getIsPro,
-      onActivated: playerActions.applyDatabaseRefresh,
-    }),
+    playerDatabaseStore,
+    databaseRepair,
     playerActions,
     badgeActions: createBadgeActions({ services, squadRepository, writeQueue, squadsStore }),
     exportCounter: createExportCounter(services, getIsPro),

@@ -2,7 +2,6 @@ import type { StoreApi } from 'zustand';
 
 import type { PlayerRepository } from '../api/database/playerRepository';
 import type { WriteQueue } from '../api/database/writeQueue';
-import { createCustomCopy } from '../engine/player/createCustomCopy';
 import { mapHistory } from '../engine/squad/history';
 import { removeMember, setMemberKitNumber } from '../engine/squad/memberEdits';
 import { replacePlayers } from '../engine/squad/replacePlayers';
@@ -70,7 +69,8 @@ export function createPlayerActions({
     ]);
     for (const { player } of members) {
       if (!playersByOldId.has(player.id)) {
-        const customPlayer = player.source === 'db' ? createCustomCopy(player) : player;
+        const customPlayer =
+          player.source === 'db' ? await playerRepository.createCopy(player) : player;
         await playerRepository.saveCustomPlayer(customPlayer);
         playersByOldId.set(player.id, customPlayer);
       }

@@ -11,6 +11,7 @@ import { createSnapshotClient } from '../api/snapshot/snapshotClient';
 import { SnapshotError, type SnapshotFailure } from '../api/snapshot/snapshotError';
 import type { AppServices } from '../services/appServices';
 import { isStorageFullError } from '../services/fileStorage';
+import type { Player } from '../types/player';
 import type { DbMeta, ExchangeRate, SnapshotVersion } from '../types/snapshot';
 
 /** The part of the progress bar that the download fills. The install fills the rest. */
@@ -19,7 +20,9 @@ const DOWNLOAD_PROGRESS_SHARE = 0.7;
 type DownloadFailure = SnapshotFailure | 'installFailed';
 
 type DownloadStatus =
-  | { phase: 'idle' | 'updated' | 'upToDate' }
+  | { phase: 'idle' | 'upToDate' }
+  /** droppedPlayers are the squad members that became custom copies. */
+  | { phase: 'updated'; droppedPlayers: readonly Player[] }
   | { phase: 'downloading'; fraction: number }
   | { phase: 'failed'; reason: DownloadFailure };
 
@@ -33,6 +36,8 @@ export interface PlayerDatabaseState {
   canDownload: () => boolean;
   /** Never rejects: the outcome is in downloadStatus. Does nothing unless canDownload(). */
   downloadDatabase: () => Promise<void>;
+  /** Downloads the installed version again if its rows are incomplete. Free for every user. */
+  reinstallIfNeeded: () => Promise<void>;
 }
 
 interface Dependencies {
@@ -66,7 +71,7 @@ export function createPlayerDatabaseStore({
       set({ downloadStatus: { phase: 'downloading', fraction } });
     }
 
-    async function installVersion(version: SnapshotVersion): Promise<void> {
+    async function installVersion(version: SnapshotVersion): Promise<Player[]> {
       const snapshot = await client.downloadSnapshot(version, (fraction) =>
         setProgress(fraction * DOWNLOAD_PROGRESS_SHARE),
       );
@@ -80,10 +85,11 @@ export function createPlayerDatabaseStore({
         await stageSnapshot(sqlDatabase, snapshot, (fraction) =>
           setProgress(DOWNLOAD_PROGRESS_SHARE + fraction * (1 - DOWNLOAD_PROGRESS_SHARE)),
         );
-        await writeQueue.enqueue(async () => {
-          await activateStagedSnapshot(sqlDatabase, dbMeta);
+        return await writeQueue.enqueue(async () => {
+          const droppedPlayers = await activateStagedSnapshot(sqlDatabase, dbMeta);
           set({ dbMeta, rates: snapshot.rates });
           await onActivated();
+          return droppedPlayers;
         });
       } catch (error) {
         // The install error is the one to report. The next install clears the tables again.
@@ -107,6 +113,15 @@ export function createPlayerDatabaseStore({
         set({ dbMeta, rates });
       },
 
+      async reinstallIfNeeded() {
+        const needsReinstall = await catalogRepository.needsReinstall();
+        const { dbMeta, downloadStatus } = get();
+        if (needsReinstall && dbMeta && downloadStatus.phase !== 'downloading') {
+          setProgress(0);
+          await installVersion(dbMeta).finally(() => set({ downloadStatus: { phase: 'idle' } }));
+        }
+      },
+
       canDownload: () => get().dbMeta === null || getIsPro(),
 
       async downloadDatabase() {
@@ -116,11 +131,12 @@ export function createPlayerDatabaseStore({
         setProgress(0);
         try {
           const version = await client.fetchVersion();
-          const isUpToDate = version.version === get().dbMeta?.version;
-          if (!isUpToDate) {
-            await installVersion(version);
-          }
-          set({ downloadStatus: { phase: isUpToDate ? 'upToDate' : 'updated' } });
+          set({
+            downloadStatus:
+              version.version === get().dbMeta?.version
+                ? { phase: 'upToDate' }
+                : { phase: 'updated', droppedPlayers: await installVersion(version) },
+          });
         } catch (error) {
           logger.logError('downloadDatabase', error);
           set({ downloadStatus: { phase: 'failed', reason: getFailureReason(error) } });

@@ -160,7 +160,9 @@ export function createSquadsStore({
         writeQueue.enqueue(async () => {
           const missingIds = squadIds.filter((squadId) => !(squadId in get().squadsById));
           if (missingIds.length > 0) {
-            const squads = await squadRepository.loadSquads(missingIds);
+            const squads = await squadRepository.loadSquads(missingIds, (error) =>
+              logger.logError('loadSquad', error),
+            );
             set(({ squadsById }) => ({
               squadsById: {
                 ...squadsById,

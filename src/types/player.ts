@@ -34,7 +34,7 @@ export interface Player {
   /** Euro cents. */
   marketValue: number | null;
   clubId: string | null;
-  /** Joined from the club on read. */
+  /** Joined from the club on read. A custom player has no clubId, but may store a club's name. */
   clubName: string | null;
   /** Joined from the club on read. */
   clubLocalNames: LocalNames;

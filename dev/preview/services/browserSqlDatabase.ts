@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import type { SqlDatabase } from '../../../src/services/sqlDatabase';
-import { createSqlJsDatabase } from '../../sqlJs/createSqlJsDatabase';
+import { createSqlJsDatabase, exportDatabase } from '../../sqlJs/createSqlJsDatabase';
 
 const DATABASE_KEY = 'database';
 
@@ -14,5 +14,5 @@ export async function openBrowserSqlDatabase(): Promise<SqlDatabase> {
     get<Uint8Array>(DATABASE_KEY),
   ]);
   const database = new sqlJs.Database(storedBytes);
-  return createSqlJsDatabase(database, () => set(DATABASE_KEY, database.export()));
+  return createSqlJsDatabase(database, () => set(DATABASE_KEY, exportDatabase(database)));
 }

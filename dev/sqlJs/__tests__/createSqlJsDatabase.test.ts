@@ -1,11 +1,11 @@
 import initSqlJs from 'sql.js';
-import { createSqlJsDatabase } from '../createSqlJsDatabase';
+import { createSqlJsDatabase, exportDatabase } from '../createSqlJsDatabase';
 
 async function openDatabase() {
   const { Database } = await initSqlJs();
   const database = new Database();
   const onCommit = jest.fn(() => {
-    database.export();
+    exportDatabase(database);
     return Promise.resolve();
   });
   const sqlDatabase = createSqlJsDatabase(database, onCommit);

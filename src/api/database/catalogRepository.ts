@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { getSearchWords } from '../../engine/search/parseSearchText';
+import { rateSchema, snapshotVersionSchema } from '../../engine/snapshot/snapshotSchema';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import type {
   Club,
@@ -18,18 +20,28 @@ export interface CompetitionSummary extends Competition {
 export interface CatalogRepository {
   /** Null until the first snapshot is installed. */
   getDbMeta(): Promise<DbMeta | null>;
+  /** True when the installed rows lack fields of their snapshot, as those of schema version 1 do. */
+  needsReinstall(): Promise<boolean>;
   listRates(): Promise<ExchangeRate[]>;
   /** In snapshot order. */
   listCompetitions(): Promise<CompetitionSummary[]>;
   findCompetition(id: string): Promise<Competition | null>;
   /** In alphabetical order, ignoring diacritics. */
   listClubs(competitionId: string): Promise<Club[]>;
+  listAllClubs(): Promise<Club[]>;
   /** Every word of `text` must start a word of the name or an alias. No words match no club. */
   searchClubs(text: string): Promise<Club[]>;
   findClub(id: string): Promise<Club | null>;
   /** In snapshot order. */
   listNationalTeams(): Promise<NationalTeam[]>;
 }
+
+const dbMetaSchema = v.object({
+  ...snapshotVersionSchema.entries,
+  season: v.string(),
+  downloadedAt: v.pipe(v.string(), v.isoTimestamp()),
+  playerCount: v.number(),
+});
 
 const COMPETITION_COLUMNS = `id, name, local_names_json AS localNames,
   country_code AS countryCode, season`;
@@ -72,14 +84,19 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
         `SELECT version, season, size_bytes AS sizeBytes, downloaded_at AS downloadedAt,
           player_count AS playerCount FROM db_meta`,
       );
-      return dbMeta ?? null;
+      return dbMeta ? v.parse(dbMetaSchema, dbMeta) : null;
     },
 
-    listRates() {
-      return database.selectRows<ExchangeRate>(
+    async needsReinstall() {
+      return (await database.selectRows('SELECT 1 FROM db_meta WHERE needs_reinstall')).length > 0;
+    },
+
+    async listRates() {
+      const rows = await database.selectRows<ExchangeRate>(
         `SELECT currency_code AS currencyCode, units_per_euro AS unitsPerEuro
           FROM exchange_rates ORDER BY currency_code`,
       );
+      return v.parse(v.array(rateSchema), rows);
     },
 
     async listCompetitions() {
@@ -99,6 +116,10 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
 
     listClubs(competitionId) {
       return selectClubs('competition_id = ?', [competitionId]);
+    },
+
+    listAllClubs() {
+      return selectClubs('1', []);
     },
 
     async searchClubs(text) {

@@ -1,11 +1,13 @@
-import { getCustomCopyId } from '../../engine/player/createCustomCopy';
+import { createCustomCopy, getOriginalId } from '../../engine/player/createCustomCopy';
 import type { PlayerQuery } from '../../engine/search/playerQuery';
+import { getPersonId } from '../../engine/squad/selectors';
 import type { SqlDatabase, SqlStatement, SqlValue } from '../../services/sqlDatabase';
 import type { NationCode, Player } from '../../types/player';
 import { buildPlayerSearch } from './buildPlayerSearch';
+import { selectStoredCopies } from './customCopies';
 import type { Stored } from './jsonColumns';
-import { CLUB_JOIN, MIN_SEARCH_RANK, PLAYER_COLUMNS, toPlayer, toPlayerRow } from './playerRows';
-import { buildUpsertStatements, selectRowsByIds } from './statements';
+import { buildCustomPlayerUpsert, CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
+import { selectRowsByIds } from './statements';
 
 export interface PlayerRepository {
   searchPlayers(query: PlayerQuery): Promise<Player[]>;
@@ -18,8 +20,10 @@ export interface PlayerRepository {
   saveCustomPlayer(player: Player): Promise<void>;
   /** Also removes the player from every stored squad. Ignores the id of a database player. */
   deleteCustomPlayer(id: string): Promise<void>;
-  /** Maps each id to its player, else to that player's custom copy, else omits it. */
+  /** Maps each id to its player, else to that player's copy or original, else omits it. */
   resolvePlayers(ids: readonly string[]): Promise<Map<string, Player>>;
+  /** Returns a copy of a database player with an unused id, without storing it. */
+  createCopy(original: Player): Promise<Player>;
   /** The nationality of the newest player that the user created. */
   findLastCustomNationality(): Promise<NationCode | null>;
 }
@@ -81,11 +85,6 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
       if (player.source !== 'custom') {
         throw new TypeError(`player.source must be 'custom', received '${player.source}'`);
       }
-      const row = {
-        ...toPlayerRow(player),
-        source: player.source,
-        original_player_id: player.originalPlayerId,
-      };
       await database.executeBatch([
         {
           sql: `UPDATE squad_members SET kit_number = ?
@@ -93,7 +92,7 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
           parameters: [player.kitNumber, player.id, player.id],
         },
         buildIndexRemoval(player.id),
-        ...buildUpsertStatements('players', row, { search_rank: `${MIN_SEARCH_RANK} - 1` }),
+        ...buildCustomPlayerUpsert(player),
         buildIndexInsertion(player.id),
       ]);
     },
@@ -111,13 +110,25 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
     },
 
     async resolvePlayers(ids) {
-      const players = await listPlayers([...ids, ...ids.map(getCustomCopyId)]);
-      const playersById = new Map(players.map((player) => [player.id, player]));
+      const players = await listPlayers([...new Set([...ids, ...ids.map(getOriginalId)])]);
+      const copies = await selectStoredCopies(database);
+      const playersById = new Map([
+        ...copies.map(({ player }) => [getPersonId(player), player] as const),
+        ...players.map((player) => [player.id, player] as const),
+      ]);
       return new Map(
         ids.flatMap((id) => {
-          const player = playersById.get(id) ?? playersById.get(getCustomCopyId(id));
+          const player = playersById.get(id) ?? playersById.get(getOriginalId(id));
           return player ? [[id, player] as const] : [];
         }),
+      );
+    },
+
+    async createCopy(original) {
+      const copies = await selectStoredCopies(database);
+      return createCustomCopy(
+        original,
+        copies.map(({ player }) => player.id),
       );
     },
 

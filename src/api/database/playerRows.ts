@@ -1,14 +1,15 @@
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
+import type { SqlStatement } from '../../services/sqlDatabase';
 import type { Player } from '../../types/player';
 import type { SnapshotPlayer } from '../../types/snapshot';
 import { parseJsonColumn, type Stored } from './jsonColumns';
-import type { TableRow } from './statements';
+import { buildUpsertStatements, type TableRow } from './statements';
 
 /** Selects a Stored<Player> from `players` joined with CLUB_JOIN. */
 export const PLAYER_COLUMNS = `players.id AS id, source, players.name AS name,
   short_name AS shortName, birth_date AS birthDate, nationality_code AS nationalityCode,
   position, height_cm AS heightCm, market_value AS marketValue, club_id AS clubId,
-  clubs.name AS clubName, players.kit_number AS kitNumber,
+  ifnull(clubs.name, custom_club_name) AS clubName, players.kit_number AS kitNumber,
   original_player_id AS originalPlayerId, players.local_names_json AS localNames,
   local_short_names_json AS localShortNames, players.search_aliases_json AS searchAliases,
   roles_json AS roles, second_nationality_code AS secondNationalityCode,
@@ -18,7 +19,7 @@ export const PLAYER_COLUMNS = `players.id AS id, source, players.name AS name,
 export const CLUB_JOIN = 'LEFT JOIN clubs ON clubs.id = players.club_id';
 
 /** The lowest search_rank in use, or 0. A new custom player takes a rank below it. */
-export const MIN_SEARCH_RANK = 'min(0, ifnull((SELECT min(search_rank) FROM players), 0))';
+const MIN_SEARCH_RANK = 'min(0, ifnull((SELECT min(search_rank) FROM players), 0))';
 
 export function toPlayer(row: Stored<Player>): Player {
   return {
@@ -58,4 +59,21 @@ export function toPlayerRow(player: SnapshotPlayer): TableRow & { id: string } {
       name.endsWith(` ${shortName}`) ? name : `${name} ${shortName}`,
     ),
   };
+}
+
+/** Inserts or updates the row, but not the search index. */
+export function buildCustomPlayerUpsert(player: Player): SqlStatement[] {
+  const row = {
+    ...toPlayerRow(player),
+    source: player.source,
+    original_player_id: player.originalPlayerId,
+    custom_club_name: player.clubName,
+  };
+  return [
+    { sql: 'UPDATE players SET is_edited = 1 WHERE id = ?', parameters: [player.id] },
+    ...buildUpsertStatements('players', row, {
+      search_rank: `${MIN_SEARCH_RANK} - 1`,
+      is_edited: '0',
+    }),
+  ];
 }

@@ -1,5 +1,7 @@
+import * as v from 'valibot';
 import { getTemplate } from '../../engine/formation/getTemplate';
 import { createSlots } from '../../engine/squad/createSlots';
+import { createDefaultBadge } from '../../engine/squad/defaultBadge';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import type { Badge } from '../../types/badge';
 import type { ImageKind, ImagePrefs } from '../../types/image';
@@ -9,6 +11,13 @@ import type { Lineup, Squad, SquadMember, SquadSlot } from '../../types/squad';
 import { parseJsonColumn, type Stored } from './jsonColumns';
 import { CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
 import { selectRowsByIds } from './statements';
+import {
+  countAsSchema,
+  dateSchema,
+  parseBadge,
+  slotShapesSchema,
+  statusSchema,
+} from './storedValueSchemas';
 
 type SlotShape = Omit<SquadSlot, 'playerId' | 'backupPlayerIds'>;
 
@@ -30,7 +39,6 @@ type SquadRow = Stored<
 type MemberRow = Stored<Player & Omit<SquadMember, 'player' | 'kitNumber'>> & {
   memberKitNumber: number | null;
   isCaptain: number;
-  benchIndex: number | null;
   slotIndex: number | null;
 };
 
@@ -51,7 +59,7 @@ const buildSquadSql = (placeholders: string): string =>
 const buildMemberSql = (placeholders: string): string =>
   `SELECT squad_id AS squadId, ${PLAYER_COLUMNS}, status, count_as AS countAs,
     shirt_name AS shirtName, transfer_json AS transfer, is_captain AS isCaptain,
-    squad_members.kit_number AS memberKitNumber, bench_index AS benchIndex, slot_index AS slotIndex
+    squad_members.kit_number AS memberKitNumber, slot_index AS slotIndex
   FROM squad_members LEFT JOIN squad_slots USING (squad_id, player_id)
     CROSS JOIN players ON players.id = player_id ${CLUB_JOIN}
   WHERE squad_id IN (${placeholders}) ORDER BY bench_index, slot_index`;
@@ -82,6 +90,7 @@ function toLineup(
   memberRows: readonly MemberRow[],
   backupRows: readonly BackupRow[],
 ): Lineup {
+  const shapes = v.parse(slotShapesSchema, slotsJson) ?? createSlots(getTemplate(formationId));
   const starterIds = new Map<number, string>();
   const benchPlayerIds: string[] = [];
   const membersById: Record<string, SquadMember> = {};
@@ -94,30 +103,26 @@ function toLineup(
       shirtName,
       transfer,
       isCaptain,
-      benchIndex,
       slotIndex,
       ...playerRow
     } = row;
     membersById[row.id] = {
       player: toPlayer(playerRow),
-      status,
-      countAs,
+      status: v.parse(statusSchema, status),
+      countAs: v.parse(countAsSchema, countAs),
       kitNumber: memberKitNumber,
       shirtName,
       transfer: parseJsonColumn(transfer),
     };
-    if (slotIndex !== null) {
+    if (slotIndex !== null && slotIndex < shapes.length) {
       starterIds.set(slotIndex, row.id);
-    }
-    if (benchIndex !== null) {
+    } else {
       benchPlayerIds.push(row.id);
     }
     if (isCaptain) {
       captainId = row.id;
     }
   }
-  const shapes =
-    parseJsonColumn<SlotShape[] | null>(slotsJson) ?? createSlots(getTemplate(formationId));
   const slots = shapes.map((shape, slotIndex): SquadSlot => ({
     ...shape,
     playerId: starterIds.get(slotIndex) ?? null,
@@ -142,10 +147,14 @@ function toImagePrefs(row: ImagePrefsRow): ImagePrefs {
   };
 }
 
-/** Returns the stored squads in the order of `ids`, which must be distinct. */
+/**
+ * Returns the stored squads in the order of `ids`, which must be distinct. A squad with invalid
+ * rows is omitted and reported to onUnreadable.
+ */
 export async function selectSquads(
   database: SqlDatabase,
   ids: readonly string[],
+  onUnreadable?: (error: unknown) => void,
 ): Promise<Squad[]> {
   async function selectRowsBySquad<Row>(
     buildSql: (placeholders: string) => string,
@@ -169,10 +178,6 @@ export async function selectSquads(
 
   function toSquad(squadRow: SquadRow): Squad {
     const { id } = squadRow;
-    const badgeRow = badges.get(id)?.[0];
-    if (badgeRow === undefined) {
-      throw new Error(`badges has no row with squad_id '${id}'`);
-    }
     const ruleRow = foreignRules.get(id)?.[0];
     const imagePrefsRows = imagePrefs.get(id) ?? [];
     return {
@@ -181,12 +186,25 @@ export async function selectSquads(
       isNameUserEdited: Boolean(squadRow.isNameUserEdited),
       sourceTeam: parseJsonColumn(squadRow.sourceTeam),
       budget: parseJsonColumn(squadRow.budget),
-      badge: { ...badgeRow, isUserEdited: Boolean(badgeRow.isUserEdited) },
-      foreignRule: ruleRow ? { ...ruleRow, enabled: Boolean(ruleRow.enabled) } : null,
+      badge: parseBadge(badges.get(id)?.[0], createDefaultBadge(id, '', 0)),
+      foreignRule: ruleRow
+        ? {
+            ...ruleRow,
+            enabled: Boolean(ruleRow.enabled),
+            youngThreshold: v.parse(dateSchema, ruleRow.youngThreshold),
+          }
+        : null,
       imagePrefs: Object.fromEntries(imagePrefsRows.map((row) => [row.kind, toImagePrefs(row)])),
     };
   }
 
-  const squadsById = new Map(squadRows.map((row) => [row.id, toSquad(row)]));
+  const squadsById = new Map<string, Squad>();
+  for (const row of squadRows) {
+    try {
+      squadsById.set(row.id, toSquad(row));
+    } catch (error) {
+      onUnreadable?.(error);
+    }
+  }
   return ids.flatMap((id) => squadsById.get(id) ?? []);
 }

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import type { SqlDatabase, SqlStatement } from '../../services/sqlDatabase';
+import type { Player } from '../../types/player';
 import type {
   Club,
   Competition,
@@ -11,7 +12,12 @@ import type {
   Team,
 } from '../../types/snapshot';
 import { yieldToEventLoop } from '../yieldToEventLoop';
-import { ACTIVATION_SQL } from './activationSql';
+import {
+  DELETE_DROPPED_PLAYERS_SQL,
+  REBUILD_SEARCH_INDEX_SQL,
+  REPLACE_ROWS_SQL,
+} from './activationSql';
+import { buildCopyStatements, planStagedCopyChanges } from './customCopies';
 import { toPlayerRow } from './playerRows';
 import { buildInsertStatements, splitIntoChunks, type TableRow } from './statements';
 
@@ -114,9 +120,13 @@ export async function stageSnapshot(
 
 /**
  * Makes the staged snapshot live in one transaction. Custom players stay, and each squad member
- * that the snapshot lacks becomes a custom copy.
+ * that the snapshot lacks becomes a custom copy. Resolves to those members. No other write may
+ * overlap.
  */
-export async function activateStagedSnapshot(database: SqlDatabase, dbMeta: DbMeta): Promise<void> {
+export async function activateStagedSnapshot(
+  database: SqlDatabase,
+  dbMeta: DbMeta,
+): Promise<Player[]> {
   const [row] = await database.selectRows<{ stagedCount: number }>(
     'SELECT count(*) AS stagedCount FROM staged_players',
   );
@@ -125,8 +135,12 @@ export async function activateStagedSnapshot(database: SqlDatabase, dbMeta: DbMe
       `dbMeta.playerCount is ${dbMeta.playerCount}, but staged_players has ${String(row?.stagedCount)} rows`,
     );
   }
+  const { changes, droppedMembers } = await planStagedCopyChanges(database);
   await database.executeBatch([
-    ...ACTIVATION_SQL.map((sql) => ({ sql })),
+    ...REPLACE_ROWS_SQL.map((sql) => ({ sql })),
+    ...buildCopyStatements(changes),
+    { sql: DELETE_DROPPED_PLAYERS_SQL },
+    { sql: REBUILD_SEARCH_INDEX_SQL },
     ...buildInsertStatements('db_meta', [
       {
         version: dbMeta.version,
@@ -138,4 +152,5 @@ export async function activateStagedSnapshot(database: SqlDatabase, dbMeta: DbMe
     ]),
     ...CLEAR_STAGING_TABLES,
   ]);
+  return droppedMembers;
 }

@@ -6,8 +6,8 @@ import { selectSquads } from './selectSquads';
 export interface SquadRepository {
   /** Oldest first. */
   listSummaries(): Promise<SquadSummary[]>;
-  /** In the order of `ids`, omitting unknown ones. Runs several queries, so no write may overlap. */
-  loadSquads(ids: readonly string[]): Promise<Squad[]>;
+  /** In the order of `ids`, omitting unknown and unreadable ones. No write may overlap. */
+  loadSquads(ids: readonly string[], onUnreadable?: (error: unknown) => void): Promise<Squad[]>;
   /** Inserts or updates in one transaction. Rejects if a member's player is not stored. */
   saveSquad(squad: Squad): Promise<void>;
   deleteSquad(id: string): Promise<void>;
@@ -26,8 +26,8 @@ export function createSquadRepository(database: SqlDatabase): SquadRepository {
       return database.selectRows<SquadSummary>(`SELECT id, name FROM squads ${OLDEST_FIRST}`);
     },
 
-    loadSquads(ids) {
-      return selectSquads(database, [...new Set(ids)]);
+    loadSquads(ids, onUnreadable) {
+      return selectSquads(database, [...new Set(ids)], onUnreadable);
     },
 
     saveSquad(squad) {

@@ -76,7 +76,10 @@ export function createCustomPlayer(id: string, fields: CustomPlayerFields): Play
   return { ...UNKNOWN_PLAYER_DETAILS, id, source: 'custom', ...parseFields(fields) };
 }
 
-/** Keeps what the form does not show, such as the height and value of a custom copy. */
+/** Keeps what the form does not show. A renamed copy becomes a custom player of its own. */
 export function updateCustomPlayer(player: Player, fields: CustomPlayerFields): Player {
-  return { ...player, ...parseFields(fields) };
+  const updatedPlayer = { ...player, ...parseFields(fields) };
+  return updatedPlayer.name === player.name
+    ? updatedPlayer
+    : { ...updatedPlayer, originalPlayerId: null, clubName: null };
 }

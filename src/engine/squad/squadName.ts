@@ -24,7 +24,7 @@ export function parseSquadName(name: string): string {
 }
 
 export function renameSquad(squad: Squad, name: string): Squad {
-  return { ...squad, name: parseSquadName(name) };
+  return { ...squad, name: parseSquadName(name), isNameUserEdited: true };
 }
 
 /**

@@ -6,6 +6,7 @@ import { AnnouncedBanner, Button, ProgressBar, SPACING, Text } from '../../desig
 import { useIsPro, usePlayerDatabaseStore } from '../../store/StoreProvider';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
+import type { Player } from '../../types/player';
 import { DatabaseMetadata } from './DatabaseMetadata';
 import { SettingsSection } from './SettingsSection';
 
@@ -41,6 +42,13 @@ function RefreshControls(): ReactElement {
   const [initialStatus] = useState(status);
   const isNewStatus = status !== initialStatus;
 
+  function describeDroppedPlayers(players: readonly Player[]): string | undefined {
+    const names = players.map(({ name }) => name).join(', ');
+    return players.length > 0
+      ? t('settings.database.dropped', { count: players.length, names })
+      : undefined;
+  }
+
   function refreshDatabase(): void {
     void downloadDatabase();
   }
@@ -58,8 +66,15 @@ function RefreshControls(): ReactElement {
           message={t(`database.failure.${status.reason}`)}
         />
       )}
-      {isNewStatus && (status.phase === 'updated' || status.phase === 'upToDate') && (
-        <AnnouncedBanner tone="success" title={t(`settings.database.${status.phase}`)} />
+      {isNewStatus && status.phase === 'upToDate' && (
+        <AnnouncedBanner tone="success" title={t('settings.database.upToDate')} />
+      )}
+      {isNewStatus && status.phase === 'updated' && (
+        <AnnouncedBanner
+          tone="success"
+          title={t('settings.database.updated')}
+          message={describeDroppedPlayers(status.droppedPlayers)}
+        />
       )}
       <Button
         label={

@@ -7,6 +7,8 @@ interface LoadedSquad {
   /** Undefined until it has been read from storage. */
   squad: Squad | undefined;
   hasFailed: boolean;
+  /** True when storage answered, but the squad's rows are invalid. */
+  isUnreadable: boolean;
   retry: () => void;
 }
 
@@ -14,10 +16,15 @@ interface LoadedSquad {
 export function useLoadedSquad(squadId: string): LoadedSquad {
   const squad = useSquadsStore((state) => state.squadsById[squadId]);
   const loadSquads = useSquadsStore((state) => state.loadSquads);
-  const { isError, refetch } = useQuery({
+  const { isError, isSuccess, refetch } = useQuery({
     queryKey: ['squad', squadId],
     queryFn: () => loadSquads([squadId]).then(() => null),
     enabled: squad === undefined,
   });
-  return { squad, hasFailed: isError, retry: () => void refetch() };
+  return {
+    squad,
+    hasFailed: isError,
+    isUnreadable: isSuccess && squad === undefined,
+    retry: () => void refetch(),
+  };
 }

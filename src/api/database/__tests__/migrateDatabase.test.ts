@@ -1,5 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { createTestDatabase } from '../../../../test/createTestDatabase';
-import { DATABASE_VERSION, migrateDatabase, NewerDatabaseError } from '../migrateDatabase';
+import {
+  DATABASE_VERSION,
+  migrateDatabase,
+  MIGRATIONS,
+  NewerDatabaseError,
+} from '../migrateDatabase';
 
 it('sets user_version on a new database', async () => {
   const { sqlDatabase } = await createTestDatabase();
@@ -40,6 +46,25 @@ it('rolls back a migration that fails', async () => {
   expect(await sqlDatabase.selectRows('SELECT name FROM sqlite_master')).toEqual([
     { name: 'badges' },
   ]);
+});
+
+it('leaves a version 1 database unchanged when interrupted at any statement', async () => {
+  const expectedBytes = readFileSync('test/fixtures/database-v1.sqlite');
+
+  for (let count = 1; count <= MIGRATIONS.slice(1).flat().length + 1; count += 1) {
+    const { sqlDatabase, exportBytes } = await createTestDatabase(expectedBytes);
+    const result = migrateDatabase({
+      ...sqlDatabase,
+      executeBatch: (statements) =>
+        sqlDatabase.executeBatch([
+          ...statements.slice(0, count),
+          { sql: 'DELETE FROM interruption' },
+        ]),
+    });
+
+    await expect(result).rejects.toThrow('no such table: interruption');
+    expect(Buffer.compare(exportBytes(), expectedBytes)).toBe(0);
+  }
 });
 
 it('indexes every foreign key', async () => {

@@ -9,6 +9,8 @@ import {
 } from '../../../../test/fixtures/sampleData';
 import { createSyntheticSnapshot } from '../../../../test/syntheticSnapshot';
 import { createCustomCopy } from '../../../engine/player/createCustomCopy';
+import { getCustomPlayerFields, updateCustomPlayer } from '../../../engine/player/customPlayer';
+import { getMembers } from '../../../engine/squad/selectors';
 import type { SqlDatabase } from '../../../services/sqlDatabase';
 import type { Player } from '../../../types/player';
 import { activateStagedSnapshot, clearStagedSnapshot, stageSnapshot } from '../snapshotInstaller';
@@ -176,11 +178,49 @@ describe('a missing member', () => {
     expect(await storage.searchIds('saka')).toEqual([SAKA_COPY.id]);
   });
 
-  it('stays a copy when the original returns', async () => {
+  it('becomes the original again when that returns', async () => {
     await installPlayers([SAKA, ODEGAARD]);
 
-    expect(await loadSquads()).toEqual(buildSquadsWith(SAKA_COPY));
+    expect(await loadSquads()).toEqual(buildSquadsWith(SAKA));
   });
+
+  it('is listed once after the original returns', async () => {
+    await installPlayers([SAKA, ODEGAARD]);
+
+    expect(await storage.searchIds('saka')).toEqual([SAKA.id]);
+  });
+
+  it("keeps the club's name", async () => {
+    expect(await storage.players.findPlayer(SAKA_COPY.id)).toMatchObject({ clubName: 'Arsenal' });
+  });
+
+  it('gets a new copy after the first one was renamed', async () => {
+    await storage.players.saveCustomPlayer(
+      updateCustomPlayer(SAKA_COPY, { ...getCustomPlayerFields(SAKA_COPY), name: 'My Cousin' }),
+    );
+    await installPlayers([SAKA, ODEGAARD]);
+    await storage.squads.saveSquad(buildSquad({ starters: [SAKA] }));
+
+    await installPlayers([ODEGAARD]);
+
+    const names = (await loadSquads()).map((squad) => getMembers(squad)[0].player.name);
+    expect(names).toEqual(['Bukayo Saka', 'My Cousin']);
+  });
+
+  it.each([
+    ['Bukayo Saka', { id: SAKA.id }],
+    ['My Cousin', { name: 'My Cousin', originalPlayerId: null }],
+  ])(
+    'judges a version 1 copy named %s by its fields when the original returns',
+    async (name, expectedPlayer) => {
+      await storage.players.saveCustomPlayer({ ...SAKA_COPY, name });
+      await storage.database.executeBatch([{ sql: 'UPDATE players SET is_edited = NULL' }]);
+
+      await installPlayers([SAKA, ODEGAARD]);
+
+      expect(getMembers((await loadSquads())[0])[0].player).toMatchObject(expectedPlayer);
+    },
+  );
 
   it('reuses the edited copy when the original returns and leaves again', async () => {
     const editedCopy = { ...SAKA_COPY, shortName: 'Starboy' };
@@ -194,6 +234,7 @@ describe('a missing member', () => {
   });
 
   it('appears once in a squad that held both the original and the copy', async () => {
+    await storage.players.saveCustomPlayer(SAKA_COPY);
     await installPlayers([SAKA, ODEGAARD]);
     await storage.squads.saveSquad(buildSquad({ starters: [SAKA], bench: [SAKA_COPY] }));
 

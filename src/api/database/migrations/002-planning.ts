@@ -20,7 +20,12 @@ const CATALOG_CHANGES = [
     'second_nationality_code TEXT',
     "domestic_nation_codes_json TEXT NOT NULL DEFAULT '[]'",
     'is_unregistered INTEGER NOT NULL DEFAULT 0',
+    'custom_club_name TEXT',
+    'is_edited INTEGER',
   ]),
+  // Version 1 discarded the snapshot fields that it did not know.
+  ...addColumns('db_meta', ['needs_reinstall INTEGER NOT NULL DEFAULT 0']),
+  'UPDATE db_meta SET needs_reinstall = 1',
   `CREATE TABLE national_teams (
     id TEXT NOT NULL PRIMARY KEY,
     country_code TEXT NOT NULL,

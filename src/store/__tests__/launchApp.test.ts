@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+
+import { waitFor } from '@testing-library/react-native';
+
+import { corruptTable } from '../../../test/corruptTable';
+import { createTestDatabase } from '../../../test/createTestDatabase';
+import { createTestServices } from '../../../test/createTestServices';
+import { buildSampleSnapshot, ODEGAARD, SAKA } from '../../../test/fixtures/sampleData';
+import { createAppStores } from '../createAppStores';
+import { launchApp } from '../launchApp';
+
+const SEARCH_QUERY = { text: 'saka', findNationCodes: () => [], limit: 5, offset: 0 };
+
+/** The server holds the version that the fixtures have installed. */
+async function createStores(bytes: Uint8Array, damageSql?: string) {
+  const { sqlDatabase } = await createTestDatabase(bytes);
+  if (damageSql) {
+    await sqlDatabase.executeBatch([{ sql: damageSql }]);
+  }
+  const snapshot = { ...buildSampleSnapshot([SAKA, ODEGAARD], 'version-2') };
+  snapshot.clubs = snapshot.clubs.map((club) => ({ ...club, formationId: null, lastLineup: [] }));
+  return createAppStores(createTestServices(sqlDatabase, snapshot).services);
+}
+
+function readFixture(version: number) {
+  return readFileSync(`test/fixtures/database-v${version}.sqlite`);
+}
+
+async function expectWholeDatabase(stores) {
+  expect(stores.squadsStore.getState().squadsById['squad-1'].benchPlayerIds).toHaveLength(3);
+  await waitFor(async () => {
+    expect(stores.playerDatabaseStore.getState().dbMeta).toMatchObject({ playerCount: 2 });
+    expect(await stores.catalogRepository.listRates()).toHaveLength(1);
+    expect(await stores.catalogRepository.listCompetitions()).toHaveLength(2);
+    expect(await stores.catalogRepository.listAllClubs()).toHaveLength(3);
+    expect(await stores.playerRepository.searchPlayers(SEARCH_QUERY)).toMatchObject([SAKA]);
+  });
+}
+
+describe.each([1, 2])('a free user with a damaged database of version %i', (version) => {
+  it.each([
+    'DROP TABLE exchange_rates',
+    'DROP TABLE db_meta',
+    'DROP TABLE clubs',
+    'DROP TABLE staged_players',
+    'DROP TABLE player_search',
+    'DELETE FROM player_search_segdir',
+    "UPDATE exchange_rates SET units_per_euro = 'x'",
+    "UPDATE db_meta SET downloaded_at = 'x'",
+    "UPDATE clubs SET last_lineup_json = '{'",
+  ])('gets squads and players back after %s', async (damageSql) => {
+    const stores = await createStores(readFixture(version), damageSql);
+
+    await launchApp(stores);
+
+    await expectWholeDatabase(stores);
+  });
+
+  it.each(['exchange_rates', 'db_meta', 'competitions', 'clubs', 'player_search_segdir'])(
+    'gets squads and players back after a page of %s is overwritten',
+    async (table) => {
+      const stores = await createStores(await corruptTable(readFixture(version), table));
+
+      await launchApp(stores);
+
+      await expectWholeDatabase(stores);
+    },
+  );
+});
+
+it('restores the snapshot fields that version 1 discarded', async () => {
+  const stores = await createStores(readFixture(1));
+
+  await launchApp(stores);
+
+  await waitFor(async () =>
+    expect(await stores.playerRepository.findPlayer(SAKA.id)).toEqual(SAKA),
+  );
+});
+
+it('opens the squads when key-value storage cannot be read', async () => {
+  const stores = await createStores(readFixture(2));
+  stores.services.keyValueStorage.getItem = () => Promise.reject(new Error('read failed'));
+
+  await launchApp(stores);
+
+  await expectWholeDatabase(stores);
+});
+
+it.each([
+  'DELETE FROM image_prefs',
+  'DELETE FROM badges',
+  "UPDATE squads SET formation_id = '9-9-9', slots_json = NULL",
+  "UPDATE squads SET slots_json = '[]'",
+  "UPDATE badges SET layout = 'hexagon'",
+])('opens a squad with defaults after %s', async (damageSql) => {
+  const stores = await createStores(readFixture(2), damageSql);
+
+  await launchApp(stores);
+
+  await expectWholeDatabase(stores);
+});
+
+it('lists a squad with invalid rows without loading it', async () => {
+  const stores = await createStores(readFixture(2), "UPDATE squads SET budget_json = '{'");
+
+  await launchApp(stores);
+
+  expect(stores.squadsStore.getState()).toMatchObject({ summaries: [{ id: 'squad-1' }] });
+  expect(stores.squadsStore.getState().squadsById).toEqual({});
+});

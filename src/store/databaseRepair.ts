@@ -1,0 +1,69 @@
+import type { StoreApi } from 'zustand';
+
+import { isDamageError } from '../api/database/isDamageError';
+import {
+  isSearchIndexComplete,
+  rebuildSearchIndex,
+  repairCatalog,
+} from '../api/database/repairDatabase';
+import type { WriteQueue } from '../api/database/writeQueue';
+import type { AppServices } from '../services/appServices';
+import type { PlayerDatabaseState } from './playerDatabaseStore';
+
+/** Restores replaceable data: the catalog by a fresh download, and the search index by a rebuild. */
+export interface DatabaseRepair {
+  /** Checks the catalog and the index, then starts any download that is due. Never rejects. */
+  checkDatabase: () => Promise<void>;
+  /** Repairs, once in a launch, when a read failed because stored data is damaged. */
+  handleReadError: (error: unknown) => void;
+}
+
+interface Dependencies {
+  services: Pick<AppServices, 'sqlDatabase' | 'logger'>;
+  writeQueue: WriteQueue;
+  playerDatabaseStore: StoreApi<PlayerDatabaseState>;
+  onRepaired: () => void;
+}
+
+export function createDatabaseRepair({
+  services: { sqlDatabase, logger },
+  writeQueue,
+  playerDatabaseStore,
+  onRepaired,
+}: Dependencies): DatabaseRepair {
+  let hasHandledReadError = false;
+
+  async function repairDatabase(shouldRebuildIndex: boolean): Promise<void> {
+    const damagedTables = await repairCatalog(sqlDatabase);
+    if (shouldRebuildIndex || !(await isSearchIndexComplete(sqlDatabase))) {
+      await rebuildSearchIndex(sqlDatabase);
+      damagedTables.push('player_search');
+    }
+    if (damagedTables.length > 0) {
+      logger.logError('checkDatabase', `Recreated the tables ${damagedTables.join(', ')}`);
+      await playerDatabaseStore.getState().loadInstalledDatabase();
+      onRepaired();
+    }
+  }
+
+  async function checkDatabase(shouldRebuildIndex = false): Promise<void> {
+    await writeQueue
+      .enqueue(() => repairDatabase(shouldRebuildIndex))
+      .catch((error: unknown) => logger.logError('repairDatabase', error));
+    const { dbMeta, downloadDatabase, reinstallIfNeeded } = playerDatabaseStore.getState();
+    await (dbMeta === null ? downloadDatabase() : reinstallIfNeeded()).catch((error: unknown) =>
+      logger.logError('reinstallIfNeeded', error),
+    );
+  }
+
+  return {
+    checkDatabase,
+
+    handleReadError(error) {
+      if (isDamageError(error) && !hasHandledReadError) {
+        hasHandledReadError = true;
+        void checkDatabase(true);
+      }
+    },
+  };
+}
