@@ -2,13 +2,13 @@ import type { StoreApi } from 'zustand';
 
 import type { PlayerRepository } from '../api/database/playerRepository';
 import type { WriteQueue } from '../api/database/writeQueue';
+import { applyPlayerEdit } from '../engine/squad/applyPlayerEdit';
 import { mapHistory } from '../engine/squad/history';
-import { removeMember, setMemberKitNumber } from '../engine/squad/memberEdits';
+import { removeMember } from '../engine/squad/memberEdits';
 import { replacePlayers } from '../engine/squad/replacePlayers';
-import { findMember, getMembers } from '../engine/squad/selectors';
+import { getMembers } from '../engine/squad/selectors';
 import type { Logger } from '../services/logger';
 import type { Player } from '../types/player';
-import type { Squad } from '../types/squad';
 import type { SquadEdit, SquadsState } from './squadsStore';
 
 /** Changes to player rows, each of which also updates the squads that are in memory. */
@@ -36,15 +36,6 @@ function mapValues<Value>(
   mapValue: (value: Value) => Value,
 ): Record<string, Value> {
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
-}
-
-/** A squad in which the user gave the player another number keeps that number. */
-function applyPlayerEdit(squad: Squad, player: Player): Squad {
-  const member = findMember(squad, player.id);
-  const updatedSquad = replacePlayers(squad, new Map([[player.id, player]]));
-  return member && member.kitNumber === member.player.kitNumber
-    ? setMemberKitNumber(updatedSquad, player.id, player.kitNumber)
-    : updatedSquad;
 }
 
 export function createPlayerActions({

@@ -1,14 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import turkish from '../../src/i18n/locales/tr.json';
 import { ENTITLEMENT_KEY } from '../../src/store/proStore';
 import { SETTINGS_KEY } from '../../src/store/settingsStore';
+import { buildSquad } from '../builders';
 import { createTestDatabase } from '../createTestDatabase';
 import { fireBoardLayout, pressSlot } from '../editorActions';
 import releasedValues from '../fixtures/key-values-v1.json';
-import { pressControl, renderApp } from '../renderApp';
+import { flushPendingWork, pressControl, renderApp } from '../renderApp';
 
 const SQUAD_NAME = `الزعيم's "XI" 🏆`;
 const AD_TEXT = 'Advertisement';
@@ -70,6 +71,37 @@ describe('a launch on the data of version 1', () => {
 
     await waitFor(() => expect(fakes.storedValues.get('exportCount')).toBe('3'));
   });
+});
+
+it('deletes a squad whose rows are unreadable', async () => {
+  const app = await renderApp({
+    squads: [buildSquad()],
+    beforeLaunch: ({ services }) =>
+      services.sqlDatabase.executeBatch([{ sql: "UPDATE squads SET budget_json = '{'" }]),
+  });
+  await pressControl('Delete');
+  await screen.findByText(/Delete .*\?/);
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+
+  await flushPendingWork();
+  expect(await app.services.sqlDatabase.selectRows('SELECT id FROM squads')).toEqual([]);
+});
+
+it('does not overwrite an unknown stored value when the squad is opened', async () => {
+  const { services } = await renderApp({
+    squads: [buildSquad()],
+    beforeLaunch: ({ services }) =>
+      services.sqlDatabase.executeBatch([{ sql: "UPDATE badges SET layout = 'hexagon'" }]),
+  });
+
+  await pressControl('Current team');
+  await fireBoardLayout();
+
+  await flushPendingWork();
+  expect(await services.sqlDatabase.selectRows('SELECT layout FROM badges')).toEqual([
+    { layout: 'hexagon' },
+  ]);
 });
 
 describe('the squads open after the corruption of', () => {

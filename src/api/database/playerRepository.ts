@@ -16,7 +16,7 @@ export interface PlayerRepository {
   listClubPlayers(clubId: string): Promise<Player[]>;
   /** In no fixed order, omitting unknown ids. */
   listPlayers(ids: readonly string[]): Promise<Player[]>;
-  /** Inserts or updates. Each membership that has the player's old number takes the new one. */
+  /** Inserts or updates. Repeats applyPlayerEdit's kit number rule for squads not in memory. */
   saveCustomPlayer(player: Player): Promise<void>;
   /** Also removes the player from every stored squad. Ignores the id of a database player. */
   deleteCustomPlayer(id: string): Promise<void>;

@@ -17,32 +17,56 @@ function listDefinitionSql(table: string, schemaVersion: number): string[] {
   return ownStatements.slice(isCreateTable.lastIndexOf(true));
 }
 
-/** Replaces a table with an empty one, and leaves the rows that refer to it unchanged. */
-export async function recreateTable(database: SqlDatabase, table: string): Promise<void> {
-  const definitionSql = listDefinitionSql(table, await selectSchemaVersion(database));
-  if (definitionSql.length === 0) {
-    // A pending migration creates the table.
-    return;
-  }
-  const executeSql = (statements: string[]): Promise<void> =>
-    database.executeBatch(statements.map((sql) => ({ sql })));
-
-  // With these settings, neither DROP nor RENAME changes another table or a view.
+/** While foreign keys are off, neither DROP nor RENAME changes the tables that refer to a table. */
+async function executeWithoutForeignKeys(
+  database: SqlDatabase,
+  statements: string[],
+): Promise<void> {
   await database.selectRows('PRAGMA foreign_keys = OFF');
   try {
-    await database.selectRows('PRAGMA legacy_alter_table = ON');
-    await executeSql([`DROP TABLE IF EXISTS ${table}`, ...definitionSql]);
+    await database.executeBatch(statements.map((sql) => ({ sql })));
+  } finally {
+    await database.selectRows('PRAGMA foreign_keys = ON');
+  }
+}
+
+/** For a table that cannot be dropped: DROP reads each of its pages, but RENAME reads none. */
+async function renameAndRecreateTable(
+  database: SqlDatabase,
+  table: string,
+  schemaVersion: number,
+): Promise<void> {
+  const schemaRows = await database.selectRows('SELECT name FROM sqlite_master');
+  const uniqueSuffix = `_${schemaRows.length}`;
+  const buildSql = (name: string): string[] => [
+    `ALTER TABLE ${name} RENAME TO damaged_${name}${uniqueSuffix}`,
+    // The renamed table keeps the names of its indexes.
+    ...listDefinitionSql(name, schemaVersion).map((sql) =>
+      sql.replace(/INDEX \w+/, `$&${uniqueSuffix}`),
+    ),
+  ];
+  // Keeps RENAME from rewriting the views that use the table.
+  await database.selectRows('PRAGMA legacy_alter_table = ON');
+  // The damaged rows would block every deletion from a parent table, so it is renamed with them.
+  const parents = await database.selectRows<{ table: string }>(`PRAGMA foreign_key_list(${table})`);
+  for (const parent of parents) {
+    await database.executeBatch(buildSql(parent.table).map((sql) => ({ sql })));
+  }
+  await executeWithoutForeignKeys(database, buildSql(table));
+}
+
+/** Replaces a table with an empty one, and leaves the rows that refer to it unchanged. */
+export async function recreateTable(database: SqlDatabase, table: string): Promise<void> {
+  const schemaVersion = await selectSchemaVersion(database);
+  try {
+    await executeWithoutForeignKeys(database, [
+      `DROP TABLE IF EXISTS ${table}`,
+      ...listDefinitionSql(table, schemaVersion),
+    ]);
   } catch (error) {
     if (!isDamageError(error)) {
       throw error;
     }
-    // DROP reads every page of the table, but RENAME reads none. The old indexes keep their names.
-    const suffix = `_${(await database.selectRows('SELECT name FROM sqlite_master')).length}`;
-    await executeSql([
-      `ALTER TABLE ${table} RENAME TO damaged_${table}${suffix}`,
-      ...definitionSql.map((sql) => sql.replace(/INDEX \w+/, `$&${suffix}`)),
-    ]);
-  } finally {
-    await database.selectRows('PRAGMA foreign_keys = ON');
+    await renameAndRecreateTable(database, table, schemaVersion);
   }
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { competitionSchema, downloadedClubSchema } from '../../engine/snapshot/snapshotSchema';
+import { competitionSchema, clubSchema } from '../../engine/snapshot/snapshotSchema';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import { REBUILD_SEARCH_INDEX_SQL } from './activationSql';
 import { createCatalogRepository } from './catalogRepository';
@@ -26,41 +26,34 @@ async function isIntact(runCheck: () => Promise<unknown>): Promise<boolean> {
   }
 }
 
-/** Resolves to the tables whose check failed, after replacing each with an empty one. */
-async function recreateDamagedTables(
-  database: SqlDatabase,
-  checksByTable: Record<string, () => Promise<unknown>>,
-): Promise<string[]> {
-  const damagedTables: string[] = [];
-  for (const [table, runCheck] of Object.entries(checksByTable)) {
-    if (!(await isIntact(runCheck))) {
-      await recreateTable(database, table);
-      damagedTables.push(table);
-    }
-  }
-  return damagedTables;
-}
-
 /**
- * Empties each damaged table that a download can fill again. It then clears db_meta, which makes
- * the next download a first one. Resolves to the emptied tables.
+ * Empties each damaged table that a download can fill again, and with it db_meta, which makes the
+ * next download a first one. Resolves to the damaged tables.
  */
 export async function repairCatalog(database: SqlDatabase): Promise<string[]> {
   const catalog = createCatalogRepository(database);
-  const damagedTables = await recreateDamagedTables(database, {
+  const checksByTable = {
     db_meta: () => catalog.getDbMeta(),
     exchange_rates: () => catalog.listRates(),
-    clubs: async () => v.parse(v.array(downloadedClubSchema), await catalog.listAllClubs()),
     competitions: async () => v.parse(v.array(competitionSchema), await catalog.listCompetitions()),
+    clubs: async () => v.parse(v.array(clubSchema), await catalog.listAllClubs()),
     national_teams: () => catalog.listNationalTeams(),
-  });
-  if (damagedTables.length > 0) {
-    await database.executeBatch([{ sql: 'DELETE FROM db_meta' }]);
+  };
+  const damagedTables: string[] = [];
+  for (const [table, runCheck] of Object.entries(checksByTable)) {
+    if (!(await isIntact(runCheck))) {
+      damagedTables.push(table);
+    }
   }
-  const stagingChecks = STAGING_TABLES.map(
-    (table) => [table, () => database.selectRows(`SELECT count(*) FROM ${table}`)] as const,
-  );
-  await recreateDamagedTables(database, Object.fromEntries(stagingChecks));
+  // db_meta is first, so that an interrupted repair still leads to a download.
+  for (const table of damagedTables.length > 0 ? new Set(['db_meta', ...damagedTables]) : []) {
+    await recreateTable(database, table);
+  }
+  for (const table of STAGING_TABLES) {
+    if (!(await isIntact(() => database.selectRows(`SELECT * FROM ${table} LIMIT 1`)))) {
+      await recreateTable(database, table);
+    }
+  }
   return damagedTables;
 }
 

@@ -67,6 +67,10 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
     if (before.squad && after.squad) {
       return <Comparison beforeSquad={before.squad} afterSquad={after.squad} />;
     }
+    if (before.isUnreadable || after.isUnreadable) {
+      const { name } = before.isUnreadable ? pair.from : pair.to;
+      return <EmptyState icon="database" title={name} message={t('squads.unreadable')} />;
+    }
     return failedLoad ? (
       <LoadFailedState onRetry={failedLoad.retry} />
     ) : (

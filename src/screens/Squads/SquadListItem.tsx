@@ -23,7 +23,7 @@ export const SquadListItem = memo(function SquadListItem({
   onAction,
 }: SquadListItemProps): ReactElement {
   const { t } = useTranslation();
-  const { squad, hasFailed, retry } = useLoadedSquad(summary.id);
+  const { squad, hasFailed, isUnreadable, retry } = useLoadedSquad(summary.id);
 
   function runAction(action: SquadAction): void {
     onAction(action, summary);
@@ -40,6 +40,18 @@ export const SquadListItem = memo(function SquadListItem({
           <SquadCard squad={squad} onAction={runAction} />
         </View>
       </SwipeActions>
+    );
+  }
+  if (isUnreadable) {
+    return (
+      <View style={styles.item}>
+        <Banner
+          tone="error"
+          title={summary.name}
+          message={t('squads.unreadable')}
+          action={{ label: t('common.delete'), onPress: () => runAction('delete') }}
+        />
+      </View>
     );
   }
   return (

@@ -1,6 +1,8 @@
-import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
+import fc from 'fast-check';
+import { buildMember, buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
 import { CUSTOM_PLAYER, ODEGAARD, SAKA } from '../../../../test/fixtures/sampleData';
 import { createCustomCopy } from '../../../engine/player/createCustomCopy';
+import { applyPlayerEdit } from '../../../engine/squad/applyPlayerEdit';
 import { openSampleStorage, openStorage } from './openStorage';
 
 it('finds a player with the club name and a value above 2^31', async () => {
@@ -46,6 +48,33 @@ describe('saveCustomPlayer', () => {
 
     const [squad] = await squads.loadSquads(['squad-1']);
     expect(squad?.membersById[CUSTOM_PLAYER.id]?.player.name).toBe('Zico');
+  });
+
+  it('changes stored kit numbers as applyPlayerEdit does', async () => {
+    const { players, squads } = await openStorage();
+    const kitNumber = fc.constantFrom(null, 0, 7, 9);
+
+    await fc.assert(
+      fc.asyncProperty(
+        kitNumber,
+        kitNumber,
+        kitNumber,
+        async (oldNumber, memberNumber, newNumber) => {
+          const player = { ...CUSTOM_PLAYER, kitNumber: oldNumber };
+          const squad = buildSquad({ bench: [buildMember({ player, kitNumber: memberNumber })] });
+          const editedPlayer = { ...player, kitNumber: newNumber };
+          await players.saveCustomPlayer(player);
+          await squads.saveSquad(squad);
+
+          await players.saveCustomPlayer(editedPlayer);
+
+          expect(await squads.loadSquads([squad.id])).toEqual([
+            applyPlayerEdit(squad, editedPlayer),
+          ]);
+        },
+      ),
+      { seed: 1, numRuns: 40 },
+    );
   });
 
   it('replaces the old name in the search index', async () => {
