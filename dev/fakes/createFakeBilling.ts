@@ -18,6 +18,10 @@ type FakeBilling = Billing & { switches: StoreApi<FakeBillingSwitches> };
 
 export const FREE_ENTITLEMENT: Entitlement = { isPro: false, expiresAt: null };
 export const PRO_ENTITLEMENT: Entitlement = { isPro: true, expiresAt: null };
+export const SUSPENDED_ENTITLEMENT: Entitlement = {
+  ...FREE_ENTITLEMENT,
+  inactiveReason: 'suspended',
+};
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PLAN_DURATIONS_MS: Record<PlanId, number> = { monthly: 30 * DAY_MS, annual: 365 * DAY_MS };
@@ -57,8 +61,12 @@ export function createFakeBilling(): FakeBilling {
     getEntitlement: async () => (await queryStore()).entitlement,
     async purchase(planId) {
       await waitForDelay();
-      const { isReachable, purchaseOutcome } = switches.getState();
-      const outcome = isReachable ? purchaseOutcome : 'unreachable';
+      const {
+        isReachable,
+        purchaseOutcome,
+        entitlement: { inactiveReason },
+      } = switches.getState();
+      const outcome = isReachable ? (inactiveReason ?? purchaseOutcome) : 'unreachable';
       if (outcome !== 'purchased') {
         return { outcome };
       }
@@ -72,7 +80,7 @@ export function createFakeBilling(): FakeBilling {
       if (restorableEntitlement === null) {
         return null;
       }
-      if (entitlement.isPro) {
+      if (entitlement.isPro || entitlement.inactiveReason) {
         return entitlement;
       }
       switches.setState({ entitlement: restorableEntitlement });

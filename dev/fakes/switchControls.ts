@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { FREE_ENTITLEMENT, PRO_ENTITLEMENT, type FakeBillingSwitches } from './createFakeBilling';
+import {
+  FREE_ENTITLEMENT,
+  PRO_ENTITLEMENT,
+  SUSPENDED_ENTITLEMENT,
+  type FakeBillingSwitches,
+} from './createFakeBilling';
 import type { DeviceSwitches } from './deviceSwitches';
 import { FAKE_SERVER_FAILURES, type FakeServerSwitches } from './fakeServerSwitches';
 
@@ -38,8 +43,14 @@ export function createBillingControls(store: StoreApi<FakeBillingSwitches>): Swi
   const entitlements = { free: FREE_ENTITLEMENT, pro: PRO_ENTITLEMENT };
   return [
     {
-      ...createControl('Entitlement', store, 'entitlement', entitlements),
-      getSelectedName: () => (store.getState().entitlement.isPro ? 'pro' : 'free'),
+      ...createControl('Entitlement', store, 'entitlement', {
+        ...entitlements,
+        suspended: SUSPENDED_ENTITLEMENT,
+      }),
+      getSelectedName() {
+        const { isPro, inactiveReason } = store.getState().entitlement;
+        return isPro ? 'pro' : (inactiveReason ?? 'free');
+      },
     },
     {
       ...createControl('Restore finds', store, 'restorableEntitlement', entitlements),

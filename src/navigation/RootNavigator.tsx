@@ -31,6 +31,9 @@ import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 the back swipe may start anywhere, which would take the drag of a player or slider. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const { InterstitialHost } = useServices().adSlot;
   const { colors, colorScheme, direction } = useTheme();
@@ -59,18 +62,21 @@ export function RootNavigator(): ReactElement {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="Squads" component={SquadsScreen} />
-        {/* From iOS 26 the back swipe may start anywhere, which would compete with a drag. */}
         <Stack.Screen
           name="SquadEditor"
           component={SquadEditorScreen}
-          options={{ fullScreenGestureEnabled: false }}
+          options={EDGE_SWIPE_OPTIONS}
         />
         <Stack.Screen name="Bench" component={BenchScreen} />
         <Stack.Screen name="AutoFill" component={AutoFillScreen} />
         <Stack.Screen name="AutoFillClubs" component={AutoFillClubsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />
         <Stack.Screen name="ForeignPlayers" component={ForeignPlayersScreen} />
-        <Stack.Screen name="ImageComposer" component={ImageComposerScreen} />
+        <Stack.Screen
+          name="ImageComposer"
+          component={ImageComposerScreen}
+          options={EDGE_SWIPE_OPTIONS}
+        />
         <Stack.Screen name="CompareSquads" component={CompareSquadsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
@@ -80,7 +86,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PlayerPicker" component={PlayerPickerScreen} />
           <Stack.Screen name="NewCustomPlayer" component={NewCustomPlayerScreen} />
           <Stack.Screen name="EditCustomPlayer" component={EditCustomPlayerScreen} />
-          <Stack.Screen name="BadgeEditor" component={BadgeEditorScreen} />
+          <Stack.Screen
+            name="BadgeEditor"
+            component={BadgeEditorScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>

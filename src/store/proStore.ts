@@ -21,9 +21,9 @@ export interface ProState {
   entitlement: CachedEntitlement | null;
   /** True during a purchase, restore or manage request. Further requests do nothing meanwhile. */
   isBusy: boolean;
-  /** The result of the latest request. Cleared by the next request and by a change of isPro. */
+  /** The result of the latest request. Cleared by the next request and by a change of the entitlement's state. */
   outcome: BillingOutcome | null;
-  /** True from a pending purchase until isPro changes or another purchase fails. */
+  /** True from a pending purchase until the entitlement's state changes or another purchase fails. */
   isPurchasePending: boolean;
   loadCachedEntitlement: () => Promise<void>;
   /** Keeps the cached entitlement when the store is unreachable. */
@@ -36,12 +36,13 @@ export interface ProState {
   clearOutcome: () => void;
 }
 
-/** A purchase that awaits approval is reported whenever there is no newer outcome. */
+/** A pending or suspended subscription is reported whenever there is no newer outcome. */
 export function selectBillingOutcome({
   outcome,
+  entitlement,
   isPurchasePending,
 }: ProState): BillingOutcome | null {
-  return outcome ?? (isPurchasePending ? 'pending' : null);
+  return outcome ?? entitlement?.inactiveReason ?? (isPurchasePending ? 'pending' : null);
 }
 
 export function selectIsPro(state: ProState): boolean {
@@ -75,7 +76,10 @@ export function createProStore({
         return;
       }
       appliedSequenceNumber = sequenceNumber;
-      if (entitlement.isPro !== selectIsPro(get())) {
+      if (
+        entitlement.isPro !== selectIsPro(get()) ||
+        entitlement.inactiveReason !== get().entitlement?.inactiveReason
+      ) {
         set({ outcome: null, isPurchasePending: false });
       }
       set({ entitlement: { ...entitlement, checkedAt: clock.getNow().toISOString() } });
@@ -147,7 +151,9 @@ export function createProStore({
             return null;
           }
           applyEntitlement(entitlement, ++lastSequenceNumber);
-          return entitlement.isPro ? 'restored' : 'nothingToRestore';
+          return entitlement.isPro
+            ? 'restored'
+            : (entitlement.inactiveReason ?? 'nothingToRestore');
         }),
 
       manageSubscription: () =>

@@ -12,6 +12,8 @@ export interface Entitlement {
   isPro: boolean;
   /** ISO 8601 instant, for display only. Always null on Android. */
   expiresAt: string | null;
+  /** Set when Google Play holds a subscription that does not grant Pro at present. */
+  inactiveReason?: 'pending' | 'suspended';
 }
 
 export interface CachedEntitlement extends Entitlement {
@@ -21,4 +23,4 @@ export interface CachedEntitlement extends Entitlement {
 
 export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
-  | { outcome: 'pending' | 'cancelled' | 'failed' | 'timedOut' | 'unreachable' };
+  | { outcome: 'pending' | 'suspended' | 'cancelled' | 'failed' | 'timedOut' | 'unreachable' };

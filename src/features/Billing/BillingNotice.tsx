@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BillingOutcome } from '../../store/proStore';
+import { useProStore } from '../../store/StoreProvider';
 import { AnnouncedBanner } from '../../design-system';
 
 type NoticeOutcome = Exclude<BillingOutcome, 'purchased' | 'cancelled'>;
@@ -9,6 +10,7 @@ type BannerProps = ComponentProps<typeof AnnouncedBanner>;
 
 export const NOTICE_STYLES: Record<NoticeOutcome, Pick<BannerProps, 'tone' | 'icon'>> = {
   pending: { tone: 'notice', icon: 'pending' },
+  suspended: { tone: 'notice', icon: 'pending' },
   failed: { tone: 'error' },
   timedOut: { tone: 'error' },
   restored: { tone: 'success' },
@@ -27,6 +29,7 @@ export function BillingNotice({
   outcome: BillingOutcome | null;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const manageSubscription = useProStore((state) => state.manageSubscription);
   if (!hasNotice(outcome)) {
     return null;
   }
@@ -35,6 +38,11 @@ export function BillingNotice({
       {...NOTICE_STYLES[outcome]}
       title={t(`pro.notice.${outcome}.title`)}
       message={t(`pro.notice.${outcome}.message`)}
+      action={
+        outcome === 'suspended'
+          ? { label: t('settings.subscription.manage'), onPress: () => void manageSubscription() }
+          : undefined
+      }
     />
   );
 }

@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LineupPitch } from '../../components/LineupPitch';
 import { PlayerRow } from '../../components/PlayerRow';
-import { Card, Icon, OUTLINE_WIDTH, SectionHeader, SPACING, Text } from '../../design-system';
+import {
+  Card,
+  Icon,
+  OUTLINE_WIDTH,
+  SectionHeader,
+  SPACING,
+  Text,
+  useContentColumn,
+} from '../../design-system';
 import { compareSquads } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
@@ -37,7 +45,7 @@ export function Comparison({ beforeSquad, afterSquad }: ComparisonProps): ReactE
 
 function HalfWidthPitch({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
-  const width = (useWindowDimensions().width - 2 * SPACING.lg - SPACING.sm) / 2 - 2 * OUTLINE_WIDTH;
+  const width = (useContentColumn().width - 2 * SPACING.lg - SPACING.sm) / 2 - 2 * OUTLINE_WIDTH;
   return (
     <Card isRaised={false}>
       <View

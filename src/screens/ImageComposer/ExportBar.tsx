@@ -1,9 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, SPACING, useShowToast, useTheme } from '../../design-system';
+import {
+  Banner,
+  Button,
+  SPACING,
+  useContentColumn,
+  useShowToast,
+  useTheme,
+} from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
 import type { ImageExport } from './useImageExport';
 
@@ -19,7 +26,7 @@ export function ExportBar({
 }: ImageExport): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width } = useContentColumn();
   const { openAppSettings } = useServices();
   const showToast = useShowToast();
   const settingsMutation = useMutation({

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { APP_STORE_PRODUCT_IDS, PLAY_BASE_PLAN_IDS, PLAY_PRODUCT_ID } from '../../config';
 import type { Entitlement, Plan, PlanId, PurchaseResult } from '../../types/billing';
 import type { Billing } from '../billing';
+import { consoleLogger } from '../logger';
 import { rejectAfterTimeout, TimeoutError } from './rejectAfterTimeout';
 import NativeBilling from './specs/NativeBilling';
 
@@ -47,16 +48,19 @@ async function getEntitlement(): Promise<Entitlement> {
     STORE_TIMEOUT_MS,
     'getPurchases',
   );
-  const activePurchases = purchases.filter(
-    ({ isActive, productId }) => isActive && productIds.includes(productId),
-  );
+  const proPurchases = purchases.filter(({ productId }) => productIds.includes(productId));
+  const activePurchases = proPurchases.filter(({ isActive }) => isActive);
+  if (activePurchases.length === 0 && proPurchases.length > 0) {
+    const isSuspended = proPurchases.some((purchase) => purchase.isSuspended);
+    return { isPro: false, expiresAt: null, inactiveReason: isSuspended ? 'suspended' : 'pending' };
+  }
   // Google Play refunds a purchase that stays unacknowledged for three days. A failed
   // acknowledgement does not withhold Pro, and the next read repeats it.
-  void Promise.allSettled(
+  Promise.all(
     activePurchases
       .flatMap(({ acknowledgementToken }) => acknowledgementToken ?? [])
       .map((token) => NativeBilling.acknowledgePurchase(token)),
-  );
+  ).catch((error: unknown) => consoleLogger.logError('acknowledgePurchase', error));
   const expiryTimesMs = activePurchases.flatMap(({ expiresAtMs }) => expiresAtMs ?? []);
   return {
     // A subscription in its grace period is active although its expiry time has passed.
@@ -70,6 +74,7 @@ async function runPurchaseFlow(planId: PlanId): Promise<PurchaseResult> {
     // Google Play rejects stale product details, so the offers are queried again.
     await getPlans();
   } catch (error) {
+    consoleLogger.logError('getPlans', error);
     return { outcome: error instanceof TimeoutError ? 'timedOut' : 'unreachable' };
   }
   const { productId, basePlanId } = getStoreIds(planId);
@@ -77,12 +82,17 @@ async function runPurchaseFlow(planId: PlanId): Promise<PurchaseResult> {
   switch (outcome) {
     case 'purchased': {
       // The store has confirmed the payment, so a failed or lagging query cannot withhold Pro.
-      const entitlement = await getEntitlement().catch(() => null);
+      const entitlement = await getEntitlement().catch((error: unknown) => {
+        consoleLogger.logError('getEntitlement', error);
+        return null;
+      });
       return { outcome, entitlement: { isPro: true, expiresAt: entitlement?.expiresAt ?? null } };
     }
     case 'alreadyOwned': {
       const entitlement = await getEntitlement();
-      return entitlement.isPro ? { outcome: 'purchased', entitlement } : { outcome: 'failed' };
+      return entitlement.isPro
+        ? { outcome: 'purchased', entitlement }
+        : { outcome: entitlement.inactiveReason ?? 'failed' };
     }
     case 'pending':
     case 'cancelled':
@@ -97,9 +107,10 @@ export const nativeBilling: Billing = {
   getPlans,
   getEntitlement,
   purchase: (planId) =>
-    runPurchaseFlow(planId).catch((error: unknown) => ({
-      outcome: error instanceof TimeoutError ? 'timedOut' : 'failed',
-    })),
+    runPurchaseFlow(planId).catch((error: unknown) => {
+      consoleLogger.logError('purchase', error);
+      return { outcome: error instanceof TimeoutError ? 'timedOut' : 'failed' };
+    }),
   restore: async () => ((await NativeBilling.syncPurchases()) ? getEntitlement() : null),
   manage: () => NativeBilling.showManageSubscriptions(),
   subscribeToUpdates(listener) {

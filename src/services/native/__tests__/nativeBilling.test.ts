@@ -1,4 +1,5 @@
 import { APP_STORE_PRODUCT_IDS, PLAY_BASE_PLAN_IDS, PLAY_PRODUCT_ID } from '../../../config';
+import { consoleLogger } from '../../logger';
 import { nativeBilling, STORE_TIMEOUT_MS } from '../nativeBilling';
 import NativeBilling from '../specs/NativeBilling';
 import { PLATFORMS, setPlatform } from './setPlatform';
@@ -35,6 +36,7 @@ beforeEach(() => {
   jest.restoreAllMocks();
   jest.resetAllMocks();
   jest.useFakeTimers();
+  jest.spyOn(consoleLogger, 'logError').mockImplementation(() => undefined);
   store.getPurchases.mockResolvedValue([]);
 });
 
@@ -242,8 +244,27 @@ describe('Play Billing results', () => {
   it('neither grants nor acknowledges a pending purchase', async () => {
     store.getPurchases.mockResolvedValue([{ ...newPurchase, isActive: false }]);
 
-    expect(await nativeBilling.getEntitlement()).toEqual(FREE);
+    expect(await nativeBilling.getEntitlement()).toEqual({ ...FREE, inactiveReason: 'pending' });
     expect(store.acknowledgePurchase).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    { isSuspended: false, outcome: 'pending' },
+    { isSuspended: true, outcome: 'suspended' },
+  ])('reports an owned subscription that is $outcome', async ({ isSuspended, outcome }) => {
+    store.purchase.mockResolvedValue('alreadyOwned');
+    store.getPurchases.mockResolvedValue([{ ...newPurchase, isActive: false, isSuspended }]);
+
+    expect(await nativeBilling.purchase('annual')).toEqual({ outcome });
+  });
+
+  it('logs the error behind a failed purchase', async () => {
+    const error = new Error('Play Billing responseCode 6');
+    store.purchase.mockRejectedValue(error);
+
+    await nativeBilling.purchase('annual');
+
+    expect(consoleLogger.logError).toHaveBeenCalledWith('purchase', error);
   });
 
   it('treats an owned, active subscription as purchased', async () => {
@@ -252,7 +273,7 @@ describe('Play Billing results', () => {
     expect((await nativeBilling.purchase('annual')).outcome).toBe('purchased');
   });
 
-  it('fails for an owned subscription that is not active', async () => {
+  it('fails for an owned subscription that the store does not list', async () => {
     store.purchase.mockResolvedValue('alreadyOwned');
     store.getPurchases.mockResolvedValue([]);
 
