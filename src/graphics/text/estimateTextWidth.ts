@@ -1,8 +1,6 @@
 import { ADVANCE_WIDTHS, FIRST_CODE_POINT, UNITS_PER_EM, type FontRole } from './advanceWidths';
 import { needsSystemFont } from './needsSystemFont';
 
-export { needsSystemFont };
-
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Characters with no Unicode decomposition, mapped to ASCII text that is at least as wide. */
