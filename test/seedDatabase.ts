@@ -18,6 +18,8 @@ export interface SeedOptions {
   squads?: readonly Squad[];
   /** False leaves the first download to the app. */
   hasDatabase?: boolean;
+  /** Installed instead of the snapshot of server/data. */
+  snapshot?: Snapshot;
 }
 
 const SNAPSHOT_FILE_NAME = 'snapshot.json';
@@ -66,22 +68,37 @@ async function createMigratedDatabase(): Promise<TestDatabase> {
   return database;
 }
 
-async function createInstalledDatabase(): Promise<TestDatabase> {
+async function createInstalledDatabase(snapshot: Snapshot): Promise<TestDatabase> {
+  const database = await createMigratedDatabase();
+  await installSnapshot(database.sqlDatabase, snapshot);
+  return database;
+}
+
+async function createRealDatabase(): Promise<TestDatabase> {
   const cachedBytes = readCachedFile(DATABASE_FILE_NAME);
   if (cachedBytes) {
     return createTestDatabase(cachedBytes);
   }
-  const database = await createMigratedDatabase();
-  await installSnapshot(database.sqlDatabase, getRealSnapshot());
+  const database = await createInstalledDatabase(getRealSnapshot());
   writeCachedFile(DATABASE_FILE_NAME, database.exportBytes());
   return database;
 }
 
+function createPlayerDatabase({
+  hasDatabase = true,
+  snapshot,
+}: SeedOptions): Promise<TestDatabase> {
+  if (!hasDatabase) {
+    return createMigratedDatabase();
+  }
+  return snapshot ? createInstalledDatabase(snapshot) : createRealDatabase();
+}
+
 export async function seedDatabase({
   squads = [],
-  hasDatabase = true,
+  ...options
 }: SeedOptions = {}): Promise<TestDatabase> {
-  const database = hasDatabase ? await createInstalledDatabase() : await createMigratedDatabase();
+  const database = await createPlayerDatabase(options);
   const playerRepository = createPlayerRepository(database.sqlDatabase);
   for (const squad of squads) {
     for (const { player } of getMembers(squad)) {

@@ -1,5 +1,6 @@
 import type { PreviewApp } from '../browser/previewApp';
 import { buildRule, buildSquad } from '../builders';
+import { buildSnapshotWithoutLineup } from '../fixtures/snapshotWithoutLineup';
 import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
@@ -30,10 +31,14 @@ export const autoFillScenes: Record<string, Scene> = {
     await searchField.fill('liverpool');
     await app.tapControl(/^Liverpool,/);
     await visitState('auto-fill-preview');
-    await app.tapControl(app.t('common.back'));
+  },
 
-    await searchField.fill('konya');
-    await app.tapControl(/^Konyaspor,/);
+  'auto-fill from a club without a line-up': async ({ app, visitState }) => {
+    const squad = buildClubSquad('arsenal', { foreignRule: buildRule() });
+    await app.open({ squads: [squad], snapshot: buildSnapshotWithoutLineup() });
+    await openAutoFill(app, squad.name);
+    await app.getControl(app.t('autoFill.search'), 'searchbox').fill('harbour');
+    await app.tapControl(/^Harbour Athletic,/);
     await visitState('auto-fill-no-lineup');
   },
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildSquad } from '../../../../test/builders';
 import { openEditor } from '../../../../test/editorActions';
+import { buildSnapshotWithoutLineup } from '../../../../test/fixtures/snapshotWithoutLineup';
 import { typeText } from '../../../../test/pickerActions';
 import { pressControl, renderApp, type RenderOptions } from '../../../../test/renderApp';
 import { getRealSnapshot } from '../../../../test/seedDatabase';
@@ -35,12 +36,12 @@ it.each([
 });
 
 it('marks a club without a line-up', async () => {
-  await openAutoFill();
+  await openAutoFill({ snapshot: buildSnapshotWithoutLineup() });
 
-  await typeText('Search all clubs', 'konya');
+  await typeText('Search all clubs', 'harbour');
 
   expect(
-    await screen.findByRole('button', { name: /^Konyaspor,.*No line-up available$/ }),
+    await screen.findByRole('button', { name: /^Harbour Athletic,.*No line-up available$/ }),
   ).toBeVisible();
 });
 

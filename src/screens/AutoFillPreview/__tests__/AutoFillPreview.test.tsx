@@ -1,16 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPlayers, buildRule, buildSquad } from '../../../../test/builders';
+import {
+  buildSnapshotWithoutLineup,
+  CLUB_WITHOUT_LINEUP,
+} from '../../../../test/fixtures/snapshotWithoutLineup';
 import { doublePressControl, openClubPreview } from '../../../../test/pickerActions';
 import { pressControl, renderApp } from '../../../../test/renderApp';
-import { getRealSnapshot } from '../../../../test/seedDatabase';
 import type { ForeignRule } from '../../../types/quota';
+import type { Snapshot } from '../../../types/snapshot';
 
 const CURRENT_PLAYER_IDS = ['player-1', 'player-2', 'player-3'];
 
-async function openPreview(clubName: string, foreignRule: ForeignRule | null = null) {
+async function openPreview(
+  clubName: string,
+  foreignRule: ForeignRule | null = null,
+  snapshot?: Snapshot,
+) {
   const squad = buildSquad({ starters: buildPlayers(3), foreignRule });
-  const app = await renderApp({ squads: [squad] });
+  const app = await renderApp({ squads: [squad], snapshot });
   await openClubPreview(squad.name, clubName);
   return async () => (await app.loadStoredSquads())[0];
 }
@@ -82,19 +90,20 @@ describe('the home nation offer', () => {
 });
 
 describe('a club without a line-up', () => {
-  it("adds the club's players to the bench", async () => {
-    const clubPlayers = getRealSnapshot().players.filter(({ clubId }) => clubId === 'konyaspor');
-    const loadSquad = await openPreview('Konyaspor');
+  const snapshot = buildSnapshotWithoutLineup();
 
-    await pressControl(`Add ${clubPlayers.length} players to bench`);
+  it("adds the club's players to the bench", async () => {
+    const loadSquad = await openPreview(CLUB_WITHOUT_LINEUP.name, null, snapshot);
+
+    await pressControl(`Add ${snapshot.players.length} players to bench`);
 
     expect(new Set((await loadSquad()).benchPlayerIds)).toEqual(
-      new Set(clubPlayers.map(({ id }) => id)),
+      new Set(snapshot.players.map(({ id }) => id)),
     );
   });
 
   it('adds them in one undo step', async () => {
-    const loadSquad = await openPreview('Konyaspor');
+    const loadSquad = await openPreview(CLUB_WITHOUT_LINEUP.name, null, snapshot);
     await pressControl(/^Add \d+ players to bench$/);
 
     await pressControl('Undo');
