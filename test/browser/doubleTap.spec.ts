@@ -8,43 +8,78 @@ import { expect, getCenter, test, type PreviewApp } from './previewApp';
 const TAP_INTERVAL_MS = 300;
 const PAUSE_OFFSET_MS = 60_000;
 
-/** The page's clock is paused, so the interval between the taps does not depend on CPU load. */
-async function doubleTap({ page }: PreviewApp, control: Locator) {
+/**
+ * The second tap is aimed at openedControl, as on a phone whose size puts it under the finger. The
+ * page's clock is paused, so the interval between the taps does not depend on CPU load.
+ */
+async function doubleTap({ page }: PreviewApp, control: Locator, openedControl: Locator) {
   await control.tap({ trial: true });
-  const { x, y } = await getCenter(control);
+  const firstPoint = await getCenter(control);
   await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
-  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(firstPoint.x, firstPoint.y);
   await page.clock.runFor(TAP_INTERVAL_MS);
-  await page.touchscreen.tap(x, y);
+  const secondPoint = await getCenter(openedControl);
+  await page.touchscreen.tap(secondPoint.x, secondPoint.y);
   await page.clock.resume();
+}
+
+async function openEditor(app: PreviewApp) {
+  await app.open({ squads: [buildClubSquad('arsenal', { name: 'Arsenal' })] });
+  await app.tapControl('Arsenal');
+}
+
+async function expectNoEdit(app: PreviewApp) {
+  await app.waitForTapShield();
+  await expect(app.page.getByRole('dialog')).toHaveCount(1);
+  await app.tapControl('Close');
+  await expect(app.getControl('Undo')).toBeDisabled();
 }
 
 test.use({ viewport: { width: 375, height: 667 } });
 test.beforeEach(({ page }) => page.clock.install());
 
-for (const [controlName, getControl] of Object.entries({
-  'the right-back': (app: PreviewApp) => app.page.getByTestId('slot-RB'),
-  'a substitute': (app: PreviewApp) => app.page.getByTestId(/^bench-(?!list)/).first(),
-  Formation: (app: PreviewApp) => app.getControl('Formation'),
-})) {
-  test(`a double tap on ${controlName} opens its sheet and edits nothing`, async ({ app }) => {
-    await app.open({ squads: [buildClubSquad('arsenal', { name: 'Arsenal' })] });
-    await app.tapControl('Arsenal');
+test('a double tap on a starter does not remove them', async ({ app }) => {
+  await openEditor(app);
 
-    await doubleTap(app, getControl(app));
+  await doubleTap(app, app.page.getByTestId('slot-RB'), app.getControl('Remove'));
 
-    await app.tapControl('Close');
-    await expect(app.getControl('Undo')).toBeDisabled();
-  });
-}
+  await expectNoEdit(app);
+});
+
+test('a double tap on a substitute sets no status', async ({ app }) => {
+  await openEditor(app);
+  const substitute = app.page.getByRole('button', { name: /^Substitute,/ }).first();
+
+  await doubleTap(app, substitute, app.page.getByRole('dialog').getByLabel('Outgoing'));
+
+  await expectNoEdit(app);
+});
+
+test('a double tap on Formation keeps the formation', async ({ app }) => {
+  await openEditor(app);
+
+  await doubleTap(
+    app,
+    app.getControl('Formation'),
+    app.page.getByRole('radio', { checked: false }).first(),
+  );
+
+  await expectNoEdit(app);
+});
 
 test('a double tap on a swiped Delete stops at the confirmation', async ({ app }) => {
   await app.open({ squads: buildNumberedSquads(2) });
   const card = app.page.getByRole('button', { name: /^Plan \d$/ }).nth(1);
   await app.dragTo(card, { x: 10, y: (await getCenter(card)).y });
 
-  await doubleTap(app, app.getControl('Delete'));
+  await doubleTap(
+    app,
+    app.getControl('Delete'),
+    app.page.getByRole('dialog').getByLabel('Delete', { exact: true }),
+  );
 
+  await app.waitForTapShield();
+  await expect(app.getControl('Cancel')).toBeVisible();
   await app.tapControl('Cancel');
   await expect(app.page.getByRole('button', { name: /^Plan \d$/ })).toHaveCount(2);
 });
@@ -52,7 +87,7 @@ test('a double tap on a swiped Delete stops at the confirmation', async ({ app }
 test('a double tap on New squad at the free limit starts no purchase', async ({ app }) => {
   await app.open({ squads: buildNumberedSquads(3) });
 
-  await doubleTap(app, app.getControl('New squad'));
+  await doubleTap(app, app.getControl('New squad'), app.getControl('Purchase'));
 
   await app.waitForTapShield();
   await expect(app.getControl('Purchase')).toBeEnabled();
