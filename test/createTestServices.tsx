@@ -53,18 +53,15 @@ export function createTestServices(
         setItem: async (key, value) => void storedValues.set(key, value),
       },
       fileStorage: {
-        downloadText: async () => ({
+        downloadText: async (url) => ({
           statusCode: backend.statusCode,
-          text: JSON.stringify(backend.snapshot),
+          text: url.endsWith('/db/version') ? getVersionText() : JSON.stringify(backend.snapshot),
         }),
         getFreeBytes: async () => Number.MAX_SAFE_INTEGER,
         importPhoto: async (uri, fileName) => void photoUrisByFileName.set(fileName, uri),
         getPhotoUri: (fileName) => `file:///documents/photos/${fileName}`,
         listPhotoFileNames: async () => [...photoUrisByFileName.keys()],
         deletePhoto: async (fileName) => void photoUrisByFileName.delete(fileName),
-      },
-      httpClient: {
-        getText: async () => ({ statusCode: backend.statusCode, text: getVersionText() }),
       },
       billing,
       adSlot: createFakeAdSlot(device),

@@ -32,8 +32,7 @@ export function applyDeviceSwitches(
   services: WorkingServices,
   switches: StoreApi<DeviceSwitches>,
 ): AppServices {
-  const { sqlDatabase, keyValueStorage, fileStorage, httpClient, viewCapture, photoLibrary } =
-    services;
+  const { sqlDatabase, keyValueStorage, fileStorage, viewCapture, photoLibrary } = services;
 
   function failWhile<Parameters extends unknown[], Result>(
     switchName: keyof DeviceSwitches,
@@ -70,7 +69,6 @@ export function applyDeviceSwitches(
       getFreeBytes: async () =>
         switches.getState().isStorageFull ? 0 : fileStorage.getFreeBytes(),
     },
-    httpClient: { getText: failWhile('isOffline', offlineMessage, httpClient.getText) },
     networkMonitor: { isOffline: () => Promise.resolve(switches.getState().isOffline) },
     viewCapture: {
       capturePng: failWhile(

@@ -1,5 +1,4 @@
-import type { DownloadOptions } from '../../src/services/fileStorage';
-import type { TextResponse } from '../../src/services/httpClient';
+import type { DownloadOptions, TextResponse } from '../../src/services/fileStorage';
 
 /** FileStorage.downloadText for the browser and for Node. */
 export async function downloadTextWithFetch(

@@ -7,7 +7,6 @@ import type { Billing } from './billing';
 import type { DeviceLocale } from './deviceLocale';
 import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
-import type { HttpClient } from './httpClient';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Logger } from './logger';
 import type { NetworkMonitor } from './networkMonitor';
@@ -21,7 +20,6 @@ export interface AppServices {
   sqlDatabase: SqlDatabase;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
-  httpClient: HttpClient;
   networkMonitor: NetworkMonitor;
   billing: Billing;
   adSlot: AdSlot;

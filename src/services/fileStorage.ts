@@ -1,4 +1,7 @@
-import type { TextResponse } from './httpClient';
+export interface TextResponse {
+  statusCode: number;
+  text: string;
+}
 
 export interface DownloadOptions {
   signal: AbortSignal;

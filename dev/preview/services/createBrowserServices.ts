@@ -2,7 +2,6 @@ import { nanoid } from 'nanoid/non-secure';
 
 import type { AppServices } from '../../../src/services/appServices';
 import type { DeviceLocale } from '../../../src/services/deviceLocale';
-import { fetchHttpClient } from '../../../src/services/httpClient';
 import { consoleLogger } from '../../../src/services/logger';
 import { FAKE_SERVER_PORT } from '../../fakes/fakeServerSwitches';
 import { BrowserDatePicker, BrowserGradientBackground } from './browserComponents';
@@ -35,7 +34,6 @@ export async function createBrowserServices(): Promise<
       getItem: (key) => Promise.resolve(localStorage.getItem(key)),
       setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
     },
-    httpClient: fetchHttpClient,
     viewCapture: { capturePng },
     photoLibrary: {
       pickPhoto,

@@ -1,6 +1,9 @@
 import { MAX_SNAPSHOT_BYTES } from '../../engine/snapshot/snapshotSchema';
-import { type FileStorage, isStorageFullError } from '../../services/fileStorage';
-import type { HttpClient, TextResponse } from '../../services/httpClient';
+import {
+  type FileStorage,
+  isStorageFullError,
+  type TextResponse,
+} from '../../services/fileStorage';
 import type { NetworkMonitor } from '../../services/networkMonitor';
 import type { Snapshot, SnapshotVersion } from '../../types/snapshot';
 import { parseSnapshot, parseSnapshotVersion } from './parseResponse';
@@ -8,12 +11,14 @@ import { SnapshotError } from './snapshotError';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
+/** The expected body has about 50 bytes. */
+const MAX_VERSION_BYTES = 4096;
+
 /** An install needs space for the staged rows, their search index and SQLite's journal. */
 const FREE_BYTES_PER_SNAPSHOT_BYTE = 3;
 
 interface SnapshotClientDependencies {
   backendUrl: string;
-  httpClient: HttpClient;
   fileStorage: Pick<FileStorage, 'downloadText' | 'getFreeBytes'>;
   networkMonitor: NetworkMonitor;
 }
@@ -28,6 +33,13 @@ interface SnapshotClient {
   ): Promise<Snapshot>;
 }
 
+interface TextRequest {
+  path: string;
+  maxBytes: number;
+  createSizeError: (sizeBytes: number) => SnapshotError;
+  onProgress?: (receivedBytes: number) => void;
+}
+
 type SendRequest = (
   signal: AbortSignal,
   abortRequest: (error: SnapshotError) => void,
@@ -35,7 +47,6 @@ type SendRequest = (
 
 export function createSnapshotClient({
   backendUrl,
-  httpClient,
   fileStorage,
   networkMonitor,
 }: SnapshotClientDependencies): SnapshotClient {
@@ -75,25 +86,33 @@ export function createSnapshotClient({
     }
   }
 
-  async function downloadSnapshotText(
-    { version, sizeBytes }: SnapshotVersion,
-    onProgress: (fraction: number) => void,
-  ): Promise<string> {
+  /** Downloads to a file, because fetch on a phone buffers a whole body before it reports its size. */
+  async function downloadText({
+    path,
+    maxBytes,
+    createSizeError,
+    onProgress,
+  }: TextRequest): Promise<string> {
     let hasBody = false;
     try {
-      return await requestText((signal, abortRequest) =>
-        fileStorage.downloadText(`${baseUrl}/db/snapshot?version=${encodeURIComponent(version)}`, {
+      const text = await requestText((signal, abortRequest) =>
+        fileStorage.downloadText(baseUrl + path, {
           signal,
           onProgress(receivedBytes) {
             hasBody ||= receivedBytes > 0;
-            if (receivedBytes > MAX_SNAPSHOT_BYTES) {
-              abortRequest(createTooLargeError(receivedBytes));
+            if (receivedBytes > maxBytes) {
+              abortRequest(createSizeError(receivedBytes));
             } else if (!signal.aborted) {
-              onProgress(Math.min(receivedBytes / sizeBytes, 1));
+              onProgress?.(receivedBytes);
             }
           },
         }),
       );
+      // Progress events are throttled, so the last bytes may have arrived without one.
+      if (text.length > maxBytes) {
+        throw createSizeError(text.length);
+      }
+      return text;
     } catch (error) {
       throw await createTransferError(error, hasBody);
     }
@@ -101,21 +120,22 @@ export function createSnapshotClient({
 
   return {
     async fetchVersion() {
-      try {
-        const url = `${baseUrl}/db/version`;
-        return parseSnapshotVersion(await requestText((signal) => httpClient.getText(url, signal)));
-      } catch (error) {
-        throw await createTransferError(error, false);
-      }
+      const text = await downloadText({
+        path: '/db/version',
+        maxBytes: MAX_VERSION_BYTES,
+        createSizeError: createVersionSizeError,
+      });
+      return parseSnapshotVersion(text);
     },
 
     async downloadSnapshot(expected, onProgress) {
       await assertSnapshotFits(expected.sizeBytes);
-      const text = await downloadSnapshotText(expected, onProgress);
-      // Progress events are throttled, so the last bytes may have arrived without one.
-      if (text.length > MAX_SNAPSHOT_BYTES) {
-        throw createTooLargeError(text.length);
-      }
+      const text = await downloadText({
+        path: `/db/snapshot?version=${encodeURIComponent(expected.version)}`,
+        maxBytes: MAX_SNAPSHOT_BYTES,
+        createSizeError: createTooLargeError,
+        onProgress: (receivedBytes) => onProgress(Math.min(receivedBytes / expected.sizeBytes, 1)),
+      });
       onProgress(1);
 
       const snapshot = await parseSnapshot(text);
@@ -151,4 +171,9 @@ async function sendWithTimeout(sendRequest: SendRequest): Promise<TextResponse> 
 function createTooLargeError(sizeBytes: number): SnapshotError {
   const message = `sizeBytes must be at most ${MAX_SNAPSHOT_BYTES}, received ${sizeBytes}`;
   return new SnapshotError('tooLarge', message);
+}
+
+function createVersionSizeError(sizeBytes: number): SnapshotError {
+  const message = `/db/version must have at most ${MAX_VERSION_BYTES} bytes, received ${sizeBytes}`;
+  return new SnapshotError('invalidResponse', message);
 }

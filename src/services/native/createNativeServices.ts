@@ -4,7 +4,6 @@ import { Appearance, Linking, useWindowDimensions } from 'react-native';
 
 import { BACKEND_URL } from '../../config';
 import type { AppServices } from '../appServices';
-import { fetchHttpClient } from '../httpClient';
 import { consoleLogger } from '../logger';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
 import { createNativeSqlDatabase } from './createNativeSqlDatabase';
@@ -28,7 +27,6 @@ export function createNativeServices(): Omit<AppServices, 'adSlot'> {
     // The library's default store is excluded from iOS backups. A named store is not.
     keyValueStorage: createAsyncStorage('squadsheet'),
     fileStorage: nativeFileStorage,
-    httpClient: fetchHttpClient,
     networkMonitor: createNativeNetworkMonitor(),
     billing: nativeBilling,
     viewCapture: nativeViewCapture,

@@ -2,7 +2,6 @@ import { FIXTURE_DIRECTORY } from '../../../../server/__tests__/fixtureFiles';
 import { buildSnapshot } from '../../../../server/publisher/buildSnapshot';
 import { MAX_SNAPSHOT_BYTES } from '../../../engine/snapshot/snapshotSchema';
 import type { FileStorage } from '../../../services/fileStorage';
-import type { HttpClient } from '../../../services/httpClient';
 import { createSnapshotClient } from '../snapshotClient';
 
 const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
@@ -17,13 +16,11 @@ function setUpClient(downloadTextImplementation?: FileStorage['downloadText']) {
   const downloadText = jest.fn(
     downloadTextImplementation ?? (() => Promise.resolve(snapshotResponse)),
   );
-  const getText = jest.fn<ReturnType<HttpClient['getText']>, [string]>(createPendingPromise);
   const getFreeBytes = jest.fn(() => Promise.resolve(1e9));
   const isOffline = jest.fn(() => Promise.resolve(false));
   const onProgress = jest.fn();
   const client = createSnapshotClient({
     backendUrl: 'https://backend.test/',
-    httpClient: { getText },
     fileStorage: { downloadText, getFreeBytes },
     networkMonitor: { isOffline },
   });
@@ -35,7 +32,6 @@ function setUpClient(downloadTextImplementation?: FileStorage['downloadText']) {
     download,
     getSignal,
     downloadText,
-    getText,
     getFreeBytes,
     isOffline,
     onProgress,
@@ -44,11 +40,11 @@ function setUpClient(downloadTextImplementation?: FileStorage['downloadText']) {
 
 describe('before a request', () => {
   it('sends nothing when the device is offline', async () => {
-    const { client, getText, isOffline } = setUpClient();
+    const { client, downloadText, isOffline } = setUpClient();
     isOffline.mockResolvedValue(true);
 
     await expect(client.fetchVersion()).rejects.toMatchObject({ reason: 'offline' });
-    expect(getText).not.toHaveBeenCalled();
+    expect(downloadText).not.toHaveBeenCalled();
   });
 
   it('downloads nothing when the announced size is above the limit', async () => {
@@ -66,6 +62,25 @@ describe('before a request', () => {
 
     await expect(download()).rejects.toMatchObject({ reason: 'storageFull' });
     expect(downloadText).not.toHaveBeenCalled();
+  });
+});
+
+describe('version request', () => {
+  it('aborts once the received bytes pass 4 KB', async () => {
+    const { client, getSignal } = setUpClient((_url, options) => {
+      options.onProgress(4097);
+      return createPendingPromise();
+    });
+
+    await expect(client.fetchVersion()).rejects.toMatchObject({ reason: 'invalidResponse' });
+    expect(getSignal()?.aborted).toBe(true);
+  });
+
+  it('rejects a valid body above 4 KB that arrived without a progress event', async () => {
+    const text = JSON.stringify(version).padEnd(4097);
+    const { client } = setUpClient(() => Promise.resolve({ statusCode: 200, text }));
+
+    await expect(client.fetchVersion()).rejects.toMatchObject({ reason: 'invalidResponse' });
   });
 });
 
@@ -144,7 +159,7 @@ describe('timeout', () => {
   });
 
   it('ends a version request that never settles', async () => {
-    const failure = setUpClient()
+    const failure = setUpClient(createPendingPromise)
       .client.fetchVersion()
       .catch((error: unknown) => error);
 
@@ -179,8 +194,8 @@ describe('timeout', () => {
   });
 
   it('is cleared when the request ends', async () => {
-    const { client, getText } = setUpClient();
-    getText.mockResolvedValue({ statusCode: 200, text: JSON.stringify(version) });
+    const { client, downloadText } = setUpClient();
+    downloadText.mockResolvedValue({ statusCode: 200, text: JSON.stringify(version) });
 
     await client.fetchVersion();
 

@@ -12,7 +12,6 @@ import {
 import { createServer } from '../../../../server/http/createServer';
 import { buildSnapshot } from '../../../../server/publisher/buildSnapshot';
 import { publishSnapshot } from '../../../../server/snapshotFiles';
-import { fetchHttpClient } from '../../../services/httpClient';
 import { createSnapshotClient } from '../snapshotClient';
 
 const LOOPBACK_ADDRESS = { host: '127.0.0.1', port: 0 };
@@ -20,7 +19,6 @@ const LOOPBACK_ADDRESS = { host: '127.0.0.1', port: 0 };
 function createClient(backendUrl: string) {
   return createSnapshotClient({
     backendUrl,
-    httpClient: fetchHttpClient,
     fileStorage: { downloadText: downloadTextWithFetch, getFreeBytes: () => Promise.resolve(1e9) },
     networkMonitor: { isOffline: () => Promise.resolve(false) },
   });

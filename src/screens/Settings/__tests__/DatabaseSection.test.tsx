@@ -28,7 +28,7 @@ describe('refresh', () => {
     await pressControl('Refresh');
 
     expect(await screen.findByText('Already up to date')).toBeOnTheScreen();
-    expect(downloadText).not.toHaveBeenCalled();
+    expect(downloadText.mock.calls.map(([url]) => url)).toEqual(['http://127.0.0.1/db/version']);
   });
 
   it('does not repeat "Already up to date" on a later visit', async () => {
@@ -46,7 +46,7 @@ describe('refresh', () => {
     const { services } = await openSettings({ isPro: true });
     let resolveRequest;
     jest
-      .spyOn(services.httpClient, 'getText')
+      .spyOn(services.fileStorage, 'downloadText')
       .mockReturnValue(new Promise((resolve) => (resolveRequest = resolve)));
 
     await pressControl('Refresh');
