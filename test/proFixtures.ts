@@ -11,12 +11,15 @@ export function buildNumberedSquads(squadCount: number) {
   );
 }
 
-/** The snapshot of server/data under NEXT_VERSION, without the player removedPlayerId. */
+/** The snapshot of server/data under NEXT_VERSION, without removedPlayerId and his national team. */
 export function buildNextSnapshot(removedPlayerId?: string): Snapshot {
   const snapshot = getRealSnapshot();
   return {
     ...snapshot,
     dbMeta: { ...snapshot.dbMeta, version: NEXT_VERSION },
+    nationalTeams: snapshot.nationalTeams.filter(({ members }) =>
+      members.every(({ playerId }) => playerId !== removedPlayerId),
+    ),
     players: snapshot.players.filter(({ id }) => id !== removedPlayerId),
   };
 }

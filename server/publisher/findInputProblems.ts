@@ -58,6 +58,7 @@ export function findInputProblems(tables: InputTables, draft: ReferenceTables): 
       ? [
           ...findUnknownTeamProblems(tables),
           ...findReferenceProblems(draft).map((problem) => locateProblem(tables, problem)),
+          ...findEmptyTeamProblems(tables),
         ]
       : []),
   ]);
@@ -105,6 +106,13 @@ function findUnknownTeamProblems(tables: InputTables): InputProblem[] {
   return rows
     .filter(({ fields }) => !teamIds.has(fields.teamId))
     .map((row) => createCellProblem(row, columns.teamId.name, 'must be the id of a national team'));
+}
+
+function findEmptyTeamProblems(tables: InputTables): InputProblem[] {
+  const { rows, columns } = tables.nationalTeams;
+  return rows
+    .filter(({ fields }) => listMemberRows(tables, fields.id).length === 0)
+    .map((row) => createCellProblem(row, columns.id.name, 'must have at least one player'));
 }
 
 function locateProblem(tables: InputTables, problem: RowProblem): InputProblem {

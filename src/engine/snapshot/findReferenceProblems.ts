@@ -112,9 +112,6 @@ function findSquadProblems(
     }
     locationsByPlayerId.set(playerId, location);
   });
-  if (team.members.length === 0) {
-    problems.push({ ...teamLocation, field: 'id', message: 'must have at least one player' });
-  }
   const locatePlayer = (playerId: string): RowLocation | null =>
     locationsByPlayerId.get(playerId) ?? null;
   return [...problems, ...findLineupProblems(team, teamLocation, locatePlayer)];

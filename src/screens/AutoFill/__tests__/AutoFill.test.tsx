@@ -73,6 +73,7 @@ describe('a refresh that removes the Süper Lig', () => {
       dbMeta: { ...snapshot.dbMeta, version: 'second-version' },
       competitions: snapshot.competitions.filter(({ id }) => id !== 'super-lig'),
       clubs,
+      nationalTeams: [],
       players: snapshot.players.filter(({ clubId }) => clubs.some(({ id }) => id === clubId)),
     };
   }
