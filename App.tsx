@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayProvider, TapShield, ToastHost } from './src/design-system';
@@ -19,23 +20,25 @@ export function App({
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StoreProvider services={services}>
-          <PreferencesProvider>
-            <OverlayProvider>
-              <TapShield>
-                <LaunchGate>
-                  <AppFrame>
-                    <ErrorBoundary logger={services.logger}>
-                      <RootNavigator />
-                    </ErrorBoundary>
-                    <ToastHost />
-                  </AppFrame>
-                </LaunchGate>
-              </TapShield>
-            </OverlayProvider>
-          </PreferencesProvider>
-          {children}
-        </StoreProvider>
+        <KeyboardProvider>
+          <StoreProvider services={services}>
+            <PreferencesProvider>
+              <OverlayProvider>
+                <TapShield>
+                  <LaunchGate>
+                    <AppFrame>
+                      <ErrorBoundary logger={services.logger}>
+                        <RootNavigator />
+                      </ErrorBoundary>
+                      <ToastHost />
+                    </AppFrame>
+                  </LaunchGate>
+                </TapShield>
+              </OverlayProvider>
+            </PreferencesProvider>
+            {children}
+          </StoreProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, SPACING, useContentColumn } from '../design-system';
+import { Banner, ScreenKeyboardAvoidingView, SPACING, useContentColumn } from '../design-system';
 import { useAppStores, useSquadsStore } from '../store/StoreProvider';
 
 /**
@@ -31,11 +31,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   }, [hasFailure, title]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, { marginHorizontal: margin }]}
-    >
+    <ScreenKeyboardAvoidingView style={[styles.fill, { marginHorizontal: margin }]}>
       {hasFailure && (
         <View style={{ paddingHorizontal: SPACING.sm, paddingTop: insets.top + SPACING.xs }}>
           <Banner
@@ -52,7 +48,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
       <SafeAreaInsetsContext value={screenInsets}>
         <View style={styles.fill}>{children}</View>
       </SafeAreaInsetsContext>
-    </KeyboardAvoidingView>
+    </ScreenKeyboardAvoidingView>
   );
 }
 

@@ -1,3 +1,4 @@
+import { SUSPENDED_ENTITLEMENT } from '../../dev/fakes/createFakeBilling';
 import type { PreviewApp } from '../browser/previewApp';
 import { buildSampleSquads } from './sampleSquads';
 import type { Scene } from './scene';
@@ -44,6 +45,16 @@ export const proScenes: Record<string, Scene> = {
     await app.setBillingSwitches({ delayMs: ENDLESS_DELAY_MS });
     await app.tapControl(app.t('common.retry'));
     await visitState('pro-paywall-loading');
+  },
+
+  async 'pro suspended'({ app, visitState }) {
+    await app.open({ billing: { entitlement: SUSPENDED_ENTITLEMENT } });
+    await app.tapControl(app.t('squads.settings'));
+    await revealText(app, app.t('pro.notice.suspended.title'));
+    await visitState('settings-suspended');
+    await app.tapControl(app.t('settings.database.refresh'));
+    await app.getControl(app.t('pro.purchase')).scrollIntoViewIfNeeded();
+    await visitState('pro-paywall-suspended');
   },
 
   async 'pro interstitial'({ app, visitState }) {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildPlayer, buildSquad } from '../../../../test/builders';
 import {
@@ -19,8 +19,11 @@ function queryImageElements(testID: string | RegExp) {
   });
 }
 
-// Keyboard keeps its visibility between tests.
-afterEach(() => act(async () => DeviceEventEmitter.emit('keyboardDidHide', {})));
+function setKeyboardVisible(isVisible: boolean) {
+  jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible }));
+}
+
+afterEach(() => setKeyboardVisible(false));
 
 describe('title and subtitle', () => {
   it('draws a typed title', async () => {
@@ -51,7 +54,8 @@ describe('title and subtitle', () => {
   it('gives the room of the export buttons to the fields while the keyboard is open', async () => {
     await renderComposer(squad);
 
-    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    setKeyboardVisible(true);
+    await typeComposerText('Title', 'Derby day');
 
     expect(screen.queryByRole('button', { name: 'Save to Photos' })).toBeNull();
   });
