@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Card, SPACING, Text } from '../../design-system';
 import type { SquadSummary } from '../../types/squad';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useLoadedSquad } from '../../store/queries/useLoadedSquad';
 import type { SquadAction, SquadActionHandler } from './squadActions';
 import { SQUAD_CARD_MIN_HEIGHT, SquadCard } from './SquadCard';
@@ -23,6 +24,7 @@ export const SquadListItem = memo(function SquadListItem({
   onAction,
 }: SquadListItemProps): ReactElement {
   const { t } = useTranslation();
+  const { mustKeepCase } = useFormatters();
   const { squad, hasFailed, isUnreadable, retry } = useLoadedSquad(summary.id);
 
   function runAction(action: SquadAction): void {
@@ -66,7 +68,12 @@ export const SquadListItem = memo(function SquadListItem({
       ) : (
         <Card>
           <View aria-busy style={styles.placeholder}>
-            <Text variant="title" color="textSubtle" numberOfLines={2}>
+            <Text
+              variant="title"
+              color="textSubtle"
+              keepsCase={mustKeepCase(summary.name)}
+              numberOfLines={2}
+            >
               {summary.name}
             </Text>
           </View>
