@@ -45,7 +45,7 @@ interface Dependencies {
   catalogRepository: CatalogRepository;
   writeQueue: WriteQueue;
   getIsPro: () => boolean;
-  /** Runs inside the write queue, directly after the new rows have become live. Must not reject. */
+  /** Runs inside the write queue, directly after the new rows are activated. Must not reject. */
   onActivated: () => Promise<void>;
 }
 

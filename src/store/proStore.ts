@@ -17,7 +17,7 @@ const entitlementSchema = v.object({
 export type BillingOutcome = PurchaseResult['outcome'] | 'restored' | 'nothingToRestore';
 
 export interface ProState {
-  /** The store's latest answer. Null until it has answered once. */
+  /** The store's latest response. Null until the first one. */
   entitlement: CachedEntitlement | null;
   /** True during a purchase, restore or manage request. Further requests do nothing meanwhile. */
   isBusy: boolean;
@@ -70,7 +70,7 @@ export function createProStore({
       }
     }
 
-    /** Discards an answer whose read started before the answer that is already applied. */
+    /** Discards a response whose request started before that of the applied response. */
     function applyEntitlement(entitlement: Entitlement, sequenceNumber: number): void {
       if (sequenceNumber < appliedSequenceNumber) {
         return;

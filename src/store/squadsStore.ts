@@ -20,7 +20,7 @@ import {
 import type { AppServices } from '../services/appServices';
 import type { Squad, SquadSummary } from '../types/squad';
 
-/** One screenful of cards. Launch loads no more, however many squads exist. */
+/** The number of cards in one viewport. Launch loads no more, however many squads exist. */
 export const PRELOADED_SQUAD_COUNT = 4;
 
 export type SquadEdit = (squad: Squad) => Squad;
@@ -42,7 +42,7 @@ export interface SquadsState {
   addSquad: (options: Pick<NewSquadOptions, 'name' | 'formationId' | 'language'>) => string | null;
   /** Returns the duplicate's id, or null at the free limit. */
   addDuplicate: (squadId: string, name: string) => string | null;
-  /** Unlists the squad at once, so that it cannot be opened. Rejects and relists it on failure. */
+  /** Removes the squad from the list at once. On failure, restores it and rejects. */
   deleteSquad: (squadId: string) => Promise<void>;
   /** Shows the edit at once, records it for undo and queues the write. See recordEdit for groupId. */
   editSquad: (squadId: string, edit: SquadEdit, groupId?: string) => void;

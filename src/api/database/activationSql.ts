@@ -45,7 +45,7 @@ const COPY_STAGED_ROWS = [
   'INSERT INTO clubs SELECT * FROM staged_clubs',
   'INSERT INTO national_teams SELECT * FROM staged_national_teams',
   // ON DELETE RESTRICT protects squad members, so they are updated in place. Their old ranks
-  // are vacated first, because uniqueness is checked after each row.
+  // are reassigned first, because uniqueness is checked after each row.
   `UPDATE players SET search_rank = search_rank + ${TEMPORARY_RANK_OFFSET}
     WHERE ${IS_DATABASE_PLAYER}`,
   `UPDATE players SET ${REFRESH_ASSIGNMENTS.join(',')} WHERE ${IS_DATABASE_PLAYER} AND ${IS_STAGED}`,
