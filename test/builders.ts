@@ -1,4 +1,5 @@
 import { DEFAULT_FORMATION_ID } from '../src/data/formations';
+import { RULE_PRESETS, UNLIMITED_RULE_VALUES } from '../src/data/rulePresets';
 import { UNKNOWN_PLAYER_DETAILS } from '../src/engine/player/unknownPlayerDetails';
 import { createSquad } from '../src/engine/squad/createSquad';
 import { createMember } from '../src/engine/squad/memberEdits';
@@ -60,6 +61,7 @@ export function buildRule(overrides: Partial<ForeignRule> = {}): ForeignRule {
   return {
     id: 'squad-1',
     enabled: true,
+    ...UNLIMITED_RULE_VALUES,
     homeNation: 'ENG',
     foreignMax: 10,
     youngForeignMax: 4,
@@ -119,6 +121,15 @@ export function buildSquad({
     foreignRule: foreignCount + youngForeignCount > 0 ? buildRule({ id: squad.id }) : null,
     ...overrides,
   };
+}
+
+/** The rule of the preset with presetId, switched on. */
+export function buildPresetRule(presetId: string): ForeignRule {
+  const preset = RULE_PRESETS.find(({ id }) => id === presetId);
+  if (!preset) {
+    throw new RangeError(`presetId must be in RULE_PRESETS, received "${presetId}"`);
+  }
+  return buildRule(preset.values);
 }
 
 /** A club without a line-up. */

@@ -3,8 +3,8 @@ import { buildSnapshot } from '../server/publisher/buildSnapshot';
 import { migrateDatabase } from '../src/api/database/migrateDatabase';
 import { createPlayerRepository } from '../src/api/database/playerRepository';
 import { createSquadRepository } from '../src/api/database/squadRepository';
+import { getClubRoster } from '../src/engine/snapshot/getClubRoster';
 import { getMembers } from '../src/engine/squad/selectors';
-import type { Player } from '../src/types/player';
 import type { Snapshot } from '../src/types/snapshot';
 import type { Squad } from '../src/types/squad';
 import { autoFill } from '../src/engine/squad/autoFill';
@@ -45,21 +45,7 @@ export function getRealSnapshot(): Snapshot {
 
 /** A squad auto-filled from a club of server/data. */
 export function buildClubSquad(clubId: string, options: SquadOptions = {}): Squad {
-  const { clubs, players } = getRealSnapshot();
-  const club = clubs.find(({ id }) => id === clubId);
-  if (!club) {
-    throw new RangeError(`clubId must be in server/data, received "${clubId}"`);
-  }
-  const clubPlayers = players
-    .filter((player) => player.clubId === clubId)
-    .map((player): Player => ({
-      ...player,
-      source: 'db',
-      clubName: club.name,
-      clubLocalNames: club.localNames,
-      originalPlayerId: null,
-    }));
-  return autoFill(buildSquad(options), club, clubPlayers);
+  return autoFill(buildSquad(options), getClubRoster(getRealSnapshot(), clubId));
 }
 
 async function createMigratedDatabase(): Promise<TestDatabase> {

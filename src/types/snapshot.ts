@@ -37,6 +37,12 @@ export interface Club extends Team {
   competitionId: string;
 }
 
+export interface ClubRoster {
+  club: Club;
+  competition: Competition;
+  clubPlayers: readonly Player[];
+}
+
 /** Its name is that of countryCode in the app's language. */
 export interface NationalTeam extends Team {
   members: readonly { playerId: string; kitNumber: number | null }[];

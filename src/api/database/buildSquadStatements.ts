@@ -1,5 +1,6 @@
 import type { SqlStatement } from '../../services/sqlDatabase';
 import type { Squad } from '../../types/squad';
+import { toForeignRuleRow } from './foreignRuleRows';
 import { formatJsonColumn } from './jsonColumns';
 import { buildInsertStatements, buildUpsertStatements, type TableRow } from './statements';
 
@@ -53,23 +54,6 @@ function toBadgeRow({ id, badge }: Squad): TableRow {
   };
 }
 
-function toForeignRuleRows({ id, foreignRule }: Squad): TableRow[] {
-  if (foreignRule === null) {
-    return [];
-  }
-  return [
-    {
-      squad_id: id,
-      id: foreignRule.id,
-      enabled: Number(foreignRule.enabled),
-      home_nation: foreignRule.homeNation,
-      foreign_max: foreignRule.foreignMax,
-      young_foreign_max: foreignRule.youngForeignMax,
-      young_threshold: foreignRule.youngThreshold,
-    },
-  ];
-}
-
 function toImagePrefsRows({ id, imagePrefs }: Squad): TableRow[] {
   return Object.entries(imagePrefs).map(([kind, prefs]) => ({
     squad_id: id,
@@ -94,7 +78,7 @@ export function buildSquadStatements(squad: Squad): SqlStatement[] {
     squad_slots: toSlotRows(squad),
     slot_backups: toBackupRows(squad),
     badges: [toBadgeRow(squad)],
-    foreign_rules: toForeignRuleRows(squad),
+    foreign_rules: squad.foreignRule ? [toForeignRuleRow(squad.id, squad.foreignRule)] : [],
     image_prefs: toImagePrefsRows(squad),
   };
   return [

@@ -8,16 +8,11 @@ import type { ImageKind, ImagePrefs } from '../../types/image';
 import type { Player } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
 import type { Lineup, Squad, SquadMember, SquadSlot } from '../../types/squad';
+import { FOREIGN_RULE_COLUMNS, toForeignRule } from './foreignRuleRows';
 import { parseJsonColumn, type Stored } from './jsonColumns';
 import { CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
 import { selectRowsByIds } from './statements';
-import {
-  countAsSchema,
-  dateSchema,
-  parseBadge,
-  slotShapesSchema,
-  statusSchema,
-} from './storedValueSchemas';
+import { countAsSchema, parseBadge, slotShapesSchema, statusSchema } from './storedValueSchemas';
 
 type SlotShape = Omit<SquadSlot, 'playerId' | 'backupPlayerIds'>;
 
@@ -75,8 +70,7 @@ const buildBadgeSql = (placeholders: string): string =>
   FROM badges WHERE squad_id IN (${placeholders})`;
 
 const buildForeignRuleSql = (placeholders: string): string =>
-  `SELECT squad_id AS squadId, id, enabled, home_nation AS homeNation, foreign_max AS foreignMax,
-    young_foreign_max AS youngForeignMax, young_threshold AS youngThreshold
+  `SELECT squad_id AS squadId, ${FOREIGN_RULE_COLUMNS}
   FROM foreign_rules WHERE squad_id IN (${placeholders})`;
 
 const buildImagePrefsSql = (placeholders: string): string =>
@@ -187,13 +181,7 @@ export async function selectSquads(
       sourceTeam: parseJsonColumn(squadRow.sourceTeam),
       budget: parseJsonColumn(squadRow.budget),
       badge: parseBadge(badges.get(id)?.[0], createDefaultBadge(id, '', 0)),
-      foreignRule: ruleRow
-        ? {
-            ...ruleRow,
-            enabled: Boolean(ruleRow.enabled),
-            youngThreshold: v.parse(dateSchema, ruleRow.youngThreshold),
-          }
-        : null,
+      foreignRule: ruleRow ? toForeignRule(ruleRow) : null,
       imagePrefs: Object.fromEntries(imagePrefsRows.map((row) => [row.kind, toImagePrefs(row)])),
     };
   }

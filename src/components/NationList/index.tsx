@@ -27,20 +27,22 @@ function searchNations(
 }
 
 interface NationListProps {
-  selectedCode: NationCode | null;
+  /** An array makes the rows checkboxes. */
+  selection: NationCode | readonly NationCode[] | null;
   onSelect: (nationCode: NationCode) => void;
 }
 
-/** Fills a full-height sheet. Until a search is typed, the selected nation is listed first. */
-export function NationList({ selectedCode, onSelect }: NationListProps): ReactElement {
+/** Fills a full-height sheet. Until a search is typed, the selected nations are listed first. */
+export function NationList({ selection, onSelect }: NationListProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useTheme();
-  const [initialCode] = useState(selectedCode);
+  const selectedCodes = [selection ?? []].flat();
+  const [initialCodes] = useState(selectedCodes);
   const sortedCodes = useMemo(() => listNationCodes(language), [language]);
 
   function findCodes(searchText: string): NationCode[] {
     return searchText.trim() === ''
-      ? [...new Set([...(initialCode === null ? [] : [initialCode]), ...sortedCodes])]
+      ? [...new Set([...sortedCodes.filter((code) => initialCodes.includes(code)), ...sortedCodes])]
       : searchNations(sortedCodes, searchText, language);
   }
 
@@ -52,7 +54,8 @@ export function NationList({ selectedCode, onSelect }: NationListProps): ReactEl
         <ListRow
           title={getNationName(code, language)}
           leading={<Flag nationCode={code} width={30} />}
-          isSelected={code === selectedCode}
+          isSelected={selectedCodes.includes(code)}
+          selectionRole={Array.isArray(selection) ? 'checkbox' : 'radio'}
           onPress={() => onSelect(code)}
         />
       )}

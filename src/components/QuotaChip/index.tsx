@@ -3,54 +3,95 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, COMPACT_MAX_TEXT_SCALE, useTheme } from '../../design-system';
-import { isolateLeftToRight } from '../../engine/formatting/bidi';
-import type { QuotaSummary } from '../../types/quota';
+import { isolateLeftToRight, type TextDirection } from '../../engine/formatting/bidi';
+import { joinDetails } from '../../engine/formatting/details';
+import { findLimit } from '../../engine/quota/quotaSummary';
+import { describeLimit, formatCounter, getLimitName } from '../../i18n/quotaTexts';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { LimitKind, QuotaSummary } from '../../types/quota';
+import { Flag } from '../Flag';
+
+const FLAG_WIDTH = 18;
 
 interface QuotaChipProps {
   summary: QuotaSummary;
-  /** Shows the counters without their names. */
+  /** Shows the counters without their names, such as "10/10 + 3/4". */
   isCompact?: boolean;
 }
 
-/** The counters and the verdict as sentences, for a screen reader. */
-export function getQuotaChipLabel(summary: QuotaSummary, t: TFunction): string {
-  const { foreignCount, foreignMax, youngForeignCount, youngForeignMax, excessCount } = summary;
-  return [
-    t('common.quotaChip.spokenForeign', { used: foreignCount, max: foreignMax }),
-    ...(youngForeignMax > 0
-      ? [t('common.quotaChip.spokenYoung', { used: youngForeignCount, max: youngForeignMax })]
-      : []),
-    excessCount > 0
-      ? t('common.quotaChip.spokenOver', { excess: excessCount })
-      : t('common.quotaChip.spokenWithin'),
-  ].join(' ');
+/** Returns a function that gives the counters, verdict and home nation for a screen reader. */
+export function useQuotaChipLabel(): (summary: QuotaSummary) => string {
+  const { t } = useTranslation();
+  const { getNationName } = useFormatters();
+  return (summary) => {
+    const { rule, limits, excessCount } = summary;
+    const unlimitedSentence = t('quota.limit.spokenUnlimited', {
+      name: getLimitName('foreign', rule, t),
+      used: summary.foreignCount + summary.youngForeignCount,
+    });
+    return [
+      ...(rule.foreignMax === null ? [unlimitedSentence] : []),
+      ...limits.map((limit) => describeLimit(limit, rule, t)),
+      excessCount > 0
+        ? t('common.quotaChip.spokenOver', { excess: excessCount })
+        : t('common.quotaChip.spokenWithin'),
+      t('quota.limit.homeNation', { nation: getNationName(rule.homeNation) }),
+    ].join(' ');
+  };
 }
 
+/** Returns null for a limit that does not apply. Without a limit, the foreign count stands alone. */
+function findCounter(summary: QuotaSummary, kind: LimitKind): string | null {
+  const limit = findLimit(summary, kind);
+  if (limit) {
+    return formatCounter(limit);
+  }
+  return kind === 'foreign' ? String(summary.foreignCount + summary.youngForeignCount) : null;
+}
+
+function formatCompactLabel(summary: QuotaSummary, t: TFunction): string {
+  const youngCounter = findCounter(summary, 'youngForeign');
+  const starterCounter = findCounter(summary, 'starters');
+  return joinDetails([
+    [findCounter(summary, 'foreign'), youngCounter].filter(Boolean).join(' + '),
+    starterCounter && `${t('quota.limit.startersShort')} ${starterCounter}`,
+    findCounter(summary, 'squad'),
+  ]);
+}
+
+function formatFullLabel(summary: QuotaSummary, t: TFunction, direction: TextDirection): string {
+  const namesByKind: [LimitKind, string][] = [
+    ['foreign', getLimitName('foreign', summary.rule, t)],
+    ['youngForeign', t('quota.limit.young')],
+    ['starters', t('quota.limit.startersShort')],
+    ['squad', t('quota.limit.squad')],
+  ];
+  return joinDetails(
+    namesByKind.map(([kind, name]) => {
+      const counter = findCounter(summary, kind);
+      return (
+        counter &&
+        t('quota.limit.counter', { name, counter: isolateLeftToRight(counter, direction) })
+      );
+    }),
+  );
+}
+
+/** The home nation's flag and a counter for each limit. */
 export function QuotaChip({ summary, isCompact = false }: QuotaChipProps): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();
-  const foreignCounter = `${summary.foreignCount}/${summary.foreignMax}`;
-  const youngCounter = `${summary.youngForeignCount}/${summary.youngForeignMax}`;
-  const hasYoungCounter = summary.youngForeignMax > 0;
   const isOverQuota = summary.excessCount > 0;
-
-  function getLabel(): string {
-    if (isCompact) {
-      return isolateLeftToRight(
-        hasYoungCounter ? `${foreignCounter} + ${youngCounter}` : foreignCounter,
-        direction,
-      );
-    }
-    return hasYoungCounter
-      ? t('common.quotaChip.foreignAndYoung', { foreignCounter, youngCounter })
-      : t('common.quotaChip.foreign', { counter: foreignCounter });
-  }
-
   return (
     <Chip
-      label={getLabel()}
+      label={
+        isCompact
+          ? isolateLeftToRight(formatCompactLabel(summary, t), direction)
+          : formatFullLabel(summary, t, direction)
+      }
       tone={isOverQuota ? 'error' : 'neutral'}
-      icon={isOverQuota ? 'warning' : 'quota'}
+      icon={isOverQuota ? 'warning' : undefined}
+      leading={<Flag nationCode={summary.rule.homeNation} width={FLAG_WIDTH} />}
       maxScale={COMPACT_MAX_TEXT_SCALE}
     />
   );

@@ -1,16 +1,15 @@
 import { getNationForRegion } from '../../data/nations';
-import { DEFAULT_RULE_PRESET } from '../../data/rulePresets';
-import type { NationCode } from '../../types/player';
-import type { ForeignRule } from '../../types/quota';
-import type { Lineup, Squad } from '../../types/squad';
+import { UNLIMITED_RULE_VALUES } from '../../data/rulePresets';
+import type { RuleValues } from '../../types/quota';
+import type { Club, Competition } from '../../types/snapshot';
+import type { Lineup, SourceTeam, Squad } from '../../types/squad';
 import { getMembers } from '../squad/selectors';
-import { applyPreset, findPresetForNation } from './presets';
+import { findMatchingPreset, findNewestPreset, findTeamPreset } from './presets';
+import { getActiveRule } from './quotaSummary';
 
-export interface RuleDefaults {
-  /** The countryCode of the club that findMostCommonClubId returns, or null without one. */
-  clubNation: NationCode | null;
-  /** The device's ISO 3166-1 alpha-2 region. */
-  regionCode: string;
+export function createSourceClub(club: Club, { season }: Competition): SourceTeam {
+  const { id, countryCode, competitionId } = club;
+  return { kind: 'club', id, nationCode: countryCode, competitionId, season };
 }
 
 /** Returns null when no member belongs to a club. */
@@ -29,14 +28,44 @@ export function findMostCommonClubId(lineup: Lineup): string | null {
   return mostCommonClubId;
 }
 
-/** Returns an enabled rule with the preset of the club's nation, or else 10+4. */
-export function createDefaultRule(
-  squad: Squad,
-  { clubNation, regionCode }: RuleDefaults,
-): ForeignRule {
-  const clubPreset = clubNation === null ? undefined : findPresetForNation(clubNation);
+/**
+ * Returns the team's preset or, without a team, that of the ISO 3166-1 alpha-2 regionCode. Where no
+ * preset exists, the values have that nation and no limit.
+ */
+export function getDefaultRuleValues(team: SourceTeam | null, regionCode: string): RuleValues {
+  const homeNation = team?.nationCode ?? getNationForRegion(regionCode);
+  const preset = team ? findTeamPreset(team) : findNewestPreset(homeNation);
+  return preset?.values ?? { ...UNLIMITED_RULE_VALUES, homeNation };
+}
+
+/** Sets the preset of squad.sourceTeam, switched on. Without a preset, removes the rule. */
+export function applyLeagueRule(squad: Squad): Squad {
+  const preset = findTeamPreset(squad.sourceTeam);
   return {
-    ...applyPreset({ id: squad.id, enabled: true }, clubPreset ?? DEFAULT_RULE_PRESET),
-    homeNation: clubNation ?? getNationForRegion(regionCode),
+    ...squad,
+    foreignRule: preset ? { id: squad.id, enabled: true, ...preset.values } : null,
   };
+}
+
+/** True for any rule other than the one that applyLeagueRule sets. */
+function hasUserRule({ foreignRule, sourceTeam }: Squad): boolean {
+  const preset = findTeamPreset(sourceTeam);
+  return (
+    foreignRule !== null &&
+    (!foreignRule.enabled || !preset || findMatchingPreset(foreignRule) !== preset)
+  );
+}
+
+/** True when applyLeagueRule would overwrite the user's rule and change what is counted. */
+export function hasRuleConflict(squad: Squad): boolean {
+  return (
+    hasUserRule(squad) &&
+    (getActiveRule(squad) !== null || findTeamPreset(squad.sourceTeam) !== undefined)
+  );
+}
+
+/** The rule follows the team, unless the user has set it. */
+export function setSourceTeam(squad: Squad, sourceTeam: SourceTeam): Squad {
+  const updatedSquad = { ...squad, sourceTeam };
+  return hasUserRule(squad) ? updatedSquad : applyLeagueRule(updatedSquad);
 }

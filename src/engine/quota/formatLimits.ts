@@ -1,9 +1,9 @@
-import type { ForeignRule } from '../../types/quota';
+import type { RuleValues } from '../../types/quota';
 
-/** Returns "10+4", or "10" for a rule without young capacity. */
-export function formatLimits({
-  foreignMax,
-  youngForeignMax,
-}: Pick<ForeignRule, 'foreignMax' | 'youngForeignMax'>): string {
-  return youngForeignMax === 0 ? String(foreignMax) : `${foreignMax}+${youngForeignMax}`;
+/** Returns "10+4", or "10" without a young limit, or null when foreignMax is unlimited. */
+export function formatLimits({ foreignMax, youngForeignMax }: RuleValues): string | null {
+  if (foreignMax === null) {
+    return null;
+  }
+  return youngForeignMax ? `${foreignMax}+${youngForeignMax}` : String(foreignMax);
 }

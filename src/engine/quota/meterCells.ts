@@ -1,40 +1,23 @@
-import type { QuotaSummary } from '../../types/quota';
+import type { LimitResult, QuotaSummary } from '../../types/quota';
 
 /** 'youngOverflow' is a young player in unused foreign capacity. */
 export type MeterCell = 'filled' | 'youngOverflow' | 'excess' | 'empty';
-
-interface MeterCells {
-  foreign: MeterCell[];
-  /** Null when the rule has no young capacity, which leaves a single meter. */
-  youngForeign: MeterCell[] | null;
-}
 
 function repeatCell(cell: MeterCell, count: number): MeterCell[] {
   return new Array<MeterCell>(Math.max(count, 0)).fill(cell);
 }
 
-function createMeter(
-  playerCount: number,
-  capacity: number,
-  youngOverflowCount: number,
+/** Across the foreign and young meters, every counted foreign player occupies exactly one cell. */
+export function getMeterCells(
+  { kind, count, max, excessCount }: LimitResult,
+  { youngOverflowCount }: QuotaSummary,
 ): MeterCell[] {
+  const ownCount = kind === 'youngForeign' ? count - youngOverflowCount : count;
+  const overflowCount = kind === 'foreign' ? youngOverflowCount : 0;
   return [
-    ...repeatCell('filled', Math.min(playerCount, capacity)),
-    ...repeatCell('youngOverflow', youngOverflowCount),
-    ...repeatCell('empty', capacity - playerCount - youngOverflowCount),
-    ...repeatCell('excess', playerCount - capacity),
+    ...repeatCell('filled', ownCount - excessCount),
+    ...repeatCell('youngOverflow', overflowCount),
+    ...repeatCell('empty', max - ownCount - overflowCount),
+    ...repeatCell('excess', excessCount),
   ];
-}
-
-/** Every counted foreign player occupies exactly one cell. */
-export function getMeterCells(summary: QuotaSummary): MeterCells {
-  const { foreignCount, foreignMax, youngForeignCount, youngForeignMax, youngOverflowCount } =
-    summary;
-  return {
-    foreign: createMeter(foreignCount, foreignMax, youngOverflowCount),
-    youngForeign:
-      youngForeignMax === 0
-        ? null
-        : createMeter(youngForeignCount - youngOverflowCount, youngForeignMax, 0),
-  };
 }

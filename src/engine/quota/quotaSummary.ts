@@ -1,7 +1,13 @@
-import type { ForeignRule, QuotaCategory, QuotaSummary } from '../../types/quota';
+import type {
+  ForeignRule,
+  LimitKind,
+  LimitResult,
+  QuotaCategory,
+  QuotaSummary,
+} from '../../types/quota';
 import type { Squad, SquadMember } from '../../types/squad';
-import { getCountedMembers } from '../squad/selectors';
-import { classifyMember } from './classifyMember';
+import { getCountedMembers, getStarters, isCountedMember } from '../squad/selectors';
+import { classifyMember, isOutsideSquadLimit } from './classifyMember';
 
 type MembersByCategory = Record<QuotaCategory, SquadMember[]>;
 
@@ -22,25 +28,82 @@ export function groupMembersByCategory(squad: Squad): MembersByCategory {
   return groups;
 }
 
+/** Returns 0 when max is null. */
+function getSurplus(count: number, max: number | null): number {
+  return max === null ? 0 : Math.max(count - max, 0);
+}
+
+/** Returns no result when max is null. */
+function checkLimit(
+  kind: LimitKind,
+  count: number,
+  max: number | null,
+  excessCount = getSurplus(count, max),
+): LimitResult[] {
+  return max === null ? [] : [{ kind, count, max, excessCount }];
+}
+
 /** Returns null when the rule is off. */
 export function getQuotaSummary(squad: Squad): QuotaSummary | null {
   const rule = getActiveRule(squad);
   if (!rule) {
     return null;
   }
-  const { foreignMax, youngForeignMax } = rule;
+  const { foreignMax, startingForeignMax, squadMax, isForeignMaxTradable } = rule;
   const groups = groupMembersByCategory(squad);
   const foreignCount = groups.foreign.length;
   const youngForeignCount = groups.youngForeign.length;
-  const youngExcessCount = Math.max(youngForeignCount - youngForeignMax, 0);
-  const unusedForeignCount = Math.max(foreignMax - foreignCount, 0);
+  const starterCount = getStarters(squad).filter(
+    (member) => isCountedMember(member) && classifyMember(member, rule) !== 'domestic',
+  ).length;
+  const squadCount = getCountedMembers(squad).filter(
+    (member) => !isOutsideSquadLimit(member, rule),
+  ).length;
+
+  // Young players may use foreign capacity, so an unlimited foreignMax removes their limit too.
+  const youngMax = foreignMax === null || rule.youngForeignMax === 0 ? null : rule.youngForeignMax;
+  const youngOverflowCount = Math.min(
+    getSurplus(youngForeignCount, youngMax),
+    Math.max((foreignMax ?? 0) - foreignCount, 0),
+  );
+  const foreignSurplus = getSurplus(foreignCount, foreignMax);
+  const youngSurplus = getSurplus(youngForeignCount - youngOverflowCount, youngMax);
+  const foreignExcess = isForeignMaxTradable ? 0 : foreignSurplus;
+  const youngExcess = isForeignMaxTradable ? 0 : youngSurplus;
+
   return {
+    rule,
+    limits: [
+      ...checkLimit('foreign', foreignCount, foreignMax, foreignExcess),
+      ...checkLimit('youngForeign', youngForeignCount, youngMax, youngExcess),
+      ...checkLimit('starters', starterCount, startingForeignMax),
+      ...checkLimit('squad', squadCount, squadMax),
+    ],
     domesticCount: groups.domestic.length,
     foreignCount,
     youngForeignCount,
-    foreignMax,
-    youngForeignMax,
-    youngOverflowCount: Math.min(youngExcessCount, unusedForeignCount),
-    excessCount: Math.max(foreignCount + youngExcessCount - foreignMax, 0),
+    youngOverflowCount,
+    tradedCount: isForeignMaxTradable ? foreignSurplus + youngSurplus : 0,
+    sitOutCount: rule.isMatchSheetLimit
+      ? getSurplus(foreignCount + youngForeignCount, startingForeignMax)
+      : 0,
+    // Releasing one foreign starter lowers all three.
+    excessCount: Math.max(
+      foreignExcess + youngExcess,
+      getSurplus(starterCount, startingForeignMax),
+      getSurplus(squadCount, squadMax),
+    ),
   };
+}
+
+export function findLimit(summary: QuotaSummary | null, kind: LimitKind): LimitResult | undefined {
+  return summary?.limits.find((limit) => limit.kind === kind);
+}
+
+/** Returns the first limit of editedSquad whose excess is larger than in squad. */
+export function findBrokenLimit(squad: Squad, editedSquad: Squad): LimitResult | undefined {
+  const summary = getQuotaSummary(squad);
+  return getQuotaSummary(editedSquad)?.limits.find(
+    ({ kind, excessCount }) => excessCount > (findLimit(summary, kind)?.excessCount ?? 0),
+  );
 }

@@ -1,33 +1,46 @@
-import { DEFAULT_RULE_PRESET } from '../../data/rulePresets';
 import type { NationCode } from '../../types/player';
-import type { ForeignRule } from '../../types/quota';
+import type { ForeignRule, RuleValues } from '../../types/quota';
 import type { Squad } from '../../types/squad';
 import { clampNumber } from '../math/arithmetic';
-import { createDefaultRule, type RuleDefaults } from './defaultRule';
-import { findPresetForNation } from './presets';
 
-/** The largest foreignMax or youngForeignMax. */
-export const QUOTA_MAX = 30;
+/** The largest value of each maximum. */
+export const RULE_MAXIMUMS = {
+  foreignMax: 30,
+  youngForeignMax: 30,
+  startingForeignMax: 11,
+  squadMax: 60,
+};
+
+export type MaximumName = keyof typeof RULE_MAXIMUMS;
+
+/** The value of a maximum when the user first limits it. */
+export const INITIAL_MAXIMUMS: Record<MaximumName, number> = {
+  foreignMax: 10,
+  youngForeignMax: 4,
+  startingForeignMax: 8,
+  squadMax: 25,
+};
 
 export type RuleChanges = Partial<Omit<ForeignRule, 'id'>>;
 
-function clampMaximum(value: number): number {
-  return clampNumber(Math.trunc(value), 0, QUOTA_MAX);
-}
+const DEFAULT_YOUNG_THRESHOLD = '2003-01-01';
 
-/** Keeps the maximums in range, and a threshold exactly when the rule has young capacity. */
+/** Keeps the maximums in range, and supplies a threshold to young capacity that lacks one. */
 export function changeRule(rule: ForeignRule, changes: RuleChanges): ForeignRule {
   const changedRule = { ...rule, ...changes };
-  const youngForeignMax = clampMaximum(changedRule.youngForeignMax);
+  function clampMaximum(name: MaximumName): number | null {
+    const value = changedRule[name];
+    return value === null ? null : clampNumber(Math.trunc(value), 0, RULE_MAXIMUMS[name]);
+  }
+  const youngForeignMax = clampMaximum('youngForeignMax');
   return {
     ...changedRule,
-    id: rule.id,
-    foreignMax: clampMaximum(changedRule.foreignMax),
+    foreignMax: clampMaximum('foreignMax'),
     youngForeignMax,
     youngThreshold:
-      youngForeignMax === 0
-        ? null
-        : (changedRule.youngThreshold ?? DEFAULT_RULE_PRESET.youngThreshold),
+      changedRule.youngThreshold ?? (youngForeignMax === 0 ? null : DEFAULT_YOUNG_THRESHOLD),
+    startingForeignMax: clampMaximum('startingForeignMax'),
+    squadMax: clampMaximum('squadMax'),
   };
 }
 
@@ -41,23 +54,31 @@ export function updateRule(squad: Squad, changes: RuleChanges): Squad {
   return isUnchanged ? squad : { ...squad, foreignRule };
 }
 
-/** The defaults apply only to a squad without a rule. An existing rule keeps its values. */
-export function enableRule(squad: Squad, defaults: RuleDefaults): Squad {
+/** defaultValues apply only to a squad without a rule. An existing rule keeps its values. */
+export function enableRule(squad: Squad, defaultValues: RuleValues): Squad {
   return squad.foreignRule
     ? updateRule(squad, { enabled: true })
-    : { ...squad, foreignRule: createDefaultRule(squad, defaults) };
+    : { ...squad, foreignRule: { id: squad.id, enabled: true, ...defaultValues } };
 }
 
 export function disableRule(squad: Squad): Squad {
   return updateRule(squad, { enabled: false });
 }
 
-/** Also applies the limits of the nation's preset, when it has one. */
-export function changeHomeNation(squad: Squad, homeNation: NationCode): Squad {
-  const preset = findPresetForNation(homeNation);
-  if (!preset) {
-    return updateRule(squad, { homeNation });
+export function areNationsExempt(rule: RuleValues, nationCodes: readonly NationCode[]): boolean {
+  return nationCodes.every((code) => rule.exemptNationCodes.includes(code));
+}
+
+/** Removes nationCodes when all of them are exempt, and adds the missing ones otherwise. */
+export function toggleExemptNations(squad: Squad, nationCodes: readonly NationCode[]): Squad {
+  const rule = squad.foreignRule;
+  if (!rule) {
+    return squad;
   }
-  const { foreignMax, youngForeignMax, youngThreshold } = preset;
-  return updateRule(squad, { homeNation, foreignMax, youngForeignMax, youngThreshold });
+  const otherCodes = rule.exemptNationCodes.filter((code) => !nationCodes.includes(code));
+  return updateRule(squad, {
+    exemptNationCodes: areNationsExempt(rule, nationCodes)
+      ? otherCodes
+      : [...otherCodes, ...nationCodes].sort(),
+  });
 }

@@ -36,7 +36,7 @@ export function NationField({ label, value, error, onChange }: NationFieldProps)
         onClose={() => setIsSheetVisible(false)}
       >
         <NationList
-          selectedCode={value}
+          selection={value}
           onSelect={(nationCode) => {
             onChange(nationCode);
             setIsSheetVisible(false);

@@ -3,36 +3,58 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { SelectField, SPACING, Stepper } from '../../design-system';
-import { applyPreset } from '../../engine/quota/presets';
-import { QUOTA_MAX, type RuleChanges } from '../../engine/quota/ruleEdits';
+import {
+  Button,
+  MIN_TOUCH_SIZE,
+  Pressable,
+  SelectField,
+  SPACING,
+  Stepper,
+  Text,
+  useTheme,
+} from '../../design-system';
+import { joinSpokenDetails } from '../../engine/formatting/details';
+import { getYoungThreshold } from '../../engine/quota/classifyMember';
+import { findMatchingPreset, findNewerPreset } from '../../engine/quota/presets';
+import { INITIAL_MAXIMUMS, RULE_MAXIMUMS, type RuleChanges } from '../../engine/quota/ruleEdits';
+import { formatSeasons, getPresetName } from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
 import type { CalendarDate } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
 import { DateField } from '../DateField';
-import { useToday } from '../../store/useToday';
-import { PresetPicker } from './PresetPicker';
 
 const MIN_THRESHOLD = '1980-01-01';
+const PLACE_FIELDS = [
+  { name: 'foreignMax', labelKey: 'quota.rule.foreignMax' },
+  { name: 'youngForeignMax', labelKey: 'quota.rule.youngForeignMax' },
+] as const;
 
 interface RuleFieldsProps {
   rule: ForeignRule;
   onChange: (changes: RuleChanges) => void;
+  onPresetPress: () => void;
   onHomeNationPress: () => void;
   /** Called when the inline date picker has opened below the last field. */
   onDatePickerExpanded: () => void;
 }
 
+/** The league and the values of a plain rule such as 10+4. */
 export function RuleFields({
   rule,
   onChange,
+  onPresetPress,
   onHomeNationPress,
   onDatePickerExpanded,
 }: RuleFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { direction } = useTheme();
   const { getNationName } = useFormatters();
   const today = useToday();
   const dateFieldHeightRef = useRef(Infinity);
+  const preset = findMatchingPreset(rule);
+  const newerPreset = findNewerPreset(rule);
+  const youngThreshold = getYoungThreshold(rule);
 
   function handleDateFieldLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > dateFieldHeightRef.current) {
@@ -42,41 +64,88 @@ export function RuleFields({
   }
 
   return (
-    <View style={styles.content}>
-      <PresetPicker rule={rule} onSelect={(preset) => onChange(applyPreset(rule, preset))} />
+    <>
+      <SelectField
+        label={t('quota.rule.presets')}
+        value={preset ? getPresetName(preset, t, direction) : t('quota.rule.custom')}
+        onPress={onPresetPress}
+      />
+      {newerPreset && (
+        <Button
+          label={t('quota.rule.useSeason', { season: formatSeasons(newerPreset, direction) })}
+          icon="calendar"
+          variant="secondary"
+          onPress={() => onChange(newerPreset.values)}
+        />
+      )}
       <SelectField
         label={t('quota.rule.homeNation')}
         value={getNationName(rule.homeNation)}
         leading={<Flag nationCode={rule.homeNation} width={27} />}
         onPress={onHomeNationPress}
       />
-      <Stepper
-        label={t('quota.rule.foreignMax')}
-        value={rule.foreignMax}
-        maxValue={QUOTA_MAX}
-        onChange={(foreignMax) => onChange({ foreignMax })}
-      />
-      <Stepper
-        label={t('quota.rule.youngForeignMax')}
-        value={rule.youngForeignMax}
-        maxValue={QUOTA_MAX}
-        onChange={(youngForeignMax) => onChange({ youngForeignMax })}
-      />
-      {rule.youngThreshold !== null && (
+      {PLACE_FIELDS.map(({ name, labelKey }) => {
+        const max = rule[name];
+        return max === null ? (
+          <UnlimitedField
+            key={name}
+            label={t(labelKey)}
+            onSetLimit={() => onChange({ [name]: INITIAL_MAXIMUMS[name] })}
+          />
+        ) : (
+          <Stepper
+            key={name}
+            label={t(labelKey)}
+            value={max}
+            maxValue={RULE_MAXIMUMS[name]}
+            onChange={(value) => onChange({ [name]: value })}
+          />
+        );
+      })}
+      {youngThreshold !== null && (
         <View onLayout={handleDateFieldLayout}>
           <DateField
             label={t('quota.rule.threshold')}
-            value={rule.youngThreshold}
+            value={youngThreshold}
             minimumDate={MIN_THRESHOLD}
             maximumDate={today}
-            onChange={(youngThreshold: CalendarDate) => onChange({ youngThreshold })}
+            onChange={(date: CalendarDate) => onChange({ youngThreshold: date })}
           />
         </View>
       )}
-    </View>
+    </>
+  );
+}
+
+function UnlimitedField({
+  label,
+  onSetLimit,
+}: {
+  label: string;
+  onSetLimit: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      label={joinSpokenDetails([label, t('quota.limit.none'), t('quota.rule.setLimit')])}
+      onPress={onSetLimit}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <Text variant="bodyBold">{label}</Text>
+        <Text variant="caption" color="textSubtle">
+          {t('quota.limit.none')}
+        </Text>
+      </View>
+      <Text variant="label" color="onPrimaryTint" align="end" style={styles.action}>
+        {t('quota.rule.setLimit')}
+      </Text>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1 },
+  action: { maxWidth: '45%' },
 });

@@ -2,29 +2,26 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../design-system';
-import { findMostCommonClubId } from '../../engine/quota/defaultRule';
+import { findMostCommonClubId, getDefaultRuleValues } from '../../engine/quota/defaultRule';
 import { enableRule } from '../../engine/quota/ruleEdits';
-import { useFetchClub } from '../../store/queries/useFetchClub';
+import { useFetchSourceClub } from '../../store/queries/useFetchSourceClub';
 import { useServices } from '../../store/StoreProvider';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 
-/** For a squad without a rule, the nation of its most common club selects the preset. */
+/** For a squad without a rule, its source team, or else its most common club, selects the preset. */
 export function useEnableRule(squadId: string, undoGroupId?: string): () => void {
   const { t } = useTranslation();
   const { deviceLocale } = useServices();
-  const fetchClub = useFetchClub();
+  const fetchSourceClub = useFetchSourceClub();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId, undoGroupId);
   const showToast = useShowToast();
   const { mutate } = useMutation({
     async mutationFn() {
-      const clubId = squad.foreignRule ? null : findMostCommonClubId(squad);
-      const club = clubId === null ? null : await fetchClub(clubId);
+      const clubId = squad.foreignRule || squad.sourceTeam ? null : findMostCommonClubId(squad);
+      const team = clubId === null ? squad.sourceTeam : await fetchSourceClub(clubId);
       editSquad((latest) =>
-        enableRule(latest, {
-          clubNation: club?.countryCode ?? null,
-          regionCode: deviceLocale.regionCode,
-        }),
+        enableRule(latest, getDefaultRuleValues(team, deviceLocale.regionCode)),
       );
     },
     onError: () => showToast({ tone: 'error', title: t('quota.rule.enableFailed') }),

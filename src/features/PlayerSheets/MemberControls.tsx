@@ -7,7 +7,7 @@ import { classifyMember } from '../../engine/quota/classifyMember';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { setMemberCountAs, setMemberStatus } from '../../engine/squad/memberEdits';
 import { findMember, isCountedMember } from '../../engine/squad/selectors';
-import { COUNT_AS_VALUES, MEMBER_STATUSES, type SquadMember } from '../../types/squad';
+import { COUNT_AS_VALUES, MEMBER_STATUSES } from '../../types/squad';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 
 interface MemberControlsProps {
@@ -15,22 +15,13 @@ interface MemberControlsProps {
   playerId: string;
 }
 
-/** Set status and Count as. Renders nothing once the player has left the squad. */
+/** Set status and, while the rule is on, Count as. Renders nothing once the player has left the squad. */
 export function MemberControls({ squadId, playerId }: MemberControlsProps): ReactElement | null {
   const { t } = useTranslation();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId);
   const member = findMember(squad, playerId);
   const rule = getActiveRule(squad);
-
-  function describeClassification(squadMember: SquadMember): string {
-    if (!rule) {
-      return t('editor.member.ruleOff');
-    }
-    return isCountedMember(squadMember)
-      ? t(`editor.member.countsAs.${classifyMember(squadMember, rule)}`)
-      : t('editor.member.notCounted');
-  }
 
   if (!member) {
     return null;
@@ -46,15 +37,29 @@ export function MemberControls({ squadId, playerId }: MemberControlsProps): Reac
           onChange={(status) => editSquad((latest) => setMemberStatus(latest, playerId, status))}
         />
       </View>
-      <View style={styles.section}>
-        <SectionHeader title={t('editor.member.countAs')} detail={describeClassification(member)} />
-        <SegmentedControl
-          label={t('editor.member.countAs')}
-          options={COUNT_AS_VALUES.map((value) => ({ value, label: t(`common.countAs.${value}`) }))}
-          value={member.countAs}
-          onChange={(countAs) => editSquad((latest) => setMemberCountAs(latest, playerId, countAs))}
-        />
-      </View>
+      {rule && (
+        <View style={styles.section}>
+          <SectionHeader
+            title={t('editor.member.countAs')}
+            detail={
+              isCountedMember(member)
+                ? t(`editor.member.countsAs.${classifyMember(member, rule)}`)
+                : t('editor.member.notCounted')
+            }
+          />
+          <SegmentedControl
+            label={t('editor.member.countAs')}
+            options={COUNT_AS_VALUES.map((value) => ({
+              value,
+              label: t(`common.countAs.${value}`),
+            }))}
+            value={member.countAs}
+            onChange={(countAs) =>
+              editSquad((latest) => setMemberCountAs(latest, playerId, countAs))
+            }
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -3,51 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Screen, SPACING, Text } from '../../design-system';
-import { getActiveRule } from '../../engine/quota/quotaSummary';
-import { changeHomeNation } from '../../engine/quota/ruleEdits';
 import { autoFill } from '../../engine/squad/autoFill';
 import { getMemberCount } from '../../engine/squad/selectors';
-import type { Player } from '../../types/player';
-import type { Club, Competition } from '../../types/snapshot';
-import type { Squad } from '../../types/squad';
+import type { ClubRoster } from '../../types/snapshot';
 import { useSquad } from '../../store/useSquad';
 import { ClubSummary } from './ClubSummary';
-import { HomeNationOffer } from './HomeNationOffer';
 import { PreviewPitch } from './PreviewPitch';
+import { useClubFill } from './useClubFill';
 import { useReturnToEditor } from './useReturnToEditor';
 
 interface LineupPreviewProps {
   header: ReactElement;
   squadId: string;
-  club: Club;
-  competition: Competition;
-  clubPlayers: readonly Player[];
+  roster: ClubRoster;
 }
 
-export function LineupPreview({
-  header,
-  squadId,
-  club,
-  competition,
-  clubPlayers,
-}: LineupPreviewProps): ReactElement {
+export function LineupPreview({ header, squadId, roster }: LineupPreviewProps): ReactElement {
+  const { club, competition } = roster;
   const { t } = useTranslation();
   const returnToEditor = useReturnToEditor(squadId);
   // The squad at mount, so that the preview does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
-  // Off by default, because undo does not restore the limits that a preset overwrites.
-  const [isOfferAccepted, setIsOfferAccepted] = useState(false);
-  const filledSquad = useMemo(() => autoFill(squad, club, clubPlayers), [squad, club, clubPlayers]);
+  const filledSquad = useMemo(() => autoFill(squad, roster), [squad, roster]);
+  const { startFill, ruleDialog } = useClubFill(
+    filledSquad,
+    (latestSquad) => autoFill(latestSquad, roster),
+    club,
+  );
   const replacedCount = getMemberCount(squad);
-  const rule = getActiveRule(squad);
-  const isHomeNationOffered = rule !== null && rule.homeNation !== club.countryCode;
-
-  function fillSquad(latestSquad: Squad): Squad {
-    const updatedSquad = autoFill(latestSquad, club, clubPlayers);
-    return isHomeNationOffered && isOfferAccepted
-      ? changeHomeNation(updatedSquad, club.countryCode)
-      : updatedSquad;
-  }
 
   const footer = (
     <View style={styles.footer}>
@@ -65,7 +48,7 @@ export function LineupPreview({
         />
         <Button
           label={t('autoFill.preview.replace')}
-          onPress={() => returnToEditor(fillSquad)}
+          onPress={startFill}
           style={styles.replaceButton}
         />
       </View>
@@ -75,14 +58,8 @@ export function LineupPreview({
   return (
     <Screen header={header} footer={footer} isScrollable>
       <ClubSummary club={club} competition={competition} lineup={filledSquad} />
-      {isHomeNationOffered && (
-        <HomeNationOffer
-          nationCode={club.countryCode}
-          isAccepted={isOfferAccepted}
-          onChange={setIsOfferAccepted}
-        />
-      )}
       <PreviewPitch squad={filledSquad} />
+      {ruleDialog}
     </Screen>
   );
 }

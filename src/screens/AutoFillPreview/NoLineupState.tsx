@@ -2,33 +2,35 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../design-system';
-import { addPlayerToBench } from '../../engine/squad/memberEdits';
-import { hasPlayer } from '../../engine/squad/selectors';
+import { addClubToBench } from '../../engine/squad/autoFill';
+import { getMemberCount } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
-import { POSITIONS, type Player } from '../../types/player';
-import type { Club } from '../../types/snapshot';
+import type { ClubRoster } from '../../types/snapshot';
 import { ClubBadge } from '../../components/ClubBadge';
 import { useGoBack } from '../../features/Routing/useAppNavigation';
 import { useSquad } from '../../store/useSquad';
-import { useReturnToEditor } from './useReturnToEditor';
+import { useClubFill } from './useClubFill';
 
 interface NoLineupStateProps {
   squadId: string;
-  club: Club;
-  clubPlayers: readonly Player[];
+  roster: ClubRoster;
 }
 
-export function NoLineupState({ squadId, club, clubPlayers }: NoLineupStateProps): ReactElement {
+export function NoLineupState({ squadId, roster }: NoLineupStateProps): ReactElement {
+  const { club } = roster;
   const { t } = useTranslation();
   const { getName } = useFormatters();
   const goBack = useGoBack();
-  const returnToEditor = useReturnToEditor(squadId);
   // The squad at mount, so that the offer does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
-  const newPlayers = POSITIONS.flatMap((position) =>
-    clubPlayers.filter((player) => player.position === position && !hasPlayer(squad, player)),
+  const filledSquad = addClubToBench(squad, roster);
+  const { startFill, ruleDialog } = useClubFill(
+    filledSquad,
+    (latestSquad) => addClubToBench(latestSquad, roster),
+    club,
   );
-  const hasNewPlayers = newPlayers.length > 0;
+  const newPlayerCount = getMemberCount(filledSquad) - getMemberCount(squad);
+  const hasNewPlayers = newPlayerCount > 0;
 
   return (
     <EmptyState
@@ -40,14 +42,13 @@ export function NoLineupState({ squadId, club, clubPlayers }: NoLineupStateProps
     >
       {hasNewPlayers && (
         <Button
-          label={t('autoFill.noLineup.addToBench', { count: newPlayers.length })}
+          label={t('autoFill.noLineup.addToBench', { count: newPlayerCount })}
           icon="bench"
-          onPress={() =>
-            returnToEditor((latestSquad) => newPlayers.reduce(addPlayerToBench, latestSquad))
-          }
+          onPress={startFill}
         />
       )}
       <Button label={t('autoFill.chooseAnotherClub')} variant="secondary" onPress={goBack} />
+      {ruleDialog}
     </EmptyState>
   );
 }

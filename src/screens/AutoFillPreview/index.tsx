@@ -18,14 +18,14 @@ export function AutoFillPreviewScreen({ route }: ScreenProps<'AutoFillPreview'>)
   const header = <ScreenHeader title={t('autoFill.preview.title')} />;
 
   if (clubQuery.isSuccess && clubQuery.data && hasClubLineup(clubQuery.data.club)) {
-    return <LineupPreview header={header} squadId={squadId} {...clubQuery.data} />;
+    return <LineupPreview header={header} squadId={squadId} roster={clubQuery.data} />;
   }
   return (
     <Screen header={header}>
       <QueryContent query={clubQuery}>
         {(data) =>
           data ? (
-            <NoLineupState squadId={squadId} club={data.club} clubPlayers={data.clubPlayers} />
+            <NoLineupState squadId={squadId} roster={data} />
           ) : (
             <RemovedEntryState squadId={squadId} />
           )

@@ -39,7 +39,7 @@ export function FlagField({ flagCode, onChange }: FlagFieldProps): ReactElement 
         onClose={() => setIsSheetOpen(false)}
       >
         <NationList
-          selectedCode={flagCode}
+          selection={flagCode}
           onSelect={(nationCode) => {
             onChange(nationCode);
             setIsSheetOpen(false);

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
+import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import {
   Card,
   Chip,
@@ -82,11 +82,12 @@ function ValueRow({
 
 function QuotaCell({ summary }: { summary: QuotaSummary | null }): ReactElement {
   const { t } = useTranslation();
+  const getQuotaChipLabel = useQuotaChipLabel();
   if (!summary) {
     return <Chip label={t('compare.ruleOff')} maxScale={COMPACT_MAX_TEXT_SCALE} />;
   }
   return (
-    <View aria-label={getQuotaChipLabel(summary, t)}>
+    <View aria-label={getQuotaChipLabel(summary)}>
       <QuotaChip summary={summary} isCompact />
     </View>
   );

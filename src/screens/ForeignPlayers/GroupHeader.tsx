@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader, SPACING, Text } from '../../design-system';
+import { joinDetails } from '../../engine/formatting/details';
+import { getCategoryName } from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ForeignRule } from '../../types/quota';
 import type { MemberGroup } from './listItems';
@@ -15,19 +17,23 @@ interface GroupHeaderProps {
 
 export function GroupHeader({ group, memberCount, rule }: GroupHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, getNationName } = useFormatters();
+  const { formatDate } = useFormatters();
 
   function getDetail(): string | undefined {
     if (group === 'youngForeign' && rule.youngThreshold !== null) {
       return t('quota.page.threshold', { date: formatDate(rule.youngThreshold) });
     }
-    return group === 'domestic' ? getNationName(rule.homeNation) : undefined;
+    return group === 'foreign' && rule.foreignMax === null ? t('quota.limit.none') : undefined;
   }
 
   return (
     <View style={styles.header}>
       <SectionHeader
-        title={t(`quota.page.group.${group}`, { total: memberCount })}
+        title={
+          group === 'uncounted'
+            ? t('quota.page.group.uncounted', { total: memberCount })
+            : joinDetails([getCategoryName(group, rule, t), memberCount])
+        }
         detail={getDetail()}
       />
       {memberCount === 0 && <Text color="textSubtle">{t('quota.page.emptyGroup')}</Text>}
@@ -36,5 +42,5 @@ export function GroupHeader({ group, memberCount, rule }: GroupHeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingTop: SPACING.lg },
+  header: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

@@ -4,98 +4,105 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
 import { StatusIcon } from '../../components/StatusIcon';
-import {
-  Divider,
-  Icon,
-  INK,
-  OUTLINE_WIDTH,
-  RADII,
-  SPACING,
-  Text,
-  useTheme,
-} from '../../design-system';
+import { Divider, IconButton, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
-import { isBirthDateMissing } from '../../engine/quota/classifyMember';
+import { classifyMember, isOutsideSquadLimit } from '../../engine/quota/classifyMember';
+import { getCategoryName } from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
 import type { ForeignRule } from '../../types/quota';
 import type { SquadMember } from '../../types/squad';
-import { useToday } from '../../store/useToday';
+import { describeReason } from './describeReason';
+import type { MemberAction } from './listItems';
 
 const MARK_SIZE = 20;
+const ACTION_BUTTONS = {
+  bench: { icon: 'bench', labelKey: 'quota.page.bench', color: 'text' },
+  release: { icon: 'outgoing', labelKey: 'quota.page.release', color: 'onErrorTint' },
+  keep: { icon: 'undo', labelKey: 'quota.page.keep', color: 'text' },
+} as const;
 
 interface MemberRowProps {
   member: SquadMember;
   rule: ForeignRule;
+  action: MemberAction;
+  /** True for a starter who counts against a limit on starters. */
+  isLimitedStarter: boolean;
   onPress: (playerId: string) => void;
+  onAction: (action: MemberAction, member: SquadMember) => void;
 }
 
 export const MemberRow = memo(function MemberRow({
   member,
   rule,
+  action,
+  isLimitedStarter,
   onPress,
+  onAction,
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { getNationName, getName } = useFormatters();
+  const formatters = useFormatters();
   const today = useToday();
   const { player, status } = member;
+  const name = formatters.getName(player);
   const age = player.birthDate === null ? null : getAge(player.birthDate, today);
-  const isOverridden = member.countAs !== 'auto';
+  const isYoungDomestic =
+    classifyMember(member, rule) === 'domestic' && isOutsideSquadLimit(member, rule);
   const details = [
-    getNationName(player.nationalityCode),
+    formatters.getNationName(player.nationalityCode),
+    describeReason(member, rule, t, formatters),
+    isYoungDomestic && getCategoryName('youngForeign', rule, t),
+    isLimitedStarter && t('quota.page.starter'),
     status !== 'none' && t(`common.status.${status}`),
-    isOverridden && t('quota.page.overridden'),
-    isBirthDateMissing(member, rule) && t('quota.page.birthDateUnknown'),
   ];
   const spokenParts = [
-    getName(player),
+    name,
     t(`common.positionName.${player.position}`),
     age !== null && t('quota.page.age', { age }),
     ...details,
   ];
+  const { icon, labelKey, color } = ACTION_BUTTONS[action];
 
   return (
     <>
-      <PlayerRow
-        player={player}
-        subtitle={joinDetails(details)}
-        label={joinSpokenDetails(spokenParts)}
-        onPress={() => onPress(player.id)}
-        trailing={
-          <View style={styles.trailing}>
-            <StatusIcon status={status} size={MARK_SIZE} />
-            {isOverridden && (
-              <View style={[styles.overrideMark, { backgroundColor: colors.highlight }]}>
-                <Icon name="edit" size={11} color="onHighlight" strokeWidth={3} />
+      <View style={styles.row}>
+        <View style={styles.player}>
+          <PlayerRow
+            player={player}
+            subtitle={joinDetails(details)}
+            label={joinSpokenDetails(spokenParts)}
+            onPress={() => onPress(player.id)}
+            trailing={
+              <View style={styles.trailing}>
+                <StatusIcon status={status} size={MARK_SIZE} />
+                <Text
+                  variant="numeral"
+                  color={age === null ? 'textSubtle' : 'text'}
+                  align="end"
+                  style={styles.age}
+                >
+                  {age ?? '–'}
+                </Text>
               </View>
-            )}
-            <Text
-              variant="numeral"
-              color={age === null ? 'textSubtle' : 'text'}
-              align="end"
-              style={styles.age}
-            >
-              {age ?? '–'}
-            </Text>
-          </View>
-        }
-      />
+            }
+          />
+        </View>
+        <IconButton
+          icon={icon}
+          color={color}
+          label={t(labelKey, { name })}
+          onPress={() => onAction(action, member)}
+        />
+      </View>
       <Divider />
     </>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginEnd: -SPACING.sm },
+  player: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  overrideMark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: OUTLINE_WIDTH,
-    borderColor: INK,
-    borderRadius: RADII.sm,
-  },
   age: { minWidth: MARK_SIZE },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QuotaCard } from '../../components/QuotaCard';
 import { BottomSheet, Button, EmptyState, IconButton, Screen } from '../../design-system';
-import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
 import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
-import { LiveQuotaCard } from '../../features/ForeignRuleSheet/LiveQuotaCard';
 import { RuleOffState } from '../../features/ForeignRuleSheet/RuleOffState';
 import { useEnableRule } from '../../features/ForeignRuleSheet/useEnableRule';
 import { MemberControls } from '../../features/PlayerSheets/MemberControls';
@@ -28,14 +28,13 @@ export function ForeignPlayersScreen({
   const enableRule = useEnableRule(squadId);
   const [isRuleSheetOpen, setIsRuleSheetOpen] = useState(false);
   const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
-  const rule = getActiveRule(squad);
   const summary = getQuotaSummary(squad);
   const hasMembers = getMemberCount(squad) > 0;
   const selectedPlayer = findMemberOrCopy(squad, selectedPlayerId)?.player;
   const closeMemberSheet = (): void => setSelectedPlayerId(null);
 
   function renderContent(): ReactElement {
-    if (!rule || !summary) {
+    if (!summary) {
       return (
         <RuleOffState>
           <Button label={t('quota.page.enable')} onPress={enableRule} />
@@ -53,9 +52,7 @@ export function ForeignPlayersScreen({
         </EmptyState>
       );
     }
-    return (
-      <QuotaList squad={squad} rule={rule} summary={summary} onMemberPress={setSelectedPlayerId} />
-    );
+    return <QuotaList squad={squad} summary={summary} onMemberPress={setSelectedPlayerId} />;
   }
 
   return (
@@ -73,7 +70,7 @@ export function ForeignPlayersScreen({
         />
       }
       footer={
-        rule &&
+        summary &&
         hasMembers && (
           <Button
             icon="share"
@@ -96,7 +93,7 @@ export function ForeignPlayersScreen({
         onClose={closeMemberSheet}
         footer={
           <>
-            {summary && <LiveQuotaCard summary={summary} />}
+            {summary && <QuotaCard summary={summary} isCompact />}
             <Button label={t('common.done')} onPress={closeMemberSheet} />
           </>
         }

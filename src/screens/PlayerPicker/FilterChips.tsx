@@ -11,7 +11,7 @@ function getCategoryOptions(rule: ForeignRule | null): NonNullable<PickerFilters
   if (!rule) {
     return [];
   }
-  return rule.youngThreshold === null ? ['domestic'] : ['domestic', 'youngForeign'];
+  return rule.youngForeignMax === 0 ? ['domestic'] : ['domestic', 'youngForeign'];
 }
 
 interface FilterChipsProps {

@@ -1,8 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
+import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import { MIN_TOUCH_SIZE, Pressable, useContentColumn, useTheme } from '../../design-system';
 import type { QuotaSummary } from '../../types/quota';
 
@@ -17,10 +16,10 @@ const MIN_WIDTH_FOR_NAMES = 375;
 
 /** The quota chip as a control. It announces each change of the counters to screen readers. */
 export function QuotaButton({ summary, onPress }: QuotaButtonProps): ReactElement | null {
-  const { t } = useTranslation();
+  const getQuotaChipLabel = useQuotaChipLabel();
   const { textScale } = useTheme();
   const isCompact = useContentColumn().width / textScale < MIN_WIDTH_FOR_NAMES;
-  const label = summary && getQuotaChipLabel(summary, t);
+  const label = summary && getQuotaChipLabel(summary);
   const announcedLabelRef = useRef(label);
 
   useEffect(() => {

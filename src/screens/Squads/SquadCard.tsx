@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PitchThumbnail } from '../../components/PitchThumbnail';
-import { getQuotaChipLabel, QuotaChip } from '../../components/QuotaChip';
+import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import { TeamBadge } from '../../components/TeamBadge';
 import { getTemplate } from '../../engine/formation/getTemplate';
 import {
@@ -44,6 +44,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const [thumbnailHeight, setThumbnailHeight] = useState(SQUAD_CARD_MIN_HEIGHT);
   const formationLabel = getTemplate(squad.formationId).label;
   const playerCountLabel = t('common.playerCount', { count: getMemberCount(squad) });
+  const getQuotaChipLabel = useQuotaChipLabel();
   const quotaSummary = getQuotaSummary(squad);
 
   return (
@@ -53,7 +54,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
         accessibilityHint={[
           formationLabel,
           playerCountLabel,
-          ...(quotaSummary ? [getQuotaChipLabel(quotaSummary, t)] : []),
+          ...(quotaSummary ? [getQuotaChipLabel(quotaSummary)] : []),
         ].join(', ')}
         accessibilityActions={SQUAD_MENU_ITEMS.map(({ action, labelKey }) => ({
           name: action,

@@ -1,17 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Player } from '../../types/player';
-import type { Club, Competition } from '../../types/snapshot';
+import type { ClubRoster } from '../../types/snapshot';
 import { useAppStores } from '../StoreProvider';
 
-interface ClubDetails {
-  club: Club;
-  competition: Competition;
-  clubPlayers: Player[];
-}
-
 /** The data is null when a database refresh has removed the club. */
-export function useClubDetails(clubId: string): UseQueryResult<ClubDetails | null> {
+export function useClubDetails(clubId: string): UseQueryResult<ClubRoster | null> {
   const { catalogRepository, playerRepository } = useAppStores();
   return useQuery({
     queryKey: ['clubDetails', clubId],

@@ -88,6 +88,12 @@ describe.each(SCHEMA_VERSIONS)('a database of version %i', (version) => {
       foreignMax: 10,
       youngForeignMax: 4,
       youngThreshold: '2003-01-01',
+      exemptNationCodes: [],
+      startingForeignMax: null,
+      isMatchSheetLimit: false,
+      squadMax: null,
+      isForeignMaxTradable: false,
+      terminology: 'foreign',
     });
   });
 

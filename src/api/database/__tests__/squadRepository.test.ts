@@ -1,4 +1,4 @@
-import { buildPlayers, buildSquad } from '../../../../test/builders';
+import { buildPlayers, buildPresetRule, buildSquad } from '../../../../test/builders';
 import { getImagePrefs } from '../../../engine/squad/imagePrefs';
 import { installSnapshot } from '../../../../test/fixtures/installSnapshot';
 import {
@@ -17,6 +17,18 @@ describe('saveSquad', () => {
 
     expect(await squads.loadSquads(['squad-1'])).toEqual([buildSampleSquad()]);
   });
+
+  it.each(['premier-league-2025-26', 'j1-league-2025', 'mls-canada-2025'])(
+    'stores every value of the rule %s',
+    async (presetId) => {
+      const { squads } = await openStorage();
+      const squad = buildSquad({ foreignRule: buildPresetRule(presetId) });
+
+      await squads.saveSquad(squad);
+
+      expect(await squads.loadSquads([squad.id])).toEqual([squad]);
+    },
+  );
 
   it('keeps an empty title distinct from a null one', async () => {
     const { squads } = await openStorage();

@@ -54,6 +54,14 @@ const SQUAD_CHANGES = [
     'is_captain INTEGER NOT NULL DEFAULT 0',
     'transfer_json TEXT',
   ]),
+  ...addColumns('foreign_rules', [
+    "exempt_nation_codes_json TEXT NOT NULL DEFAULT '[]'",
+    'starting_foreign_max INTEGER',
+    'is_match_sheet_limit INTEGER NOT NULL DEFAULT 0',
+    'squad_max INTEGER',
+    'is_foreign_max_tradable INTEGER NOT NULL DEFAULT 0',
+    "terminology TEXT NOT NULL DEFAULT 'foreign'",
+  ]),
   `UPDATE squad_members SET transfer_json =
     '{"direction":"out","kind":"permanent","fee":null,"clubName":null,"previousStatus":"none"}'
     WHERE status = 'outgoing'`,

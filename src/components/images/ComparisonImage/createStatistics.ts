@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { joinDetails } from '../../../engine/formatting/details';
 import type { SquadComparison, ValueChange } from '../../../engine/squad/compareSquads';
 import type { Formatters } from '../../../i18n/createFormatters';
+import { getVerdictTitle } from '../../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../../types/quota';
-import { getVerdictTitle } from '../../QuotaVerdict';
 
 const UNKNOWN_VALUE = '–';
 const STATISTIC_COUNT = 3;
@@ -47,7 +47,7 @@ function createQuotaStatistic(
   const getTotal = (summary: QuotaSummary): number =>
     summary.foreignCount + summary.youngForeignCount;
   const formatCounts = (summary: QuotaSummary): string =>
-    summary.youngForeignMax === 0
+    summary.rule.youngForeignMax === 0
       ? String(summary.foreignCount)
       : `${summary.foreignCount}+${summary.youngForeignCount}`;
   const hasChanged = before !== null && formatCounts(before) !== formatCounts(after);

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, LIGHT_COLORS, PAPER, SPACING } from '../../../design-system';
 import { CONTENT_WIDTH } from '../../../graphics/image/imageMetrics';
+import { getVerdictTitle, listFixes, listNotes } from '../../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../../types/quota';
 import { FittedLabel } from '../parts/FittedLabel';
 import { Panel } from '../parts/Panel';
-import { getVerdictTitle } from '../../QuotaVerdict';
 
 export const VERDICT_HEIGHT = 36;
 
@@ -16,7 +16,10 @@ const TEXT_WIDTH = CONTENT_WIDTH - 70;
 export function Verdict({ summary }: { summary: QuotaSummary }): ReactElement {
   const { t } = useTranslation();
   const isOver = summary.excessCount > 0;
-  const hasOverflow = summary.youngOverflowCount > 0;
+  const [explanation] =
+    summary.youngOverflowCount > 0
+      ? [t('images.foreign.overflow', { count: summary.youngOverflowCount })]
+      : [...listFixes(summary, t), ...listNotes(summary, t)];
   return (
     <Panel
       color={isOver ? LIGHT_COLORS.error : LIGHT_COLORS.primary}
@@ -29,15 +32,15 @@ export function Verdict({ summary }: { summary: QuotaSummary }): ReactElement {
           text={getVerdictTitle(summary, t)}
           font="display"
           fontSize={21}
-          maxWidth={TEXT_WIDTH * (hasOverflow ? 0.38 : 1)}
+          maxWidth={TEXT_WIDTH * (explanation ? 0.38 : 1)}
           color={PAPER}
           isUpperCase
         />
       </View>
-      {hasOverflow && (
+      {explanation !== undefined && (
         <View style={styles.explanation}>
           <FittedLabel
-            text={t('images.foreign.overflow', { count: summary.youngOverflowCount })}
+            text={explanation}
             font="heading"
             fontSize={14}
             maxWidth={TEXT_WIDTH * 0.62}

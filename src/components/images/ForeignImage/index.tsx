@@ -6,9 +6,15 @@ import { INK, LIGHT_COLORS, PAPER, SPACING } from '../../../design-system';
 import { joinDetails } from '../../../engine/formatting/details';
 import { SECTION_GAP } from '../../../graphics/image/imageMetrics';
 import { LIST } from '../../../graphics/image/layoutLists';
+import { getYoungThreshold } from '../../../engine/quota/classifyMember';
 import { formatLimits } from '../../../engine/quota/formatLimits';
-import { getMeterCells, type MeterCell } from '../../../engine/quota/meterCells';
-import { getQuotaSummary, groupMembersByCategory } from '../../../engine/quota/quotaSummary';
+import { getMeterCells } from '../../../engine/quota/meterCells';
+import {
+  findLimit,
+  getQuotaSummary,
+  groupMembersByCategory,
+} from '../../../engine/quota/quotaSummary';
+import { formatCounter, getCategoryName } from '../../../i18n/quotaTexts';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { QuotaSummary } from '../../../types/quota';
 import type { Squad } from '../../../types/squad';
@@ -19,6 +25,7 @@ import type { ContentProps, ImageProps } from '../parts/imageProps';
 import { PlayerPanels, type PlayerGroup } from '../parts/PlayerPanels';
 import { QuotaMeter, type QuotaMeterColors } from '../../QuotaMeter';
 import { DomesticLine, layoutDomesticLine } from './DomesticLine';
+import { RULE_LINE_HEIGHT, RuleLine } from './RuleLine';
 import { Verdict, VERDICT_HEIGHT } from './Verdict';
 
 const METER_COLORS: QuotaMeterColors = {
@@ -45,7 +52,7 @@ export function ForeignImage({ frame, ...content }: ImageProps): ReactElement {
       {...frame}
       badge={content.squad.badge}
       theme={content.theme}
-      tag={formatLimits(summary)}
+      tag={formatLimits(summary.rule) ?? String(summary.foreignCount + summary.youngForeignCount)}
       renderContent={(height) => <ForeignContent {...content} height={height} />}
     />
   );
@@ -63,31 +70,35 @@ const ForeignContent = memo(function ForeignContent({
   const context = { squad, options, today, t, language };
   const summary = requireQuotaSummary(squad);
   const members = groupMembersByCategory(squad);
-  const meterCells = getMeterCells(summary);
-  const youngThreshold = squad.foreignRule?.youngThreshold;
+  const { rule } = summary;
+  const youngThreshold = getYoungThreshold(rule);
 
-  function createGroup(category: 'foreign' | 'youngForeign', cells: MeterCell[]): PlayerGroup {
+  function createGroup(category: 'foreign' | 'youngForeign'): PlayerGroup {
+    const limit = findLimit(summary, category);
+    const cells = limit ? getMeterCells(limit, summary) : [];
     const entries = createEntries(members[category], context);
     const playerCount = members[category].length;
     const counterColor = cells.includes('excess') ? LIGHT_COLORS.error : INK;
     return {
-      heading: t(`common.countAs.${category}`),
+      heading: getCategoryName(category, rule, t),
       caption:
         category === 'youngForeign' && youngThreshold
           ? t('images.foreign.threshold', { date: formatDate(youngThreshold) })
           : undefined,
       summary: (
         <View style={styles.summary}>
-          <QuotaMeter
-            cells={cells}
-            category={category}
-            width={200}
-            cellHeight={19}
-            colors={METER_COLORS}
-            align="end"
-          />
+          {limit && (
+            <QuotaMeter
+              cells={cells}
+              category={category}
+              width={200}
+              cellHeight={19}
+              colors={METER_COLORS}
+              align="end"
+            />
+          )}
           <GraphicText font="display" fontSize={28} color={counterColor}>
-            {`${playerCount}/${summary[`${category}Max`]}`}
+            {limit ? formatCounter(limit) : String(playerCount)}
           </GraphicText>
         </View>
       ),
@@ -99,15 +110,15 @@ const ForeignContent = memo(function ForeignContent({
     };
   }
 
-  const groups = [createGroup('foreign', meterCells.foreign)];
-  if (meterCells.youngForeign) {
-    groups.push(createGroup('youngForeign', meterCells.youngForeign));
+  const groups = [createGroup('foreign')];
+  if (rule.youngForeignMax !== 0) {
+    groups.push(createGroup('youngForeign'));
   }
   const formatOverflow = (count: number): string => t('images.moreCount', { count });
   const domesticEntries = createEntries(members.domestic, context);
   const domesticLine = layoutDomesticLine(
     [
-      joinDetails([toUpperCase(t('common.countAs.domestic')), summary.domesticCount]),
+      joinDetails([toUpperCase(getCategoryName('domestic', rule, t)), summary.domesticCount]),
       ...domesticEntries.map(({ name }) => name),
     ],
     formatOverflow(summary.domesticCount),
@@ -117,9 +128,10 @@ const ForeignContent = memo(function ForeignContent({
   return (
     <>
       <Verdict summary={summary} />
+      <RuleLine summary={summary} />
       <PlayerPanels
         groups={groups}
-        height={height - VERDICT_HEIGHT - domesticHeight - 2 * SECTION_GAP}
+        height={height - VERDICT_HEIGHT - RULE_LINE_HEIGHT - domesticHeight - 3 * SECTION_GAP}
       />
       <DomesticLine
         rows={domesticLine.rows}

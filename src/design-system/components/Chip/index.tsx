@@ -20,16 +20,24 @@ interface ChipProps {
   label: string;
   tone?: keyof typeof TONE_COLORS;
   icon?: IconName;
+  leading?: ReactElement;
   maxScale?: number;
 }
 
 /** A static pill. SelectableChip is the control. */
-export function Chip({ label, tone = 'neutral', icon, maxScale }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  leading,
+  maxScale,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
       {icon && <Icon name={icon} size={15} color={content} strokeWidth={2.6} />}
+      {leading}
       <Text variant="chip" color={content} maxScale={maxScale} style={styles.label}>
         {label}
       </Text>

@@ -18,6 +18,8 @@ interface DialogProps {
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Called for the backdrop and the back button. Defaults to onCancel. */
+  onDismiss?: () => void;
 }
 
 export function Dialog({
@@ -29,6 +31,7 @@ export function Dialog({
   isDestructive,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
 }: DialogProps): ReactElement {
   const insets = useWindowInsets();
   const progress = useSharedValue(0);
@@ -37,7 +40,7 @@ export function Dialog({
     transform: [{ scale: 0.94 + 0.06 * progress.get() }],
   }));
   return (
-    <ModalLayer isVisible={isVisible} onClose={onCancel} progress={progress}>
+    <ModalLayer isVisible={isVisible} onClose={onDismiss} progress={progress}>
       <Animated.View
         accessibilityViewIsModal
         style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }, entryStyle]}

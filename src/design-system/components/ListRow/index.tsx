@@ -14,8 +14,9 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
-  /** When defined, the row is a radio option. */
+  /** When defined, the row is an option with the role selectionRole. */
   isSelected?: boolean;
+  selectionRole?: 'radio' | 'checkbox';
   isDestructive?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -29,6 +30,7 @@ export function ListRow({
   trailing,
   hasChevron,
   isSelected,
+  selectionRole = 'radio',
   isDestructive,
   isDisabled,
   onPress,
@@ -37,7 +39,7 @@ export function ListRow({
   return (
     <Pressable
       label={subtitle === undefined ? title : `${title}, ${subtitle}`}
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}

@@ -9,7 +9,7 @@ interface SearchableCodeListProps {
   searchLabel: string;
   /** Returns the codes to list, in order. searchText is empty until the user types. */
   findCodes: (searchText: string) => readonly string[];
-  renderRow: (code: string) => ReactElement;
+  renderRow: (code: string) => ReactElement | null;
   emptyState: ReactElement;
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildMember, buildPlayer, buildRule } from '../../../../test/builders';
 import { QUOTA_CATEGORIES } from '../../../types/quota';
 import { toCalendarDate } from '../../formatting/calendarDate';
-import { classifyMember, classifyPlayer, isBirthDateMissing } from '../classifyMember';
+import { classifyMember, classifyPlayer, getClassificationReason } from '../classifyMember';
 
 const RUN_OPTIONS = { seed: 1 };
 const rule = buildRule();
@@ -62,14 +62,32 @@ it('counts a young override as foreign under a rule without young capacity', () 
   );
 });
 
-it.each([
-  ['BRA', true],
-  ['ENG', false],
-])(
-  'for a player from %s without a birth date, isBirthDateMissing is %s',
-  (nationalityCode, expected) => {
-    const member = buildMember({ player: buildPlayer({ nationalityCode, birthDate: null }) });
+describe('under a rule with the home nation ESP that exempts ITA', () => {
+  const exemptRule = buildRule({ homeNation: 'ESP', exemptNationCodes: ['ESP', 'ITA'] });
 
-    expect(isBirthDateMissing(member, rule)).toBe(expected);
-  },
-);
+  it.each([
+    [{ nationalityCode: 'ESP', birthDate: null }, 'homeNation', 'domestic'],
+    [{ nationalityCode: 'ITA', domesticNationCodes: ['ESP'] }, 'registered', 'domestic'],
+    [{ nationalityCode: 'ITA' }, 'exemptNation', 'domestic'],
+    [{ nationalityCode: 'BRA', secondNationalityCode: 'ITA' }, 'secondPassport', 'domestic'],
+    [{ nationalityCode: 'BRA', domesticNationCodes: ['ITA'] }, 'foreignNation', 'foreign'],
+    [{ nationalityCode: 'BRA', birthDate: null }, 'birthDateUnknown', 'foreign'],
+  ])('explains %j by %s and counts him as %s', (fields, expectedReason, expectedCategory) => {
+    const member = buildMember({ player: buildPlayer(fields) });
+
+    expect(getClassificationReason(member, exemptRule)).toBe(expectedReason);
+    expect(classifyMember(member, exemptRule)).toBe(expectedCategory);
+  });
+});
+
+it('does not count a second passport of the home nation as domestic', () => {
+  const dualNational = buildPlayer({ nationalityCode: 'AUT', secondNationalityCode: 'ENG' });
+
+  expect(classifyPlayer(dualNational, rule)).toBe('foreign');
+});
+
+it('ignores the kept threshold of a rule without young capacity', () => {
+  const youngPlayer = buildPlayer({ nationalityCode: 'BRA', birthDate: '2005-01-01' });
+
+  expect(classifyPlayer(youngPlayer, buildRule({ youngForeignMax: 0 }))).toBe('foreign');
+});

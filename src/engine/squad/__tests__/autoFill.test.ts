@@ -1,10 +1,11 @@
-import { buildClub, buildPlayer, buildSquad } from '../../../../test/builders';
+import { buildClub, buildPlayer, buildPresetRule, buildSquad } from '../../../../test/builders';
 import { getFormation } from '../../../data/formations';
-import { autoFill } from '../autoFill';
+import { addClubToBench, autoFill } from '../autoFill';
 import { findMember } from '../selectors';
 
 const roles = getFormation('3-5-2').slots.map(({ role }) => role);
 const club = buildClub({
+  competitionId: 'premier-league',
   formationId: '3-5-2',
   lastLineup: roles.map((role) => ({ slotRole: role, playerId: role })).reverse(),
 });
@@ -13,25 +14,33 @@ const clubPlayers = [
   ...roles.map((role) => buildPlayer({ id: role })),
   buildPlayer({ id: 'goalkeeper', position: 'GK' }),
 ];
+const competition = {
+  id: 'premier-league',
+  name: 'Premier League',
+  localNames: {},
+  countryCode: 'ENG',
+  season: '2025-26',
+};
+const roster = { club, competition, clubPlayers };
 const squad = buildSquad({ starters: [buildPlayer({ id: 'previous' })] });
 
 it("sets the club's formation and puts its eleven in their roles", () => {
-  const filledSquad = autoFill(squad, club, clubPlayers);
+  const filledSquad = autoFill(squad, roster);
 
   expect(filledSquad.formationId).toBe('3-5-2');
   expect(filledSquad.slots.map(({ playerId }) => playerId)).toEqual(roles);
 });
 
 it('benches the other players in position order', () => {
-  expect(autoFill(squad, club, clubPlayers).benchPlayerIds).toEqual(['goalkeeper', 'forward']);
+  expect(autoFill(squad, roster).benchPlayerIds).toEqual(['goalkeeper', 'forward']);
 });
 
 it('removes the previous members', () => {
-  expect(findMember(autoFill(squad, club, clubPlayers), 'previous')).toBeUndefined();
+  expect(findMember(autoFill(squad, roster), 'previous')).toBeUndefined();
 });
 
 it("takes the club's kit and initials", () => {
-  expect(autoFill(squad, club, clubPlayers).badge).toMatchObject({
+  expect(autoFill(squad, roster).badge).toMatchObject({
     primary: club.primaryColor,
     secondary: club.secondaryColor,
     kitPattern: club.kitPattern,
@@ -42,21 +51,53 @@ it("takes the club's kit and initials", () => {
 it('keeps a badge that the user has edited', () => {
   const badge = { ...squad.badge, isUserEdited: true };
 
-  expect(autoFill({ ...squad, badge }, club, clubPlayers).badge).toBe(badge);
+  expect(autoFill({ ...squad, badge }, roster).badge).toBe(badge);
 });
 
 it('leaves a slot empty when its player is missing', () => {
   const players = clubPlayers.filter(({ id }) => id !== 'GK');
 
-  expect(autoFill(squad, club, players).slots[0]?.playerId).toBeNull();
+  expect(autoFill(squad, { ...roster, clubPlayers: players }).slots[0]?.playerId).toBeNull();
 });
 
 it('changes nothing for a club without a line-up', () => {
-  expect(autoFill(squad, buildClub(), clubPlayers)).toBe(squad);
+  expect(autoFill(squad, { ...roster, club: buildClub() })).toBe(squad);
 });
 
 it('changes nothing when repeated', () => {
-  const filledSquad = autoFill(squad, club, clubPlayers);
+  const filledSquad = autoFill(squad, roster);
 
-  expect(autoFill(filledSquad, club, clubPlayers)).toBe(filledSquad);
+  expect(autoFill(filledSquad, roster)).toBe(filledSquad);
+});
+
+it("records the club, its league and its roster's season", () => {
+  expect(autoFill(squad, roster).sourceTeam).toEqual({
+    kind: 'club',
+    id: club.id,
+    nationCode: 'ENG',
+    competitionId: 'premier-league',
+    season: '2025-26',
+  });
+});
+
+it("switches on the league's rule for the roster's season", () => {
+  expect(autoFill(squad, roster).foreignRule).toEqual(buildPresetRule('premier-league-2025-26'));
+});
+
+it('marks an unregistered player as out of squad', () => {
+  const players = [...clubPlayers, buildPlayer({ id: 'unregistered', isUnregistered: true })];
+
+  expect(
+    findMember(autoFill(squad, { ...roster, clubPlayers: players }), 'unregistered')?.status,
+  ).toBe('outOfSquad');
+});
+
+describe('addClubToBench', () => {
+  it("gives an empty squad the league's rule", () => {
+    expect(addClubToBench(buildSquad(), roster).foreignRule?.terminology).toBe('homeGrown');
+  });
+
+  it('leaves the rule of a squad that has players', () => {
+    expect(addClubToBench(squad, roster).foreignRule).toBeNull();
+  });
 });

@@ -2,6 +2,7 @@ import { buildSquad } from '../../../../test/builders';
 import { getRealSnapshot, seedDatabase } from '../../../../test/seedDatabase';
 import { createCatalogRepository } from '../../../api/database/catalogRepository';
 import { createPlayerRepository } from '../../../api/database/playerRepository';
+import { getClubRoster } from '../../../engine/snapshot/getClubRoster';
 import { autoFill, hasClubLineup } from '../../../engine/squad/autoFill';
 import { getStarters } from '../../../engine/squad/selectors';
 
@@ -14,9 +15,10 @@ it('auto-fills 11 slots from SQLite for every club of server/data that has a lin
 
   for (const clubId of clubIds) {
     const club = await createCatalogRepository(sqlDatabase).findClub(clubId);
+    const { competition } = getClubRoster(getRealSnapshot(), clubId);
     const clubPlayers = await createPlayerRepository(sqlDatabase).listClubPlayers(clubId);
     starterCountsByClubId[clubId] =
-      club && getStarters(autoFill(buildSquad(), club, clubPlayers)).length;
+      club && getStarters(autoFill(buildSquad(), { club, competition, clubPlayers })).length;
   }
 
   expect(clubIds).not.toHaveLength(0);
