@@ -3,10 +3,10 @@ import type { PreviewApp } from '../browser/previewApp';
 import { buildSampleSquads } from './sampleSquads';
 import type { Scene } from './scene';
 
-/** Longer than a scene, so that the store's answer never arrives. */
-const ENDLESS_DELAY_MS = 600_000;
+/** Longer than a scene, so that the billing call stays pending. */
+const UNRESOLVED_DELAY_MS = 600_000;
 
-async function revealText(app: PreviewApp, text: string) {
+async function scrollTextIntoView(app: PreviewApp, text: string) {
   await app.page.getByText(text, { exact: true }).last().scrollIntoViewIfNeeded();
 }
 
@@ -20,18 +20,18 @@ export const proScenes: Record<string, Scene> = {
     for (const outcome of ['failed', 'timedOut', 'pending'] as const) {
       await app.setBillingSwitches({ purchaseOutcome: outcome });
       await app.tapControl(app.t('pro.purchase'));
-      await revealText(app, app.t(`pro.notice.${outcome}.title`));
+      await scrollTextIntoView(app, app.t(`pro.notice.${outcome}.title`));
       await visitState(`pro-paywall-${outcome}`);
     }
     await app.tapControl(app.t('pro.restore'));
-    await revealText(app, app.t('pro.notice.nothingToRestore.title'));
+    await scrollTextIntoView(app, app.t('pro.notice.nothingToRestore.title'));
     await visitState('pro-paywall-nothing-to-restore');
     for (const legalDocument of ['terms', 'privacy'] as const) {
       await app.tapControl(app.t(`pro.${legalDocument}.link`));
       await visitState(`pro-${legalDocument}`);
       await app.tapControl(app.t('common.back'));
     }
-    await app.setBillingSwitches({ delayMs: ENDLESS_DELAY_MS });
+    await app.setBillingSwitches({ delayMs: UNRESOLVED_DELAY_MS });
     await app.tapControl(app.t('pro.purchase'));
     await visitState('pro-paywall-purchasing');
   },
@@ -40,9 +40,9 @@ export const proScenes: Record<string, Scene> = {
     await app.open({ billing: { isReachable: false } });
     await app.tapControl(app.t('squads.settings'));
     await app.tapControl(app.t('settings.database.refresh'));
-    await revealText(app, app.t('pro.notice.unreachable.title'));
+    await scrollTextIntoView(app, app.t('pro.notice.unreachable.title'));
     await visitState('pro-paywall-unreachable');
-    await app.setBillingSwitches({ delayMs: ENDLESS_DELAY_MS });
+    await app.setBillingSwitches({ delayMs: UNRESOLVED_DELAY_MS });
     await app.tapControl(app.t('common.retry'));
     await visitState('pro-paywall-loading');
   },
@@ -50,7 +50,7 @@ export const proScenes: Record<string, Scene> = {
   async 'pro suspended'({ app, visitState }) {
     await app.open({ billing: { entitlement: SUSPENDED_ENTITLEMENT } });
     await app.tapControl(app.t('squads.settings'));
-    await revealText(app, app.t('pro.notice.suspended.title'));
+    await scrollTextIntoView(app, app.t('pro.notice.suspended.title'));
     await visitState('settings-suspended');
     await app.tapControl(app.t('settings.database.refresh'));
     await app.getControl(app.t('pro.purchase')).scrollIntoViewIfNeeded();

@@ -28,7 +28,9 @@ it('neither keeps nor persists a batch that fails', async () => {
   const { sqlDatabase, onCommit } = await openDatabase();
   onCommit.mockClear();
 
-  await expect(sqlDatabase.executeBatch([INSERT_ROOT, INSERT_ORPHAN])).rejects.toThrow();
+  await expect(sqlDatabase.executeBatch([INSERT_ROOT, INSERT_ORPHAN])).rejects.toThrow(
+    'FOREIGN KEY constraint failed',
+  );
 
   expect(await sqlDatabase.selectRows('SELECT * FROM nodes')).toEqual([]);
   expect(onCommit).not.toHaveBeenCalled();

@@ -137,9 +137,14 @@ it('replaces a missing member of a loaded squad with a custom copy', async () =>
   expect(getSlotPlayer(LOADED_SQUAD_ID, 0)).toEqual(createCustomCopy(SAKA));
 });
 
+it('does not load UNLOADED_SQUAD_ID at launch', async () => {
+  const { squadsStore } = await setUpStores();
+
+  expect(squadsStore.getState().squadsById).not.toHaveProperty(UNLOADED_SQUAD_ID);
+});
+
 it('replaces a missing member of an unloaded squad with the same custom copy', async () => {
   const { downloadDatabase, getSlotPlayer, squadsStore } = await setUpStores();
-  expect(squadsStore.getState().squadsById).not.toHaveProperty(UNLOADED_SQUAD_ID);
 
   await downloadDatabase();
   await squadsStore.getState().loadSquads([UNLOADED_SQUAD_ID]);

@@ -168,13 +168,20 @@ describe('timeout', () => {
     expect(await failure).toMatchObject({ reason: 'timeout' });
   });
 
-  it('aborts a download that never settles after 30 s and no earlier', async () => {
+  it('keeps waiting for a download until 30 s have passed', async () => {
+    const { download, getSignal } = setUpClient(createPendingPromise);
+    download().catch(() => undefined);
+
+    await jest.advanceTimersByTimeAsync(29_999);
+
+    expect(getSignal()?.aborted).toBe(false);
+  });
+
+  it('aborts a download that has not settled after 30 s', async () => {
     const { download, getSignal } = setUpClient(createPendingPromise);
     const failure = download().catch((error: unknown) => error);
 
-    await jest.advanceTimersByTimeAsync(29_999);
-    expect(getSignal()?.aborted).toBe(false);
-    await jest.advanceTimersByTimeAsync(1);
+    await jest.advanceTimersByTimeAsync(30_000);
 
     expect(getSignal()?.aborted).toBe(true);
     expect(await failure).toMatchObject({ reason: 'timeout' });
