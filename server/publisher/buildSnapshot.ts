@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { findFormation } from '../../src/data/formations';
+import { findSnapshotFormation } from '../../src/data/formations';
 import type { ReferenceTables } from '../../src/engine/snapshot/findReferenceProblems';
 import type { Snapshot } from '../../src/types/snapshot';
 import { snapshotTablesSchema } from '../snapshotJson';
@@ -60,7 +60,8 @@ function createLineup(
   candidates: readonly Candidate[],
   formationId: string | null,
 ): { slotRole: string; playerId: string }[] {
-  const slots = (formationId === null ? undefined : findFormation(formationId))?.slots ?? [];
+  const slots =
+    (formationId === null ? undefined : findSnapshotFormation(formationId))?.slots ?? [];
   const roles: string[] = slots.map(({ role }) => role);
   return candidates
     .flatMap(({ slotRole, playerId }) => (slotRole === null ? [] : { slotRole, playerId }))

@@ -9,6 +9,7 @@ export type FormationLine = readonly LineSlot[];
 export const LINES = {
   goalkeeper: [['GK', 0.5]],
   sweeper: [['SW', 0.5]],
+  centerBack: [['CB', 0.5]],
   backTwo: [
     ['LCB', 0.33],
     ['RCB', 0.67],
@@ -56,6 +57,11 @@ export const LINES = {
     ['LDM', 0.2, -0.03],
     ['DM', 0.5],
     ['RDM', 0.8, -0.03],
+  ],
+  centralMidfielder: [['CM', 0.5]],
+  midfieldWide: [
+    ['LM', 0.18],
+    ['RM', 0.82],
   ],
   midfieldTwo: [
     ['LCM', 0.34],

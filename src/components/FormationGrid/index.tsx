@@ -1,10 +1,14 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FORMATIONS, getBackLineSize, getFormation } from '../../data/formations';
+import { ELEVEN_A_SIDE_FORMATIONS } from '../../data/elevenASideFormations';
+import { getBackLineSize, getFormation } from '../../data/formations';
+import { SMALL_SIDED_FORMATIONS } from '../../data/smallSidedFormations';
 import { SectionHeader, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
+import type { Formation } from '../../types/formation';
 import { PitchThumbnail } from '../PitchThumbnail';
 import { ThumbnailGrid } from '../ThumbnailGrid';
 
@@ -17,12 +21,22 @@ interface FormationGridProps {
 
 const MIN_TILE_WIDTH = 80;
 
-const FORMATION_GROUPS = ([4, 3, 5, 2] as const).map((backLineSize) => ({
-  backLineSize,
-  formations: FORMATIONS.filter((formation) => getBackLineSize(formation) === backLineSize),
-}));
+function listGroups(t: TFunction): { title: string; formations: Formation[] }[] {
+  return [
+    ...([4, 3, 5, 2] as const).map((size) => ({
+      title: t(`editor.formation.backLine.${size}`),
+      formations: ELEVEN_A_SIDE_FORMATIONS.filter(
+        (formation) => getBackLineSize(formation) === size,
+      ),
+    })),
+    ...[9, 8, 7, 6, 5].map((size) => ({
+      title: t('editor.formation.aSide', { size }),
+      formations: SMALL_SIDED_FORMATIONS.filter(({ slots }) => slots.length === size),
+    })),
+  ];
+}
 
-/** Every formation as a thumbnail, grouped by back line. The parent scrolls it. */
+/** Every formation as a thumbnail, grouped by back line or team size. The parent scrolls it. */
 export const FormationGrid = memo(function FormationGrid({
   selectedId,
   onSelect,
@@ -32,30 +46,27 @@ export const FormationGrid = memo(function FormationGrid({
   const { t } = useTranslation();
   return (
     <View style={styles.groups}>
-      {FORMATION_GROUPS.map(({ backLineSize, formations }) => {
-        const title = t(`editor.formation.backLine.${backLineSize}`);
-        return (
-          <View key={backLineSize} style={styles.group}>
-            <SectionHeader title={title} />
-            <ThumbnailGrid
-              label={title}
-              options={formations}
-              selectedId={selectedId}
-              minTileWidth={MIN_TILE_WIDTH}
-              labelVariant="numeral"
-              onSelect={onSelect}
-              renderThumbnail={(formationId, size) => (
-                <PitchThumbnail
-                  {...size}
-                  slots={getFormation(formationId).slots}
-                  pitchStyleId={pitchStyleId}
-                  kit={kit}
-                />
-              )}
-            />
-          </View>
-        );
-      })}
+      {listGroups(t).map(({ title, formations }) => (
+        <View key={title} style={styles.group}>
+          <SectionHeader title={title} />
+          <ThumbnailGrid
+            label={title}
+            options={formations}
+            selectedId={selectedId}
+            minTileWidth={MIN_TILE_WIDTH}
+            labelVariant="numeral"
+            onSelect={onSelect}
+            renderThumbnail={(formationId, size) => (
+              <PitchThumbnail
+                {...size}
+                slots={getFormation(formationId).slots}
+                pitchStyleId={pitchStyleId}
+                kit={kit}
+              />
+            )}
+          />
+        </View>
+      ))}
     </View>
   );
 });

@@ -1,3 +1,4 @@
+import { ELEVEN_A_SIDE_FORMATIONS } from '../elevenASideFormations';
 import { FORMATIONS, getBackLineSize, getFormation } from '../formations';
 
 const MIN_GAP_X = 0.19;
@@ -9,10 +10,19 @@ it('offers at least 40 formations with distinct labels', () => {
   expect(new Set(FORMATIONS.map(({ label }) => label)).size).toBe(FORMATIONS.length);
 });
 
-it('gives every formation eleven distinct roles, the goalkeeper first', () => {
+it.each([5, 6, 7, 8, 9])('offers at least three formations for %i a side', (size) => {
+  expect(FORMATIONS.filter(({ slots }) => slots.length === size).length).toBeGreaterThanOrEqual(3);
+});
+
+it('has as many outfield slots as the label adds up to', () => {
+  for (const { label, slots } of FORMATIONS) {
+    expect(slots).toHaveLength(label.split('-').reduce((sum, count) => sum + Number(count), 1));
+  }
+});
+
+it('gives every formation distinct roles, the goalkeeper first', () => {
   for (const { slots } of FORMATIONS) {
-    expect(slots).toHaveLength(11);
-    expect(new Set(slots.map(({ role }) => role)).size).toBe(11);
+    expect(new Set(slots.map(({ role }) => role)).size).toBe(slots.length);
     expect(slots[0]?.role).toBe('GK');
   }
 });
@@ -49,7 +59,7 @@ it('puts left-sided roles on the left and right-sided roles on the right', () =>
 });
 
 it('derives a back-line size that agrees with the label', () => {
-  for (const formation of FORMATIONS) {
+  for (const formation of ELEVEN_A_SIDE_FORMATIONS) {
     const [firstCount = 0, secondCount = 0] = formation.label.split('-').map(Number);
     const expectedSize = firstCount === 1 ? firstCount + secondCount : firstCount;
 

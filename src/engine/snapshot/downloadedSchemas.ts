@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { findFormation } from '../../data/formations';
+import { findSnapshotFormation } from '../../data/formations';
 import { isNationCode } from '../../data/nations';
 import { ROLE_LABELS, type RoleLabel } from '../../types/formation';
 import { LANGUAGE_CODES } from '../../types/settings';
@@ -40,7 +40,7 @@ const knownTeamValuesSchema = v.pipe(
     formationId: v.nullable(v.string()),
   }),
   v.transform((team): unknown =>
-    team.formationId === null || findFormation(team.formationId)
+    team.formationId === null || findSnapshotFormation(team.formationId)
       ? team
       : { ...team, formationId: null, lastLineup: [] },
   ),

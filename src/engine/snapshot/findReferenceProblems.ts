@@ -1,4 +1,4 @@
-import { findFormation } from '../../data/formations';
+import { findSnapshotFormation } from '../../data/formations';
 
 interface ReferenceTeam {
   id: string;
@@ -132,9 +132,9 @@ function findLineupProblems(
       ? []
       : [createTeamProblem('must be set when the team has a line-up')];
   }
-  const formation = findFormation(team.formationId);
+  const formation = findSnapshotFormation(team.formationId);
   if (!formation) {
-    return [createTeamProblem('must be the id of a formation, such as 4-3-3')];
+    return [createTeamProblem('must be the id of an eleven-a-side formation, such as 4-3-3')];
   }
 
   const problems: RowProblem[] = [];

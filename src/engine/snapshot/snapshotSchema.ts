@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FORMATIONS } from '../../data/formations';
+import { ELEVEN_A_SIDE_FORMATIONS } from '../../data/elevenASideFormations';
 import { isNationCode } from '../../data/nations';
 import { KIT_PATTERNS } from '../../types/badge';
 import { ROLE_LABELS } from '../../types/formation';
@@ -13,7 +13,9 @@ export const MAX_SNAPSHOT_BYTES = 20_000_000;
 
 const MAX_TEXT_LENGTH = 64;
 const MAX_MARKET_VALUE_EUROS = 10_000_000_000;
-const SLOT_ROLES = [...new Set(FORMATIONS.flatMap(({ slots }) => slots.map(({ role }) => role)))];
+const SLOT_ROLES = [
+  ...new Set(ELEVEN_A_SIDE_FORMATIONS.flatMap(({ slots }) => slots.map(({ role }) => role))),
+];
 
 function createIntegerSchema(
   minimum: number,

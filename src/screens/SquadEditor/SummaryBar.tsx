@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TeamBadge } from '../../components/TeamBadge';
-import { getTemplate } from '../../engine/formation/getTemplate';
+import { getFormationLabel } from '../../engine/formation/getFormationLabel';
 import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { joinDetails } from '../../engine/formatting/details';
@@ -45,7 +45,7 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
       <TeamBadge badge={squad.badge} size={BADGE_SIZE} photoUri={photoUri} />
       <View accessible style={styles.text}>
         <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.formation}>
-          {isolateLeftToRight(getTemplate(squad.formationId).label, direction)}
+          {isolateLeftToRight(getFormationLabel(squad), direction)}
         </Text>
         <Text variant="captionSmall" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {detail}

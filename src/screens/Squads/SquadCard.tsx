@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import { TeamBadge } from '../../components/TeamBadge';
-import { getTemplate } from '../../engine/formation/getTemplate';
+import { getFormationLabel } from '../../engine/formation/getFormationLabel';
 import {
   Card,
   Chip,
@@ -42,7 +42,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const minTitleWidth = theme.usesSystemFont ? MIN_TITLE_WIDTHS.system : MIN_TITLE_WIDTHS.barlow;
   const photoUri = useBadgePhotoUri(squad.badge);
   const [thumbnailHeight, setThumbnailHeight] = useState(SQUAD_CARD_MIN_HEIGHT);
-  const formationLabel = getTemplate(squad.formationId).label;
+  const formationLabel = getFormationLabel(squad);
   const playerCountLabel = t('common.playerCount', { count: getMemberCount(squad) });
   const getQuotaChipLabel = useQuotaChipLabel();
   const quotaSummary = getQuotaSummary(squad);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OPACITIES, SPACING } from '../../../design-system';
-import { getTemplate } from '../../../engine/formation/getTemplate';
+import { getFormationLabel } from '../../../engine/formation/getFormationLabel';
 import {
   BORDER_WIDTH,
   CONTENT_WIDTH,
@@ -32,7 +32,7 @@ export function SquadImage({ frame, ...content }: ImageProps): ReactElement {
       {...frame}
       badge={content.squad.badge}
       theme={content.theme}
-      tag={getTemplate(content.squad.formationId).label}
+      tag={getFormationLabel(content.squad)}
       renderContent={(height) => <SquadContent {...content} height={height} />}
     />
   );

@@ -1,5 +1,6 @@
 import { buildPlayer, buildSquad } from '../../../../test/builders';
-import { FORMATIONS, getFormation } from '../../../data/formations';
+import { ELEVEN_A_SIDE_FORMATIONS } from '../../../data/elevenASideFormations';
+import { getFormation } from '../../../data/formations';
 import { getRoleLabel } from '../../../data/roles';
 import type { Squad } from '../../../types/squad';
 import { getSlotRole } from '../../squad/selectors';
@@ -18,8 +19,8 @@ function getRolesByPlayerId(squad: Squad) {
 }
 
 describe('between every pair of formations', () => {
-  const changes = FORMATIONS.flatMap((source) =>
-    FORMATIONS.map((target) => {
+  const changes = ELEVEN_A_SIDE_FORMATIONS.flatMap((source) =>
+    ELEVEN_A_SIDE_FORMATIONS.map((target) => {
       const squad = changeFormation(buildFullSquad(source.id), target.id);
       const moves = source.slots.map((sourceSlot) => ({
         sourceSlot,

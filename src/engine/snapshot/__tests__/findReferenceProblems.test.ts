@@ -43,7 +43,7 @@ it('reports a player of an unknown club', () => {
   ]);
 });
 
-it.each([null, '9-9-9'])('reports a line-up with the formation %p', (formationId) => {
+it.each([null, '9-9-9', '2-3-1'])('reports a line-up with the formation %p', (formationId) => {
   expect(findProblems({ clubs: [{ ...club, formationId }] })).toMatchObject([
     { table: 'clubs', field: 'formationId' },
   ]);
