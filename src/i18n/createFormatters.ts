@@ -13,16 +13,22 @@ import {
   getLocalShortName,
   type LocallyNamed,
 } from '../engine/formatting/localNames';
-import { formatCompactMoney } from '../engine/formatting/money';
+import { CENTS_PER_UNIT, formatCompactMoney, formatExactMoney } from '../engine/formatting/money';
+import {
+  formatMoneyInput,
+  parseMoneyInput,
+  type ParsedMoney,
+} from '../engine/formatting/moneyInput';
 import { formatNumber } from '../engine/formatting/number';
 import { mustKeepCase, toUpperCase } from '../engine/formatting/upperCase';
+import type { DisplayCurrency } from '../engine/transfer/convertMoney';
 import type { CalendarDate, NationCode, Player } from '../types/player';
 import type { LanguageCode, UnitSystem } from '../types/settings';
 import type { Club, ExchangeRate, NationalTeam } from '../types/snapshot';
+import type { Money } from '../types/transfer';
 import { getLocaleData } from './localeData/getLocaleData';
 import { getNationName } from './nationNames';
 
-const CENTS_PER_EURO = 100;
 const BYTES_PER_KILOBYTE = 1000;
 
 export interface FormatterOptions {
@@ -38,6 +44,13 @@ export interface Formatters {
   language: LanguageCode;
   /** Compact and converted to the chosen currency, or in euros when its rate is missing. */
   formatMoney: (euroCents: number) => string;
+  /** The currency of formatMoney, with the rates that convert fees to it. */
+  displayCurrency: DisplayCurrency;
+  /** Neither converted nor rounded, so that fees and their totals add up. */
+  formatExactMoney: (money: Money) => string;
+  /** Text without a currency symbol, for a field that parseMoneyInput reads. */
+  formatMoneyInput: (money: Money) => string;
+  parseMoneyInput: (text: string, currencyCode: string) => ParsedMoney;
   formatHeight: (heightCm: number) => string;
   formatDate: (calendarDate: CalendarDate) => string;
   formatInteger: (value: number) => string;
@@ -86,8 +99,24 @@ export function createFormatters({
     language,
     formatMoney: (euroCents) =>
       formatCompactMoney(
-        (euroCents / CENTS_PER_EURO) * rate.unitsPerEuro,
+        (euroCents / CENTS_PER_UNIT) * rate.unitsPerEuro,
         getCurrencySymbol(rate.currencyCode),
+        moneyUnits,
+        numberSymbols,
+      ),
+    displayCurrency: { currencyCode: rate.currencyCode, rates },
+    formatExactMoney: ({ cents, currencyCode }) =>
+      formatExactMoney(
+        cents / CENTS_PER_UNIT,
+        getCurrencySymbol(currencyCode),
+        moneyUnits,
+        numberSymbols,
+      ),
+    formatMoneyInput: (money) => formatMoneyInput(money, moneyUnits, numberSymbols),
+    parseMoneyInput: (text, currencyCode) =>
+      parseMoneyInput(
+        text.replace(getCurrencySymbol(currencyCode), ''),
+        currencyCode,
         moneyUnits,
         numberSymbols,
       ),

@@ -9,9 +9,9 @@ export interface Money {
 export const TRANSFER_KINDS = ['permanent', 'loan', 'free'] as const;
 export type TransferKind = (typeof TRANSFER_KINDS)[number];
 
-interface TransferTerms {
+export interface TransferTerms {
   kind: TransferKind;
-  /** Null when the fee is unknown. */
+  /** Null is an unknown fee for a permanent transfer, and no fee for the other kinds. */
   fee: Money | null;
   /** The selling club of a signing, or the buying club of a departure. */
   clubName: string | null;
@@ -26,6 +26,9 @@ export interface Departure extends TransferTerms {
   direction: 'out';
   /** The status that cancelling the departure restores. */
   previousStatus: 'none' | 'injured' | 'outOfSquad';
+  /** Present when a signing leaves again. The plan lists both transfers. */
+  signing?: Signing;
 }
 
 export type Transfer = Signing | Departure;
+export type TransferDirection = Transfer['direction'];

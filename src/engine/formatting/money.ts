@@ -8,6 +8,10 @@ export interface MoneyUnit {
   pattern: string;
 }
 
+export const CENTS_PER_UNIT = 100;
+
+const MAX_EXACT_FRACTION_DIGIT_COUNT = 4;
+const THOUSANDS_DIVISORS = [1e12, 1e9, 1e6, 1e3];
 const MIN_GROUPED_COMPACT_VALUE = 10_000;
 const BILLION = 1e9;
 const NO_BREAK_SPACE = '\u00a0';
@@ -28,9 +32,41 @@ function getMaxFractionDigitCount(amount: number, divisor: number): number {
   return divisor > 1 && amount < 100 * divisor ? 1 : 0;
 }
 
-function roundToUnit(amount: number, { divisor }: MoneyUnit): number {
+function roundToUnit(amount: number, divisor: number): number {
   const step = divisor / 10 ** getMaxFractionDigitCount(amount, divisor);
   return Math.round(amount / step) * step;
+}
+
+/** Rounds to the precision of compact notation in thousands, millions and billions. */
+export function roundCompactAmount(amount: number): number {
+  const divisor = THOUSANDS_DIVISORS.find((candidate) => amount >= candidate) ?? 1;
+  return roundToUnit(amount, divisor);
+}
+
+function countFractionDigits(value: number): number {
+  const [, fractionDigits = ''] = String(value).split('.');
+  return fractionDigits.length;
+}
+
+function formatInUnit(
+  amount: number,
+  currencySymbol: string,
+  { divisor, pattern }: MoneyUnit,
+  symbols: NumberSymbols,
+): string {
+  const value = Math.abs(amount) / divisor;
+  const numberText = formatNumber(value, countFractionDigits(value), {
+    ...symbols,
+    minGroupedValue: divisor > 1 ? MIN_GROUPED_COMPACT_VALUE : symbols.minGroupedValue,
+  });
+  const sign = amount < 0 ? symbols.minusSign : '';
+  const spacedPattern = /[a-z]$/i.test(currencySymbol)
+    ? pattern.replace('¤#', `¤${NO_BREAK_SPACE}#`)
+    : pattern;
+  return spacedPattern
+    .replace(/[¤#]/, (placeholder) => sign + placeholder)
+    .replace('#', numberText)
+    .replace('¤', () => currencySymbol);
 }
 
 /** amount is in major units of the currency. units is in ascending order and starts at 0. */
@@ -40,21 +76,20 @@ export function formatCompactMoney(
   units: readonly MoneyUnit[],
   symbols: NumberSymbols,
 ): string {
-  const magnitude = roundToUnit(Math.abs(amount), findUnit(Math.abs(amount), units));
+  const magnitude = roundToUnit(Math.abs(amount), findUnit(Math.abs(amount), units).divisor);
   // Rounding can reach the next unit: 999,960 is 1M and not 1000K.
-  const { divisor, pattern } = findUnit(magnitude, units);
-  const value = magnitude / divisor;
-  const [, fractionDigits = ''] = String(value).split('.');
-  const numberText = formatNumber(value, fractionDigits.length, {
-    ...symbols,
-    minGroupedValue: divisor > 1 ? MIN_GROUPED_COMPACT_VALUE : symbols.minGroupedValue,
-  });
-  const sign = amount < 0 && magnitude > 0 ? symbols.minusSign : '';
-  const spacedPattern = /[a-z]$/i.test(currencySymbol)
-    ? pattern.replace('¤#', `¤${NO_BREAK_SPACE}#`)
-    : pattern;
-  return spacedPattern
-    .replace(/[¤#]/, (placeholder) => sign + placeholder)
-    .replace('#', numberText)
-    .replace('¤', () => currencySymbol);
+  const unit = findUnit(magnitude, units);
+  return formatInUnit(Math.sign(amount) * magnitude, currencySymbol, unit, symbols);
+}
+
+/** Like formatCompactMoney, but never rounds: 12.25M, and 12,345,678 in full. */
+export function formatExactMoney(
+  amount: number,
+  currencySymbol: string,
+  units: readonly MoneyUnit[],
+  symbols: NumberSymbols,
+): string {
+  const unit = findUnit(Math.abs(amount), units);
+  const isCompact = countFractionDigits(amount / unit.divisor) <= MAX_EXACT_FRACTION_DIGIT_COUNT;
+  return formatInUnit(amount, currencySymbol, isCompact ? unit : findUnit(0, units), symbols);
 }

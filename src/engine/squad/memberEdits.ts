@@ -2,6 +2,7 @@ import type { Player } from '../../types/player';
 import type { CountAs, MemberStatus, Squad, SquadMember } from '../../types/squad';
 import type { Departure } from '../../types/transfer';
 import { isKitNumber, KIT_NUMBER_MAX } from '../player/kitNumber';
+import { findSigning } from '../transfer/selectors';
 import { appendToBench, mapBackupIds, mapPlayerIds, upsertMember, removeId } from './lineupUpdates';
 import { findMember, hasPlayer, isCountedMember } from './selectors';
 import { benchPlayer, startPlayer } from './slotEdits';
@@ -75,14 +76,17 @@ function setMemberField<Key extends keyof SquadMember>(
     : upsertMember(squad, { ...member, [key]: value });
 }
 
-/** The outgoing status comes with a departure that has no fee, and any other status ends it. */
+/**
+ * The outgoing status comes with a departure that has no fee, and any other status ends it. A
+ * signing is kept through both changes.
+ */
 export function setMemberStatus(squad: Squad, playerId: string, status: MemberStatus): Squad {
   const member = findMember(squad, playerId);
   if (!member || member.status === status) {
     return squad;
   }
   if (member.status === 'outgoing') {
-    return upsertMember(squad, { ...member, status, transfer: null });
+    return upsertMember(squad, { ...member, status, transfer: findSigning(member) });
   }
   const departure: Departure = {
     direction: 'out',
@@ -90,6 +94,7 @@ export function setMemberStatus(squad: Squad, playerId: string, status: MemberSt
     fee: null,
     clubName: null,
     previousStatus: member.status,
+    ...(member.transfer?.direction === 'in' && { signing: member.transfer }),
   };
   return upsertMember(squad, {
     ...member,
