@@ -39,7 +39,9 @@ export function getListedGroups() {
     if (heading) {
       playerNames = groups[heading.props.children] = [];
     } else {
-      playerNames.push(within(cell).getByRole('button').props.accessibilityLabel.split(',')[0]);
+      playerNames.push(
+        within(cell).getAllByRole('button')[0].props.accessibilityLabel.split(',')[0],
+      );
     }
   }
   return groups;

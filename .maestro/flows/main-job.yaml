@@ -23,7 +23,7 @@ name: Real club to shared image
 - tapOn: 'Goalkeeper,.*'
 - assertVisible: 'Goalkeeper, Victor Osimhen.*'
 - tapOn: Foreign rule
-- tapOn: Count foreign players
+- tapOn: Use the 2026-27 rule
 - tapOn: Done
 - assertVisible: '.*Foreign players: \d+ of 10.*'
 - tapOn: Share

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getRoleLabel } from '../data/roles';
 import { getLocalName } from '../engine/formatting/localNames';
+import { findForeignCategory } from '../engine/quota/quotaSummary';
 import {
   findMember,
   getBackupMembers,
@@ -10,7 +11,8 @@ import {
   getSlotRole,
 } from '../engine/squad/selectors';
 import type { LanguageCode } from '../types/settings';
-import type { Lineup, SquadMember } from '../types/squad';
+import type { Lineup, Squad, SquadMember } from '../types/squad';
+import { getCategoryName } from './quotaTexts';
 
 /** Names the side of a slot that shares its role label with another: "Centre-back (left)". */
 export function getSlotName(lineup: Lineup, slotIndex: number, t: TFunction): string {
@@ -39,20 +41,22 @@ function describeMember(
   ];
 }
 
-/** What a screen reader announces for a slot: role, name, number, status and backups. */
+/** What a screen reader announces for a slot: role, name, number, status, category and backups. */
 export function getSlotLabel(
-  lineup: Lineup,
+  squad: Squad,
   slotIndex: number,
   t: TFunction,
   language: LanguageCode,
 ): string {
-  const member = findMember(lineup, getSlot(lineup, slotIndex).playerId);
-  const names = getBackupMembers(lineup, slotIndex).map(({ player }) =>
+  const member = findMember(squad, getSlot(squad, slotIndex).playerId);
+  const category = member && findForeignCategory(squad, member);
+  const names = getBackupMembers(squad, slotIndex).map(({ player }) =>
     getLocalName(player, language),
   );
   return [
-    getSlotName(lineup, slotIndex, t),
+    getSlotName(squad, slotIndex, t),
     ...(member ? describeMember(member, t, language) : [t('editor.marker.empty')]),
+    ...(category && squad.foreignRule ? [getCategoryName(category, squad.foreignRule, t)] : []),
     ...(names.length === 0 ? [] : [t('editor.marker.backups', { names: names.join(', ') })]),
   ].join(', ');
 }

@@ -57,6 +57,11 @@ const CATEGORY_KEYS = {
   },
 } as const satisfies Record<QuotaTerminology, Record<QuotaCategory, ParseKeys>>;
 
+const SPOKEN_KEYS = {
+  foreign: 'common.quotaChip.spokenForeign',
+  youngForeign: 'common.quotaChip.spokenYoung',
+} as const;
+
 type Terminology = Pick<RuleValues, 'terminology'>;
 
 export function getLeagueName({ leagueId }: RulePreset, t: TFunction): string {
@@ -99,6 +104,9 @@ export function formatCounter({ count, max }: LimitResult): string {
 /** Returns a sentence for a screen reader, such as "Non-EU: 2 of 3." */
 export function describeLimit(limit: LimitResult, rule: Terminology, t: TFunction): string {
   const { kind, count, max } = limit;
+  if (rule.terminology === 'foreign' && (kind === 'foreign' || kind === 'youngForeign')) {
+    return t(SPOKEN_KEYS[kind], { used: count, max });
+  }
   return t('quota.limit.spoken', { name: getLimitName(kind, rule, t), used: count, max });
 }
 

@@ -2,6 +2,7 @@ import type { CalendarDate, NationCode } from './player';
 
 export const QUOTA_CATEGORIES = ['domestic', 'foreign', 'youngForeign'] as const;
 export type QuotaCategory = (typeof QUOTA_CATEGORIES)[number];
+export type ForeignCategory = Exclude<QuotaCategory, 'domestic'>;
 
 export const QUOTA_TERMINOLOGIES = [
   'foreign',
@@ -38,7 +39,7 @@ export interface ForeignRule extends RuleValues {
   enabled: boolean;
 }
 
-export type LimitKind = 'foreign' | 'youngForeign' | 'starters' | 'squad';
+export type LimitKind = ForeignCategory | 'starters' | 'squad';
 
 export interface LimitResult {
   kind: LimitKind;

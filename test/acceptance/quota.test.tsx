@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { LIGHT_COLORS } from '../../src/design-system';
 import { buildSquad } from '../builders';
@@ -16,7 +16,11 @@ async function enableRuleWithElevenForeignPlayers() {
   await pressControl(squad.name);
   await pressControl('Foreign rule');
   await pressControl('Count foreign players', 'switch');
-  await screen.findByRole('button', { name: 'Home nation, England' });
+  await pressControl(/^League,/);
+  await pressControl(/^Süper Lig 2026-27,/, 'radio');
+  await pressControl('Home nation, Türkiye');
+  fireEvent.changeText(screen.getByLabelText('Search nations'), 'engl');
+  await pressControl('England', 'radio');
   await closeSheet();
 }
 
@@ -33,7 +37,7 @@ it('acceptance check 4: 11 foreign players under 10+4 show the warning', async (
   await pressControl(/^Foreign players: 11 of 10\./);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    /1 over the quota.*Let 1 foreign player go to fit the 10\+4 rule\./,
+    /1 over the quota.*Foreign: let 1 player go\./,
   );
 });
 

@@ -19,7 +19,9 @@ export const autoFillScenes: Record<string, Scene> = {
     await app.tapControl(/^Süper Lig,/);
     await visitState('auto-fill-clubs');
     await app.tapControl(/^Galatasaray,/);
-    await visitState('auto-fill-preview-home-nation');
+    await app.tapControl(app.t('autoFill.preview.replace'));
+    await visitState('auto-fill-rule-question');
+    await app.page.keyboard.press('Escape');
     await app.tapControl(app.t('common.back'));
     await app.tapControl(app.t('common.back'));
 

@@ -1,3 +1,4 @@
+import { updateRule } from '../../src/engine/quota/ruleEdits';
 import {
   addPlayerToBench,
   setMemberCountAs,
@@ -26,9 +27,10 @@ export const quotaScenes: Record<string, Scene> = {
     await app.open({ squads: [squad] });
     await app.tapControl(squad.name);
     await app.tapControl(app.t('editor.toolbar.foreignRule'));
+    await visitState('quota-rule-on');
+    await app.tapControl(app.t('quota.rule.switch'), 'switch');
     await visitState('quota-rule-off');
     await app.tapControl(app.t('quota.rule.switch'), 'switch');
-    await visitState('quota-rule-on');
     await app.tapControl(new RegExp(`^${app.t('quota.rule.homeNation')},`));
     await visitState('quota-rule-nations');
     await app.tapControl(app.t('common.close'));
@@ -37,8 +39,46 @@ export const quotaScenes: Record<string, Scene> = {
     );
     await app.tapControl(new RegExp(`^${app.t('quota.rule.threshold')},`));
     await visitState('quota-rule-threshold');
-    await app.tapControl(/^Qatar Stars League/, 'radio');
-    await visitState('quota-rule-without-young');
+  },
+
+  async 'quota rule presets and more limits'({ app, visitState }) {
+    const squad = buildClubSquad('arsenal');
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await visitState('quota-editor-home-grown');
+    await app.tapControl(app.t('editor.toolbar.foreignRule'));
+    await visitState('quota-rule-home-grown');
+    await app.tapControl(new RegExp(`^${app.t('quota.rule.presets')},`));
+    await visitState('quota-rule-presets');
+    await app.getControl(app.t('quota.rule.searchLeagues'), 'searchbox').fill('j1');
+    await app.tapControl(new RegExp(app.t('quota.league.j1League')), 'radio');
+    await app.tapControl(new RegExp(`^${app.t('quota.rule.moreLimits')}`));
+    await visitState('quota-rule-more-limits');
+    await app.getControl(app.t('quota.term.nonEu'), 'radio').scrollIntoViewIfNeeded();
+    await visitState('quota-rule-exempt-groups');
+    await app.tapControl(new RegExp(`^${app.t('quota.rule.exemptOneByOne')},`));
+    await visitState('quota-rule-exempt-nations');
+  },
+
+  async 'quota page and image with non-EU places'({ app, visitState }) {
+    const squad = buildClubSquad('barcelona');
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.page.getByTestId('quota-chip').tap();
+    await visitState('quota-page-non-eu');
+    await app.tapControl(app.t('common.share'));
+    await visitState('quota-image-non-eu');
+  },
+
+  async 'quota page and image over on the pitch'({ app, visitState }) {
+    const squad = updateRule(buildClubSquad('zenit'), { startingForeignMax: 6 });
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await visitState('quota-editor-starters');
+    await app.page.getByTestId('quota-chip').tap();
+    await visitState('quota-page-starters');
+    await app.tapControl(app.t('common.share'));
+    await visitState('quota-image-starters');
   },
 
   async 'quota page over the quota'({ app, visitState }) {

@@ -5,12 +5,14 @@ import { fitNameLabel } from '../../graphics/pitch/fitNameLabel';
 import { DEFAULT_MIN_FONT_SIZE } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
 import type { NationCode } from '../../types/player';
+import type { ForeignCategory } from '../../types/quota';
 import type { MemberStatus } from '../../types/squad';
 import { Flag } from '../Flag';
 import { EmptyShirt, Shirt } from '../Shirt';
 import { StatusIcon } from '../StatusIcon';
 import { BackupLabel } from './BackupLabel';
 import { NameLabel } from './NameLabel';
+import { QuotaMark } from './QuotaMark';
 
 interface MarkerProps {
   shirtSize: number;
@@ -33,6 +35,7 @@ interface PlayerMarkerProps extends MarkerProps {
   /** The layout's value. When false, the detail follows the name on its line if it fits. */
   hasDetailLine?: boolean;
   flagCode?: NationCode | null;
+  foreignCategory?: ForeignCategory | null;
 }
 
 /** The part of the shirt below its number, which a label that needs an extra line may cover. */
@@ -52,6 +55,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   detail = null,
   hasDetailLine = true,
   flagCode = null,
+  foreignCategory = null,
   backupName = null,
   backupCount = 1,
   testID,
@@ -74,6 +78,11 @@ export const PlayerMarker = memo(function PlayerMarker({
         {flagCode !== null && (
           <View style={[styles.accessory, { start: -overhang * 0.85, top: size * 0.48 }]}>
             <Flag nationCode={flagCode} width={size * 0.4} />
+          </View>
+        )}
+        {foreignCategory !== null && (
+          <View style={[styles.accessory, { end: -overhang * 0.3, top: size * 0.52 }]}>
+            <QuotaMark category={foreignCategory} size={size * 0.36} />
           </View>
         )}
         {status !== 'none' && (

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { INK } from '../../design-system';
 import type { MeterCell } from '../../engine/quota/meterCells';
+import type { ForeignCategory } from '../../types/quota';
 import { Graphic } from '../Graphic';
 
 export interface QuotaMeterColors {
@@ -15,7 +16,7 @@ export interface QuotaMeterColors {
 interface QuotaMeterProps {
   cells: readonly MeterCell[];
   /** Selects the color of filled cells. */
-  category?: 'foreign' | 'youngForeign';
+  category?: ForeignCategory;
   /** Cells narrow to fit this width. */
   width: number;
   cellHeight: number;

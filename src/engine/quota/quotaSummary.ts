@@ -1,4 +1,5 @@
 import type {
+  ForeignCategory,
   ForeignRule,
   LimitKind,
   LimitResult,
@@ -14,6 +15,13 @@ type MembersByCategory = Record<QuotaCategory, SquadMember[]>;
 /** Returns null when the squad has no rule or the rule is off. */
 export function getActiveRule(squad: Squad): ForeignRule | null {
   return squad.foreignRule?.enabled ? squad.foreignRule : null;
+}
+
+/** Returns null for a member who uses no foreign capacity, and while the rule is off. */
+export function findForeignCategory(squad: Squad, member: SquadMember): ForeignCategory | null {
+  const rule = getActiveRule(squad);
+  const category = rule && isCountedMember(member) ? classifyMember(member, rule) : null;
+  return category === 'domestic' ? null : category;
 }
 
 /** Groups the counted members, starters first. Every group is empty when the rule is off. */
@@ -54,7 +62,7 @@ export function getQuotaSummary(squad: Squad): QuotaSummary | null {
   const foreignCount = groups.foreign.length;
   const youngForeignCount = groups.youngForeign.length;
   const starterCount = getStarters(squad).filter(
-    (member) => isCountedMember(member) && classifyMember(member, rule) !== 'domestic',
+    (member) => findForeignCategory(squad, member) !== null,
   ).length;
   const squadCount = getCountedMembers(squad).filter(
     (member) => !isOutsideSquadLimit(member, rule),

@@ -8,6 +8,7 @@ import { getPitchStyle } from '../../data/pitchStyles';
 import { getRoleLabel } from '../../data/roles';
 import { Card, DirectionView, MIN_TOUCH_SIZE, Pressable, RADII } from '../../design-system';
 import type { MarkerLayout } from '../../graphics/pitch/layoutMarkers';
+import { findForeignCategory } from '../../engine/quota/quotaSummary';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
@@ -81,6 +82,7 @@ export function EditorPitch({
               member={member}
               name={displayNames[member.player.id] ?? member.player.shortName}
               label={label}
+              foreignCategory={findForeignCategory(squad, member)}
               kit={squad.badge}
               role={role}
               slotIndex={slotIndex}

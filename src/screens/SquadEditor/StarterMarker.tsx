@@ -12,6 +12,7 @@ import { DURATIONS_MS, MIN_TOUCH_SIZE } from '../../design-system';
 import type { MarkerBox, MarkerLayout } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
 import type { SlotRole } from '../../types/formation';
+import type { ForeignCategory } from '../../types/quota';
 import type { SquadMember } from '../../types/squad';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { PITCH_ORIGIN, type Point } from './drag/boardGeometry';
@@ -21,6 +22,7 @@ interface StarterMarkerProps {
   member: SquadMember;
   name: string;
   label: string;
+  foreignCategory: ForeignCategory | null;
   kit: Kit;
   role: SlotRole;
   slotIndex: number;
@@ -38,6 +40,7 @@ export const StarterMarker = memo(function StarterMarker({
   member,
   name,
   label,
+  foreignCategory,
   kit,
   role,
   slotIndex,
@@ -82,6 +85,7 @@ export const StarterMarker = memo(function StarterMarker({
           kit={kit}
           kitNumber={member.kitNumber}
           status={member.status}
+          foreignCategory={foreignCategory}
           isGoalkeeper={role === 'GK'}
           shirtSize={layout.shirtSize}
           fontSize={layout.fontSize}

@@ -16,7 +16,7 @@ import {
 } from '../../../engine/quota/quotaSummary';
 import { formatCounter, getCategoryName } from '../../../i18n/quotaTexts';
 import { useFormatters } from '../../../i18n/useFormatters';
-import type { QuotaSummary } from '../../../types/quota';
+import type { ForeignCategory, QuotaSummary } from '../../../types/quota';
 import type { Squad } from '../../../types/squad';
 import { GraphicText } from '../../Graphic/GraphicText';
 import { createEntries } from '../parts/createEntries';
@@ -73,7 +73,7 @@ const ForeignContent = memo(function ForeignContent({
   const { rule } = summary;
   const youngThreshold = getYoungThreshold(rule);
 
-  function createGroup(category: 'foreign' | 'youngForeign'): PlayerGroup {
+  function createGroup(category: ForeignCategory): PlayerGroup {
     const limit = findLimit(summary, category);
     const cells = limit ? getMeterCells(limit, summary) : [];
     const entries = createEntries(members[category], context);

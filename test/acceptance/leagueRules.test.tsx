@@ -1,0 +1,120 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { buildPlayer, buildPlayers, buildPresetRule, buildSquad } from '../builders';
+import { closeSheet, getListedGroups, openForeignPlayers } from '../quotaActions';
+import { pressControl, renderApp } from '../renderApp';
+import { buildClubSquad } from '../seedDatabase';
+
+const HIDDEN = { includeHiddenElements: true };
+
+const buildBrazilians = (count: number, idPrefix = 'brazilian') =>
+  buildPlayers(count, idPrefix, { nationalityCode: 'BRA' });
+
+async function openEditor(clubId: string) {
+  const squad = buildClubSquad(clubId);
+  await renderApp({ squads: [squad] });
+  await pressControl(squad.name);
+}
+
+describe('Galatasaray', () => {
+  it('is within 12+2, with Yusuf Demir young and Gündoğan domestic', async () => {
+    await openForeignPlayers(buildClubSquad('galatasaray'));
+
+    expect(screen.getByText('Within the quota')).toBeVisible();
+    expect(screen.getByText('Home nation: Türkiye · Süper Lig 2025-26')).toBeVisible();
+    expect(getListedGroups()['YOUNG FOREIGN · 1']).toEqual(['Yusuf Demir']);
+    expect(
+      screen.getByRole('button', { name: /^İlkay Gündoğan,.*Registered as domestic$/ }),
+    ).toBeVisible();
+  });
+
+  it('has 10/10 + 1/4 one tap away, under the newer season', async () => {
+    await openEditor('galatasaray');
+    await pressControl('Foreign rule');
+
+    await pressControl('Use the 2026-27 rule');
+    await closeSheet();
+
+    expect(screen.getByTestId('quota-chip')).toHaveTextContent(/10\/10.*1\/4/);
+  });
+});
+
+describe('Barcelona', () => {
+  it('has only Rashford in a non-EU place, and names the passports of the others', async () => {
+    await openForeignPlayers(buildClubSquad('barcelona'));
+
+    expect(getListedGroups()['NON-EU · 1']).toEqual(['Marcus Rashford']);
+    expect(screen.getByText('Uruguay · Spanish passport')).toBeVisible();
+    expect(screen.getByText('Brazil · Italian passport')).toBeVisible();
+  });
+});
+
+it('is within the Premier League rule when the 18th is born on the threshold date', async () => {
+  const bench = [
+    ...buildBrazilians(17),
+    buildPlayer({ nationalityCode: 'BRA', birthDate: '2004-01-01' }),
+  ];
+
+  await openForeignPlayers(
+    buildSquad({ bench, foreignRule: buildPresetRule('premier-league-2025-26') }),
+  );
+
+  expect(screen.getByLabelText('Not home-grown: 17 of 17.')).toBeVisible();
+  expect(screen.getByText('Within the quota')).toBeVisible();
+});
+
+it("clears Russia's excess on the pitch by benching one starter", async () => {
+  await openForeignPlayers(
+    buildSquad({
+      starters: [...buildBrazilians(9), buildPlayer({ nationalityCode: 'BLR' })],
+      bench: buildBrazilians(4, 'substitute'),
+      foreignRule: buildPresetRule('russian-premier-league-2025-26'),
+    }),
+  );
+  expect(screen.getByRole('alert')).toHaveTextContent(/1 over on the pitch.*bench 1 player\.$/);
+
+  await pressControl('Bench brazilian-1');
+
+  expect(screen.getByText('Within the quota')).toBeVisible();
+});
+
+it('says without a warning that one J1 player must sit out', async () => {
+  await openForeignPlayers(
+    buildSquad({
+      starters: [...buildBrazilians(5), buildPlayer({ nationalityCode: 'THA' })],
+      foreignCount: 1,
+      foreignRule: buildPresetRule('j1-league-2025'),
+    }),
+  );
+
+  expect(screen.getByText('1 must sit out each match.')).toBeVisible();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('marks on the pitch only the starters who take a foreign place', async () => {
+  await openEditor('galatasaray');
+
+  const findMark = (name: RegExp) =>
+    within(screen.getByRole('button', { name })).queryByTestId('quota-mark-foreign', HIDDEN);
+
+  expect(findMark(/Victor Osimhen.*Foreign$/)).not.toBeNull();
+  expect(findMark(/İlkay Gündoğan/)).toBeNull();
+});
+
+describe('Bayern Munich', () => {
+  it('has no quota chip', async () => {
+    await openEditor('bayern-munich');
+
+    expect(await screen.findByTestId('board')).toBeVisible();
+    expect(screen.queryByTestId('quota-chip')).toBeNull();
+  });
+
+  it('has no Count as on the player sheet', async () => {
+    await openEditor('bayern-munich');
+
+    await pressControl(/^Striker, Harry Kane/);
+
+    expect(await screen.findByRole('radio', { name: 'Injured' })).toBeVisible();
+    expect(screen.queryByRole('radio', { name: 'Domestic' })).toBeNull();
+  });
+});
