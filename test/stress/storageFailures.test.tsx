@@ -33,7 +33,8 @@ describe('with each storage call failing in turn, the user is told and can still
     await faults.failEachCallInTurn({
       start: () => renderAppWithFaults({ squads: [SQUAD] }, faults),
       explanation: /Your squads couldn't be opened/i,
-      cleanUpPattern: /DELETE FROM staged_/,
+      // Key-value reads fall back to defaults, and the damage check runs after launch.
+      cleanUpPattern: /^getItem|staged_|FROM competitions|needs_reinstall/,
     });
 
     expect(screen.getByRole('button', { name: SQUAD.name })).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { flushPendingWork, pressControl, renderApp, type RenderOptions } from '.
 
 /** Photo clean-up, the entitlement cache and the reload of members: none can fail a user's action. */
 const BACKGROUND_CALL_PATTERN =
-  /^(listPhotoFileNames|deletePhoto|setItem entitlement)|SELECT photo_file_name|players\.id IN/;
+  /^(listPhotoFileNames|deletePhoto|setItem entitlement)|SELECT photo_file_name|players\.id IN \(\?/;
 
 const METHOD_NAMES_BY_SERVICE = {
   sqlDatabase: ['selectRows', 'executeBatch'],

@@ -111,7 +111,8 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
 
     async resolvePlayers(ids) {
       const players = await listPlayers([...new Set([...ids, ...ids.map(getOriginalId)])]);
-      const copies = await selectStoredCopies(database);
+      const isAnyMissing = ids.some((id) => !players.some((player) => player.id === id));
+      const copies = isAnyMissing ? await selectStoredCopies(database) : [];
       const playersById = new Map([
         ...copies.map(({ player }) => [getPersonId(player), player] as const),
         ...players.map((player) => [player.id, player] as const),
