@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -57,6 +58,9 @@ Error.stackTraceLimit = 10;
 
 // The preset's jest.fn() records each call, and React reads the time for every component it renders.
 performance.now = Date.now;
+
+// The preset's window is as wide as a tablet's.
+Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, height: 844 } });
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
