@@ -29,14 +29,17 @@ export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunct
   return t(`common.role.${getRoleLabel(getSlotRole(lineup, slotIndex))}`);
 }
 
-function describeMember(
-  { player, kitNumber, status }: SquadMember,
+export function describeMember(
+  lineup: Lineup,
+  { player, kitNumber, shirtName, status }: SquadMember,
   t: TFunction,
   language: LanguageCode,
 ): string[] {
   return [
     getLocalName(player, language),
+    ...(shirtName === null ? [] : [shirtName]),
     ...(kitNumber === null ? [] : [t('editor.marker.kitNumber', { number: kitNumber })]),
+    ...(player.id === lineup.captainId ? [t('editor.member.captain')] : []),
     ...(status === 'none' ? [] : [t(`common.status.${status}`)]),
   ];
 }
@@ -55,7 +58,7 @@ export function getSlotLabel(
   );
   return [
     getSlotName(squad, slotIndex, t),
-    ...(member ? describeMember(member, t, language) : [t('editor.marker.empty')]),
+    ...(member ? describeMember(squad, member, t, language) : [t('editor.marker.empty')]),
     ...(category && squad.foreignRule ? [getCategoryName(category, squad.foreignRule, t)] : []),
     ...(names.length === 0 ? [] : [t('editor.marker.backups', { names: names.join(', ') })]),
   ].join(', ');
@@ -73,7 +76,7 @@ export function getSubstituteLabel(
   );
   return [
     t('editor.bench.substitute'),
-    ...describeMember(member, t, language),
+    ...describeMember(lineup, member, t, language),
     ...(roles.length === 0 ? [] : [t('editor.bench.backupFor', { roles: roles.join(', ') })]),
   ].join(', ');
 }

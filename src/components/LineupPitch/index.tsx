@@ -96,6 +96,7 @@ export const LineupPitch = memo(function LineupPitch({
                 kit={squad.badge}
                 kitNumber={member.kitNumber}
                 isGoalkeeper={role === 'GK'}
+                isCaptain={member.player.id === squad.captainId}
                 status={member.status}
                 minFontSize={layout.minFontSize}
                 hasDetailLine={layout.hasDetailLine}

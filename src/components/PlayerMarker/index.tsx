@@ -7,6 +7,7 @@ import type { Kit } from '../../types/badge';
 import type { NationCode } from '../../types/player';
 import type { ForeignCategory } from '../../types/quota';
 import type { MemberStatus } from '../../types/squad';
+import { CaptainIcon } from '../CaptainIcon';
 import { Flag } from '../Flag';
 import { EmptyShirt, Shirt } from '../Shirt';
 import { StatusIcon } from '../StatusIcon';
@@ -30,6 +31,7 @@ interface PlayerMarkerProps extends MarkerProps {
   kitNumber: number | null;
   minFontSize?: number;
   isGoalkeeper?: boolean;
+  isCaptain?: boolean;
   status?: MemberStatus;
   detail?: string | null;
   /** The layout's value. When false, the detail follows the name on its line if it fits. */
@@ -51,6 +53,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   fontSize,
   minFontSize = DEFAULT_MIN_FONT_SIZE,
   isGoalkeeper = false,
+  isCaptain = false,
   status = 'none',
   detail = null,
   hasDetailLine = true,
@@ -71,6 +74,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   const visibleShirtHeight = shirtSize - label.excessHeight;
   const size = Math.min(shirtSize, visibleShirtHeight / (1 - HEM_RATIO));
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
+  const iconSize = Math.max(size * 0.38, Math.min(fontSize * 1.3, size * 0.55));
   return (
     <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <View style={{ height: visibleShirtHeight }}>
@@ -85,12 +89,14 @@ export const PlayerMarker = memo(function PlayerMarker({
             <QuotaMark category={foreignCategory} size={size * 0.36} />
           </View>
         )}
+        {isCaptain && (
+          <View style={[styles.accessory, { start: -overhang * 0.7 }]}>
+            <CaptainIcon size={iconSize} />
+          </View>
+        )}
         {status !== 'none' && (
           <View style={[styles.accessory, { end: -overhang * 0.7 }]}>
-            <StatusIcon
-              status={status}
-              size={Math.max(size * 0.38, Math.min(fontSize * 1.3, size * 0.55))}
-            />
+            <StatusIcon status={status} size={iconSize} />
           </View>
         )}
       </View>

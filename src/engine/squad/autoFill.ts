@@ -5,9 +5,8 @@ import type { Club, ClubRoster } from '../../types/snapshot';
 import type { Lineup, Squad, SquadMember } from '../../types/squad';
 import { createSourceClub, setSourceTeam } from '../quota/defaultRule';
 import { createSlots } from './createSlots';
-import { appendToBench, upsertMember } from './lineupUpdates';
-import { createMember } from './memberEdits';
-import { getMemberCount, hasPlayer } from './selectors';
+import { addMemberToBench, createMember } from './memberEdits';
+import { getMemberCount } from './selectors';
 
 export function hasClubLineup(club: Club): club is Club & { formationId: string } {
   return club.formationId !== null && club.lastLineup.length > 0;
@@ -70,10 +69,9 @@ export function addClubToBench(
 ): Squad {
   const isEmpty = getMemberCount(squad) === 0;
   return sortByPosition(clubPlayers)
-    .filter((player) => !hasPlayer(squad, player))
+    .map(createClubMember)
     .reduce(
-      (updatedSquad, player) =>
-        appendToBench(upsertMember(updatedSquad, createClubMember(player)), player.id),
+      addMemberToBench,
       isEmpty ? setSourceTeam(squad, createSourceClub(club, competition)) : squad,
     );
 }

@@ -30,19 +30,26 @@ const NAME_FORMATTERS: readonly ((player: PlayerNames) => string)[] = [
   (player) => player.name,
 ];
 
-/** Maps each player id to the shortest label that no other member of the squad has. */
+/** Maps each player id to the shirt name, or else the shortest label that no other member has. */
 export function getDisplayNames(lineup: Lineup, language: LanguageCode): Record<string, string> {
   const namesByPlayerId: Record<string, string> = {};
   const usedNames = new Set<string>();
-  const assignName = (player: PlayerNames, name: string): void => {
+  const assignName = (player: Pick<Player, 'id'>, name: string): void => {
     namesByPlayerId[player.id] = name;
     usedNames.add(name);
   };
-  let pendingPlayers = Object.values(lineup.membersById).map(({ player }) => ({
-    id: player.id,
-    name: getLocalName(player, language),
-    shortName: getLocalShortName(player, language),
-  }));
+  let pendingPlayers: PlayerNames[] = [];
+  for (const { player, shirtName } of Object.values(lineup.membersById)) {
+    if (shirtName === null) {
+      pendingPlayers.push({
+        id: player.id,
+        name: getLocalName(player, language),
+        shortName: getLocalShortName(player, language),
+      });
+    } else {
+      assignName(player, shirtName);
+    }
+  }
 
   for (const formatName of NAME_FORMATTERS) {
     const candidateNames = pendingPlayers.map(formatName);

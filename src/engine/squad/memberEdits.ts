@@ -3,8 +3,10 @@ import type { CountAs, MemberStatus, Squad, SquadMember } from '../../types/squa
 import type { Departure } from '../../types/transfer';
 import { isKitNumber, KIT_NUMBER_MAX } from '../player/kitNumber';
 import { findSigning } from '../transfer/selectors';
+import { findFreeKitNumber, findKitNumberSwap } from './kitNumbers';
 import { appendToBench, mapBackupIds, mapPlayerIds, upsertMember, removeId } from './lineupUpdates';
 import { findMember, hasPlayer, isCountedMember } from './selectors';
+import { parseShirtName } from './shirtName';
 import { benchPlayer, startPlayer } from './slotEdits';
 
 export function createMember(player: Player): SquadMember {
@@ -18,12 +20,21 @@ export function createMember(player: Player): SquadMember {
   };
 }
 
-/** A player who is already in the squad is not added again. */
-export function addPlayerToBench(squad: Squad, player: Player): Squad {
-  if (hasPlayer(squad, player)) {
+/**
+ * Every newcomer joins through this function, and gets the nearest free number if theirs is taken.
+ * A player who is already in the squad is not added again.
+ */
+export function addMemberToBench(squad: Squad, member: SquadMember): Squad {
+  const { id, position } = member.player;
+  if (hasPlayer(squad, member.player)) {
     return squad;
   }
-  return appendToBench(upsertMember(squad, createMember(player)), player.id);
+  const kitNumber = findFreeKitNumber(squad, { kitNumber: member.kitNumber, position });
+  return appendToBench(upsertMember(squad, { ...member, kitNumber }), id);
+}
+
+export function addPlayerToBench(squad: Squad, player: Player): Squad {
+  return addMemberToBench(squad, createMember(player));
 }
 
 /** Takes a new player or one from the bench. The slot's previous starter goes to the bench. */
@@ -56,12 +67,13 @@ export function replaceMember(squad: Squad, playerId: string, newPlayer: Player)
   if (!member || hasPlayer(squad, newPlayer)) {
     return squad;
   }
-  const updatedSquad = mapPlayerIds(upsertMember(squad, createMember(newPlayer)), (id) =>
+  // A member who leaves does so first, which frees their kit number for newPlayer.
+  const remainingSquad = isCountedMember(member) ? removeMember(squad, playerId) : squad;
+  const { membersById, captainId } = addPlayerToBench(remainingSquad, newPlayer);
+  const updatedSquad = mapPlayerIds({ ...squad, membersById, captainId }, (id) =>
     id === playerId ? newPlayer.id : id,
   );
-  return isCountedMember(member)
-    ? removeMember(updatedSquad, playerId)
-    : appendToBench(updatedSquad, playerId);
+  return isCountedMember(member) ? updatedSquad : appendToBench(updatedSquad, playerId);
 }
 
 function setMemberField<Key extends keyof SquadMember>(
@@ -107,6 +119,7 @@ export function setMemberCountAs(squad: Squad, playerId: string, countAs: CountA
   return setMemberField(squad, playerId, 'countAs', countAs);
 }
 
+/** A number that another member has is swapped: see findKitNumberSwap. */
 export function setMemberKitNumber(
   squad: Squad,
   playerId: string,
@@ -115,5 +128,21 @@ export function setMemberKitNumber(
   if (kitNumber !== null && !isKitNumber(kitNumber)) {
     throw new RangeError(`kitNumber must be an integer 0-${KIT_NUMBER_MAX}, received ${kitNumber}`);
   }
-  return setMemberField(squad, playerId, 'kitNumber', kitNumber);
+  const member = findMember(squad, playerId);
+  const swap = member && findKitNumberSwap(squad, member, kitNumber);
+  const updatedSquad = setMemberField(squad, playerId, 'kitNumber', kitNumber);
+  return swap
+    ? setMemberField(updatedSquad, swap.holder.player.id, 'kitNumber', swap.newKitNumber)
+    : updatedSquad;
+}
+
+/** Blank text restores the player's own short name. */
+export function setMemberShirtName(squad: Squad, playerId: string, text: string): Squad {
+  return setMemberField(squad, playerId, 'shirtName', parseShirtName(text));
+}
+
+/** A null playerId leaves the squad without a captain. */
+export function setCaptain(squad: Squad, playerId: string | null): Squad {
+  const isValid = playerId === null || findMember(squad, playerId) !== undefined;
+  return isValid && squad.captainId !== playerId ? { ...squad, captainId: playerId } : squad;
 }

@@ -8,6 +8,7 @@ export interface ImageEntry {
   name: string;
   kitNumber: number | null;
   isGoalkeeper: boolean;
+  isCaptain: boolean;
   status: MemberStatus;
   flagCode: NationCode | null;
   /** Such as the position and the age. */

@@ -29,12 +29,13 @@ export interface ListLayout extends PackedRows<ListCell> {
 }
 
 export function estimateEntryWidth(entry: ImageEntry, nameFontSize = MIN_NAME_FONT_SIZE): number {
-  const { name, flagCode, status } = entry;
+  const { name, flagCode, isCaptain, status } = entry;
   const partWidths = [
     LIST.numberWidth,
     flagCode === null ? 0 : LIST.flagWidth,
     estimateTextWidth(name, 'heading', nameFontSize),
     estimateTextWidth(formatListDetail(entry), 'heading', LIST.detailFontSize),
+    isCaptain ? LIST.statusSize : 0,
     status === 'none' ? 0 : LIST.statusSize,
   ];
   return sumNumbers(partWidths.map((width) => (width > 0 ? width + LIST.gap : 0)));

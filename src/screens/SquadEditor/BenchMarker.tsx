@@ -12,6 +12,7 @@ import { DraggablePlayer } from './DraggablePlayer';
 
 interface BenchMarkerProps {
   member: SquadMember;
+  isCaptain: boolean;
   name: string;
   label: string;
   kit: Kit;
@@ -23,6 +24,7 @@ const FONT_SIZE = 13;
 
 export const BenchMarker = memo(function BenchMarker({
   member: { player, kitNumber, status },
+  isCaptain,
   name,
   label,
   kit,
@@ -48,6 +50,7 @@ export const BenchMarker = memo(function BenchMarker({
           kit={kit}
           kitNumber={kitNumber}
           status={status}
+          isCaptain={isCaptain}
           isGoalkeeper={player.position === 'GK'}
           shirtSize={SHIRT_SIZE}
           fontSize={FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE)}

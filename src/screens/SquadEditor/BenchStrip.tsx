@@ -100,6 +100,7 @@ export function BenchStrip({
             renderItem={({ item: member }) => (
               <BenchMarker
                 member={member}
+                isCaptain={member.player.id === squad.captainId}
                 name={displayNames[member.player.id] ?? member.player.shortName}
                 label={getSubstituteLabel(squad, member, t, language)}
                 kit={squad.badge}

@@ -80,6 +80,7 @@ export function EditorPitch({
               key={`player-${member.player.id}`}
               {...backupProps}
               member={member}
+              isCaptain={member.player.id === squad.captainId}
               name={displayNames[member.player.id] ?? member.player.shortName}
               label={label}
               foreignCategory={findForeignCategory(squad, member)}

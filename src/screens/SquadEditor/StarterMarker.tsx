@@ -20,6 +20,7 @@ import { DraggablePlayer } from './DraggablePlayer';
 
 interface StarterMarkerProps {
   member: SquadMember;
+  isCaptain: boolean;
   name: string;
   label: string;
   foreignCategory: ForeignCategory | null;
@@ -38,6 +39,7 @@ const MOVE_TIMING = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cu
 /** Keyed by player, so that it animates to its new box after a swap or a formation change. */
 export const StarterMarker = memo(function StarterMarker({
   member,
+  isCaptain,
   name,
   label,
   foreignCategory,
@@ -85,6 +87,7 @@ export const StarterMarker = memo(function StarterMarker({
           kit={kit}
           kitNumber={member.kitNumber}
           status={member.status}
+          isCaptain={isCaptain}
           foreignCategory={foreignCategory}
           isGoalkeeper={role === 'GK'}
           shirtSize={layout.shirtSize}

@@ -7,6 +7,7 @@ import { formatListDetail, type ImageEntry } from '../../../graphics/image/image
 import { MIN_NAME_FONT_SIZE } from '../../../graphics/image/imageMetrics';
 import type { ImageTheme } from '../../../graphics/image/imageTheme';
 import { estimateEntryWidth, LIST, type ListLayout } from '../../../graphics/image/layoutLists';
+import { CaptainIcon } from '../../CaptainIcon';
 import { Flag } from '../../Flag';
 import { GraphicText } from '../../Graphic/GraphicText';
 import { StatusIcon } from '../../StatusIcon';
@@ -70,6 +71,7 @@ function EntryCell({ entry, width, colors }: EntryCellProps): ReactElement {
           </GraphicText>
         </View>
       )}
+      {entry.isCaptain && <CaptainIcon size={LIST.statusSize} />}
       <StatusIcon status={entry.status} size={LIST.statusSize} />
     </View>
   );

@@ -127,6 +127,7 @@ function MarkerRows({ grid, kit }: { grid: MarkerGrid; kit: Kit }): ReactElement
           name={entry.name}
           kitNumber={entry.kitNumber}
           isGoalkeeper={entry.isGoalkeeper}
+          isCaptain={entry.isCaptain}
           status={entry.status}
           flagCode={entry.flagCode}
           detail={formatMarkerDetail(entry)}

@@ -41,6 +41,7 @@ export function createEntries(
         name: displayNames[player.id] ?? player.shortName,
         kitNumber,
         isGoalkeeper: (role ?? player.position) === 'GK',
+        isCaptain: player.id === squad.captainId,
         status,
         flagCode: options.showFlags ? player.nationalityCode : null,
         details: details.map(String),

@@ -19,6 +19,7 @@ function buildEntries(count: number, overrides: Partial<ImageEntry> = {}): Image
     name: 'Halvorsen',
     kitNumber: 21,
     isGoalkeeper: false,
+    isCaptain: false,
     status: 'none',
     flagCode: 'NOR',
     details: ['FW', '26'],
