@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { PlayerMarker } from '../src/components/PlayerMarker';
 import { buildPlayers, buildSquad } from './builders';
@@ -17,6 +17,7 @@ function listRenderedElements(previousProps: ReturnType<typeof capturePropsByEle
 export async function measureEditorRenders() {
   const squad = buildSquad({ starters: buildPlayers(11), bench: buildPlayers(5, 'substitute') });
   await launchEditor(squad);
+  await waitFor(() => expect(screen.queryByTestId('tap-shield')).toBeNull());
 
   const gestureController = await touchPlayer('player-2');
   const propsBeforeDrag = capturePropsByElement();

@@ -155,7 +155,7 @@ describe('when the open squads cannot be reloaded after the activation', () => {
     const app = await startRefresh();
     await openEditor(SQUAD.name);
     const finished = app.finishRefresh();
-    const stopFailing = app.faults.failCalls(/^selectRows .*players\.id IN/s);
+    const stopFailing = app.faults.failCalls(/^selectRows .*players\.id IN \(\?/s);
     await finished;
     stopFailing();
   }
