@@ -101,6 +101,11 @@ export function formatCounter({ count, max }: LimitResult): string {
   return `${count}/${max}`;
 }
 
+/** Returns "Squad 21/25", with a no-break space, so that a line never starts with the value. */
+export function formatNamedValue(name: string, value: string, direction: TextDirection): string {
+  return `${name}\u00a0${isolateLeftToRight(value, direction)}`;
+}
+
 /** Returns a sentence for a screen reader, such as "Non-EU: 2 of 3." */
 export function describeLimit(limit: LimitResult, rule: Terminology, t: TFunction): string {
   const { kind, count, max } = limit;
@@ -113,12 +118,7 @@ export function describeLimit(limit: LimitResult, rule: Terminology, t: TFunctio
 /** Returns the maximums in a line, such as "Foreign 8+2 · On the pitch 8". */
 export function describeRule(rule: RuleValues, t: TFunction, direction: TextDirection): string {
   const describeMaximum = (kind: LimitKind, max: string | number | null): string | null =>
-    max === null
-      ? null
-      : t('quota.limit.counter', {
-          name: getLimitName(kind, rule, t),
-          counter: isolateLeftToRight(String(max), direction),
-        });
+    max === null ? null : formatNamedValue(getLimitName(kind, rule, t), String(max), direction);
   return (
     joinDetails([
       describeMaximum('foreign', formatLimits(rule)),

@@ -1,20 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildPlayer, buildPlayers, buildPresetRule, buildSquad } from '../builders';
+import { launchEditor } from '../editorActions';
 import { closeSheet, getListedGroups, openForeignPlayers } from '../quotaActions';
-import { pressControl, renderApp } from '../renderApp';
+import { pressControl } from '../renderApp';
 import { buildClubSquad } from '../seedDatabase';
 
 const HIDDEN = { includeHiddenElements: true };
 
 const buildBrazilians = (count: number, idPrefix = 'brazilian') =>
   buildPlayers(count, idPrefix, { nationalityCode: 'BRA' });
-
-async function openEditor(clubId: string) {
-  const squad = buildClubSquad(clubId);
-  await renderApp({ squads: [squad] });
-  await pressControl(squad.name);
-}
 
 describe('Galatasaray', () => {
   it('is within 12+2, with Yusuf Demir young and Gündoğan domestic', async () => {
@@ -29,7 +24,7 @@ describe('Galatasaray', () => {
   });
 
   it('has 10/10 + 1/4 one tap away, under the newer season', async () => {
-    await openEditor('galatasaray');
+    await launchEditor(buildClubSquad('galatasaray'));
     await pressControl('Foreign rule');
 
     await pressControl('Use the 2026-27 rule');
@@ -92,7 +87,7 @@ it('says without a warning that one J1 player must sit out', async () => {
 });
 
 it('marks on the pitch only the starters who take a foreign place', async () => {
-  await openEditor('galatasaray');
+  await launchEditor(buildClubSquad('galatasaray'));
 
   const findMark = (name: RegExp) =>
     within(screen.getByRole('button', { name })).queryByTestId('quota-mark-foreign', HIDDEN);
@@ -103,14 +98,14 @@ it('marks on the pitch only the starters who take a foreign place', async () => 
 
 describe('Bayern Munich', () => {
   it('has no quota chip', async () => {
-    await openEditor('bayern-munich');
+    await launchEditor(buildClubSquad('bayern-munich'));
 
     expect(await screen.findByTestId('board')).toBeVisible();
     expect(screen.queryByTestId('quota-chip')).toBeNull();
   });
 
   it('has no Count as on the player sheet', async () => {
-    await openEditor('bayern-munich');
+    await launchEditor(buildClubSquad('bayern-munich'));
 
     await pressControl(/^Striker, Harry Kane/);
 

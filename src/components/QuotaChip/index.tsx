@@ -6,7 +6,12 @@ import { Chip, COMPACT_MAX_TEXT_SCALE, useTheme } from '../../design-system';
 import { isolateLeftToRight, type TextDirection } from '../../engine/formatting/bidi';
 import { joinDetails } from '../../engine/formatting/details';
 import { findLimit } from '../../engine/quota/quotaSummary';
-import { describeLimit, formatCounter, getLimitName } from '../../i18n/quotaTexts';
+import {
+  describeLimit,
+  formatCounter,
+  formatNamedValue,
+  getLimitName,
+} from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { LimitKind, QuotaSummary } from '../../types/quota';
 import { Flag } from '../Flag';
@@ -40,7 +45,7 @@ export function useQuotaChipLabel(): (summary: QuotaSummary) => string {
   };
 }
 
-/** Returns null for a limit that does not apply. Without a limit, the foreign count stands alone. */
+/** Returns null for a limit that does not apply. An unlimited foreign count has no maximum. */
 function findCounter(summary: QuotaSummary, kind: LimitKind): string | null {
   const limit = findLimit(summary, kind);
   if (limit) {
@@ -69,10 +74,7 @@ function formatFullLabel(summary: QuotaSummary, t: TFunction, direction: TextDir
   return joinDetails(
     namesByKind.map(([kind, name]) => {
       const counter = findCounter(summary, kind);
-      return (
-        counter &&
-        t('quota.limit.counter', { name, counter: isolateLeftToRight(counter, direction) })
-      );
+      return counter && formatNamedValue(name, counter, direction);
     }),
   );
 }

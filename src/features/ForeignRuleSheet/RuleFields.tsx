@@ -11,6 +11,7 @@ import {
   SPACING,
   Stepper,
   Text,
+  useBlockTaps,
   useTheme,
 } from '../../design-system';
 import { joinSpokenDetails } from '../../engine/formatting/details';
@@ -51,6 +52,7 @@ export function RuleFields({
   const { direction } = useTheme();
   const { getNationName } = useFormatters();
   const today = useToday();
+  const blockTaps = useBlockTaps();
   const dateFieldHeightRef = useRef(Infinity);
   const preset = findMatchingPreset(rule);
   const newerPreset = findNewerPreset(rule);
@@ -75,7 +77,11 @@ export function RuleFields({
           label={t('quota.rule.useSeason', { season: formatSeasons(newerPreset, direction) })}
           icon="calendar"
           variant="secondary"
-          onPress={() => onChange(newerPreset.values)}
+          onPress={() => {
+            // The button disappears, so a second tap would land on the next field.
+            blockTaps();
+            onChange(newerPreset.values);
+          }}
         />
       )}
       <SelectField

@@ -19,7 +19,7 @@ import type { MemberAction } from './listItems';
 const MARK_SIZE = 20;
 const ACTION_BUTTONS = {
   bench: { icon: 'bench', labelKey: 'quota.page.bench', color: 'text' },
-  release: { icon: 'outgoing', labelKey: 'quota.page.release', color: 'onErrorTint' },
+  release: { icon: 'removePlayer', labelKey: 'quota.page.release', color: 'onErrorTint' },
   keep: { icon: 'undo', labelKey: 'quota.page.keep', color: 'text' },
 } as const;
 

@@ -17,7 +17,7 @@ export function Verdict({ summary }: { summary: QuotaSummary }): ReactElement {
   const { t } = useTranslation();
   const isOver = summary.excessCount > 0;
   const [explanation] =
-    summary.youngOverflowCount > 0
+    !isOver && summary.youngOverflowCount > 0
       ? [t('images.foreign.overflow', { count: summary.youngOverflowCount })]
       : [...listFixes(summary, t), ...listNotes(summary, t)];
   return (
