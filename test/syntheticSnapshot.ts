@@ -1,4 +1,4 @@
-import type { Position } from '../src/types/player';
+import { getRoleLabel, getRolePosition } from '../src/data/roles';
 import type { Club, Competition, Snapshot, SnapshotPlayer } from '../src/types/snapshot';
 
 const PLAYERS_PER_CLUB = 25;
@@ -47,7 +47,6 @@ const LINEUP_ROLES = [
   'ST',
   'RW',
 ] as const;
-const LINEUP_POSITIONS = splitWords('GK DF DF DF DF MF MF MF FW FW FW') as Position[];
 
 interface Random {
   getInteger: (min: number, max: number) => number;
@@ -74,6 +73,7 @@ function createPlayer(index: number, playerCount: number, random: Random): Snaps
   const familyName = random.pickItem(FAMILY_NAME_STEMS) + random.pickItem(FAMILY_NAME_ENDINGS);
   const birthDate = new Date(Date.UTC(1988, 0, random.getInteger(1, 20 * 365)));
   const indexInClub = index % PLAYERS_PER_CLUB;
+  const role = LINEUP_ROLES[indexInClub] ?? random.pickItem(LINEUP_ROLES);
   return {
     id: `player-${index + 1}`,
     name: `${random.pickItem(GIVEN_NAMES)} ${familyName}`,
@@ -84,10 +84,10 @@ function createPlayer(index: number, playerCount: number, random: Random): Snaps
     secondNationalityCode: null,
     domesticNationCodes: [],
     isUnregistered: false,
-    roles: [],
+    roles: [getRoleLabel(role)],
     birthDate: birthDate.toISOString().slice(0, 10),
     nationalityCode: random.pickItem(SYNTHETIC_NATION_CODES),
-    position: LINEUP_POSITIONS[indexInClub] ?? random.pickItem(LINEUP_POSITIONS),
+    position: getRolePosition(role),
     heightCm: random.getInteger(165, 200),
     marketValue: Math.ceil((15_000 * (playerCount - index)) / playerCount) * 1_000_000,
     clubId: `club-${Math.floor(index / PLAYERS_PER_CLUB) + 1}`,

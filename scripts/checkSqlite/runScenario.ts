@@ -11,7 +11,7 @@ import { clearStagedSnapshot } from '../../src/api/database/snapshotInstaller';
 import { createSquadRepository } from '../../src/api/database/squadRepository';
 import { createCustomCopy } from '../../src/engine/player/createCustomCopy';
 import { createNationMatcher } from '../../src/engine/search/createNationMatcher';
-import type { PlayerFilters } from '../../src/engine/search/playerQuery';
+import { PLAYER_SORTS, type PlayerFilters } from '../../src/engine/search/playerQuery';
 import type { SqlDatabase } from '../../src/services/sqlDatabase';
 import type { Squad } from '../../src/types/squad';
 import { buildPlayer, buildPlayers, buildRule, buildSquad } from '../../test/builders';
@@ -31,12 +31,17 @@ const SEARCH_TEXTS = [
   'm saudi',
   'b c',
   'omح',
+  'omحمذ',
+  'marcsu',
+  'marcsu ander',
+  'unitde',
 ];
 const SEARCH_FILTERS: readonly PlayerFilters[] = [
   {},
   { position: 'MF', isCustomOnly: true },
-  { domesticNation: 'SAU' },
-  { youngForeign: { homeNation: 'ENG', threshold: '2003-01-01' } },
+  { quota: { rule: buildRule(), categories: ['domestic', 'youngForeign'] } },
+  { age: { minAge: 20, maxAge: 25, today: '2025-09-01' }, maxValue: 10_000_000_000 },
+  { playerIds: ['player-1', 'player-3', CUSTOM_PLAYER.id], clubId: 'club-1' },
 ];
 
 const findNationCodes = createNationMatcher(['SAU', 'BRA'], (code) => `${code} Saudi`);
@@ -64,7 +69,7 @@ async function runEveryQuery(database: SqlDatabase): Promise<void> {
   await catalog.listCompetitions();
   await catalog.findCompetition('competition-1');
   await catalog.listClubs('competition-1');
-  await catalog.searchClubs('un');
+  await catalog.listAllClubs();
   await catalog.findClub('club-1');
 
   const squads = createSquadRepository(database);
@@ -79,10 +84,14 @@ async function runEveryQuery(database: SqlDatabase): Promise<void> {
   await players.resolvePlayers(['player-1', 'player-2', 'player-12']);
   await players.findLastCustomNationality();
   for (const text of SEARCH_TEXTS) {
-    const query = { text, findNationCodes, limit: 40, offset: 0 };
-    await players.searchPlayers({ ...query, offset: 5 });
+    const query = { text, findNationCodes, limit: 40 };
+    await players.searchPlayers({ ...query, cursor: { isNear: false, offset: 5 } });
+    await players.searchPlayers({ ...query, cursor: { isNear: true, offset: 1 } });
+    for (const sort of PLAYER_SORTS) {
+      await players.searchPlayers({ ...query, sort });
+    }
     for (const filters of SEARCH_FILTERS) {
-      await players.searchPlayers({ ...query, filters, preferredPosition: 'GK' });
+      await players.searchPlayers({ ...query, filters, preferredRole: 'LB' });
     }
   }
 }

@@ -54,6 +54,20 @@ export function isSlotRole(value: unknown): value is SlotRole {
   return Object.keys(LABELS_BY_ROLE).some((role) => role === value);
 }
 
+/** The same players fill the roles of a group, in different formations. */
+const INTERCHANGEABLE_ROLES: readonly (readonly RoleLabel[])[] = [
+  ['LB', 'LWB'],
+  ['RB', 'RWB'],
+  ['LM', 'LW'],
+  ['RM', 'RW'],
+  ['AM', 'SS'],
+];
+
+/** Includes label itself. */
+export function listInterchangeableRoles(label: RoleLabel): readonly RoleLabel[] {
+  return INTERCHANGEABLE_ROLES.find((labels) => labels.includes(label)) ?? [label];
+}
+
 export function getRoleLabel(role: SlotRole): RoleLabel {
   return LABELS_BY_ROLE[role];
 }

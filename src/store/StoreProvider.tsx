@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 
 import type { AppServices } from '../services/appServices';
 import { createAppStores, type AppStores } from './createAppStores';
+import type { PickerState } from './pickerStore';
 import type { PlayerDatabaseState } from './playerDatabaseStore';
 import { selectIsPro, type ProState } from './proStore';
 import type { SettingsState } from './settingsStore';
@@ -75,6 +76,10 @@ export function usePlayerDatabaseStore<Slice>(
   selector: (state: PlayerDatabaseState) => Slice,
 ): Slice {
   return useStore(useAppStores().playerDatabaseStore, selector);
+}
+
+export function usePickerStore<Slice>(selector: (state: PickerState) => Slice): Slice {
+  return useStore(useAppStores().pickerStore, selector);
 }
 
 export function useProStore<Slice>(selector: (state: ProState) => Slice): Slice {

@@ -9,6 +9,7 @@ import type { AppServices } from '../services/appServices';
 import { createBadgeActions, type BadgeActions } from './badgeActions';
 import { createDatabaseRepair, type DatabaseRepair } from './databaseRepair';
 import { createExportCounter, type ExportCounter } from './exportCounter';
+import { createPickerStore, type PickerState } from './pickerStore';
 import { createPlayerActions, type PlayerActions } from './playerActions';
 import { createPlayerDatabaseStore, type PlayerDatabaseState } from './playerDatabaseStore';
 import { createProStore, selectIsPro, type ProState } from './proStore';
@@ -30,6 +31,7 @@ export interface AppStores {
   squadsStore: StoreApi<SquadsState>;
   playerDatabaseStore: StoreApi<PlayerDatabaseState>;
   databaseRepair: DatabaseRepair;
+  pickerStore: StoreApi<PickerState>;
   playerActions: PlayerActions;
   badgeActions: BadgeActions;
   exportCounter: ExportCounter;
@@ -94,6 +96,7 @@ export function createAppStores(services: AppServices): AppStores {
     playerDatabaseStore,
     databaseRepair,
     playerActions,
+    pickerStore: createPickerStore(),
     badgeActions: createBadgeActions({ services, squadRepository, writeQueue, squadsStore }),
     exportCounter: createExportCounter(services, getIsPro),
   };

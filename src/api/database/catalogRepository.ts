@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { getSearchWords } from '../../engine/search/parseSearchText';
 import { rateSchema, snapshotVersionSchema } from '../../engine/snapshot/snapshotSchema';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import type {
@@ -11,7 +10,6 @@ import type {
   Team,
 } from '../../types/snapshot';
 import { parseJsonColumn, type Stored } from './jsonColumns';
-import { formatWordPrefixCondition } from './statements';
 
 export interface CompetitionSummary extends Competition {
   clubCount: number;
@@ -29,8 +27,6 @@ export interface CatalogRepository {
   /** In alphabetical order, ignoring diacritics. */
   listClubs(competitionId: string): Promise<Club[]>;
   listAllClubs(): Promise<Club[]>;
-  /** Every word of `text` must start a word of the name or an alias. No words match no club. */
-  searchClubs(text: string): Promise<Club[]>;
   findClub(id: string): Promise<Club | null>;
   /** In snapshot order. */
   listNationalTeams(): Promise<NationalTeam[]>;
@@ -120,11 +116,6 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
 
     listAllClubs() {
       return selectClubs('1', []);
-    },
-
-    async searchClubs(text) {
-      const words = getSearchWords(text);
-      return words.length === 0 ? [] : selectClubs(formatWordPrefixCondition(words), words);
     },
 
     async findClub(id) {

@@ -1,16 +1,16 @@
 import { createCustomCopy, getOriginalId } from '../../engine/player/createCustomCopy';
-import type { PlayerQuery } from '../../engine/search/playerQuery';
+import type { PlayerPage, PlayerQuery } from '../../engine/search/playerQuery';
 import { getPersonId } from '../../engine/squad/selectors';
 import type { SqlDatabase, SqlStatement, SqlValue } from '../../services/sqlDatabase';
 import type { NationCode, Player } from '../../types/player';
-import { buildPlayerSearch } from './buildPlayerSearch';
 import { selectStoredCopies } from './customCopies';
 import type { Stored } from './jsonColumns';
 import { buildCustomPlayerUpsert, CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
+import { searchPlayers } from './search/searchPlayers';
 import { selectRowsByIds } from './statements';
 
 export interface PlayerRepository {
-  searchPlayers(query: PlayerQuery): Promise<Player[]>;
+  searchPlayers(query: PlayerQuery): Promise<PlayerPage>;
   findPlayer(id: string): Promise<Player | null>;
   /** In rank order. */
   listClubPlayers(clubId: string): Promise<Player[]>;
@@ -64,11 +64,7 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
 
   return {
     listPlayers,
-
-    async searchPlayers(query) {
-      const statement = buildPlayerSearch(query);
-      return statement ? selectPlayers(statement.sql, statement.parameters) : [];
-    },
+    searchPlayers: (query) => searchPlayers(database, query),
 
     async findPlayer(id) {
       const sql = `${SELECT_PLAYERS} WHERE players.id = ?`;

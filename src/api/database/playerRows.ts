@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
+import { createPlayerSearchText } from '../../engine/search/searchText';
 import type { SqlStatement } from '../../services/sqlDatabase';
 import type { Player } from '../../types/player';
 import type { SnapshotPlayer } from '../../types/snapshot';
@@ -36,11 +36,10 @@ export function toPlayer(row: Stored<Player>): Player {
 
 /** The columns that custom and database players share. */
 export function toPlayerRow(player: SnapshotPlayer): TableRow & { id: string } {
-  const { name, shortName } = player;
   return {
     id: player.id,
-    name,
-    short_name: shortName,
+    name: player.name,
+    short_name: player.shortName,
     birth_date: player.birthDate,
     nationality_code: player.nationalityCode,
     position: player.position,
@@ -55,9 +54,7 @@ export function toPlayerRow(player: SnapshotPlayer): TableRow & { id: string } {
     second_nationality_code: player.secondNationalityCode,
     domestic_nation_codes_json: JSON.stringify(player.domesticNationCodes),
     is_unregistered: Number(player.isUnregistered),
-    search_text: normalizeSearchText(
-      name.endsWith(` ${shortName}`) ? name : `${name} ${shortName}`,
-    ),
+    search_text: createPlayerSearchText(player),
   };
 }
 

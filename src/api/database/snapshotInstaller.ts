@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
+import { createClubSearchText } from '../../engine/search/searchText';
 import type { SqlDatabase, SqlStatement } from '../../services/sqlDatabase';
 import type { Player } from '../../types/player';
 import type {
@@ -67,7 +67,7 @@ function toClubRow(club: Club): TableRow {
     name: club.name,
     local_names_json: JSON.stringify(club.localNames),
     competition_id: club.competitionId,
-    search_text: normalizeSearchText([club.name, ...club.searchAliases].join(' ')),
+    search_text: createClubSearchText(club),
   };
 }
 

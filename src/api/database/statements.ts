@@ -84,7 +84,11 @@ export async function selectRowsByIds<Row>(
   return rowLists.flat();
 }
 
-/** True when every word starts a word of the search_text column. Binds `words` in order. */
-export function formatWordPrefixCondition(words: readonly string[]): string {
-  return words.map(() => "instr(' ' || search_text, ' ' || ?)").join(' AND ');
+/** For a value that one statement repeats too often to bind within MAX_PARAMETER_COUNT. */
+export function formatLiteral(value: string | number | null): string {
+  return typeof value === 'string' ? `'${value.replace(/'/g, "''")}'` : String(value);
+}
+
+export function formatLiteralList(values: readonly string[]): string {
+  return `(${values.map(formatLiteral).join(',')})`;
 }

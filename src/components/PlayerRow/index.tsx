@@ -19,6 +19,8 @@ interface PlayerRowProps {
   /** Defaults to the player's full name. */
   title?: string;
   subtitle?: string;
+  /** Shows the player's roles in place of the position, when they are known. */
+  showsRoles?: boolean;
   /** Static content. A control belongs beside the row, because controls cannot be nested. */
   trailing?: ReactNode;
   /** What a screen reader announces for the whole row. */
@@ -32,6 +34,7 @@ export function PlayerRow({
   player,
   title,
   subtitle,
+  showsRoles = false,
   trailing,
   label,
   onPress,
@@ -47,7 +50,7 @@ export function PlayerRow({
           <Text variant="bodyBold" style={styles.title}>
             {title ?? getName(player)}
           </Text>
-          <PositionTag position={player.position} />
+          <PositionTag position={player.position} roles={showsRoles ? player.roles : undefined} />
         </View>
         {subtitle ? (
           <Text variant="caption" color="textSubtle">
@@ -82,7 +85,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.tight,
+  },
   title: { flexShrink: 1 },
   trailing: { maxWidth: '38%', alignItems: 'flex-end' },
   stackedTrailing: {

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, Text, useTheme, type ColorToken } from '../../design-system';
+import { joinDetails } from '../../engine/formatting/details';
+import type { RoleLabel } from '../../types/formation';
 import type { Position } from '../../types/player';
 
 const POSITION_COLORS: Record<Position, { fill: ColorToken; content: ColorToken }> = {
@@ -12,19 +14,32 @@ const POSITION_COLORS: Record<Position, { fill: ColorToken; content: ColorToken 
   FW: { fill: 'errorTint', content: 'onErrorTint' },
 };
 
-export function PositionTag({ position }: { position: Position }): ReactElement {
+interface PositionTagProps {
+  position: Position;
+  /** Replace the position's label, unless empty. */
+  roles?: readonly RoleLabel[];
+}
+
+export function PositionTag({ position, roles = [] }: PositionTagProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fill, content } = POSITION_COLORS[position];
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
       <Text variant="micro" color={content} aria-label={t(`common.positionName.${position}`)}>
-        {t(`common.position.${position}`)}
+        {roles.length > 0
+          ? joinDetails(roles.map((role) => t(`common.role.${role}`)))
+          : t(`common.position.${position}`)}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: SPACING.tight, paddingVertical: SPACING.xxs, borderRadius: RADII.sm },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.tight,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.sm,
+  },
 });

@@ -31,6 +31,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Move from 'lucide-react-native/icons/move';
@@ -84,6 +85,7 @@ export const ICONS = {
   edit: Pencil,
   expand: ChevronDown,
   external: ExternalLink,
+  filter: ListFilter,
   flag: Flag,
   formation: LayoutGrid,
   forward: ChevronRight,

@@ -44,3 +44,8 @@ export function getAge(birthDate: CalendarDate, today: CalendarDate): number {
   const isBeforeBirthday = today.slice(5) < birthDate.slice(5);
   return isBeforeBirthday ? yearDifference - 1 : yearDifference;
 }
+
+/** getAge is at least age for every birth date up to the result, which may be a 29 February. */
+export function getLatestBirthDate(age: number, today: CalendarDate): CalendarDate {
+  return padNumber(parseCalendarDate(today).year - age, 4) + today.slice(4);
+}

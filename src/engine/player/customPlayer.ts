@@ -78,8 +78,12 @@ export function createCustomPlayer(id: string, fields: CustomPlayerFields): Play
 
 /** Keeps what the form does not show. A renamed copy becomes a custom player of its own. */
 export function updateCustomPlayer(player: Player, fields: CustomPlayerFields): Player {
-  const updatedPlayer = { ...player, ...parseFields(fields) };
+  const values = parseFields(fields);
+  const hasSameNames = values.name === player.name && values.shortName === player.shortName;
+  // Local names would hide the typed ones in their languages.
+  const namesToClear = hasSameNames ? {} : { localNames: {}, localShortNames: {} };
+  const updatedPlayer = { ...player, ...values, ...namesToClear };
   return updatedPlayer.name === player.name
     ? updatedPlayer
-    : { ...updatedPlayer, originalPlayerId: null, clubName: null };
+    : { ...updatedPlayer, originalPlayerId: null, clubName: null, searchAliases: [] };
 }

@@ -5,15 +5,25 @@ import type { NationMatcher } from './playerQuery';
 /** Bounds the size of the SQL statement for pasted text. */
 const MAX_WORD_COUNT = 12;
 
+const CLUB_DESIGNATORS = new Set(['fc', 'afc', 'sfc', 'cf', 'sc', 'fk', 'sk', 'jk']);
+
 /** An interpretation of the search words in which a leading or trailing phrase names a nation. */
 export interface NationPhrase {
   nationCodes: readonly NationCode[];
   remainingWords: readonly string[];
 }
 
+/** Fans add and omit these freely: "Arsenal FC". Text that has no other word keeps them. */
+export function omitClubDesignators(words: string[]): string[] {
+  const otherWords = words.filter((word) => !CLUB_DESIGNATORS.has(word));
+  return otherWords.length > 0 ? otherWords : words;
+}
+
 export function getSearchWords(text: string): string[] {
   const normalizedText = normalizeSearchText(text);
-  return normalizedText === '' ? [] : normalizedText.split(' ', MAX_WORD_COUNT);
+  return normalizedText === ''
+    ? []
+    : omitClubDesignators(normalizedText.split(' ', MAX_WORD_COUNT));
 }
 
 /** Returns the longest nation phrase at each end of `words`: "al hilal saudi arabia". */

@@ -19,7 +19,11 @@ interface ClubListProps {
   header?: ReactElement;
 }
 
-/** Lists the clubs that have a line-up first. A row opens the auto-fill preview. */
+function sortByLineup(clubs: readonly Club[]): Club[] {
+  return [...clubs.filter(hasClubLineup), ...clubs.filter((club) => !hasClubLineup(club))];
+}
+
+/** Lists the clubs that have a line-up first, except in search results. A row opens the auto-fill preview. */
 export function ClubList({ squadId, clubs, searchText, header }: ClubListProps): ReactElement {
   const { t } = useTranslation();
   const { getNationName, getName } = useFormatters();
@@ -41,7 +45,7 @@ export function ClubList({ squadId, clubs, searchText, header }: ClubListProps):
   return (
     <SearchResultList
       searchKey={searchText ?? ''}
-      data={[...clubs.filter(hasClubLineup), ...clubs.filter((club) => !hasClubLineup(club))]}
+      data={searchText === undefined ? sortByLineup(clubs) : clubs}
       keyExtractor={(club) => club.id}
       ListHeaderComponent={header}
       renderItem={({ item: club }) => (

@@ -1,15 +1,23 @@
 import type { TFunction } from 'i18next';
 
+import { getLocalName } from '../../engine/formatting/localNames';
 import type { DropEdit } from '../../engine/squad/resolveDropAction';
 import { findMember, getSlot } from '../../engine/squad/selectors';
+import type { LanguageCode } from '../../types/settings';
 import type { Lineup } from '../../types/squad';
 import { getSlotName } from '../../i18n/lineupLabels';
 
 /** Returns the screen-reader announcement of edit. lineup is the state before the edit. */
-export function describeDropEdit(lineup: Lineup, edit: DropEdit, t: TFunction): string {
+export function describeDropEdit(
+  lineup: Lineup,
+  edit: DropEdit,
+  t: TFunction,
+  language: LanguageCode,
+): string {
   const playerId =
     edit.type === 'swap' ? getSlot(lineup, edit.sourceSlotIndex).playerId : edit.playerId;
-  const name = findMember(lineup, playerId)?.player.name;
+  const member = findMember(lineup, playerId);
+  const name = member && getLocalName(member.player, language);
   if (edit.type === 'bench') {
     return t('editor.announce.benched', { name });
   }

@@ -11,6 +11,7 @@ import {
   type DropTarget,
 } from '../../engine/squad/resolveDropAction';
 import { findMember } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
 import { selectSquad } from '../../store/squadsStore';
 import { useAppStores } from '../../store/StoreProvider';
 import { useAppNavigation } from '../Routing/useAppNavigation';
@@ -38,6 +39,7 @@ export interface PlayerSheetsController {
 /** The state and actions of the member sheets. Pass the result to PlayerSheets. */
 export function usePlayerSheets(squadId: string): PlayerSheetsController {
   const { t } = useTranslation();
+  const { getName, language } = useFormatters();
   const navigation = useAppNavigation();
   const showSquadToast = useShowSquadToast();
   const { squadsStore, services } = useAppStores();
@@ -56,10 +58,12 @@ export function usePlayerSheets(squadId: string): PlayerSheetsController {
       editSquad((squad) => applyDropAction(squad, edit));
       if (getSquad() !== previousSquad) {
         services.haptics.playFeedback('impact');
-        AccessibilityInfo.announceForAccessibility(describeDropEdit(previousSquad, edit, t));
+        AccessibilityInfo.announceForAccessibility(
+          describeDropEdit(previousSquad, edit, t, language),
+        );
       }
     },
-    [getSquad, closeSheet, editSquad, services, t],
+    [getSquad, closeSheet, editSquad, services, t, language],
   );
 
   const dropPlayer = useCallback(
@@ -94,12 +98,15 @@ export function usePlayerSheets(squadId: string): PlayerSheetsController {
           return navigation.navigate('EditCustomPlayer', { squadId, playerId });
         case 'remove':
           editSquad((squad) => removeMember(squad, playerId));
-          return showSquadToast(squadId, t('editor.member.removed', { name: member.player.name }));
+          return showSquadToast(
+            squadId,
+            t('editor.member.removed', { name: getName(member.player) }),
+          );
         default:
           return setOpenSheet({ type: name, playerId });
       }
     },
-    [getSquad, closeSheet, applyEdit, navigation, squadId, editSquad, showSquadToast, t],
+    [getSquad, closeSheet, applyEdit, navigation, squadId, editSquad, showSquadToast, t, getName],
   );
 
   return { openSheet, closeSheet, runAction, dropPlayer, applyEdit };

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../design-system';
-import { useCatalogSearch } from '../../store/queries/useCatalogSearch';
+import { isClub } from '../../engine/search/searchTeams';
 import { ClubList } from '../../features/ClubList';
 import { QueryContent } from '../../components/QueryContent';
+import { listNationNames } from '../../i18n/nationNames';
+import { useCompetitions } from '../../store/queries/useCompetitions';
+import { useTeamSearch } from '../../store/queries/useTeamSearch';
 import { CompetitionList } from './CompetitionList';
 
 interface CatalogResultsProps {
@@ -19,14 +22,21 @@ export function CatalogResults({
   onClearSearch,
 }: CatalogResultsProps): ReactElement {
   const { t } = useTranslation();
-  const catalogQuery = useCatalogSearch(searchText);
+  const competitionsQuery = useCompetitions();
+  const teamsQuery = useTeamSearch(searchText, listNationNames);
+
+  if (searchText === '') {
+    return (
+      <QueryContent query={competitionsQuery}>
+        {(competitions) => <CompetitionList squadId={squadId} competitions={competitions} />}
+      </QueryContent>
+    );
+  }
 
   return (
-    <QueryContent query={catalogQuery}>
-      {({ competitions, clubs }) => {
-        if (competitions) {
-          return <CompetitionList squadId={squadId} competitions={competitions} />;
-        }
+    <QueryContent query={teamsQuery}>
+      {(matches) => {
+        const clubs = matches.map(({ team }) => team).filter(isClub);
         return clubs.length > 0 ? (
           <ClubList squadId={squadId} clubs={clubs} searchText={searchText} />
         ) : (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import type { CompetitionSummary } from '../../store/queries/useCatalogSearch';
+import type { CompetitionSummary } from '../../store/queries/useCompetitions';
 import { Flag } from '../../components/Flag';
 import { Card, ListRow, SectionHeader, SPACING } from '../../design-system';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';

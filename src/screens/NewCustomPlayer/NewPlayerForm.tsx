@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getRolePosition } from '../../data/roles';
 import { createCustomPlayer, type CustomPlayerFields } from '../../engine/player/customPlayer';
 import { getDefaultShortName } from '../../engine/player/shortName';
 import { useAppStores } from '../../store/StoreProvider';
@@ -11,10 +12,7 @@ import type { NationCode, Position } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { CustomPlayerForm } from '../../features/CustomPlayerForm';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
-import {
-  addPlayerToDestination,
-  findDestinationPosition,
-} from '../../engine/squad/playerDestination';
+import { addPlayerToDestination, findDestinationRole } from '../../engine/squad/playerDestination';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 import { useEditSquad } from '../../store/useSquad';
@@ -62,12 +60,13 @@ export function NewPlayerForm({
     };
   }
 
+  const role = findDestinationRole(squad, destination);
   const [isFinished, setIsFinished] = useState(false);
   const [draft, setDraft] = useState(() =>
     createDraft(destination, {
       name: initialName,
       nationalityCode: initialNationCode,
-      position: findDestinationPosition(squad, destination) ?? DEFAULT_POSITION,
+      position: role ? getRolePosition(role) : DEFAULT_POSITION,
     }),
   );
   const saveMutation = useMutation({

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SelectableChip, SPACING } from '../../design-system';
+import { SelectableChip, SPACING, useIsKeyboardVisible } from '../../design-system';
+import {
+  hasActiveFilter,
+  listFilterCategories,
+  type PickerFilters,
+} from '../../engine/search/pickerCriteria';
+import { getCategoryName } from '../../i18n/quotaTexts';
 import { POSITIONS } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
-import { hasActiveFilter, type PickerFilters } from './pickerSearch';
-
-function getCategoryOptions(rule: ForeignRule | null): NonNullable<PickerFilters['category']>[] {
-  if (!rule) {
-    return [];
-  }
-  return rule.youngForeignMax === 0 ? ['domestic'] : ['domestic', 'youngForeign'];
-}
 
 interface FilterChipsProps {
   filters: PickerFilters;
@@ -20,8 +18,10 @@ interface FilterChipsProps {
   onChange: (filters: PickerFilters) => void;
 }
 
+/** The filters that depend on the squad wrap, so that all of them are in view. */
 export function FilterChips({ filters, rule, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   function toggleFilter<Key extends keyof PickerFilters>(
     key: Key,
@@ -30,46 +30,57 @@ export function FilterChips({ filters, rule, onChange }: FilterChipsProps): Reac
     onChange({ ...filters, [key]: filters[key] === value ? undefined : value });
   }
 
+  const squadChips =
+    rule &&
+    listFilterCategories(rule).map((category) => (
+      <SelectableChip
+        key={category}
+        label={getCategoryName(category, rule, t)}
+        isSelected={filters.category === category}
+        onPress={() => toggleFilter('category', category)}
+      />
+    ));
+  // With the keyboard open, a small phone needs the height of an unused second row for results.
+  const isPositionRowHidden =
+    isKeyboardVisible && rule !== null && !filters.position && !filters.isCustomOnly;
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <SelectableChip
-        label={t('players.filters.all')}
-        isSelected={!hasActiveFilter(filters)}
-        onPress={() => onChange({})}
-      />
-      {POSITIONS.map((position) => (
-        <SelectableChip
-          key={position}
-          label={t(`common.position.${position}`)}
-          accessibilityLabel={t(`common.positionName.${position}`)}
-          isSelected={filters.position === position}
-          onPress={() => toggleFilter('position', position)}
-        />
-      ))}
-      {getCategoryOptions(rule).map((category) => (
-        <SelectableChip
-          key={category}
-          label={t(`common.countAs.${category}`)}
-          isSelected={filters.category === category}
-          onPress={() => toggleFilter('category', category)}
-        />
-      ))}
-      <SelectableChip
-        label={t('players.filters.custom')}
-        isSelected={filters.isCustomOnly === true}
-        onPress={() => toggleFilter('isCustomOnly', true)}
-      />
-    </ScrollView>
+    <View style={styles.rows}>
+      {!isPositionRowHidden && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.row}
+        >
+          <SelectableChip
+            label={t('players.filters.all')}
+            isSelected={!hasActiveFilter(filters)}
+            onPress={() => onChange({})}
+          />
+          {POSITIONS.map((position) => (
+            <SelectableChip
+              key={position}
+              label={t(`common.position.${position}`)}
+              accessibilityLabel={t(`common.positionName.${position}`)}
+              isSelected={filters.position === position}
+              onPress={() => toggleFilter('position', position)}
+            />
+          ))}
+          <SelectableChip
+            label={t('players.filters.custom')}
+            isSelected={filters.isCustomOnly === true}
+            onPress={() => toggleFilter('isCustomOnly', true)}
+          />
+        </ScrollView>
+      )}
+      <View style={[styles.row, styles.wrappingRow]}>{squadChips}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.tight, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  rows: { paddingVertical: SPACING.xs },
+  row: { columnGap: SPACING.tight, paddingHorizontal: SPACING.lg },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../design-system';
-import { hasActiveFilter, type PickerSearch } from './pickerSearch';
+import { hasActiveFilter, type PickerCriteria } from '../../engine/search/pickerCriteria';
 
 interface NoPlayersStateProps {
-  search: PickerSearch;
+  search: PickerCriteria;
   hasDatabase: boolean;
   /** Replaces the icon. */
   banner: ReactNode;

@@ -5,23 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { SearchResultList, SectionHeader, SPACING } from '../../design-system';
 import { classifyMember, classifyPlayer } from '../../engine/quota/classifyMember';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
+import type { PlayerMatch } from '../../engine/search/playerQuery';
 import { getMember, hasPlayer } from '../../engine/squad/selectors';
+import { getCategoryName } from '../../i18n/quotaTexts';
 import type { Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { PickerRow } from './PickerRow';
 import type { PlayerSearchResults } from './usePlayerSearch';
 
-type Section = 'bench' | 'other';
+type Section = 'bench' | 'other' | 'near';
 type PickerItem = { section: Section; player: Player | null };
 
 /** The item without a player is the section's heading. */
-function createSectionItems(section: Section, players: readonly Player[]): PickerItem[] {
+function createSectionItems(section: Section, matches: readonly PlayerMatch[]): PickerItem[] {
+  const players = matches.map(({ player }) => player);
   return players.length === 0 ? [] : [null, ...players].map((player) => ({ section, player }));
 }
 
 interface PickerListProps {
   squad: Squad;
   results: PlayerSearchResults;
+  /** The substitutes who can be picked. */
+  offeredBenchIds: readonly string[];
   searchKey: string;
   header: ReactElement | null;
   onPick: (player: Player) => void;
@@ -30,6 +35,7 @@ interface PickerListProps {
 export function PickerList({
   squad,
   results,
+  offeredBenchIds,
   searchKey,
   header,
   onPick,
@@ -37,34 +43,37 @@ export function PickerList({
   const { t } = useTranslation();
   const rule = getActiveRule(squad);
 
+  const hasValues = results.otherMatches.some(({ player }) => player.marketValue !== null);
+
   function getBenchNote(player: Player): string | null {
     const member = getMember(squad, player.id);
     if (member.status !== 'none') {
       return t(`common.status.${member.status}`);
     }
-    return rule && t(`common.countAs.${classifyMember(member, rule)}`);
+    return rule && getCategoryName(classifyMember(member, rule), rule, t);
   }
 
   function getOtherNote(player: Player): string | null {
     if (hasPlayer(squad, player)) {
       return t('players.row.inSquad');
     }
-    return rule && t(`common.countAs.${classifyPlayer(player, rule)}`);
+    return rule && getCategoryName(classifyPlayer(player, rule), rule, t);
   }
 
   function renderItem({ item: { section, player } }: { item: PickerItem }): ReactElement {
-    const isBench = section === 'bench';
     if (!player) {
-      const hasValues = results.otherMatches.some(({ marketValue }) => marketValue !== null);
       return (
         <View style={styles.heading}>
           <SectionHeader
             title={t(`players.picker.section.${section}`)}
-            detail={!isBench && hasValues ? t('players.picker.estimatedValues') : undefined}
+            detail={
+              section !== 'bench' && hasValues ? t('players.picker.estimatedValues') : undefined
+            }
           />
         </View>
       );
     }
+    const isBench = offeredBenchIds.includes(player.id);
     return (
       <PickerRow
         squadId={squad.id}
@@ -81,7 +90,14 @@ export function PickerList({
       searchKey={searchKey}
       data={[
         ...createSectionItems('bench', results.benchMatches),
-        ...createSectionItems('other', results.otherMatches),
+        ...createSectionItems(
+          'other',
+          results.otherMatches.filter(({ quality }) => quality !== 'near'),
+        ),
+        ...createSectionItems(
+          'near',
+          results.otherMatches.filter(({ quality }) => quality === 'near'),
+        ),
       ]}
       keyExtractor={({ section, player }) => `${section}/${player?.id ?? ''}`}
       getItemType={({ player }) => (player ? 'player' : 'heading')}

@@ -28,18 +28,20 @@ export const PickerRow = memo(function PickerRow({
   onPick,
 }: PickerRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatHeight, formatInteger, formatMoney, getNationName } = useFormatters();
+  const { formatHeight, formatInteger, formatMoney, getNationName, getClubName, getName } =
+    useFormatters();
   const navigation = useAppNavigation();
   const today = useToday();
 
   const isCustom = player.source === 'custom';
-  const origin = isCustom ? t('players.row.custom') : player.clubName;
+  const origin = isCustom ? t('players.row.custom') : getClubName(player);
   const age = player.birthDate === null ? null : formatInteger(getAge(player.birthDate, today));
   const height = player.heightCm === null ? null : formatHeight(player.heightCm);
   const value = player.marketValue === null ? null : formatMoney(player.marketValue);
   const labelParts = [
-    player.name,
+    getName(player),
     t(`common.positionName.${player.position}`),
+    ...player.roles.map((role) => t(`common.roleName.${role}`)),
     getNationName(player.nationalityCode),
     origin,
     age && t('players.row.age', { age }),
@@ -53,6 +55,7 @@ export const PickerRow = memo(function PickerRow({
       <View style={styles.player}>
         <PlayerRow
           player={player}
+          showsRoles
           subtitle={joinDetails([origin, age, height])}
           label={joinSpokenDetails(labelParts)}
           isDisabled={isDisabled}
@@ -72,7 +75,7 @@ export const PickerRow = memo(function PickerRow({
       {isCustom && (
         <IconButton
           icon="edit"
-          label={t('players.row.edit', { name: player.name })}
+          label={t('players.row.edit', { name: getName(player) })}
           color="textSubtle"
           onPress={() => navigation.navigate('EditCustomPlayer', { squadId, playerId: player.id })}
         />

@@ -2,33 +2,26 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  LoadingState,
-  Screen,
-  SearchField,
-  SPACING,
-  useIsKeyboardVisible,
-} from '../../design-system';
+import { Button, LoadingState, Screen, SPACING, useIsKeyboardVisible } from '../../design-system';
 import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
-import { findMember, getBenchMembers } from '../../engine/squad/selectors';
-import { usePlayerDatabaseStore, useSquadsStore } from '../../store/StoreProvider';
+import { omitUnavailableFilters, type PickerFilters } from '../../engine/search/pickerCriteria';
+import { findMember } from '../../engine/squad/selectors';
+import { useFormatters } from '../../i18n/useFormatters';
+import { selectCriteria } from '../../store/pickerStore';
+import { usePickerStore, usePlayerDatabaseStore, useSquadsStore } from '../../store/StoreProvider';
 import type { Player } from '../../types/player';
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
-import {
-  addPlayerToDestination,
-  findDestinationPosition,
-} from '../../engine/squad/playerDestination';
+import { addPlayerToDestination, findDestinationRole } from '../../engine/squad/playerDestination';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 import { AdditionNotice } from './AdditionNotice';
 import { FilterChips } from './FilterChips';
 import { NoPlayersState } from './NoPlayersState';
 import { PickerHeader } from './PickerHeader';
 import { PickerList } from './PickerList';
-import type { PickerFilters, PickerSearch } from './pickerSearch';
-import { usePlayerSearch } from './usePlayerSearch';
+import { SearchBar } from './SearchBar';
+import { usePlayerSearch, type PickerSearch } from './usePlayerSearch';
 
 export function PlayerPickerScreen({
   route,
@@ -36,29 +29,38 @@ export function PlayerPickerScreen({
 }: ScreenProps<'PlayerPicker'>): ReactElement {
   const { squadId, destination } = route.params;
   const { t } = useTranslation();
+  const { getShortName } = useFormatters();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId);
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
   const isUnsaved = useSquadsStore((state) => state.unsavedSquadIds.includes(squadId));
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [text, setText] = useState('');
-  const [filters, setFilters] = useState<PickerFilters>({});
+  const criteria = usePickerStore((state) => selectCriteria(state, squadId));
+  const updateCriteria = usePickerStore((state) => state.updateCriteria);
   const [addedPlayerId, setAddedPlayerId] = useState<string | null>(null);
-  const [preferredPosition] = useState(() => findDestinationPosition(squad, destination));
+  const [preferredRole] = useState(() => findDestinationRole(squad, destination));
 
   const rule = getActiveRule(squad);
-  const search: PickerSearch = { text: text.trim(), filters, rule, preferredPosition };
-  const offeredMembers = destination.kind === 'slot' ? getBenchMembers(squad) : [];
-  const results = usePlayerSearch(
-    search,
-    offeredMembers.map(({ player }) => player),
-  );
+  const filters = omitUnavailableFilters(criteria.filters, rule);
+  const search: PickerSearch = {
+    ...criteria,
+    text: criteria.text.trim(),
+    filters,
+    rule,
+    preferredRole,
+  };
+  const offeredBenchIds = destination.kind === 'slot' ? squad.benchPlayerIds : [];
+  const results = usePlayerSearch(search, offeredBenchIds);
   const isEmpty =
     results.status === 'success' && results.benchMatches.length + results.otherMatches.length === 0;
   const addedMember = findMember(squad, addedPlayerId);
 
   const pickPlayer = useCallback(
     (player: Player) => {
+      // A press on another row can arrive before TapShield has rendered.
+      if (!navigation.isFocused()) {
+        return;
+      }
       editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, destination));
       if (destination.kind === 'bench') {
         setAddedPlayerId(player.id);
@@ -68,6 +70,10 @@ export function PlayerPickerScreen({
     },
     [navigation, editSquad, destination],
   );
+
+  function setFilters(newFilters: PickerFilters): void {
+    updateCriteria(squadId, { filters: newFilters });
+  }
 
   function openCustomPlayerForm(initialName?: string): void {
     navigation.navigate('NewCustomPlayer', { squadId, destination, initialName });
@@ -97,6 +103,7 @@ export function PlayerPickerScreen({
       <PickerList
         squad={squad}
         results={results}
+        offeredBenchIds={offeredBenchIds}
         searchKey={JSON.stringify(search)}
         header={banner}
         onPick={pickPlayer}
@@ -116,14 +123,12 @@ export function PlayerPickerScreen({
 
   return (
     <Screen header={<PickerHeader squad={squad} destination={destination} />} footer={footer}>
-      <View style={styles.search}>
-        <SearchField label={t('players.picker.search')} value={text} onChangeText={setText} />
-      </View>
+      <SearchBar criteria={criteria} onChange={(changes) => updateCriteria(squadId, changes)} />
       <FilterChips filters={filters} rule={rule} onChange={setFilters} />
       {renderResults()}
       {addedMember && !isUnsaved && (
         <AdditionNotice
-          playerName={addedMember.player.shortName}
+          playerName={getShortName(addedMember.player)}
           quotaSummary={getQuotaSummary(squad)}
         />
       )}
@@ -132,6 +137,5 @@ export function PlayerPickerScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   banner: { alignSelf: 'stretch', paddingBottom: SPACING.md },
 });

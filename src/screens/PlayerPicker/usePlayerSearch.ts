@@ -1,14 +1,23 @@
-import { useTheme } from '../../design-system';
+import { toPlayerFilters, type PickerCriteria } from '../../engine/search/pickerCriteria';
+import type { PlayerMatch } from '../../engine/search/playerQuery';
 import { findNationCodes } from '../../i18n/nationNames';
+import { useFormatters } from '../../i18n/useFormatters';
 import { usePlayerPages } from '../../store/queries/usePlayerPages';
-import type { Player, NationCode } from '../../types/player';
-import { searchBench, toPlayerFilters, type PickerSearch } from './pickerSearch';
+import { useToday } from '../../store/useToday';
+import type { RoleLabel } from '../../types/formation';
+import type { ForeignRule } from '../../types/quota';
+
+export interface PickerSearch extends PickerCriteria {
+  /** Null while the squad's rule is off. */
+  rule: ForeignRule | null;
+  preferredRole: RoleLabel | undefined;
+}
 
 export interface PlayerSearchResults {
   status: 'pending' | 'error' | 'success';
-  benchMatches: readonly Player[];
+  benchMatches: readonly PlayerMatch[];
   /** The loaded pages, without the players of benchMatches. */
-  otherMatches: readonly Player[];
+  otherMatches: readonly PlayerMatch[];
   loadNextPage: () => void;
   retry: () => void;
 }
@@ -18,27 +27,27 @@ export interface PlayerSearchResults {
  * discarded.
  */
 export function usePlayerSearch(
-  search: PickerSearch,
-  benchPlayers: readonly Player[],
+  { text, filters, sort, rule, preferredRole }: PickerSearch,
+  benchPlayerIds: readonly string[],
 ): PlayerSearchResults {
-  const { language } = useTheme();
-  const matchNations = (phrase: string): NationCode[] => findNationCodes(phrase, language);
+  const { language } = useFormatters();
+  const today = useToday();
   const query = usePlayerPages(
     {
-      text: search.text,
-      findNationCodes: matchNations,
-      preferredPosition: search.preferredPosition,
-      filters: toPlayerFilters(search),
+      text,
+      findNationCodes: (phrase) => findNationCodes(phrase, language),
+      preferredRole,
+      filters: toPlayerFilters(filters, rule, today),
+      sort,
     },
     language,
+    benchPlayerIds,
   );
 
-  const benchMatches = searchBench(benchPlayers, search, matchNations);
-  const benchMatchIds = new Set(benchMatches.map(({ id }) => id));
   return {
     status: query.status,
-    benchMatches,
-    otherMatches: query.data?.filter(({ id }) => !benchMatchIds.has(id)) ?? [],
+    benchMatches: query.data?.pinnedMatches ?? [],
+    otherMatches: query.data?.otherMatches ?? [],
     loadNextPage: () => {
       if (query.hasNextPage && !query.isFetching) {
         void query.fetchNextPage();

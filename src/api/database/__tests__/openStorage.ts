@@ -5,7 +5,7 @@ import {
   buildSampleSquad,
   CUSTOM_PLAYER,
 } from '../../../../test/fixtures/sampleData';
-import type { PlayerQuery } from '../../../engine/search/playerQuery';
+import type { PlayerMatch, PlayerQuery } from '../../../engine/search/playerQuery';
 import type { SqlDatabase, SqlStatement } from '../../../services/sqlDatabase';
 import { createCatalogRepository } from '../catalogRepository';
 import { migrateDatabase } from '../migrateDatabase';
@@ -46,8 +46,18 @@ export async function openStorage(bytes?: Uint8Array) {
   const players = createPlayerRepository(database);
 
   async function searchIds(text: string, options: Partial<PlayerQuery> = {}) {
-    const query = { text, findNationCodes: () => [], limit: 50, offset: 0, ...options };
-    return (await players.searchPlayers(query)).map((player) => player.id);
+    const query = { text, findNationCodes: () => [], limit: 50, ...options };
+    return (await players.searchPlayers(query)).matches.map(({ player }) => player.id);
+  }
+
+  /** Follows the cursor through every page. */
+  async function listMatches(
+    text: string,
+    options: Partial<PlayerQuery> = {},
+  ): Promise<PlayerMatch[]> {
+    const query = { text, findNationCodes: () => [], limit: 50, ...options };
+    const { matches, nextCursor: cursor } = await players.searchPlayers(query);
+    return cursor ? [...matches, ...(await listMatches(text, { ...options, cursor }))] : matches;
   }
 
   return {
@@ -57,6 +67,7 @@ export async function openStorage(bytes?: Uint8Array) {
     batches,
     players,
     searchIds,
+    listMatches,
     squads: createSquadRepository(database),
     catalog: createCatalogRepository(database),
   };

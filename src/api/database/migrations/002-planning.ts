@@ -39,6 +39,8 @@ const CATALOG_CHANGES = [
     members_json TEXT NOT NULL
   )`,
   'CREATE TABLE staged_national_teams AS SELECT * FROM national_teams',
+  // Lists the terms of player_search and stores nothing.
+  'CREATE VIRTUAL TABLE player_search_terms USING fts4aux (player_search)',
 ];
 
 const SQUAD_CHANGES = [

@@ -14,6 +14,8 @@ interface SearchFieldProps {
   /** Also shown as the placeholder. */
   label: string;
   value: string;
+  /** Lets typing replace a text that was kept from an earlier visit. */
+  selectTextOnFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 

@@ -91,7 +91,7 @@ describe('a slow search', () => {
       beforeLaunch: ({ services: { sqlDatabase } }) => {
         const { selectRows } = sqlDatabase;
         sqlDatabase.selectRows = async (sql, parameters) => {
-          if (parameters?.includes(`${slowWord}*`)) {
+          if (sql.includes(`${slowWord}*`)) {
             await delay;
           }
           return selectRows(sql, parameters);

@@ -1,0 +1,102 @@
+import { MATCH_QUALITIES, type MatchQuality } from '../../../engine/search/matchQuality';
+import { findNationPhrases, type NationPhrase } from '../../../engine/search/parseSearchText';
+import type { NationMatcher } from '../../../engine/search/playerQuery';
+import { getNameKey } from '../../../engine/search/searchText';
+import { formatLiteral } from '../statements';
+
+/** Precedes the nation code in the player_search_content view. */
+const NATION_TOKEN_PREFIX = '§';
+
+/** The players who match `terms` and no earlier tier. They precede those of all later tiers. */
+export interface Tier {
+  /** An FTS expression, or null for every player. */
+  terms: string | null;
+  /** A SQL expression for the index in MATCH_QUALITIES. */
+  quality: string;
+  /** True when the tier can hold too many players to sort. Its quality must then be constant. */
+  isLarge: boolean;
+}
+
+function formatQuality(quality: MatchQuality): string {
+  return String(MATCH_QUALITIES.indexOf(quality));
+}
+
+export const ALL_PLAYERS_TIER: Tier = {
+  terms: null,
+  quality: formatQuality('prefix'),
+  isLarge: true,
+};
+
+// Normalized words are lower case and free of punctuation, so none is an FTS operator.
+function formatPrefixTerms(words: readonly string[]): string {
+  return words.map((word) => `${word}*`).join(' ');
+}
+
+// Both FTS syntaxes match the same rows: the enhanced one parses the parentheses, and the standard
+// one (Android) ignores them but binds OR more tightly than AND.
+function formatAlternatives(terms: readonly string[]): string {
+  return `(${terms.join(' OR ')})`;
+}
+
+function formatNationTerms({ nationCodes, remainingWords }: NationPhrase): string {
+  const nationTokens = nationCodes.map((code) => NATION_TOKEN_PREFIX + code);
+  return `${formatPrefixTerms(remainingWords)} ${formatAlternatives(nationTokens)}`;
+}
+
+/** Repeats getMatchQuality, so that it orders rows before paging. A property test compares them. */
+function formatWordsQuality(words: readonly string[]): string {
+  const formatCondition = (suffix: string): string =>
+    words
+      .map((word) => `instr(' ' || search_text || ' ', ${formatLiteral(` ${word}${suffix}`)})`)
+      .join(' AND ');
+  return `CASE WHEN NOT (${formatCondition('')}) THEN ${formatQuality('related')}
+    WHEN ${formatCondition(' ')} THEN ${formatQuality('word')} ELSE ${formatQuality('prefix')} END`;
+}
+
+function getWordTiers(words: readonly string[]): Tier[] {
+  const terms = formatPrefixTerms(words);
+  if (words.length > 1) {
+    // Several words match few players, so one sort is cheaper than an intersection for each tier.
+    return [{ terms, quality: formatWordsQuality(words), isLarge: false }];
+  }
+  return [
+    { terms: `name:${words.join('')}`, quality: formatQuality('word'), isLarge: true },
+    { terms: `name:${terms}`, quality: formatQuality('prefix'), isLarge: true },
+    { terms, quality: formatQuality('related'), isLarge: true },
+  ];
+}
+
+/** The tiers of every quality but near. words must not be empty. */
+export function getDirectTiers(words: readonly string[], findNationCodes: NationMatcher): Tier[] {
+  return [
+    { terms: getNameKey(words), quality: formatQuality('exact'), isLarge: false },
+    ...getWordTiers(words),
+    ...findNationPhrases(words, findNationCodes).map((phrase) => ({
+      terms: formatNationTerms(phrase),
+      quality: formatQuality('related'),
+      isLarge: phrase.remainingWords.length === 0,
+    })),
+  ];
+}
+
+/** Whole names with one corrected word, then every other combination of corrections. */
+export function getNearTiers(
+  words: readonly string[],
+  correctionsByWord: ReadonlyMap<string, readonly string[]>,
+): Tier[] {
+  const getCorrections = (word: string): readonly string[] => correctionsByWord.get(word) ?? [];
+  const nameKeys = words.flatMap((word, wordIndex) =>
+    getCorrections(word).map((correction) =>
+      getNameKey(words.map((other, index) => (index === wordIndex ? correction : other))),
+    ),
+  );
+  if (nameKeys.length === 0) {
+    return [];
+  }
+  const wordTerms = words.map((word) => formatAlternatives([`${word}*`, ...getCorrections(word)]));
+  return [formatAlternatives(nameKeys), wordTerms.join(' ')].map((terms) => ({
+    terms,
+    quality: formatQuality('near'),
+    isLarge: false,
+  }));
+}

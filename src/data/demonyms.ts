@@ -1,0 +1,88 @@
+import type { LanguageCode } from '../types/settings';
+
+/**
+ * Model-compiled. Each entry is a nation code and the words for its people, separated by spaces.
+ * DEMONYM_ENDINGS adds their regular inflections.
+ */
+export const DEMONYMS: Readonly<Partial<Record<LanguageCode, string>>> = {
+  en: `ALB Albanian, ARG Argentine Argentinian, ARM Armenian, AUS Australian Aussie, AUT Austrian,
+    BEL Belgian, BGR Bulgarian, BIH Bosnian, BLR Belarusian, BOL Bolivian, BRA Brazilian,
+    CAN Canadian, CHE Swiss, CHL Chilean, CHN Chinese, CIV Ivorian, CMR Cameroonian, COD Congolese,
+    COG Congolese, COL Colombian, CZE Czech, DEU German, DNK Danish Dane, DZA Algerian,
+    ECU Ecuadorian, EGY Egyptian, ENG English, ESP Spanish Spaniard, FIN Finnish, FRA French,
+    GAB Gabonese, GEO Georgian, GHA Ghanaian, GIN Guinean, GMB Gambian, GRC Greek, HRV Croatian,
+    HUN Hungarian, IDN Indonesian, IRL Irish, IRN Iranian, IRQ Iraqi, ISL Icelandic, ISR Israeli,
+    ITA Italian, JAM Jamaican, JOR Jordanian, JPN Japanese, KOR Korean, MAR Moroccan, MEX Mexican,
+    MKD Macedonian, MLI Malian, MNE Montenegrin, NGA Nigerian, NLD Dutch, NOR Norwegian,
+    PER Peruvian, POL Polish, PRT Portuguese, PRY Paraguayan, QAT Qatari, ROU Romanian,
+    RUS Russian, SCO Scottish, SEN Senegalese, SRB Serbian, SVK Slovakian, SVN Slovenian Slovene,
+    SWE Swedish Swede, THA Thai, TUN Tunisian, TUR Turkish Turk, UKR Ukrainian, URY Uruguayan,
+    USA American, UZB Uzbek, VEN Venezuelan, VNM Vietnamese, WAL Welsh, XKX Kosovan`,
+  tr: `ALB Arnavut, BIH Boşnak, CZE Çek, DEU Alman, ENG İngiliz, ESP İspanyol, FRA Fransız,
+    GEO Gürcü, GRC Yunan, HRV Hırvat, HUN Macar, ITA İtalyan, JPN Japon, KOR Koreli, ROU Rumen,
+    RUS Rus, SCO İskoç, SRB Sırp, TUR Türk, USA Amerikalı`,
+  es: `ARG argentino, BEL belga, BRA brasileño, CHL chileno, COL colombiano, DEU alemán,
+    ECU ecuatoriano, ENG inglés, ESP español, FRA francés, HRV croata, ITA italiano, JPN japonés,
+    MAR marroquí, MEX mexicano, NLD neerlandés holandés, PER peruano, PRT portugués, PRY paraguayo,
+    TUR turco, URY uruguayo, USA estadounidense, VEN venezolano`,
+  pt: `ARG argentino, BEL belga, BRA brasileiro, CHL chileno, COL colombiano, DEU alemão alemães,
+    ECU equatoriano, ENG inglês, ESP espanhol espanhóis, FRA francês, ITA italiano, JPN japonês,
+    MEX mexicano, NLD holandês, PRT português, PRY paraguaio, TUR turco, URY uruguaio`,
+  de: `ARG Argentinier, AUT Österreicher, BEL Belgier, BRA Brasilianer, CHE Schweizer, DEU Deutscher,
+    DNK Däne, ENG Engländer, ESP Spanier, FRA Franzose, HRV Kroate, ITA Italiener, JPN Japaner,
+    NLD Niederländer Holländer, POL Pole, PRT Portugiese, SWE Schwede, TUR Türke`,
+  fr: `ARG argentin, BEL belge, BRA brésilien, CHE suisse, CIV ivoirien, CMR camerounais,
+    DEU allemand, DZA algérien, ENG anglais, ESP espagnol, FRA français, ITA italien, JPN japonais,
+    MAR marocain, MLI malien, NLD néerlandais, PRT portugais, SEN sénégalais, TUN tunisien, TUR turc`,
+  it: `ALB albanese, ARG argentino, BEL belga, BRA brasiliano, CHE svizzero, DEU tedesco, ENG inglese,
+    ESP spagnolo, FRA francese, HRV croato, ITA italiano, NLD olandese, POL polacco,
+    PRT portoghese, SRB serbo, TUR turco, URY uruguaiano`,
+  nl: `ARG Argentijn, BEL Belg, BRA Braziliaan Brazilianen, DEU Duitser, DNK Deen Denen,
+    ENG Engels, ESP Spanjaard, FRA Fransman Fransen, ITA Italiaan Italianen,
+    MAR Marokkaan Marokkanen, NLD Nederlander, PRT Portugees Portugezen, TUR Turk`,
+  pl: `ARG Argentyńczyk, BRA Brazylijczyk, DEU Niemiec, ENG Anglik, ESP Hiszpan, FRA Francuz,
+    ITA Włoch, NLD Holender, POL Polak, PRT Portugalczyk, TUR Turek, UKR Ukrainiec`,
+  sv: `ARG argentinare, BRA brasilianare, DEU tysk, DNK dansk, ENG engelsman, ESP spanjor,
+    FRA fransman, ITA italienare, NLD holländare, NOR norrman norsk, PRT portugis, SWE svensk`,
+  ru: `ARG аргентинец аргентинцы, ARM армянин армяне, BLR белорус, BRA бразилец бразильцы,
+    COL колумбиец колумбийцы, DEU немец немцы, ENG англичанин англичане, ESP испанец испанцы,
+    FRA француз, GEO грузин, ITA итальянец итальянцы, NLD голландец голландцы,
+    PRT португалец португальцы, RUS россиянин россияне русский, SRB серб, TUR турок турки,
+    UKR украинец украинцы`,
+  uk: `ARG аргентинець аргентинці, BRA бразилець бразильці, DEU німець німці,
+    ENG англієць англійці, ESP іспанець іспанці, FRA француз, ITA італієць італійці, POL поляк,
+    PRT португалець португальці, TUR турок турки, UKR українець українці`,
+  el: `ARG Αργεντινός, BRA Βραζιλιάνος, DEU Γερμανός, ENG Άγγλος, ESP Ισπανός, FRA Γάλλος,
+    GRC Έλληνας Έλληνες, ITA Ιταλός, NLD Ολλανδός, PRT Πορτογάλος, SRB Σέρβος, TUR Τούρκος`,
+  ar: `ARG أرجنتيني, BEL بلجيكي, BRA برازيلي, DEU ألماني, DZA جزائري, EGY مصري, ENG إنجليزي,
+    ESP إسباني, FRA فرنسي, IRQ عراقي, ITA إيطالي, JOR أردني, JPN ياباني, MAR مغربي, NLD هولندي,
+    PRT برتغالي, QAT قطري, SAU سعودي, SEN سنغالي, TUN تونسي, TUR تركي`,
+};
+
+/** In these languages, a demonym is the nation's name in place of #. */
+export const DEMONYM_PATTERNS: Readonly<Partial<Record<LanguageCode, readonly string[]>>> = {
+  tr: ['#lı', '#lu'],
+  ja: ['#人'],
+  ko: ['#인'],
+  zh: ['#人'],
+  id: ['orang #'],
+  vi: ['người #'],
+  th: ['คน#', 'ชาว#'],
+};
+
+/** Plural and feminine endings. */
+export const DEMONYM_ENDINGS: Readonly<Partial<Record<LanguageCode, readonly string[]>>> = {
+  en: ['s'],
+  tr: ['lar', 'ler'],
+  es: ['s', 'es', 'a'],
+  pt: ['s', 'es', 'a'],
+  de: ['n'],
+  fr: ['s'],
+  it: ['i'],
+  nl: ['s', 'en'],
+  sv: ['ar'],
+  ru: ['ы'],
+  uk: ['и'],
+  el: ['οι'],
+  ar: ['ون', 'ين'],
+};

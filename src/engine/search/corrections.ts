@@ -1,0 +1,67 @@
+import { distance } from 'fastest-levenshtein';
+
+/** Shorter text is one edit away from too many names. */
+const MIN_CORRECTED_TEXT_LENGTH = 3;
+/** The length from which a word may be a misspelt prefix. */
+const MIN_PREFIX_LENGTH = 5;
+/** Bounds the size of the SQL statement. */
+const MAX_CORRECTION_COUNT = 40;
+
+/** A test that SQL can apply, and that every term within one edit of a word passes. */
+export interface CandidatePattern {
+  /** A term passes if it starts with head or ends with tail, and its length is in the range. */
+  head: string;
+  tail: string;
+  minLength: number;
+  maxLength: number;
+  /** When true, a longer term also passes if it starts with head. */
+  allowsLongerTerms: boolean;
+}
+
+/** One character separates head from tail, so that no transposition changes both. */
+export function getCandidatePattern(word: string): CandidatePattern {
+  const characters = [...word];
+  const middleIndex = Math.floor(characters.length / 2);
+  return {
+    head: characters.slice(0, middleIndex).join(''),
+    tail: characters.slice(middleIndex + 1).join(''),
+    minLength: characters.length - 1,
+    maxLength: characters.length + 1,
+    allowsLongerTerms: characters.length >= MIN_PREFIX_LENGTH,
+  };
+}
+
+export function canCorrectWords(words: readonly string[]): boolean {
+  return words.join('').length >= MIN_CORRECTED_TEXT_LENGTH;
+}
+
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
+/**
+ * Returns the terms that are one typing error from word: an inserted, omitted or replaced
+ * character, or two transposed ones. When there is none, returns the terms with such a prefix.
+ */
+export function findCorrections(word: string, terms: readonly string[]): string[] {
+  const transpositions = listTranspositions(word);
+  const isNear = (text: string): boolean =>
+    Math.abs(text.length - word.length) <= 1 &&
+    (transpositions.includes(text) || distance(word, text) === 1);
+  const nearTerms = terms.filter(isNear);
+  if (nearTerms.length > 0) {
+    return nearTerms.slice(0, MAX_CORRECTION_COUNT);
+  }
+
+  const { head, allowsLongerTerms } = getCandidatePattern(word);
+  const prefixLengths = [word.length - 1, word.length, word.length + 1];
+  const hasNearPrefix = (term: string): boolean =>
+    term.startsWith(head) &&
+    !term.startsWith(word) &&
+    prefixLengths.some((length) => isNear(term.slice(0, length)));
+  return allowsLongerTerms ? terms.filter(hasNearPrefix).slice(0, MAX_CORRECTION_COUNT) : [];
+}
