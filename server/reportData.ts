@@ -10,7 +10,7 @@ const USAGE = `Usage: npm run data:report -- [OPTIONS]
   --input-directory DIR  the CSV files (default: server/data)
   --json                 print [{ clubId, presetId, excessCount }]`;
 
-async function reportData(): Promise<void> {
+function reportData(): void {
   const { values } = parseArgs({
     options: {
       'input-directory': { type: 'string', default: DEFAULT_INPUT_DIRECTORY },

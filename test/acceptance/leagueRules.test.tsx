@@ -1,9 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { getMembers } from '../../src/engine/squad/selectors';
 import { buildPlayer, buildPlayers, buildPresetRule, buildSquad } from '../builders';
 import { launchEditor } from '../editorActions';
+import { openBenchPicker, typeText } from '../pickerActions';
 import { closeSheet, getListedGroups, openForeignPlayers } from '../quotaActions';
-import { pressControl } from '../renderApp';
+import { flushPendingWork, pressControl, renderApp } from '../renderApp';
 import { buildClubSquad } from '../seedDatabase';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -94,6 +96,50 @@ it('marks on the pitch only the starters who take a foreign place', async () => 
 
   expect(findMark(/Victor Osimhen.*Foreign$/)).not.toBeNull();
   expect(findMark(/İlkay Gündoğan/)).toBeNull();
+});
+
+it('warns in the picker only about a player who would break a limit', async () => {
+  await launchEditor(buildSquad({ foreignCount: 10 }));
+
+  await pressControl('Add to bench');
+
+  expect(
+    await screen.findByRole('button', { name: /^Erling Haaland,.*Over the quota$/ }),
+  ).toBeEnabled();
+  expect(screen.getByRole('button', { name: /^Jude Bellingham,.*Domestic$/ })).toBeEnabled();
+});
+
+describe('the custom player form', () => {
+  async function addCustomPlayer(chooseFields: () => Promise<void>) {
+    const squad = buildSquad();
+    const app = await renderApp({ squads: [squad] });
+    await openBenchPicker(squad.name);
+    await pressControl('Add custom player');
+    await typeText('Name', 'Trialist');
+    await chooseFields();
+    await pressControl('Save');
+    await flushPendingWork();
+    return getMembers((await app.loadStoredSquads())[0])[0].player;
+  }
+
+  it('stores a second passport', async () => {
+    const player = await addCustomPlayer(async () => {
+      await pressControl('Second passport, None');
+      await pressControl('Albania', 'radio');
+    });
+
+    expect(player.secondNationalityCode).toBe('ALB');
+  });
+
+  it('stores a registration as domestic', async () => {
+    const player = await addCustomPlayer(async () => {
+      await pressControl('Registered as domestic, None');
+      await pressControl('Albania', 'checkbox');
+      await closeSheet();
+    });
+
+    expect(player.domesticNationCodes).toEqual(['ALB']);
+  });
 });
 
 describe('Bayern Munich', () => {

@@ -81,6 +81,22 @@ export const quotaScenes: Record<string, Scene> = {
     await visitState('quota-image-starters');
   },
 
+  async 'quota in the picker and the custom player form'({ app, visitState }) {
+    const squad = buildClubSquad('real-madrid');
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.tapControl(app.t('editor.bench.add'));
+    await app.getControl(app.t('players.picker.search'), 'searchbox').fill('arsenal');
+    await app.page.getByText(app.t('players.row.overLimit')).first().waitFor();
+    await visitState('quota-picker-warning');
+    await app.tapControl(app.t('players.picker.addCustom'));
+    await app.tapControl(new RegExp(`^${app.t('players.form.domesticNations')},`));
+    await app.page.getByRole('checkbox').first().tap();
+    await visitState('quota-form-domestic-nations');
+    await app.tapControl(app.t('common.done'));
+    await visitState('quota-form-passports');
+  },
+
   async 'quota page over the quota'({ app, visitState }) {
     const customPlayer = buildPlayer({
       id: 'trialist',

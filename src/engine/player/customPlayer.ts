@@ -16,6 +16,8 @@ export interface CustomPlayerFields {
   shortName: string;
   birthDate: CalendarDate | null;
   nationalityCode: NationCode;
+  secondNationalityCode: NationCode | null;
+  domesticNationCodes: readonly NationCode[];
   position: Position;
   /** As typed. Blank text means no number. */
   kitNumber: string;
@@ -55,6 +57,8 @@ export function getCustomPlayerFields(player: Player): CustomPlayerFields {
     shortName,
     birthDate,
     nationalityCode,
+    secondNationalityCode: player.secondNationalityCode,
+    domesticNationCodes: player.domesticNationCodes,
     position,
     kitNumber: String(kitNumber ?? ''),
   };
@@ -66,6 +70,8 @@ function parseFields(fields: CustomPlayerFields): Pick<Player, keyof CustomPlaye
     shortName: collapseWhitespace(fields.shortName) || getDefaultShortName(fields.name),
     birthDate: fields.birthDate,
     nationalityCode: fields.nationalityCode,
+    secondNationalityCode: fields.secondNationalityCode,
+    domesticNationCodes: fields.domesticNationCodes,
     position: fields.position,
     kitNumber: parseKitNumber(fields.kitNumber),
   };

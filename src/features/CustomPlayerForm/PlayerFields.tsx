@@ -10,7 +10,8 @@ import { getDefaultShortName } from '../../engine/player/shortName';
 import { POSITIONS } from '../../types/player';
 import { DateField } from '../DateField';
 import { useToday } from '../../store/useToday';
-import { NationField } from './NationField';
+import { NationField } from '../../components/NationField';
+import { DomesticNationsField } from './DomesticNationsField';
 import { useFieldRules } from './useFieldRules';
 
 /** The date picker opens this many years back, near most players' birth dates. */
@@ -142,6 +143,28 @@ export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields>
           )}
         />
       </View>
+      <Controller
+        control={control}
+        name="secondNationalityCode"
+        render={({ field }) => (
+          <NationField
+            label={t('players.form.secondNationality')}
+            value={field.value}
+            onChange={field.onChange}
+            removal={{
+              label: t('players.form.removeSecondNationality'),
+              onPress: () => field.onChange(null),
+            }}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="domesticNationCodes"
+        render={({ field }) => (
+          <DomesticNationsField value={field.value} onChange={field.onChange} />
+        )}
+      />
     </>
   );
 }

@@ -13,7 +13,12 @@ import { SHORT_NAME_MAX_LENGTH } from '../../engine/player/shortName';
 import { useToday } from '../../store/useToday';
 
 type FieldRules = {
-  [Name in Exclude<keyof CustomPlayerFields, 'position'>]: {
+  [
+    Name in Exclude<
+      keyof CustomPlayerFields,
+      'position' | 'secondNationalityCode' | 'domesticNationCodes'
+    >
+  ]: {
     validate: (value: CustomPlayerFields[Name]) => true | string;
   };
 };

@@ -5,7 +5,7 @@ import { Image, Keyboard, StyleSheet } from 'react-native';
 
 import { RADII } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
-import { RemovableField } from './RemovableField';
+import { RemovableField } from '../../components/RemovableField';
 
 interface PhotoFieldProps {
   photoUri: string | null;
@@ -39,10 +39,8 @@ export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): Rea
       leading={photoUri !== null && <Image source={{ uri: photoUri }} style={styles.thumbnail} />}
       icon="photo"
       error={photoPick.isError ? t('badge.photoFailed') : undefined}
-      hasValue={photoUri !== null}
-      removeLabel={t('badge.removePhoto')}
+      removal={photoUri === null ? undefined : { label: t('badge.removePhoto'), onPress: onRemove }}
       onPress={openPhotoPicker}
-      onRemove={onRemove}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { NationField } from '../../components/NationField';
 import { shallow } from 'zustand/shallow';
 
 import {
@@ -28,7 +29,6 @@ import {
   type BadgeDraft,
 } from './badgeDraft';
 import { BadgePreview } from './BadgePreview';
-import { FlagField } from './FlagField';
 import { FormScrollView } from './FormScrollView';
 import { PhotoField } from './PhotoField';
 import { StyleControls } from './StyleControls';
@@ -131,7 +131,12 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
             style={fieldStyle}
           />
         </View>
-        <FlagField flagCode={draft.flagCode} onChange={(flagCode) => updateDraft({ flagCode })} />
+        <NationField
+          label={t('badge.flag')}
+          value={draft.flagCode}
+          onChange={(flagCode) => updateDraft({ flagCode })}
+          removal={{ label: t('badge.removeFlag'), onPress: () => updateDraft({ flagCode: null }) }}
+        />
         <PhotoField
           photoUri={photoUri}
           onPick={(pickedPhotoUri) => updateDraft({ pickedPhotoUri })}

@@ -56,7 +56,14 @@ export function NewPlayerForm({
     return {
       playerId: `custom:${services.createId()}`,
       destination: draftDestination,
-      defaultValues: { ...fields, shortName, birthDate: null, kitNumber: '' },
+      defaultValues: {
+        ...fields,
+        shortName,
+        birthDate: null,
+        secondNationalityCode: null,
+        domesticNationCodes: [],
+        kitNumber: '',
+      },
     };
   }
 

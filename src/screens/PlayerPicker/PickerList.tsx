@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchResultList, SectionHeader, SPACING } from '../../design-system';
 import { classifyMember, classifyPlayer } from '../../engine/quota/classifyMember';
-import { getActiveRule } from '../../engine/quota/quotaSummary';
+import { findBrokenLimit, getActiveRule } from '../../engine/quota/quotaSummary';
 import type { PlayerMatch } from '../../engine/search/playerQuery';
+import { addPlayerToDestination } from '../../engine/squad/playerDestination';
 import { getMember, hasPlayer } from '../../engine/squad/selectors';
 import { getCategoryName } from '../../i18n/quotaTexts';
+import type { PlayerDestination } from '../../types/navigation';
 import type { Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { PickerRow } from './PickerRow';
@@ -15,6 +17,13 @@ import type { PlayerSearchResults } from './usePlayerSearch';
 
 type Section = 'bench' | 'other' | 'near';
 type PickerItem = { section: Section; player: Player | null };
+
+const WARNING_KEYS = {
+  foreign: 'players.row.overLimit',
+  youngForeign: 'players.row.overLimit',
+  starters: 'players.row.overOnPitch',
+  squad: 'players.row.squadFull',
+} as const;
 
 /** The item without a player is the section's heading. */
 function createSectionItems(section: Section, matches: readonly PlayerMatch[]): PickerItem[] {
@@ -24,6 +33,7 @@ function createSectionItems(section: Section, matches: readonly PlayerMatch[]): 
 
 interface PickerListProps {
   squad: Squad;
+  destination: PlayerDestination;
   results: PlayerSearchResults;
   /** The substitutes who can be picked. */
   offeredBenchIds: readonly string[];
@@ -34,6 +44,7 @@ interface PickerListProps {
 
 export function PickerList({
   squad,
+  destination,
   results,
   offeredBenchIds,
   searchKey,
@@ -60,6 +71,12 @@ export function PickerList({
     return rule && getCategoryName(classifyPlayer(player, rule), rule, t);
   }
 
+  function getWarning(player: Player): string | null {
+    const limit =
+      rule && findBrokenLimit(squad, addPlayerToDestination(squad, player, destination));
+    return limit ? t(WARNING_KEYS[limit.kind]) : null;
+  }
+
   function renderItem({ item: { section, player } }: { item: PickerItem }): ReactElement {
     if (!player) {
       return (
@@ -74,12 +91,14 @@ export function PickerList({
       );
     }
     const isBench = offeredBenchIds.includes(player.id);
+    const isDisabled = !isBench && hasPlayer(squad, player);
     return (
       <PickerRow
         squadId={squad.id}
         player={player}
         note={isBench ? getBenchNote(player) : getOtherNote(player)}
-        isDisabled={!isBench && hasPlayer(squad, player)}
+        warning={isDisabled ? null : getWarning(player)}
+        isDisabled={isDisabled}
         onPick={onPick}
       />
     );

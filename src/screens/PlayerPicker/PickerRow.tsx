@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
-import { IconButton, Text } from '../../design-system';
+import { Icon, IconButton, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -16,6 +16,8 @@ interface PickerRowProps {
   player: Player;
   /** How the player would count, or why they cannot be picked. */
   note: string | null;
+  /** The limit that picking the player would break. It is shown instead of note. */
+  warning: string | null;
   isDisabled: boolean;
   onPick: (player: Player) => void;
 }
@@ -24,6 +26,7 @@ export const PickerRow = memo(function PickerRow({
   squadId,
   player,
   note,
+  warning,
   isDisabled,
   onPick,
 }: PickerRowProps): ReactElement {
@@ -48,6 +51,7 @@ export const PickerRow = memo(function PickerRow({
     height,
     value,
     note,
+    warning,
   ];
 
   return (
@@ -63,7 +67,20 @@ export const PickerRow = memo(function PickerRow({
           trailing={
             <>
               {value !== null && <Text variant="numeral">{value}</Text>}
-              {note !== null && (
+              {warning !== null && (
+                <View style={styles.warning}>
+                  <Icon name="warning" size={13} color="onErrorTint" strokeWidth={2.6} />
+                  <Text
+                    variant="caption"
+                    color="onErrorTint"
+                    align="end"
+                    style={styles.warningText}
+                  >
+                    {warning}
+                  </Text>
+                </View>
+              )}
+              {warning === null && note !== null && (
                 <Text variant="caption" color="textSubtle" align="end">
                   {note}
                 </Text>
@@ -87,4 +104,6 @@ export const PickerRow = memo(function PickerRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   player: { flex: 1 },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  warningText: { flexShrink: 1 },
 });

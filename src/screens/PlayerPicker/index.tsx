@@ -102,6 +102,7 @@ export function PlayerPickerScreen({
     ) : (
       <PickerList
         squad={squad}
+        destination={destination}
         results={results}
         offeredBenchIds={offeredBenchIds}
         searchKey={JSON.stringify(search)}

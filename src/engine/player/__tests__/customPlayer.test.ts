@@ -93,6 +93,8 @@ it('creates a custom player from a name alone', () => {
     shortName: '',
     birthDate: null,
     nationalityCode: 'NLD',
+    secondNationalityCode: null,
+    domesticNationCodes: [],
     position: 'DF',
     kitNumber: '',
   });

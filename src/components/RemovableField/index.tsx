@@ -4,24 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, SelectField, SPACING } from '../../design-system';
 
 interface RemovableFieldProps extends Omit<ComponentProps<typeof SelectField>, 'style'> {
-  hasValue: boolean;
-  removeLabel: string;
-  onRemove: () => void;
+  /** Undefined while there is nothing to remove. */
+  removal: { label: string; onPress: () => void } | undefined;
 }
 
 /** A select field with a remove button beside it while it has a value. */
-export function RemovableField({
-  hasValue,
-  removeLabel,
-  onRemove,
-  ...fieldProps
-}: RemovableFieldProps): ReactElement {
+export function RemovableField({ removal, ...fieldProps }: RemovableFieldProps): ReactElement {
   return (
     <View style={styles.row}>
       <SelectField {...fieldProps} style={styles.field} />
-      {hasValue && (
-        <IconButton icon="clear" label={removeLabel} color="textSubtle" onPress={onRemove} />
-      )}
+      {removal && <IconButton icon="clear" color="textSubtle" {...removal} />}
     </View>
   );
 }

@@ -1,29 +1,41 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Flag } from '../../components/Flag';
-import { BottomSheet, SelectField } from '../../design-system';
+import { Flag } from '../Flag';
+import { BottomSheet } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { NationCode } from '../../types/player';
-import { NationList } from '../../components/NationList';
+import { NationList } from '../NationList';
+import { RemovableField } from '../RemovableField';
 
 interface NationFieldProps {
   label: string;
-  value: NationCode;
+  value: NationCode | null;
   error?: string;
   onChange: (nationCode: NationCode) => void;
+  /** Makes the value optional. */
+  removal?: { label: string; onPress: () => void };
 }
 
-export function NationField({ label, value, error, onChange }: NationFieldProps): ReactElement {
+export function NationField({
+  label,
+  value,
+  error,
+  onChange,
+  removal,
+}: NationFieldProps): ReactElement {
+  const { t } = useTranslation();
   const { getNationName } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <SelectField
+      <RemovableField
         label={label}
-        value={getNationName(value)}
+        value={value === null ? t('common.none') : getNationName(value)}
         error={error}
-        leading={<Flag nationCode={value} width={27} />}
+        leading={value !== null && <Flag nationCode={value} width={27} />}
+        removal={value === null ? undefined : removal}
         onPress={() => {
           Keyboard.dismiss();
           setIsSheetVisible(true);
