@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { getFormation } from '../src/data/formations';
@@ -11,12 +10,16 @@ import {
   PITCH_ORIGIN,
   type Point,
 } from '../src/screens/SquadEditor/drag/boardGeometry';
+import { EditorPitch } from '../src/screens/SquadEditor/EditorPitch';
 import type { SlotRole } from '../src/types/formation';
-import type { Squad } from '../src/types/squad';
+import type { Squad, SquadSlot } from '../src/types/squad';
 import { flushPendingWork, pressControl, renderApp } from './renderApp';
 
 const BOARD_SIZE = { width: 390, height: 600 };
 const BENCH_LIST_TOP = BOARD_SIZE.height - BENCH_LIST_HEIGHT;
+
+/** Open grass on the left flank of a 4-3-3, in the wing-back's zone. */
+export const LEFT_FLANK: Point = { x: 45, y: 255 };
 
 /** A slot, the bench player at an index of the unscrolled bench, the bench's header, or a point. */
 type DragDestination = SlotRole | { benchIndex: number } | 'bench' | Point;
@@ -44,16 +47,11 @@ export async function pressSubstitute(playerId: string) {
   await act(async () => fireEvent.press(screen.getByTestId(`bench-${playerId}`)));
 }
 
-/** Reads the box from the rendered marker: the nearest ancestor with a `box` prop, or its style. */
+/** Returns the top center of the slot's box, which is read from the rendered pitch's layout. */
 function getSlotOrigin(role: SlotRole): Point {
-  const control = screen.getByTestId(`slot-${role}`);
-  let ancestor = control.parent;
-  while (ancestor && !ancestor.props.box) {
-    ancestor = ancestor.parent;
-  }
-  const { start, top } = StyleSheet.flatten(control.props.style);
-  const box = ancestor?.props.box ?? { left: start, top };
-  return { x: PITCH_ORIGIN.x + box.left, y: PITCH_ORIGIN.y + box.top };
+  const { squad, layout } = screen.UNSAFE_getByType(EditorPitch).props;
+  const box = layout.slots[squad.slots.findIndex((slot: SquadSlot) => slot.role === role)];
+  return { x: PITCH_ORIGIN.x + box.centerX, y: PITCH_ORIGIN.y + box.top };
 }
 
 function getBoardPoint(destination: DragDestination): Point {
@@ -62,7 +60,7 @@ function getBoardPoint(destination: DragDestination): Point {
   }
   if (typeof destination === 'string') {
     const { x, y } = getSlotOrigin(destination);
-    return { x: x + 10, y: y + 10 };
+    return { x, y: y + 20 };
   }
   return 'benchIndex' in destination
     ? {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { PlayerMarker } from '../src/components/PlayerMarker';
 import { buildPlayers, buildSquad } from './builders';
-import { launchEditor, touchPlayer } from './editorActions';
+import { launchEditor, LEFT_FLANK, touchPlayer } from './editorActions';
 
 /** Maps every element of the app to its props, which are a new object after each of its renders. */
 function capturePropsByElement() {
@@ -21,7 +21,7 @@ export async function measureEditorRenders() {
 
   const gestureController = await touchPlayer('player-2');
   const propsBeforeDrag = capturePropsByElement();
-  for (const destination of ['GK', 'bench', { benchIndex: 1 }, 'ST', 'RB'] as const) {
+  for (const destination of ['GK', LEFT_FLANK, 'bench', { benchIndex: 1 }, 'ST', 'RB'] as const) {
     await gestureController.moveTo(destination);
   }
   const dragRenderCount = listRenderedElements(propsBeforeDrag).length;

@@ -72,6 +72,11 @@ export function getRoleLabel(role: SlotRole): RoleLabel {
   return LABELS_BY_ROLE[role];
 }
 
+/** Returns the roles that show as label, from left to right, without the sweeper. */
+export function getSlotRoles(label: RoleLabel): SlotRole[] {
+  return [`L${label}`, label, `R${label}`].filter(isSlotRole);
+}
+
 export function getRolePosition(role: SlotRole): Position {
   return POSITIONS_BY_LABEL[getRoleLabel(role)];
 }

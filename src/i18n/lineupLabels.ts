@@ -10,19 +10,23 @@ import {
   getSlot,
   getSlotRole,
 } from '../engine/squad/selectors';
+import type { SlotRole } from '../types/formation';
 import type { LanguageCode } from '../types/settings';
 import type { Lineup, Squad, SquadMember } from '../types/squad';
 import { getCategoryName } from './quotaTexts';
 
 /** Names the side of a slot that shares its role label with another: "Centre-back (left)". */
-export function getSlotName(lineup: Lineup, slotIndex: number, t: TFunction): string {
-  const slotRole = getSlotRole(lineup, slotIndex);
+export function getRoleName(slotRole: SlotRole, t: TFunction): string {
   const roleLabel = getRoleLabel(slotRole);
   const role = t(`common.roleName.${roleLabel}`);
   if (slotRole === `L${roleLabel}`) {
     return t('editor.side.left', { role });
   }
   return slotRole === `R${roleLabel}` ? t('editor.side.right', { role }) : role;
+}
+
+export function getSlotName(lineup: Lineup, slotIndex: number, t: TFunction): string {
+  return getRoleName(getSlotRole(lineup, slotIndex), t);
 }
 
 export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunction): string {

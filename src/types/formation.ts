@@ -21,12 +21,15 @@ export type RoleLabel = (typeof ROLE_LABELS)[number];
 /** Unique within a formation. */
 export type SlotRole = RoleLabel | 'SW' | `${'L' | 'R'}${'CB' | 'DM' | 'CM' | 'AM' | 'SS' | 'ST'}`;
 
-export interface FormationSlot {
-  role: SlotRole;
+export interface FieldPosition {
   /** 0 is the left touchline and 1 the right. */
   x: number;
   /** 0 is the opponent's goal line (top of the screen) and 1 the team's own. */
   y: number;
+}
+
+export interface FormationSlot extends FieldPosition {
+  role: SlotRole;
 }
 
 /** The template from which a squad takes its slots. */

@@ -1,4 +1,4 @@
-import { FORMATIONS } from '../../src/data/formations';
+import { ELEVEN_A_SIDE_FORMATIONS } from '../../src/data/elevenASideFormations';
 import { buildPlayers, buildSquad } from '../builders';
 import { buildNumberedSquads } from '../proFixtures';
 import { expect, getCenter, test, type PreviewApp } from './previewApp';
@@ -20,7 +20,7 @@ test('swiping a card open closes the card that was open', async ({ app }) => {
 });
 
 test('the Formation sheet opens on the current formation', async ({ app }) => {
-  const squad = buildSquad({ formationId: FORMATIONS[FORMATIONS.length - 1].id });
+  const squad = buildSquad({ formationId: ELEVEN_A_SIDE_FORMATIONS.slice(-1)[0].id });
   await app.open({ squads: [squad] });
   await app.tapControl(squad.name);
 

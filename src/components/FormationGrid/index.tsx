@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ELEVEN_A_SIDE_FORMATIONS } from '../../data/elevenASideFormations';
-import { getBackLineSize, getFormation } from '../../data/formations';
-import { SMALL_SIDED_FORMATIONS } from '../../data/smallSidedFormations';
-import { SectionHeader, SPACING } from '../../design-system';
+import { FORMATIONS, FULL_TEAM_SIZE, getBackLineSize, getFormation } from '../../data/formations';
+import { SectionHeader, SegmentedControl, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
 import type { Formation } from '../../types/formation';
 import { PitchThumbnail } from '../PitchThumbnail';
@@ -14,6 +12,8 @@ import { ThumbnailGrid } from '../ThumbnailGrid';
 
 interface FormationGridProps {
   selectedId: string;
+  /** The team size whose formations show first. Defaults to that of the selected formation. */
+  initialTeamSize?: number;
   onSelect: (formationId: string) => void;
   pitchStyleId: string;
   kit?: Kit;
@@ -21,32 +21,47 @@ interface FormationGridProps {
 
 const MIN_TILE_WIDTH = 80;
 
-function listGroups(t: TFunction): { title: string; formations: Formation[] }[] {
-  return [
-    ...([4, 3, 5, 2] as const).map((size) => ({
-      title: t(`editor.formation.backLine.${size}`),
-      formations: ELEVEN_A_SIDE_FORMATIONS.filter(
-        (formation) => getBackLineSize(formation) === size,
-      ),
-    })),
-    ...[9, 8, 7, 6, 5].map((size) => ({
-      title: t('editor.formation.aSide', { size }),
-      formations: SMALL_SIDED_FORMATIONS.filter(({ slots }) => slots.length === size),
-    })),
-  ];
+const TEAM_SIZES = [...new Set(FORMATIONS.map(({ slots }) => slots.length))].sort(
+  (first, second) => first - second,
+);
+
+function listGroups(teamSize: number, t: TFunction): { title: string; formations: Formation[] }[] {
+  const formations = FORMATIONS.filter(({ slots }) => slots.length === teamSize);
+  if (teamSize < FULL_TEAM_SIZE) {
+    return [{ title: t('editor.formation.aSide', { size: teamSize }), formations }];
+  }
+  return ([4, 3, 5, 2] as const).map((backLineSize) => ({
+    title: t(`editor.formation.backLine.${backLineSize}`),
+    formations: formations.filter((formation) => getBackLineSize(formation) === backLineSize),
+  }));
 }
 
-/** Every formation as a thumbnail, grouped by back line or team size. The parent scrolls it. */
+/** A choice of team size above that size's formations as thumbnails. The parent scrolls it. */
 export const FormationGrid = memo(function FormationGrid({
   selectedId,
+  initialTeamSize = getFormation(selectedId).slots.length,
   onSelect,
   pitchStyleId,
   kit,
 }: FormationGridProps): ReactElement {
   const { t } = useTranslation();
+  const [teamSize, setTeamSize] = useState(initialTeamSize);
   return (
     <View style={styles.groups}>
-      {listGroups(t).map(({ title, formations }) => (
+      <View style={styles.group}>
+        <SectionHeader title={t('editor.formation.teamSize')} />
+        <SegmentedControl
+          label={t('editor.formation.teamSize')}
+          options={TEAM_SIZES.map((size) => ({
+            value: String(size),
+            label: String(size),
+            accessibilityLabel: t('editor.formation.aSide', { size }),
+          }))}
+          value={String(teamSize)}
+          onChange={(value) => setTeamSize(Number(value))}
+        />
+      </View>
+      {listGroups(teamSize, t).map(({ title, formations }) => (
         <View key={title} style={styles.group}>
           <SectionHeader title={title} />
           <ThumbnailGrid

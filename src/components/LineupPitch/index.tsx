@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isSmallSided } from '../../data/formations';
 import { getPitchStyle } from '../../data/pitchStyles';
 import { getRoleLabel } from '../../data/roles';
 import { DirectionView } from '../../design-system';
@@ -28,7 +29,7 @@ interface LineupPitchProps {
   minFontSize?: number;
 }
 
-/** A read-only pitch with a squad's starting eleven. It is never mirrored. */
+/** A read-only pitch with the starters, never mirrored. A small-sided one omits empty slots. */
 export const LineupPitch = memo(function LineupPitch({
   squad,
   width,
@@ -75,6 +76,9 @@ export const LineupPitch = memo(function LineupPitch({
       {layout.slots.map((box, slotIndex) => {
         const { playerId, backupPlayerIds } = getSlot(squad, slotIndex);
         const member = findMember(squad, playerId);
+        if (!member && isSmallSided(squad)) {
+          return null;
+        }
         const role = getSlotRole(squad, slotIndex);
         const roleLabel = t(`common.role.${getRoleLabel(role)}`);
         const [firstBackupId] = backupPlayerIds;

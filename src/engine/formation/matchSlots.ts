@@ -1,63 +1,65 @@
 import { getRoleLabel } from '../../data/roles';
-import type { FormationSlot, RoleLabel } from '../../types/formation';
-import type { SquadSlot } from '../../types/squad';
+import type { FormationSlot, RoleLabel, SlotRole } from '../../types/formation';
+import type { Player } from '../../types/player';
+import type { Lineup, SquadSlot } from '../../types/squad';
+import { getSquaredDistance } from '../math/geometry';
+import { findMember } from '../squad/selectors';
+import { getRoleDistance } from './roleDistance';
+import { getRoleFitCost } from './roleFit';
 import { solveAssignment } from './solveAssignment';
 
-/** Each cost exceeds the sum of all lesser ones, so that they rank the criteria. */
-const LABEL_CHANGE_COST = 10_000;
-const SIDE_CHANGE_COST = 500;
-
-/** Similar roles are close: x separates central roles from wide ones, y defense from attack. */
-const ROLE_COORDINATES: Readonly<Record<RoleLabel, { x: number; y: number }>> = {
-  GK: { x: 0, y: -1 },
-  CB: { x: 0, y: 0 },
-  LB: { x: 1.5, y: 0.5 },
-  RB: { x: 1.5, y: 0.5 },
-  LWB: { x: 1.5, y: 1 },
-  RWB: { x: 1.5, y: 1 },
-  DM: { x: 0, y: 1.3 },
-  CM: { x: 0, y: 2 },
-  LM: { x: 1.5, y: 2.2 },
-  RM: { x: 1.5, y: 2.2 },
-  AM: { x: 0, y: 3 },
-  LW: { x: 1.5, y: 3.4 },
-  RW: { x: 1.5, y: 3.4 },
-  SS: { x: 0, y: 3.6 },
-  ST: { x: 0, y: 4 },
-};
-
-function getSquaredDistance(
-  first: { x: number; y: number },
-  second: { x: number; y: number },
-): number {
-  const deltaX = first.x - second.x;
-  const deltaY = first.y - second.y;
-  return deltaX * deltaX + deltaY * deltaY;
-}
-
-function getMoveCost(source: FormationSlot, target: FormationSlot): number {
-  const sourceLabel = getRoleLabel(source.role);
-  const targetLabel = getRoleLabel(target.role);
-  const isSideChanged = (source.x - 0.5) * (target.x - 0.5) < 0;
-  return (
-    (sourceLabel === targetLabel ? 0 : LABEL_CHANGE_COST) +
-    (isSideChanged ? SIDE_CHANGE_COST : 0) +
-    getSquaredDistance(ROLE_COORDINATES[sourceLabel], ROLE_COORDINATES[targetLabel]) +
-    getSquaredDistance(source, target)
-  );
-}
+// Costs are on the scale of getDistanceCost, where a move of one line is about 1.
 
 /** Exceeds the cost of any move, so that an empty slot is dropped before an occupied one. */
 const BENCH_COST = 1_000_000;
+const SIDE_CHANGE_COST = 500;
+/** Exceeds MAX_MISFIT_COST, so that a player's roles never undo the user's own choice. */
+const LABEL_CHANGE_COST = 0.5;
+const MAX_MISFIT_COST = 0.45;
+/** Also applies within a label, as from LCB to CB. */
+const ROLE_CHANGE_COST = 0.05;
+/** An empty slot makes way for the players. */
+const EMPTY_SLOT_WEIGHT = 0.01;
+/** Between mirror images, the right side is the one that advances. */
+const TIE_BREAK_WEIGHT = 0.001;
+
+/** Grows faster than the distance, so that two short moves cost less than one long move. */
+function getDistanceCost(sourceLabel: RoleLabel, targetLabel: RoleLabel): number {
+  const squaredDistance = getRoleDistance(sourceLabel, targetLabel) ** 2;
+  return squaredDistance * (1 + squaredDistance / 2);
+}
+
+/** Rises from 0, for the player's best role, to MAX_MISFIT_COST. */
+function getMisfitCost(player: Player, role: SlotRole): number {
+  return MAX_MISFIT_COST * (1 - 1 / (1 + getRoleFitCost(player, role)));
+}
+
+function getMoveCost(lineup: Lineup, source: SquadSlot, target: FormationSlot): number {
+  const sourceLabel = getRoleLabel(source.role);
+  const targetLabel = getRoleLabel(target.role);
+  const isSideChanged = (source.x - 0.5) * (target.x - 0.5) < 0;
+  const shapeCost =
+    (isSideChanged ? SIDE_CHANGE_COST : 0) +
+    (sourceLabel === targetLabel ? 0 : LABEL_CHANGE_COST) +
+    (source.role === target.role ? 0 : ROLE_CHANGE_COST) +
+    getDistanceCost(sourceLabel, targetLabel) +
+    getSquaredDistance(source, target) +
+    TIE_BREAK_WEIGHT * (source.x - 0.5) * target.y;
+  const member = findMember(lineup, source.playerId);
+  return member
+    ? shapeCost + getMisfitCost(member.player, target.role)
+    : shapeCost * EMPTY_SLOT_WEIGHT;
+}
 
 /**
- * Returns, for each target slot, the source slot that moves there, or null when none is left.
+ * Returns, for each target slot, the slot of lineup that moves there, or null when none is left.
  * The lists may differ in length. Index 0 of each is the goalkeeper.
  */
 export function matchSlots(
-  sourceSlots: readonly SquadSlot[],
+  lineup: Lineup,
   targetSlots: readonly FormationSlot[],
 ): (SquadSlot | null)[] {
+  const sourceSlots = lineup.slots;
   // The shorter list is padded with undefined, which makes the cost matrix square.
   const size = Math.max(sourceSlots.length, targetSlots.length) - 1;
   const outfieldIndexes = Array.from({ length: size }, (_, index) => index + 1);
@@ -66,7 +68,7 @@ export function matchSlots(
       const source = sourceSlots[sourceIndex];
       const target = targetSlots[targetIndex];
       if (source && target) {
-        return getMoveCost(source, target);
+        return getMoveCost(lineup, source, target);
       }
       return source?.playerId ? BENCH_COST : 0;
     }),

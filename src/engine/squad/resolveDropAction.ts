@@ -1,4 +1,6 @@
+import type { FieldPosition } from '../../types/formation';
 import type { Squad } from '../../types/squad';
+import { moveSlot } from '../formation/moveSlot';
 import { findSlotIndex, getSlot, isOnBench } from './selectors';
 import { linkBackup } from './backupEdits';
 import { benchPlayer, startPlayer, swapSlotPlayers } from './slotEdits';
@@ -7,11 +9,13 @@ export type DragSource =
   { type: 'slot'; slotIndex: number } | { type: 'benchPlayer'; playerId: string };
 
 /** 'bench' is any part of the bench that is not a player. */
-export type DropTarget = DragSource | { type: 'bench' };
+export type DropTarget =
+  DragSource | { type: 'bench' } | { type: 'grass'; position: FieldPosition };
 
 /** An edit that needs no further input. */
 export type DropEdit =
   | { type: 'swap'; sourceSlotIndex: number; targetSlotIndex: number }
+  | { type: 'moveSlot'; playerId: string; slotIndex: number; position: FieldPosition }
   | { type: 'bench'; playerId: string }
   | { type: 'start' | 'backup'; playerId: string; slotIndex: number };
 
@@ -35,6 +39,8 @@ function resolveStarterDrop(squad: Squad, slotIndex: number, target: DropTarget)
       return { type: 'start', playerId: target.playerId, slotIndex };
     case 'bench':
       return { type: 'bench', playerId };
+    case 'grass':
+      return { type: 'moveSlot', playerId, slotIndex, position: target.position };
   }
 }
 
@@ -65,6 +71,8 @@ export function applyDropAction(squad: Squad, action: DropAction): Squad {
   switch (action.type) {
     case 'swap':
       return swapSlotPlayers(squad, action.sourceSlotIndex, action.targetSlotIndex);
+    case 'moveSlot':
+      return moveSlot(squad, action.slotIndex, action.position);
     case 'bench':
       return benchPlayer(squad, action.playerId);
     case 'start':

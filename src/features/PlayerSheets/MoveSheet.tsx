@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getRoleLabel } from '../../data/roles';
+import { listOpenPositions } from '../../engine/formation/listOpenPositions';
 import { findSlotIndex, getBenchMembers } from '../../engine/squad/selectors';
+import { getRoleName } from '../../i18n/lineupLabels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ChoiceSheet } from './ChoiceSheet';
 import { createSlotChoice, createSubstituteChoice, type Choice } from './choices';
@@ -31,12 +34,20 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
       title: t('editor.move.toBench'),
       onPress: () => dropPlayer(playerId, { type: 'bench' }),
     };
+    const openSpaceChoices = listOpenPositions(squad, currentSlotIndex).map(({ role, x, y }) => ({
+      key: `open-${role}`,
+      section: t('editor.move.openSpace'),
+      title: getRoleName(role, t),
+      subtitle: t('editor.move.changesShape'),
+      roleLabel: t(`common.role.${getRoleLabel(role)}`),
+      onPress: () => dropPlayer(playerId, { type: 'grass', position: { x, y } }),
+    }));
     const substituteChoices = getBenchMembers(squad).map((substitute) =>
       createSubstituteChoice(substitute, t('editor.move.swapWithBench'), t, language, () =>
         dropPlayer(playerId, { type: 'benchPlayer', playerId: substitute.player.id }),
       ),
     );
-    return [benchChoice, ...slotChoices, ...substituteChoices];
+    return [benchChoice, ...slotChoices, ...openSpaceChoices, ...substituteChoices];
   }
 
   const content = member && {

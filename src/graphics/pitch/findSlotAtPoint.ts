@@ -15,3 +15,18 @@ export function findSlotAtPoint(layout: MarkerLayout, x: number, y: number): num
   const minDistance = Math.min(...distances);
   return minDistance <= layout.shirtSize / 2 ? distances.indexOf(minDistance) : null;
 }
+
+/** The distance from a shirt's center within which a point is on that shirt, in shirt sizes. */
+const SHIRT_RADIUS_RATIO = 0.85;
+
+/** Stricter than findSlotAtPoint, so that open grass remains between the markers. */
+export function findShirtAtPoint(layout: MarkerLayout, x: number, y: number): number | null {
+  'worklet';
+  const distances = layout.slots.map(({ centerX, centerY }) =>
+    Math.hypot(x - centerX, y - centerY),
+  );
+  const minDistance = Math.min(...distances);
+  return minDistance <= layout.shirtSize * SHIRT_RADIUS_RATIO
+    ? distances.indexOf(minDistance)
+    : null;
+}

@@ -1,12 +1,12 @@
 import type { PitchStyle } from '../../data/pitchStyles';
-import type { FormationSlot } from '../../types/formation';
+import type { FieldPosition } from '../../types/formation';
 import { clampNumber } from '../../engine/math/arithmetic';
 import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
 import { getMarkerHeight } from './markerMetrics';
 import { createProjection } from './projection';
 
 interface MarkerLayoutOptions {
-  formation: { slots: readonly Pick<FormationSlot, 'x' | 'y'>[] };
+  formation: { slots: readonly FieldPosition[] };
   pitchStyle: PitchStyle;
   width: number;
   height: number;
@@ -34,6 +34,7 @@ export interface MarkerBox {
 export interface MarkerLayout {
   width: number;
   height: number;
+  hasPerspective: boolean;
   shirtSize: number;
   fontSize: number;
   minFontSize: number;
@@ -50,8 +51,16 @@ const LABEL_WIDTH_EMS = { preferred: 7, max: 11 };
 const MIN_WIDTH_TO_SHIRT_RATIO = 1.3;
 const MAX_MARKERS_PER_ROW = 5;
 const BISECTION_STEP_COUNT = 6;
+/** Orders slots at the same position, which arrangeCells could not otherwise separate. */
+const TIE_BREAK_OFFSET = 0.001;
 
-function findLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayout | null {
+interface LayoutAttempt {
+  layout: MarkerLayout;
+  /** False when the markers could not be separated, and are at their slots' positions. */
+  doesFit: boolean;
+}
+
+function attemptLayout(options: MarkerLayoutOptions, shirtSize: number): LayoutAttempt {
   const { formation, pitchStyle, width, height, hasDetailLine = false, hasBackupLine } = options;
   const { textScale = 1, minFontSize = DEFAULT_MIN_FONT_SIZE } = options;
   const { projectPoint } = createProjection(pitchStyle, width, height);
@@ -79,19 +88,22 @@ function findLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayo
     const point = projectPoint(x, y);
     const slotHasBackupLine =
       typeof hasBackupLine === 'object' ? hasBackupLine[slotIndex] : hasBackupLine;
+    // The goalkeeper is stacked with every slot, so an equal y is enough for a tie.
+    const isTied = formation.slots
+      .slice(0, slotIndex)
+      .some((other, otherIndex) => other.y === y && (other.x === x || otherIndex === 0));
     return {
       centerX: point.x,
-      top: point.y - getMarkerHeight(markerSize) / 2,
+      top: point.y - getMarkerHeight(markerSize) / 2 - (isTied ? slotIndex * TIE_BREAK_OFFSET : 0),
       height: getMarkerHeight({ ...markerSize, hasBackupLine: slotHasBackupLine }) + gap,
     };
   });
-  const cells = arrangeCells(targets, cellWidth, bounds);
-  if (!cells) {
-    return null;
-  }
+  const arrangedCells = arrangeCells(targets, cellWidth, bounds);
+  const cells = arrangedCells ?? targets;
   const slots = cells.map((cell) => {
-    const boxWidth = Math.min(
+    const boxWidth = clampNumber(
       getAvailableWidth(cell, cells, bounds) - gap,
+      0,
       fontSize * LABEL_WIDTH_EMS.max,
     );
     return {
@@ -103,44 +115,42 @@ function findLayout(options: MarkerLayoutOptions, shirtSize: number): MarkerLayo
       height: cell.height - gap,
     };
   });
-  return {
+  const layout = {
     width,
     height,
+    hasPerspective: Boolean(pitchStyle.stadium),
     shirtSize,
     fontSize,
     minFontSize: Math.min(minFontSize, fontSize),
     hasDetailLine,
     slots,
   };
+  return { layout, doesFit: arrangedCells !== null };
 }
 
 function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
   const { width, height } = options;
   const maxShirtSize = Math.min(width * 0.14, height * 0.115);
-  const fullSizeLayout = findLayout(options, maxShirtSize);
-  if (fullSizeLayout) {
-    return fullSizeLayout;
+  let bestAttempt = attemptLayout(options, maxShirtSize);
+  if (bestAttempt.doesFit) {
+    return bestAttempt.layout;
   }
-  let layout: MarkerLayout | null = null;
+  let lowerSize = 0;
   let upperSize = maxShirtSize;
   for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
-    const shirtSize: number = ((layout?.shirtSize ?? 0) + upperSize) / 2;
-    const candidate = findLayout(options, shirtSize);
-    if (candidate) {
-      layout = candidate;
+    const shirtSize = (lowerSize + upperSize) / 2;
+    const attempt = attemptLayout(options, shirtSize);
+    if (attempt.doesFit) {
+      bestAttempt = attempt;
+      lowerSize = shirtSize;
     } else {
       upperSize = shirtSize;
     }
   }
-  if (!layout) {
-    throw new RangeError(
-      `${options.formation.slots.length} slots do not fit width ${width} and height ${height}`,
-    );
-  }
-  return layout;
+  return bestAttempt.layout;
 }
 
-/** Lays out the largest markers that neither overlap nor overflow the view. */
+/** Lays out the largest markers that neither overlap nor overflow the view. It never throws. */
 export function layoutMarkers(options: MarkerLayoutOptions): MarkerLayout {
   const layout = findLargestLayout(options);
   const areShirtsTooSmall = layout.fontSize / layout.shirtSize > FONT_TO_SHIRT_RATIO.withDetailLine;

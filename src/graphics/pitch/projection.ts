@@ -1,4 +1,5 @@
 import type { PitchStyle } from '../../data/pitchStyles';
+import type { FieldPosition } from '../../types/formation';
 
 export interface Point {
   x: number;
@@ -17,6 +18,8 @@ export interface Projection {
 const FLAT_MARGIN_RATIO = 0.035;
 /** The far goal line's length relative to the near one's. */
 const FAR_SCALE = 0.72;
+/** The near goal line's length relative to the view's width. */
+const NEAR_WIDTH_RATIO = 1.04;
 /** The fraction of the view's height above the far goal line. */
 const STAND_HEIGHT_RATIO = 0.17;
 /** The ground plane is longer than the view shows, which flattens circles into ellipses. */
@@ -37,7 +40,7 @@ function createFlatProjection(width: number, height: number): Projection {
 function createPerspectiveProjection(width: number, height: number): Projection {
   const top = height * STAND_HEIGHT_RATIO;
   const fieldHeight = height * (1 - FLAT_MARGIN_RATIO) - top;
-  const nearWidth = width * 1.04;
+  const nearWidth = width * NEAR_WIDTH_RATIO;
   return {
     width,
     height,
@@ -57,4 +60,23 @@ export function createProjection(style: PitchStyle, width: number, height: numbe
   return style.stadium
     ? createPerspectiveProjection(width, height)
     : createFlatProjection(width, height);
+}
+
+/** The inverse of projectPoint. A point outside the lines gives coordinates outside 0 to 1. */
+export function unprojectPoint(
+  { width, height, hasPerspective }: { width: number; height: number; hasPerspective: boolean },
+  { x, y }: Point,
+): FieldPosition {
+  'worklet';
+  if (!hasPerspective) {
+    const margin = Math.min(width, height) * FLAT_MARGIN_RATIO;
+    return { x: (x - margin) / (width - 2 * margin), y: (y - margin) / (height - 2 * margin) };
+  }
+  const top = height * STAND_HEIGHT_RATIO;
+  const fieldHeight = height * (1 - FLAT_MARGIN_RATIO) - top;
+  const scale = FAR_SCALE + ((y - top) * (1 - FAR_SCALE)) / fieldHeight;
+  return {
+    x: 0.5 + (x - width / 2) / (width * NEAR_WIDTH_RATIO * scale),
+    y: (1 - FAR_SCALE / scale) / (1 - FAR_SCALE),
+  };
 }

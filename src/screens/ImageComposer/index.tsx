@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { isSmallSided } from '../../data/formations';
 import {
   Button,
   EmptyState,
@@ -34,7 +35,12 @@ function getDefaultTexts(
 ): { title: string; subtitle: string } {
   switch (kind) {
     case 'squad':
-      return { title: squad.name, subtitle: t('images.squad.subtitle') };
+      return {
+        title: squad.name,
+        subtitle: isSmallSided(squad)
+          ? t('images.squad.smallSidedSubtitle', { size: squad.slots.length })
+          : t('images.squad.subtitle'),
+      };
     case 'foreign':
       return { title: t('images.foreign.title'), subtitle: squad.name };
     case 'comparison':

@@ -2,10 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormationGrid } from '../../components/FormationGrid';
-import { BottomSheet } from '../../design-system';
-import { changeFormation } from '../../engine/formation/changeFormation';
-import type { Squad } from '../../types/squad';
+import { Banner, BottomSheet, Text, useTheme } from '../../design-system';
+import { resetShape } from '../../engine/formation/changeFormation';
+import { getFormationLabel, hasTemplateShape } from '../../engine/formation/getFormationLabel';
+import { getTemplate } from '../../engine/formation/getTemplate';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
+import { chooseFormation } from '../../store/chooseFormation';
+import type { SquadEdit } from '../../store/squadsStore';
 import { useEditSquad } from '../../store/useSquad';
+import type { Squad } from '../../types/squad';
 
 interface FormationSheetProps {
   squad: Squad;
@@ -15,7 +20,23 @@ interface FormationSheetProps {
 
 export function FormationSheet({ squad, isVisible, onClose }: FormationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { direction } = useTheme();
   const editSquad = useEditSquad(squad.id);
+  const isCustomShape = !hasTemplateShape(squad);
+
+  function closeAndEdit(edit: SquadEdit): void {
+    onClose();
+    editSquad(edit);
+  }
+
+  function handleSelect(formationId: string): void {
+    closeAndEdit((latest) =>
+      formationId === latest.formationId
+        ? resetShape(latest)
+        : chooseFormation(latest, formationId),
+    );
+  }
+
   return (
     <BottomSheet
       title={t('editor.toolbar.formation')}
@@ -23,14 +44,31 @@ export function FormationSheet({ squad, isVisible, onClose }: FormationSheetProp
       scrollsToSelection
       onClose={onClose}
     >
+      {isCustomShape ? (
+        <Banner
+          tone="success"
+          icon="move"
+          title={t('editor.formation.customShape', {
+            label: isolateLeftToRight(getFormationLabel(squad), direction),
+          })}
+          action={{
+            label: t('editor.formation.reset', {
+              label: isolateLeftToRight(getTemplate(squad.formationId).label, direction),
+            }),
+            onPress: () => closeAndEdit(resetShape),
+          }}
+        />
+      ) : (
+        <Text variant="caption" color="textSubtle">
+          {t('editor.formation.placementHint')}
+        </Text>
+      )}
       <FormationGrid
-        selectedId={squad.formationId}
+        selectedId={isCustomShape ? '' : squad.formationId}
+        initialTeamSize={squad.slots.length}
         pitchStyleId={squad.pitchStyleId}
         kit={squad.badge}
-        onSelect={(formationId) => {
-          onClose();
-          editSquad((latest) => changeFormation(latest, formationId));
-        }}
+        onSelect={handleSelect}
       />
     </BottomSheet>
   );

@@ -4,6 +4,7 @@ import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -34,6 +35,7 @@ interface StarterMarkerProps {
   onAction: (name: PlayerActionName, playerId: string) => void;
 }
 
+const RETURN_DELAY_MS = DURATIONS_MS.sheet;
 const MOVE_TIMING = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
 
 /** Keyed by player, so that it animates to its new box after a swap or a formation change. */
@@ -67,6 +69,9 @@ export const StarterMarker = memo(function StarterMarker({
     'worklet';
     centerX.set(position.x - PITCH_ORIGIN.x);
     top.set(position.y - PITCH_ORIGIN.y - layout.shirtSize / 2);
+    // A drop that leaves the box unchanged does not run the effect, so the marker returns by itself.
+    centerX.set(withDelay(RETURN_DELAY_MS, withTiming(box.centerX, MOVE_TIMING)));
+    top.set(withDelay(RETURN_DELAY_MS, withTiming(box.top, MOVE_TIMING)));
   };
 
   const width = Math.max(box.width, MIN_TOUCH_SIZE);
@@ -79,7 +84,7 @@ export const StarterMarker = memo(function StarterMarker({
         testID={`slot-${role}`}
         style={[styles.control, { width }]}
         onAction={onAction}
-        onSlotDrop={moveToDropPosition}
+        onPitchDrop={moveToDropPosition}
       >
         <PlayerMarker
           testID="pitch-marker"

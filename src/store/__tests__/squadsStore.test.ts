@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildPlayer, buildPlayers, buildSquad } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { getRealSnapshot, seedDatabase } from '../../../test/seedDatabase';
-import { FORMATIONS } from '../../data/formations';
+import { ELEVEN_A_SIDE_FORMATIONS } from '../../data/elevenASideFormations';
 import { changeFormation } from '../../engine/formation/changeFormation';
 import { autoFill } from '../../engine/squad/autoFill';
 import { linkBackup, unlinkBackup } from '../../engine/squad/backupEdits';
@@ -65,7 +65,10 @@ it('keeps the invariants through any sequence of edits, undo, redo and reload', 
     createEditStep(setMemberStatus, playerId, fc.constantFrom(...MEMBER_STATUSES)),
     createEditStep(setMemberCountAs, playerId, fc.constantFrom(...COUNT_AS_VALUES)),
     createEditStep(setMemberKitNumber, playerId, fc.option(fc.integer({ min: 0, max: 99 }))),
-    createEditStep(changeFormation, fc.constantFrom(...FORMATIONS.map(({ id }) => id))),
+    createEditStep(
+      changeFormation,
+      fc.constantFrom(...ELEVEN_A_SIDE_FORMATIONS.map(({ id }) => id)),
+    ),
     createEditStep(autoFill, fc.constant(club), fc.constant(players)),
     { arbitrary: fc.constantFrom('undo', 'redo', 'reload'), weight: 4 },
   );

@@ -25,7 +25,7 @@ const UNCOUNTED_STATUSES = ['outgoing', 'outOfSquad'] as const;
 /** A backup's name is set smaller than the starter's, and must still reach MIN_NAME_FONT_SIZE. */
 const MIN_FONT_SIZE_WITH_BACKUPS = MIN_NAME_FONT_SIZE + 1;
 
-/** The starting eleven on the pitch, above the bench. */
+/** The starters on the pitch, above the bench. */
 export function SquadImage({ frame, ...content }: ImageProps): ReactElement {
   return (
     <ImageFrame

@@ -7,11 +7,14 @@ const slotCount = fc.integer({ min: 5, max: 11 });
 const targetSlots = getFormation('3-5-2').slots;
 
 it('fills as many distinct slots as the smaller side has', () => {
-  const { slots } = buildSquad({ starters: buildPlayers(11) });
+  const squad = buildSquad({ starters: buildPlayers(11) });
 
   fc.assert(
     fc.property(slotCount, slotCount, (sourceCount, targetCount) => {
-      const matches = matchSlots(slots.slice(0, sourceCount), targetSlots.slice(0, targetCount));
+      const matches = matchSlots(
+        { ...squad, slots: squad.slots.slice(0, sourceCount) },
+        targetSlots.slice(0, targetCount),
+      );
 
       expect(new Set(matches.filter(Boolean)).size).toBe(Math.min(sourceCount, targetCount));
     }),
@@ -20,9 +23,9 @@ it('fills as many distinct slots as the smaller side has', () => {
 });
 
 it('drops empty slots before occupied ones', () => {
-  const { slots } = buildSquad({ starters: [...Array(7).fill(null), ...buildPlayers(4)] });
+  const squad = buildSquad({ starters: [...Array(7).fill(null), ...buildPlayers(4)] });
 
-  const matches = matchSlots(slots, targetSlots.slice(0, 5));
+  const matches = matchSlots(squad, targetSlots.slice(0, 5));
 
   expect(matches.filter((slot) => slot?.playerId)).toHaveLength(4);
 });

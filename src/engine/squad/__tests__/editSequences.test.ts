@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
-import { FORMATIONS } from '../../../data/formations';
+import { positionArbitrary } from '../../../../test/slotMoves';
+import { ELEVEN_A_SIDE_FORMATIONS } from '../../../data/elevenASideFormations';
 import { COUNT_AS_VALUES, MEMBER_STATUSES, type Squad } from '../../../types/squad';
 import { changeFormation } from '../../formation/changeFormation';
+import { moveSlot } from '../../formation/moveSlot';
 import { linkBackup, unlinkBackup } from '../backupEdits';
 import { EMPTY_HISTORY, recordEdit, redoEdit, undoEdit, type HistoryStep } from '../history';
 import {
@@ -37,6 +39,7 @@ function generateEdit<Args extends unknown[]>(
 
 const edit = fc.oneof(
   generateEdit(swapSlotPlayers, fc.tuple(slotIndex, slotIndex)),
+  generateEdit(moveSlot, fc.tuple(slotIndex, positionArbitrary)),
   generateEdit(benchPlayer, fc.tuple(playerId)),
   generateEdit(startPlayer, fc.tuple(playerId, slotIndex)),
   generateEdit(linkBackup, fc.tuple(playerId, slotIndex)),
@@ -48,7 +51,10 @@ const edit = fc.oneof(
   generateEdit(setMemberStatus, fc.tuple(playerId, fc.constantFrom(...MEMBER_STATUSES))),
   generateEdit(setMemberCountAs, fc.tuple(playerId, fc.constantFrom(...COUNT_AS_VALUES))),
   generateEdit(setMemberKitNumber, fc.tuple(playerId, fc.option(fc.nat(99)))),
-  generateEdit(changeFormation, fc.tuple(fc.constantFrom(...FORMATIONS.map(({ id }) => id)))),
+  generateEdit(
+    changeFormation,
+    fc.tuple(fc.constantFrom(...ELEVEN_A_SIDE_FORMATIONS.map(({ id }) => id))),
+  ),
 );
 const sequenceLength = { minLength: 20, maxLength: 40 };
 

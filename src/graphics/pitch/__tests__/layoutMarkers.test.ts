@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { movedSquadArbitrary } from '../../../../test/slotMoves';
 import { FORMATIONS, getFormation } from '../../../data/formations';
 import { PITCH_STYLES, getPitchStyle } from '../../../data/pitchStyles';
 import { findSlotAtPoint } from '../findSlotAtPoint';
@@ -7,7 +8,7 @@ import { layoutMarkers, type MarkerBox, type MarkerLayout } from '../layoutMarke
 const PARAMETERS = { seed: 1, numRuns: 150 };
 
 const commonOptions = {
-  formation: fc.constantFrom(...FORMATIONS),
+  formation: fc.oneof(fc.constantFrom(...FORMATIONS), movedSquadArbitrary),
   pitchStyle: fc.constantFrom(...PITCH_STYLES),
   hasDetailLine: fc.boolean(),
   hasBackupLine: fc.oneof(fc.boolean(), fc.array(fc.boolean(), { minLength: 11, maxLength: 11 })),
@@ -143,6 +144,27 @@ describe('layoutMarkers', () => {
     });
 
     expect(Math.min(...layouts.map(({ fontSize }) => fontSize))).toBeGreaterThanOrEqual(26);
+  });
+
+  it('keeps names at 9 pt or more on the smallest phone after any sequence of drops', () => {
+    fc.assert(
+      fc.property(movedSquadArbitrary, (formation) => {
+        const layout = layoutMarkers({ ...DEFAULT_OPTIONS, formation, width: 296, height: 300 });
+
+        expect(layout.fontSize).toBeGreaterThanOrEqual(9);
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('separates stored slots that have the same position', () => {
+    const formation = { slots: Array(11).fill({ x: 0.5, y: 0.5 }) };
+
+    expect(findOverlappingBoxes(layoutMarkers({ ...DEFAULT_OPTIONS, formation }))).toEqual([]);
+  });
+
+  it('returns a box for each slot of a view that has no size', () => {
+    expect(layoutMarkers({ ...DEFAULT_OPTIONS, width: 0, height: -4 }).slots).toHaveLength(11);
   });
 
   it('caps the text scale at 1.2', () => {

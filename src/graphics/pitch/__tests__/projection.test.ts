@@ -1,5 +1,5 @@
 import { getPitchStyle } from '../../../data/pitchStyles';
-import { createProjection } from '../projection';
+import { createProjection, unprojectPoint } from '../projection';
 
 describe('createProjection', () => {
   it.each([
@@ -22,4 +22,11 @@ describe('createProjection', () => {
 
     expect(getLineLength(0)).toBeLessThan(getLineLength(1));
   });
+});
+
+it.each(['stripes', 'stadium'])('inverts the projection of the %s style', (styleId) => {
+  const point = createProjection(getPitchStyle(styleId), 360, 480).projectPoint(0.2, 0.7);
+  const view = { width: 360, height: 480, hasPerspective: styleId === 'stadium' };
+
+  expect(unprojectPoint(view, point)).toEqual({ x: expect.closeTo(0.2), y: expect.closeTo(0.7) });
 });

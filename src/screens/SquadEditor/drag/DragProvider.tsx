@@ -39,7 +39,7 @@ export function DragProvider({
       pointerPosition,
       target,
       onTouch: (playerId) => setTouchedPlayerId(playerId),
-      onTargetChange: () => haptics.playFeedback('selection'),
+      playFeedback: () => haptics.playFeedback('selection'),
       onDrop,
     }),
     [sharedGeometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, haptics, onDrop],

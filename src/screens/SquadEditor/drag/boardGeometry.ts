@@ -1,6 +1,8 @@
 import { OUTLINE_WIDTH, SPACING } from '../../../design-system';
-import { findSlotAtPoint } from '../../../graphics/pitch/findSlotAtPoint';
+import { findShirtAtPoint, findSlotAtPoint } from '../../../graphics/pitch/findSlotAtPoint';
 import type { MarkerLayout } from '../../../graphics/pitch/layoutMarkers';
+import { LABEL_RATIOS } from '../../../graphics/pitch/markerMetrics';
+import { unprojectPoint } from '../../../graphics/pitch/projection';
 import type { DropTarget } from '../../../engine/squad/resolveDropAction';
 
 /** The board is the pitch above the bench. It spans the window, and its origin is its top left. */
@@ -37,21 +39,37 @@ export function getPitchSize(
   };
 }
 
+/** A starter may be dropped on open grass, while a substitute takes the nearest slot. */
+function findPitchTarget(
+  layout: MarkerLayout,
+  { x, y }: Point,
+  isStarter: boolean,
+): DropTarget | null {
+  'worklet';
+  if (x < 0 || y < 0 || x > layout.width || y > layout.height) {
+    return null;
+  }
+  const slotIndex = isStarter ? findShirtAtPoint(layout, x, y) : findSlotAtPoint(layout, x, y);
+  if (slotIndex !== null) {
+    return { type: 'slot', slotIndex };
+  }
+  // The pointer is at the center of the shirt, and a slot's position at that of shirt and name.
+  const markerCenter = { x, y: y + (layout.fontSize * LABEL_RATIOS.nameHeight) / 2 };
+  return isStarter ? { type: 'grass', position: unprojectPoint(layout, markerCenter) } : null;
+}
+
 /** benchScrollOffset is the distance from the start of the list, in either layout direction. */
 export function findDropTarget(
   geometry: BoardGeometry,
   benchScrollOffset: number,
   { x, y }: Point,
+  isStarter: boolean,
 ): DropTarget | null {
   'worklet';
   const listTop = geometry.height - BENCH_LIST_HEIGHT;
   if (y < listTop - BENCH_HEADER_HEIGHT) {
-    const slotIndex = findSlotAtPoint(
-      geometry.markerLayout,
-      x - PITCH_ORIGIN.x,
-      y - PITCH_ORIGIN.y,
-    );
-    return slotIndex === null ? null : { type: 'slot', slotIndex };
+    const pitchPoint = { x: x - PITCH_ORIGIN.x, y: y - PITCH_ORIGIN.y };
+    return findPitchTarget(geometry.markerLayout, pitchPoint, isStarter);
   }
   if (y > geometry.height) {
     return null;
@@ -64,6 +82,7 @@ export function findDropTarget(
   return playerId === undefined ? { type: 'bench' } : { type: 'benchPlayer', playerId };
 }
 
+/** All open grass is one target. */
 export function isSameTarget(first: DropTarget | null, second: DropTarget | null): boolean {
   'worklet';
   if (first?.type === 'slot' && second?.type === 'slot') {

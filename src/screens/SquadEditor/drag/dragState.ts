@@ -14,7 +14,8 @@ export interface DragState {
   target: SharedValue<DropTarget | null>;
   /** Called on touch-down, so that the overlay has rendered the shirt before the drag starts. */
   onTouch: (playerId: string) => void;
-  onTargetChange: () => void;
+  /** Called on a long press and over each new target. */
+  playFeedback: () => void;
   onDrop: (playerId: string, target: DropTarget) => void;
 }
 

@@ -1,4 +1,8 @@
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  type ComposedGesture,
+} from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useContentColumn } from '../../../design-system';
@@ -16,22 +20,35 @@ export interface PlayerDragOptions {
   /** Null for a substitute. */
   slotIndex: number | null;
   /** A worklet that runs on the UI thread before the drop reaches the store. */
-  onSlotDrop?: (position: Point) => void;
+  onPitchDrop?: (position: Point) => void;
+}
+
+interface PointerPosition {
+  absoluteX: number;
+  y: number;
 }
 
 const ACTIVATION_DISTANCE = 6;
 /** Larger than the list's own threshold, so that one event of a fast diagonal drag stays within it. */
 const SCROLL_DISTANCE = 40;
+const LONG_PRESS_DURATION_MS = 300;
 
-/** Attach the gesture to a view whose top edge is that of the player's slot or of the bench list. */
-export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOptions): PanGesture {
+/**
+ * A substitute is lifted by an upward drag, since a sideways one scrolls the bench, or by a long
+ * press. Attach the gesture to a view whose top edge is that of the player's slot or the bench list.
+ */
+export function usePlayerDrag({
+  playerId,
+  slotIndex,
+  onPitchDrop,
+}: PlayerDragOptions): ComposedGesture {
   const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
     useDragState();
-  const { onTouch, onTargetChange, onDrop } = callbacks;
+  const { onTouch, playFeedback, onDrop } = callbacks;
   const boardLeft = useContentColumn().margin;
   const isSubstitute = slotIndex === null;
 
-  const trackPointer = (event: { absoluteX: number; y: number }): void => {
+  const trackPointer = (event: PointerPosition): void => {
     'worklet';
     if (draggedPlayerId.get() !== playerId) {
       return;
@@ -41,20 +58,43 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
     const viewTop = slotBox ? PITCH_ORIGIN.y + slotBox.top : board.height - BENCH_LIST_HEIGHT;
     // y is relative to the view, so it stays valid when a banner moves the board in the window.
     const position = { x: event.absoluteX - boardLeft, y: viewTop + event.y };
-    const hitTarget = findDropTarget(board, benchScrollOffset.get(), position);
+    const hitTarget = findDropTarget(board, benchScrollOffset.get(), position, !isSubstitute);
     const isAccepted =
       hitTarget?.type === 'slot' ? hitTarget.slotIndex !== slotIndex : !isSubstitute;
     const nextTarget = isAccepted ? hitTarget : null;
     pointerPosition.set(position);
-    if (!isSameTarget(nextTarget, target.get())) {
-      target.set(nextTarget);
-      if (nextTarget) {
-        scheduleOnRN(onTargetChange);
-      }
+    if (nextTarget && nextTarget.type !== 'grass' && !isSameTarget(nextTarget, target.get())) {
+      scheduleOnRN(playFeedback);
+    }
+    target.set(nextTarget);
+  };
+
+  const startDrag = (event: PointerPosition): void => {
+    'worklet';
+    // A second pointer on another player must not take over the drag.
+    if (draggedPlayerId.get() === null) {
+      draggedPlayerId.set(playerId);
+      trackPointer(event);
     }
   };
 
-  return usePanGesture({
+  const endDrag = (event: { canceled: boolean }): void => {
+    'worklet';
+    if (draggedPlayerId.get() !== playerId) {
+      return;
+    }
+    const dropTarget = event.canceled ? null : target.get();
+    draggedPlayerId.set(null);
+    target.set(null);
+    if (dropTarget?.type === 'slot' || dropTarget?.type === 'grass') {
+      onPitchDrop?.(pointerPosition.get());
+    }
+    if (dropTarget) {
+      scheduleOnRN(onDrop, playerId, dropTarget);
+    }
+  };
+
+  const dragGesture = usePanGesture({
     testID: `drag-${playerId}`,
     minDistance: isSubstitute ? undefined : ACTIVATION_DISTANCE,
     activeOffsetY: isSubstitute ? -ACTIVATION_DISTANCE : undefined,
@@ -64,27 +104,20 @@ export function usePlayerDrag({ playerId, slotIndex, onSlotDrop }: PlayerDragOpt
         scheduleOnRN(onTouch, playerId);
       }
     },
-    onActivate: (event) => {
-      // A second pointer on another player must not take over the drag.
-      if (draggedPlayerId.get() === null) {
-        draggedPlayerId.set(playerId);
-        trackPointer(event);
-      }
-    },
-    onUpdate: (event) => trackPointer(event),
-    onDeactivate: (event) => {
-      if (draggedPlayerId.get() !== playerId) {
-        return;
-      }
-      const dropTarget = event.canceled ? null : target.get();
-      draggedPlayerId.set(null);
-      target.set(null);
-      if (dropTarget?.type === 'slot') {
-        onSlotDrop?.(pointerPosition.get());
-      }
-      if (dropTarget) {
-        scheduleOnRN(onDrop, playerId, dropTarget);
-      }
-    },
+    onActivate: startDrag,
+    onUpdate: trackPointer,
+    onDeactivate: endDrag,
   });
+  const longPressGesture = usePanGesture({
+    testID: `long-press-${playerId}`,
+    enabled: isSubstitute,
+    activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    onActivate: (event) => {
+      scheduleOnRN(playFeedback);
+      startDrag(event);
+    },
+    onUpdate: trackPointer,
+    onDeactivate: endDrag,
+  });
+  return useCompetingGestures(dragGesture, longPressGesture);
 }

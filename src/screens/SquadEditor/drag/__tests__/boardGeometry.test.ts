@@ -31,12 +31,12 @@ it.each([geometry, mirroredGeometry])(
     const { centerX, centerY } = markerLayout.slots[1];
     const point = { x: PITCH_ORIGIN.x + centerX, y: PITCH_ORIGIN.y + centerY };
 
-    expect(findDropTarget(boardGeometry, 0, point)).toEqual({ type: 'slot', slotIndex: 1 });
+    expect(findDropTarget(boardGeometry, 0, point, true)).toEqual({ type: 'slot', slotIndex: 1 });
   },
 );
 
 it('adds the scroll offset when it finds a bench player', () => {
-  expect(findDropTarget(geometry, 7 * BENCH_ITEM_WIDTH, FIRST_ITEM)).toEqual({
+  expect(findDropTarget(geometry, 7 * BENCH_ITEM_WIDTH, FIRST_ITEM, true)).toEqual({
     type: 'benchPlayer',
     playerId: 'player-8',
   });
@@ -45,22 +45,37 @@ it('adds the scroll offset when it finds a bench player', () => {
 it('counts bench players from the right when the bench is mirrored', () => {
   const point = { ...FIRST_ITEM, x: geometry.width - FIRST_ITEM.x };
 
-  expect(findDropTarget(mirroredGeometry, BENCH_ITEM_WIDTH, point)).toEqual({
+  expect(findDropTarget(mirroredGeometry, BENCH_ITEM_WIDTH, point, true)).toEqual({
     type: 'benchPlayer',
     playerId: 'player-2',
   });
 });
 
 it('treats the add button of a scrolled bench as the bench', () => {
-  expect(findDropTarget(geometry, 500, { x: 30, y: 570 })).toEqual({ type: 'bench' });
+  expect(findDropTarget(geometry, 500, { x: 30, y: 570 }, true)).toEqual({ type: 'bench' });
 });
 
 it('treats the space after the last player as the bench', () => {
-  expect(findDropTarget({ ...geometry, benchPlayerIds: [] }, 0, FIRST_ITEM)).toEqual({
+  expect(findDropTarget({ ...geometry, benchPlayerIds: [] }, 0, FIRST_ITEM, true)).toEqual({
     type: 'bench',
   });
 });
 
 it('finds no target on the toolbar', () => {
-  expect(findDropTarget(geometry, 0, { x: 200, y: 620 })).toBeNull();
+  expect(findDropTarget(geometry, 0, { x: 200, y: 620 }, true)).toBeNull();
+});
+
+describe('on open grass', () => {
+  const point = { x: 30, y: 290 };
+
+  it('finds the position on the field for a starter', () => {
+    expect(findDropTarget(geometry, 0, point, true)).toEqual({
+      type: 'grass',
+      position: { x: expect.closeTo(0, 1), y: expect.closeTo(0.6, 1) },
+    });
+  });
+
+  it('finds no target for a substitute who is far from any slot', () => {
+    expect(findDropTarget(geometry, 0, { x: 20, y: 490 }, false)).toBeNull();
+  });
 });

@@ -1,0 +1,68 @@
+import { getRoleLabel, getSlotRoles } from '../../data/roles';
+import { GOALKEEPER_AREA, OUTFIELD_AREA, ROLE_ZONES } from '../../data/roleZones';
+import type { FieldPosition, RoleLabel, SlotRole } from '../../types/formation';
+import type { Squad, SquadSlot } from '../../types/squad';
+import { clampToArea, getSquaredDistance } from '../math/geometry';
+import { mapItems, updateSlot } from '../squad/lineupUpdates';
+import { getSlot } from '../squad/selectors';
+import { findFreePosition } from './findFreePosition';
+
+/** The first label is that of the zone that contains position. */
+function listLabelsByDistance(position: FieldPosition): RoleLabel[] {
+  return ROLE_ZONES.map((zone) => ({
+    label: zone.label,
+    distance: getSquaredDistance(position, clampToArea(position, zone)),
+  }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ label }) => label);
+}
+
+/** The sweeper is left out, since his role has no side. */
+function filterByLabel(slots: readonly SquadSlot[], label: RoleLabel): SquadSlot[] {
+  return slots.filter(({ role }) => role !== 'SW' && getRoleLabel(role) === label);
+}
+
+/** A slot that stays in its zone keeps its role. A zone with no unused role yields to the next. */
+function chooseRole(
+  slot: SquadSlot,
+  position: FieldPosition,
+  otherSlots: readonly SquadSlot[],
+): SlotRole {
+  const labels = listLabelsByDistance(position);
+  if (slot.role === 'GK' || labels[0] === listLabelsByDistance(slot)[0]) {
+    return slot.role;
+  }
+  const unusedLabel = labels.find(
+    (label) => filterByLabel(otherSlots, label).length < getSlotRoles(label).length,
+  );
+  return unusedLabel ?? slot.role;
+}
+
+/** Renames the slots with label from left to right, as CM, LCM RCM or LCM CM RCM. */
+function assignSides(slots: readonly SquadSlot[], label: RoleLabel): readonly SquadSlot[] {
+  const row = filterByLabel(slots, label).sort((first, second) => first.x - second.x);
+  const roles = getSlotRoles(label).filter((role) =>
+    role === label ? row.length !== 2 : row.length !== 1,
+  );
+  return mapItems(slots, (slot) => {
+    const role = roles[row.indexOf(slot)] ?? slot.role;
+    return role === slot.role ? slot : { ...slot, role };
+  });
+}
+
+/**
+ * Moves the slot, with its starter and backups, to the free position nearest to target, and gives
+ * it the role of that zone. The goalkeeper stays in the penalty area.
+ */
+export function moveSlot(squad: Squad, slotIndex: number, target: FieldPosition): Squad {
+  const slot = getSlot(squad, slotIndex);
+  const otherSlots = squad.slots.filter((other) => other !== slot);
+  const area = slot.role === 'GK' ? GOALKEEPER_AREA : OUTFIELD_AREA;
+  const position = findFreePosition(target, otherSlots, area);
+  if (!position || getSquaredDistance(position, slot) === 0) {
+    return squad;
+  }
+  const role = chooseRole(slot, position, otherSlots);
+  const { slots } = updateSlot(squad, slotIndex, { ...position, role });
+  return { ...squad, slots: [slot.role, role].map(getRoleLabel).reduce(assignSides, slots) };
+}
