@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet, SPACING, TextButton } from '../../design-system';
+import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
+import { removeMember } from '../../engine/squad/memberEdits';
+import { findSlotIndex } from '../../engine/squad/selectors';
+import { findTransfer } from '../../engine/transfer/selectors';
+import {
+  addDeparture,
+  cancelDeparture,
+  getDefaultDepartureTerms,
+  setTransferTerms,
+  unmarkSigning,
+} from '../../engine/transfer/transferEdits';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { SquadEdit } from '../../store/squadsStore';
+import { useEditSquad } from '../../store/useSquad';
+import type { Squad, SquadMember } from '../../types/squad';
+import type { TransferDirection, TransferTerms } from '../../types/transfer';
+import { useAppNavigation } from '../Routing/useAppNavigation';
+import { DatabaseMatchOffer } from './DatabaseMatchOffer';
+import { TransferForm } from './TransferForm';
+
+export interface TransferTarget {
+  playerId: string;
+  direction: TransferDirection;
+  /** The kind of a departure that does not exist yet. Defaults to 'permanent'. */
+  initialKind?: 'permanent' | 'loan';
+}
+
+interface TransferSheetProps {
+  squad: Squad;
+  /** Null closes the sheet. */
+  target: TransferTarget | null;
+  onClose: () => void;
+}
+
+/** Adds a departure, or changes or cancels a transfer. */
+export function TransferSheet({ squad, target, onClose }: TransferSheetProps): ReactElement {
+  const { getName } = useFormatters();
+  const member = findMemberOrCopy(squad, target?.playerId ?? null);
+  return (
+    <BottomSheet
+      title={member ? getName(member.player) : ''}
+      keepsTitleCase
+      isVisible={member !== undefined}
+      onClose={onClose}
+    >
+      {member && target && (
+        <TransferEditor squad={squad} member={member} target={target} onClose={onClose} />
+      )}
+    </BottomSheet>
+  );
+}
+
+function TransferEditor({
+  squad,
+  member,
+  target: { direction, initialKind = 'permanent' },
+  onClose,
+}: TransferSheetProps & { member: SquadMember; target: TransferTarget }): ReactElement {
+  const { t } = useTranslation();
+  const { displayCurrency } = useFormatters();
+  const navigation = useAppNavigation();
+  const editSquad = useEditSquad(squad.id);
+  const playerId = member.player.id;
+  const transfer = findTransfer(member, direction);
+  const vacatedSlotIndex = direction === 'out' ? findSlotIndex(squad, playerId) : null;
+
+  function applyEdit(edit: SquadEdit): void {
+    editSquad(edit);
+    onClose();
+  }
+
+  function saveTerms(terms: TransferTerms): void {
+    applyEdit((latest) =>
+      direction === 'in'
+        ? setTransferTerms(latest, playerId, 'in', terms)
+        : addDeparture(latest, playerId, terms),
+    );
+  }
+
+  function saveAndReplace(terms: TransferTerms, slotIndex: number): void {
+    saveTerms(terms);
+    navigation.navigate('PlayerPicker', {
+      squadId: squad.id,
+      destination: { kind: 'slot', slotIndex },
+    });
+  }
+
+  return (
+    <>
+      <DatabaseMatchOffer squad={squad} player={member.player} onReplace={onClose} />
+      <TransferForm
+        direction={direction}
+        initialTerms={transfer ?? getDefaultDepartureTerms(member, initialKind, displayCurrency)}
+        onSave={saveTerms}
+        onSaveAndReplace={
+          vacatedSlotIndex === null ? undefined : (terms) => saveAndReplace(terms, vacatedSlotIndex)
+        }
+      />
+      {transfer?.direction === 'in' && (
+        <View style={styles.actions}>
+          <TextButton
+            label={t('transfers.alreadyAtClub')}
+            onPress={() => applyEdit((latest) => unmarkSigning(latest, playerId))}
+          />
+          <TextButton
+            label={t('transfers.cancelSigning')}
+            color="onErrorTint"
+            onPress={() => applyEdit((latest) => removeMember(latest, playerId))}
+          />
+        </View>
+      )}
+      {transfer?.direction === 'out' && (
+        <TextButton
+          label={t('transfers.cancelDeparture')}
+          onPress={() => applyEdit((latest) => cancelDeparture(latest, playerId))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: SPACING.lg,
+  },
+});

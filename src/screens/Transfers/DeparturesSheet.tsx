@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
+import { TransferChip } from '../../components/TransferChip';
+import { BottomSheet, Button, EmptyState, SPACING } from '../../design-system';
+import { joinSpokenDetails } from '../../engine/formatting/details';
+import { getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { getStayingMembers } from '../../engine/transfer/selectors';
+import { addDepartures, type DepartureKinds } from '../../engine/transfer/transferEdits';
+import { getTransferPlan } from '../../engine/transfer/transferPlan';
+import { describePlan } from '../../i18n/transferTexts';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useEditSquad } from '../../store/useSquad';
+import type { Squad } from '../../types/squad';
+import { DepartureRow } from './DepartureRow';
+
+interface DeparturesFormProps {
+  squad: Squad;
+  onClose: () => void;
+}
+
+/** Sells or loans several players in one undo step, with a preview of the plan and the quota. */
+export function DeparturesSheet({
+  squad,
+  isVisible,
+  onClose,
+}: DeparturesFormProps & { isVisible: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet isFullHeight title={t('transfers.sellOrLoan')} isVisible={isVisible} onClose={onClose}>
+      <DeparturesForm squad={squad} onClose={onClose} />
+    </BottomSheet>
+  );
+}
+
+function DeparturesForm({ squad, onClose }: DeparturesFormProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const getQuotaChipLabel = useQuotaChipLabel();
+  const editSquad = useEditSquad(squad.id);
+  const [kindsByPlayerId, setKindsByPlayerId] = useState<DepartureKinds>({});
+  const members = getStayingMembers(squad);
+  const previewSquad = addDepartures(squad, kindsByPlayerId, formatters.displayCurrency);
+  const plan = getTransferPlan(previewSquad, formatters.displayCurrency);
+  const quotaSummary = getQuotaSummary(previewSquad);
+
+  function saveDepartures(): void {
+    editSquad((latest) => addDepartures(latest, kindsByPlayerId, formatters.displayCurrency));
+    onClose();
+  }
+
+  if (members.length === 0) {
+    return (
+      <EmptyState icon="players" title={t('quota.page.emptyTitle')}>
+        <Button label={t('common.close')} onPress={onClose} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        testID="departure-list"
+        data={members}
+        extraData={kindsByPlayerId}
+        keyExtractor={({ player }) => player.id}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: member }) => (
+          <DepartureRow
+            squad={squad}
+            member={member}
+            kind={kindsByPlayerId[member.player.id]}
+            onChange={(kind) =>
+              setKindsByPlayerId((kinds) => ({ ...kinds, [member.player.id]: kind }))
+            }
+          />
+        )}
+      />
+      <View style={styles.footer}>
+        <View
+          accessible
+          aria-live="polite"
+          aria-label={joinSpokenDetails([
+            describePlan(plan, t, formatters),
+            quotaSummary && getQuotaChipLabel(quotaSummary),
+          ])}
+          style={styles.preview}
+        >
+          <TransferChip plan={plan} />
+          {quotaSummary && <QuotaChip summary={quotaSummary} isCompact />}
+        </View>
+        <Button
+          label={t('transfers.addToPlan')}
+          isDisabled={previewSquad === squad}
+          onPress={saveDepartures}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  preview: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+});
