@@ -26,6 +26,7 @@ import { PlayerPickerScreen } from '../screens/PlayerPicker';
 import { SettingsScreen } from '../screens/Settings';
 import { SquadEditorScreen } from '../screens/SquadEditor';
 import { SquadsScreen } from '../screens/Squads';
+import { TransfersScreen } from '../screens/Transfers';
 import { useServices } from '../store/StoreProvider';
 import type { RootStackParamList } from '../types/navigation';
 
@@ -72,6 +73,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AutoFillClubs" component={AutoFillClubsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />
         <Stack.Screen name="ForeignPlayers" component={ForeignPlayersScreen} />
+        <Stack.Screen name="Transfers" component={TransfersScreen} />
         <Stack.Screen
           name="ImageComposer"
           component={ImageComposerScreen}

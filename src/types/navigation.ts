@@ -2,7 +2,9 @@ import type { ImageKind } from './image';
 
 /** Where the player picker or the custom player form puts the chosen player. */
 export type PlayerDestination =
-  { kind: 'slot'; slotIndex: number } | { kind: 'bench' } | { kind: 'replace'; playerId: string };
+  { kind: 'slot'; slotIndex: number } 
+  /** isSigning makes the player a signing in any squad, who takes an empty slot that fits. */
+ | { kind: 'bench'; isSigning?: boolean } | { kind: 'replace'; playerId: string };
 
 export type PaywallReason = 'squadLimit' | 'refresh' | 'upgrade';
 
@@ -13,7 +15,8 @@ export type RootStackParamList = {
   Squads: undefined;
   SquadEditor: { squadId: string };
   Bench: { squadId: string };
-  PlayerPicker: { squadId: string; destination: PlayerDestination };
+  /** hasPlanFilters offers "Within budget" and "Fits the quota". */
+  PlayerPicker: { squadId: string; destination: PlayerDestination; hasPlanFilters?: boolean };
   NewCustomPlayer: { squadId: string; destination: PlayerDestination; initialName?: string };
   /** squadId is the squad from which the form was opened. The player need not be its member. */
   EditCustomPlayer: { squadId: string; playerId: string };
@@ -21,6 +24,7 @@ export type RootStackParamList = {
   AutoFillClubs: { squadId: string; competitionId: string };
   AutoFillPreview: { squadId: string; clubId: string };
   ForeignPlayers: { squadId: string };
+  Transfers: { squadId: string };
   BadgeEditor: { squadId: string };
   /** baseSquadId is the squad that a comparison starts from. */
   ImageComposer: { squadId: string; kind: ImageKind; baseSquadId?: string };

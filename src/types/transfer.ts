@@ -8,6 +8,8 @@ export interface Money {
 
 export const TRANSFER_KINDS = ['permanent', 'loan', 'free'] as const;
 export type TransferKind = (typeof TRANSFER_KINDS)[number];
+/** The kinds that Sell and Loan out start from. */
+export type DepartureKind = Exclude<TransferKind, 'free'>;
 
 export interface TransferTerms {
   kind: TransferKind;

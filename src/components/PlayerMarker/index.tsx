@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DirectionView } from '../../design-system';
+import { DirectionView, OPACITIES } from '../../design-system';
 import { fitNameLabel } from '../../graphics/pitch/fitNameLabel';
 import { DEFAULT_MIN_FONT_SIZE } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
@@ -14,6 +14,7 @@ import { StatusIcon } from '../StatusIcon';
 import { BackupLabel } from './BackupLabel';
 import { NameLabel } from './NameLabel';
 import { QuotaMark } from './QuotaMark';
+import { SigningTag } from './SigningTag';
 
 interface MarkerProps {
   shirtSize: number;
@@ -32,6 +33,9 @@ interface PlayerMarkerProps extends MarkerProps {
   minFontSize?: number;
   isGoalkeeper?: boolean;
   isCaptain?: boolean;
+  isSigning?: boolean;
+  /** Dims the shirt only, so that the name keeps its contrast. */
+  isDimmed?: boolean;
   status?: MemberStatus;
   detail?: string | null;
   /** The layout's value. When false, the detail follows the name on its line if it fits. */
@@ -54,6 +58,8 @@ export const PlayerMarker = memo(function PlayerMarker({
   minFontSize = DEFAULT_MIN_FONT_SIZE,
   isGoalkeeper = false,
   isCaptain = false,
+  isSigning = false,
+  isDimmed = false,
   status = 'none',
   detail = null,
   hasDetailLine = true,
@@ -78,7 +84,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   return (
     <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <View style={{ height: visibleShirtHeight }}>
-        <Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
+<View style={isDimmed && styles.dimmed}><Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} /></View>
         {flagCode !== null && (
           <View style={[styles.accessory, { start: -overhang * 0.85, top: size * 0.48 }]}>
             <Flag nationCode={flagCode} width={size * 0.4} />
@@ -94,8 +100,9 @@ export const PlayerMarker = memo(function PlayerMarker({
             <CaptainIcon size={iconSize} />
           </View>
         )}
-        {status !== 'none' && (
-          <View style={[styles.accessory, { end: -overhang * 0.7 }]}>
+        {(isSigning || status !== 'none') && (
+          <View style={[styles.accessory, styles.marks, { end: -overhang * 0.7 }]}>
+            {isSigning && <SigningTag height={iconSize * 0.85} />}
             <StatusIcon status={status} size={iconSize} />
           </View>
         )}
@@ -147,4 +154,6 @@ export const EmptySlotMarker = memo(function EmptySlotMarker({
 const styles = StyleSheet.create({
   marker: { alignItems: 'center', pointerEvents: 'none' },
   accessory: { position: 'absolute' },
+  dimmed: { opacity: OPACITIES.muted },
+  marks: { flexDirection: 'row' },
 });

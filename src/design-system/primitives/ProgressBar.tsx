@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../themes/ThemeProvider';
+import type { ColorToken } from '../tokens/colors';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../tokens/dimensions';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   label: string;
+  fill?: ColorToken;
 }
 
-export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement {
+export function ProgressBar({ fraction, label, fill = 'primary' }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(fraction * 100);
   return (
@@ -24,7 +26,7 @@ export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement
       style={[styles.track, { borderColor: colors.outline, backgroundColor: colors.panel }]}
     >
       <View
-        style={{ width: `${percent}%`, minWidth: SPACING.sm, backgroundColor: colors.primary }}
+        style={{ width: `${percent}%`, minWidth: SPACING.sm, backgroundColor: colors[fill] }}
       />
     </View>
   );

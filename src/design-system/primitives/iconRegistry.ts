@@ -121,6 +121,7 @@ export const ICONS = {
   shirt: Shirt,
   squads: Layers,
   subscription: CreditCard,
+  transfers: ArrowLeftRight,
   undo: Undo2,
   units: Ruler,
   unlink: Unlink,

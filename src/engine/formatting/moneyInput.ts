@@ -122,6 +122,9 @@ export function formatMoneyInput(
   symbols: NumberSymbols,
 ): string {
   const amount = cents / CENTS_PER_UNIT;
+  if (amount > 0 && amount < MIN_AMOUNT_WITHOUT_UNIT) {
+    return `${amount / MIN_AMOUNT_WITHOUT_UNIT}k`;
+  }
   const compactText = formatExactMoney(amount, '', units, symbols).trim();
   return parseMoneyInput(compactText, currencyCode, units, symbols).money?.cents === cents
     ? compactText

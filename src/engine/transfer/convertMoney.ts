@@ -10,6 +10,8 @@ export interface DisplayCurrency {
   rates: readonly ExchangeRate[];
 }
 
+const TYPED_VALUE_PRECISION = 5;
+
 function findUnitsPerEuro(code: string, rates: readonly ExchangeRate[]): number | undefined {
   return code === BASE_CURRENCY_CODE
     ? 1
@@ -22,29 +24,41 @@ export function toEuroCents(money: Money, rates: readonly ExchangeRate[]): numbe
   return unitsPerEuro === undefined ? null : Math.round(money.cents / unitsPerEuro);
 }
 
+function fromEuroCents(
+  euroCents: number,
+  { currencyCode, rates }: DisplayCurrency,
+  roundAmount: (amount: number) => number,
+): Money | null {
+  const unitsPerEuro = findUnitsPerEuro(currencyCode, rates);
+  if (unitsPerEuro === undefined) {
+    return null;
+  }
+  const amount = roundAmount((euroCents * unitsPerEuro) / CENTS_PER_UNIT);
+  return { cents: Math.round(amount) * CENTS_PER_UNIT, currencyCode };
+}
+
 /**
  * Keeps an amount that is already in the display currency, and rounds a converted one as market
  * values are shown. Returns null when a rate is missing.
  */
-export function convertMoney(money: Money, { currencyCode, rates }: DisplayCurrency): Money | null {
-  if (money.currencyCode === currencyCode) {
+export function convertMoney(money: Money, currency: DisplayCurrency): Money | null {
+  if (money.currencyCode === currency.currencyCode) {
     return money;
   }
-  const euroCents = toEuroCents(money, rates);
-  const unitsPerEuro = findUnitsPerEuro(currencyCode, rates);
-  if (euroCents === null || unitsPerEuro === undefined) {
-    return null;
-  }
-  const amount = roundCompactAmount((euroCents * unitsPerEuro) / CENTS_PER_UNIT);
-  return { cents: amount * CENTS_PER_UNIT, currencyCode };
+  const euroCents = toEuroCents(money, currency.rates);
+  return euroCents === null ? null : fromEuroCents(euroCents, currency, roundCompactAmount);
+}
+
+/** Removes the error of a conversion to euro cents and back. */
+function roundTypedAmount(amount: number): number {
+  return Number(amount.toPrecision(TYPED_VALUE_PRECISION));
 }
 
 /** The market value in the display currency. As a fee, it no longer depends on the rates. */
-export function getPlayerValue({ marketValue }: Player, currency: DisplayCurrency): Money | null {
-  if (marketValue === null) {
-    return null;
-  }
-  // A value that was typed in another currency has cents, which no fee shows.
-  const cents = Math.round(marketValue / CENTS_PER_UNIT) * CENTS_PER_UNIT;
-  return convertMoney({ cents, currencyCode: BASE_CURRENCY_CODE }, currency);
+export function getPlayerValue(
+  { marketValue, source }: Pick<Player, 'marketValue' | 'source'>,
+  currency: DisplayCurrency,
+): Money | null {
+  const roundAmount = source === 'custom' ? roundTypedAmount : roundCompactAmount;
+  return marketValue === null ? null : fromEuroCents(marketValue, currency, roundAmount);
 }

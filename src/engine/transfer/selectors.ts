@@ -1,5 +1,7 @@
+import { POSITIONS } from '../../types/player';
 import type { Lineup, SquadMember } from '../../types/squad';
 import type { Departure, Signing, Transfer, TransferDirection } from '../../types/transfer';
+import { getMembers } from '../squad/selectors';
 
 /** Also returns the signing of a member who leaves again. */
 export function findSigning({ transfer }: SquadMember): Signing | null {
@@ -21,4 +23,10 @@ export function isNewSigning(member: SquadMember): boolean {
 
 export function hasTransfers(lineup: Lineup): boolean {
   return Object.values(lineup.membersById).some(({ transfer }) => transfer !== null);
+}
+
+/** The members without a departure, by position, starters first. */
+export function getStayingMembers(lineup: Lineup): SquadMember[] {
+  const members = getMembers(lineup).filter((member) => findDeparture(member) === null);
+  return POSITIONS.flatMap((position) => members.filter(({ player }) => player.position === position));
 }

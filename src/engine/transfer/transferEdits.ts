@@ -1,6 +1,6 @@
 import type { Player } from '../../types/player';
 import type { Squad, SquadMember } from '../../types/squad';
-import type { Money, Signing, TransferDirection, TransferTerms } from '../../types/transfer';
+import type { DepartureKind, Money, Signing, TransferDirection, TransferTerms } from '../../types/transfer';
 import { mapBackupIds, removeId, upsertMember } from '../squad/lineupUpdates';
 import { removeMember, setMemberStatus } from '../squad/memberEdits';
 import { findMember, getMembers } from '../squad/selectors';
@@ -10,6 +10,9 @@ import { findDeparture, findSigning, findTransfer } from './selectors';
 
 /** In code points. */
 export const CLUB_NAME_MAX_LENGTH = 60;
+
+/** Maps the id of each player who leaves to the kind of their departure. */
+export type DepartureKinds = Readonly<Record<string, DepartureKind | undefined>>;
 
 function isSameMoney(first: Money | null, second: Money | null): boolean {
   return first?.cents === second?.cents && first?.currencyCode === second?.currencyCode;
@@ -81,13 +84,13 @@ export function setTransferTerms(
 /** A sale has the player's value as its fee, and a loan has none. */
 export function getDefaultDepartureTerms(
   member: SquadMember,
-  kind: 'permanent' | 'loan',
+  kind: DepartureKind,
   currency: DisplayCurrency,
 ): TransferTerms {
   return {
     kind,
     fee: kind === 'permanent' ? getPlayerValue(member.player, currency) : null,
-    clubName: findDeparture(member)?.clubName ?? null,
+    clubName: null,
   };
 }
 
@@ -101,6 +104,20 @@ export function addDeparture(squad: Squad, playerId: string, terms: TransferTerm
     'out',
     terms,
   );
+}
+
+/** Gives each departure its default terms. */
+export function addDepartures(
+  squad: Squad,
+  kindsByPlayerId: DepartureKinds,
+  currency: DisplayCurrency,
+): Squad {
+  return getMembers(squad).reduce((updatedSquad, member) => {
+    const kind = kindsByPlayerId[member.player.id];
+    return kind === undefined
+      ? updatedSquad
+      : addDeparture(updatedSquad, member.player.id, getDefaultDepartureTerms(member, kind, currency));
+  }, squad);
 }
 
 /** Restores the status that the member had before the departure. */

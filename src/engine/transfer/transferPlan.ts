@@ -1,6 +1,6 @@
 import type { Squad, SquadMember } from '../../types/squad';
 import type { Money, Transfer, TransferDirection } from '../../types/transfer';
-import { sumNumbers } from '../math/arithmetic';
+import { clampNumber, sumNumbers } from '../math/arithmetic';
 import { getMembers } from '../squad/selectors';
 import { convertMoney, type DisplayCurrency } from './convertMoney';
 import { findTransfer } from './selectors';
@@ -32,20 +32,26 @@ export interface TransferPlan {
   isNetSpendKnown: boolean;
 }
 
+export function findPlanEntry(
+  member: SquadMember,
+  direction: TransferDirection,
+  currency: DisplayCurrency,
+): PlanEntry | null {
+  const transfer = findTransfer(member, direction);
+  if (!transfer) {
+    return null;
+  }
+  const fee = transfer.fee && (convertMoney(transfer.fee, currency) ?? transfer.fee);
+  return { member, transfer, fee };
+}
+
 function getEntries(
   squad: Squad,
   direction: TransferDirection,
   currency: DisplayCurrency,
 ): PlanEntry[] {
   return getMembers(squad)
-    .flatMap((member) => {
-      const transfer = findTransfer(member, direction);
-      if (!transfer) {
-        return [];
-      }
-      const fee = transfer.fee && (convertMoney(transfer.fee, currency) ?? transfer.fee);
-      return { member, transfer, fee };
-    })
+    .flatMap((member) => findPlanEntry(member, direction, currency) ?? [])
     .sort((first, second) => (second.fee?.cents ?? -1) - (first.fee?.cents ?? -1));
 }
 
@@ -77,4 +83,9 @@ export function getTransferPlan(squad: Squad, currency: DisplayCurrency): Transf
 
 export function isOverBudget({ remainingBudget }: TransferPlan): boolean {
   return remainingBudget !== null && remainingBudget.cents < 0;
+}
+
+/** From 0, for a profit or without a budget, to 1 when the budget is used up or exceeded. */
+export function getUsedBudgetFraction({ budget, netSpend }: TransferPlan): number {
+  return budget === null || netSpend.cents <= 0 ? 0 : clampNumber(netSpend.cents / budget.cents, 0, 1);
 }

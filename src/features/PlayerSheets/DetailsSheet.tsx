@@ -13,17 +13,29 @@ import {
   useTheme,
 } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
+import type { SquadMember } from '../../types/squad';
 import { MemberControls } from './MemberControls';
 import { BackupSection } from './BackupSection';
 import { PlayerProfile } from './PlayerProfile';
 import type { MemberProps, PlayerSheetProps } from './sheetProps';
+import { TransferSection } from './TransferSection';
+import type { PlayerActionName } from './usePlayerSheets';
 
 const ACTIONS = [
-  { name: 'move', icon: 'move' },
-  { name: 'replace', icon: 'replace' },
-  { name: 'edit', icon: 'edit' },
-  { name: 'remove', icon: 'removePlayer' },
+  { name: 'move', icon: 'move', labelKey: 'editor.member.move' },
+  { name: 'replace', icon: 'replace', labelKey: 'editor.member.replace' },
+  { name: 'departure', icon: 'currency', labelKey: 'transfers.sell' },
+  { name: 'loan', icon: 'pending', labelKey: 'transfers.loanOut' },
+  { name: 'edit', icon: 'edit', labelKey: 'editor.member.edit' },
+  { name: 'remove', icon: 'removePlayer', labelKey: 'editor.member.remove' },
 ] as const;
+
+function isActionAvailable(name: PlayerActionName, { player, status }: SquadMember): boolean {
+  if (name === 'departure' || name === 'loan') {
+    return status !== 'outgoing';
+  }
+  return name !== 'edit' || player.source === 'custom';
+}
 
 export function DetailsSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
   const { getName } = useFormatters();
@@ -38,6 +50,7 @@ export function DetailsSheet({ squad, member, controller }: PlayerSheetProps): R
         <>
           <PlayerProfile squad={squad} member={member} controller={controller} />
           <ActionButtons member={member} controller={controller} />
+          <TransferSection squad={squad} member={member} controller={controller} />
           <MemberControls squadId={squad.id} playerId={member.player.id} />
           <BackupSection squad={squad} member={member} controller={controller} />
         </>
@@ -47,22 +60,22 @@ export function DetailsSheet({ squad, member, controller }: PlayerSheetProps): R
 }
 
 function ActionButtons({
-  member: { player },
+  member,
   controller,
 }: Omit<MemberProps, 'squad'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const actions = ACTIONS.filter(({ name }) => name !== 'edit' || player.source === 'custom');
+  const actions = ACTIONS.filter(({ name }) => isActionAvailable(name, member));
   return (
     <View style={styles.actions}>
-      {actions.map(({ name, icon }) => {
+      {actions.map(({ name, icon, labelKey }) => {
         const color = name === 'remove' ? 'onErrorTint' : 'text';
-        const label = t(`editor.member.${name}`);
+        const label = t(labelKey);
         return (
           <Pressable
             key={name}
             label={label}
-            onPress={() => controller.runAction(name, player.id)}
+            onPress={() => controller.runAction(name, member.player.id)}
             style={[styles.action, { backgroundColor: colors.panel, borderColor: colors.outline }]}
           >
             <Icon name={icon} size={20} color={color} />

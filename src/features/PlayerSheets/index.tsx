@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Squad } from '../../types/squad';
 import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
+import { TransferSheet, type TransferTarget } from '../Transfers/TransferSheet';
 import { BackupSheet } from './BackupSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { KitNumberSheet } from './KitNumberSheet';
@@ -13,6 +14,19 @@ import type { OpenSheet, PlayerSheetsController } from './usePlayerSheets';
 interface PlayerSheetsProps {
   squad: Squad;
   controller: PlayerSheetsController;
+}
+
+function findTransferTarget(openSheet: OpenSheet | null): TransferTarget | null {
+  switch (openSheet?.type) {
+    case 'signing':
+      return { playerId: openSheet.playerId, direction: 'in' };
+    case 'departure':
+      return { playerId: openSheet.playerId, direction: 'out' };
+    case 'loan':
+      return { playerId: openSheet.playerId, direction: 'out', initialKind: 'loan' };
+    default:
+      return null;
+  }
 }
 
 export function PlayerSheets({ squad, controller }: PlayerSheetsProps): ReactElement {
@@ -30,6 +44,7 @@ export function PlayerSheets({ squad, controller }: PlayerSheetsProps): ReactEle
       <KitNumberSheet {...getSheetProps('kitNumber')} />
       <MoveSheet {...getSheetProps('move')} />
       <BackupSheet {...getSheetProps('backup')} />
+      <TransferSheet squad={squad} target={findTransferTarget(openSheet)} onClose={controller.closeSheet} />
       <StartOrBackupSheet
         {...getSheetProps('prompt')}
         slotIndex={openSheet?.type === 'prompt' ? openSheet.slotIndex : 0}

@@ -19,7 +19,7 @@ import { useEditSquad } from '../../store/useSquad';
 import { useShowSquadToast } from '../SquadToast/useShowSquadToast';
 import { describeDropEdit } from './describeDropEdit';
 
-type SheetName = 'details' | 'move' | 'backup' | 'kitNumber';
+type SheetName = 'details' | 'move' | 'backup' | 'kitNumber' | 'signing' | 'departure' | 'loan';
 
 export type PlayerActionName = SheetName | 'bench' | 'replace' | 'edit' | 'remove';
 

@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import { ClubBadge } from '../../components/ClubBadge';
 import { ListRow, TextField } from '../../design-system';
 import { validateRequiredText } from '../../engine/formatting/text';
+import { isClub } from '../../engine/search/searchTeams';
 import { CLUB_NAME_MAX_LENGTH } from '../../engine/transfer/transferEdits';
+import { listNationNames } from '../../i18n/nationNames';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useCatalogSearch } from '../../store/queries/useCatalogSearch';
+import { useTeamSearch } from '../../store/queries/useTeamSearch';
 import type { TransferFormValues } from './transferFormValues';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -24,7 +26,8 @@ export function ClubField({ control, label }: ClubFieldProps): ReactElement {
   const { t } = useTranslation();
   const { getName } = useFormatters();
   const [searchText, setSearchText] = useState('');
-  const clubs = useCatalogSearch(searchText).data?.clubs ?? [];
+  const matches = useTeamSearch(searchText, listNationNames).data ?? [];
+  const clubs = matches.map(({ team }) => team).filter(isClub);
   const { field, fieldState } = useController({
     control,
     name: 'clubName',

@@ -18,7 +18,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { SquadEdit } from '../../store/squadsStore';
 import { useEditSquad } from '../../store/useSquad';
 import type { Squad, SquadMember } from '../../types/squad';
-import type { TransferDirection, TransferTerms } from '../../types/transfer';
+import type { DepartureKind, TransferDirection, TransferTerms } from '../../types/transfer';
 import { useAppNavigation } from '../Routing/useAppNavigation';
 import { DatabaseMatchOffer } from './DatabaseMatchOffer';
 import { TransferForm } from './TransferForm';
@@ -27,7 +27,7 @@ export interface TransferTarget {
   playerId: string;
   direction: TransferDirection;
   /** The kind of a departure that does not exist yet. Defaults to 'permanent'. */
-  initialKind?: 'permanent' | 'loan';
+  initialKind?: DepartureKind;
 }
 
 interface TransferSheetProps {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerMarker } from '../../components/PlayerMarker';
 import { COMPACT_MAX_TEXT_SCALE, SPACING, useTheme } from '../../design-system';
+import { isNewSigning } from '../../engine/transfer/selectors';
 import type { Kit } from '../../types/badge';
 import type { SquadMember } from '../../types/squad';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
@@ -23,7 +24,7 @@ const SHIRT_SIZE = 40;
 const FONT_SIZE = 13;
 
 export const BenchMarker = memo(function BenchMarker({
-  member: { player, kitNumber, status },
+  member,
   isCaptain,
   name,
   label,
@@ -31,6 +32,7 @@ export const BenchMarker = memo(function BenchMarker({
   onAction,
 }: BenchMarkerProps): ReactElement {
   const { textScale } = useTheme();
+  const { player, kitNumber, status } = member;
   return (
     <View>
       <DropHighlight
@@ -51,6 +53,8 @@ export const BenchMarker = memo(function BenchMarker({
           kitNumber={kitNumber}
           status={status}
           isCaptain={isCaptain}
+          isSigning={isNewSigning(member)}
+          isDimmed={status === 'outgoing'}
           isGoalkeeper={player.position === 'GK'}
           shirtSize={SHIRT_SIZE}
           fontSize={FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE)}

@@ -16,15 +16,17 @@ import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
 import { useToday } from '../../store/useToday';
 import { PITCH_MARGIN } from './drag/boardGeometry';
 import { QuotaButton } from './QuotaButton';
+import { TransferButton } from './TransferButton';
 
 interface SummaryBarProps {
   squad: Squad;
   onQuotaPress: () => void;
+  onTransfersPress: () => void;
 }
 
 const BADGE_SIZE = 34;
 
-export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactElement {
+export function SummaryBar({ squad, onQuotaPress, onTransfersPress }: SummaryBarProps): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const { formatDecimal, formatMoney } = useFormatters();
@@ -51,6 +53,7 @@ export function SummaryBar({ squad, onQuotaPress }: SummaryBarProps): ReactEleme
           {detail}
         </Text>
       </View>
+      {memberCount > 0 && <TransferButton squad={squad} onPress={onTransfersPress} />}
       <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
     </View>
   );

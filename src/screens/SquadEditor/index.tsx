@@ -57,6 +57,7 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
     >
       <SummaryBar
         squad={squad}
+        onTransfersPress={() => navigation.navigate('Transfers', { squadId })}
         onQuotaPress={() => navigation.navigate('ForeignPlayers', { squadId })}
       />
       <Board

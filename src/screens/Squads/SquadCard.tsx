@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import { TeamBadge } from '../../components/TeamBadge';
+import { TransferChip } from '../../components/TransferChip';
 import { getFormationLabel } from '../../engine/formation/getFormationLabel';
 import {
   Card,
@@ -19,6 +20,9 @@ import {
 } from '../../design-system';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount } from '../../engine/squad/selectors';
+import { hasTransfers } from '../../engine/transfer/selectors';
+import { getTransferPlan } from '../../engine/transfer/transferPlan';
+import { describePlan } from '../../i18n/transferTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
@@ -37,7 +41,7 @@ interface SquadCardProps {
 
 export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const { t } = useTranslation();
-  const { mustKeepCase } = useFormatters();
+  const formatters = useFormatters();
   const theme = useTheme();
   const minTitleWidth = theme.usesSystemFont ? MIN_TITLE_WIDTHS.system : MIN_TITLE_WIDTHS.barlow;
   const photoUri = useBadgePhotoUri(squad.badge);
@@ -46,6 +50,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const playerCountLabel = t('common.playerCount', { count: getMemberCount(squad) });
   const getQuotaChipLabel = useQuotaChipLabel();
   const quotaSummary = getQuotaSummary(squad);
+  const plan = hasTransfers(squad) ? getTransferPlan(squad, formatters.displayCurrency) : null;
 
   return (
     <Card>
@@ -55,6 +60,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           formationLabel,
           playerCountLabel,
           ...(quotaSummary ? [getQuotaChipLabel(quotaSummary)] : []),
+          ...(plan ? [describePlan(plan, t, formatters)] : []),
         ].join(', ')}
         accessibilityActions={SQUAD_MENU_ITEMS.map(({ action, labelKey }) => ({
           name: action,
@@ -68,7 +74,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           <View style={styles.titleRow}>
             <TeamBadge badge={squad.badge} photoUri={photoUri} size={BADGE_SIZE} />
             <View style={[styles.titleText, { flexBasis: minTitleWidth * theme.textScale }]}>
-              <Text variant="title" keepsCase={mustKeepCase(squad.name)}>
+              <Text variant="title" keepsCase={formatters.mustKeepCase(squad.name)}>
                 {squad.name}
               </Text>
               <Text variant="caption" color="textSubtle">
@@ -79,6 +85,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
           <View style={styles.chips}>
             <Chip label={formationLabel} tone="selected" maxScale={COMPACT_MAX_TEXT_SCALE} />
             {quotaSummary && <QuotaChip summary={quotaSummary} isCompact />}
+            {plan && <TransferChip plan={plan} />}
           </View>
         </View>
         <View

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { INK, LIGHT_COLORS } from '../../design-system';
+import { useFormatters } from '../../i18n/useFormatters';
+import { GraphicText } from '../Graphic/GraphicText';
+
+/** "New" on a yellow plate, which ignores the theme like the shirt that wears it. */
+export function SigningTag({ height }: { height: number }): ReactElement {
+  const { t } = useTranslation();
+  const { toUpperCase } = useFormatters();
+  return (
+    <View
+      testID="signing-tag"
+      style={[
+        styles.plate,
+        {
+          height,
+          paddingHorizontal: height * 0.18,
+          borderWidth: height * 0.09,
+          borderRadius: height * 0.2,
+        },
+      ]}
+    >
+      <GraphicText font="display" fontSize={height * 0.66} color={INK}>
+        {toUpperCase(t('transfers.new'))}
+      </GraphicText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { justifyContent: 'center', borderColor: INK, backgroundColor: LIGHT_COLORS.highlight },
+});

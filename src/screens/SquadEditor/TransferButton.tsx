@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TransferChip } from '../../components/TransferChip';
+import {
+  Chip,
+  COMPACT_MAX_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  Pressable,
+  useContentColumn,
+  useTheme,
+} from '../../design-system';
+import { hasTransfers } from '../../engine/transfer/selectors';
+import { getTransferPlan } from '../../engine/transfer/transferPlan';
+import { describePlan } from '../../i18n/transferTexts';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Squad } from '../../types/squad';
+
+interface TransferButtonProps {
+  squad: Squad;
+  onPress: () => void;
+}
+
+/** Below this window width, relative to the text scale, the chip omits the net spend. */
+const MIN_WIDTH_FOR_NET_SPEND = 375;
+
+/** The plan's chip as a control, or "Transfers" while the squad has none. */
+export function TransferButton({ squad, onPress }: TransferButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { textScale } = useTheme();
+  const isCompact = useContentColumn().width / textScale < MIN_WIDTH_FOR_NET_SPEND;
+  const plan = getTransferPlan(squad, formatters.displayCurrency);
+  return (
+    <Pressable
+      label={describePlan(plan, t, formatters)}
+      testID="transfer-chip"
+      onPress={onPress}
+      style={styles.button}
+    >
+      {hasTransfers(squad) ? (
+        <TransferChip plan={plan} isCompact={isCompact} />
+      ) : (
+        <Chip
+          label={t('transfers.title')}
+          icon={isCompact ? undefined : 'transfers'}
+          maxScale={COMPACT_MAX_TEXT_SCALE}
+        />
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+});
