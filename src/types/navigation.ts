@@ -2,9 +2,10 @@ import type { ImageKind } from './image';
 
 /** Where the player picker or the custom player form puts the chosen player. */
 export type PlayerDestination =
-  { kind: 'slot'; slotIndex: number } 
+  | { kind: 'slot'; slotIndex: number }
   /** isSigning makes the player a signing in any squad, who takes an empty slot that fits. */
- | { kind: 'bench'; isSigning?: boolean } | { kind: 'replace'; playerId: string };
+  | { kind: 'bench'; isSigning?: boolean }
+  | { kind: 'replace'; playerId: string };
 
 export type PaywallReason = 'squadLimit' | 'refresh' | 'upgrade';
 

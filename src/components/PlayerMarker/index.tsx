@@ -84,7 +84,9 @@ export const PlayerMarker = memo(function PlayerMarker({
   return (
     <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <View style={{ height: visibleShirtHeight }}>
-<View style={isDimmed && styles.dimmed}><Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} /></View>
+        <View style={isDimmed && styles.dimmed}>
+          <Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
+        </View>
         {flagCode !== null && (
           <View style={[styles.accessory, { start: -overhang * 0.85, top: size * 0.48 }]}>
             <Flag nationCode={flagCode} width={size * 0.4} />

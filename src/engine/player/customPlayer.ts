@@ -1,4 +1,5 @@
 import { isNationCode } from '../../data/nations';
+import type { RoleLabel } from '../../types/formation';
 import type { CalendarDate, NationCode, Player, Position } from '../../types/player';
 import { isCalendarDate } from '../formatting/calendarDate';
 import { collapseWhitespace, countCodePoints, validateRequiredText } from '../formatting/text';
@@ -19,6 +20,10 @@ export interface CustomPlayerFields {
   secondNationalityCode: NationCode | null;
   domesticNationCodes: readonly NationCode[];
   position: Position;
+  /** Best first. */
+  roles: readonly RoleLabel[];
+  /** Euro cents. */
+  marketValue: number | null;
   /** As typed. Blank text means no number. */
   kitNumber: string;
 }
@@ -60,6 +65,8 @@ export function getCustomPlayerFields(player: Player): CustomPlayerFields {
     secondNationalityCode: player.secondNationalityCode,
     domesticNationCodes: player.domesticNationCodes,
     position,
+    roles: player.roles,
+    marketValue: player.marketValue,
     kitNumber: String(kitNumber ?? ''),
   };
 }
@@ -73,6 +80,9 @@ function parseFields(fields: CustomPlayerFields): Pick<Player, keyof CustomPlaye
     secondNationalityCode: fields.secondNationalityCode,
     domesticNationCodes: fields.domesticNationCodes,
     position: fields.position,
+    // A change of position may leave roles of the other kind in the form.
+    roles: fields.roles.filter((role) => (role === 'GK') === (fields.position === 'GK')),
+    marketValue: fields.marketValue,
     kitNumber: parseKitNumber(fields.kitNumber),
   };
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate, Position } from '../../types/player';
-import type { ForeignRule, QuotaCategory } from '../../types/quota';
+import { QUOTA_CATEGORIES, type ForeignRule, type QuotaCategory } from '../../types/quota';
 import { getYoungThreshold } from '../quota/classifyMember';
+import type { PlanConstraints } from '../transfer/planConstraints';
 import type { AgeRange, PlayerFilters, PlayerSort } from './playerQuery';
 
 /** What the user has switched on. toPlayerFilters adds what each filter needs from the squad. */
@@ -11,6 +12,8 @@ export interface PickerFilters {
   age?: AgeRange;
   /** Euro cents. */
   maxValue?: number;
+  isWithinBudget?: boolean;
+  fitsQuota?: boolean;
 }
 
 export interface PickerCriteria {
@@ -33,23 +36,36 @@ export function listFilterCategories(rule: ForeignRule | null): QuotaCategory[] 
   return getYoungThreshold(rule) === null ? ['domestic'] : ['domestic', 'youngForeign'];
 }
 
-/** Filters outlast a change of the rule, which may remove the selected category. */
+/** Filters outlast a change of the rule or the budget, which may make them unavailable. */
 export function omitUnavailableFilters(
   filters: PickerFilters,
   rule: ForeignRule | null,
+  constraints: PlanConstraints,
 ): PickerFilters {
-  const category = listFilterCategories(rule).find((option) => option === filters.category);
-  return { ...filters, category };
+  return {
+    ...filters,
+    category: listFilterCategories(rule).find((option) => option === filters.category),
+    isWithinBudget: constraints.maxValue === null ? undefined : filters.isWithinBudget,
+    fitsQuota: constraints.categories === null ? undefined : filters.fitsQuota,
+  };
 }
 
 export function toPlayerFilters(
-  { category, age, ...filters }: PickerFilters,
+  { category, age, isWithinBudget, fitsQuota, ...filters }: PickerFilters,
   rule: ForeignRule | null,
+  constraints: PlanConstraints,
   today: CalendarDate,
 ): PlayerFilters {
+  const categories = (category ? [category] : QUOTA_CATEGORIES).filter(
+    (option) => !fitsQuota || constraints.categories?.includes(option),
+  );
   return {
     ...filters,
-    quota: category && rule ? { rule, categories: [category] } : undefined,
+    maxValue:
+      isWithinBudget && constraints.maxValue !== null
+        ? Math.min(constraints.maxValue, filters.maxValue ?? Infinity)
+        : filters.maxValue,
+    quota: rule && (category || fitsQuota) ? { rule, categories } : undefined,
     age: age && { ...age, today },
   };
 }

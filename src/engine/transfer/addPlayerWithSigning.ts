@@ -2,6 +2,7 @@ import { getRoleLabel, getRolePosition } from '../../data/roles';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
+import { findBrokenLimit } from '../quota/quotaSummary';
 import { addPlayerToDestination } from '../squad/playerDestination';
 import { hasPlayer } from '../squad/selectors';
 import { startPlayer } from '../squad/slotEdits';
@@ -14,7 +15,9 @@ function findFittingSlotIndex({ slots }: Squad, player: Player): number | undefi
     playerId === null ? { role, slotIndex } : [],
   );
   const fittingSlots = [
-    ...player.roles.flatMap((label) => emptySlots.filter(({ role }) => getRoleLabel(role) === label)),
+    ...player.roles.flatMap((label) =>
+      emptySlots.filter(({ role }) => getRoleLabel(role) === label),
+    ),
     ...emptySlots.filter(({ role }) => getRolePosition(role) === player.position),
   ];
   return fittingSlots[0]?.slotIndex;
@@ -22,7 +25,8 @@ function findFittingSlotIndex({ slots }: Squad, player: Player): number | undefi
 
 /**
  * Adds a player as the picker and the custom player form do. A newcomer from another club is a
- * signing. So is anyone for a destination with isSigning, who also takes an empty slot that fits.
+ * signing. So is anyone for a destination with isSigning, who also takes an empty slot that fits,
+ * unless that would break the limit on foreign starters.
  */
 export function addPlayerWithSigning(
   squad: Squad,
@@ -37,5 +41,9 @@ export function addPlayerWithSigning(
   }
   const signedSquad = markAsSigning(updatedSquad, player.id, currency);
   const slotIndex = isExplicitSigning ? findFittingSlotIndex(signedSquad, player) : undefined;
-  return slotIndex === undefined ? signedSquad : startPlayer(signedSquad, player.id, slotIndex);
+  if (slotIndex === undefined) {
+    return signedSquad;
+  }
+  const startedSquad = startPlayer(signedSquad, player.id, slotIndex);
+  return findBrokenLimit(signedSquad, startedSquad) ? signedSquad : startedSquad;
 }

@@ -6,7 +6,12 @@ import { findMember, getMembers, getPersonId } from '../squad/selectors';
 
 /** True when name is the player's full, short or local name or an alias, ignoring case and accents. */
 export function isNamesake(player: Player, name: string): boolean {
-  return [player.name, player.shortName, ...Object.values(player.localNames), ...player.searchAliases]
+  return [
+    player.name,
+    player.shortName,
+    ...Object.values(player.localNames),
+    ...player.searchAliases,
+  ]
     .map(normalizeSearchText)
     .includes(normalizeSearchText(name));
 }

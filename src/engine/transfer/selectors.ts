@@ -28,5 +28,7 @@ export function hasTransfers(lineup: Lineup): boolean {
 /** The members without a departure, by position, starters first. */
 export function getStayingMembers(lineup: Lineup): SquadMember[] {
   const members = getMembers(lineup).filter((member) => findDeparture(member) === null);
-  return POSITIONS.flatMap((position) => members.filter(({ player }) => player.position === position));
+  return POSITIONS.flatMap((position) =>
+    members.filter(({ player }) => player.position === position),
+  );
 }

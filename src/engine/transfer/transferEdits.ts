@@ -1,6 +1,12 @@
 import type { Player } from '../../types/player';
 import type { Squad, SquadMember } from '../../types/squad';
-import type { DepartureKind, Money, Signing, TransferDirection, TransferTerms } from '../../types/transfer';
+import type {
+  DepartureKind,
+  Money,
+  Signing,
+  TransferDirection,
+  TransferTerms,
+} from '../../types/transfer';
 import { mapBackupIds, removeId, upsertMember } from '../squad/lineupUpdates';
 import { removeMember, setMemberStatus } from '../squad/memberEdits';
 import { findMember, getMembers } from '../squad/selectors';
@@ -116,7 +122,11 @@ export function addDepartures(
     const kind = kindsByPlayerId[member.player.id];
     return kind === undefined
       ? updatedSquad
-      : addDeparture(updatedSquad, member.player.id, getDefaultDepartureTerms(member, kind, currency));
+      : addDeparture(
+          updatedSquad,
+          member.player.id,
+          getDefaultDepartureTerms(member, kind, currency),
+        );
   }, squad);
 }
 

@@ -87,5 +87,7 @@ export function isOverBudget({ remainingBudget }: TransferPlan): boolean {
 
 /** From 0, for a profit or without a budget, to 1 when the budget is used up or exceeded. */
 export function getUsedBudgetFraction({ budget, netSpend }: TransferPlan): number {
-  return budget === null || netSpend.cents <= 0 ? 0 : clampNumber(netSpend.cents / budget.cents, 0, 1);
+  return budget === null || netSpend.cents <= 0
+    ? 0
+    : clampNumber(netSpend.cents / budget.cents, 0, 1);
 }

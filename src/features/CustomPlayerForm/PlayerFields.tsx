@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
-import { Controller, type UseFormReturn } from 'react-hook-form';
+import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MoneyField } from '../../components/MoneyField';
 import { SegmentedControl, SPACING, Text, TextField, useTheme } from '../../design-system';
 import { parseCalendarDate } from '../../engine/formatting/calendarDate';
-import { MIN_BIRTH_DATE, type CustomPlayerFields } from '../../engine/player/customPlayer';
+import { MIN_BIRTH_DATE } from '../../engine/player/customPlayer';
 import { getDefaultShortName } from '../../engine/player/shortName';
+import { useFormatters } from '../../i18n/useFormatters';
 import { POSITIONS } from '../../types/player';
 import { DateField } from '../DateField';
 import { useToday } from '../../store/useToday';
 import { NationField } from '../../components/NationField';
 import { DomesticNationsField } from './DomesticNationsField';
+import type { PlayerFormValues } from './formValues';
+import { RolesField } from './RolesField';
 import { useFieldRules } from './useFieldRules';
 
 /** The date picker opens this many years back, near most players' birth dates. */
@@ -20,12 +24,14 @@ const TYPICAL_PLAYER_AGE = 23;
 const SHORT_NAME_MIN_WIDTH = 160;
 const KIT_NUMBER_MIN_WIDTH = 100;
 
-export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields> }): ReactElement {
+export function PlayerFields({ form }: { form: UseFormReturn<PlayerFormValues> }): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const rules = useFieldRules();
   const today = useToday();
   const { control, getValues, setValue } = form;
+  const { currencyCode } = useFormatters().displayCurrency;
+  const isGoalkeeper = useWatch({ control, name: 'position' }) === 'GK';
 
   /** Must run before the name changes. A short name that the user has edited stays. */
   function updateShortName(newName: string): void {
@@ -92,6 +98,12 @@ export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields>
           )}
         />
       </View>
+      <MoneyField
+        control={control}
+        name="marketValueText"
+        label={t('transfers.form.value', { currency: currencyCode })}
+        currencyCode={currencyCode}
+      />
       <Controller
         control={control}
         name="nationalityCode"
@@ -143,6 +155,13 @@ export function PlayerFields({ form }: { form: UseFormReturn<CustomPlayerFields>
           )}
         />
       </View>
+      {!isGoalkeeper && (
+        <Controller
+          control={control}
+          name="roles"
+          render={({ field }) => <RolesField value={field.value} onChange={field.onChange} />}
+        />
+      )}
       <Controller
         control={control}
         name="secondNationalityCode"

@@ -8,14 +8,14 @@ import { PositionTag } from '../../components/PositionTag';
 import { Shirt } from '../../components/Shirt';
 import { Card, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
-import type { CustomPlayerFields } from '../../engine/player/customPlayer';
 import { parseKitNumber } from '../../engine/player/kitNumber';
 import { getDefaultShortName } from '../../engine/player/shortName';
 import type { Kit } from '../../types/badge';
 import { useToday } from '../../store/useToday';
+import type { PlayerFormValues } from './formValues';
 
 interface PlayerPreviewProps {
-  control: Control<CustomPlayerFields>;
+  control: Control<PlayerFormValues>;
   kit: Kit;
 }
 

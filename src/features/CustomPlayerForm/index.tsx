@@ -5,9 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Screen, SPACING } from '../../design-system';
 import type { CustomPlayerFields } from '../../engine/player/customPlayer';
+import { getPlayerValue, toEuroCents } from '../../engine/transfer/convertMoney';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Kit } from '../../types/badge';
 import { DiscardGuard } from '../Routing/DiscardGuard';
 import { useGoBack } from '../Routing/useAppNavigation';
+import type { PlayerFormValues } from './formValues';
 import { PlayerFields } from './PlayerFields';
 import { PlayerPreview } from './PlayerPreview';
 
@@ -39,8 +42,23 @@ export function CustomPlayerForm({
 }: PropsWithChildren<CustomPlayerFormProps>): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const form = useForm({ defaultValues });
-  const { isDirty } = form.formState;
+  const { displayCurrency, formatMoneyInput, parseMoneyInput } = useFormatters();
+  const initialValue = getPlayerValue({ ...defaultValues, source: 'custom' }, displayCurrency);
+  const form = useForm<PlayerFormValues>({
+    defaultValues: {
+      ...defaultValues,
+      marketValueText: initialValue ? formatMoneyInput(initialValue) : '',
+    },
+  });
+  const { isDirty, dirtyFields } = form.formState;
+
+  function submitForm(saveFields: (fields: CustomPlayerFields) => void): void {
+    void form.handleSubmit(({ marketValueText, ...fields }) => {
+      const { money } = parseMoneyInput(marketValueText, displayCurrency.currencyCode);
+      const marketValue = money && toEuroCents(money, displayCurrency.rates);
+      saveFields(dirtyFields.marketValueText ? { ...fields, marketValue } : fields);
+    })();
+  }
 
   // An effect, so that DiscardGuard is disabled before the screen closes.
   useEffect(() => {
@@ -56,7 +74,7 @@ export function CustomPlayerForm({
         label={t('common.save')}
         icon="check"
         isBusy={isBusy || isFinished}
-        onPress={() => void form.handleSubmit(onSave)()}
+        onPress={() => submitForm(onSave)}
       />
     </>
   );
@@ -72,7 +90,7 @@ export function CustomPlayerForm({
             icon="addPlayer"
             variant="secondary"
             isDisabled={isBusy || isFinished}
-            onPress={() => void form.handleSubmit(onSaveAndAddAnother)()}
+            onPress={() => submitForm(onSaveAndAddAnother)}
           />
         )}
         {children}

@@ -16,7 +16,7 @@ type FieldRules = {
   [
     Name in Exclude<
       keyof CustomPlayerFields,
-      'position' | 'secondNationalityCode' | 'domesticNationCodes'
+      'position' | 'roles' | 'marketValue' | 'secondNationalityCode' | 'domesticNationCodes'
     >
   ]: {
     validate: (value: CustomPlayerFields[Name]) => true | string;

@@ -59,10 +59,7 @@ export function DetailsSheet({ squad, member, controller }: PlayerSheetProps): R
   );
 }
 
-function ActionButtons({
-  member,
-  controller,
-}: Omit<MemberProps, 'squad'>): ReactElement {
+function ActionButtons({ member, controller }: Omit<MemberProps, 'squad'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const actions = ACTIONS.filter(({ name }) => isActionAvailable(name, member));

@@ -44,7 +44,11 @@ export function PlayerSheets({ squad, controller }: PlayerSheetsProps): ReactEle
       <KitNumberSheet {...getSheetProps('kitNumber')} />
       <MoveSheet {...getSheetProps('move')} />
       <BackupSheet {...getSheetProps('backup')} />
-      <TransferSheet squad={squad} target={findTransferTarget(openSheet)} onClose={controller.closeSheet} />
+      <TransferSheet
+        squad={squad}
+        target={findTransferTarget(openSheet)}
+        onClose={controller.closeSheet}
+      />
       <StartOrBackupSheet
         {...getSheetProps('prompt')}
         slotIndex={openSheet?.type === 'prompt' ? openSheet.slotIndex : 0}

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../design-system';
 import { joinDetails } from '../../engine/formatting/details';
-import { canReplaceCustomPlayer, replaceCustomPlayer } from '../../engine/transfer/replaceCustomPlayer';
+import {
+  canReplaceCustomPlayer,
+  replaceCustomPlayer,
+} from '../../engine/transfer/replaceCustomPlayer';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useDatabaseNamesakes } from '../../store/queries/useDatabaseNamesakes';
 import { useEditSquad } from '../../store/useSquad';

@@ -12,7 +12,9 @@ import type { NationCode, Position } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { CustomPlayerForm } from '../../features/CustomPlayerForm';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
-import { addPlayerToDestination, findDestinationRole } from '../../engine/squad/playerDestination';
+import { findDestinationRole } from '../../engine/squad/playerDestination';
+import { addPlayerWithSigning } from '../../engine/transfer/addPlayerWithSigning';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 import { useEditSquad } from '../../store/useSquad';
@@ -42,6 +44,7 @@ export function NewPlayerForm({
   initialNationCode,
 }: NewPlayerFormProps): ReactElement {
   const { t } = useTranslation();
+  const { displayCurrency } = useFormatters();
   const { playerActions, services } = useAppStores();
   const navigation = useAppNavigation();
   const editSquad = useEditSquad(squad.id);
@@ -62,6 +65,8 @@ export function NewPlayerForm({
         birthDate: null,
         secondNationalityCode: null,
         domesticNationCodes: [],
+        roles: [],
+        marketValue: null,
         kitNumber: '',
       },
     };
@@ -80,7 +85,9 @@ export function NewPlayerForm({
     mutationFn: async (fields: CustomPlayerFields) => {
       const player = createCustomPlayer(draft.playerId, fields);
       await playerActions.saveCustomPlayer(player);
-      editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, draft.destination));
+      editSquad((latestSquad) =>
+        addPlayerWithSigning(latestSquad, player, draft.destination, displayCurrency),
+      );
       return player;
     },
     onError: () => showErrorIfUnfocused(t('players.form.saveFailed')),
@@ -98,7 +105,10 @@ export function NewPlayerForm({
     saveMutation.mutate(fields, {
       onSuccess: ({ shortName: name, nationalityCode, position }) => {
         if (draft.destination.kind === 'bench') {
-          showSquadToast(squad.id, t('players.addedToBench', { name }));
+          const messageKey = draft.destination.isSigning
+            ? 'transfers.signed'
+            : 'players.addedToBench';
+          showSquadToast(squad.id, t(messageKey, { name }));
         } else {
           // The picker was opened for one player, who has now been chosen.
           removePickerRoute();
@@ -107,7 +117,9 @@ export function NewPlayerForm({
         if (nextStep === 'finish') {
           setIsFinished(true);
         } else {
-          setDraft(createDraft({ kind: 'bench' }, { name: '', nationalityCode, position }));
+          const nextDestination: PlayerDestination =
+            destination.kind === 'bench' ? destination : { kind: 'bench' };
+          setDraft(createDraft(nextDestination, { name: '', nationalityCode, position }));
         }
       },
     });

@@ -15,14 +15,19 @@ import type { QuotaSummary } from '../../types/quota';
 
 interface AdditionNoticeProps {
   playerName: string;
+  isSigning: boolean;
   quotaSummary: QuotaSummary | null;
 }
 
-/** Confirms the latest addition to the bench. A toast would cover the search field. */
-export function AdditionNotice({ playerName, quotaSummary }: AdditionNoticeProps): ReactElement {
+/** Confirms the latest addition to the squad. A toast would cover the search field. */
+export function AdditionNotice({
+  playerName,
+  isSigning,
+  quotaSummary,
+}: AdditionNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const message = t('players.addedToBench', { name: playerName });
+  const message = t(isSigning ? 'transfers.signed' : 'players.addedToBench', { name: playerName });
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 

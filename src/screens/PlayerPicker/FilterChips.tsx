@@ -8,6 +8,7 @@ import {
   listFilterCategories,
   type PickerFilters,
 } from '../../engine/search/pickerCriteria';
+import type { PlanConstraints } from '../../engine/transfer/planConstraints';
 import { getCategoryName } from '../../i18n/quotaTexts';
 import { POSITIONS } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
@@ -15,11 +16,17 @@ import type { ForeignRule } from '../../types/quota';
 interface FilterChipsProps {
   filters: PickerFilters;
   rule: ForeignRule | null;
+  constraints: PlanConstraints;
   onChange: (filters: PickerFilters) => void;
 }
 
 /** The filters that depend on the squad wrap, so that all of them are in view. */
-export function FilterChips({ filters, rule, onChange }: FilterChipsProps): ReactElement {
+export function FilterChips({
+  filters,
+  rule,
+  constraints,
+  onChange,
+}: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -74,7 +81,23 @@ export function FilterChips({ filters, rule, onChange }: FilterChipsProps): Reac
           />
         </ScrollView>
       )}
-      <View style={[styles.row, styles.wrappingRow]}>{squadChips}</View>
+      <View style={[styles.row, styles.wrappingRow]}>
+        {constraints.maxValue !== null && (
+          <SelectableChip
+            label={t('transfers.filters.withinBudget')}
+            isSelected={filters.isWithinBudget === true}
+            onPress={() => toggleFilter('isWithinBudget', true)}
+          />
+        )}
+        {constraints.categories !== null && (
+          <SelectableChip
+            label={t('transfers.filters.fitsQuota')}
+            isSelected={filters.fitsQuota === true}
+            onPress={() => toggleFilter('fitsQuota', true)}
+          />
+        )}
+        {squadChips}
+      </View>
     </View>
   );
 }

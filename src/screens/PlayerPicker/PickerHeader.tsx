@@ -44,7 +44,7 @@ export function PickerHeader({ squad, destination }: PickerHeaderProps): ReactEl
 
   return (
     <ScreenHeader
-      title={t('players.picker.benchTitle')}
+      title={t(destination.isSigning ? 'transfers.sign' : 'players.picker.benchTitle')}
       exit="close"
       trailing={
         <View style={styles.doneButton}>

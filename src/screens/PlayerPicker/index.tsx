@@ -13,7 +13,10 @@ import type { Player } from '../../types/player';
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
-import { addPlayerToDestination, findDestinationRole } from '../../engine/squad/playerDestination';
+import { findDestinationRole } from '../../engine/squad/playerDestination';
+import { addPlayerWithSigning } from '../../engine/transfer/addPlayerWithSigning';
+import { getPlanConstraints, NO_PLAN_CONSTRAINTS } from '../../engine/transfer/planConstraints';
+import { isNewSigning } from '../../engine/transfer/selectors';
 import { useEditSquad, useSquad } from '../../store/useSquad';
 import { AdditionNotice } from './AdditionNotice';
 import { FilterChips } from './FilterChips';
@@ -27,9 +30,9 @@ export function PlayerPickerScreen({
   route,
   navigation,
 }: ScreenProps<'PlayerPicker'>): ReactElement {
-  const { squadId, destination } = route.params;
+  const { squadId, destination, hasPlanFilters } = route.params;
   const { t } = useTranslation();
-  const { getShortName } = useFormatters();
+  const { getShortName, displayCurrency } = useFormatters();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId);
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
@@ -41,12 +44,16 @@ export function PlayerPickerScreen({
   const [preferredRole] = useState(() => findDestinationRole(squad, destination));
 
   const rule = getActiveRule(squad);
-  const filters = omitUnavailableFilters(criteria.filters, rule);
+  const constraints = hasPlanFilters
+    ? getPlanConstraints(squad, destination, displayCurrency)
+    : NO_PLAN_CONSTRAINTS;
+  const filters = omitUnavailableFilters(criteria.filters, rule, constraints);
   const search: PickerSearch = {
     ...criteria,
     text: criteria.text.trim(),
     filters,
     rule,
+    constraints,
     preferredRole,
   };
   const offeredBenchIds = destination.kind === 'slot' ? squad.benchPlayerIds : [];
@@ -61,14 +68,16 @@ export function PlayerPickerScreen({
       if (!navigation.isFocused()) {
         return;
       }
-      editSquad((latestSquad) => addPlayerToDestination(latestSquad, player, destination));
+      editSquad((latestSquad) =>
+        addPlayerWithSigning(latestSquad, player, destination, displayCurrency),
+      );
       if (destination.kind === 'bench') {
         setAddedPlayerId(player.id);
       } else {
         navigation.goBack();
       }
     },
-    [navigation, editSquad, destination],
+    [navigation, editSquad, destination, displayCurrency],
   );
 
   function setFilters(newFilters: PickerFilters): void {
@@ -105,7 +114,7 @@ export function PlayerPickerScreen({
         destination={destination}
         results={results}
         offeredBenchIds={offeredBenchIds}
-        searchKey={JSON.stringify(search)}
+        searchKey={JSON.stringify({ ...search, constraints: undefined })}
         header={banner}
         onPick={pickPlayer}
       />
@@ -125,11 +134,12 @@ export function PlayerPickerScreen({
   return (
     <Screen header={<PickerHeader squad={squad} destination={destination} />} footer={footer}>
       <SearchBar criteria={criteria} onChange={(changes) => updateCriteria(squadId, changes)} />
-      <FilterChips filters={filters} rule={rule} onChange={setFilters} />
+      <FilterChips filters={filters} rule={rule} constraints={constraints} onChange={setFilters} />
       {renderResults()}
       {addedMember && !isUnsaved && (
         <AdditionNotice
           playerName={getShortName(addedMember.player)}
+          isSigning={isNewSigning(addedMember)}
           quotaSummary={getQuotaSummary(squad)}
         />
       )}

@@ -1,5 +1,6 @@
 import { toPlayerFilters, type PickerCriteria } from '../../engine/search/pickerCriteria';
 import type { PlayerMatch } from '../../engine/search/playerQuery';
+import type { PlanConstraints } from '../../engine/transfer/planConstraints';
 import { findNationCodes } from '../../i18n/nationNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import { usePlayerPages } from '../../store/queries/usePlayerPages';
@@ -10,6 +11,7 @@ import type { ForeignRule } from '../../types/quota';
 export interface PickerSearch extends PickerCriteria {
   /** Null while the squad's rule is off. */
   rule: ForeignRule | null;
+  constraints: PlanConstraints;
   preferredRole: RoleLabel | undefined;
 }
 
@@ -27,7 +29,7 @@ export interface PlayerSearchResults {
  * discarded.
  */
 export function usePlayerSearch(
-  { text, filters, sort, rule, preferredRole }: PickerSearch,
+  { text, filters, sort, rule, constraints, preferredRole }: PickerSearch,
   benchPlayerIds: readonly string[],
 ): PlayerSearchResults {
   const { language } = useFormatters();
@@ -37,7 +39,7 @@ export function usePlayerSearch(
       text,
       findNationCodes: (phrase) => findNationCodes(phrase, language),
       preferredRole,
-      filters: toPlayerFilters(filters, rule, today),
+      filters: toPlayerFilters(filters, rule, constraints, today),
       sort,
     },
     language,

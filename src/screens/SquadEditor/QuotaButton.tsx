@@ -12,7 +12,7 @@ interface QuotaButtonProps {
 }
 
 /** Below this window width, relative to the text scale, the chip omits the counters' names. */
-const MIN_WIDTH_FOR_NAMES = 375;
+const MIN_WIDTH_FOR_NAMES = 560;
 
 /** The quota chip as a control. It announces each change of the counters to screen readers. */
 export function QuotaButton({ summary, onPress }: QuotaButtonProps): ReactElement | null {
@@ -40,5 +40,5 @@ export function QuotaButton({ summary, onPress }: QuotaButtonProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', maxWidth: '60%', minHeight: MIN_TOUCH_SIZE },
+  button: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
 });

@@ -26,7 +26,11 @@ interface SummaryBarProps {
 
 const BADGE_SIZE = 34;
 
-export function SummaryBar({ squad, onQuotaPress, onTransfersPress }: SummaryBarProps): ReactElement {
+export function SummaryBar({
+  squad,
+  onQuotaPress,
+  onTransfersPress,
+}: SummaryBarProps): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const { formatDecimal, formatMoney } = useFormatters();
@@ -53,8 +57,10 @@ export function SummaryBar({ squad, onQuotaPress, onTransfersPress }: SummaryBar
           {detail}
         </Text>
       </View>
-      {memberCount > 0 && <TransferButton squad={squad} onPress={onTransfersPress} />}
-      <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
+      <View style={styles.chips}>
+        {memberCount > 0 && <TransferButton squad={squad} onPress={onTransfersPress} />}
+        <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
+      </View>
     </View>
   );
 }
@@ -69,5 +75,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   text: { flex: 1 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xs,
+    maxWidth: '70%',
+  },
   formation: { marginBottom: -SPACING.xxs },
 });

@@ -30,7 +30,12 @@ export function DeparturesSheet({
 }: DeparturesFormProps & { isVisible: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet isFullHeight title={t('transfers.sellOrLoan')} isVisible={isVisible} onClose={onClose}>
+    <BottomSheet
+      isFullHeight
+      title={t('transfers.sellOrLoan')}
+      isVisible={isVisible}
+      onClose={onClose}
+    >
       <DeparturesForm squad={squad} onClose={onClose} />
     </BottomSheet>
   );

@@ -30,7 +30,12 @@ interface PlanCardProps {
 }
 
 /** Net spend, money spent and received, the budget and the quota. */
-export function PlanCard({ squad, plan, onBudgetPress, onQuotaPress }: PlanCardProps): ReactElement {
+export function PlanCard({
+  squad,
+  plan,
+  onBudgetPress,
+  onQuotaPress,
+}: PlanCardProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const getQuotaChipLabel = useQuotaChipLabel();

@@ -84,7 +84,11 @@ export function TransferList({
           </Text>
         </Pressable>
       </View>
-      {entries.length === 0 ? <Text color="textSubtle">{t(emptyKey)}</Text> : entries.map(renderEntry)}
+      {entries.length === 0 ? (
+        <Text color="textSubtle">{t(emptyKey)}</Text>
+      ) : (
+        entries.map(renderEntry)
+      )}
     </View>
   );
 }

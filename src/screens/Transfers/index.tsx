@@ -52,7 +52,10 @@ export function TransfersScreen({ route, navigation }: ScreenProps<'Transfers'>)
     <Screen
       isScrollable
       header={
-        <ScreenHeader title={t('transfers.title')} trailing={<HistoryButtons squadId={squadId} />} />
+        <ScreenHeader
+          title={t('transfers.title')}
+          trailing={<HistoryButtons squadId={squadId} />}
+        />
       }
       footer={
         <Button
