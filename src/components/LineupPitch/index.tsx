@@ -10,6 +10,7 @@ import { joinDetails } from '../../engine/formatting/details';
 import { layoutMarkers } from '../../graphics/pitch/layoutMarkers';
 import { getDisplayNames } from '../../engine/squad/displayNames';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
+import { isNewSigning } from '../../engine/transfer/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { CalendarDate, Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
@@ -102,6 +103,7 @@ export const LineupPitch = memo(function LineupPitch({
                 isGoalkeeper={role === 'GK'}
                 isCaptain={member.player.id === squad.captainId}
                 status={member.status}
+                isSigning={isNewSigning(member)}
                 minFontSize={layout.minFontSize}
                 hasDetailLine={layout.hasDetailLine}
                 detail={formatDetail(member.player, roleLabel)}

@@ -10,6 +10,7 @@ import Animated, {
 
 import { PlayerMarker } from '../../components/PlayerMarker';
 import { DURATIONS_MS, MIN_TOUCH_SIZE } from '../../design-system';
+import { isNewSigning } from '../../engine/transfer/selectors';
 import type { MarkerBox, MarkerLayout } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
 import type { SlotRole } from '../../types/formation';
@@ -92,6 +93,7 @@ export const StarterMarker = memo(function StarterMarker({
           kit={kit}
           kitNumber={member.kitNumber}
           status={member.status}
+          isSigning={isNewSigning(member)}
           isCaptain={isCaptain}
           foreignCategory={foreignCategory}
           isGoalkeeper={role === 'GK'}
