@@ -9,6 +9,7 @@ import { createHostComponents } from './createHostComponents';
 import { LanguageSwitch } from './LanguageSwitch';
 import { persistSwitches } from './previewSwitches';
 import { createBrowserServices } from './services/createBrowserServices';
+import { preventScrollDuringDrag } from './preventScrollDuringDrag';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const billing = createFakeBilling();
@@ -27,6 +28,7 @@ const services = applyDeviceSwitches(
 );
 
 suppressClickAfterDrag();
+preventScrollDuringDrag();
 createRoot(document.getElementById('root') as HTMLElement).render(
   <HostComponentsContext value={createHostComponents(services.useTextScale)}>
     <App services={services}>

@@ -92,6 +92,27 @@ test('the last of 20 substitutes is dragged to ST with the shirt under the point
   await expect(app.getControl('substitute-20 at ST', 'heading')).toBeVisible();
 });
 
+test('a long press lifts a substitute for a flat drag to the far full-back', async ({ app }) => {
+  await openEditor(app);
+  const waitUntilLifted = () =>
+    expect(app.page.getByTestId('dragged-shirt')).toHaveCSS('opacity', '1');
+
+  await app.dragTo(getSubstitute(app, 1), getSlot(app, 'RB'), undefined, waitUntilLifted);
+
+  await expect(app.getControl('substitute-1 at RB', 'heading')).toBeVisible();
+});
+
+test('a starter dropped on open grass stays under the pointer', async ({ app }) => {
+  await openEditor(app);
+  const start = await getCenter(getSlot(app, 'LB'));
+
+  await app.dragTo(getSlot(app, 'LB'), { x: start.x, y: start.y - 80 });
+
+  await expect
+    .poll(async () => Math.abs((await getCenter(getSlot(app, 'LWB'))).y - (start.y - 80)))
+    .toBeLessThan(20);
+});
+
 test('a starter dropped on a player of the scrolled bench swaps with that player', async ({
   app,
 }) => {

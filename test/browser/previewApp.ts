@@ -135,11 +135,12 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     setBillingSwitches: (changes: Partial<FakeBillingSwitches>) =>
       page.evaluate((state) => window.previewSwitches?.billing.setState(state), changes),
 
-    /** Drags with touch input. beforeRelease runs before touchEnd. */
+    /** Drags with touch input. beforeMove runs after touchStart, and beforeRelease before touchEnd. */
     async dragTo(
       source: Locator,
       target: Locator | { x: number; y: number },
       beforeRelease?: () => Promise<void>,
+      beforeMove?: () => Promise<void>,
     ) {
       await source.waitFor();
       await waitForTapShield();
@@ -151,6 +152,7 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
         return session.send('Input.dispatchTouchEvent', { type, touchPoints: [point], timestamp });
       }
       await dispatchBackdatedTouch('touchStart', start);
+      await beforeMove?.();
       for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
         const fraction = stepIndex / DRAG_STEP_COUNT;
         await dispatchBackdatedTouch('touchMove', {

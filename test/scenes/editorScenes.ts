@@ -2,6 +2,7 @@ import { linkBackup } from '../../src/engine/squad/backupEdits';
 import { setMemberStatus } from '../../src/engine/squad/memberEdits';
 import type { Squad } from '../../src/types/squad';
 import { buildRule, buildSquad } from '../builders';
+import { getCenter } from '../browser/previewApp';
 import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
@@ -72,6 +73,32 @@ export const editorScenes: Record<string, Scene> = {
     await page.getByTestId('kit-number').tap();
     await app.getControl(t('editor.member.kitNumber'), 'textbox').fill('100');
     await visitState('editor-kit-number');
+  },
+
+  'editor shapes': async ({ app, visitState }) => {
+    const { page, t } = app;
+    await app.open({ squads: [buildPlannedSquad()] });
+    await app.tapControl(SQUAD_NAME);
+    const playmaker = page.getByTestId('slot-AM');
+    const striker = await getCenter(page.getByTestId('slot-ST'));
+    const winger = await getCenter(page.getByTestId('slot-RW'));
+    const grass = { x: (striker.x + winger.x) / 2, y: striker.y };
+    await app.dragTo(playmaker, grass, () => visitState('editor-shape-dragging'));
+    await visitState('editor-shape');
+    await page.getByTestId('slot-RB').tap();
+    await app.tapControl(t('editor.member.move'));
+    await page.getByText(t('editor.move.changesShape')).first().scrollIntoViewIfNeeded();
+    await visitState('editor-shape-move');
+    await app.tapControl(t('common.close'));
+
+    await app.tapControl(t('editor.toolbar.formation'));
+    await visitState('editor-shape-formations');
+    await app.tapControl(t('editor.formation.aSide', { size: 7 }), 'radio');
+    await visitState('editor-seven-formations');
+    await app.tapControl('2-3-1', 'radio');
+    await visitState('editor-seven');
+    await app.tapControl(t('editor.toolbar.share'));
+    await visitState('editor-seven-image');
   },
 
   'editor empty': async ({ app, visitState }) => {

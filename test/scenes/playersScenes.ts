@@ -48,6 +48,15 @@ export const playersScenes: Record<string, Scene> = {
     await visitState('players-picker-replace');
   },
 
+  'players next slot': async ({ app, visitState }) => {
+    const squad = buildSquad();
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await app.page.getByTestId('slot-ST').tap();
+    await app.tapControl(/^Erling Haaland,/);
+    await visitState('players-picker-next-slot');
+  },
+
   'players form': async ({ app, visitState }) => {
     const squad = buildSquad({ starters: [null, CUSTOM_PLAYER] });
     const getField = (label: string) => app.getControl(label, 'textbox');

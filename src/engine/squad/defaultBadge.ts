@@ -9,7 +9,7 @@ export const BADGE_INITIALS_MAX_LENGTH = 3;
 const NON_WORD_PATTERN = /[^\p{L}\p{M}\p{N}\s]/gu;
 /** ال or its transliteration at the start of a word. It is not an article in الله. */
 const ARABIC_ARTICLE_PATTERN = /(^|\s)(?:ال(?!له(?:\s|$))|al[- ])(?=\p{L}{2})/giu;
-const FALLBACK_INITIALS = 'XI';
+const FALLBACK_INITIALS = 'FC';
 
 /** Returns the first letter of each word, or the first letters of a name that has one word. */
 export function getInitials(name: string, language: LanguageCode): string {

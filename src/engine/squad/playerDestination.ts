@@ -1,7 +1,8 @@
 import { getRoleLabel } from '../../data/roles';
 import type { RoleLabel } from '../../types/formation';
 import { addPlayerToBench, addPlayerToSlot, replaceMember } from './memberEdits';
-import { findMember, findSlotIndex, getSlotRole } from './selectors';
+import { findMember, findSlotIndex, getSlotRole, isOnBench } from './selectors';
+import { startPlayer } from './slotEdits';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Player, Position } from '../../types/player';
 import type { Squad } from '../../types/squad';
@@ -15,26 +16,54 @@ const DEFAULT_ROLES: Readonly<Record<Position, RoleLabel>> = {
   FW: 'ST',
 };
 
+/** Returns null when the picked player will not start. */
+export function findDestinationSlotIndex(
+  squad: Squad,
+  destination: PlayerDestination,
+): number | null {
+  switch (destination.kind) {
+    case 'bench':
+      return null;
+    case 'slot':
+      return destination.slotIndex;
+    case 'replace':
+      return findSlotIndex(squad, destination.playerId);
+  }
+}
+
+/** After a slot, returns the next empty one, wrapping to the first. Otherwise returns null. */
+export function findNextDestination(
+  { slots }: Squad,
+  destination: PlayerDestination,
+): PlayerDestination | null {
+  if (destination.kind !== 'slot') {
+    return null;
+  }
+  const emptyIndexes = slots.flatMap(({ playerId }, index) =>
+    playerId === null && index !== destination.slotIndex ? index : [],
+  );
+  const slotIndex = emptyIndexes.find((index) => index > destination.slotIndex) ?? emptyIndexes[0];
+  return slotIndex === undefined ? null : { kind: 'slot', slotIndex };
+}
+
 /** The role of the destination's slot, or of the substitute being replaced. */
 export function findDestinationRole(
   squad: Squad,
   destination: PlayerDestination,
 ): RoleLabel | undefined {
-  if (destination.kind === 'bench') {
-    return undefined;
-  }
-  if (destination.kind === 'slot') {
-    return getRoleLabel(getSlotRole(squad, destination.slotIndex));
-  }
-  const slotIndex = findSlotIndex(squad, destination.playerId);
+  const slotIndex = findDestinationSlotIndex(squad, destination);
   if (slotIndex !== null) {
     return getRoleLabel(getSlotRole(squad, slotIndex));
   }
-  const player = findMember(squad, destination.playerId)?.player;
+  const player =
+    destination.kind === 'replace' ? findMember(squad, destination.playerId)?.player : undefined;
   return player && (player.roles[0] ?? DEFAULT_ROLES[player.position]);
 }
 
-/** When the member to replace has left the squad in the meantime, the player goes to the bench. */
+/**
+ * A substitute swaps with the starter to replace. When the member to replace has left the squad in
+ * the meantime, the player goes to the bench.
+ */
 export function addPlayerToDestination(
   squad: Squad,
   player: Player,
@@ -42,6 +71,10 @@ export function addPlayerToDestination(
 ): Squad {
   if (destination.kind === 'slot') {
     return addPlayerToSlot(squad, player, destination.slotIndex);
+  }
+  const slotIndex = findDestinationSlotIndex(squad, destination);
+  if (slotIndex !== null && isOnBench(squad, player.id)) {
+    return startPlayer(squad, player.id, slotIndex);
   }
   const replacedMember =
     destination.kind === 'replace' && findMemberOrCopy(squad, destination.playerId);

@@ -12,7 +12,7 @@ import type { NationCode, Position } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { CustomPlayerForm } from '../../features/CustomPlayerForm';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
-import { findDestinationRole } from '../../engine/squad/playerDestination';
+import { findDestinationRole, findNextDestination } from '../../engine/squad/playerDestination';
 import { addPlayerWithSigning } from '../../engine/transfer/addPlayerWithSigning';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
@@ -51,16 +51,20 @@ export function NewPlayerForm({
   const showSquadToast = useShowSquadToast();
   const showErrorIfUnfocused = useUnfocusedErrorToast();
 
+  /** The position of the destination, when it has one, replaces fields.position. */
   function createDraft(
     draftDestination: PlayerDestination,
     fields: Pick<CustomPlayerFields, 'name' | 'nationalityCode' | 'position'>,
   ): Draft {
+    const role = findDestinationRole(squad, draftDestination);
+    const position = role ? getRolePosition(role) : fields.position;
     const shortName = getDefaultShortName(fields.name);
     return {
       playerId: `custom:${services.createId()}`,
       destination: draftDestination,
       defaultValues: {
         ...fields,
+        position,
         shortName,
         birthDate: null,
         secondNationalityCode: null,
@@ -72,13 +76,12 @@ export function NewPlayerForm({
     };
   }
 
-  const role = findDestinationRole(squad, destination);
   const [isFinished, setIsFinished] = useState(false);
   const [draft, setDraft] = useState(() =>
     createDraft(destination, {
       name: initialName,
       nationalityCode: initialNationCode,
-      position: role ? getRolePosition(role) : DEFAULT_POSITION,
+      position: DEFAULT_POSITION,
     }),
   );
   const saveMutation = useMutation({
@@ -110,15 +113,16 @@ export function NewPlayerForm({
             : 'players.addedToBench';
           showSquadToast(squad.id, t(messageKey, { name }));
         } else {
-          // The picker was opened for one player, who has now been chosen.
+          // The picker's destination is now filled.
           removePickerRoute();
           showSquadToast(squad.id, t('players.addedToSquad', { name }));
         }
         if (nextStep === 'finish') {
           setIsFinished(true);
         } else {
-          const nextDestination: PlayerDestination =
+          const benchDestination: PlayerDestination =
             destination.kind === 'bench' ? destination : { kind: 'bench' };
+          const nextDestination = findNextDestination(squad, draft.destination) ?? benchDestination;
           setDraft(createDraft(nextDestination, { name: '', nationalityCode, position }));
         }
       },

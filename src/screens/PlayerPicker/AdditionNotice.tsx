@@ -11,23 +11,30 @@ import {
   THIN_OUTLINE_WIDTH,
   useTheme,
 } from '../../design-system';
-import type { QuotaSummary } from '../../types/quota';
+import { getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { findSlotIndex } from '../../engine/squad/selectors';
+import { isNewSigning } from '../../engine/transfer/selectors';
+import { getSlotAbbreviation } from '../../i18n/lineupLabels';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Squad, SquadMember } from '../../types/squad';
 
 interface AdditionNoticeProps {
-  playerName: string;
-  isSigning: boolean;
-  quotaSummary: QuotaSummary | null;
+  squad: Squad;
+  member: SquadMember;
 }
 
 /** Confirms the latest addition to the squad. A toast would cover the search field. */
-export function AdditionNotice({
-  playerName,
-  isSigning,
-  quotaSummary,
-}: AdditionNoticeProps): ReactElement {
+export function AdditionNotice({ squad, member }: AdditionNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const message = t(isSigning ? 'transfers.signed' : 'players.addedToBench', { name: playerName });
+  const name = useFormatters().getShortName(member.player);
+  const quotaSummary = getQuotaSummary(squad);
+  const slotIndex = findSlotIndex(squad, member.player.id);
+  const placementMessage =
+    slotIndex === null
+      ? t('players.addedToBench', { name })
+      : t('players.addedToSlot', { name, role: getSlotAbbreviation(squad, slotIndex, t) });
+  const message = isNewSigning(member) ? t('transfers.signed', { name }) : placementMessage;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 

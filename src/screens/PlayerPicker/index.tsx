@@ -1,29 +1,30 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, LoadingState, Screen, SPACING, useIsKeyboardVisible } from '../../design-system';
-import { getActiveRule, getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { omitUnavailableFilters, type PickerFilters } from '../../engine/search/pickerCriteria';
 import { findMember } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectCriteria } from '../../store/pickerStore';
 import { usePickerStore, usePlayerDatabaseStore, useSquadsStore } from '../../store/StoreProvider';
-import type { Player } from '../../types/player';
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
-import { findDestinationRole } from '../../engine/squad/playerDestination';
-import { addPlayerWithSigning } from '../../engine/transfer/addPlayerWithSigning';
+import {
+  findDestinationRole,
+  findDestinationSlotIndex,
+} from '../../engine/squad/playerDestination';
 import { getPlanConstraints, NO_PLAN_CONSTRAINTS } from '../../engine/transfer/planConstraints';
-import { isNewSigning } from '../../engine/transfer/selectors';
-import { useEditSquad, useSquad } from '../../store/useSquad';
+import { useSquad } from '../../store/useSquad';
 import { AdditionNotice } from './AdditionNotice';
 import { FilterChips } from './FilterChips';
 import { NoPlayersState } from './NoPlayersState';
 import { PickerHeader } from './PickerHeader';
 import { PickerList } from './PickerList';
 import { SearchBar } from './SearchBar';
+import { usePickPlayer } from './usePickPlayer';
 import { usePlayerSearch, type PickerSearch } from './usePlayerSearch';
 
 export function PlayerPickerScreen({
@@ -32,16 +33,17 @@ export function PlayerPickerScreen({
 }: ScreenProps<'PlayerPicker'>): ReactElement {
   const { squadId, destination, hasPlanFilters } = route.params;
   const { t } = useTranslation();
-  const { getShortName, displayCurrency } = useFormatters();
+  const { displayCurrency } = useFormatters();
   const squad = useSquad(squadId);
-  const editSquad = useEditSquad(squadId);
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
   const isUnsaved = useSquadsStore((state) => state.unsavedSquadIds.includes(squadId));
   const isKeyboardVisible = useIsKeyboardVisible();
   const criteria = usePickerStore((state) => selectCriteria(state, squadId));
   const updateCriteria = usePickerStore((state) => state.updateCriteria);
-  const [addedPlayerId, setAddedPlayerId] = useState<string | null>(null);
-  const [preferredRole] = useState(() => findDestinationRole(squad, destination));
+  const { pickPlayer, addedPlayerId } = usePickPlayer(squadId, destination);
+  // A replacement removes the member that the destination names while the screen is still closing.
+  const [initialRole] = useState(() => findDestinationRole(squad, destination));
+  const preferredRole = findDestinationRole(squad, destination) ?? initialRole;
 
   const rule = getActiveRule(squad);
   const constraints = hasPlanFilters
@@ -56,29 +58,12 @@ export function PlayerPickerScreen({
     constraints,
     preferredRole,
   };
-  const offeredBenchIds = destination.kind === 'slot' ? squad.benchPlayerIds : [];
+  const offeredBenchIds =
+    findDestinationSlotIndex(squad, destination) === null ? [] : squad.benchPlayerIds;
   const results = usePlayerSearch(search, offeredBenchIds);
   const isEmpty =
     results.status === 'success' && results.benchMatches.length + results.otherMatches.length === 0;
   const addedMember = findMember(squad, addedPlayerId);
-
-  const pickPlayer = useCallback(
-    (player: Player) => {
-      // A press on another row can arrive before TapShield has rendered.
-      if (!navigation.isFocused()) {
-        return;
-      }
-      editSquad((latestSquad) =>
-        addPlayerWithSigning(latestSquad, player, destination, displayCurrency),
-      );
-      if (destination.kind === 'bench') {
-        setAddedPlayerId(player.id);
-      } else {
-        navigation.goBack();
-      }
-    },
-    [navigation, editSquad, destination, displayCurrency],
-  );
 
   function setFilters(newFilters: PickerFilters): void {
     updateCriteria(squadId, { filters: newFilters });
@@ -136,13 +121,7 @@ export function PlayerPickerScreen({
       <SearchBar criteria={criteria} onChange={(changes) => updateCriteria(squadId, changes)} />
       <FilterChips filters={filters} rule={rule} constraints={constraints} onChange={setFilters} />
       {renderResults()}
-      {addedMember && !isUnsaved && (
-        <AdditionNotice
-          playerName={getShortName(addedMember.player)}
-          isSigning={isNewSigning(addedMember)}
-          quotaSummary={getQuotaSummary(squad)}
-        />
-      )}
+      {addedMember && !isUnsaved && <AdditionNotice squad={squad} member={addedMember} />}
     </Screen>
   );
 }

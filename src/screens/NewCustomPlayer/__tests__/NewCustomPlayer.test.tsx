@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPlayer, buildRule, buildSquad } from '../../../../test/builders';
+import { buildPlayer, buildRule, buildPlayers, buildSquad } from '../../../../test/builders';
 import { openEditor, pressSlot } from '../../../../test/editorActions';
 import { doublePressControl, openBenchPicker, typeText } from '../../../../test/pickerActions';
 import { flushPendingWork, pressControl, renderApp } from '../../../../test/renderApp';
@@ -152,7 +152,7 @@ it('creates one player on a double tap', async () => {
 });
 
 describe('"Save and add another"', () => {
-  it('puts further players on the bench', async () => {
+  it('fills the next empty slot', async () => {
     const { loadSquad } = await openForm();
 
     await typeText('Name', 'First');
@@ -161,9 +161,23 @@ describe('"Save and add another"', () => {
     await typeText('Name', 'Second');
     await pressControl('Save');
 
-    const squad = await loadSquad();
-    expect(getStarters(squad)).toMatchObject([{ player: { name: 'First' } }]);
-    expect(getBenchMembers(squad)).toMatchObject([{ player: { name: 'Second' } }]);
+    expect(getStarters(await loadSquad())).toMatchObject([
+      { player: { name: 'First' } },
+      { player: { name: 'Second' } },
+    ]);
+  });
+
+  it('puts further players on the bench once no slot is empty', async () => {
+    const [goalkeeper, ...outfield] = buildPlayers(10);
+    const { loadSquad } = await openForm(buildSquad({ starters: [goalkeeper, null, ...outfield] }));
+
+    await typeText('Name', 'First');
+    await pressControl('Save and add another');
+    await flushPendingWork();
+    await typeText('Name', 'Second');
+    await pressControl('Save');
+
+    expect(getBenchMembers(await loadSquad())).toMatchObject([{ player: { name: 'Second' } }]);
   });
 
   it('closes to the editor, because the slot is filled', async () => {

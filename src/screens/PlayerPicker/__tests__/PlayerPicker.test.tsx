@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPlayer, buildRule, buildSquad } from '../../../../test/builders';
+import { buildPlayer, buildPlayers, buildRule, buildSquad } from '../../../../test/builders';
 import { getSlotIndex, openEditor, pressSlot } from '../../../../test/editorActions';
 import { openBenchPicker, typeText } from '../../../../test/pickerActions';
 import { flushPendingWork, pressControl, renderApp } from '../../../../test/renderApp';
@@ -30,8 +30,30 @@ function getMemberNames(squad: Squad) {
 }
 
 describe('from an empty slot', () => {
-  it('puts the player in the slot and returns to the editor', async () => {
+  it('advances to the next empty slot', async () => {
+    const app = await openSlotPicker(buildSquad(), 'ST');
+
+    await pressControl(/^Erling Haaland,/);
+    await typeText(SEARCH_LABEL, 'saka');
+    await pressControl(/^Bukayo Saka,/);
+
+    const [{ slots }] = await app.loadStoredSquads();
+    expect(slots.slice(-2).map(({ playerId }) => playerId)).toEqual([
+      'erling-haaland',
+      'bukayo-saka',
+    ]);
+  });
+
+  it('names the slot that was filled', async () => {
     await openSlotPicker(buildSquad(), 'ST');
+
+    await pressControl(/^Erling Haaland,/);
+
+    expect(screen.getByText('Haaland starts at ST')).toBeOnTheScreen();
+  });
+
+  it('returns to the editor after the last empty slot', async () => {
+    await openSlotPicker(buildSquad({ formationId: '1-2-1', starters: buildPlayers(4) }), 'ST');
 
     await pressControl(/^Erling Haaland,/);
 
@@ -103,6 +125,33 @@ it('replaces a member with the picked player', async () => {
   await pressControl(/^Thibaut Courtois,/);
 
   expect(getMemberNames((await app.loadStoredSquads())[0])).toEqual(['Thibaut Courtois']);
+});
+
+describe('Replace on a starter', () => {
+  async function openReplacePicker() {
+    const squad = buildSquad({
+      starters: [buildPlayer({ id: 'starter' })],
+      bench: [buildPlayer({ id: 'substitute', name: 'Sam Reserve' })],
+    });
+    const app = await openSlotPicker(squad, 'GK');
+    await pressControl('Replace');
+    return app;
+  }
+
+  it('lists the substitutes first', async () => {
+    await openReplacePicker();
+
+    expect((await getRowLabels())[0]).toMatch(/^Sam Reserve,/);
+  });
+
+  it('swaps the starter with the picked substitute', async () => {
+    const app = await openReplacePicker();
+
+    await pressControl(/^Sam Reserve,/);
+
+    const [{ slots, benchPlayerIds }] = await app.loadStoredSquads();
+    expect([slots[0].playerId, benchPlayerIds]).toEqual(['substitute', ['starter']]);
+  });
 });
 
 describe('from the bench', () => {
