@@ -3,6 +3,7 @@ export { AnnouncedBanner } from './components/Banner/AnnouncedBanner';
 export { BottomSheet } from './components/BottomSheet';
 export { Button } from './components/Button';
 export { Card } from './components/Card';
+export { Checkbox } from './components/Checkbox';
 export { Chip, SelectableChip } from './components/Chip';
 export { ColorPicker, type Swatch } from './components/ColorPicker';
 export { Dialog } from './components/Dialog';

@@ -33,7 +33,7 @@ export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunct
   return t(`common.role.${getRoleLabel(getSlotRole(lineup, slotIndex))}`);
 }
 
-export function describeMember(
+function describeMember(
   lineup: Lineup,
   { player, kitNumber, shirtName, status }: SquadMember,
   t: TFunction,
@@ -57,9 +57,10 @@ export function getSlotLabel(
 ): string {
   const member = findMember(squad, getSlot(squad, slotIndex).playerId);
   const category = member && findForeignCategory(squad, member);
-  const names = getBackupMembers(squad, slotIndex).map(({ player }) =>
-    getLocalName(player, language),
-  );
+  const names = getBackupMembers(squad, slotIndex).map(({ player, status }) => {
+    const name = getLocalName(player, language);
+    return status === 'none' ? name : `${name} (${t(`common.status.${status}`)})`;
+  });
   return [
     getSlotName(squad, slotIndex, t),
     ...(member ? describeMember(squad, member, t, language) : [t('editor.marker.empty')]),

@@ -13,7 +13,6 @@ import { AutoFillScreen } from '../screens/AutoFill';
 import { AutoFillClubsScreen } from '../screens/AutoFillClubs';
 import { AutoFillPreviewScreen } from '../screens/AutoFillPreview';
 import { BadgeEditorScreen } from '../screens/BadgeEditor';
-import { BenchScreen } from '../screens/Bench';
 import { CompareSquadsScreen } from '../screens/CompareSquads';
 import { EditCustomPlayerScreen } from '../screens/EditCustomPlayer';
 import { ForeignPlayersScreen } from '../screens/ForeignPlayers';
@@ -27,6 +26,7 @@ import { SettingsScreen } from '../screens/Settings';
 import { SquadEditorScreen } from '../screens/SquadEditor';
 import { SquadsScreen } from '../screens/Squads';
 import { TransfersScreen } from '../screens/Transfers';
+import { WholeSquadScreen } from '../screens/WholeSquad';
 import { useServices } from '../store/StoreProvider';
 import type { RootStackParamList } from '../types/navigation';
 
@@ -68,7 +68,7 @@ export function RootNavigator(): ReactElement {
           component={SquadEditorScreen}
           options={EDGE_SWIPE_OPTIONS}
         />
-        <Stack.Screen name="Bench" component={BenchScreen} />
+        <Stack.Screen name="Bench" component={WholeSquadScreen} />
         <Stack.Screen name="AutoFill" component={AutoFillScreen} />
         <Stack.Screen name="AutoFillClubs" component={AutoFillClubsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />

@@ -29,14 +29,14 @@ test('the Formation sheet opens on the current formation', async ({ app }) => {
   await expect(app.page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
 });
 
-test.describe('Undo on the Bench', () => {
+test.describe('Undo in Whole squad', () => {
   const squad = buildSquad({ bench: buildPlayers(30, 'substitute') });
   const FIRST_ROW_NAME = /substitute-1\b/;
 
   test.beforeEach(async ({ app }) => {
     await app.open({ squads: [squad] });
     await app.tapControl(squad.name);
-    await app.tapControl(app.t('editor.bench.seeAll'));
+    await app.tapControl(app.t('wholeSquad.title'));
     await app.tapControl(FIRST_ROW_NAME);
     await app.tapControl('Remove');
     await app.getControl(/substitute-2\b/).hover();

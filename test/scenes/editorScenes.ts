@@ -59,15 +59,14 @@ export const editorScenes: Record<string, Scene> = {
     await visitState('editor-move');
     await app.tapControl(t('common.close'));
 
-    await app.tapControl(t('editor.bench.seeAll'));
-    await visitState('editor-bench');
+    await app.tapControl(t('wholeSquad.title'));
     const substituteName = squad.membersById[squad.benchPlayerIds[1] ?? '']?.player.name ?? '';
     await app.tapControl(new RegExp(substituteName));
     await visitState('editor-substitute');
     await app.tapControl(t('editor.backups.addSlot'));
     await page.getByTestId('choice-list').waitFor();
     await visitState('editor-backup');
-    await app.tapControl(t('common.close'));
+    await app.tapControl(t('common.done'));
 
     await app.tapControl(new RegExp(substituteName));
     await page.getByTestId('kit-number').tap();
@@ -105,7 +104,5 @@ export const editorScenes: Record<string, Scene> = {
     await app.open({ squads: [buildSquad({ name: SQUAD_NAME })] });
     await app.tapControl(SQUAD_NAME);
     await visitState('editor-empty');
-    await app.tapControl(app.t('editor.bench.seeAll'));
-    await visitState('editor-bench-empty');
   },
 };

@@ -9,11 +9,13 @@ import { proScenes } from './proScenes';
 import { quotaScenes } from './quotaScenes';
 import { settingsScenes } from './settingsScenes';
 import { squadsScenes } from './squadsScenes';
+import { wholeSquadScenes } from './wholeSquadScenes';
 
 /** Every screen, sheet and state of the app. */
 export const SCENES = {
   ...squadsScenes,
   ...editorScenes,
+  ...wholeSquadScenes,
   ...playersScenes,
   ...autoFillScenes,
   ...quotaScenes,

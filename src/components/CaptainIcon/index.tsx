@@ -6,7 +6,17 @@ import { Graphic } from '../Graphic';
 /** The armband's C is a path, so that it is the same in every language and font. */
 const LETTER_PATH = 'M15.4 8.7A4.6 5 0 1 0 15.4 15.3';
 
-export const CaptainIcon = memo(function CaptainIcon({ size }: { size: number }): ReactElement {
+interface CaptainIconProps {
+  size: number;
+  /** Draws only a dashed outline in this color, for a player who is not the captain. */
+  outlineColor?: string;
+}
+
+export const CaptainIcon = memo(function CaptainIcon({
+  size,
+  outlineColor,
+}: CaptainIconProps): ReactElement {
+  const color = outlineColor ?? INK;
   return (
     <Graphic width={size} height={size} testID="captain-icon">
       <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -14,11 +24,12 @@ export const CaptainIcon = memo(function CaptainIcon({ size }: { size: number })
           cx={12}
           cy={12}
           r={11}
-          fill={LIGHT_COLORS.highlight}
-          stroke={INK}
+          fill={outlineColor ? 'none' : LIGHT_COLORS.highlight}
+          strokeDasharray={outlineColor ? '3.4 2.36' : undefined}
+          stroke={color}
           strokeWidth={1.8}
         />
-        <Path d={LETTER_PATH} fill="none" stroke={INK} strokeWidth={3} />
+        <Path d={LETTER_PATH} fill="none" stroke={color} strokeWidth={3} />
       </Svg>
     </Graphic>
   );

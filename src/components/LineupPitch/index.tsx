@@ -90,6 +90,7 @@ export const LineupPitch = memo(function LineupPitch({
           labelWidth: box.width,
           backupName:
             showBackups && firstBackupId !== undefined ? displayNames[firstBackupId] : null,
+          backupStatus: findMember(squad, firstBackupId ?? null)?.status,
           backupCount: backupPlayerIds.length,
         };
         return (

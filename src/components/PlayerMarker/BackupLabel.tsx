@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { INK, LIGHT_COLORS, PAPER } from '../../design-system';
 import { LABEL_RATIOS } from '../../graphics/pitch/markerMetrics';
 import { fitFontSize } from '../../graphics/text/fitText';
+import type { MemberStatus } from '../../types/squad';
 import { GraphicText } from '../Graphic/GraphicText';
+import { StatusIcon } from '../StatusIcon';
 
 interface BackupLabelProps {
   /** The first backup's name. */
   name: string;
+  /** The first backup's status. */
+  status: MemberStatus;
   /** All backups of the slot, the named one included. */
   backupCount: number;
   maxWidth: number;
@@ -17,6 +21,7 @@ interface BackupLabelProps {
 
 export function BackupLabel({
   name,
+  status,
   backupCount,
   maxWidth,
   fontSize,
@@ -24,10 +29,11 @@ export function BackupLabel({
   const suffix = backupCount > 1 ? `+${backupCount - 1}` : '';
   const padding = fontSize * 0.24;
   const maxFontSize = fontSize * LABEL_RATIOS.backupFontSize;
+  const iconSize = status === 'none' ? 0 : maxFontSize;
   const fittedFontSize = fitFontSize({
     text: `${name} ${suffix}`,
     font: 'heading',
-    maxWidth: maxWidth - 2 * padding,
+    maxWidth: maxWidth - 2 * padding - iconSize,
     maxFontSize,
     minFontSize: maxFontSize * 0.7,
   });
@@ -47,6 +53,7 @@ export function BackupLabel({
         },
       ]}
     >
+      <StatusIcon status={status} size={iconSize} />
       <View style={styles.name}>
         <GraphicText font="heading" fontSize={fittedFontSize} color={PAPER}>
           {name}

@@ -21,6 +21,7 @@ interface MarkerProps {
   labelWidth: number;
   fontSize: number;
   backupName?: string | null;
+  backupStatus?: MemberStatus;
   /** All backups of the slot, the named one included. */
   backupCount?: number;
   testID?: string;
@@ -66,6 +67,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   flagCode = null,
   foreignCategory = null,
   backupName = null,
+  backupStatus = 'none',
   backupCount = 1,
   testID,
 }: PlayerMarkerProps): ReactElement {
@@ -113,6 +115,7 @@ export const PlayerMarker = memo(function PlayerMarker({
       {backupName !== null && (
         <BackupLabel
           name={backupName}
+          status={backupStatus}
           backupCount={backupCount}
           maxWidth={labelWidth}
           fontSize={fontSize}
@@ -135,6 +138,7 @@ export const EmptySlotMarker = memo(function EmptySlotMarker({
   labelWidth,
   fontSize,
   backupName = null,
+  backupStatus = 'none',
   backupCount = 1,
   testID,
 }: EmptySlotMarkerProps): ReactElement {
@@ -144,6 +148,7 @@ export const EmptySlotMarker = memo(function EmptySlotMarker({
       {backupName !== null && (
         <BackupLabel
           name={backupName}
+          status={backupStatus}
           backupCount={backupCount}
           maxWidth={labelWidth}
           fontSize={fontSize}

@@ -2,6 +2,7 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -105,6 +106,7 @@ export const ICONS = {
   players: Users,
   privacy: ShieldCheck,
   pro: Star,
+  promote: ArrowUp,
   quota: Globe,
   radioOff: Circle,
   radioOn: CircleCheck,

@@ -146,3 +146,7 @@ export function setCaptain(squad: Squad, playerId: string | null): Squad {
   const isValid = playerId === null || findMember(squad, playerId) !== undefined;
   return isValid && squad.captainId !== playerId ? { ...squad, captainId: playerId } : squad;
 }
+
+export function toggleCaptain(squad: Squad, playerId: string): Squad {
+  return setCaptain(squad, squad.captainId === playerId ? null : playerId);
+}

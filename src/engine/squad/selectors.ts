@@ -57,6 +57,11 @@ export function getCountedMembers(lineup: Lineup): SquadMember[] {
   return getMembers(lineup).filter(isCountedMember);
 }
 
+/** The size that every screen states. getMemberCount includes uncounted members too. */
+export function getSquadSize(lineup: Lineup): number {
+  return getCountedMembers(lineup).length;
+}
+
 export function getUncountedMembers(lineup: Lineup): SquadMember[] {
   return getMembers(lineup).filter((member) => !isCountedMember(member));
 }

@@ -1,18 +1,11 @@
-import { collapseWhitespace, countCodePoints } from '../formatting/text';
+import { collapseWhitespace } from '../formatting/text';
+import { validateShortName } from '../player/customPlayer';
 
-export const SHIRT_NAME_MAX_LENGTH = 20;
-
-/** Blank text is valid and means the player's own short name. Lengths are in code points. */
-export function validateShirtName(text: string): 'tooLong' | null {
-  return countCodePoints(collapseWhitespace(text)) > SHIRT_NAME_MAX_LENGTH ? 'tooLong' : null;
-}
-
-/** Returns the normalized name, or null for blank text. Throws if the text is invalid. */
+/** Returns the normalized name, or null for blank text. It has the limit of a short name. */
 export function parseShirtName(text: string): string | null {
-  if (validateShirtName(text) !== null) {
-    throw new RangeError(
-      `text must be at most ${SHIRT_NAME_MAX_LENGTH} code points, received "${text}"`,
-    );
+  const error = validateShortName(text);
+  if (error !== null) {
+    throw new RangeError(`text must be a valid short name, received "${text}" (${error})`);
   }
   return collapseWhitespace(text) || null;
 }

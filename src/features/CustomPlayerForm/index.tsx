@@ -11,6 +11,7 @@ import type { Kit } from '../../types/badge';
 import { DiscardGuard } from '../Routing/DiscardGuard';
 import { useGoBack } from '../Routing/useAppNavigation';
 import type { PlayerFormValues } from './formValues';
+import { KitNumberNotice, type Membership } from './KitNumberNotice';
 import { PlayerFields } from './PlayerFields';
 import { PlayerPreview } from './PlayerPreview';
 
@@ -19,6 +20,8 @@ interface CustomPlayerFormProps {
   defaultValues: CustomPlayerFields;
   /** The kit of the preview's shirt. */
   kit: Kit;
+  /** Given when the edited player is in the squad from which the form was opened. */
+  membership?: Membership;
   isBusy: boolean;
   /** Shown above the Save button. */
   failureMessage: string | undefined;
@@ -33,6 +36,7 @@ export function CustomPlayerForm({
   header,
   defaultValues,
   kit,
+  membership,
   isBusy,
   failureMessage,
   isFinished,
@@ -69,6 +73,7 @@ export function CustomPlayerForm({
 
   const footer = (
     <>
+      {membership && <KitNumberNotice control={form.control} {...membership} />}
       {failureMessage !== undefined && <Banner tone="error" title={failureMessage} />}
       <Button
         label={t('common.save')}

@@ -1,41 +1,50 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMember, isOnBench } from '../../engine/squad/selectors';
+import { toggleBackup } from '../../engine/squad/backupEdits';
+import { findSlotIndex } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
-import { listBackupLinks } from './backupLinks';
-import { ChoiceSheet } from './ChoiceSheet';
-import { createSlotChoice, createSubstituteChoice, type Choice } from './choices';
+import { useEditSquad } from '../../store/useSquad';
+import type { Player } from '../../types/player';
+import { ChoiceSheet, type ChoiceSheetContent } from './ChoiceSheet';
+import { createSlotChoice } from './choices';
 import type { PlayerSheetProps } from './sheetProps';
+import { SlotBackupsSheet } from './SlotBackupsSheet';
 
-/** Chooses a substitute for a starter's slot, or a slot for a substitute. */
+/** Chooses the substitutes for a starter's slot, or the slots for a substitute. */
 export function BackupSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getShortName, language } = useFormatters();
+  const editSquad = useEditSquad(squad.id);
+  const starterSlotIndex = member ? findSlotIndex(squad, member.player.id) : null;
 
-  function listChoices(memberId: string): Choice[] {
-    return listBackupLinks(squad, memberId)
-      .filter((link) => !link.isLinked)
-      .map(({ playerId, slotIndex }) => {
-        const linkBackup = (): void =>
-          controller.applyEdit({ type: 'backup', playerId, slotIndex });
-        return playerId === memberId
-          ? createSlotChoice(squad, slotIndex, t, language, linkBackup)
-          : createSubstituteChoice(
-              getMember(squad, playerId),
-              t('editor.bench.title'),
-              t,
-              language,
-              linkBackup,
-            );
-      });
+  function createSubstituteContent(player: Player): ChoiceSheetContent {
+    return {
+      title: t('editor.backups.chooseSlot', { name: getShortName(player) }),
+      choices: squad.slots.map((slot, slotIndex) => ({
+        ...createSlotChoice(squad, slotIndex, t, language, () =>
+          editSquad((latest) => toggleBackup(latest, player.id, slotIndex)),
+        ),
+        isChecked: slot.backupPlayerIds.includes(player.id),
+      })),
+    };
   }
 
-  const content = member && {
-    title: isOnBench(squad, member.player.id)
-      ? t('editor.backups.chooseSlot', { name: getShortName(member.player) })
-      : t('editor.backups.chooseFor', { name: getShortName(member.player) }),
-    choices: listChoices(member.player.id),
-  };
-  return <ChoiceSheet squad={squad} content={content ?? null} onClose={controller.closeSheet} />;
+  return (
+    <>
+      <SlotBackupsSheet
+        squad={squad}
+        slotIndex={starterSlotIndex}
+        onClose={controller.closeSheet}
+      />
+      <ChoiceSheet
+        squad={squad}
+        content={
+          member && starterSlotIndex === null ? createSubstituteContent(member.player) : null
+        }
+        isMultiSelect
+        onClose={controller.closeSheet}
+      />
+    </>
+  );
 }

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyShirt } from '../../components/Shirt';
 import {
   BottomSheet,
+  Button,
   Divider,
   Icon,
   ListRow,
@@ -16,17 +18,32 @@ import type { Squad } from '../../types/squad';
 import type { Choice } from './choices';
 import { MemberShirt } from './MemberShirt';
 
+export interface ChoiceSheetContent {
+  title: string;
+  choices: readonly Choice[];
+}
+
 interface ChoiceSheetProps {
   squad: Squad;
   /** Null closes the sheet. */
-  content: { title: string; choices: readonly Choice[] } | null;
+  content: ChoiceSheetContent | null;
+  /** Adds a Done button, for choices that leave the sheet open. */
+  isMultiSelect?: boolean;
+  emptyState?: ReactElement;
   onClose: () => void;
 }
 
 const SHIRT_SIZE = 38;
 
 /** A virtualized list of slots and players, since the bench has no size limit. */
-export function ChoiceSheet({ squad, content, onClose }: ChoiceSheetProps): ReactElement {
+export function ChoiceSheet({
+  squad,
+  content,
+  isMultiSelect = false,
+  emptyState,
+  onClose,
+}: ChoiceSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
 
   function renderPicture({ member, roleLabel }: Choice): ReactElement {
@@ -48,6 +65,7 @@ export function ChoiceSheet({ squad, content, onClose }: ChoiceSheetProps): Reac
       title={content?.title ?? ''}
       keepsTitleCase
       isVisible={content !== null}
+      footer={isMultiSelect && <Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <FlashList
@@ -56,6 +74,7 @@ export function ChoiceSheet({ squad, content, onClose }: ChoiceSheetProps): Reac
         data={content?.choices}
         keyExtractor={(choice) => choice.key}
         contentContainerStyle={styles.list}
+        ListEmptyComponent={content && emptyState}
         renderItem={({ item: choice, index }) => (
           <>
             {choice.section !== content?.choices[index - 1]?.section && (
@@ -67,6 +86,8 @@ export function ChoiceSheet({ squad, content, onClose }: ChoiceSheetProps): Reac
               title={choice.title}
               subtitle={choice.subtitle}
               leading={renderPicture(choice)}
+              isSelected={choice.isChecked}
+              selectionRole={isMultiSelect ? 'checkbox' : undefined}
               onPress={choice.onPress}
             />
             <Divider />

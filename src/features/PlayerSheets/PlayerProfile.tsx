@@ -8,13 +8,13 @@ import { Card, Icon, Pressable, SPACING, Text, useTheme } from '../../design-sys
 import { getAge } from '../../engine/formatting/calendarDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
-import { MemberShirt } from './MemberShirt';
+import { CaptainToggle } from './CaptainToggle';
 import type { MemberProps } from './sheetProps';
+import { ShirtButton } from './ShirtButton';
 
-const SHIRT_SIZE = 56;
 const MISSING_VALUE = '–';
 
-/** Shirt, nation and club above a table of age, height, value and kit number. */
+/** Shirt, nation, club and armband above a table of age, height, value and kit number. */
 export function PlayerProfile({ squad, member, controller }: MemberProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -40,7 +40,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
   return (
     <>
       <View style={styles.identity}>
-        <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />
+        <ShirtButton squad={squad} member={member} controller={controller} />
         <View style={styles.lines}>
           <View style={styles.line}>
             <Flag nationCode={nationalityCode} width={27} />
@@ -55,6 +55,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
             </Text>
           </View>
         </View>
+        <CaptainToggle squad={squad} member={member} />
       </View>
       <Card isRaised={false} fill="outlineMuted" contentStyle={styles.table}>
         {attributes.map(({ label, value }) => (

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { joinDetails } from '../../engine/formatting/details';
 import { getLocalName } from '../../engine/formatting/localNames';
 import { findMember, getSlot } from '../../engine/squad/selectors';
 import type { LanguageCode } from '../../types/settings';
@@ -14,6 +15,8 @@ export interface Choice {
   subtitle?: string;
   member?: SquadMember;
   roleLabel?: string;
+  /** When defined, the choice is a checkbox. */
+  isChecked?: boolean;
   onPress: () => void;
 }
 
@@ -43,12 +46,16 @@ export function createSubstituteChoice(
   language: LanguageCode,
   onPress: () => void,
 ): Choice {
-  const { id, position } = member.player;
+  const { id, position, roles } = member.player;
+  const roleLabels = roles.map((role) => t(`common.role.${role}`)).join(', ');
   return {
     key: `player-${id}`,
     section,
     title: getLocalName(member.player, language),
-    subtitle: t(`common.positionName.${position}`),
+    subtitle: joinDetails([
+      member.status !== 'none' && t(`common.status.${member.status}`),
+      roleLabels || t(`common.positionName.${position}`),
+    ]),
     member,
     onPress,
   };

@@ -5,9 +5,9 @@ import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
 import { TransferSheet, type TransferTarget } from '../Transfers/TransferSheet';
 import { BackupSheet } from './BackupSheet';
 import { DetailsSheet } from './DetailsSheet';
-import { KitNumberSheet } from './KitNumberSheet';
 import { MoveSheet } from './MoveSheet';
 import type { PlayerSheetProps } from './sheetProps';
+import { ShirtSheet } from './ShirtSheet';
 import { StartOrBackupSheet } from './StartOrBackupSheet';
 import type { OpenSheet, PlayerSheetsController } from './usePlayerSheets';
 
@@ -41,7 +41,8 @@ export function PlayerSheets({ squad, controller }: PlayerSheetsProps): ReactEle
   return (
     <>
       <DetailsSheet {...getSheetProps('details')} />
-      <KitNumberSheet {...getSheetProps('kitNumber')} />
+      <ShirtSheet {...getSheetProps('kitNumber')} focusedField="kitNumber" />
+      <ShirtSheet {...getSheetProps('shirtName')} focusedField="shirtName" />
       <MoveSheet {...getSheetProps('move')} />
       <BackupSheet {...getSheetProps('backup')} />
       <TransferSheet

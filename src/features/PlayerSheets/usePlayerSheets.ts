@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { removeMember } from '../../engine/squad/memberEdits';
+import { removeMember, toggleCaptain } from '../../engine/squad/memberEdits';
 import {
   applyDropAction,
   getDragSource,
@@ -19,9 +19,10 @@ import { useEditSquad } from '../../store/useSquad';
 import { useShowSquadToast } from '../SquadToast/useShowSquadToast';
 import { describeDropEdit } from './describeDropEdit';
 
-type SheetName = 'details' | 'move' | 'backup' | 'kitNumber' | 'signing' | 'departure' | 'loan';
+type SheetName =
+  'details' | 'move' | 'backup' | 'kitNumber' | 'shirtName' | 'signing' | 'departure' | 'loan';
 
-export type PlayerActionName = SheetName | 'bench' | 'replace' | 'edit' | 'remove';
+export type PlayerActionName = SheetName | 'bench' | 'captain' | 'replace' | 'edit' | 'remove';
 
 export type OpenSheet =
   { type: SheetName; playerId: string } | { type: 'prompt'; playerId: string; slotIndex: number };
@@ -89,6 +90,8 @@ export function usePlayerSheets(squadId: string): PlayerSheetsController {
       switch (name) {
         case 'bench':
           return applyEdit({ type: 'bench', playerId });
+        case 'captain':
+          return editSquad((squad) => toggleCaptain(squad, playerId));
         case 'replace':
           return navigation.navigate('PlayerPicker', {
             squadId,

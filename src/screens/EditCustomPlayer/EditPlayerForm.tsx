@@ -37,7 +37,8 @@ export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps)
     ),
   );
 
-  const [initialKitNumber] = useState(() => (findMember(squad, player.id) ?? player).kitNumber);
+  const member = findMember(squad, player.id);
+  const [initialKitNumber] = useState(() => (member ?? player).kitNumber);
 
   async function savePlayer(fields: CustomPlayerFields): Promise<void> {
     const editedPlayer = updateCustomPlayer(player, fields);
@@ -87,6 +88,7 @@ export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps)
       header={header}
       defaultValues={getCustomPlayerFields({ ...player, kitNumber: initialKitNumber })}
       kit={squad.badge}
+      membership={member && { lineup: squad, member }}
       isBusy={isBusy}
       failureMessage={getFailureMessage()}
       isFinished={isFinished}

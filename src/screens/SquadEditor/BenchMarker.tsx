@@ -43,6 +43,7 @@ export const BenchMarker = memo(function BenchMarker({
         playerId={player.id}
         slotIndex={null}
         label={label}
+        isCaptain={isCaptain}
         testID={`bench-${player.id}`}
         style={styles.control}
         onAction={onAction}

@@ -65,9 +65,9 @@ export function BenchStrip({
         <Text role="heading" variant="section" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {t('editor.bench.titleWithCount', { total: members.length })}
         </Text>
-        <Pressable label={t('editor.bench.seeAll')} onPress={onSeeAllPress} style={styles.seeAll}>
+        <Pressable label={t('wholeSquad.title')} onPress={onSeeAllPress} style={styles.seeAll}>
           <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
-            {t('editor.bench.seeAll')}
+            {t('wholeSquad.title')}
           </Text>
           <Icon name="forward" size={14} color="textSubtle" />
         </Pressable>

@@ -5,12 +5,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Pressable } from '../../design-system';
+import { getMemberActionProps } from '../../features/PlayerSheets/memberActions';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { useDragState } from './drag/dragState';
 import { usePlayerDrag, type PlayerDragOptions } from './drag/usePlayerDrag';
 
 interface DraggablePlayerProps extends PlayerDragOptions {
   label: string;
+  isCaptain: boolean;
   testID: string;
   style: StyleProp<ViewStyle>;
   onAction: (name: PlayerActionName, playerId: string) => void;
@@ -21,6 +23,7 @@ const DRAGGED_OPACITY = 0.35;
 /** The control around a marker: a tap opens the player's sheet and a pan drags the player. */
 export function DraggablePlayer({
   label,
+  isCaptain,
   testID,
   style,
   onAction,
@@ -34,14 +37,11 @@ export function DraggablePlayer({
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: draggedPlayerId.get() === playerId ? DRAGGED_OPACITY : 1,
   }));
-  const actions: { name: PlayerActionName; label: string }[] = [
-    { name: 'move', label: t('editor.member.move') },
-    slotIndex === null
-      ? { name: 'backup', label: t('editor.backups.addSlot') }
-      : { name: 'bench', label: t('editor.move.toBench') },
-    { name: 'replace', label: t('editor.member.replace') },
-    { name: 'remove', label: t('editor.member.remove') },
-  ];
+  const actionProps = getMemberActionProps(
+    { isStarter: slotIndex !== null, isCaptain },
+    t,
+    (name) => onAction(name, playerId),
+  );
 
   // An unmounted gesture reports no end, as when a second pointer presses Undo during the drag.
   useEffect(
@@ -60,11 +60,7 @@ export function DraggablePlayer({
         <Pressable
           label={label}
           testID={testID}
-          accessibilityActions={actions}
-          onAccessibilityAction={({ nativeEvent }) => {
-            const action = actions.find(({ name }) => name === nativeEvent.actionName);
-            onAction(action?.name ?? 'details', playerId);
-          }}
+          {...actionProps}
           onPress={() => onAction('details', playerId)}
           style={style}
         >

@@ -73,6 +73,7 @@ export function EditorPitch({
           const [firstBackupId] = backupPlayerIds;
           const backupProps = {
             backupName: firstBackupId && displayNames[firstBackupId],
+            backupStatus: findMember(squad, firstBackupId ?? null)?.status,
             backupCount: backupPlayerIds.length,
           };
           return member ? (

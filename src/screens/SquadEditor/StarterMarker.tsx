@@ -15,7 +15,7 @@ import type { MarkerBox, MarkerLayout } from '../../graphics/pitch/layoutMarkers
 import type { Kit } from '../../types/badge';
 import type { SlotRole } from '../../types/formation';
 import type { ForeignCategory } from '../../types/quota';
-import type { SquadMember } from '../../types/squad';
+import type { MemberStatus, SquadMember } from '../../types/squad';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
 import { PITCH_ORIGIN, type Point } from './drag/boardGeometry';
 import { DraggablePlayer } from './DraggablePlayer';
@@ -32,6 +32,7 @@ interface StarterMarkerProps {
   layout: MarkerLayout;
   box: MarkerBox;
   backupName: string | undefined;
+  backupStatus: MemberStatus | undefined;
   backupCount: number;
   onAction: (name: PlayerActionName, playerId: string) => void;
 }
@@ -52,6 +53,7 @@ export const StarterMarker = memo(function StarterMarker({
   layout,
   box,
   backupName,
+  backupStatus,
   backupCount,
   onAction,
 }: StarterMarkerProps): ReactElement {
@@ -82,6 +84,7 @@ export const StarterMarker = memo(function StarterMarker({
         playerId={member.player.id}
         slotIndex={slotIndex}
         label={label}
+        isCaptain={isCaptain}
         testID={`slot-${role}`}
         style={[styles.control, { width }]}
         onAction={onAction}
@@ -102,6 +105,7 @@ export const StarterMarker = memo(function StarterMarker({
           minFontSize={layout.minFontSize}
           labelWidth={box.width}
           backupName={backupName}
+          backupStatus={backupStatus}
           backupCount={backupCount}
         />
       </DraggablePlayer>

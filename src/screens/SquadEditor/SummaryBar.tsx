@@ -8,7 +8,7 @@ import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-sy
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { joinDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
-import { getMemberCount } from '../../engine/squad/selectors';
+import { getMemberCount, getSquadSize } from '../../engine/squad/selectors';
 import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
@@ -37,13 +37,14 @@ export function SummaryBar({
   const photoUri = useBadgePhotoUri(squad.badge);
   const averageAge = getAverageAge(squad, useToday());
   const totalValue = getTotalValue(squad);
-  const memberCount = getMemberCount(squad);
   const statistics = [
     averageAge !== null && t('editor.averageAge', { age: formatDecimal(averageAge) }),
     totalValue !== null && formatMoney(totalValue),
   ];
   const textWithoutStatistics =
-    memberCount === 0 ? t('editor.emptyHint') : t('common.playerCount', { count: memberCount });
+    getMemberCount(squad) === 0
+      ? t('editor.emptyHint')
+      : t('common.playerCount', { count: getSquadSize(squad) });
   const detail = joinDetails(statistics) || textWithoutStatistics;
 
   return (
@@ -58,7 +59,7 @@ export function SummaryBar({
         </Text>
       </View>
       <View style={styles.chips}>
-        {memberCount > 0 && <TransferButton squad={squad} onPress={onTransfersPress} />}
+        {getMemberCount(squad) > 0 && <TransferButton squad={squad} onPress={onTransfersPress} />}
         <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
       </View>
     </View>

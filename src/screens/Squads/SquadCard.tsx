@@ -19,7 +19,7 @@ import {
   useTheme,
 } from '../../design-system';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
-import { getMemberCount } from '../../engine/squad/selectors';
+import { getSquadSize } from '../../engine/squad/selectors';
 import { hasTransfers } from '../../engine/transfer/selectors';
 import { getTransferPlan } from '../../engine/transfer/transferPlan';
 import { describePlan } from '../../i18n/transferTexts';
@@ -47,7 +47,7 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
   const photoUri = useBadgePhotoUri(squad.badge);
   const [thumbnailHeight, setThumbnailHeight] = useState(SQUAD_CARD_MIN_HEIGHT);
   const formationLabel = getFormationLabel(squad);
-  const playerCountLabel = t('common.playerCount', { count: getMemberCount(squad) });
+  const playerCountLabel = t('common.playerCount', { count: getSquadSize(squad) });
   const getQuotaChipLabel = useQuotaChipLabel();
   const quotaSummary = getQuotaSummary(squad);
   const plan = hasTransfers(squad) ? getTransferPlan(squad, formatters.displayCurrency) : null;

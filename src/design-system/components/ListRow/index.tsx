@@ -6,6 +6,7 @@ import type { IconName } from '../../primitives/iconRegistry';
 import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
 import { SPACING } from '../../tokens/dimensions';
+import { Checkbox } from '../Checkbox';
 
 interface ListRowProps {
   title: string;
@@ -58,7 +59,11 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {isSelected && <Icon name="check" color="primary" strokeWidth={3} />}
+      {selectionRole === 'checkbox' ? (
+        <Checkbox isChecked={isSelected === true} />
+      ) : (
+        isSelected && <Icon name="check" color="primary" strokeWidth={3} />
+      )}
       {hasChevron && <Icon name="forward" size={20} color="textSubtle" />}
     </Pressable>
   );

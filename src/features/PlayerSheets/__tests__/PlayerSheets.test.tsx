@@ -26,7 +26,7 @@ async function pressChoice(name: string) {
 async function typeKitNumber(text: string) {
   await pressSlot('LB');
   await pressControl(/^Kit number,/);
-  fireEvent.changeText(await screen.findByDisplayValue(''), text);
+  fireEvent.changeText(await screen.findByLabelText('Kit number'), text);
 }
 
 it("shows the player's nation, age, height and value", async () => {
@@ -138,7 +138,7 @@ it("links a backup from the starter's sheet", async () => {
   await pressSlot('LB');
 
   await pressControl('Add a backup');
-  await pressChoice('substitute-2, Midfielder');
+  await pressControl('substitute-2, Midfielder', 'checkbox');
 
   expect((await loadSquad()).slots[LB].backupPlayerIds).toEqual(['substitute-2']);
 });

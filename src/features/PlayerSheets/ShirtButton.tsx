@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  COMPACT_MAX_TEXT_SCALE,
+  Icon,
+  Pressable,
+  RADII,
+  SPACING,
+  Text,
+  THIN_OUTLINE_WIDTH,
+  useTheme,
+} from '../../design-system';
+import { joinSpokenDetails } from '../../engine/formatting/details';
+import { useFormatters } from '../../i18n/useFormatters';
+import { MemberShirt } from './MemberShirt';
+import type { MemberProps } from './sheetProps';
+
+const SHIRT_SIZE = 48;
+
+/** The shirt above the name on it, which a tap edits. */
+export function ShirtButton({ squad, member, controller }: MemberProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { getShortName } = useFormatters();
+  const name = member.shirtName ?? getShortName(member.player);
+  return (
+    <Pressable
+      label={joinSpokenDetails([t('editor.shirt.name'), name])}
+      testID="shirt-name"
+      onPress={() => controller.runAction('shirtName', member.player.id)}
+      style={styles.button}
+    >
+      <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />
+      <View
+        style={[styles.plate, { backgroundColor: colors.primaryTint, borderColor: colors.outline }]}
+      >
+        <Text variant="chip" align="center" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="edit" size={12} color="onPrimaryTint" />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', maxWidth: '42%' },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.tight,
+    borderWidth: THIN_OUTLINE_WIDTH,
+    borderRadius: RADII.sm,
+  },
+  name: { flexShrink: 1 },
+});

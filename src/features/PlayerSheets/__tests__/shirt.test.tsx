@@ -1,0 +1,93 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildMember, buildPlayer, buildSquad } from '../../../../test/builders';
+import { launchEditor, pressSlot, runAccessibilityAction } from '../../../../test/editorActions';
+import { pressControl } from '../../../../test/renderApp';
+
+const starter = buildPlayer({ id: 'starter', kitNumber: 45 });
+const substitute = buildPlayer({ id: 'substitute', kitNumber: 9 });
+const squad = buildSquad({ starters: [starter], bench: [substitute] });
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+function getMarker() {
+  return within(screen.getByTestId('slot-GK'));
+}
+
+it('marks the captain on the pitch', async () => {
+  await launchEditor(squad);
+  await pressSlot('GK');
+
+  await pressControl('Captain', 'switch');
+
+  expect(
+    getMarker().getByTestId('captain-icon', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+it("removes the armband through the screen reader's action", async () => {
+  const { loadSquad } = await launchEditor({ ...squad, captainId: 'starter' });
+
+  await runAccessibilityAction('slot-GK', 'captain');
+
+  expect((await loadSquad()).captainId).toBeNull();
+});
+
+it('shows the typed shirt name on the pitch', async () => {
+  await launchEditor(squad);
+  await pressSlot('GK');
+  await pressControl('Name on the shirt, starter');
+
+  await typeText('Name on the shirt', 'The Cat');
+  await pressControl('Save');
+
+  expect(getMarker().getByText('The Cat')).toBeOnTheScreen();
+});
+
+it('rejects a shirt name of 25 characters', async () => {
+  await launchEditor(squad);
+  await runAccessibilityAction('slot-GK', 'shirtName');
+
+  await typeText('Name on the shirt', 'a'.repeat(25));
+
+  expect(screen.getByText('Use at most 24 characters.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('offers to swap a taken number', async () => {
+  const { loadSquad } = await launchEditor(squad);
+  await runAccessibilityAction('slot-GK', 'shirtName');
+
+  await typeText('Kit number', '9');
+  await pressControl('Swap numbers');
+
+  expect((await loadSquad()).membersById).toMatchObject({
+    starter: { kitNumber: 9 },
+    substitute: { kitNumber: 45 },
+  });
+});
+
+it("warns in the custom player's form that saving swaps a taken number", async () => {
+  await launchEditor(squad);
+  await pressSlot('GK');
+  await pressControl('Edit');
+
+  fireEvent.changeText(await screen.findByDisplayValue('45'), '9');
+
+  expect(await screen.findByText('substitute wears 9')).toBeOnTheScreen();
+});
+
+it("shows an injured backup's status on the pitch", async () => {
+  const bench = [buildMember({ player: substitute, status: 'injured' })];
+
+  await launchEditor(
+    buildSquad({ starters: [starter], bench, backupIdsBySlotIndex: { 0: ['substitute'] } }),
+  );
+
+  expect(
+    getMarker().getByTestId('status-icon-injured', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  expect(screen.getByTestId('slot-GK')).toHaveAccessibleName(/Backups: substitute \(Injured\)/);
+});

@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, COMPACT_MAX_TEXT_SCALE, Text } from '../../design-system';
+import {
+  getBackupLinkCount,
+  getUncoveredSlotCount,
+  suggestBackups,
+} from '../../engine/squad/depth';
+import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
+import { useEditSquad } from '../../store/useSquad';
+import type { Squad } from '../../types/squad';
+
+export function SuggestBackupsButton({ squad }: { squad: Squad }): ReactElement {
+  const { t } = useTranslation();
+  const editSquad = useEditSquad(squad.id);
+  const showSquadToast = useShowSquadToast();
+  const newLinkCount = useMemo(
+    () => getBackupLinkCount(suggestBackups(squad)) - getBackupLinkCount(squad),
+    [squad],
+  );
+
+  function applySuggestion(): void {
+    editSquad(suggestBackups);
+    showSquadToast(squad.id, t('wholeSquad.depth.suggested', { count: newLinkCount }));
+  }
+
+  return (
+    <>
+      {newLinkCount === 0 && getUncoveredSlotCount(squad) > 0 && (
+        <Text variant="caption" color="textSubtle" align="center" maxScale={COMPACT_MAX_TEXT_SCALE}>
+          {t('wholeSquad.depth.noSuggestion')}
+        </Text>
+      )}
+      <Button
+        label={t('wholeSquad.depth.suggest')}
+        icon="autoFill"
+        isDisabled={newLinkCount === 0}
+        onPress={applySuggestion}
+      />
+    </>
+  );
+}
