@@ -1,0 +1,106 @@
+import { addPlayerWithSigning } from '../../src/engine/transfer/addPlayerWithSigning';
+import { addDeparture, setTransferTerms } from '../../src/engine/transfer/transferEdits';
+import type { Squad } from '../../src/types/squad';
+import type { PreviewApp } from '../browser/previewApp';
+import { buildPlayer } from '../builders';
+import { buildClubSquad } from '../seedDatabase';
+import { buildMoney, buildTerms, EUROS } from '../transferFixtures';
+import type { Scene } from './scene';
+
+const RUMOURED_PLAYER = buildPlayer({
+  id: 'rumour',
+  source: 'custom',
+  name: 'Jamal Musiala',
+  shortName: 'Musiala',
+  nationalityCode: 'DEU',
+  marketValue: null,
+});
+
+/** Galatasaray with three signings and four departures, of every kind. */
+function buildPlanSquad(): Squad {
+  const departures = Object.entries({
+    'victor-osimhen': buildTerms({ fee: buildMoney(75), clubName: 'Manchester United' }),
+    'mario-lemina': buildTerms({ fee: buildMoney(2.25), clubName: 'Al-Qadsiah' }),
+    'yusuf-demir': buildTerms({ kind: 'loan', clubName: 'Rapid Wien' }),
+    'mauro-icardi': buildTerms({ kind: 'free' }),
+  });
+  const soldSquad = departures.reduce(
+    (squad, [playerId, terms]) => addDeparture(squad, playerId, terms),
+    buildClubSquad('galatasaray', { budget: buildMoney(40) }),
+  );
+  const { membersById } = buildClubSquad('real-madrid');
+  const signedSquad = [
+    membersById['arda-guler'].player,
+    membersById['rodrygo'].player,
+    RUMOURED_PLAYER,
+  ].reduce(
+    (squad, player) => addPlayerWithSigning(squad, player, { kind: 'bench', isSigning: true }, EUROS),
+    soldSquad,
+  );
+  const loan = buildTerms({ kind: 'loan', fee: buildMoney(8), clubName: 'Real Madrid' });
+  return setTransferTerms(signedSquad, 'rodrygo', 'in', loan);
+}
+
+function tapTransferChip({ page }: PreviewApp) {
+  return page.getByTestId('transfer-chip').tap();
+}
+
+export const transferScenes: Record<string, Scene> = {
+  async 'transfers from an unchanged club'({ app, visitState }) {
+    const squad = buildClubSquad('galatasaray');
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await visitState('transfers-editor-empty');
+    await tapTransferChip(app);
+    await visitState('transfers-empty');
+    await app.tapControl(app.t('transfers.budget.set'));
+    const budgetField = app.getControl(app.t('transfers.form.budget', { currency: 'EUR' }), 'textbox');
+    await budgetField.fill('20');
+    await app.tapControl(app.t('common.save'));
+    await visitState('transfers-budget-error');
+    await budgetField.fill('20000000');
+    await app.tapControl(app.t('common.save'));
+    await app.tapControl(app.t('transfers.sellOrLoan'));
+    await app.page.getByTestId('departure-list').getByRole('checkbox').first().tap();
+    await visitState('transfers-departures');
+    await app.tapControl(app.t('transfers.addToPlan'));
+    await visitState('transfers-empty-slot');
+    await app.tapControl(app.t('transfers.sign'));
+    await app.tapControl(app.t('transfers.filters.withinBudget'), 'checkbox');
+    await visitState('transfers-picker');
+    await app.tapControl(app.t('players.picker.addCustom'));
+    await app.tapControl(app.t('common.roleName.CM'), 'checkbox');
+    await visitState('transfers-rumoured-form');
+  },
+
+  async 'transfers of a full plan'({ app, visitState }) {
+    const squad = buildPlanSquad();
+    await app.open({ squads: [squad] });
+    await visitState('transfers-card');
+    await app.tapControl(squad.name);
+    await tapTransferChip(app);
+    await visitState('transfers-plan');
+    await app.page.getByTestId('transfers-in').getByText(RUMOURED_PLAYER.name).tap();
+    await app.getControl(app.t('transfers.match.use')).waitFor();
+    await app.getControl(app.t('transfers.form.fee', { currency: 'EUR' }), 'textbox').fill('120000000');
+    await app.getControl(app.t('transfers.form.fromClub'), 'textbox').fill('bayer');
+    await visitState('transfers-signing-sheet');
+    await app.tapControl(app.t('common.save'));
+    await visitState('transfers-over-budget');
+    await app.tapControl(app.t('transfers.complete.action'));
+    await visitState('transfers-complete');
+  },
+
+  async 'transfers in the editor'({ app, visitState }) {
+    const squad = setTransferTerms(buildPlanSquad(), RUMOURED_PLAYER.id, 'in', buildTerms({ kind: 'free' }));
+    await app.open({ squads: [squad] });
+    await app.tapControl(squad.name);
+    await visitState('transfers-editor');
+    await app.page.getByTestId('slot-ST').tap();
+    await visitState('transfers-player-sheet');
+    await app.tapControl(app.t('common.close'));
+    await app.page.getByTestId('slot-GK').tap();
+    await app.tapControl(app.t('transfers.sell'));
+    await visitState('transfers-sell-starter');
+  },
+};
