@@ -35,7 +35,7 @@ export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunct
 
 function describeMember(
   lineup: Lineup,
-  { player, kitNumber, shirtName, status }: SquadMember,
+  { player, kitNumber, shirtName, status, transfer }: SquadMember,
   t: TFunction,
   language: LanguageCode,
 ): string[] {
@@ -44,6 +44,7 @@ function describeMember(
     ...(shirtName === null ? [] : [shirtName]),
     ...(kitNumber === null ? [] : [t('editor.marker.kitNumber', { number: kitNumber })]),
     ...(player.id === lineup.captainId ? [t('editor.member.captain')] : []),
+    ...(transfer?.direction === 'in' ? [t('transfers.newSigning')] : []),
     ...(status === 'none' ? [] : [t(`common.status.${status}`)]),
   ];
 }

@@ -10,6 +10,7 @@ import { quotaScenes } from './quotaScenes';
 import { settingsScenes } from './settingsScenes';
 import { squadsScenes } from './squadsScenes';
 import { wholeSquadScenes } from './wholeSquadScenes';
+import { transferScenes } from './transferScenes';
 
 /** Every screen, sheet and state of the app. */
 export const SCENES = {
@@ -19,6 +20,7 @@ export const SCENES = {
   ...playersScenes,
   ...autoFillScenes,
   ...quotaScenes,
+  ...transferScenes,
   ...badgeScenes,
   ...composerScenes,
   ...compareScenes,

@@ -34,7 +34,8 @@ function buildPlanSquad(): Squad {
     membersById['rodrygo'].player,
     RUMOURED_PLAYER,
   ].reduce(
-    (squad, player) => addPlayerWithSigning(squad, player, { kind: 'bench', isSigning: true }, EUROS),
+    (squad, player) =>
+      addPlayerWithSigning(squad, player, { kind: 'bench', isSigning: true }, EUROS),
     soldSquad,
   );
   const loan = buildTerms({ kind: 'loan', fee: buildMoney(8), clubName: 'Real Madrid' });
@@ -54,7 +55,10 @@ export const transferScenes: Record<string, Scene> = {
     await tapTransferChip(app);
     await visitState('transfers-empty');
     await app.tapControl(app.t('transfers.budget.set'));
-    const budgetField = app.getControl(app.t('transfers.form.budget', { currency: 'EUR' }), 'textbox');
+    const budgetField = app.getControl(
+      app.t('transfers.form.budget', { currency: 'EUR' }),
+      'textbox',
+    );
     await budgetField.fill('20');
     await app.tapControl(app.t('common.save'));
     await visitState('transfers-budget-error');
@@ -82,7 +86,9 @@ export const transferScenes: Record<string, Scene> = {
     await visitState('transfers-plan');
     await app.page.getByTestId('transfers-in').getByText(RUMOURED_PLAYER.name).tap();
     await app.getControl(app.t('transfers.match.use')).waitFor();
-    await app.getControl(app.t('transfers.form.fee', { currency: 'EUR' }), 'textbox').fill('120000000');
+    await app
+      .getControl(app.t('transfers.form.fee', { currency: 'EUR' }), 'textbox')
+      .fill('120000000');
     await app.getControl(app.t('transfers.form.fromClub'), 'textbox').fill('bayer');
     await visitState('transfers-signing-sheet');
     await app.tapControl(app.t('common.save'));
@@ -92,7 +98,12 @@ export const transferScenes: Record<string, Scene> = {
   },
 
   async 'transfers in the editor'({ app, visitState }) {
-    const squad = setTransferTerms(buildPlanSquad(), RUMOURED_PLAYER.id, 'in', buildTerms({ kind: 'free' }));
+    const squad = setTransferTerms(
+      buildPlanSquad(),
+      RUMOURED_PLAYER.id,
+      'in',
+      buildTerms({ kind: 'free' }),
+    );
     await app.open({ squads: [squad] });
     await app.tapControl(squad.name);
     await visitState('transfers-editor');

@@ -8,6 +8,7 @@ import { openBenchPicker, openClubPreview, typeText } from '../pickerActions';
 import { flushPendingWork, pressControl } from '../renderApp';
 import { getRealSnapshot } from '../seedDatabase';
 import { createSyntheticSnapshot } from '../syntheticSnapshot';
+import { buildMoney } from '../transferFixtures';
 import { renderAppWithFaults } from './storageFaults';
 
 const [REMOVED, RENAMED, UNUSED] = getRealSnapshot().players.map((player): Player => ({
@@ -50,6 +51,19 @@ async function startRefresh(pattern = /^downloadText/) {
 }
 
 describe('a refresh that finishes', () => {
+  it('keeps the fee of a sale whose player it removes', async () => {
+    const { finishRefresh, loadSquad } = await startRefresh();
+    await openEditor(SQUAD.name);
+    await pressSlot('GK');
+    await pressControl('Sell');
+    await typeText('Fee (EUR)', '12.5m');
+    await pressControl('Save');
+
+    await finishRefresh();
+
+    expect((await loadSquad()).membersById[COPY_ID].transfer?.fee).toEqual(buildMoney(12.5));
+  });
+
   it('updates the open editor', async () => {
     const { finishRefresh } = await startRefresh();
     await openEditor(SQUAD.name);

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { addDeparture } from '../../src/engine/transfer/transferEdits';
 import { openEditor, pressSlot } from '../editorActions';
 import { typeText } from '../pickerActions';
 import { buildNumberedSquads } from '../proFixtures';
 import { pressControl } from '../renderApp';
 import { buildClubSquad } from '../seedDatabase';
 import { createSyntheticSnapshot } from '../syntheticSnapshot';
+import { buildMoney, buildTerms } from '../transferFixtures';
 import { createStorageFaults, renderAppWithFaults } from './storageFaults';
 import {
   CUSTOM_PLAYER,
@@ -87,6 +89,37 @@ describe('with each storage call failing in turn, the user is told and can still
 
     const [squad] = await app.loadStoredSquads();
     expect(squad.membersById[CUSTOM_PLAYER.id].status).toBe('injured');
+  });
+
+  it('sell a member', async () => {
+    const app = await renderAppWithFaults({ squads: [SQUAD] });
+    await openEditor(SQUAD.name);
+    await pressSlot('GK');
+    await pressControl('Sell');
+    await typeText('Fee (EUR)', '12.5m');
+
+    await app.faults.failEachCallInTurn({
+      start: () => pressControl('Save'),
+      explanation: SAVE_FAILED,
+    });
+
+    const [squad] = await app.loadStoredSquads();
+    expect(squad.membersById[CUSTOM_PLAYER.id].transfer?.fee).toEqual(buildMoney(12.5));
+  });
+
+  it('complete the transfers', async () => {
+    const squad = addDeparture(SQUAD, CUSTOM_PLAYER.id, buildTerms());
+    const app = await renderAppWithFaults({ squads: [squad] });
+    await openEditor(SQUAD.name);
+    await pressControl(/^Transfers/);
+    await pressControl('Complete transfers');
+
+    await app.faults.failEachCallInTurn({
+      start: () => pressControl('Complete'),
+      explanation: SAVE_FAILED,
+    });
+
+    expect((await app.loadStoredSquads())[0].membersById).toEqual({});
   });
 
   it('add a custom player', async () => {

@@ -31,8 +31,23 @@ export function getStarters(lineup: Lineup): SquadMember[] {
   return lineup.slots.flatMap((slot) => findMember(lineup, slot.playerId) ?? []);
 }
 
+/** The bench as it is shown, with departures last. Returns benchPlayerIds when they already are. */
+export function getBenchOrder({
+  benchPlayerIds,
+  membersById,
+}: Pick<Lineup, 'benchPlayerIds' | 'membersById'>): readonly string[] {
+  const isLeaving = (playerId: string): boolean => membersById[playerId]?.status === 'outgoing';
+  const orderedIds = [
+    ...benchPlayerIds.filter((id) => !isLeaving(id)),
+    ...benchPlayerIds.filter(isLeaving),
+  ];
+  return orderedIds.every((id, index) => id === benchPlayerIds[index])
+    ? benchPlayerIds
+    : orderedIds;
+}
+
 export function getBenchMembers(lineup: Lineup): SquadMember[] {
-  return lineup.benchPlayerIds.map((playerId) => getMember(lineup, playerId));
+  return getBenchOrder(lineup).map((playerId) => getMember(lineup, playerId));
 }
 
 export function getBackupMembers(lineup: Lineup, slotIndex: number): SquadMember[] {

@@ -29,7 +29,9 @@ it.each<[LanguageCode, string, number]>([
   ['ar', '١٢٬٥٠٠٬٠٠٠', 12_500_000],
   ['ja', '1250万', 12_500_000],
 ])('in %s reads "%s" as %d', (language, text, amount) => {
-  expect(createEuroFormatters(language).parseMoneyInput(text, 'EUR').money).toEqual(toEuros(amount));
+  expect(createEuroFormatters(language).parseMoneyInput(text, 'EUR').money).toEqual(
+    toEuros(amount),
+  );
 });
 
 it.each<[LanguageCode, string, string]>([
@@ -46,11 +48,17 @@ it.each<[LanguageCode, string, string]>([
   ['en', 'm', 'invalid'],
   ['en', '99999999b', 'tooLarge'],
 ])('in %s rejects "%s" with %s', (language, text, error) => {
-  expect(createEuroFormatters(language).parseMoneyInput(text, 'EUR')).toEqual({ money: null, error });
+  expect(createEuroFormatters(language).parseMoneyInput(text, 'EUR')).toEqual({
+    money: null,
+    error,
+  });
 });
 
 it('reads blank text as no amount', () => {
-  expect(createEuroFormatters('en').parseMoneyInput(' ', 'EUR')).toEqual({ money: null, error: null });
+  expect(createEuroFormatters('en').parseMoneyInput(' ', 'EUR')).toEqual({
+    money: null,
+    error: null,
+  });
 });
 
 it.each([

@@ -3,6 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useTheme } from '../../design-system';
 import { getDisplayNames } from '../../engine/squad/displayNames';
+import { getBenchOrder } from '../../engine/squad/selectors';
 import type { DropTarget } from '../../engine/squad/resolveDropAction';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { PlayerDestination } from '../../types/navigation';
@@ -57,7 +58,8 @@ function MeasuredBoard({
   const navigation = useAppNavigation();
   const { language } = useFormatters();
   const isBenchMirrored = useTheme().direction === 'rtl';
-  const { id: squadId, benchPlayerIds } = squad;
+  const squadId = squad.id;
+  const benchPlayerIds = useMemo(() => getBenchOrder(squad), [squad]);
   const markerLayout = useMarkerLayout(squad, getPitchSize(width, height));
   const geometry = useMemo(
     () => ({ width, height, markerLayout, benchPlayerIds, isBenchMirrored }),

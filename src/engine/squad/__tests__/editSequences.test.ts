@@ -1,10 +1,22 @@
 import fc from 'fast-check';
 import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
 import { positionArbitrary } from '../../../../test/slotMoves';
+import { buildMoney, EUROS } from '../../../../test/transferFixtures';
 import { ELEVEN_A_SIDE_FORMATIONS } from '../../../data/elevenASideFormations';
 import { COUNT_AS_VALUES, MEMBER_STATUSES, type Squad } from '../../../types/squad';
+import { TRANSFER_KINDS } from '../../../types/transfer';
 import { changeFormation } from '../../formation/changeFormation';
 import { moveSlot } from '../../formation/moveSlot';
+import { addPlayerWithSigning } from '../../transfer/addPlayerWithSigning';
+import { replaceCustomPlayer } from '../../transfer/replaceCustomPlayer';
+import {
+  addDeparture,
+  cancelDeparture,
+  completeTransfers,
+  setBudget,
+  setTransferTerms,
+  unmarkSigning,
+} from '../../transfer/transferEdits';
 import { linkBackup, unlinkBackup } from '../backupEdits';
 import { EMPTY_HISTORY, recordEdit, redoEdit, undoEdit, type HistoryStep } from '../history';
 import {
@@ -29,6 +41,12 @@ const initialSquad = buildSquad({ starters: players.slice(0, 6), bench: players.
 const player = fc.constantFrom(...players);
 const playerId = player.map(({ id }) => id);
 const slotIndex = fc.nat(10);
+const money = fc.option(fc.nat(2).map((millions) => buildMoney(millions)));
+const terms = fc.record({
+  kind: fc.constantFrom(...TRANSFER_KINDS),
+  fee: money,
+  clubName: fc.constantFrom(null, 'Nordvik'),
+});
 
 function generateEdit<Args extends unknown[]>(
   edit: (squad: Squad, ...args: Args) => Squad,
@@ -49,6 +67,17 @@ const edit = fc.oneof(
   generateEdit(replaceMember, fc.tuple(playerId, player)),
   generateEdit(removeMember, fc.tuple(playerId)),
   generateEdit(setMemberStatus, fc.tuple(playerId, fc.constantFrom(...MEMBER_STATUSES))),
+  generateEdit(
+    addPlayerWithSigning,
+    fc.tuple(player, fc.constant({ kind: 'bench', isSigning: true } as const), fc.constant(EUROS)),
+  ),
+  generateEdit(unmarkSigning, fc.tuple(playerId)),
+  generateEdit(addDeparture, fc.tuple(playerId, terms)),
+  generateEdit(cancelDeparture, fc.tuple(playerId)),
+  generateEdit(setTransferTerms, fc.tuple(playerId, fc.constantFrom('in', 'out'), terms)),
+  generateEdit(replaceCustomPlayer, fc.tuple(playerId, fc.constantFrom(...players.slice(0, 14)))),
+  generateEdit(setBudget, fc.tuple(money)),
+  generateEdit(completeTransfers, fc.tuple()),
   generateEdit(setMemberCountAs, fc.tuple(playerId, fc.constantFrom(...COUNT_AS_VALUES))),
   generateEdit(setMemberKitNumber, fc.tuple(playerId, fc.option(fc.nat(99)))),
   generateEdit(
@@ -101,6 +130,20 @@ it('keeps the line-up valid through any sequence of edits, undos and redos', () 
         }
         expectValidLineup(step.squad);
       }
+    }),
+    RUN_OPTIONS,
+  );
+});
+
+it('gives a member a departure exactly while the status is outgoing', () => {
+  fc.assert(
+    fc.property(fc.array(edit, sequenceLength), (edits) => {
+      const members = getMembers(
+        edits.reduce((squad, editSquad) => editSquad(squad), initialSquad),
+      );
+      expect(members.filter(({ transfer }) => transfer?.direction === 'out')).toEqual(
+        members.filter(({ status }) => status === 'outgoing'),
+      );
     }),
     RUN_OPTIONS,
   );

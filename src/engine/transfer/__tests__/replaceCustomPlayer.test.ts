@@ -19,7 +19,11 @@ it.each([
 });
 
 it('keeps the number and the transfer', () => {
-  const squad = replaceCustomPlayer(buildSquad({ bench: [RUMOURED_MEMBER] }), 'rumour', DATABASE_PLAYER);
+  const squad = replaceCustomPlayer(
+    buildSquad({ bench: [RUMOURED_MEMBER] }),
+    'rumour',
+    DATABASE_PLAYER,
+  );
 
   expect(getMember(squad, 'arda')).toEqual({ ...RUMOURED_MEMBER, player: DATABASE_PLAYER });
 });

@@ -44,7 +44,10 @@ describe('a departure', () => {
   });
 
   it('is last on the bench, also after a later addition', () => {
-    const squad = addPlayerToBench(addDeparture(SQUAD, 'player-2', SALE), buildPlayer({ id: 'new' }));
+    const squad = addPlayerToBench(
+      addDeparture(SQUAD, 'player-2', SALE),
+      buildPlayer({ id: 'new' }),
+    );
 
     const benchIds = getBenchMembers(squad).map(({ player }) => player.id);
     expect(benchIds).toEqual(['player-3', 'new', 'player-2']);
@@ -74,7 +77,11 @@ describe('a departure', () => {
   it('is kept by a duplicate', () => {
     const squad = addDeparture(SQUAD, 'player-2', SALE);
 
-    const duplicate = duplicateSquad(squad, { id: 'copy', name: 'Copy', createdAt: squad.createdAt });
+    const duplicate = duplicateSquad(squad, {
+      id: 'copy',
+      name: 'Copy',
+      createdAt: squad.createdAt,
+    });
 
     expect(getMember(duplicate, 'player-2').transfer).toMatchObject(SALE);
   });

@@ -112,7 +112,9 @@ it('has a net spend that equals the listed fees in any mix of currencies', () =>
 
 describe('getPlanConstraints', () => {
   it('limits the value to what is left of the budget', () => {
-    expect(getPlanConstraints(SQUAD, { kind: 'bench' }, EUROS).maxValue).toBe(buildMoney(7.5).cents);
+    expect(getPlanConstraints(SQUAD, { kind: 'bench' }, EUROS).maxValue).toBe(
+      buildMoney(7.5).cents,
+    );
   });
 
   it('keeps the categories that have capacity', () => {

@@ -168,7 +168,10 @@ describe('the player sheet', () => {
     await pressControl('Loan out');
     await pressControl('Save');
 
-    expect((await loadSquad()).membersById.keeper.transfer).toMatchObject({ kind: 'loan', fee: null });
+    expect((await loadSquad()).membersById.keeper.transfer).toMatchObject({
+      kind: 'loan',
+      fee: null,
+    });
   });
 
   it('removes the "New" mark with "Already at the club"', async () => {
