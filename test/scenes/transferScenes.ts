@@ -31,7 +31,7 @@ function buildPlanSquad(): Squad {
   const { membersById } = buildClubSquad('real-madrid');
   const signedSquad = [
     membersById['arda-guler'].player,
-    membersById['rodrygo'].player,
+    membersById['rodrygo-goes'].player,
     RUMOURED_PLAYER,
   ].reduce(
     (squad, player) =>
@@ -39,7 +39,7 @@ function buildPlanSquad(): Squad {
     soldSquad,
   );
   const loan = buildTerms({ kind: 'loan', fee: buildMoney(8), clubName: 'Real Madrid' });
-  return setTransferTerms(signedSquad, 'rodrygo', 'in', loan);
+  return setTransferTerms(signedSquad, 'rodrygo-goes', 'in', loan);
 }
 
 function tapTransferChip({ page }: PreviewApp) {

@@ -96,6 +96,8 @@ it('creates a custom player from a name alone', () => {
     secondNationalityCode: null,
     domesticNationCodes: [],
     position: 'DF',
+    roles: [],
+    marketValue: null,
     kitNumber: '',
   });
 
@@ -116,4 +118,15 @@ it('keeps the fields that the form does not show', () => {
   });
 
   expect(updatedPlayer).toEqual({ ...player, shortName: 'Mo' });
+});
+
+it('drops the outfield roles of a player who becomes a goalkeeper', () => {
+  const player = buildPlayer({ source: 'custom', roles: ['CM', 'AM'] });
+
+  const { roles } = updateCustomPlayer(player, {
+    ...getCustomPlayerFields(player),
+    position: 'GK',
+  });
+
+  expect(roles).toEqual([]);
 });
