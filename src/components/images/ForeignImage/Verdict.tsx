@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +14,21 @@ export const VERDICT_HEIGHT = 36;
 
 const TEXT_WIDTH = CONTENT_WIDTH - 70;
 
+/** The band holds one sentence, and one of several fixes would understate the excess. */
+function findExplanation(summary: QuotaSummary, t: TFunction): string | undefined {
+  const fixes = listFixes(summary, t);
+  if (fixes.length > 0) {
+    return fixes.length === 1 ? fixes[0] : undefined;
+  }
+  return summary.youngOverflowCount > 0
+    ? t('images.foreign.overflow', { count: summary.youngOverflowCount })
+    : listNotes(summary, t)[0];
+}
+
 export function Verdict({ summary }: { summary: QuotaSummary }): ReactElement {
   const { t } = useTranslation();
   const isOver = summary.excessCount > 0;
-  const [explanation] =
-    !isOver && summary.youngOverflowCount > 0
-      ? [t('images.foreign.overflow', { count: summary.youngOverflowCount })]
-      : [...listFixes(summary, t), ...listNotes(summary, t)];
+  const explanation = findExplanation(summary, t);
   return (
     <Panel
       color={isOver ? LIGHT_COLORS.error : LIGHT_COLORS.primary}
