@@ -3,7 +3,7 @@ import type { Scene } from './scene';
 
 export const compareScenes: Record<string, Scene> = {
   async 'compare without a pair'({ app, visitState }) {
-    await app.open();
+    await app.open({ squads: buildSampleSquads().slice(0, 1) });
     await app.tapControl(app.t('squads.compare'));
     await visitState('compare-needs-two');
   },
@@ -12,9 +12,9 @@ export const compareScenes: Record<string, Scene> = {
     const squads = buildSampleSquads();
     await app.open({ squads });
     await app.tapControl(app.t('squads.compare'));
-    await visitState('compare-pitches');
-    await app.page.getByText('Yusuf Demir').scrollIntoViewIfNeeded();
     await visitState('compare-transfers');
+    await app.page.getByText(squads[1].name).last().scrollIntoViewIfNeeded();
+    await visitState('compare-pitches');
     await app.tapControl(`${app.t('compare.to')}, ${squads[1].name}`);
     await visitState('compare-pick');
   },

@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { INK, PAPER, useSvgId } from '../../design-system';
+import { getPlateColors } from '../../graphics/color/plateColors';
 import { fitFontSize } from '../../graphics/text/fitText';
 import type { Badge, KitPattern } from '../../types/badge';
 import { Flag } from '../Flag';
@@ -20,6 +21,8 @@ const BADGE_PATTERN_PATHS: Readonly<Record<KitPattern, string>> = {
   chevron: 'M0 -8 50 21 100 -8v14L50 35 0 6zM0 40 50 69 100 40v14L50 83 0 54z',
 };
 
+const DISC_RADIUS = 26;
+
 interface TeamBadgeProps {
   badge: Badge;
   size: number;
@@ -37,8 +40,11 @@ export const TeamBadge = memo(function TeamBadge({
   const fieldClipId = useSvgId();
   const bandClipId = useSvgId();
   const unit = size / 100;
-  const { outerPath, fieldPath, photoClips } = BADGE_SHAPES[badge.layout];
+  const { outerPath, fieldPath, photoClips, plate } = BADGE_SHAPES[badge.layout];
   const { band, flag, roundel } = arrangeBadge(badge, photoUri !== null);
+  const isDisc = plate === 'disc' && photoUri === null;
+  const { fillColor, textColor } =
+    plate === 'inkBand' ? { fillColor: INK, textColor: PAPER } : getPlateColors(badge);
 
   return (
     <Graphic width={size} height={size} testID="team-badge">
@@ -67,14 +73,17 @@ export const TeamBadge = memo(function TeamBadge({
               <Path d={fieldPath} />
             </ClipPath>
           </Defs>
-          {band && (
+          {band && isDisc && (
+            <Circle cx={50} cy={50} r={DISC_RADIUS} fill={fillColor} stroke={INK} strokeWidth={2} />
+          )}
+          {band && !isDisc && (
             <Rect
               y={band.centerY - band.height / 2}
               width={100}
               height={band.height}
-              fill={INK}
-              stroke={PAPER}
-              strokeWidth={1.2}
+              fill={fillColor}
+              stroke={plate === 'inkBand' ? PAPER : INK}
+              strokeWidth={plate === 'inkBand' ? 1.2 : 2}
               clipPath={`url(#${bandClipId})`}
             />
           )}
@@ -97,8 +106,8 @@ export const TeamBadge = memo(function TeamBadge({
         <BadgeRow element={band} unit={unit}>
           <BadgeText
             text={badge.initials}
-            color={PAPER}
-            maxWidth={band.height * 2.1 * unit}
+            color={textColor}
+            maxWidth={band.height * (isDisc ? 1.9 : 2.1) * unit}
             maxFontSize={band.height * 0.9 * unit}
           />
         </BadgeRow>

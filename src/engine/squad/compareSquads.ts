@@ -1,8 +1,13 @@
+import { BASE_CURRENCY_CODE } from '../../data/currencies';
+import { getRoleLabel } from '../../data/roles';
+import type { SlotRole } from '../../types/formation';
 import type { CalendarDate } from '../../types/player';
 import type { QuotaSummary } from '../../types/quota';
 import type { Squad, SquadMember } from '../../types/squad';
+import { CENTS_PER_UNIT, roundCompactAmount } from '../formatting/money';
 import { getQuotaSummary } from '../quota/quotaSummary';
-import { getCountedMembers, getPersonId } from './selectors';
+import { convertMoney, type DisplayCurrency } from '../transfer/convertMoney';
+import { findMember, getCountedMembers, getPersonId } from './selectors';
 import { getAverageAge, getTotalValue } from './statistics';
 
 export interface ValueChange {
@@ -64,4 +69,33 @@ export function compareSquads(
     totalValue: createValueChange(getTotalValue(beforeSquad), getTotalValue(afterSquad)),
     quota: { before: getQuotaSummary(beforeSquad), after: getQuotaSummary(afterSquad) },
   };
+}
+
+function getStarterKey(member: SquadMember, role: SlotRole): string {
+  return `${getPersonId(member.player)}:${getRoleLabel(role)}`;
+}
+
+/** Returns the starters of squad who do not start under the same role label in otherSquad. */
+export function listDifferingStarters(squad: Squad, otherSquad: Squad): SquadMember[] {
+  const otherKeys = otherSquad.slots.flatMap(({ playerId, role }) => {
+    const member = findMember(otherSquad, playerId);
+    return member ? getStarterKey(member, role) : [];
+  });
+  return squad.slots.flatMap(({ playerId, role }) => {
+    const member = findMember(squad, playerId);
+    return member && !otherKeys.includes(getStarterKey(member, role)) ? member : [];
+  });
+}
+
+/**
+ * Converts a change in euro cents to cents of the display currency. Both sides are rounded before
+ * they are subtracted, so the three figures add up when they are formatted exactly.
+ */
+export function convertValueChange(change: ValueChange, currency: DisplayCurrency): ValueChange {
+  function convertValue(cents: number | null): number | null {
+    const money =
+      cents === null ? null : convertMoney({ cents, currencyCode: BASE_CURRENCY_CODE }, currency);
+    return money && roundCompactAmount(money.cents / CENTS_PER_UNIT) * CENTS_PER_UNIT;
+  }
+  return createValueChange(convertValue(change.before), convertValue(change.after));
 }

@@ -1,19 +1,16 @@
 import type { HexColor, Kit } from '../../types/badge';
-import { BLACK, WHITE, getContrastRatio, pickReadableColor } from './contrast';
-
-const MIN_NUMBER_CONTRAST = 4.5;
+import { BLACK, WHITE, pickReadableColor } from './contrast';
 
 interface KitNumberColors {
   textColor: HexColor;
-  /** A plain panel behind the number, or null when the number is legible on the pattern. */
+  /** A plain panel behind the number, or null when the shirt's body has no pattern. */
   panelColor: HexColor | null;
 }
 
-export function getKitNumberColors({ primary, secondary, kitPattern }: Kit): KitNumberColors {
-  const isLegibleOn = (textColor: HexColor, background: HexColor): boolean =>
-    getContrastRatio(textColor, background) >= MIN_NUMBER_CONTRAST;
-  const textColor = pickReadableColor(primary, [WHITE, BLACK]);
+export function getKitNumberColors({ primary, kitPattern }: Kit): KitNumberColors {
   const isBodyPlain = kitPattern === 'solid' || kitPattern === 'sleeves';
-  const needsPanel = !isBodyPlain && !isLegibleOn(textColor, secondary);
-  return { textColor, panelColor: needsPanel ? primary : null };
+  return {
+    textColor: pickReadableColor(primary, [WHITE, BLACK]),
+    panelColor: isBodyPlain ? null : primary,
+  };
 }

@@ -12,7 +12,7 @@ import {
   SPACING,
   Text,
 } from '../../design-system';
-import type { SquadComparison, ValueChange } from '../../engine/squad/compareSquads';
+import { convertValueChange, type SquadComparison, type ValueChange } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { QuotaSummary } from '../../types/quota';
 
@@ -20,7 +20,7 @@ const UNKNOWN_VALUE = '–';
 
 export function ChangeTable({ comparison }: { comparison: SquadComparison }): ReactElement {
   const { t } = useTranslation();
-  const { formatInteger, formatDecimal, formatMoney } = useFormatters();
+  const { formatInteger, formatDecimal, formatExactMoney, displayCurrency } = useFormatters();
   const { playerCount, averageAge, totalValue, quota } = comparison;
   return (
     <Card contentStyle={styles.table}>
@@ -28,7 +28,7 @@ export function ChangeTable({ comparison }: { comparison: SquadComparison }): Re
       <Divider />
       <ValueRow label={t('compare.averageAge')} change={averageAge} formatValue={formatDecimal} />
       <Divider />
-      <ValueRow label={t('compare.totalValue')} change={totalValue} formatValue={formatMoney} />
+      <ValueRow label={t('compare.totalValue')} change={convertValueChange(totalValue, displayCurrency)} formatValue={(cents) => formatExactMoney({ cents, currencyCode: displayCurrency.currencyCode })} />
       {(quota.before ?? quota.after) && (
         <>
           <Divider />

@@ -2,26 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LineupPitch } from '../../components/LineupPitch';
 import { PlayerRow } from '../../components/PlayerRow';
 import {
-  Card,
   Icon,
-  OUTLINE_WIDTH,
   SectionHeader,
   SPACING,
   Text,
-  useContentColumn,
 } from '../../design-system';
 import { compareSquads } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
 import { useToday } from '../../store/useToday';
 import { ChangeTable } from './ChangeTable';
-
-const PITCH_ASPECT_RATIO = 0.62;
-/** Each pitch is laid out at this width and scaled down, so that markers keep their proportions. */
-const PITCH_LAYOUT_WIDTH = 190;
+import { LineupPair } from './LineupPair';
 
 interface ComparisonProps {
   beforeSquad: Squad;
@@ -32,38 +25,11 @@ export function Comparison({ beforeSquad, afterSquad }: ComparisonProps): ReactE
   const comparison = compareSquads(beforeSquad, afterSquad, useToday());
   return (
     <>
-      <View style={styles.pitches}>
-        <HalfWidthPitch squad={beforeSquad} />
-        <HalfWidthPitch squad={afterSquad} />
-      </View>
-      <ChangeTable comparison={comparison} />
       <TransferList kind="ins" members={comparison.ins} />
       <TransferList kind="outs" members={comparison.outs} />
+      <ChangeTable comparison={comparison} />
+      <LineupPair beforeSquad={beforeSquad} afterSquad={afterSquad} />
     </>
-  );
-}
-
-function HalfWidthPitch({ squad }: { squad: Squad }): ReactElement {
-  const { t } = useTranslation();
-  const width = (useContentColumn().width - 2 * SPACING.lg - SPACING.sm) / 2 - 2 * OUTLINE_WIDTH;
-  return (
-    <Card isRaised={false}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('compare.pitchOf', { name: squad.name })}
-        style={[styles.pitch, { width, height: width / PITCH_ASPECT_RATIO }]}
-      >
-        <View style={{ transform: [{ scale: width / PITCH_LAYOUT_WIDTH }] }}>
-          <LineupPitch
-            squad={squad}
-            width={PITCH_LAYOUT_WIDTH}
-            height={PITCH_LAYOUT_WIDTH / PITCH_ASPECT_RATIO}
-            showBackups={false}
-          />
-        </View>
-      </View>
-    </Card>
   );
 }
 
@@ -107,8 +73,6 @@ function TransferList({
 }
 
 const styles = StyleSheet.create({
-  pitches: { flexDirection: 'row', gap: SPACING.sm },
-  pitch: { alignItems: 'center', justifyContent: 'center' },
   list: { marginTop: SPACING.sm },
   listHeader: {
     flexDirection: 'row',

@@ -14,6 +14,7 @@ import { BenchStrip } from './BenchStrip';
 import { getPitchSize } from './drag/boardGeometry';
 import { DragProvider } from './drag/DragProvider';
 import { EditorPitch } from './EditorPitch';
+import { FillSlotsButton } from './FillSlotsButton';
 import { useMarkerLayout } from './useMarkerLayout';
 
 interface BoardProps {
@@ -80,6 +81,7 @@ function MeasuredBoard({
         onPlayerAction={onPlayerAction}
         onEmptySlotPress={(slotIndex) => openPicker({ kind: 'slot', slotIndex })}
       />
+      <FillSlotsButton squad={squad} />
       <BenchStrip
         squad={squad}
         displayNames={displayNames}

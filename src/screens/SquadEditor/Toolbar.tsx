@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  Card,
   COMPACT_MAX_TEXT_SCALE,
   Icon,
   MIN_TOUCH_SIZE,
@@ -21,10 +22,9 @@ const TOOLS = [
   { name: 'autoFill', icon: 'autoFill' },
   { name: 'foreignRule', icon: 'quota' },
   { name: 'badge', icon: 'badge' },
-  { name: 'share', icon: 'share' },
 ] as const satisfies readonly { name: string; icon: IconName }[];
 
-export type ToolName = (typeof TOOLS)[number]['name'];
+export type ToolName = (typeof TOOLS)[number]['name'] | 'share';
 
 /** On a narrower window, six enlarged labels do not fit in one row. */
 const MIN_WIDTH_FOR_LARGE_TEXT = 375;
@@ -41,7 +41,6 @@ export const Toolbar = memo(function Toolbar({
   return (
     <View style={[styles.toolbar, { backgroundColor: colors.panel, borderColor: colors.outline }]}>
       {TOOLS.map(({ name, icon }) => {
-        const color = name === 'share' ? 'primary' : 'text';
         const label = t(`editor.toolbar.${name}`);
         const canWrap = label.includes(' ');
         return (
@@ -51,13 +50,25 @@ export const Toolbar = memo(function Toolbar({
             onPress={() => onPress(name)}
             style={[styles.tool, canWrap && styles.wrappingTool]}
           >
-            <Icon name={icon} color={color} />
-            <Text variant="micro" color={color} align="center" maxScale={maxScale}>
+            <Icon name={icon} />
+            <Text variant="micro" align="center" maxScale={maxScale}>
               {label}
             </Text>
           </Pressable>
         );
       })}
+      <Pressable
+        label={t('editor.toolbar.share')}
+        onPress={() => onPress('share')}
+        style={styles.share}
+      >
+        <Card fill="primary" contentStyle={styles.shareFace}>
+          <Icon name="share" size={20} color="onPrimary" />
+          <Text variant="micro" color="onPrimary" align="center" maxScale={maxScale}>
+            {t('editor.toolbar.share')}
+          </Text>
+        </Card>
+      </Pressable>
     </View>
   );
 });
@@ -75,4 +86,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxs,
   },
   wrappingTool: { flexShrink: 1 },
+  share: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    marginStart: SPACING.xxs,
+    marginEnd: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.tight,
+  },
+  shareFace: { alignItems: 'center', padding: SPACING.xxs },
 });

@@ -16,11 +16,6 @@ export function SquadsHeader(): ReactElement {
         <Wordmark />
       </View>
       <IconButton
-        icon="compare"
-        label={t('squads.compare')}
-        onPress={() => navigation.navigate('CompareSquads')}
-      />
-      <IconButton
         icon="settings"
         label={t('squads.settings')}
         onPress={() => navigation.navigate('Settings')}

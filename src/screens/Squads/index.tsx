@@ -2,13 +2,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button, Dialog, EmptyState, Screen, SectionHeader, SPACING } from '../../design-system';
-import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
+import { Button, Dialog, EmptyState, Screen, SPACING } from '../../design-system';
 import { PRELOADED_SQUAD_COUNT } from '../../store/squadsStore';
 import { useIsPro, useServices, useSquadsStore } from '../../store/StoreProvider';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { EmptyPitchIllustration } from './EmptyPitchIllustration';
+import { ListHeading } from './ListHeading';
 import { NewSquadSheet } from './NewSquadSheet';
 import { RenameSheet } from './RenameSheet';
 import { SquadActionsSheet } from './SquadActionsSheet';
@@ -32,10 +32,6 @@ export function SquadsScreen(): ReactElement {
       setSwipedSquadId((openSquadId) => (openSquadId === squadId ? null : openSquadId));
     }
   }, []);
-  const freeCountLabel =
-    summaries.length > FREE_SQUAD_LIMIT
-      ? t('squads.overFreeLimit')
-      : t('squads.freeCount', { used: summaries.length, limit: FREE_SQUAD_LIMIT });
 
   return (
     <Screen header={<SquadsHeader />}>
@@ -56,12 +52,7 @@ export function SquadsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <MissingDatabase layout="banner" />
-            {summaries.length > 0 && (
-              <SectionHeader
-                title={t('squads.heading')}
-                detail={isPro ? undefined : freeCountLabel}
-              />
-            )}
+            {summaries.length > 0 && <ListHeading squadCount={summaries.length} />}
           </View>
         }
         ListEmptyComponent={

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { joinDetails } from '../../../engine/formatting/details';
-import type { SquadComparison, ValueChange } from '../../../engine/squad/compareSquads';
+import { convertValueChange, type SquadComparison, type ValueChange } from '../../../engine/squad/compareSquads';
 import type { Formatters } from '../../../i18n/createFormatters';
 import { getVerdictTitle } from '../../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../../types/quota';
@@ -67,7 +67,7 @@ function createQuotaStatistic(
 export function createStatistics(
   { averageAge, totalValue, playerCount, quota }: SquadComparison,
   showAges: boolean,
-  { formatDecimal, formatDifference, formatInteger, formatMoney }: Formatters,
+  { formatDecimal, formatDifference, formatInteger, formatExactMoney, displayCurrency }: Formatters,
   t: TFunction,
 ): Statistic[] {
   const localization = { t, formatDifference };
@@ -75,7 +75,7 @@ export function createStatistics(
     showAges
       ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, localization)
       : null,
-    createStatistic(t('images.comparison.totalValue'), totalValue, formatMoney, localization),
+    createStatistic(t('images.comparison.totalValue'), convertValueChange(totalValue, displayCurrency), (cents) => formatExactMoney({ cents, currencyCode: displayCurrency.currencyCode }), localization),
     quota.after && createQuotaStatistic(quota.before, quota.after, localization),
     createStatistic(t('images.comparison.playerCount'), playerCount, formatInteger, localization),
   ]

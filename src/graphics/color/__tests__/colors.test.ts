@@ -4,6 +4,7 @@ import { getColorDistance } from '../colorDistance';
 import { BLACK, WHITE, ensureContrast, getContrastRatio } from '../contrast';
 import { MIN_KIT_COLOR_DISTANCE, getGoalkeeperKit } from '../goalkeeperKit';
 import { getKitNumberColors } from '../kitNumberColors';
+import { getPlateColors } from '../plateColors';
 import { mixColors } from '../mixColors';
 
 const PARAMETERS = { seed: 1, numRuns: 300 };
@@ -70,10 +71,21 @@ describe('getKitNumberColors', () => {
     );
   });
 
-  it('adds no panel when the number is legible on both stripes', () => {
+  it('adds a panel on stripes of similar darkness', () => {
     expect(
       getKitNumberColors({ primary: '#1B2A6B', secondary: '#A50044', kitPattern: 'stripes' })
         .panelColor,
-    ).toBeNull();
+    ).toBe('#1B2A6B');
   });
+});
+
+it("keeps a badge's initials legible on their plate", () => {
+  fc.assert(
+    fc.property(kits, (kit) => {
+      const { fillColor, textColor } = getPlateColors(kit);
+
+      expect(getContrastRatio(textColor, fillColor)).toBeGreaterThanOrEqual(4.5);
+    }),
+    PARAMETERS,
+  );
 });

@@ -37,6 +37,16 @@ it('shows the change in value', async () => {
   expect(screen.getByText('+€5M')).toBeVisible();
 });
 
+it('names the starters who differ', async () => {
+  const starters = [buildPlayer({ id: 'goalkeeper' }), buildPlayer({ id: 'Signing' })];
+  await openComparison([
+    buildSquad({ id: 'a', name: 'Before', starters: starters.slice(0, 1) }),
+    buildSquad({ id: 'b', name: 'After', starters }),
+  ]);
+
+  expect(screen.getByLabelText('Line-up of After. Differences: Signing')).toBeVisible();
+});
+
 it('swaps the sides when one side is set to the squad of the other', async () => {
   await openComparison();
 
