@@ -18,7 +18,7 @@ export async function openBenchPicker(squadName: string) {
 export async function openClubPreview(squadName: string, clubName: string) {
   await openEditor(squadName);
   await pressControl('Auto-fill');
-  await typeText('Search all clubs', clubName);
+  await typeText('Club or national team', clubName);
   await pressControl(new RegExp(`^${clubName},`));
 }
 

@@ -69,6 +69,7 @@ async function runEveryQuery(database: SqlDatabase): Promise<void> {
   await catalog.listCompetitions();
   await catalog.findCompetition('competition-1');
   await catalog.listClubs('competition-1');
+  await catalog.listRosterSizes();
   await catalog.listAllClubs();
   await catalog.findClub('club-1');
 

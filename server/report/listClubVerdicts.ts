@@ -2,7 +2,7 @@ import { DEFAULT_FORMATION_ID } from '../../src/data/formations';
 import { findTeamPreset } from '../../src/engine/quota/presets';
 import { getQuotaSummary } from '../../src/engine/quota/quotaSummary';
 import { getClubRoster } from '../../src/engine/snapshot/getClubRoster';
-import { addClubToBench, autoFill, hasClubLineup } from '../../src/engine/squad/autoFill';
+import { autoFill } from '../../src/engine/squad/autoFill';
 import { createSquad } from '../../src/engine/squad/createSquad';
 import type { LimitResult } from '../../src/types/quota';
 import type { Snapshot } from '../../src/types/snapshot';
@@ -25,8 +25,7 @@ const EMPTY_SQUAD = createSquad({
 /** Fills an empty squad from each club as the app does, and checks it against the rule it gets. */
 export function listClubVerdicts(snapshot: Snapshot): ClubVerdict[] {
   return snapshot.clubs.map((club) => {
-    const fillSquad = hasClubLineup(club) ? autoFill : addClubToBench;
-    const squad = fillSquad(EMPTY_SQUAD, getClubRoster(snapshot, club.id));
+    const squad = autoFill(EMPTY_SQUAD, getClubRoster(snapshot, club.id));
     const summary = getQuotaSummary(squad);
     return {
       clubId: club.id,

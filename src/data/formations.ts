@@ -14,6 +14,8 @@ export const FORMATIONS: readonly Formation[] = [
 
 export const DEFAULT_FORMATION_ID = '4-3-3';
 
+export const COMMON_FORMATION_IDS: readonly string[] = ['4-3-3', '4-2-3-1', '4-4-2', '3-5-2'];
+
 const FORMATIONS_BY_ID = new Map(FORMATIONS.map((formation) => [formation.id, formation]));
 
 export function findFormation(formationId: string): Formation | undefined {

@@ -18,8 +18,13 @@ export function getFlagCode(code: NationCode): string | undefined {
   return FLAG_CODES_BY_NATION.get(code);
 }
 
-/** Maps an ISO 3166-1 alpha-2 region to a nation. GB and unknown regions give England. */
-export function getNationForRegion(regionCode: string): NationCode {
+/** Maps an ISO 3166-1 alpha-2 region to a nation. GB gives England. */
+export function findNationForRegion(regionCode: string): NationCode | undefined {
   const flagCode = regionCode.toUpperCase();
-  return NATION_CODES.find((code) => getFlagCode(code) === flagCode) ?? DEFAULT_NATION_CODE;
+  return flagCode === 'GB' ? 'ENG' : NATION_CODES.find((code) => getFlagCode(code) === flagCode);
+}
+
+/** Like findNationForRegion, but an unknown region gives England. */
+export function getNationForRegion(regionCode: string): NationCode {
+  return findNationForRegion(regionCode) ?? DEFAULT_NATION_CODE;
 }

@@ -11,6 +11,7 @@ export { EmptyState } from './components/EmptyState';
 export { SearchField } from './components/Field/SearchField';
 export { SelectField } from './components/Field/SelectField';
 export { TextField } from './components/Field/TextField';
+export { FormScrollView } from './components/FormScrollView';
 export { Header } from './components/Header';
 export { IconButton } from './components/IconButton';
 export { ListRow } from './components/ListRow';

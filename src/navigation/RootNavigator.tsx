@@ -10,7 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useBlockTaps, useTheme } from '../design-system';
 import { useBillingToast } from '../features/Billing/useBillingToast';
 import { AutoFillScreen } from '../screens/AutoFill';
-import { AutoFillClubsScreen } from '../screens/AutoFillClubs';
+import { AutoFillTeamsScreen } from '../screens/AutoFillTeams';
 import { AutoFillPreviewScreen } from '../screens/AutoFillPreview';
 import { BadgeEditorScreen } from '../screens/BadgeEditor';
 import { CompareSquadsScreen } from '../screens/CompareSquads';
@@ -70,7 +70,7 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="Bench" component={WholeSquadScreen} />
         <Stack.Screen name="AutoFill" component={AutoFillScreen} />
-        <Stack.Screen name="AutoFillClubs" component={AutoFillClubsScreen} />
+        <Stack.Screen name="AutoFillTeams" component={AutoFillTeamsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />
         <Stack.Screen name="ForeignPlayers" component={ForeignPlayersScreen} />
         <Stack.Screen name="Transfers" component={TransfersScreen} />

@@ -25,6 +25,14 @@ export const PRELOADED_SQUAD_COUNT = 4;
 
 export type SquadEdit = (squad: Squad) => Squad;
 
+export interface NewSquadRequest extends Pick<
+  NewSquadOptions,
+  'name' | 'isNameUserEdited' | 'formationId' | 'language'
+> {
+  /** Applied before the first write. It is not an undo step. */
+  initialEdit?: SquadEdit;
+}
+
 export interface SquadsState {
   /** Every squad, oldest first. */
   summaries: readonly SquadSummary[];
@@ -39,7 +47,7 @@ export interface SquadsState {
   /** Loads those of squadIds that are not in squadsById yet. */
   loadSquads: (squadIds: readonly string[]) => Promise<void>;
   /** Returns the new squad's id, or null at the free limit. */
-  addSquad: (options: Pick<NewSquadOptions, 'name' | 'formationId' | 'language'>) => string | null;
+  addSquad: (request: NewSquadRequest) => string | null;
   /** Returns the duplicate's id, or null at the free limit. */
   addDuplicate: (squadId: string, name: string) => string | null;
   /** Removes the squad from the list at once. On failure, restores it and rejects. */
@@ -172,9 +180,9 @@ export function createSquadsStore({
           }
         }),
 
-      addSquad: (options) =>
+      addSquad: ({ initialEdit = (squad) => squad, ...options }) =>
         insertSquad((identity) =>
-          createSquad({ ...options, ...identity, kitIndex: get().summaries.length }),
+          initialEdit(createSquad({ ...options, ...identity, kitIndex: get().summaries.length })),
         ),
 
       addDuplicate: (squadId, name) =>

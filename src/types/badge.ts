@@ -3,7 +3,16 @@ import type { NationCode } from './player';
 /** An sRGB color formatted as #RRGGBB, in upper case. */
 export type HexColor = string;
 
-export const BADGE_LAYOUTS = ['shield', 'round', 'square', 'crest', 'roundel', 'pennant', 'oval', 'arch'] as const;
+export const BADGE_LAYOUTS = [
+  'shield',
+  'round',
+  'square',
+  'crest',
+  'roundel',
+  'pennant',
+  'oval',
+  'arch',
+] as const;
 export type BadgeLayout = (typeof BADGE_LAYOUTS)[number];
 
 export const KIT_PATTERNS = [

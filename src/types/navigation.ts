@@ -1,4 +1,5 @@
 import type { ImageKind } from './image';
+import type { TeamKey } from './snapshot';
 
 /** Where the player picker or the custom player form puts the chosen player. */
 export type PlayerDestination =
@@ -22,8 +23,9 @@ export type RootStackParamList = {
   /** squadId is the squad from which the form was opened. The player need not be its member. */
   EditCustomPlayer: { squadId: string; playerId: string };
   AutoFill: { squadId: string };
-  AutoFillClubs: { squadId: string; competitionId: string };
-  AutoFillPreview: { squadId: string; clubId: string };
+  /** A null competitionId lists the national teams. */
+  AutoFillTeams: { squadId: string; competitionId: string | null };
+  AutoFillPreview: { squadId: string; teamKey: TeamKey };
   ForeignPlayers: { squadId: string };
   Transfers: { squadId: string };
   BadgeEditor: { squadId: string };

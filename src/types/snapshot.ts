@@ -37,16 +37,19 @@ export interface Club extends Team {
   competitionId: string;
 }
 
-export interface ClubRoster {
-  club: Club;
-  competition: Competition;
-  clubPlayers: readonly Player[];
-}
-
 /** Its name is that of countryCode in the app's language. */
 export interface NationalTeam extends Team {
   members: readonly { playerId: string; kitNumber: number | null }[];
 }
+
+export interface TeamKey {
+  kind: 'club' | 'nationalTeam';
+  id: string;
+}
+
+export type TeamRoster =
+  | { team: Club; competition: Competition; players: readonly Player[] }
+  | { team: NationalTeam; competition: null; players: readonly Player[] };
 
 export interface ExchangeRate {
   currencyCode: string;

@@ -25,7 +25,7 @@ export const autoFillScenes: Record<string, Scene> = {
     await app.tapControl(app.t('common.back'));
     await app.tapControl(app.t('common.back'));
 
-    const searchField = app.getControl(app.t('autoFill.search'), 'searchbox');
+    const searchField = app.getControl(app.t('autoFill.searchTeams'), 'searchbox');
     await searchField.fill('zzz');
     await visitState('auto-fill-no-results');
     await searchField.fill('al');
@@ -36,12 +36,19 @@ export const autoFillScenes: Record<string, Scene> = {
   },
 
   'auto-fill from a club without a line-up': async ({ app, visitState }) => {
-    const squad = buildClubSquad('arsenal', { foreignRule: buildRule() });
-    await app.open({ squads: [squad], snapshot: buildSnapshotWithoutLineup() });
+    const squad = buildSquad();
+    const snapshot = buildSnapshotWithoutLineup();
+    await app.open({ squads: [squad], snapshot });
     await openAutoFill(app, squad.name);
-    await app.getControl(app.t('autoFill.search'), 'searchbox').fill('harbour');
+    await app.getControl(app.t('autoFill.searchTeams'), 'searchbox').fill('harbour');
     await app.tapControl(/^Harbour Athletic,/);
     await visitState('auto-fill-no-lineup');
+    await app.tapControl(app.t('autoFill.noLineup.suggest'));
+    await visitState('auto-fill-suggested');
+    await app.tapControl(app.t('common.back'));
+    await app.tapControl(/^Harbour Athletic,/);
+    await app.tapControl(app.t('autoFill.noLineup.addToBench', { count: snapshot.players.length }));
+    await visitState('auto-fill-empty-slots');
   },
 
   'auto-fill without a database': async ({ app, visitState }) => {

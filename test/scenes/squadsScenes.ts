@@ -13,6 +13,34 @@ export const squadsScenes: Record<string, Scene> = {
     await visitState('squads-new-invalid');
   },
 
+  async 'squads new from a team'({ app, visitState }) {
+    await app.open();
+    await app.tapControl(app.t('squads.new'));
+    await app.tapControl(app.t('squads.start.allFormations'));
+    await app.getControl('4-3-3', 'radio').scrollIntoViewIfNeeded();
+    await visitState('squads-new-formations');
+    await app.tapControl(app.t('squads.start.allCompetitions'));
+    await visitState('squads-new-competitions');
+    await app.tapControl(new RegExp(`^${app.t('autoFill.nationalTeams')},`));
+    await visitState('squads-new-national-teams');
+    await app.tapControl(app.t('common.back'));
+    await app.tapControl(app.t('common.back'));
+    await app.getControl(app.t('autoFill.searchTeams'), 'searchbox').fill('ar');
+    await visitState('squads-new-search');
+    await app.getControl(app.t('autoFill.searchTeams'), 'searchbox').fill('albiceleste');
+    await app.tapControl(new RegExp(app.t('autoFill.nationalTeam')));
+    await visitState('squads-new-preview');
+    await app.tapControl(app.t('squads.create'));
+    await app.getControl(app.t('editor.toolbar.share')).waitFor();
+    await visitState('squads-new-created');
+  },
+
+  async 'squads new without a database'({ app, visitState }) {
+    await app.open({ hasDatabase: false, device: { isOffline: true } });
+    await app.tapControl(app.t('squads.new'));
+    await visitState('squads-new-not-downloaded');
+  },
+
   async 'squads list'({ app, visitState }) {
     const squads = buildSampleSquads();
     const optionsLabel = app.t('squads.actionsFor', { name: squads[0].name });

@@ -15,6 +15,12 @@ export interface CompetitionSummary extends Competition {
   clubCount: number;
 }
 
+interface RosterSize {
+  clubId: string;
+  /** Registered players only. */
+  playerCount: number;
+}
+
 export interface CatalogRepository {
   /** Null until the first snapshot is installed. */
   getDbMeta(): Promise<DbMeta | null>;
@@ -27,6 +33,8 @@ export interface CatalogRepository {
   /** In alphabetical order, ignoring diacritics. */
   listClubs(competitionId: string): Promise<Club[]>;
   listAllClubs(): Promise<Club[]>;
+  /** Highest total market value first, without the clubs that have no players. */
+  listRosterSizes(): Promise<RosterSize[]>;
   findClub(id: string): Promise<Club | null>;
   /** In snapshot order. */
   listNationalTeams(): Promise<NationalTeam[]>;
@@ -116,6 +124,13 @@ export function createCatalogRepository(database: SqlDatabase): CatalogRepositor
 
     listAllClubs() {
       return selectClubs('1', []);
+    },
+
+    listRosterSizes() {
+      return database.selectRows<RosterSize>(
+        `SELECT club_id AS clubId, sum(NOT is_unregistered) AS playerCount FROM players
+        WHERE club_id IS NOT NULL GROUP BY club_id ORDER BY total(market_value) DESC, club_id`,
+      );
     },
 
     async findClub(id) {

@@ -5,18 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { FORMATIONS, FULL_TEAM_SIZE, getBackLineSize, getFormation } from '../../data/formations';
 import { SectionHeader, SegmentedControl, SPACING } from '../../design-system';
-import type { Kit } from '../../types/badge';
 import type { Formation } from '../../types/formation';
-import { PitchThumbnail } from '../PitchThumbnail';
-import { ThumbnailGrid } from '../ThumbnailGrid';
+import { FormationTiles, type FormationChoiceProps } from './FormationTiles';
 
-interface FormationGridProps {
-  selectedId: string;
+interface FormationGridProps extends FormationChoiceProps {
   /** The team size whose formations show first. Defaults to that of the selected formation. */
   initialTeamSize?: number;
-  onSelect: (formationId: string) => void;
-  pitchStyleId: string;
-  kit?: Kit;
 }
 
 const MIN_TILE_WIDTH = 80;
@@ -64,21 +58,14 @@ export const FormationGrid = memo(function FormationGrid({
       {listGroups(teamSize, t).map(({ title, formations }) => (
         <View key={title} style={styles.group}>
           <SectionHeader title={title} />
-          <ThumbnailGrid
+          <FormationTiles
             label={title}
-            options={formations}
-            selectedId={selectedId}
+            formations={formations}
             minTileWidth={MIN_TILE_WIDTH}
-            labelVariant="numeral"
+            selectedId={selectedId}
             onSelect={onSelect}
-            renderThumbnail={(formationId, size) => (
-              <PitchThumbnail
-                {...size}
-                slots={getFormation(formationId).slots}
-                pitchStyleId={pitchStyleId}
-                kit={kit}
-              />
-            )}
+            pitchStyleId={pitchStyleId}
+            kit={kit}
           />
         </View>
       ))}

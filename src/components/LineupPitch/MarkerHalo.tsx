@@ -8,9 +8,7 @@ const HALO_TO_SHIRT_RATIO = 1.3;
 /** A disc behind the shirt of the marker that follows it in the same parent. */
 export function MarkerHalo({ shirtSize }: { shirtSize: number }): ReactElement {
   const size = shirtSize * HALO_TO_SHIRT_RATIO;
-  return (
-    <View style={[styles.halo, { top: (shirtSize - size) / 2, width: size, height: size }]} />
-  );
+  return <View style={[styles.halo, { top: (shirtSize - size) / 2, width: size, height: size }]} />;
 }
 
 const styles = StyleSheet.create({

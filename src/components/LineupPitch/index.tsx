@@ -16,6 +16,7 @@ import type { CalendarDate, Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { Pitch } from '../Pitch';
 import { EmptySlotMarker, PlayerMarker } from '../PlayerMarker';
+import { MarkerHalo } from './MarkerHalo';
 
 interface LineupPitchProps {
   squad: Squad;
@@ -28,6 +29,7 @@ interface LineupPitchProps {
   showFlags?: boolean;
   showBackups?: boolean;
   minFontSize?: number;
+  highlightedPlayerIds?: readonly string[];
 }
 
 /** A read-only pitch with the starters, never mirrored. A small-sided one omits empty slots. */
@@ -41,6 +43,7 @@ export const LineupPitch = memo(function LineupPitch({
   showFlags = false,
   showBackups = true,
   minFontSize,
+  highlightedPlayerIds = [],
 }: LineupPitchProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
@@ -95,6 +98,9 @@ export const LineupPitch = memo(function LineupPitch({
         };
         return (
           <View key={role} style={[styles.slot, { start: box.left, top: box.top }]}>
+            {member && highlightedPlayerIds.includes(member.player.id) && (
+              <MarkerHalo shirtSize={layout.shirtSize} />
+            )}
             {member ? (
               <PlayerMarker
                 {...markerProps}

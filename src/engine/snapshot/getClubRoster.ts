@@ -1,11 +1,11 @@
 import type { Player } from '../../types/player';
-import type { ClubRoster, Snapshot } from '../../types/snapshot';
+import type { Snapshot, TeamRoster } from '../../types/snapshot';
 
 /** Returns the roster as the app reads it once the snapshot is installed. */
 export function getClubRoster(
   { clubs, competitions, players }: Snapshot,
   clubId: string,
-): ClubRoster {
+): TeamRoster {
   const club = clubs.find(({ id }) => id === clubId);
   const competition = competitions.find(({ id }) => id === club?.competitionId);
   if (!club || !competition) {
@@ -20,5 +20,5 @@ export function getClubRoster(
       clubLocalNames: club.localNames,
       originalPlayerId: null,
     }));
-  return { club, competition, clubPlayers };
+  return { team: club, competition, players: clubPlayers };
 }

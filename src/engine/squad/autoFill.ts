@@ -1,77 +1,80 @@
-import { getFormation } from '../../data/formations';
-import type { Badge } from '../../types/badge';
-import { POSITIONS, type Player } from '../../types/player';
-import type { Club, ClubRoster } from '../../types/snapshot';
-import type { Lineup, Squad, SquadMember } from '../../types/squad';
+import { POSITIONS } from '../../types/player';
+import type { Team, TeamRoster } from '../../types/snapshot';
+import type { Lineup, SourceTeam, Squad, SquadMember } from '../../types/squad';
+import { getTemplate } from '../formation/getTemplate';
 import { createSourceClub, setSourceTeam } from '../quota/defaultRule';
 import { createSlots } from './createSlots';
+import { fillEmptySlots } from './fillEmptySlots';
 import { addMemberToBench, createMember } from './memberEdits';
 import { getMemberCount } from './selectors';
+import { applyTeamDesign } from './teamBadge';
 
-export function hasClubLineup(club: Club): club is Club & { formationId: string } {
-  return club.formationId !== null && club.lastLineup.length > 0;
+export function hasTeamLineup(team: Team): team is Team & { formationId: string } {
+  return team.formationId !== null && team.lastLineup.length > 0;
 }
 
-function createClubMember(player: Player): SquadMember {
-  return { ...createMember(player), status: player.isUnregistered ? 'outOfSquad' : 'none' };
-}
-
-function sortByPosition(players: readonly Player[]): Player[] {
-  return POSITIONS.flatMap((position) => players.filter((player) => player.position === position));
-}
-
-function createClubLineup(
-  club: Club & { formationId: string },
-  clubPlayers: readonly Player[],
-): Lineup {
-  const membersById = Object.fromEntries(
-    clubPlayers.map((player) => [player.id, createClubMember(player)]),
+/** Ordered by position. A national team has its own numbers, and ignores league registration. */
+function createRosterMembers({ team, competition, players }: TeamRoster): SquadMember[] {
+  const sortedPlayers = POSITIONS.flatMap((position) =>
+    players.filter((player) => player.position === position),
   );
-  const slots = createSlots(getFormation(club.formationId)).map((slot) => {
-    const entry = club.lastLineup.find(
+  return sortedPlayers.map((player) =>
+    competition
+      ? { ...createMember(player), status: player.isUnregistered ? 'outOfSquad' : 'none' }
+      : {
+          ...createMember(player),
+          kitNumber: team.members.find(({ playerId }) => playerId === player.id)?.kitNumber ?? null,
+        },
+  );
+}
+
+function createRosterLineup(roster: TeamRoster, fallbackFormationId: string): Lineup {
+  const { team } = roster;
+  const formation = getTemplate(team.formationId ?? fallbackFormationId);
+  const members = createRosterMembers(roster);
+  const membersById = Object.fromEntries(members.map((member) => [member.player.id, member]));
+  const slots = createSlots(formation).map((slot) => {
+    const entry = team.lastLineup.find(
       ({ slotRole, playerId }) => slotRole === slot.role && playerId in membersById,
     );
     return { ...slot, playerId: entry?.playerId ?? null };
   });
-  const substitutes = clubPlayers.filter(
-    (player) => !slots.some((slot) => slot.playerId === player.id),
-  );
-  const benchPlayerIds = sortByPosition(substitutes).map((player) => player.id);
-  return { formationId: club.formationId, slots, benchPlayerIds, membersById, captainId: null };
+  const benchPlayerIds = members
+    .map(({ player }) => player.id)
+    .filter((playerId) => !slots.some((slot) => slot.playerId === playerId));
+  return { formationId: formation.id, slots, benchPlayerIds, membersById, captainId: null };
 }
 
-function applyClubKit(badge: Badge, club: Club): Badge {
-  const { primaryColor: primary, secondaryColor: secondary, kitPattern, initials } = club;
-  return { ...badge, primary, secondary, kitPattern, initials };
+/** Sets the source team with its rule, and its kit unless the user has edited the badge. */
+function applyTeamIdentity(squad: Squad, { team, competition }: TeamRoster): Squad {
+  const sourceTeam: SourceTeam = competition
+    ? createSourceClub(team, competition)
+    : { kind: 'nationalTeam', id: team.id, nationCode: team.countryCode };
+  return {
+    ...setSourceTeam(squad, sourceTeam),
+    badge: squad.badge.isUserEdited ? squad.badge : applyTeamDesign(squad.badge, team),
+  };
 }
 
 /**
- * Replaces every member with the club's eleven and a bench ordered by position. The league's rule
- * comes too, unless the user has set one: see hasRuleConflict.
+ * Replaces every member with the team's line-up and a bench ordered by position. A team without a
+ * line-up gets a suggested one in the squad's formation. The league's rule comes too, unless the
+ * user has set one: see hasRuleConflict.
  */
-export function autoFill(squad: Squad, { club, competition, clubPlayers }: ClubRoster): Squad {
-  if (!hasClubLineup(club)) {
-    return squad;
-  }
-  const filledSquad: Squad = {
-    ...setSourceTeam(squad, createSourceClub(club, competition)),
-    ...createClubLineup(club, clubPlayers),
-    badge: squad.badge.isUserEdited ? squad.badge : applyClubKit(squad.badge, club),
+export function autoFill(squad: Squad, roster: TeamRoster): Squad {
+  const rosterSquad: Squad = {
+    ...applyTeamIdentity(squad, roster),
+    ...createRosterLineup(roster, squad.formationId),
   };
+  const filledSquad = hasTeamLineup(roster.team) ? rosterSquad : fillEmptySlots(rosterSquad);
   // A repeated auto-fill must not add an undo step.
   return JSON.stringify(filledSquad) === JSON.stringify(squad) ? squad : filledSquad;
 }
 
-/** For a club without a line-up. Only an empty squad takes the club as its source, with its rule. */
-export function addClubToBench(
-  squad: Squad,
-  { club, competition, clubPlayers }: ClubRoster,
-): Squad {
-  const isEmpty = getMemberCount(squad) === 0;
-  return sortByPosition(clubPlayers)
-    .map(createClubMember)
-    .reduce(
-      addMemberToBench,
-      isEmpty ? setSourceTeam(squad, createSourceClub(club, competition)) : squad,
-    );
+/** Keeps the current members. Only an empty squad takes the team's identity. */
+export function addRosterToBench(squad: Squad, roster: TeamRoster): Squad {
+  return createRosterMembers(roster).reduce(
+    addMemberToBench,
+    getMemberCount(squad) === 0 ? applyTeamIdentity(squad, roster) : squad,
+  );
 }

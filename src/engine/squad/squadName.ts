@@ -27,6 +27,13 @@ export function renameSquad(squad: Squad, name: string): Squad {
   return { ...squad, name: parseSquadName(name), isNameUserEdited: true };
 }
 
+/** Keeps a name that the user typed. */
+export function setDefaultName(squad: Squad, name: string): Squad {
+  return squad.isNameUserEdited || squad.name === name
+    ? squad
+    : { ...squad, name: parseSquadName(name) };
+}
+
 /**
  * Returns the name of the lowest copyNumber, from 1, that is not in existingNames. Shortens the
  * original name, never the localized text that formatCopyName puts around it.

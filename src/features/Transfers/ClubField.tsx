@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ClubBadge } from '../../components/ClubBadge';
+import { CatalogBadge } from '../../components/CatalogBadge';
 import { ListRow, TextField } from '../../design-system';
 import { validateRequiredText } from '../../engine/formatting/text';
 import { isClub } from '../../engine/search/searchTeams';
@@ -58,7 +58,7 @@ export function ClubField({ control, label }: ClubFieldProps): ReactElement {
           <ListRow
             key={club.id}
             title={getName(club)}
-            leading={<ClubBadge club={club} size={BADGE_SIZE} />}
+            leading={<CatalogBadge team={club} size={BADGE_SIZE} />}
             onPress={() => {
               onChange(getName(club));
               setSearchText('');

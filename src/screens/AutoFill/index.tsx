@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Screen, SearchField, SPACING } from '../../design-system';
-import { usePlayerDatabaseStore } from '../../store/StoreProvider';
+import { Screen } from '../../design-system';
 import { MissingDatabase } from '../../features/MissingDatabase';
-import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
-import { CatalogResults } from './CatalogResults';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { CompetitionList } from '../../features/TeamBrowser/CompetitionList';
+import { TeamSearchField } from '../../features/TeamBrowser/TeamSearchField';
+import { TeamSearchResults } from '../../features/TeamBrowser/TeamSearchResults';
+import { usePlayerDatabaseStore } from '../../store/StoreProvider';
 
-export function AutoFillScreen({ route }: ScreenProps<'AutoFill'>): ReactElement {
+export function AutoFillScreen({ navigation, route }: ScreenProps<'AutoFill'>): ReactElement {
+  const { squadId } = route.params;
   const { t } = useTranslation();
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
   const [searchText, setSearchText] = useState('');
@@ -17,18 +19,20 @@ export function AutoFillScreen({ route }: ScreenProps<'AutoFill'>): ReactElement
     <Screen header={<ScreenHeader title={t('autoFill.title')} />}>
       {hasDatabase ? (
         <>
-          <View style={styles.search}>
-            <SearchField
-              label={t('autoFill.search')}
-              value={searchText}
-              onChangeText={setSearchText}
+          <TeamSearchField value={searchText} onChangeText={setSearchText} />
+          {searchText.trim() === '' ? (
+            <CompetitionList
+              onSelect={(competitionId) =>
+                navigation.navigate('AutoFillTeams', { squadId, competitionId })
+              }
             />
-          </View>
-          <CatalogResults
-            squadId={route.params.squadId}
-            searchText={searchText.trim()}
-            onClearSearch={() => setSearchText('')}
-          />
+          ) : (
+            <TeamSearchResults
+              searchText={searchText.trim()}
+              onSelect={(teamKey) => navigation.navigate('AutoFillPreview', { squadId, teamKey })}
+              onBrowse={() => setSearchText('')}
+            />
+          )}
         </>
       ) : (
         <MissingDatabase layout="screen" />
@@ -36,7 +40,3 @@ export function AutoFillScreen({ route }: ScreenProps<'AutoFill'>): ReactElement
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-});

@@ -5,30 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Screen, SPACING, Text } from '../../design-system';
 import { autoFill } from '../../engine/squad/autoFill';
 import { getMemberCount } from '../../engine/squad/selectors';
-import type { ClubRoster } from '../../types/snapshot';
+import type { TeamRoster } from '../../types/snapshot';
 import { useSquad } from '../../store/useSquad';
-import { ClubSummary } from './ClubSummary';
-import { PreviewPitch } from './PreviewPitch';
-import { useClubFill } from './useClubFill';
+import { RosterPreview } from '../../features/TeamBrowser/RosterPreview';
+import { useConfirmFill } from './useConfirmFill';
 import { useReturnToEditor } from './useReturnToEditor';
 
 interface LineupPreviewProps {
   header: ReactElement;
   squadId: string;
-  roster: ClubRoster;
+  roster: TeamRoster;
 }
 
 export function LineupPreview({ header, squadId, roster }: LineupPreviewProps): ReactElement {
-  const { club, competition } = roster;
   const { t } = useTranslation();
   const returnToEditor = useReturnToEditor(squadId);
   // The squad at mount, so that the preview does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
   const filledSquad = useMemo(() => autoFill(squad, roster), [squad, roster]);
-  const { startFill, ruleDialog } = useClubFill(
+  const { startFill, ruleDialog } = useConfirmFill(
     filledSquad,
     (latestSquad) => autoFill(latestSquad, roster),
-    club,
+    roster.team,
   );
   const replacedCount = getMemberCount(squad);
 
@@ -57,8 +55,7 @@ export function LineupPreview({ header, squadId, roster }: LineupPreviewProps): 
 
   return (
     <Screen header={header} footer={footer} isScrollable>
-      <ClubSummary club={club} competition={competition} lineup={filledSquad} />
-      <PreviewPitch squad={filledSquad} />
+      <RosterPreview roster={roster} filledSquad={filledSquad} />
       {ruleDialog}
     </Screen>
   );

@@ -1,53 +1,58 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState } from '../../design-system';
-import { addClubToBench } from '../../engine/squad/autoFill';
+import { CatalogBadge } from '../../components/CatalogBadge';
+import { Button, EmptyState, TextButton } from '../../design-system';
+import { addRosterToBench } from '../../engine/squad/autoFill';
 import { getMemberCount } from '../../engine/squad/selectors';
-import { useFormatters } from '../../i18n/useFormatters';
-import type { ClubRoster } from '../../types/snapshot';
-import { ClubBadge } from '../../components/ClubBadge';
 import { useGoBack } from '../../features/Routing/useAppNavigation';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useSquad } from '../../store/useSquad';
-import { useClubFill } from './useClubFill';
+import type { TeamRoster } from '../../types/snapshot';
+import { useConfirmFill } from './useConfirmFill';
 
 interface NoLineupStateProps {
   squadId: string;
-  roster: ClubRoster;
+  roster: TeamRoster;
+  onSuggest: () => void;
 }
 
-export function NoLineupState({ squadId, roster }: NoLineupStateProps): ReactElement {
-  const { club } = roster;
+export function NoLineupState({ squadId, roster, onSuggest }: NoLineupStateProps): ReactElement {
+  const { team, players } = roster;
   const { t } = useTranslation();
-  const { getName } = useFormatters();
+  const { getTeamName } = useFormatters();
   const goBack = useGoBack();
   // The squad at mount, so that the offer does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
-  const filledSquad = addClubToBench(squad, roster);
-  const { startFill, ruleDialog } = useClubFill(
+  const filledSquad = addRosterToBench(squad, roster);
+  const { startFill, ruleDialog } = useConfirmFill(
     filledSquad,
-    (latestSquad) => addClubToBench(latestSquad, roster),
-    club,
+    (latestSquad) => addRosterToBench(latestSquad, roster),
+    team,
   );
   const newPlayerCount = getMemberCount(filledSquad) - getMemberCount(squad);
-  const hasNewPlayers = newPlayerCount > 0;
+  const hasPlayers = players.length > 0;
 
   return (
     <EmptyState
-      illustration={<ClubBadge club={club} size={120} />}
+      illustration={<CatalogBadge team={team} size={120} />}
       title={t('autoFill.noLineup.title')}
-      message={t(hasNewPlayers ? 'autoFill.noLineup.benchOffer' : 'autoFill.noLineup.message', {
-        club: getName(club),
+      message={t(hasPlayers ? 'autoFill.noLineup.offer' : 'autoFill.noLineup.noPlayers', {
+        team: getTeamName(team),
       })}
     >
-      {hasNewPlayers && (
+      {hasPlayers && (
+        <Button label={t('autoFill.noLineup.suggest')} icon="autoFill" onPress={onSuggest} />
+      )}
+      {newPlayerCount > 0 && (
         <Button
           label={t('autoFill.noLineup.addToBench', { count: newPlayerCount })}
+          variant="secondary"
           icon="bench"
           onPress={startFill}
         />
       )}
-      <Button label={t('autoFill.chooseAnotherClub')} variant="secondary" onPress={goBack} />
+      <TextButton label={t('autoFill.chooseAnotherTeam')} onPress={goBack} />
       {ruleDialog}
     </EmptyState>
   );

@@ -1,33 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../design-system';
-import { hasClubLineup } from '../../engine/squad/autoFill';
-import { useClubDetails } from '../../store/queries/useClubDetails';
-import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { QueryContent } from '../../components/QueryContent';
-import { RemovedEntryState } from '../../features/Routing/RemovedEntryState';
+import { Screen } from '../../design-system';
+import { hasTeamLineup } from '../../engine/squad/autoFill';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { RemovedEntryState } from '../../features/TeamBrowser/RemovedEntryState';
+import { useTeamRoster } from '../../store/queries/useTeamRoster';
 import { LineupPreview } from './LineupPreview';
 import { NoLineupState } from './NoLineupState';
 
-export function AutoFillPreviewScreen({ route }: ScreenProps<'AutoFillPreview'>): ReactElement {
-  const { squadId, clubId } = route.params;
+export function AutoFillPreviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'AutoFillPreview'>): ReactElement {
+  const { squadId, teamKey } = route.params;
   const { t } = useTranslation();
-  const clubQuery = useClubDetails(clubId);
-  const header = <ScreenHeader title={t('autoFill.preview.title')} />;
+  const rosterQuery = useTeamRoster(teamKey);
+  const [isSuggested, setIsSuggested] = useState(false);
+  const header = (
+    <ScreenHeader
+      title={t(isSuggested ? 'autoFill.preview.suggestedTitle' : 'autoFill.preview.title')}
+    />
+  );
 
-  if (clubQuery.isSuccess && clubQuery.data && hasClubLineup(clubQuery.data.club)) {
-    return <LineupPreview header={header} squadId={squadId} roster={clubQuery.data} />;
+  if (
+    rosterQuery.isSuccess &&
+    rosterQuery.data &&
+    (isSuggested || hasTeamLineup(rosterQuery.data.team))
+  ) {
+    return <LineupPreview header={header} squadId={squadId} roster={rosterQuery.data} />;
   }
   return (
     <Screen header={header}>
-      <QueryContent query={clubQuery}>
-        {(data) =>
-          data ? (
-            <NoLineupState squadId={squadId} roster={data} />
+      <QueryContent query={rosterQuery}>
+        {(roster) =>
+          roster ? (
+            <NoLineupState
+              squadId={squadId}
+              roster={roster}
+              onSuggest={() => setIsSuggested(true)}
+            />
           ) : (
-            <RemovedEntryState squadId={squadId} />
+            <RemovedEntryState onChooseAnother={() => navigation.popTo('AutoFill', { squadId })} />
           )
         }
       </QueryContent>

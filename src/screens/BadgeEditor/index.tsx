@@ -7,6 +7,7 @@ import { shallow } from 'zustand/shallow';
 
 import {
   Button,
+  FormScrollView,
   Screen,
   SectionHeader,
   SPACING,
@@ -29,7 +30,6 @@ import {
   type BadgeDraft,
 } from './badgeDraft';
 import { BadgePreview } from './BadgePreview';
-import { FormScrollView } from './FormScrollView';
 import { PhotoField } from './PhotoField';
 import { StyleControls } from './StyleControls';
 

@@ -12,7 +12,11 @@ import {
   SPACING,
   Text,
 } from '../../design-system';
-import { convertValueChange, type SquadComparison, type ValueChange } from '../../engine/squad/compareSquads';
+import {
+  convertValueChange,
+  type SquadComparison,
+  type ValueChange,
+} from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { QuotaSummary } from '../../types/quota';
 
@@ -28,7 +32,13 @@ export function ChangeTable({ comparison }: { comparison: SquadComparison }): Re
       <Divider />
       <ValueRow label={t('compare.averageAge')} change={averageAge} formatValue={formatDecimal} />
       <Divider />
-      <ValueRow label={t('compare.totalValue')} change={convertValueChange(totalValue, displayCurrency)} formatValue={(cents) => formatExactMoney({ cents, currencyCode: displayCurrency.currencyCode })} />
+      <ValueRow
+        label={t('compare.totalValue')}
+        change={convertValueChange(totalValue, displayCurrency)}
+        formatValue={(cents) =>
+          formatExactMoney({ cents, currencyCode: displayCurrency.currencyCode })
+        }
+      />
       {(quota.before ?? quota.after) && (
         <>
           <Divider />

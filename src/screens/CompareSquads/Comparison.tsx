@@ -3,12 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
-import {
-  Icon,
-  SectionHeader,
-  SPACING,
-  Text,
-} from '../../design-system';
+import { Icon, SectionHeader, SPACING, Text } from '../../design-system';
 import { compareSquads } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LineupPitch } from '../../components/LineupPitch';
-import { Card, OUTLINE_WIDTH, SectionHeader, SPACING, Text, useContentColumn } from '../../design-system';
+import {
+  Card,
+  OUTLINE_WIDTH,
+  SectionHeader,
+  SPACING,
+  Text,
+  useContentColumn,
+} from '../../design-system';
 import { listDifferingStarters } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast, useTheme } from '../../design-system';
 import { canCreateSquad } from '../../engine/entitlement/squadLimit';
 import { createDuplicateName } from '../../engine/squad/squadName';
+import type { NewSquadRequest } from '../../store/squadsStore';
 import { useAppStores, useIsPro, useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
@@ -18,7 +19,7 @@ interface SquadListActions {
   closeOverlay: () => void;
   openNewSquadSheet: () => void;
   runSquadAction: SquadActionHandler;
-  createSquad: (name: string, formationId: string, onCreated: () => void) => void;
+  createSquad: (request: NewSquadRequest, onCreated: () => void) => void;
   /** Deletes the squad that the confirmation dialog names. */
   deleteSquad: () => void;
 }
@@ -76,12 +77,12 @@ export function useSquadListActions(): SquadListActions {
     }
   }
 
-  function createSquad(name: string, formationId: string, onCreated: () => void): void {
+  function createSquad(request: NewSquadRequest, onCreated: () => void): void {
     setOverlay(null);
-    const squadId = squadsStore.getState().addSquad({ name, formationId, language });
+    const squadId = squadsStore.getState().addSquad({ ...request, language });
     if (squadId === null) {
       // Pro lapsed while the sheet was open.
-      openPaywall('squadLimit', () => createSquad(name, formationId, onCreated));
+      openPaywall('squadLimit', () => createSquad(request, onCreated));
     } else {
       onCreated();
       navigation.navigate('SquadEditor', { squadId });

@@ -1,7 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import { joinDetails } from '../../../engine/formatting/details';
-import { convertValueChange, type SquadComparison, type ValueChange } from '../../../engine/squad/compareSquads';
+import {
+  convertValueChange,
+  type SquadComparison,
+  type ValueChange,
+} from '../../../engine/squad/compareSquads';
 import type { Formatters } from '../../../i18n/createFormatters';
 import { getVerdictTitle } from '../../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../../types/quota';
@@ -75,7 +79,12 @@ export function createStatistics(
     showAges
       ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, localization)
       : null,
-    createStatistic(t('images.comparison.totalValue'), convertValueChange(totalValue, displayCurrency), (cents) => formatExactMoney({ cents, currencyCode: displayCurrency.currencyCode }), localization),
+    createStatistic(
+      t('images.comparison.totalValue'),
+      convertValueChange(totalValue, displayCurrency),
+      (cents) => formatExactMoney({ cents, currencyCode: displayCurrency.currencyCode }),
+      localization,
+    ),
     quota.after && createQuotaStatistic(quota.before, quota.after, localization),
     createStatistic(t('images.comparison.playerCount'), playerCount, formatInteger, localization),
   ]

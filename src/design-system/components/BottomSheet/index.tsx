@@ -24,6 +24,8 @@ const DISMISS_DRAG_DISTANCE = 80;
 interface SheetPanelProps {
   title: string;
   onClose: () => void;
+  /** Adds a back button. The system's back action and the scrim then call it instead of onClose. */
+  onBack?: () => void;
   /** Keeps the title from being upper-cased, for player names. */
   keepsTitleCase?: boolean;
   /** The main buttons, pinned below the content. */
@@ -41,7 +43,11 @@ export function BottomSheet({
 }: PropsWithChildren<SheetPanelProps & { isVisible: boolean }>): ReactElement {
   const progress = useSharedValue(0);
   return (
-    <ModalLayer isVisible={isVisible} onClose={panelProps.onClose} progress={progress}>
+    <ModalLayer
+      isVisible={isVisible}
+      onClose={panelProps.onBack ?? panelProps.onClose}
+      progress={progress}
+    >
       <SheetPanel {...panelProps} progress={progress} />
     </ModalLayer>
   );
@@ -50,6 +56,7 @@ export function BottomSheet({
 function SheetPanel({
   title,
   onClose,
+  onBack,
   keepsTitleCase,
   footer,
   isFullHeight = false,
@@ -94,7 +101,8 @@ function SheetPanel({
         <GestureDetector gesture={dismissGesture}>
           <View style={[styles.header, { borderColor: colors.outlineMuted }]}>
             <View style={[styles.handle, { backgroundColor: colors.outlineMuted }]} />
-            <View style={styles.titleRow}>
+            <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
+              {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
               <Text role="heading" variant="title" keepsCase={keepsTitleCase} style={styles.fill}>
                 {title}
               </Text>
@@ -134,5 +142,6 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     paddingEnd: SPACING.xs,
   },
+  titleRowWithBack: { paddingStart: SPACING.xs },
   footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../primitives/Text';
 import { SPACING } from '../../tokens/dimensions';
+import type { LabelledAction } from '../Banner';
+import { TextButton } from '../TextButton';
 
 interface SectionHeaderProps {
   title: string;
   detail?: string;
+  action?: LabelledAction;
 }
 
-export function SectionHeader({ title, detail }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.row}>
       <Text role="heading" variant="section" style={styles.text}>
@@ -20,6 +23,7 @@ export function SectionHeader({ title, detail }: SectionHeaderProps): ReactEleme
           {detail}
         </Text>
       )}
+      {action && <TextButton {...action} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { buildClub, buildPlayer, buildPresetRule, buildSquad } from '../../../../test/builders';
 import { getFormation } from '../../../data/formations';
-import { addClubToBench, autoFill } from '../autoFill';
-import { findMember } from '../selectors';
+import { addRosterToBench, autoFill } from '../autoFill';
+import { findMember, getStarters } from '../selectors';
 
 const roles = getFormation('3-5-2').slots.map(({ role }) => role);
 const club = buildClub({
@@ -21,7 +21,7 @@ const competition = {
   countryCode: 'ENG',
   season: '2025-26',
 };
-const roster = { club, competition, clubPlayers };
+const roster = { team: club, competition, players: clubPlayers };
 const squad = buildSquad({ starters: [buildPlayer({ id: 'previous' })] });
 
 it("sets the club's formation and puts its eleven in their roles", () => {
@@ -57,11 +57,14 @@ it('keeps a badge that the user has edited', () => {
 it('leaves a slot empty when its player is missing', () => {
   const players = clubPlayers.filter(({ id }) => id !== 'GK');
 
-  expect(autoFill(squad, { ...roster, clubPlayers: players }).slots[0]?.playerId).toBeNull();
+  expect(autoFill(squad, { ...roster, players }).slots[0]?.playerId).toBeNull();
 });
 
-it('changes nothing for a club without a line-up', () => {
-  expect(autoFill(squad, { ...roster, club: buildClub() })).toBe(squad);
+it("suggests a line-up in the squad's formation for a club without one", () => {
+  const filledSquad = autoFill(squad, { ...roster, team: buildClub() });
+
+  expect(filledSquad.formationId).toBe(squad.formationId);
+  expect(getStarters(filledSquad)).toHaveLength(11);
 });
 
 it('changes nothing when repeated', () => {
@@ -87,17 +90,41 @@ it("switches on the league's rule for the roster's season", () => {
 it('marks an unregistered player as out of squad', () => {
   const players = [...clubPlayers, buildPlayer({ id: 'unregistered', isUnregistered: true })];
 
-  expect(
-    findMember(autoFill(squad, { ...roster, clubPlayers: players }), 'unregistered')?.status,
-  ).toBe('outOfSquad');
+  expect(findMember(autoFill(squad, { ...roster, players }), 'unregistered')?.status).toBe(
+    'outOfSquad',
+  );
 });
 
-describe('addClubToBench', () => {
+describe('a national team', () => {
+  const nationalRoster = {
+    team: { ...club, id: 'england', members: [{ playerId: 'GK', kitNumber: 23 }] },
+    competition: null,
+    players: [buildPlayer({ id: 'GK', kitNumber: 1, isUnregistered: true })],
+  };
+
+  it('gives its own numbers', () => {
+    expect(findMember(autoFill(squad, nationalRoster), 'GK')?.kitNumber).toBe(23);
+  });
+
+  it('ignores league registration', () => {
+    expect(findMember(autoFill(squad, nationalRoster), 'GK')?.status).toBe('none');
+  });
+
+  it("removes the previous club's rule", () => {
+    expect(autoFill(autoFill(squad, roster), nationalRoster).foreignRule).toBeNull();
+  });
+});
+
+describe('addRosterToBench', () => {
+  it("gives an empty squad the club's kit", () => {
+    expect(addRosterToBench(buildSquad(), roster).badge.primary).toBe(club.primaryColor);
+  });
+
   it("gives an empty squad the league's rule", () => {
-    expect(addClubToBench(buildSquad(), roster).foreignRule?.terminology).toBe('homeGrown');
+    expect(addRosterToBench(buildSquad(), roster).foreignRule?.terminology).toBe('homeGrown');
   });
 
   it('leaves the rule of a squad that has players', () => {
-    expect(addClubToBench(squad, roster).foreignRule).toBeNull();
+    expect(addRosterToBench(squad, roster).foreignRule).toBeNull();
   });
 });

@@ -28,15 +28,18 @@ describe('convertValueChange', () => {
     ['EUR', 194.6, 366.4, [195, 366, 171]],
     ['EUR', 95.5, 366.4, [95.5, 366, 270.5]],
     ['USD', 97.3, 183.2, [195, 366, 171]],
-  ])('subtracts the rounded %s figures of %d and %d million', (currencyCode, before, after, expected) => {
-    const change = {
-      before: before * MILLION_IN_CENTS,
-      after: after * MILLION_IN_CENTS,
-      difference: (after - before) * MILLION_IN_CENTS,
-    };
+  ])(
+    'subtracts the rounded %s figures of %d and %d million',
+    (currencyCode, before, after, expected) => {
+      const change = {
+        before: before * MILLION_IN_CENTS,
+        after: after * MILLION_IN_CENTS,
+        difference: (after - before) * MILLION_IN_CENTS,
+      };
 
-    expect(Object.values(convertValueChange(change, { currencyCode, rates }))).toEqual(
-      expected.map((millions) => millions * MILLION_IN_CENTS),
-    );
-  });
+      expect(Object.values(convertValueChange(change, { currencyCode, rates }))).toEqual(
+        expected.map((millions) => millions * MILLION_IN_CENTS),
+      );
+    },
+  );
 });

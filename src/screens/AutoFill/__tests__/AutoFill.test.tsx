@@ -30,7 +30,7 @@ it.each([
 ])('finds a club by the search %s', async (searchText, expectedName) => {
   await openAutoFill();
 
-  await typeText('Search all clubs', searchText);
+  await typeText('Club or national team', searchText);
 
   expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
 });
@@ -38,7 +38,7 @@ it.each([
 it('marks a club without a line-up', async () => {
   await openAutoFill({ snapshot: buildSnapshotWithoutLineup() });
 
-  await typeText('Search all clubs', 'harbour');
+  await typeText('Club or national team', 'harbour');
 
   expect(
     await screen.findByRole('button', { name: /^Harbour Athletic,.*No line-up available$/ }),
@@ -47,7 +47,7 @@ it('marks a club without a line-up', async () => {
 
 it('leads back to the competitions from a search without results', async () => {
   await openAutoFill();
-  await typeText('Search all clubs', 'zzz');
+  await typeText('Club or national team', 'zzz');
 
   await pressControl('Show competitions');
 
@@ -118,7 +118,7 @@ describe('a refresh that removes the Süper Lig', () => {
     await screen.findByRole('button', { name: 'Replace current' });
 
     await finishRefresh();
-    await pressControl('Pick another club');
+    await pressControl('Pick another team');
 
     expect(await screen.findByRole('button', { name: /^Premier League,/ })).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Süper Lig,/ })).toBeNull();

@@ -57,6 +57,37 @@ it("reverts the league's rule in the same undo step", async () => {
   expect((await loadSquad()).foreignRule).toBeNull();
 });
 
+describe('a squad whose name the user never typed', () => {
+  async function fillUnnamedSquad() {
+    const squad = buildSquad({ isNameUserEdited: false });
+    await renderApp({ squads: [squad] });
+    await openClubPreview(squad.name, 'Arsenal');
+    await pressControl('Replace current');
+  }
+
+  it("takes the team's name", async () => {
+    await fillUnnamedSquad();
+
+    expect(screen.getByRole('heading', { name: /^arsenal$/i })).toBeVisible();
+  });
+
+  it('gets its previous name back on Undo', async () => {
+    await fillUnnamedSquad();
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('heading', { name: /^current team$/i })).toBeVisible();
+  });
+});
+
+it('keeps a name that the user typed', async () => {
+  const loadSquad = await openPreview('Arsenal');
+
+  await pressControl('Replace current');
+
+  expect((await loadSquad()).name).toBe('Current team');
+});
+
 describe('with a rule that the user set', () => {
   it("takes the league's rule when the user agrees", async () => {
     const loadSquad = await openPreview('Al-Hilal', buildRule());
@@ -82,6 +113,15 @@ describe('with a rule that the user set', () => {
 
 describe('a club without a line-up', () => {
   const snapshot = buildSnapshotWithoutLineup();
+
+  it('fills every slot with the suggested line-up', async () => {
+    const loadSquad = await openPreview(CLUB_WITHOUT_LINEUP.name, null, snapshot);
+
+    await pressControl('Suggest a line-up');
+    await pressControl('Replace current');
+
+    expect((await loadSquad()).slots.map(({ playerId }) => playerId)).not.toContain(null);
+  });
 
   it("adds the club's players to the bench", async () => {
     const loadSquad = await openPreview(CLUB_WITHOUT_LINEUP.name, null, snapshot);

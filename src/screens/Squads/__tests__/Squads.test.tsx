@@ -27,6 +27,17 @@ describe('New squad sheet', () => {
     ]);
   });
 
+  it('offers the other formations on request', async () => {
+    const app = await renderApp();
+
+    await pressControl('New squad');
+    await pressControl('All formations');
+    await pressControl('5-4-1', 'radio');
+    await pressControl('Create squad');
+
+    expect(await app.loadStoredSquads()).toMatchObject([{ formationId: '5-4-1' }]);
+  });
+
   it('suggests a name that no squad has', async () => {
     await renderApp({ squads: [buildSquad({ name: 'Current team' })] });
 

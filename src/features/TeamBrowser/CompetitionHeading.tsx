@@ -5,7 +5,7 @@ import { Flag } from '../../components/Flag';
 import { Card, SPACING, Text } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Competition } from '../../types/snapshot';
-import { useDescribeCompetition } from '../../features/ClubList/useDescribeCompetition';
+import { useDescribeCompetition } from './useDescribeCompetition';
 
 interface CompetitionHeadingProps {
   competition: Competition;

@@ -4,32 +4,49 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, useTheme } from '../../design-system';
 import { applyLeagueRule, hasRuleConflict } from '../../engine/quota/defaultRule';
 import { findTeamPreset } from '../../engine/quota/presets';
+import { isClub } from '../../engine/search/searchTeams';
+import { useApplyTeamName } from '../../features/TeamBrowser/useApplyTeamName';
 import { getPresetName } from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { SquadEdit } from '../../store/squadsStore';
-import type { Club } from '../../types/snapshot';
+import type { Club, NationalTeam } from '../../types/snapshot';
 import type { Squad } from '../../types/squad';
 import { useReturnToEditor } from './useReturnToEditor';
 
-interface ClubFill {
-  /** Applies the edit and returns to the editor, after asking about a rule that the user set. */
+interface FillConfirmation {
+  /** Applies the edit and the team's name, and returns to the editor, after asking about a rule that the user set. */
   startFill: () => void;
   ruleDialog: ReactElement;
 }
 
 /** filledSquad is the result of fillSquad as the preview shows it. */
-export function useClubFill(filledSquad: Squad, fillSquad: SquadEdit, club: Club): ClubFill {
+export function useConfirmFill(
+  filledSquad: Squad,
+  fillSquad: SquadEdit,
+  team: Club | NationalTeam,
+): FillConfirmation {
   const { t } = useTranslation();
   const { direction } = useTheme();
-  const { getName } = useFormatters();
+  const { getTeamName } = useFormatters();
+  const applyTeamName = useApplyTeamName();
   const returnToEditor = useReturnToEditor(filledSquad.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const preset = findTeamPreset(filledSquad.sourceTeam);
-  const isChoiceNeeded = filledSquad.sourceTeam?.id === club.id && hasRuleConflict(filledSquad);
+  const isChoiceNeeded = filledSquad.sourceTeam?.id === team.id && hasRuleConflict(filledSquad);
 
   function finishFill(edit: SquadEdit): void {
     setIsDialogOpen(false);
-    returnToEditor(edit);
+    returnToEditor((squad) => applyTeamName(edit(squad), team));
+  }
+
+  function getMessage(): string {
+    const club = getTeamName(team);
+    if (preset) {
+      return t('autoFill.rule.message', { club, preset: getPresetName(preset, t, direction) });
+    }
+    return isClub(team)
+      ? t('autoFill.rule.messageWithoutPreset', { club })
+      : t('autoFill.rule.messageForNationalTeam');
   }
 
   return {
@@ -38,14 +55,7 @@ export function useClubFill(filledSquad: Squad, fillSquad: SquadEdit, club: Club
       <Dialog
         isVisible={isDialogOpen}
         title={t('autoFill.rule.title')}
-        message={
-          preset
-            ? t('autoFill.rule.message', {
-                club: getName(club),
-                preset: getPresetName(preset, t, direction),
-              })
-            : t('autoFill.rule.messageWithoutPreset', { club: getName(club) })
-        }
+        message={getMessage()}
         confirmLabel={t(preset ? 'autoFill.rule.use' : 'autoFill.rule.remove')}
         cancelLabel={t('autoFill.rule.keep')}
         onConfirm={() => finishFill((squad) => applyLeagueRule(fillSquad(squad)))}

@@ -3,43 +3,48 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
+import { getFormationLabel } from '../../engine/formation/getFormationLabel';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { Club, Competition } from '../../types/snapshot';
+import type { TeamRoster } from '../../types/snapshot';
 import type { Lineup } from '../../types/squad';
-import { ClubBadge } from '../../components/ClubBadge';
+import { CatalogBadge } from '../../components/CatalogBadge';
 
-interface ClubSummaryProps {
-  club: Club;
-  competition: Competition;
+interface TeamSummaryProps {
+  roster: TeamRoster;
   lineup: Lineup;
 }
 
-export function ClubSummary({ club, competition, lineup }: ClubSummaryProps): ReactElement {
+export function TeamSummary({
+  roster: { team, competition },
+  lineup,
+}: TeamSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { getName } = useFormatters();
+  const { getName, getTeamName } = useFormatters();
   const { direction } = useTheme();
   return (
     <View style={styles.summary}>
-      <ClubBadge club={club} size={60} />
+      <CatalogBadge team={team} size={60} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="title" keepsCase style={styles.shrinkable}>
-            {getName(club)}
+            {getTeamName(team)}
           </Text>
           <Chip
-            label={isolateLeftToRight(lineup.formationId, direction)}
+            label={isolateLeftToRight(getFormationLabel(lineup), direction)}
             tone="selected"
             maxScale={COMPACT_MAX_TEXT_SCALE}
           />
         </View>
         <View style={styles.competitionRow}>
           <Text variant="caption" color="textSubtle" style={styles.shrinkable}>
-            {getName(competition)}
+            {competition ? getName(competition) : t('autoFill.nationalTeam')}
           </Text>
-          <Text variant="caption" color="textSubtle">
-            {isolateLeftToRight(competition.season, direction)}
-          </Text>
+          {competition && (
+            <Text variant="caption" color="textSubtle">
+              {isolateLeftToRight(competition.season, direction)}
+            </Text>
+          )}
         </View>
         <Text variant="caption" color="textSubtle">
           {t('autoFill.preview.benchCount', { count: lineup.benchPlayerIds.length })}

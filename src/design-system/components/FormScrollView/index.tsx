@@ -7,7 +7,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
-import { SPACING } from '../../design-system';
+import { SPACING } from '../../tokens/dimensions';
 
 /** Scrolls the focused field to the top when the keyboard reduces the viewport. */
 export function FormScrollView({ children }: PropsWithChildren): ReactElement {

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { CatalogBadge } from '../../components/CatalogBadge';
+import { ListRow } from '../../design-system';
+import { isClub } from '../../engine/search/searchTeams';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Club, NationalTeam, TeamKey } from '../../types/snapshot';
+
+interface TeamRowProps {
+  team: Club | NationalTeam;
+  subtitle: string;
+  onSelect: (teamKey: TeamKey) => void;
+}
+
+export function TeamRow({ team, subtitle, onSelect }: TeamRowProps): ReactElement {
+  const { getTeamName } = useFormatters();
+
+  function selectTeam(): void {
+    Keyboard.dismiss();
+    onSelect({ kind: isClub(team) ? 'club' : 'nationalTeam', id: team.id });
+  }
+
+  return (
+    <ListRow
+      title={getTeamName(team)}
+      subtitle={subtitle}
+      leading={<CatalogBadge team={team} size={46} />}
+      hasChevron
+      onPress={selectTeam}
+    />
+  );
+}
