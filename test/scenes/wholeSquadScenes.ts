@@ -47,6 +47,9 @@ export const wholeSquadScenes: Record<string, Scene> = {
     await app.open({ squads: [buildDepthSquad()] });
     await app.tapControl(SQUAD_NAME);
     await visitState('whole-squad-pitch');
+    await page.getByTestId('slot-GK').tap();
+    await visitState('whole-squad-not-captain');
+    await app.tapControl(t('common.close'));
     await page.getByTestId('slot-ST').tap();
     await visitState('whole-squad-captain');
     await page.getByTestId('kit-number').tap();

@@ -37,13 +37,12 @@ export function getBackupLinkCount(lineup: Lineup): number {
   return lineup.slots.flatMap((slot) => slot.backupPlayerIds).length;
 }
 
-/** Returns the bench with available players first, then by fit for the slot, then by value. */
+/** Returns the bench ordered by fit for the slot, then by value. */
 export function rankSubstitutes(lineup: Lineup, slotIndex: number): SquadMember[] {
   const role = getSlotRole(lineup, slotIndex);
   // Two infinite costs give NaN, which falls through to the next comparison.
   return getBenchMembers(lineup).sort(
     (first, second) =>
-      Number(isAvailable(second)) - Number(isAvailable(first)) ||
       getRoleFitCost(first.player, role) - getRoleFitCost(second.player, role) ||
       compareValues(first, second),
   );
@@ -53,54 +52,55 @@ function compareValues(first: SquadMember, second: SquadMember): number {
   return (second.player.marketValue ?? 0) - (first.player.marketValue ?? 0);
 }
 
-/** The most valuable players come first, so they win between equal costs. */
-function listCandidates(lineup: Lineup): BackupCandidate[] {
-  return getBenchMembers(lineup)
-    .filter(isAvailable)
-    .sort(compareValues)
-    .flatMap(({ player }) =>
-      lineup.slots.map(({ role }, slotIndex) => ({
-        playerId: player.id,
-        slotIndex,
-        fitCost: getRoleFitCost(player, role),
-      })),
-    );
-}
-
-/** Links the candidate of the lowest cost, and repeats until every cost is infinite. */
-function linkCandidates(
-  squad: Squad,
+/** Of equal costs, the first candidate wins. Returns undefined when no cost is finite. */
+function findBestCandidate(
   candidates: readonly BackupCandidate[],
-  getCost: (lineup: Lineup, candidate: BackupCandidate) => number,
-): Squad {
-  const costs = candidates.map((candidate) => getCost(squad, candidate));
-  const minCost = Math.min(...costs);
-  const bestCandidate = candidates[costs.indexOf(minCost)];
-  if (!bestCandidate || minCost === Infinity) {
-    return squad;
-  }
-  const updatedSquad = linkBackup(squad, bestCandidate.playerId, bestCandidate.slotIndex);
-  return linkCandidates(updatedSquad, candidates, getCost);
+  getCost: (candidate: BackupCandidate) => number,
+): BackupCandidate | undefined {
+  const costs = candidates.map(getCost);
+  const minCost = costs.reduce((min, cost) => Math.min(min, cost), Infinity);
+  return minCost === Infinity ? undefined : candidates[costs.indexOf(minCost)];
 }
 
-function getCoverCost(lineup: Lineup, { playerId, slotIndex, fitCost }: BackupCandidate): number {
-  return fitCost > MAX_NATURAL_FIT_COST || hasCover(lineup, slotIndex)
-    ? Infinity
-    : fitCost + SHARED_BACKUP_COST * getBackupSlotIndexes(lineup, playerId).length;
+function listCandidates(lineup: Lineup, { player }: SquadMember): BackupCandidate[] {
+  return lineup.slots.map(({ role }, slotIndex) => ({
+    playerId: player.id,
+    slotIndex,
+    fitCost: getRoleFitCost(player, role),
+  }));
 }
 
-function getReserveCost(lineup: Lineup, { playerId, slotIndex, fitCost }: BackupCandidate): number {
-  return getBackupSlotIndexes(lineup, playerId).length > 0
-    ? Infinity
-    : fitCost + SLOT_DEPTH_COST * getSlot(lineup, slotIndex).backupPlayerIds.length;
+/** Links the best fit of all, and repeats for the slots that still have no cover. */
+function coverSlots(squad: Squad, candidates: readonly BackupCandidate[]): Squad {
+  const best = findBestCandidate(
+    candidates.filter(({ slotIndex }) => !hasCover(squad, slotIndex)),
+    ({ playerId, fitCost }) =>
+      fitCost + SHARED_BACKUP_COST * getBackupSlotIndexes(squad, playerId).length,
+  );
+  return best ? coverSlots(linkBackup(squad, best.playerId, best.slotIndex), candidates) : squad;
+}
+
+function linkToBestSlot(squad: Squad, member: SquadMember): Squad {
+  const best = findBestCandidate(
+    listCandidates(squad, member),
+    ({ slotIndex, fitCost }) =>
+      fitCost + SLOT_DEPTH_COST * getSlot(squad, slotIndex).backupPlayerIds.length,
+  );
+  return best ? linkBackup(squad, best.playerId, best.slotIndex) : squad;
 }
 
 /**
  * Gives each slot without cover an available substitute who fits its role, then appends every
- * other available substitute to the slot that fits them best. Existing links stay.
+ * other available substitute to the slot that fits them best. Value decides between equal fits,
+ * and existing links stay.
  */
 export function suggestBackups(squad: Squad): Squad {
-  const candidates = listCandidates(squad);
-  const coveredSquad = linkCandidates(squad, candidates, getCoverCost);
-  return linkCandidates(coveredSquad, candidates, getReserveCost);
+  const substitutes = getBenchMembers(squad).filter(isAvailable).sort(compareValues);
+  const naturalCandidates = substitutes
+    .flatMap((member) => listCandidates(squad, member))
+    .filter(({ fitCost }) => fitCost <= MAX_NATURAL_FIT_COST);
+  const coveredSquad = coverSlots(squad, naturalCandidates);
+  return substitutes
+    .filter(({ player }) => getBackupSlotIndexes(coveredSquad, player.id).length === 0)
+    .reduce(linkToBestSlot, coveredSquad);
 }

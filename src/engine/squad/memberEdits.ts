@@ -58,6 +58,12 @@ export function removeMember(squad: Squad, playerId: string): Squad {
   };
 }
 
+/** Returns the squad that a replacement joins. A member who leaves it frees their kit number. */
+export function removeReplacedMember(squad: Squad, playerId: string): Squad {
+  const member = findMember(squad, playerId);
+  return member && isCountedMember(member) ? removeMember(squad, playerId) : squad;
+}
+
 /**
  * Gives newPlayer the member's slot, or bench index and backup links. An outgoing or out-of-squad
  * member stays on the bench, so that a transfer plan keeps its departures; any other leaves.
@@ -67,8 +73,7 @@ export function replaceMember(squad: Squad, playerId: string, newPlayer: Player)
   if (!member || hasPlayer(squad, newPlayer)) {
     return squad;
   }
-  // A member who leaves does so first, which frees their kit number for newPlayer.
-  const remainingSquad = isCountedMember(member) ? removeMember(squad, playerId) : squad;
+  const remainingSquad = removeReplacedMember(squad, playerId);
   const { membersById, captainId } = addPlayerToBench(remainingSquad, newPlayer);
   const updatedSquad = mapPlayerIds({ ...squad, membersById, captainId }, (id) =>
     id === playerId ? newPlayer.id : id,

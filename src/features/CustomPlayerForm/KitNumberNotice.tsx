@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../design-system';
 import { parseKitNumber } from '../../engine/player/kitNumber';
-import { findKitNumberSwap } from '../../engine/squad/kitNumbers';
+import { findFreeKitNumber, findKitNumberHolder } from '../../engine/squad/kitNumbers';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Lineup, SquadMember } from '../../types/squad';
 import type { PlayerFormValues } from './formValues';
 
-/** The squad whose numbers apply, and the edited player as its member. */
+/** The squad whose kit numbers apply to the form's player. */
 export interface Membership {
   lineup: Lineup;
-  member: SquadMember;
+  /** Null for a player who joins on save. */
+  member: SquadMember | null;
 }
 
-/** Warns that saving swaps the typed number with the member who has it. */
+/** Says what saving does when another member has the typed number. */
 export function KitNumberNotice({
   control,
   lineup,
@@ -23,19 +24,29 @@ export function KitNumberNotice({
 }: Membership & { control: Control<PlayerFormValues> }): ReactElement | null {
   const { t } = useTranslation();
   const { getShortName } = useFormatters();
-  const kitNumber = parseKitNumber(useWatch({ control, name: 'kitNumber' }));
-  const swap = findKitNumberSwap(lineup, member, kitNumber);
+  const [kitNumberText, position] = useWatch({ control, name: ['kitNumber', 'position'] });
+  const kitNumber = parseKitNumber(kitNumberText);
+  const holder = findKitNumberHolder(lineup, kitNumber);
+  if (!holder || member?.kitNumber === kitNumber) {
+    return null;
+  }
+
+  function getMessage(): string | undefined {
+    if (member) {
+      return t('editor.shirt.swapOnSave');
+    }
+    const number = findFreeKitNumber(lineup, { kitNumber, position });
+    return number === null ? undefined : t('editor.shirt.newcomerNumber', { number });
+  }
+
   return (
-    swap && (
-      <Banner
-        tone="notice"
-        icon="replace"
-        title={t('editor.shirt.numberTaken', {
-          name: getShortName(swap.holder.player),
-          number: kitNumber,
-        })}
-        message={t('editor.shirt.swapOnSave')}
-      />
-    )
+    <Banner
+      tone="notice"
+      title={t('editor.shirt.numberTaken', {
+        name: getShortName(holder.player),
+        number: kitNumber,
+      })}
+      message={getMessage()}
+    />
   );
 }

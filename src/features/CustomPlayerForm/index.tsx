@@ -20,7 +20,7 @@ interface CustomPlayerFormProps {
   defaultValues: CustomPlayerFields;
   /** The kit of the preview's shirt. */
   kit: Kit;
-  /** Given when the edited player is in the squad from which the form was opened. */
+  /** Omitted for an edited player who is not in the squad from which the form was opened. */
   membership?: Membership;
   isBusy: boolean;
   /** Shown above the Save button. */
@@ -73,7 +73,9 @@ export function CustomPlayerForm({
 
   const footer = (
     <>
-      {membership && <KitNumberNotice control={form.control} {...membership} />}
+      {membership && !isBusy && !isFinished && (
+        <KitNumberNotice control={form.control} {...membership} />
+      )}
       {failureMessage !== undefined && <Banner tone="error" title={failureMessage} />}
       <Button
         label={t('common.save')}

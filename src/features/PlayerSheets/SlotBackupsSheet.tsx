@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../design-system';
+import { Button, EmptyState } from '../../design-system';
 import { joinDetails } from '../../engine/formatting/details';
 import { toggleBackup } from '../../engine/squad/backupEdits';
 import { rankSubstitutes } from '../../engine/squad/depth';
@@ -10,6 +10,7 @@ import { getSlotName } from '../../i18n/lineupLabels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
 import type { Squad } from '../../types/squad';
+import { useAppNavigation } from '../Routing/useAppNavigation';
 import { ChoiceSheet, type ChoiceSheetContent } from './ChoiceSheet';
 import { createSubstituteChoice } from './choices';
 
@@ -28,6 +29,7 @@ export function SlotBackupsSheet({
 }: SlotBackupsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getShortName, language } = useFormatters();
+  const navigation = useAppNavigation();
   const editSquad = useEditSquad(squad.id);
 
   function createContent(index: number): ChoiceSheetContent {
@@ -48,6 +50,11 @@ export function SlotBackupsSheet({
     return { title: t('editor.backups.chooseFor', { name }), choices };
   }
 
+  function openPicker(): void {
+    onClose();
+    navigation.navigate('PlayerPicker', { squadId: squad.id, destination: { kind: 'bench' } });
+  }
+
   return (
     <ChoiceSheet
       squad={squad}
@@ -58,7 +65,14 @@ export function SlotBackupsSheet({
           icon="bench"
           title={t('editor.bench.emptyTitle')}
           message={t('editor.backups.emptyMessage')}
-        />
+        >
+          <Button
+            label={t('editor.bench.add')}
+            icon="addPlayer"
+            variant="secondary"
+            onPress={openPicker}
+          />
+        </EmptyState>
       }
       onClose={onClose}
     />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getRolePosition } from '../../data/roles';
 import { createCustomPlayer, type CustomPlayerFields } from '../../engine/player/customPlayer';
 import { getDefaultShortName } from '../../engine/player/shortName';
+import { removeReplacedMember } from '../../engine/squad/memberEdits';
 import { useAppStores } from '../../store/StoreProvider';
 import type { PlayerDestination } from '../../types/navigation';
 import type { NationCode, Position } from '../../types/player';
@@ -129,12 +130,18 @@ export function NewPlayerForm({
     });
   }
 
+  const remainingSquad =
+    draft.destination.kind === 'replace'
+      ? removeReplacedMember(squad, draft.destination.playerId)
+      : squad;
+
   return (
     <CustomPlayerForm
       key={draft.playerId}
       header={header}
       defaultValues={draft.defaultValues}
       kit={squad.badge}
+      membership={{ lineup: remainingSquad, member: null }}
       isBusy={saveMutation.isPending}
       failureMessage={saveMutation.isError ? t('players.form.saveFailed') : undefined}
       isFinished={isFinished}

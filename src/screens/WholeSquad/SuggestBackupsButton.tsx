@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button, COMPACT_MAX_TEXT_SCALE, Text } from '../../design-system';
 import {
@@ -7,14 +8,12 @@ import {
   getUncoveredSlotCount,
   suggestBackups,
 } from '../../engine/squad/depth';
-import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useEditSquad } from '../../store/useSquad';
 import type { Squad } from '../../types/squad';
 
 export function SuggestBackupsButton({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
   const editSquad = useEditSquad(squad.id);
-  const showSquadToast = useShowSquadToast();
   const newLinkCount = useMemo(
     () => getBackupLinkCount(suggestBackups(squad)) - getBackupLinkCount(squad),
     [squad],
@@ -22,7 +21,9 @@ export function SuggestBackupsButton({ squad }: { squad: Squad }): ReactElement 
 
   function applySuggestion(): void {
     editSquad(suggestBackups);
-    showSquadToast(squad.id, t('wholeSquad.depth.suggested', { count: newLinkCount }));
+    AccessibilityInfo.announceForAccessibility(
+      t('wholeSquad.depth.suggested', { count: newLinkCount }),
+    );
   }
 
   return (
