@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyShirt } from '../../components/Shirt';
 import { StatusIcon } from '../../components/StatusIcon';
 import { Card, Icon, Pressable, SPACING, Text, useTheme } from '../../design-system';
-import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
+import { joinSpokenDetails } from '../../engine/formatting/details';
 import { hasCover } from '../../engine/squad/depth';
 import { findMember, getBackupMembers, getSlot } from '../../engine/squad/selectors';
 import { MemberShirt } from '../../features/PlayerSheets/MemberShirt';
@@ -77,14 +77,23 @@ function BackupLine({ member, rank }: { member: SquadMember; rank: number }): Re
   const { getName, formatInteger } = useFormatters();
   const { player, status } = member;
   return (
-    <View style={styles.line}>
+    <View style={styles.backupLine}>
       <Text variant="section" color="onPrimaryTint" align="center" style={styles.rank}>
         {formatInteger(rank)}
       </Text>
-      <Text color={status === 'none' ? 'text' : 'textSubtle'} style={styles.name}>
-        {joinDetails([getName(player), status !== 'none' && t(`common.status.${status}`)])}
-      </Text>
-      <StatusIcon status={status} size={ICON_SIZE} />
+      <View style={styles.backup}>
+        <Text color={status === 'none' ? 'text' : 'textSubtle'} style={styles.text}>
+          {getName(player)}
+        </Text>
+        {status !== 'none' && (
+          <View style={[styles.line, styles.text]}>
+            <StatusIcon status={status} size={ICON_SIZE} />
+            <Text variant="caption" color="textSubtle" style={styles.text}>
+              {t(`common.status.${status}`)}
+            </Text>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -100,7 +109,15 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: SPACING.xxs, marginStart: SPACING.md, marginEnd: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
   fill: { flex: 1 },
-  name: { flexShrink: 1 },
+  backup: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+  backupLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.tight },
   rank: { minWidth: ICON_SIZE },
   chevron: { paddingTop: SPACING.xxs },
 });

@@ -143,7 +143,7 @@ describe('depth view', () => {
       buildSquad({ bench: [injuredKeeper], backupIdsBySlotIndex: { 0: ['second-keeper'] } }),
     );
 
-    expect(screen.getByTestId('depth-GK')).toHaveTextContent(/second-keeper · Injured.*No cover/);
+    expect(screen.getByTestId('depth-GK')).toHaveTextContent(/second-keeper.*Injured.*No cover/);
   });
 
   it('stores the suggested backups', async () => {
