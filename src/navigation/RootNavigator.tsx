@@ -68,7 +68,7 @@ export function RootNavigator(): ReactElement {
           component={SquadEditorScreen}
           options={EDGE_SWIPE_OPTIONS}
         />
-        <Stack.Screen name="Bench" component={WholeSquadScreen} />
+        <Stack.Screen name="WholeSquad" component={WholeSquadScreen} />
         <Stack.Screen name="AutoFill" component={AutoFillScreen} />
         <Stack.Screen name="AutoFillTeams" component={AutoFillTeamsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />

@@ -16,7 +16,7 @@ type LegalDocument = 'terms' | 'privacy';
 export type RootStackParamList = {
   Squads: undefined;
   SquadEditor: { squadId: string };
-  Bench: { squadId: string };
+  WholeSquad: { squadId: string };
   /** hasPlanFilters offers "Within budget" and "Fits the quota". */
   PlayerPicker: { squadId: string; destination: PlayerDestination; hasPlanFilters?: boolean };
   NewCustomPlayer: { squadId: string; destination: PlayerDestination; initialName?: string };

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   BottomSheet,
+  Card,
   Icon,
-  OUTLINE_WIDTH,
+  MIN_TOUCH_SIZE,
   Pressable,
-  RADII,
   SPACING,
   Text,
   useTheme,
@@ -64,7 +64,7 @@ function ActionButtons({ member, controller }: Omit<MemberProps, 'squad'>): Reac
   const { colors } = useTheme();
   const actions = ACTIONS.filter(({ name }) => isActionAvailable(name, member));
   return (
-    <View style={styles.actions}>
+    <Card isRaised={false} fill="outlineMuted" contentStyle={styles.actions}>
       {actions.map(({ name, icon, labelKey }) => {
         const color = name === 'remove' ? 'onErrorTint' : 'text';
         const label = t(labelKey);
@@ -73,28 +73,28 @@ function ActionButtons({ member, controller }: Omit<MemberProps, 'squad'>): Reac
             key={name}
             label={label}
             onPress={() => controller.runAction(name, member.player.id)}
-            style={[styles.action, { backgroundColor: colors.panel, borderColor: colors.outline }]}
+            style={[styles.action, { backgroundColor: colors.panel }]}
           >
             <Icon name={icon} size={20} color={color} />
-            <Text variant="label" color={color} align="center">
+            <Text variant="chip" color={color} align="center">
               {label}
             </Text>
           </Pressable>
         );
       })}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.hairline },
   action: {
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xxs,
     maxWidth: '100%',
-    padding: SPACING.tight,
-    borderWidth: OUTLINE_WIDTH,
-    borderRadius: RADII.md,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.tight,
   },
 });

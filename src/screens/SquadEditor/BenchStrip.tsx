@@ -36,7 +36,7 @@ interface BenchStripProps {
   displayNames: Readonly<Record<string, string>>;
   onPlayerAction: (name: PlayerActionName, playerId: string) => void;
   onAddPress: () => void;
-  onSeeAllPress: () => void;
+  onWholeSquadPress: () => void;
 }
 
 /** The number of list widths that stay mounted. */
@@ -47,7 +47,7 @@ export function BenchStrip({
   displayNames,
   onPlayerAction,
   onAddPress,
-  onSeeAllPress,
+  onWholeSquadPress,
 }: BenchStripProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
@@ -65,7 +65,11 @@ export function BenchStrip({
         <Text role="heading" variant="section" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {t('editor.bench.titleWithCount', { total: members.length })}
         </Text>
-        <Pressable label={t('wholeSquad.title')} onPress={onSeeAllPress} style={styles.seeAll}>
+        <Pressable
+          label={t('wholeSquad.title')}
+          onPress={onWholeSquadPress}
+          style={styles.wholeSquad}
+        >
           <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
             {t('wholeSquad.title')}
           </Text>
@@ -135,7 +139,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PITCH_MARGIN,
   },
   // The touch area is taller than the header and extends over the corner of the pitch.
-  seeAll: {
+  wholeSquad: {
     flexDirection: 'row',
     alignItems: 'center',
     minWidth: MIN_TOUCH_SIZE,

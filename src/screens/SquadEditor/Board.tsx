@@ -87,7 +87,7 @@ function MeasuredBoard({
         displayNames={displayNames}
         onPlayerAction={onPlayerAction}
         onAddPress={() => openPicker({ kind: 'bench' })}
-        onSeeAllPress={() => navigation.navigate('Bench', { squadId })}
+        onWholeSquadPress={() => navigation.navigate('WholeSquad', { squadId })}
       />
     </DragProvider>
   );

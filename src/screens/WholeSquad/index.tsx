@@ -22,7 +22,7 @@ import { useMemberSelection } from './useMemberSelection';
 const VIEWS = ['players', 'depth'] as const;
 type SquadView = (typeof VIEWS)[number];
 
-export function WholeSquadScreen({ navigation, route }: ScreenProps<'Bench'>): ReactElement {
+export function WholeSquadScreen({ navigation, route }: ScreenProps<'WholeSquad'>): ReactElement {
   const { squadId } = route.params;
   const { t } = useTranslation();
   const squad = useSquad(squadId);
