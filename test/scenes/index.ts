@@ -9,8 +9,8 @@ import { proScenes } from './proScenes';
 import { quotaScenes } from './quotaScenes';
 import { settingsScenes } from './settingsScenes';
 import { squadsScenes } from './squadsScenes';
-import { wholeSquadScenes } from './wholeSquadScenes';
 import { transferScenes } from './transferScenes';
+import { wholeSquadScenes } from './wholeSquadScenes';
 
 /** Every screen, sheet and state of the app. */
 export const SCENES = {

@@ -107,6 +107,12 @@ export const transferScenes: Record<string, Scene> = {
     await app.open({ squads: [squad] });
     await app.tapControl(squad.name);
     await visitState('transfers-editor');
+    await app.page
+      .getByTestId('bench-list')
+      .evaluate((list) =>
+        list.scrollBy(list.scrollWidth * (getComputedStyle(list).direction === 'rtl' ? -1 : 1), 0),
+      );
+    await visitState('transfers-bench');
     await app.page.getByTestId('slot-ST').tap();
     await visitState('transfers-player-sheet');
     await app.tapControl(app.t('common.close'));

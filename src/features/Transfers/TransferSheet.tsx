@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, SPACING, TextButton } from '../../design-system';
+import { BottomSheet, SectionHeader, SPACING, TextButton } from '../../design-system';
 import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
 import { removeMember } from '../../engine/squad/memberEdits';
 import { findSlotIndex } from '../../engine/squad/selectors';
@@ -93,6 +93,9 @@ function TransferEditor({
   return (
     <>
       <DatabaseMatchOffer squad={squad} player={member.player} onReplace={onClose} />
+      <SectionHeader
+        title={t(direction === 'in' ? 'transfers.newSigning' : 'transfers.departure')}
+      />
       <TransferForm
         direction={direction}
         initialTerms={transfer ?? getDefaultDepartureTerms(member, initialKind, displayCurrency)}

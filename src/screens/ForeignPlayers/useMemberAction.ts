@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlockTaps } from '../../design-system';
 import { setMemberStatus } from '../../engine/squad/memberEdits';
 import { benchPlayer } from '../../engine/squad/slotEdits';
+import { cancelDeparture } from '../../engine/transfer/transferEdits';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
@@ -18,14 +19,17 @@ export function useMemberAction(
   const editSquad = useEditSquad(squadId);
   const showSquadToast = useShowSquadToast();
   const blockTaps = useBlockTaps();
-  return (action, { player, transfer }) => {
+  return (action, { player, status }) => {
     // The row moves away, so a second tap would land on the next player's button.
     blockTaps();
     if (action === 'bench') {
       editSquad((squad) => benchPlayer(squad, player.id));
     } else if (action === 'keep') {
-      const status = transfer?.direction === 'out' ? transfer.previousStatus : 'none';
-      editSquad((squad) => setMemberStatus(squad, player.id, status));
+      editSquad((squad) =>
+        status === 'outgoing'
+          ? cancelDeparture(squad, player.id)
+          : setMemberStatus(squad, player.id, 'none'),
+      );
     } else {
       editSquad((squad) => setMemberStatus(squad, player.id, 'outgoing'));
       showSquadToast(squadId, t('quota.page.released', { name: getName(player) }));

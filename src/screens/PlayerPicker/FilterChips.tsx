@@ -20,7 +20,7 @@ interface FilterChipsProps {
   onChange: (filters: PickerFilters) => void;
 }
 
-/** The filters that depend on the squad wrap, so that all of them are in view. */
+/** The quota categories wrap, so that all of them are in view. */
 export function FilterChips({
   filters,
   rule,
@@ -48,8 +48,11 @@ export function FilterChips({
       />
     ));
   // With the keyboard open, a small phone needs the height of an unused second row for results.
+  const { position: selectedPosition, isCustomOnly, isWithinBudget, fitsQuota } = filters;
   const isPositionRowHidden =
-    isKeyboardVisible && rule !== null && !filters.position && !filters.isCustomOnly;
+    isKeyboardVisible &&
+    rule !== null &&
+    !hasActiveFilter({ position: selectedPosition, isCustomOnly, isWithinBudget, fitsQuota });
 
   return (
     <View style={styles.rows}>
@@ -65,6 +68,20 @@ export function FilterChips({
             isSelected={!hasActiveFilter(filters)}
             onPress={() => onChange({})}
           />
+          {constraints.maxValue !== null && (
+            <SelectableChip
+              label={t('transfers.filters.withinBudget')}
+              isSelected={filters.isWithinBudget === true}
+              onPress={() => toggleFilter('isWithinBudget', true)}
+            />
+          )}
+          {constraints.categories !== null && (
+            <SelectableChip
+              label={t('transfers.filters.fitsQuota')}
+              isSelected={filters.fitsQuota === true}
+              onPress={() => toggleFilter('fitsQuota', true)}
+            />
+          )}
           {POSITIONS.map((position) => (
             <SelectableChip
               key={position}
@@ -81,23 +98,7 @@ export function FilterChips({
           />
         </ScrollView>
       )}
-      <View style={[styles.row, styles.wrappingRow]}>
-        {constraints.maxValue !== null && (
-          <SelectableChip
-            label={t('transfers.filters.withinBudget')}
-            isSelected={filters.isWithinBudget === true}
-            onPress={() => toggleFilter('isWithinBudget', true)}
-          />
-        )}
-        {constraints.categories !== null && (
-          <SelectableChip
-            label={t('transfers.filters.fitsQuota')}
-            isSelected={filters.fitsQuota === true}
-            onPress={() => toggleFilter('fitsQuota', true)}
-          />
-        )}
-        {squadChips}
-      </View>
+      <View style={[styles.row, styles.wrappingRow]}>{squadChips}</View>
     </View>
   );
 }

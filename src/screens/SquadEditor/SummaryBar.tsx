@@ -10,6 +10,7 @@ import { joinDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount, getSquadSize } from '../../engine/squad/selectors';
 import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
+import { hasTransfers } from '../../engine/transfer/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
@@ -39,7 +40,8 @@ export function SummaryBar({
   const totalValue = getTotalValue(squad);
   const statistics = [
     averageAge !== null && t('editor.averageAge', { age: formatDecimal(averageAge) }),
-    totalValue !== null && formatMoney(totalValue),
+    // The chip of a plan needs the width, and has an amount of its own.
+    totalValue !== null && !hasTransfers(squad) && formatMoney(totalValue),
   ];
   const textWithoutStatistics =
     getMemberCount(squad) === 0

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { PlayerRow } from '../../components/PlayerRow';
 import { Divider, SelectableChip, SPACING, useTheme } from '../../design-system';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
+import { findForeignCategory, getActiveRule } from '../../engine/quota/quotaSummary';
 import { isOnBench } from '../../engine/squad/selectors';
+import { getCategoryName } from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
 import type { DepartureKind } from '../../types/transfer';
@@ -32,8 +34,11 @@ export function DepartureRow({ squad, member, kind, onChange }: DepartureRowProp
   const { formatMoney, getName } = useFormatters();
   const { player, status } = member;
   const name = getName(player);
+  const rule = getActiveRule(squad);
+  const category = findForeignCategory(squad, member);
   const details = [
     player.marketValue !== null && formatMoney(player.marketValue),
+    rule && category && getCategoryName(category, rule, t),
     !isOnBench(squad, player.id) && t('quota.page.starter'),
     status !== 'none' && t(`common.status.${status}`),
   ];

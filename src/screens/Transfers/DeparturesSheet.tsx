@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import { TransferChip } from '../../components/TransferChip';
-import { BottomSheet, Button, EmptyState, SPACING } from '../../design-system';
+import { BottomSheet, Button, Divider, EmptyState, SPACING } from '../../design-system';
 import { joinSpokenDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getStayingMembers } from '../../engine/transfer/selectors';
@@ -83,6 +83,7 @@ function DeparturesForm({ squad, onClose }: DeparturesFormProps): ReactElement {
           />
         )}
       />
+      <Divider />
       <View style={styles.footer}>
         <View
           accessible

@@ -50,14 +50,14 @@ export function TransferList({
 
   function renderEntry(entry: PlanEntry): ReactElement {
     const { player } = entry.member;
-    const [role] = player.roles;
     const age = player.birthDate === null ? null : getAge(player.birthDate, today);
     const otherClub = describeOtherClub(entry, t, formatters);
     return (
       <Fragment key={player.id}>
         <PlayerRow
           player={player}
-          subtitle={joinDetails([role && t(`common.role.${role}`), age, otherClub])}
+          showsRoles
+          subtitle={joinDetails([age !== null && t('players.row.age', { age }), otherClub])}
           label={joinSpokenDetails([
             formatters.getName(player),
             otherClub,

@@ -7,6 +7,7 @@ import { Checkbox, Pressable, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails } from '../../engine/formatting/details';
 import { findSlotIndex, getBackupSlotIndexes } from '../../engine/squad/selectors';
+import { isNewSigning } from '../../engine/transfer/selectors';
 import { getMemberActionProps } from '../../features/PlayerSheets/memberActions';
 import { MemberShirt } from '../../features/PlayerSheets/MemberShirt';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
@@ -39,6 +40,7 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
     getBackupSlotIndexes(squad, player.id).map((index) => getSlotAbbreviation(squad, index, t)),
   );
   const details = [
+    isNewSigning(member) && t('transfers.newSigning'),
     status !== 'none' && t(`common.status.${status}`),
     backupRoles.size > 0
       ? t('editor.bench.backupFor', { roles: [...backupRoles].join(', ') })

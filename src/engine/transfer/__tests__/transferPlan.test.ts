@@ -99,7 +99,8 @@ it('has a net spend that equals the listed fees in any mix of currencies', () =>
     .tuple(fc.nat(200_000), fc.constantFrom('EUR', 'GBP'))
     .map(([thousands, currencyCode]) => buildMoney(thousands / 1000, currencyCode));
   const transfers = fc.array(fc.record({ fee }), { maxLength: 6 });
-  const sumFees = (entries: PlanEntry[]) => sumNumbers(entries.map((entry) => entry.fee!.cents));
+  const sumFees = (entries: PlanEntry[]) =>
+    sumNumbers(entries.map((entry) => entry.fee?.cents ?? NaN));
 
   fc.assert(
     fc.property(transfers, transfers, (ins, outs) => {
