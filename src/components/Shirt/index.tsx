@@ -42,7 +42,7 @@ export const Shirt = memo(function Shirt({
   const { primary, secondary, kitPattern } = kit;
   const { textColor, panelColor } = getKitNumberColors(kit);
   const hasPlainBody = kitPattern === 'solid' || kitPattern === 'sleeves';
-  const panelWidth = String(kitNumber).length > 1 ? 42 : 28;
+  const panelWidth = String(kitNumber).length > 1 ? 44 : 34;
 
   return (
     <Graphic width={size} height={size}>

@@ -5,8 +5,9 @@ import { getTemplate } from '../formation/getTemplate';
 import { createSourceClub, setSourceTeam } from '../quota/defaultRule';
 import { createSlots } from './createSlots';
 import { fillEmptySlots } from './fillEmptySlots';
-import { addMemberToBench, createMember } from './memberEdits';
-import { getMemberCount } from './selectors';
+import { findFreeKitNumber } from './kitNumbers';
+import { addMemberToBench, createMember, setMemberKitNumber } from './memberEdits';
+import { getMemberCount, getMembers } from './selectors';
 import { applyTeamDesign } from './teamBadge';
 
 export function hasTeamLineup(team: Team): team is Team & { formationId: string } {
@@ -45,6 +46,17 @@ function createRosterLineup(roster: TeamRoster, fallbackFormationId: string): Li
   return { formationId: formation.id, slots, benchPlayerIds, membersById, captainId: null };
 }
 
+/** A member without a number gets the free one nearest to the player's own, starters first. */
+function assignMissingKitNumbers(squad: Squad): Squad {
+  return getMembers(squad)
+    .filter(({ kitNumber }) => kitNumber === null)
+    .reduce(
+      (updatedSquad, { player }) =>
+        setMemberKitNumber(updatedSquad, player.id, findFreeKitNumber(updatedSquad, player)),
+      squad,
+    );
+}
+
 /** Sets the source team with its rule, and its kit unless the user has edited the badge. */
 function applyTeamIdentity(squad: Squad, { team, competition }: TeamRoster): Squad {
   const sourceTeam: SourceTeam = competition
@@ -62,10 +74,10 @@ function applyTeamIdentity(squad: Squad, { team, competition }: TeamRoster): Squ
  * user has set one: see hasRuleConflict.
  */
 export function autoFill(squad: Squad, roster: TeamRoster): Squad {
-  const rosterSquad: Squad = {
+  const rosterSquad = assignMissingKitNumbers({
     ...applyTeamIdentity(squad, roster),
     ...createRosterLineup(roster, squad.formationId),
-  };
+  });
   const filledSquad = hasTeamLineup(roster.team) ? rosterSquad : fillEmptySlots(rosterSquad);
   // A repeated auto-fill must not add an undo step.
   return JSON.stringify(filledSquad) === JSON.stringify(squad) ? squad : filledSquad;

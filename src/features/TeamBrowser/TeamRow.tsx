@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { CatalogBadge } from '../../components/CatalogBadge';
+import { Flag } from '../../components/Flag';
 import { ListRow } from '../../design-system';
 import { isClub } from '../../engine/search/searchTeams';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Club, NationalTeam, TeamKey } from '../../types/snapshot';
+
+const GRAPHIC_WIDTH = 46;
 
 interface TeamRowProps {
   team: Club | NationalTeam;
@@ -25,7 +28,13 @@ export function TeamRow({ team, subtitle, onSelect }: TeamRowProps): ReactElemen
     <ListRow
       title={getTeamName(team)}
       subtitle={subtitle}
-      leading={<CatalogBadge team={team} size={46} />}
+      leading={
+        isClub(team) ? (
+          <CatalogBadge team={team} size={GRAPHIC_WIDTH} />
+        ) : (
+          <Flag nationCode={team.countryCode} width={GRAPHIC_WIDTH} />
+        )
+      }
       hasChevron
       onPress={selectTeam}
     />

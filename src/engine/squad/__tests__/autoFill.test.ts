@@ -106,6 +106,14 @@ describe('a national team', () => {
     expect(findMember(autoFill(squad, nationalRoster), 'GK')?.kitNumber).toBe(23);
   });
 
+  it('gives a member with an unknown number the free one nearest to his own', () => {
+    const players = [...nationalRoster.players, buildPlayer({ id: 'unnumbered', kitNumber: 23 })];
+
+    const filledSquad = autoFill(squad, { ...nationalRoster, players });
+
+    expect(findMember(filledSquad, 'unnumbered')?.kitNumber).toBe(24);
+  });
+
   it('ignores league registration', () => {
     expect(findMember(autoFill(squad, nationalRoster), 'GK')?.status).toBe('none');
   });

@@ -42,5 +42,5 @@ export function EmptySquadFields({ draft }: { draft: NewSquadDraft }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.sm },
+  fields: { gap: SPACING.md },
 });
