@@ -26,7 +26,7 @@ test('the Formation sheet opens on the current formation', async ({ app }) => {
 
   await app.tapControl('Formation');
 
-  await expect(app.page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+  await expect(app.getControl(squad.formationId, 'radio')).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('Undo in Whole squad', () => {

@@ -3,8 +3,11 @@ import fc from 'fast-check';
 import { buildPlayer, buildPlayers, buildSquad } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { getRealSnapshot, seedDatabase } from '../../../test/seedDatabase';
+import { positionArbitrary } from '../../../test/slotMoves';
 import { ELEVEN_A_SIDE_FORMATIONS } from '../../data/elevenASideFormations';
 import { changeFormation } from '../../engine/formation/changeFormation';
+import { moveSlot } from '../../engine/formation/moveSlot';
+import { getClubRoster } from '../../engine/snapshot/getClubRoster';
 import { autoFill } from '../../engine/squad/autoFill';
 import { linkBackup, unlinkBackup } from '../../engine/squad/backupEdits';
 import {
@@ -44,10 +47,8 @@ function swapDefenders(squad) {
 }
 
 it('keeps the invariants through any sequence of edits, undo, redo and reload', async () => {
-  const { stores: catalog } = await setUpStores();
-  const club = await catalog.catalogRepository.findClub('galatasaray');
-  const players = await catalog.playerRepository.listClubPlayers(club.id);
-  const player = fc.constantFrom(...players);
+  const roster = getClubRoster(getRealSnapshot(), 'galatasaray');
+  const player = fc.constantFrom(...roster.players);
   const playerId = player.map(({ id }) => id);
   const slotIndex = fc.integer({ min: 0, max: 10 });
   const createEditStep = (edit, ...parameters) =>
@@ -58,6 +59,7 @@ it('keeps the invariants through any sequence of edits, undo, redo and reload', 
     createEditStep(replaceMember, playerId, player),
     createEditStep(removeMember, playerId),
     createEditStep(swapSlotPlayers, slotIndex, slotIndex),
+    createEditStep(moveSlot, slotIndex, positionArbitrary),
     createEditStep(startPlayer, playerId, slotIndex),
     createEditStep(benchPlayer, playerId),
     createEditStep(linkBackup, playerId, slotIndex),
@@ -69,7 +71,7 @@ it('keeps the invariants through any sequence of edits, undo, redo and reload', 
       changeFormation,
       fc.constantFrom(...ELEVEN_A_SIDE_FORMATIONS.map(({ id }) => id)),
     ),
-    createEditStep(autoFill, fc.constant(club), fc.constant(players)),
+    createEditStep(autoFill, fc.constant(roster)),
     { arbitrary: fc.constantFrom('undo', 'redo', 'reload'), weight: 4 },
   );
 

@@ -81,7 +81,7 @@ it('marks the current formation', async () => {
 
   await pressControl('Formation');
 
-  expect(await screen.findByRole('radio', { checked: true })).toHaveAccessibleName('4-4-2');
+  expect(await screen.findByRole('radio', { name: '4-4-2' })).toBeChecked();
 });
 
 it('stores the chosen pitch style', async () => {
