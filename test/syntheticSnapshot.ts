@@ -1,4 +1,5 @@
 import { getRoleLabel, getRolePosition } from '../src/data/roles';
+import { ROLE_LABELS } from '../src/types/formation';
 import type { Club, Competition, Snapshot, SnapshotPlayer } from '../src/types/snapshot';
 
 const PLAYERS_PER_CLUB = 25;
@@ -73,7 +74,7 @@ function createPlayer(index: number, playerCount: number, random: Random): Snaps
   const familyName = random.pickItem(FAMILY_NAME_STEMS) + random.pickItem(FAMILY_NAME_ENDINGS);
   const birthDate = new Date(Date.UTC(1988, 0, random.getInteger(1, 20 * 365)));
   const indexInClub = index % PLAYERS_PER_CLUB;
-  const role = LINEUP_ROLES[indexInClub] ?? random.pickItem(LINEUP_ROLES);
+  const role = LINEUP_ROLES[indexInClub] ?? random.pickItem(ROLE_LABELS);
   return {
     id: `player-${index + 1}`,
     name: `${random.pickItem(GIVEN_NAMES)} ${familyName}`,

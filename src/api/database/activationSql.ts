@@ -57,7 +57,3 @@ export const REPLACE_ROWS_SQL: readonly string[] = [...DELETE_OLD_ROWS, ...COPY_
 
 /** Follows the statements that turn those members into custom copies, in the same transaction. */
 export const DELETE_DROPPED_PLAYERS_SQL = `DELETE FROM players WHERE search_rank > ${TEMPORARY_RANK_OFFSET}`;
-
-// No 'optimize' may follow in its transaction: SQLite 3.9 would discard the rebuilt terms.
-export const REBUILD_SEARCH_INDEX_SQL =
-  "INSERT INTO player_search (player_search) VALUES ('rebuild')";

@@ -1,11 +1,12 @@
 import { createCustomCopy, getOriginalId } from '../../engine/player/createCustomCopy';
 import type { PlayerPage, PlayerQuery } from '../../engine/search/playerQuery';
 import { getPersonId } from '../../engine/squad/selectors';
-import type { SqlDatabase, SqlStatement, SqlValue } from '../../services/sqlDatabase';
+import type { SqlDatabase, SqlValue } from '../../services/sqlDatabase';
 import type { NationCode, Player } from '../../types/player';
 import { selectStoredCopies } from './customCopies';
 import type { Stored } from './jsonColumns';
 import { buildCustomPlayerUpsert, CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
+import { buildIndexInsertion, buildIndexRemoval } from './search/searchIndex';
 import { searchPlayers } from './search/searchPlayers';
 import { selectRowsByIds } from './statements';
 
@@ -30,23 +31,6 @@ export interface PlayerRepository {
 
 const SELECT_PLAYERS = `SELECT ${PLAYER_COLUMNS} FROM players ${CLUB_JOIN}`;
 const IS_CUSTOM_PLAYER = "id = ? AND source = 'custom'";
-
-/** Must precede the change to `players`: FTS reads the old row to find the tokens to remove. */
-function buildIndexRemoval(id: string): SqlStatement {
-  return {
-    sql: `DELETE FROM player_search
-      WHERE docid = (SELECT search_rank FROM players WHERE ${IS_CUSTOM_PLAYER})`,
-    parameters: [id],
-  };
-}
-
-function buildIndexInsertion(id: string): SqlStatement {
-  return {
-    sql: `INSERT INTO player_search (docid, name, club, nation) SELECT * FROM player_search_content
-      WHERE rowid = (SELECT search_rank FROM players WHERE id = ?)`,
-    parameters: [id],
-  };
-}
 
 export function createPlayerRepository(database: SqlDatabase): PlayerRepository {
   async function selectPlayers(sql: string, parameters?: readonly SqlValue[]): Promise<Player[]> {
@@ -89,7 +73,7 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
         },
         buildIndexRemoval(player.id),
         ...buildCustomPlayerUpsert(player),
-        buildIndexInsertion(player.id),
+        ...buildIndexInsertion(player),
       ]);
     },
 

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { competitionSchema, clubSchema } from '../../engine/snapshot/snapshotSchema';
 import type { SqlDatabase } from '../../services/sqlDatabase';
-import { REBUILD_SEARCH_INDEX_SQL } from './activationSql';
 import { createCatalogRepository } from './catalogRepository';
 import { isDamageError } from './isDamageError';
 import { recreateTable } from './recreateTable';
+import { REBUILD_INDEX_STATEMENTS } from './search/searchIndex';
 
 const STAGING_TABLES = [
   'staged_exchange_rates',
@@ -57,12 +57,13 @@ export async function repairCatalog(database: SqlDatabase): Promise<string[]> {
   return damagedTables;
 }
 
-/** A quick check that the index can be read and holds every player's nation token. */
+/** A quick check that the index can be read, holds every player's nation token and has words. */
 export function isSearchIndexComplete(database: SqlDatabase): Promise<boolean> {
   return isIntact(async () => {
     const [row] = await database.selectRows<{ isComplete: number }>(
       `SELECT (SELECT count(*) FROM players) =
-        (SELECT count(*) FROM player_search WHERE nation MATCH '§*') AS isComplete`,
+        (SELECT count(*) FROM player_search WHERE nation MATCH '§*')
+        AND (EXISTS (SELECT 1 FROM search_words) OR NOT EXISTS (SELECT 1 FROM players)) AS isComplete`,
     );
     return row?.isComplete === 1;
   });
@@ -70,5 +71,6 @@ export function isSearchIndexComplete(database: SqlDatabase): Promise<boolean> {
 
 export async function rebuildSearchIndex(database: SqlDatabase): Promise<void> {
   await recreateTable(database, 'player_search');
-  await database.executeBatch([{ sql: REBUILD_SEARCH_INDEX_SQL }]);
+  await recreateTable(database, 'search_words');
+  await database.executeBatch(REBUILD_INDEX_STATEMENTS);
 }

@@ -12,13 +12,10 @@ import type {
   Team,
 } from '../../types/snapshot';
 import { yieldToEventLoop } from '../yieldToEventLoop';
-import {
-  DELETE_DROPPED_PLAYERS_SQL,
-  REBUILD_SEARCH_INDEX_SQL,
-  REPLACE_ROWS_SQL,
-} from './activationSql';
+import { DELETE_DROPPED_PLAYERS_SQL, REPLACE_ROWS_SQL } from './activationSql';
 import { buildCopyStatements, planStagedCopyChanges } from './customCopies';
 import { toPlayerRow } from './playerRows';
+import { REBUILD_INDEX_STATEMENTS } from './search/searchIndex';
 import { buildInsertStatements, splitIntoChunks, type TableRow } from './statements';
 
 /** Keeps the time to build one batch near 10 ms on Hermes. */
@@ -140,7 +137,7 @@ export async function activateStagedSnapshot(
     ...REPLACE_ROWS_SQL.map((sql) => ({ sql })),
     ...buildCopyStatements(changes),
     { sql: DELETE_DROPPED_PLAYERS_SQL },
-    { sql: REBUILD_SEARCH_INDEX_SQL },
+    ...REBUILD_INDEX_STATEMENTS,
     ...buildInsertStatements('db_meta', [
       {
         version: dbMeta.version,

@@ -41,6 +41,8 @@ const CATALOG_CHANGES = [
   'CREATE TABLE staged_national_teams AS SELECT * FROM national_teams',
   // Lists the terms of player_search and stores nothing.
   'CREATE VIRTUAL TABLE player_search_terms USING fts4aux (player_search)',
+  // The check at launch fills it. Reading a damaged index here would fail the migration.
+  'CREATE TABLE search_words (term TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID',
 ];
 
 const SQUAD_CHANGES = [

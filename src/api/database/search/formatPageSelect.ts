@@ -17,26 +17,36 @@ const SORT_KEYS: Readonly<Record<PlayerSort, string | null>> = {
 /** One SELECT of the union: a tier, or a part of one. */
 interface Branch {
   tier: Tier;
+  /** A SQL expression that orders equally good matches. */
+  penalty: string;
   conditions: string[];
   /** The keys that precede the rank. Without any, SQLite reads in rank order and stops early. */
   orderKeys: string[];
 }
 
+const IS_COPY = 'original_player_id IS NOT NULL';
+
+/** Tests the first role, or the position of a player without roles. */
+function formatBestFitCondition(role: RoleLabel): string {
+  const firstRoleTests = listInterchangeableRoles(role).map(
+    (label) => `roles_json GLOB '?"${label}"*'`,
+  );
+  return `(${firstRoleTests.join(' OR ')} OR (roles_json = '[]' AND position = '${getRolePosition(role)}'))`;
+}
+
 /**
- * 0 for a first role that suits the slot, 1 for another role, 2 for its position only, 3 for the
- * rest and 4 for a custom copy. A player without roles is judged by position alone.
+ * 0 for the best fit to the role, 1 for a further role that fits, 2 for the role's position, 3 for
+ * the rest and 4 for a custom copy.
  */
 function formatPenalty(role: RoleLabel | undefined): string {
   if (role === undefined) {
-    return '4 * (original_player_id IS NOT NULL)';
+    return `4 * (${IS_COPY})`;
   }
-  const formatRoleTest = (prefix: string, comparison: string): string =>
-    listInterchangeableRoles(role)
-      .map((label) => `instr(roles_json, '${prefix}"${label}"') ${comparison}`)
-      .join(' OR ');
-  return `CASE WHEN original_player_id IS NOT NULL THEN 4
-    WHEN ${formatRoleTest('[', '= 1')} THEN 0 WHEN ${formatRoleTest(',', '> 0')} THEN 1
-    WHEN position <> '${getRolePosition(role)}' THEN 3 WHEN roles_json = '[]' THEN 0 ELSE 2 END`;
+  const roleTests = listInterchangeableRoles(role).map(
+    (label) => `instr(roles_json, '"${label}"')`,
+  );
+  return `CASE WHEN ${IS_COPY} THEN 4 WHEN ${formatBestFitCondition(role)} THEN 0
+    WHEN ${roleTests.join(' OR ')} THEN 1 WHEN position = '${getRolePosition(role)}' THEN 2 ELSE 3 END`;
 }
 
 function getRankColumn({ terms }: Tier): string {
@@ -45,43 +55,50 @@ function getRankColumn({ terms }: Tier): string {
 
 /** A large tier is split, so that it is sorted only when too few players have no penalty. */
 function splitTier(tier: Tier, { preferredRole, sort = 'highestValue' }: PlayerQuery): Branch[] {
+  const penalty = formatPenalty(preferredRole);
   if (!tier.isLarge || SORT_KEYS[sort] !== null) {
-    return [{ tier, conditions: [], orderKeys: ['quality', 'penalty', 'sort_key'] }];
+    return [{ tier, penalty, conditions: [], orderKeys: ['quality', 'penalty', 'sort_key'] }];
   }
-  // Without a role, only custom copies have a penalty.
-  const penalizedRanks = preferredRole === undefined ? [`${getRankColumn(tier)} < 0`] : [];
+  const isUnpenalized = preferredRole
+    ? `${formatBestFitCondition(preferredRole)} AND NOT ${IS_COPY}`
+    : `NOT ${IS_COPY}`;
+  // Copies have negative ranks, so the scan for them alone ends early.
+  const isPenalized = preferredRole
+    ? `NOT (${isUnpenalized})`
+    : `${getRankColumn(tier)} < 0 AND ${IS_COPY}`;
   return [
-    { tier, conditions: ['penalty = 0'], orderKeys: [] },
-    { tier, conditions: [...penalizedRanks, 'penalty > 0'], orderKeys: ['penalty'] },
+    { tier, penalty: '0', conditions: [isUnpenalized], orderKeys: [] },
+    { tier, penalty, conditions: [isPenalized], orderKeys: ['penalty'] },
   ];
 }
 
-function formatMatchCondition(terms: string): string {
-  return `player_search MATCH ${formatLiteral(terms)}`;
+function formatMatchCondition({ terms }: Tier): string {
+  return terms === null ? '1' : `player_search MATCH ${formatLiteral(terms)}`;
+}
+
+function formatExclusion(tier: Tier): string {
+  return tier.rowCondition === undefined
+    ? `docid NOT IN (SELECT docid FROM player_search WHERE ${formatMatchCondition(tier)})`
+    : `NOT (${tier.rowCondition})`;
 }
 
 function formatBranchSelect(
-  { tier, conditions, orderKeys }: Branch,
+  { tier, penalty, conditions, orderKeys }: Branch,
   tierIndex: number,
   earlierTiers: readonly Tier[],
-  { preferredRole, filters = {}, sort = 'highestValue' }: PlayerQuery,
+  { filters = {}, sort = 'highestValue' }: PlayerQuery,
 ): string {
   const rankColumn = getRankColumn(tier);
   const tables =
     tier.terms === null ? 'players' : 'player_search CROSS JOIN players ON search_rank = docid';
   const allConditions = [
-    tier.terms === null ? '1' : formatMatchCondition(tier.terms),
-    ...earlierTiers
-      .flatMap(({ terms }) => terms ?? [])
-      .map(
-        (terms) =>
-          `docid NOT IN (SELECT docid FROM player_search WHERE ${formatMatchCondition(terms)})`,
-      ),
+    formatMatchCondition(tier),
     ...conditions,
+    ...earlierTiers.map(formatExclusion),
     ...getFilterConditions(filters, rankColumn),
   ];
   return `SELECT ${tierIndex} AS tier, ${tier.quality} AS quality,
-      ${formatPenalty(preferredRole)} AS penalty, ${SORT_KEYS[sort] ?? 0} AS sort_key,
+      ${penalty} AS penalty, ${SORT_KEYS[sort] ?? 0} AS sort_key,
       ${rankColumn} AS tier_rank
     FROM ${tables} WHERE ${allConditions.join(' AND ')}
     ORDER BY ${[...orderKeys, rankColumn].join(', ')}`;

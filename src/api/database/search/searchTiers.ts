@@ -11,6 +11,8 @@ const NATION_TOKEN_PREFIX = '§';
 export interface Tier {
   /** An FTS expression, or null for every player. */
   terms: string | null;
+  /** The equivalent of terms as a condition on `players`, which is cheaper to negate. */
+  rowCondition?: string;
   /** A SQL expression for the index in MATCH_QUALITIES. */
   quality: string;
   /** True when the tier can hold too many players to sort. Its quality must then be constant. */
@@ -43,34 +45,59 @@ function formatNationTerms({ nationCodes, remainingWords }: NationPhrase): strin
   return `${formatPrefixTerms(remainingWords)} ${formatAlternatives(nationTokens)}`;
 }
 
-/** Repeats getMatchQuality, so that it orders rows before paging. A property test compares them. */
-function formatWordsQuality(words: readonly string[]): string {
-  const formatCondition = (suffix: string): string =>
-    words
-      .map((word) => `instr(' ' || search_text || ' ', ${formatLiteral(` ${word}${suffix}`)})`)
-      .join(' AND ');
-  return `CASE WHEN NOT (${formatCondition('')}) THEN ${formatQuality('related')}
-    WHEN ${formatCondition(' ')} THEN ${formatQuality('word')} ELSE ${formatQuality('prefix')} END`;
+function formatPrefixCondition(prefix: string): string {
+  return `instr(' ' || search_text || ' ', ${formatLiteral(` ${prefix}`)})`;
 }
 
-function getWordTiers(words: readonly string[]): Tier[] {
-  const terms = formatPrefixTerms(words);
-  if (words.length > 1) {
-    // Several words match few players, so one sort is cheaper than an intersection for each tier.
-    return [{ terms, quality: formatWordsQuality(words), isLarge: false }];
-  }
+function formatTokenCondition(token: string): string {
+  return formatPrefixCondition(`${token} `);
+}
+
+// These two functions repeat getMatchQuality, so that it orders rows before paging. A property
+// test compares them.
+
+function getSingleWordTiers(word: string): Tier[] {
+  const nameKey = getNameKey([word]);
+  const isExact = formatTokenCondition(nameKey);
   return [
-    { terms: `name:${words.join('')}`, quality: formatQuality('word'), isLarge: true },
-    { terms: `name:${terms}`, quality: formatQuality('prefix'), isLarge: true },
-    { terms, quality: formatQuality('related'), isLarge: true },
+    {
+      terms: formatAlternatives([nameKey, `name:${word}`]),
+      rowCondition: `${isExact} OR ${formatTokenCondition(word)}`,
+      quality: `CASE WHEN ${isExact} THEN ${formatQuality('exact')} ELSE ${formatQuality('word')} END`,
+      isLarge: false,
+    },
+    {
+      terms: `name:${word}*`,
+      rowCondition: formatPrefixCondition(word),
+      quality: formatQuality('prefix'),
+      isLarge: true,
+    },
+    { terms: `club:${word}*`, quality: formatQuality('related'), isLarge: true },
+  ];
+}
+
+/** Several words match few players, so one sort is cheaper than an intersection for each tier. */
+function getMultipleWordTiers(words: readonly string[]): Tier[] {
+  const nameKey = getNameKey(words);
+  const quality = `CASE
+    WHEN NOT (${words.map(formatPrefixCondition).join(' AND ')}) THEN ${formatQuality('related')}
+    WHEN ${words.map(formatTokenCondition).join(' AND ')} THEN ${formatQuality('word')}
+    ELSE ${formatQuality('prefix')} END`;
+  return [
+    {
+      terms: nameKey,
+      rowCondition: formatTokenCondition(nameKey),
+      quality: formatQuality('exact'),
+      isLarge: false,
+    },
+    { terms: formatPrefixTerms(words), quality, isLarge: false },
   ];
 }
 
 /** The tiers of every quality but near. words must not be empty. */
 export function getDirectTiers(words: readonly string[], findNationCodes: NationMatcher): Tier[] {
   return [
-    { terms: getNameKey(words), quality: formatQuality('exact'), isLarge: false },
-    ...getWordTiers(words),
+    ...(words.length === 1 ? words.flatMap(getSingleWordTiers) : getMultipleWordTiers(words)),
     ...findNationPhrases(words, findNationCodes).map((phrase) => ({
       terms: formatNationTerms(phrase),
       quality: formatQuality('related'),

@@ -2,10 +2,6 @@ import { findCorrections, getCandidatePattern } from '../../../engine/search/cor
 import type { SqlDatabase } from '../../../services/sqlDatabase';
 import { formatLiteral } from '../statements';
 
-/** Nation tokens and name keys sort between these two ranges of words, and are never read. */
-const ASCII_RANGE = "term < '{'";
-const NON_ASCII_RANGE = "term >= 'À'";
-
 function formatCandidateCondition(word: string): string {
   const { head, tail, minLength, maxLength, allowsLongerTerms } = getCandidatePattern(word);
   const hasHead = `term GLOB ${formatLiteral(`${head}*`)}`;
@@ -25,14 +21,10 @@ export async function selectCorrections(
   if (correctedWords.length === 0) {
     return new Map();
   }
-  const ranges = new Set(
-    correctedWords.map((word) => (/^[a-z0-9]/.test(word) ? ASCII_RANGE : NON_ASCII_RANGE)),
-  );
   // One joined value crosses the native bridge much faster than a row for each term.
   const [row] = await database.selectRows<{ terms: string | null }>(
-    `SELECT group_concat(term, ' ') AS terms FROM player_search_terms
-      WHERE (${[...ranges].join(' OR ')}) AND col = '*'
-        AND (${correctedWords.map(formatCandidateCondition).join(' OR ')})`,
+    `SELECT group_concat(term, ' ') AS terms FROM search_words
+      WHERE ${correctedWords.map(formatCandidateCondition).join(' OR ')}`,
   );
   const terms = row?.terms?.split(' ') ?? [];
   return new Map(correctedWords.map((word) => [word, findCorrections(word, terms)]));
