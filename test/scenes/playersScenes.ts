@@ -36,6 +36,18 @@ export const playersScenes: Record<string, Scene> = {
     await visitState('players-picker-no-filter-results');
     await app.tapControl(app.t('players.filters.clear'));
     await visitState('players-picker-no-results');
+    await getSearchField(app).fill('kane');
+    await app.page
+      .getByText(app.t('players.picker.section.near'), { exact: false })
+      .waitFor({ state: 'attached' });
+    await visitState('players-picker-near');
+    await getSearchField(app).fill('');
+    await app.tapControl(app.t('players.filters.title'));
+    await app.tapControl(app.t('players.filters.maxAge', { age: 23 }), 'radio');
+    await visitState('players-picker-filters');
+    await app.tapControl(app.t('common.done'));
+    await visitState('players-picker-filtered');
+    await app.tapControl(app.t('players.filters.all'), 'checkbox');
     await app.tapControl(app.t('common.close'));
 
     await app.tapControl(app.t('editor.bench.add'));
