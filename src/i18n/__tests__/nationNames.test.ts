@@ -28,6 +28,12 @@ it.each([
   ['السعودية', 'ar', 'SAU'],
   ['브라질', 'ko', 'BRA'],
   ['韓国', 'ja', 'KOR'],
+  ['Brazilians', 'de', 'BRA'],
+  ['brezilyalılar', 'tr', 'BRA'],
+  ['brasileños', 'es', 'BRA'],
+  ['бразильцы', 'en', 'BRA'],
+  ['ブラジル人', 'ja', 'BRA'],
+  ['مصري', 'ar', 'EGY'],
 ] as const)('matches "%s" in %s to %s', (searchWord, language, expectedCode) => {
   expect(findNationCodes(searchWord, language)).toContain(expectedCode);
 });

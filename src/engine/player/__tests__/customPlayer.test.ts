@@ -130,3 +130,14 @@ it('drops the outfield roles of a player who becomes a goalkeeper', () => {
 
   expect(roles).toEqual([]);
 });
+
+it('drops the local names of a copy whose name is edited', () => {
+  const copy = buildPlayer({ source: 'custom', localNames: { ar: 'محمد صلاح' } });
+
+  const updatedCopy = updateCustomPlayer(copy, {
+    ...getCustomPlayerFields(copy),
+    name: 'My Cousin',
+  });
+
+  expect(updatedCopy.localNames).toEqual({});
+});

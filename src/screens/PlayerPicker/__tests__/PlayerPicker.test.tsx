@@ -255,3 +255,41 @@ describe('without a database', () => {
     expect(await screen.findByLabelText(/^Erling Haaland,/)).toBeVisible();
   });
 });
+
+describe('the search criteria', () => {
+  it('keep the text and filters for the next slot', async () => {
+    await openSlotPicker(buildSquad(), 'ST');
+    await typeText(SEARCH_LABEL, 'arsenal');
+    await pressControl('Forward', 'checkbox');
+    await pressControl('Close');
+
+    await pressSlot('LW');
+
+    expect(await screen.findByLabelText(SEARCH_LABEL)).toHaveDisplayValue('arsenal');
+    expect(screen.getByRole('checkbox', { name: 'Forward' })).toBeChecked();
+  });
+
+  it('narrow the list by the age chosen in the sheet', async () => {
+    await openSlotPicker(buildSquad(), 'ST');
+    await typeText(SEARCH_LABEL, 'ronaldo');
+    await pressControl('Filter and sort');
+
+    await pressControl('23 or under', 'radio');
+    await pressControl('Done');
+
+    expect(
+      await screen.findByRole('button', { name: 'Filter and sort, 1 option on' }),
+    ).toBeVisible();
+    expect(screen.queryByLabelText(/^Cristiano Ronaldo,/)).toBeNull();
+  });
+
+  it('find a misspelt substitute in the bench section', async () => {
+    const substitute = buildPlayer({ id: 'custom', source: 'custom', name: 'Tenzin Dorji' });
+    await openSlotPicker(buildSquad({ bench: [substitute] }), 'ST');
+
+    await typeText(SEARCH_LABEL, 'tenzni');
+
+    expect(await getRowLabels()).toEqual([expect.stringMatching(/^Tenzin Dorji,/)]);
+    expect(screen.getByText(/on your bench/i)).toBeVisible();
+  });
+});
