@@ -63,6 +63,12 @@ export const wholeSquadScenes: Record<string, Scene> = {
     await page.getByTestId('depth-GK').tap();
     await page.getByTestId('choice-list').waitFor();
     await visitState('whole-squad-backups');
+    await app.tapControl(t('common.done'));
+    await app.tapControl(t('common.back'));
+
+    await app.tapControl(t('editor.toolbar.share'));
+    await page.getByTestId('capture-target').getByText('Victor').waitFor();
+    await visitState('whole-squad-image');
   },
 
   'whole squad empty': async ({ app, visitState }) => {
