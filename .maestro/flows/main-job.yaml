@@ -5,16 +5,15 @@ name: Real club to shared image
 - launchApp:
     clearState: true
 - tapOn: New squad
-- tapOn: Create squad
-- tapOn: Start from a real club
 - extendedWaitUntil:
-    visible: 'Süper Lig,.*'
+    visible: All competitions
     timeout: 60000
+- tapOn: All competitions
 - tapOn: 'Süper Lig,.*'
 - scrollUntilVisible:
     element: 'Galatasaray,.*'
 - tapOn: 'Galatasaray,.*'
-- tapOn: Replace current
+- tapOn: Create squad
 - assertVisible: 'Striker, Victor Osimhen.*'
 - tapOn: 'Striker, Victor Osimhen.*'
 - scrollUntilVisible:
@@ -33,4 +32,4 @@ name: Real club to shared image
     optional: true
 - stopApp
 - launchApp
-- assertVisible: 'Current team.*'
+- assertVisible: 'Galatasaray.*'

@@ -6,11 +6,10 @@ test('a real club is edited, counted, saved as an image and still there after a 
 }) => {
   await page.goto('/app.html');
   await app.tapControl('New squad');
-  await app.tapControl('Create squad');
-  await app.tapControl('Start from a real club');
+  await app.tapControl('All competitions');
   await app.tapControl(/^Süper Lig,/);
   await app.tapControl(/^Galatasaray,/);
-  await app.tapControl('Replace current');
+  await app.tapControl('Create squad');
 
   await app.dragTo(
     app.getControl(/^Striker, Victor Osimhen/),
@@ -22,7 +21,7 @@ test('a real club is edited, counted, saved as an image and still there after a 
   await app.tapControl('Share');
   const { png } = await app.exportImage('Save to Photos');
   await page.reload();
-  await app.tapControl('Current team');
+  await app.tapControl('Galatasaray');
 
   expect([png.width, png.height]).toEqual([1080, 1350]);
   await expect(app.getControl(/^Striker, Leroy Sané/)).toBeVisible();
