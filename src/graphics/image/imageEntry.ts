@@ -1,6 +1,5 @@
 import type { NationCode } from '../../types/player';
 import type { MemberStatus } from '../../types/squad';
-import { joinDetails } from '../../engine/formatting/details';
 
 /** A player as an image shows them. A field that a toggle hides is null or omitted. */
 export interface ImageEntry {
@@ -13,12 +12,13 @@ export interface ImageEntry {
   flagCode: NationCode | null;
   /** Such as the position and the age. */
   details: readonly string[];
+  /** The text of the captain's mark, or null for another player. */
+  captainLabel: string | null;
+  /** The text of a signing's mark, or null for another player. */
+  signingLabel: string | null;
 }
 
-export function formatMarkerDetail({ details }: ImageEntry): string | null {
-  return joinDetails(details) || null;
-}
-
-export function formatListDetail({ details }: ImageEntry): string {
-  return details.join(' ');
+export interface EntrySection {
+  heading: string;
+  entries: readonly ImageEntry[];
 }

@@ -33,17 +33,26 @@ const DEFAULT_ACCENT_COLOR = '#FFD12E';
 const PAPER_SHADE_COLOR = '#D8CCA8';
 /** Above MIN_TEXT_CONTRAST, so that text colors other than black and white can reach it. */
 const BACKGROUND_CONTRAST = { dark: 5.5, light: 8 };
-const LUMINANCE = { nearBlack: 0.012, light: 0.3 };
+const LUMINANCE = { nearBlack: 0.012, dark: 0.18, light: 0.3 };
 const MIN_NEAR_WHITE_CHANNEL = 215;
 /** Below this ratio, ensureContrast would mix in so much black or white that the hue is lost. */
 const MIN_ACCENT_CONTRAST = 2.2;
+
+/** A bright main color becomes the accent, on the kit's other color or on black. */
+function getKitThemeSource({ primary, secondary }: Kit): ThemeSource {
+  if (getRelativeLuminance(primary) < LUMINANCE.light) {
+    return { primary, secondary };
+  }
+  const isSecondaryDark = getRelativeLuminance(secondary) < LUMINANCE.dark;
+  return { primary: isSecondaryDark ? secondary : BLACK, secondary: primary };
+}
 
 /** An unknown themeId gives the kit's colors. */
 export function getThemeSource(themeId: string, kit: Kit): ThemeSource {
   if (/^#[0-9A-F]{6}$/.test(themeId)) {
     return { primary: themeId, secondary: DEFAULT_ACCENT_COLOR };
   }
-  return IMAGE_THEMES.find(({ id }) => id === themeId) ?? kit;
+  return IMAGE_THEMES.find(({ id }) => id === themeId) ?? getKitThemeSource(kit);
 }
 
 function createDarkGradient(color: HexColor): ImageTheme['gradientColors'] {

@@ -1,109 +1,106 @@
 import { collapseWhitespace } from '../../engine/formatting/text';
+import { sumNumbers } from '../../engine/math/arithmetic';
+import type { Badge } from '../../types/badge';
 import { estimateTextWidth } from '../text/estimateTextWidth';
-import { needsSystemFont } from '../text/needsSystemFont';
-import {
-  findNarrowestSplit,
-  findWidestLine,
-  fitFontSize,
-  type FittedText,
-  type TextFitOptions,
-} from '../text/fitText';
-import { CANVAS_HEIGHT, CONTENT_WIDTH, SECTION_GAP } from './imageMetrics';
+import { fitSubtitle, fitTitle, type HeaderText } from './fitHeaderTexts';
+import type { ImageElement, Rect, TextSpan } from './imageElements';
+import { getInnerSize, removeTop, SECTION_GAP, type Canvas } from './imageMetrics';
+import { createLabel, createLine, createVerdictSpans, PLATE_INSET, type Verdict } from './spans';
 
-export const FRAME = {
-  top: 14,
-  footerHeight: 26,
-  gap: 12,
-  tagFontSize: 24,
-  tagPadding: 10,
-} as const;
-
-/** By the number of texts in the header. */
-const BADGE_SIZES = [52, 62, 74] as const;
-/** A break inside a word must give type this much larger than a break between words. */
-const MIN_WORD_BREAK_SIZE_RATIO = 1.35;
-
-export interface HeaderText extends FittedText {
-  lineHeight: number;
+export interface FrameContent {
+  badge: Badge;
+  /** A blank title or subtitle takes no space. */
+  title: string;
+  subtitle: string;
+  /** A short figure at the end of the header, such as the formation. */
+  tag: string | null;
+  /** The quota, at the start of the footer. */
+  verdict: Verdict | null;
+  wordmark: string;
 }
 
 interface FrameLayout {
-  title: HeaderText | null;
-  subtitle: HeaderText | null;
-  badgeSize: number;
-  headerHeight: number;
-  contentHeight: number;
+  elements: ImageElement[];
+  contentArea: Rect;
 }
 
-/** Returns the two lines with the largest type among the breaks that canBreakBefore allows. */
-function fitTwoLines(
-  options: TextFitOptions,
-  canBreakBefore: (character: string) => boolean,
-): FittedText {
-  const { text, font } = options;
-  const characters = Array.from(text);
-  const candidates = characters
-    .flatMap((character, index) => (index > 0 && canBreakBefore(character) ? index : []))
-    .map((index) =>
-      [characters.slice(0, index), characters.slice(index)].map((part) => part.join('').trim()),
-    );
-  const lines = findNarrowestSplit(text, candidates, font);
-  return { lines, fontSize: fitFontSize({ ...options, text: findWidestLine(lines, font) }) };
-}
+/** By the number of texts in the header. */
+const BADGE_SIZES = [48, 58, 70] as const;
+const TAG = { fontSize: 23, padding: 10, height: 36 };
 
-/** Unlike fitTextLines, this also wraps scripts without spaces, and has no minimum size. */
-function fitHeaderText(options: TextFitOptions, wrappedFontSize: number): FittedText {
-  const singleLineFontSize = fitFontSize(options);
-  if (singleLineFontSize >= wrappedFontSize * 0.9) {
-    return { lines: [options.text], fontSize: singleLineFontSize };
+function createHeaderLines(
+  text: HeaderText | null,
+  style: Pick<TextSpan, 'font' | 'color' | 'shadowColor'>,
+): { span: TextSpan; height: number }[] {
+  if (!text) {
+    return [];
   }
-  const wrappedOptions = { ...options, maxFontSize: wrappedFontSize };
-  const atSpace = fitTwoLines(wrappedOptions, (character) => character === ' ');
-  if (atSpace.fontSize * MIN_WORD_BREAK_SIZE_RATIO >= wrappedFontSize) {
-    return atSpace;
+  const { lines, fontSize, lineHeight } = text;
+  return lines.map((line) => {
+    const width = estimateTextWidth(line, style.font, fontSize);
+    return { span: { ...style, type: 'text', text: line, fontSize, width }, height: lineHeight };
+  });
+}
+
+function layoutFooter({ verdict, wordmark }: FrameContent, footer: Rect): ImageElement[] {
+  const label = createLabel(wordmark, { font: 'display', fontSize: 12, color: 'subtleText' });
+  const labelRect = { ...footer, x: footer.x + footer.width - label.width, width: label.width };
+  const elements = [createLine(labelRect, [label], 'end')];
+  if (verdict) {
+    const width = footer.width - label.width - SECTION_GAP;
+    const spans = createVerdictSpans(verdict, { fontSize: 13, maxWidth: width - 2 * PLATE_INSET });
+    elements.push(createLine({ ...footer, width }, spans, 'start', 'paper'));
   }
-  // A combining mark has no width and stays with its base character.
-  const atCharacter = fitTwoLines(
-    wrappedOptions,
-    (character) => estimateTextWidth(character, options.font, 1) > 0,
-  );
-  return atCharacter.fontSize > atSpace.fontSize * MIN_WORD_BREAK_SIZE_RATIO
-    ? atCharacter
-    : atSpace;
+  return elements;
 }
 
-function layoutTitle(text: string, maxWidth: number): HeaderText {
-  const isSystemFont = needsSystemFont(text);
-  const fittedText = fitHeaderText(
-    { text, font: 'display', maxWidth, maxFontSize: isSystemFont ? 36 : 46 },
-    isSystemFont ? 23 : 29,
-  );
-  return { ...fittedText, lineHeight: fittedText.fontSize * (isSystemFont ? 1.35 : 1.04) };
-}
+/** The header and the footer that every image shares, from left to right. */
+export function layoutFrame(content: FrameContent, { column, footer }: Canvas): FrameLayout {
+  const title = collapseWhitespace(content.title);
+  const subtitle = collapseWhitespace(content.subtitle);
+  const badgeSize = BADGE_SIZES[[title, subtitle].filter(Boolean).length] ?? 0;
+  const tag =
+    content.tag === null
+      ? null
+      : createLabel(content.tag, { font: 'display', fontSize: TAG.fontSize, color: 'tagText' });
+  const tagWidth = tag ? tag.width + 2 * TAG.padding : 0;
+  const textWidth = column.width - badgeSize - tagWidth - 2 * SECTION_GAP;
+  const lines = [
+    ...createHeaderLines(title ? fitTitle(title, textWidth) : null, {
+      font: 'display',
+      color: 'text',
+      shadowColor: 'titleShadow',
+    }),
+    ...createHeaderLines(subtitle ? fitSubtitle(subtitle, textWidth, title ? 17 : 24) : null, {
+      font: 'textBold',
+      color: 'accent',
+    }),
+  ];
+  const sumHeights = (lineCount: number): number =>
+    sumNumbers(lines.slice(0, lineCount).map(({ height }) => height));
+  const textHeight = sumHeights(lines.length);
+  const headerHeight = Math.ceil(Math.max(badgeSize, textHeight));
+  const centerRect = (x: number, width: number, height: number): Rect => ({
+    x,
+    y: column.y + (headerHeight - height) / 2,
+    width,
+    height,
+  });
 
-function layoutSubtitle(text: string, maxWidth: number, maxFontSize: number): HeaderText {
-  const fittedText = fitHeaderText({ text, font: 'textBold', maxWidth, maxFontSize }, 14);
-  return { ...fittedText, lineHeight: fittedText.fontSize * (needsSystemFont(text) ? 1.4 : 1.25) };
-}
-
-/** A blank title or subtitle takes no space. */
-export function layoutFrame(texts: { title: string; subtitle: string; tag: string }): FrameLayout {
-  const titleText = collapseWhitespace(texts.title);
-  const subtitleText = collapseWhitespace(texts.subtitle);
-  const badgeSize = BADGE_SIZES[[titleText, subtitleText].filter(Boolean).length] ?? 0;
-  const tagWidth =
-    estimateTextWidth(texts.tag, 'display', FRAME.tagFontSize) + 2 * FRAME.tagPadding;
-  const maxWidth = CONTENT_WIDTH - badgeSize - tagWidth - 2 * FRAME.gap - 8;
-  const title = titleText ? layoutTitle(titleText, maxWidth) : null;
-  const subtitle = subtitleText ? layoutSubtitle(subtitleText, maxWidth, title ? 17 : 24) : null;
-  const getHeight = (text: HeaderText | null): number =>
-    text ? text.lines.length * text.lineHeight : 0;
-  const headerHeight = Math.ceil(Math.max(badgeSize, getHeight(title) + getHeight(subtitle)));
+  const textRect = centerRect(column.x + badgeSize + SECTION_GAP, textWidth, textHeight);
+  const elements: ImageElement[] = [
+    { type: 'badge', rect: centerRect(column.x, badgeSize, badgeSize), badge: content.badge },
+    ...lines.map(({ span, height }, index) =>
+      createLine({ ...textRect, y: textRect.y + sumHeights(index), height }, [span]),
+    ),
+  ];
+  if (tag) {
+    const rect = centerRect(column.x + column.width - tagWidth, tagWidth, TAG.height);
+    const line = createLine({ x: 0, y: 0, ...getInnerSize(rect) }, [tag], 'center');
+    elements.push({ type: 'panel', rect, fill: 'tag', children: [line] });
+  }
   return {
-    title,
-    subtitle,
-    badgeSize,
-    headerHeight,
-    contentHeight: CANVAS_HEIGHT - FRAME.top - headerHeight - SECTION_GAP - FRAME.footerHeight,
+    elements: [...elements, ...layoutFooter(content, footer)],
+    contentArea: removeTop(column, headerHeight + SECTION_GAP),
   };
 }

@@ -1,130 +1,120 @@
-import { clampNumber, sumNumbers } from '../../engine/math/arithmetic';
-import { fitNameLabel } from '../pitch/fitNameLabel';
-import { getMarkerHeight } from '../pitch/markerMetrics';
-import { formatMarkerDetail, type ImageEntry } from './imageEntry';
-import { BORDER_WIDTH, CONTENT_WIDTH, MIN_NAME_FONT_SIZE, SECTION_GAP } from './imageMetrics';
-import { layoutLists, LIST, type ListLayout } from './layoutLists';
-import { packRows } from './packRows';
+import { sumNumbers } from '../../engine/math/arithmetic';
+import type { Kit } from '../../types/badge';
+import { findFirstFit } from './findFirstFit';
+import type { Block, ImageColor, ImageElement, Meter, Rect } from './imageElements';
+import type { EntrySection } from './imageEntry';
+import { BORDER_WIDTH, getInnerSize, SECTION_GAP } from './imageMetrics';
+import { createLabel, createLine, createMeter, createSplitLine, getSpansWidth } from './spans';
 
-export const PANEL = { headerHeight: 42, padding: 10, verticalPadding: 4 } as const;
-export const PANEL_BODY_WIDTH = CONTENT_WIDTH - 2 * (BORDER_WIDTH + PANEL.padding);
-
-const PANEL_CHROME_HEIGHT = PANEL.headerHeight + 2 * (BORDER_WIDTH + PANEL.verticalPadding);
-const EMPTY_BODY_HEIGHT = 36;
-const COLUMN_COUNTS = [3, 4, 5, 6];
-const SHIRT_SIZE = { max: 104, min: 34, step: 2 };
-export const MARKER_GAP = 5;
-/** Reserves width for the flag and the status icon beside the shirt. */
-const MIN_WIDTH_TO_SHIRT_RATIO = 1.4;
-
-export interface MarkerGrid {
-  kind: 'markers';
-  rows: ImageEntry[][];
-  /** Empty shirts that end the row. */
-  openCount: number;
-  shirtSize: number;
-  fontSize: number;
-  labelWidth: number;
-  markerHeight: number;
+export interface PanelContent extends EntrySection {
+  headerColor: Extract<ImageColor, 'paper' | 'ink' | 'success' | 'error'>;
+  /** Follows the heading in smaller type. It may be empty. */
+  caption: string;
+  /** Ends the header. Its text may be empty. */
+  summary: { text: string; isWarning?: boolean; meter?: Meter };
+  kit: Kit;
+  emptyText: string;
 }
 
-type PanelBody = MarkerGrid | (ListLayout & { kind: 'list' });
+/** Measures the body of a panel that has entries. */
+export type MeasureBody<Panel extends PanelContent = PanelContent> = (
+  panel: Panel,
+  width: number,
+) => Block;
 
-export interface PanelLayout {
-  height: number;
-  body: PanelBody;
+const HEADER_HEIGHT = 28;
+const PADDING = { horizontal: 10, vertical: 3 };
+const CHROME_HEIGHT = HEADER_HEIGHT + 2 * (BORDER_WIDTH + PADDING.vertical);
+const EMPTY_BODY_HEIGHT = 34;
+const METER = { height: 15, maxWidth: 150 };
+const HEADING_SHARE = 0.5;
+
+function layoutHeader(panel: PanelContent, width: number): ImageElement[] {
+  const { heading, caption, headerColor, summary } = panel;
+  const color = headerColor === 'paper' ? 'ink' : 'paper';
+  const rect = { x: 0, y: 0, width, height: HEADER_HEIGHT };
+  const lineRect = { ...rect, x: PADDING.horizontal, width: width - 2 * PADDING.horizontal };
+  const endSpans = [
+    ...(summary.meter ? [createMeter(summary.meter, METER.height, METER.maxWidth)] : []),
+    createLabel(summary.text, {
+      font: 'display',
+      fontSize: 20,
+      color: summary.isWarning ? 'error' : color,
+    }),
+  ];
+  const maxWidth = lineRect.width - getSpansWidth(endSpans) - PADDING.horizontal;
+  const headingSpan = createLabel(heading, {
+    font: 'display',
+    fontSize: 19,
+    color,
+    maxWidth: caption ? maxWidth * HEADING_SHARE : maxWidth,
+  });
+  const captionSpan = createLabel(caption, {
+    fontSize: 13,
+    color: headerColor === 'paper' ? 'subtleInk' : color,
+    maxWidth: maxWidth - headingSpan.width,
+  });
+  return [
+    { type: 'fill', rect, color: headerColor },
+    { type: 'fill', rect: { ...rect, y: HEADER_HEIGHT - 0.5, height: 1.5 }, color: 'ink' },
+    ...createSplitLine(lineRect, caption ? [headingSpan, captionSpan] : [headingSpan], endSpans),
+  ];
 }
 
-export interface PanelContent {
-  entries: readonly ImageEntry[];
-  /** Unused capacity, which is drawn when it fits on one row with the entries. */
-  openCount: number;
-}
-
-type Groups = readonly PanelContent[];
-
-/** Balances the rows: six entries in five columns become two rows of three. */
-function createGrid(
-  { entries, openCount }: PanelContent,
-  maxColumnCount: number,
-  shirtSize: number,
-): MarkerGrid {
-  const shownOpenCount = entries.length + openCount <= maxColumnCount ? openCount : 0;
-  const shirtCount = Math.max(entries.length + shownOpenCount, 1);
-  const columnCount = Math.ceil(shirtCount / Math.ceil(shirtCount / maxColumnCount));
-  const fontSize = clampNumber(shirtSize * 0.28, MIN_NAME_FONT_SIZE + 1, 24);
-  const hasDetailLine = entries.some(({ details }) => details.length > 0);
+function measureEmptyBody(text: string, width: number): Block {
+  const label = createLabel(text, { fontSize: 17, color: 'subtleInk', maxWidth: width });
   return {
-    kind: 'markers',
-    rows: packRows(entries, {
-      getSize: () => 1,
-      rowSize: columnCount,
-      maxRowCount: Infinity,
-      overflowLabelSize: 0,
-    }).rows,
-    openCount: shownOpenCount,
-    shirtSize,
-    fontSize,
-    labelWidth: PANEL_BODY_WIDTH / Math.max(columnCount, 3) - MARKER_GAP,
-    markerHeight: getMarkerHeight({ shirtSize, fontSize, hasDetailLine }),
+    width,
+    height: EMPTY_BODY_HEIGHT,
+    place: (rect) => [createLine(rect, [label], 'center')],
   };
 }
 
-function getBodyHeight(body: PanelBody): number {
-  const rowHeight = body.kind === 'list' ? LIST.rowHeight : body.markerHeight + MARKER_GAP;
-  return body.rows.length === 0 ? EMPTY_BODY_HEIGHT : body.rows.length * rowHeight;
-}
-
-function isLegible({ rows, shirtSize, fontSize, labelWidth }: MarkerGrid): boolean {
-  return (
-    labelWidth >= shirtSize * MIN_WIDTH_TO_SHIRT_RATIO &&
-    rows.flat().every(
-      (entry) =>
-        fitNameLabel({
-          name: entry.name,
-          detail: formatMarkerDetail(entry),
-          hasDetailLine: true,
-          maxWidth: labelWidth,
-          fontSize,
-          minFontSize: MIN_NAME_FONT_SIZE,
-        }).nameFontSize >= MIN_NAME_FONT_SIZE,
-    )
+/**
+ * Stacks panels in area with the first of bodyStyles that fits all of them. The bodies share the
+ * spare height, growing by at most maxStretchRatio.
+ */
+export function layoutPanels<Panel extends PanelContent>(
+  panels: readonly Panel[],
+  area: Rect,
+  bodyStyles: readonly MeasureBody<Panel>[],
+  maxStretchRatio = Infinity,
+): ImageElement[] {
+  const innerWidth = getInnerSize(area).width;
+  const bodyWidth = innerWidth - 2 * PADDING.horizontal;
+  const bodiesHeight = area.height + SECTION_GAP - panels.length * (CHROME_HEIGHT + SECTION_GAP);
+  const sumHeights = (parts: readonly { body: Block }[]): number =>
+    sumNumbers(parts.map(({ body }) => body.height));
+  const parts = findFirstFit(
+    bodyStyles,
+    (measureBody) =>
+      panels.map((panel) => ({
+        panel,
+        body:
+          panel.entries.length === 0
+            ? measureEmptyBody(panel.emptyText, bodyWidth)
+            : measureBody(panel, bodyWidth),
+      })),
+    (candidates) =>
+      sumHeights(candidates) <= bodiesHeight &&
+      candidates.every(({ body }) => body.width <= bodyWidth),
   );
-}
-
-function findLargestGrids(groups: Groups, bodiesHeight: number): MarkerGrid[] | null {
-  for (let size = SHIRT_SIZE.max; size >= SHIRT_SIZE.min; size -= SHIRT_SIZE.step) {
-    for (const columnCount of COLUMN_COUNTS) {
-      const grids = groups.map((group) => createGrid(group, columnCount, size));
-      if (sumNumbers(grids.map(getBodyHeight)) <= bodiesHeight && grids.every(isLegible)) {
-        return grids;
-      }
-    }
-  }
-  return null;
-}
-
-function createLists(groups: Groups, bodiesHeight: number): PanelBody[] {
-  const emptyHeight =
-    groups.filter(({ entries }) => entries.length === 0).length * EMPTY_BODY_HEIGHT;
-  const maxRowCount = Math.floor((bodiesHeight - emptyHeight) / LIST.rowHeight);
-  return layoutLists(
-    groups.map(({ entries }) => entries),
-    PANEL_BODY_WIDTH,
-    maxRowCount,
-  ).map((list) => ({
-    ...list,
-    kind: 'list',
-  }));
-}
-
-/** Stacks one panel a group to fill height: as shirts while they stay legible, then as lists. */
-export function layoutPanels(groups: Groups, height: number): PanelLayout[] {
-  const bodiesHeight = height + SECTION_GAP - groups.length * (PANEL_CHROME_HEIGHT + SECTION_GAP);
-  const bodies = findLargestGrids(groups, bodiesHeight) ?? createLists(groups, bodiesHeight);
-  const stretchRatio = bodiesHeight / sumNumbers(bodies.map(getBodyHeight));
-  return bodies.map((body) => ({
-    body,
-    height: PANEL_CHROME_HEIGHT + getBodyHeight(body) * stretchRatio,
-  }));
+  const stretchRatio = Math.min(maxStretchRatio, bodiesHeight / sumHeights(parts));
+  return parts.map(({ panel, body }, index) => {
+    const height = body.height * stretchRatio;
+    const offset =
+      sumHeights(parts.slice(0, index)) * stretchRatio + index * (CHROME_HEIGHT + SECTION_GAP);
+    const bodyRect = {
+      x: PADDING.horizontal,
+      y: HEADER_HEIGHT + PADDING.vertical,
+      width: bodyWidth,
+      height,
+    };
+    return {
+      type: 'panel',
+      rect: { ...area, y: area.y + offset, height: CHROME_HEIGHT + height },
+      fill: 'paper',
+      children: [...layoutHeader(panel, innerWidth), ...body.place(bodyRect)],
+    };
+  });
 }

@@ -1,0 +1,91 @@
+import { sumNumbers } from '../../engine/math/arithmetic';
+import type { ImageElement, Rect } from './imageElements';
+import { getInnerSize, removeBottom, removeTop, SECTION_GAP } from './imageMetrics';
+import { layoutPanels, type PanelContent } from './layoutPanels';
+import { LIST_BODIES, SHIRT_BODIES } from './panelBodies';
+import {
+  createLabel,
+  createLine,
+  createTag,
+  createVerdictSpans,
+  getSpansWidth,
+  SPAN_GAP,
+  type Verdict,
+} from './spans';
+
+export interface Statistic {
+  label: string;
+  value: string;
+  /** Signed. Null when nothing changed or a side is unknown. */
+  difference: string | null;
+  /** The earlier value. */
+  note: string;
+  /** Judges value, and stands beside it. */
+  verdict?: Verdict;
+}
+
+export interface ComparisonContent {
+  kind: 'comparison';
+  panels: readonly PanelContent[];
+  statistics: readonly Statistic[];
+}
+
+const STATISTIC = { height: 78, padding: 9, verdictWeight: 1.55 };
+
+function layoutStatistic(statistic: Statistic, rect: Rect): ImageElement {
+  const { label, value, difference, note, verdict } = statistic;
+  const width = getInnerSize(rect).width - 2 * STATISTIC.padding;
+  const getRect = (y: number, height: number): Rect => ({ x: STATISTIC.padding, y, width, height });
+  const valueSpan = createLabel(value, {
+    font: 'display',
+    fontSize: 30,
+    color: verdict?.isWarning ? 'error' : 'ink',
+    maxWidth: width,
+  });
+  const verdictSpans = verdict
+    ? createVerdictSpans(verdict, { fontSize: 15, maxWidth: width - valueSpan.width - SPAN_GAP })
+    : [];
+  const tags =
+    difference === null
+      ? []
+      : [createTag(difference, { fontSize: 12, color: 'paper', fill: 'ink', maxWidth: width / 2 })];
+  const noteWidth = width - getSpansWidth(tags) - SPAN_GAP;
+  return {
+    type: 'panel',
+    rect,
+    fill: 'paper',
+    children: [
+      createLine(getRect(4, 16), [
+        createLabel(label, { font: 'display', fontSize: 13, color: 'subtleInk', maxWidth: width }),
+      ]),
+      createLine(getRect(20, 33), [valueSpan, ...verdictSpans]),
+      createLine(getRect(53, 17), [
+        ...tags,
+        createLabel(note, { fontSize: 13, color: 'subtleInk', maxWidth: noteWidth }),
+      ]),
+    ],
+  };
+}
+
+export function layoutComparison(
+  { panels, statistics }: ComparisonContent,
+  area: Rect,
+): ImageElement[] {
+  const row = removeTop(area, area.height - STATISTIC.height);
+  const sumWeights = (items: readonly Statistic[]): number =>
+    sumNumbers(items.map(({ verdict }) => (verdict ? STATISTIC.verdictWeight : 1)));
+  const unitWidth = (row.width + SECTION_GAP) / sumWeights(statistics);
+  return [
+    ...layoutPanels(panels, removeBottom(area, STATISTIC.height + SECTION_GAP), [
+      ...SHIRT_BODIES,
+      ...LIST_BODIES,
+    ]),
+    ...statistics.map((statistic, index) =>
+      layoutStatistic(statistic, {
+        ...row,
+        x: row.x + unitWidth * sumWeights(statistics.slice(0, index)),
+        width: unitWidth * sumWeights([statistic]) - SECTION_GAP,
+      }),
+    ),
+  ];
+}

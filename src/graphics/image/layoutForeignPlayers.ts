@@ -1,0 +1,68 @@
+import type { ImageElement, Rect } from './imageElements';
+import type { EntrySection } from './imageEntry';
+import { getInnerSize, MIN_PITCH_NAME_FONT_SIZE, removeTop, SECTION_GAP } from './imageMetrics';
+import { layoutPanels, type PanelContent } from './layoutPanels';
+import { layoutSectionsBelow } from './layoutSectionsBelow';
+import { createListStyles } from './measureList';
+import { LIST_BODIES, SHIRT_BODIES } from './panelBodies';
+import { createLabel, createLine, createVerdictSpans, type Verdict } from './spans';
+
+export interface ForeignPlayersContent {
+  kind: 'foreign';
+  verdict: Verdict;
+  /** Lines beside the verdict, such as the home nation and the limits that have no panel. */
+  notes: readonly string[];
+  panels: readonly PanelContent[];
+  domestic: EntrySection;
+}
+
+const BANNER = { minHeight: 36, padding: 10, noteHeight: 15, verdictShare: 0.42 };
+const DOMESTIC_STYLES = createListStyles('names', MIN_PITCH_NAME_FONT_SIZE + 1);
+const MAX_DOMESTIC_SHARE = 0.4;
+
+function layoutBanner({ verdict, notes }: ForeignPlayersContent, area: Rect): ImageElement {
+  const notesHeight = notes.length * BANNER.noteHeight;
+  const rect = { ...area, height: Math.max(BANNER.minHeight, notesHeight + BANNER.padding) };
+  const inner = getInnerSize(rect);
+  const textWidth = inner.width - 2 * BANNER.padding;
+  const verdictWidth = textWidth * BANNER.verdictShare;
+  const noteWidth = textWidth - verdictWidth;
+  return {
+    type: 'panel',
+    rect,
+    fill: verdict.isWarning ? 'error' : 'success',
+    children: [
+      createLine(
+        { x: BANNER.padding, y: 0, width: verdictWidth, height: inner.height },
+        createVerdictSpans(verdict, { fontSize: 21, color: 'paper', maxWidth: verdictWidth }),
+      ),
+      ...notes.map((note, index) =>
+        createLine(
+          {
+            x: BANNER.padding + verdictWidth,
+            y: (inner.height - notesHeight) / 2 + index * BANNER.noteHeight,
+            width: noteWidth,
+            height: BANNER.noteHeight,
+          },
+          [createLabel(note, { fontSize: 13, color: 'paper', maxWidth: noteWidth })],
+          'end',
+        ),
+      ),
+    ],
+  };
+}
+
+export function layoutForeignPlayers(content: ForeignPlayersContent, area: Rect): ImageElement[] {
+  const banner = layoutBanner(content, area);
+  const { elements, remainingArea } = layoutSectionsBelow(
+    [content.domestic],
+    removeTop(area, banner.rect.height + SECTION_GAP),
+    area.height * MAX_DOMESTIC_SHARE,
+    DOMESTIC_STYLES,
+  );
+  return [
+    banner,
+    ...layoutPanels(content.panels, remainingArea, [...SHIRT_BODIES, ...LIST_BODIES]),
+    ...elements,
+  ];
+}

@@ -1,0 +1,32 @@
+import { findFirstFit } from './findFirstFit';
+import type { ImageElement, Rect } from './imageElements';
+import type { EntrySection } from './imageEntry';
+import { removeBottom, removeTop, SECTION_GAP } from './imageMetrics';
+import { measureSections, type ListStyle } from './measureList';
+
+export interface SectionsLayout {
+  elements: ImageElement[];
+  /** The part of the area that the sections leave free. */
+  remainingArea: Rect;
+}
+
+/** Puts sections at the bottom of area, in the first of styles that stays within maxHeight. */
+export function layoutSectionsBelow(
+  sections: readonly EntrySection[],
+  area: Rect,
+  maxHeight: number,
+  styles: readonly ListStyle[],
+): SectionsLayout {
+  if (sections.length === 0) {
+    return { elements: [], remainingArea: area };
+  }
+  const block = findFirstFit(
+    styles,
+    (style) => measureSections(sections, { width: area.width, style }),
+    ({ width, height }) => width <= area.width && height + SECTION_GAP <= maxHeight,
+  );
+  return {
+    elements: block.place(removeTop(area, area.height - block.height)),
+    remainingArea: removeBottom(area, block.height + SECTION_GAP),
+  };
+}

@@ -1,0 +1,65 @@
+import { clampNumber } from '../../engine/math/arithmetic';
+import { createRange } from '../pitch/groundPaths';
+import type { Block } from './imageElements';
+import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
+import type { MeasureBody, PanelContent } from './layoutPanels';
+import { getListStyles, measureList, type ListColors } from './measureList';
+import { measureMarker } from './measureMarker';
+
+export const PANEL_COLORS: ListColors = { name: 'ink', detail: 'subtleInk', number: 'errorText' };
+
+const SHIRT_SIZES = [96, 80, 68, 60, 54, 48, 44, 40, 36];
+const SHIRT_COLUMN_COUNTS = createRange(4, 3);
+const LIST_COLUMN_COUNTS = [1, 2, 3, 5];
+const MARKER_GAP = 5;
+
+/** Balances the rows: six entries in five columns become two rows of three. */
+function measureShirtGrid(
+  { entries, kit }: PanelContent,
+  shirtSize: number,
+  maxColumnCount: number,
+): Block {
+  const fontSize = clampNumber(shirtSize * 0.28, MIN_PITCH_NAME_FONT_SIZE, 22);
+  const markers = entries.map((entry) =>
+    measureMarker(entry, { kit, shirtSize, fontSize, detailPosition: 'below', hasPlates: false }),
+  );
+  const rowCount = Math.ceil(markers.length / maxColumnCount);
+  const columnCount = Math.ceil(markers.length / rowCount);
+  const markerHeight = Math.max(...markers.map(({ height }) => height));
+  return {
+    width: columnCount * (Math.max(...markers.map(({ width }) => width)) + MARKER_GAP),
+    height: rowCount * (markerHeight + MARKER_GAP),
+    place(rect) {
+      const width = rect.width / columnCount;
+      const gap = (rect.height - rowCount * markerHeight) / (rowCount + 1);
+      return markers.flatMap((marker, index) => {
+        const row = Math.floor(index / columnCount);
+        const emptyCount = Math.max(0, (row + 1) * columnCount - markers.length);
+        return marker.place({
+          x: rect.x + ((index % columnCount) + emptyCount / 2) * width,
+          y: rect.y + gap + row * (markerHeight + gap),
+          width,
+          height: markerHeight,
+        });
+      });
+    },
+  };
+}
+
+/** Shirts above names, from the largest. */
+export const SHIRT_BODIES: readonly MeasureBody[] = SHIRT_SIZES.flatMap((shirtSize) =>
+  SHIRT_COLUMN_COUNTS.map(
+    (columnCount): MeasureBody =>
+      (panel) =>
+        measureShirtGrid(panel, shirtSize, columnCount),
+  ),
+);
+
+/** Lists, from the largest. Each style takes the fewest columns that fit the height. */
+export const LIST_BODIES: readonly MeasureBody[] = getListStyles(22).flatMap((style) =>
+  LIST_COLUMN_COUNTS.map(
+    (maxColumnCount): MeasureBody =>
+      ({ entries }, width) =>
+        measureList(entries, { width, style, colors: PANEL_COLORS, maxColumnCount }),
+  ),
+);

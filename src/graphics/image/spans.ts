@@ -1,0 +1,122 @@
+import { sumNumbers } from '../../engine/math/arithmetic';
+import type { FontRole } from '../text/advanceWidths';
+import { estimateTextWidth } from '../text/estimateTextWidth';
+import { fitFontSize } from '../text/fitText';
+import { needsSystemFont } from '../text/needsSystemFont';
+import type { ImageColor, LineElement, Meter, Rect, Span, TextSpan } from './imageElements';
+import type { ImageEntry } from './imageEntry';
+
+export const SPAN_GAP = 4;
+/** The border and the padding on each side of a plate's spans. */
+export const PLATE_INSET = 5;
+
+/** The system font is larger than Barlow Condensed at one size. */
+const SYSTEM_FONT_RATIO = 0.85;
+const TAG_PADDING_RATIO = 0.35;
+const MARK_RATIO = 0.72;
+
+interface LabelOptions {
+  font?: FontRole;
+  fontSize: number;
+  color: ImageColor;
+  maxWidth?: number;
+}
+
+/** One line of text that is not a name. It shrinks to fit maxWidth. */
+export function createLabel(
+  text: string,
+  { font = 'heading', fontSize, color, maxWidth = Infinity }: LabelOptions,
+): TextSpan {
+  const maxFontSize = needsSystemFont(text) ? fontSize * SYSTEM_FONT_RATIO : fontSize;
+  const fittedSize = fitFontSize({ text, font, maxWidth, maxFontSize });
+  const width = estimateTextWidth(text, font, fittedSize);
+  return { type: 'text', text, font, fontSize: fittedSize, color, width };
+}
+
+export function createName(
+  { id, name }: Pick<ImageEntry, 'id' | 'name'>,
+  fontSize: number,
+  color: ImageColor,
+): TextSpan {
+  const width = estimateTextWidth(name, 'heading', fontSize);
+  return { type: 'text', text: name, font: 'heading', fontSize, color, width, playerId: id };
+}
+
+export function createTag(
+  text: string,
+  { fill, maxWidth = Infinity, ...options }: LabelOptions & { fill: ImageColor },
+): Span {
+  const padding = 2 * options.fontSize * TAG_PADDING_RATIO;
+  const label = createLabel(text, { ...options, font: 'display', maxWidth: maxWidth - padding });
+  return { type: 'tag', label, fill, width: label.width + padding };
+}
+
+export function createFlag({ flagCode }: ImageEntry, fontSize: number): Span[] {
+  return flagCode === null ? [] : [{ type: 'flag', nationCode: flagCode, width: fontSize * 1.15 }];
+}
+
+/** The captain, signing and status marks that follow a name of fontSize. */
+export function createMarks(entry: ImageEntry, fontSize: number): Span[] {
+  const { captainLabel, signingLabel, status } = entry;
+  const tags = [captainLabel, signingLabel]
+    .filter((label) => label !== null)
+    .map((label) =>
+      createTag(label, { fontSize: fontSize * MARK_RATIO, color: 'ink', fill: 'highlight' }),
+    );
+  return status === 'none' ? tags : [...tags, { type: 'status', status, width: fontSize }];
+}
+
+export function createMeter(meter: Meter, height: number, maxWidth: number): Span {
+  const width = Math.min(maxWidth, (meter.cells.length + 0.25) * height);
+  return { ...meter, type: 'meter', width, height };
+}
+
+export function getSpansWidth(spans: readonly Span[]): number {
+  return sumNumbers(spans.map(({ width }) => width)) + SPAN_GAP * Math.max(spans.length - 1, 0);
+}
+
+export function createLine(
+  rect: Rect,
+  spans: readonly Span[],
+  align: LineElement['align'] = 'start',
+  plateColor?: ImageColor,
+): LineElement {
+  return { type: 'line', rect, spans, align, plateColor };
+}
+
+/** One line with startSpans at its start and endSpans at its end. */
+export function createSplitLine(
+  rect: Rect,
+  startSpans: readonly Span[],
+  endSpans: readonly Span[],
+): LineElement[] {
+  const endWidth = getSpansWidth(endSpans);
+  const startWidth = rect.width - endWidth;
+  return [
+    createLine({ ...rect, width: startWidth }, startSpans),
+    createLine({ ...rect, x: rect.x + startWidth, width: endWidth }, endSpans, 'end'),
+  ];
+}
+
+export interface Verdict {
+  text: string;
+  isWarning: boolean;
+}
+
+interface VerdictOptions {
+  fontSize: number;
+  maxWidth: number;
+  color?: ImageColor;
+}
+
+/** An icon and the verdict's text, together within maxWidth. */
+export function createVerdictSpans(
+  { text, isWarning }: Verdict,
+  { fontSize, maxWidth, color = isWarning ? 'error' : 'success' }: VerdictOptions,
+): Span[] {
+  const textWidth = maxWidth - fontSize - SPAN_GAP;
+  return [
+    { type: 'verdictIcon', isWarning, color, width: fontSize },
+    createLabel(text, { font: 'display', fontSize, color, maxWidth: textWidth }),
+  ];
+}
