@@ -18,6 +18,7 @@ export { ListRow } from './components/ListRow';
 export { LoadingState } from './components/LoadingState';
 export { OptionTile } from './components/OptionTile';
 export { Screen } from './components/Screen';
+export { ScrollRow } from './components/ScrollRow';
 export { SearchableCodeList } from './components/SearchableCodeList';
 export { SearchResultList } from './components/SearchResultList';
 export { SectionHeader } from './components/SectionHeader';

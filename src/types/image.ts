@@ -32,3 +32,8 @@ export interface ImagePrefs extends DisplayOptions {
   themeId: string;
   format: ImageFormat;
 }
+
+export interface ImageTexts {
+  title: string;
+  subtitle: string;
+}

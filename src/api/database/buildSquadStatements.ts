@@ -66,6 +66,8 @@ function toImagePrefsRows({ id, imagePrefs }: Squad): TableRow[] {
     show_positions: Number(prefs.showPositions),
     show_flags: Number(prefs.showFlags),
     show_subs: Number(prefs.showSubs),
+    show_fees: Number(prefs.showFees),
+    format: prefs.format,
     theme_id: prefs.themeId,
   }));
 }

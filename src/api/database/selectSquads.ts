@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { getImageFormats } from '../../data/imageFormats';
 import { getTemplate } from '../../engine/formation/getTemplate';
 import { createSlots } from '../../engine/squad/createSlots';
 import { createDefaultBadge } from '../../engine/squad/defaultBadge';
@@ -76,7 +77,8 @@ const buildForeignRuleSql = (placeholders: string): string =>
 const buildImagePrefsSql = (placeholders: string): string =>
   `SELECT squad_id AS squadId, kind, title, subtitle, show_title AS showTitle,
     show_subtitle AS showSubtitle, show_ages AS showAges, show_positions AS showPositions,
-    show_flags AS showFlags, show_subs AS showSubs, theme_id AS themeId
+    show_flags AS showFlags, show_subs AS showSubs, show_fees AS showFees, theme_id AS themeId,
+    format
   FROM image_prefs WHERE squad_id IN (${placeholders})`;
 
 function toLineup(
@@ -137,7 +139,9 @@ function toImagePrefs(row: ImagePrefsRow): ImagePrefs {
     showPositions: Boolean(row.showPositions),
     showFlags: Boolean(row.showFlags),
     showSubs: Boolean(row.showSubs),
+    showFees: Boolean(row.showFees),
     themeId: row.themeId,
+    format: getImageFormats(row.kind).find((format) => format === row.format) ?? 'post',
   };
 }
 

@@ -34,6 +34,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -62,6 +63,8 @@ import Users from 'lucide-react-native/icons/users';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 export const ICONS = {
   add: Plus,
@@ -90,6 +93,7 @@ export const ICONS = {
   flag: Flag,
   formation: LayoutGrid,
   forward: ChevronRight,
+  fullScreen: Maximize2,
   incoming: ArrowDownLeft,
   info: Info,
   language: Languages,
@@ -128,6 +132,8 @@ export const ICONS = {
   units: Ruler,
   unlink: Unlink,
   warning: TriangleAlert,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -10,14 +10,25 @@ const DEFAULT_IMAGE_PREFS: ImagePrefs = {
   showTitle: true,
   showSubtitle: true,
   showAges: true,
-  showPositions: true,
+  showPositions: false,
   showFlags: true,
   showSubs: true,
+  showFees: true,
   themeId: 'squad',
+  format: 'post',
+};
+
+const DEFAULTS_BY_KIND: Readonly<Record<ImageKind, ImagePrefs>> = {
+  squad: DEFAULT_IMAGE_PREFS,
+  depthChart: { ...DEFAULT_IMAGE_PREFS, showAges: false, showPositions: true, showFlags: false },
+  squadList: DEFAULT_IMAGE_PREFS,
+  foreign: { ...DEFAULT_IMAGE_PREFS, showPositions: true },
+  transfers: { ...DEFAULT_IMAGE_PREFS, showPositions: true },
+  comparison: { ...DEFAULT_IMAGE_PREFS, showPositions: true },
 };
 
 export function getImagePrefs(squad: Squad, kind: ImageKind): ImagePrefs {
-  return squad.imagePrefs[kind] ?? DEFAULT_IMAGE_PREFS;
+  return squad.imagePrefs[kind] ?? DEFAULTS_BY_KIND[kind];
 }
 
 export function updateImagePrefs(

@@ -1,6 +1,7 @@
 import type { MeterCell } from '../../engine/quota/meterCells';
 import type { Badge, Kit } from '../../types/badge';
 import type { NationCode } from '../../types/player';
+import type { ForeignCategory } from '../../types/quota';
 import type { MemberStatus } from '../../types/squad';
 import type { FontRole } from '../text/advanceWidths';
 import type { ImageEntry } from './imageEntry';
@@ -48,13 +49,14 @@ export interface TextSpan {
 
 export interface Meter {
   cells: readonly MeterCell[];
-  category: 'foreign' | 'youngForeign';
+  category: ForeignCategory;
 }
 
 export type Span =
   | TextSpan
   | { type: 'tag'; label: TextSpan; fill: ImageColor; width: number }
   | { type: 'flag'; nationCode: NationCode; width: number }
+  | { type: 'captain'; width: number }
   | { type: 'status'; status: MemberStatus; width: number }
   | { type: 'verdictIcon'; isWarning: boolean; color: ImageColor; width: number }
   | (Meter & { type: 'meter'; width: number; height: number });

@@ -12,8 +12,6 @@ export interface ImageEntry {
   flagCode: NationCode | null;
   /** Such as the position and the age. */
   details: readonly string[];
-  /** The text of the captain's mark, or null for another player. */
-  captainLabel: string | null;
   /** The text of a signing's mark, or null for another player. */
   signingLabel: string | null;
 }

@@ -21,7 +21,7 @@ interface NetSpend {
 
 interface QuotaPanel {
   verdict: Verdict;
-  limits: readonly { text: string; isWarning: boolean; meter?: Meter }[];
+  limits: readonly { text: string; isWarning: boolean; meter: Meter }[];
 }
 
 export interface TransfersContent {
@@ -78,10 +78,10 @@ function layoutQuota({ verdict, limits }: QuotaPanel, rect: Rect): ImageElement 
     const label = createLabel(text, {
       fontSize: Math.min(15, height * 0.85),
       color: isWarning ? 'error' : 'ink',
-      maxWidth: meter ? width / 2 : width,
+      maxWidth: width / 2,
     });
-    const meters = meter ? [createMeter(meter, height * 0.6, width - label.width - SPAN_GAP)] : [];
-    return createLine({ ...limitsRect, y: limitsRect.y + index * height, height }, [...meters, label]);
+    const meterSpan = createMeter(meter, height * 0.6, width - label.width - SPAN_GAP);
+    return createLine({ ...limitsRect, y: limitsRect.y + index * height, height }, [meterSpan, label]);
   });
   const verdictLine = createLine(
     { ...textRect, height: SUMMARY.titleHeight },

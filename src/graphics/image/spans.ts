@@ -12,8 +12,8 @@ export const PLATE_INSET = 5;
 
 /** The system font is larger than Barlow Condensed at one size. */
 const SYSTEM_FONT_RATIO = 0.85;
-const TAG_PADDING_RATIO = 0.35;
-const MARK_RATIO = 0.72;
+export const TAG_PADDING_RATIO = 0.35;
+const SIGNING_TAG_RATIO = 0.72;
 
 interface LabelOptions {
   font?: FontRole;
@@ -51,19 +51,27 @@ export function createTag(
   return { type: 'tag', label, fill, width: label.width + padding };
 }
 
+export function createSigningTag(text: string, fontSize: number, maxWidth?: number): Span {
+  return createTag(text, { fontSize, maxWidth, color: 'ink', fill: 'highlight' });
+}
+
 export function createFlag({ flagCode }: ImageEntry, fontSize: number): Span[] {
   return flagCode === null ? [] : [{ type: 'flag', nationCode: flagCode, width: fontSize * 1.15 }];
 }
 
 /** The captain, signing and status marks that follow a name of fontSize. */
 export function createMarks(entry: ImageEntry, fontSize: number): Span[] {
-  const { captainLabel, signingLabel, status } = entry;
-  const tags = [captainLabel, signingLabel]
-    .filter((label) => label !== null)
-    .map((label) =>
-      createTag(label, { fontSize: fontSize * MARK_RATIO, color: 'ink', fill: 'highlight' }),
-    );
-  return status === 'none' ? tags : [...tags, { type: 'status', status, width: fontSize }];
+  const marks: Span[] = [];
+  if (entry.isCaptain) {
+    marks.push({ type: 'captain', width: fontSize });
+  }
+  if (entry.signingLabel !== null) {
+    marks.push(createSigningTag(entry.signingLabel, fontSize * SIGNING_TAG_RATIO));
+  }
+  if (entry.status !== 'none') {
+    marks.push({ type: 'status', status: entry.status, width: fontSize });
+  }
+  return marks;
 }
 
 export function createMeter(meter: Meter, height: number, maxWidth: number): Span {

@@ -36,8 +36,20 @@ const EMOJI_WIDTH = 1300;
 /** A bold system font's Latin letters and digits are up to 15% wider than Barlow Bold's. */
 const SYSTEM_LATIN_WIDTHS = ADVANCE_WIDTHS.textBold.map((width) => width * 1.15);
 
+/** An image's layout measures each name many times, and normalize is slow on Hermes. */
+const baseCharacterCache = new Map<string, string>();
+
+function getBaseCharacter(character: string): string {
+  let baseCharacter = baseCharacterCache.get(character);
+  if (baseCharacter === undefined) {
+    baseCharacter = character.normalize('NFD').replace(COMBINING_MARKS, '').charAt(0);
+    baseCharacterCache.set(character, baseCharacter);
+  }
+  return baseCharacter;
+}
+
 function getAdvanceWidth(character: string, latinWidths: readonly number[]): number {
-  const baseCharacter = character.normalize('NFD').replace(COMBINING_MARKS, '').charAt(0);
+  const baseCharacter = getBaseCharacter(character);
   if (baseCharacter === '') {
     return 0;
   }

@@ -2,54 +2,55 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getImageFormats } from '../../data/imageFormats';
 import { IMAGE_THEMES, SQUAD_THEME_ID } from '../../data/imageThemes';
 import {
+  Button,
   ColorPicker,
+  ScrollRow,
+  SegmentedControl,
   SelectableChip,
   SPACING,
-  TextButton,
-  TextField,
-  useTheme,
+  useIsKeyboardVisible,
   type Swatch,
 } from '../../design-system';
-import { truncateCodePoints } from '../../engine/formatting/text';
-import { IMAGE_TEXT_MAX_LENGTHS } from '../../engine/squad/imagePrefs';
 import { getThemeSource } from '../../graphics/image/imageTheme';
 import type { Kit } from '../../types/badge';
+import type { ImageKind } from '../../types/image';
 import type { ImagePrefsControls } from './useImagePrefs';
 
-const TEXT_FIELDS = [
-  { name: 'title', toggle: 'showTitle' },
-  { name: 'subtitle', toggle: 'showSubtitle' },
-] as const;
-const TOGGLES = [
-  'showTitle',
-  'showSubtitle',
-  'showAges',
-  'showPositions',
-  'showFlags',
-  'showSubs',
-] as const;
+const SHARED_TOGGLES = ['showAges', 'showPositions', 'showFlags', 'showTitle', 'showSubtitle'] as const;
 const THEME_IDS = [SQUAD_THEME_ID, ...IMAGE_THEMES.map(({ id }) => id)];
-const MIN_FIELD_WIDTH = 135;
+const KINDS_WITH_PITCH: readonly ImageKind[] = ['squad', 'depthChart'];
 
 interface ImageControlsProps extends ImagePrefsControls {
-  /** The edited texts, or their defaults. */
-  texts: { title: string; subtitle: string };
+  kind: ImageKind;
   kit: Kit;
+  /** Ignores a change of format, which would replace the view that is being captured. */
+  isExporting: boolean;
+  onOpenPitchStyles: () => void;
 }
 
+/** One line each for the format, the theme and the toggles, so that all of them fit on screen. */
 export function ImageControls({
   prefs,
   savePrefs,
   updatePrefsDraft,
-  texts,
+  kind,
   kit,
+  isExporting,
+  onOpenPitchStyles,
 }: ImageControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { textScale } = useTheme();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const toggles = [kind === 'transfers' ? 'showFees' : 'showSubs', ...SHARED_TOGGLES] as const;
+  const squadColors = getThemeSource(SQUAD_THEME_ID, kit);
   const swatches: Swatch[] = [
-    { color: kit.primary, accentColor: kit.secondary, label: t('composer.squadColors') },
+    {
+      color: squadColors.primary,
+      accentColor: squadColors.secondary,
+      label: t('composer.squadColors'),
+    },
     ...IMAGE_THEMES.map(({ id, primary, secondary }) => ({
       color: primary,
       accentColor: secondary,
@@ -58,42 +59,31 @@ export function ImageControls({
   ];
   return (
     <>
-      <View style={styles.fields}>
-        {TEXT_FIELDS.map(({ name, toggle }) => (
-          <TextField
-            key={name}
-            label={t(`composer.${name}`)}
-            value={texts[name]}
-            onChangeText={(text) =>
-              updatePrefsDraft({
-                [name]: truncateCodePoints(text, IMAGE_TEXT_MAX_LENGTHS[name]),
-                [toggle]: true,
-              })
-            }
-            returnKeyType="done"
-            style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * textScale }]}
-          />
-        ))}
-      </View>
-      {(prefs.title !== null || prefs.subtitle !== null) && (
-        <View style={styles.resetRow}>
-          <TextButton
-            label={t('composer.resetText')}
-            onPress={() => savePrefs({ title: null, subtitle: null })}
-          />
+      {!isKeyboardVisible && (
+        <View style={styles.formatRow}>
+          <View style={styles.formats}>
+            <SegmentedControl
+              label={t('composer.formatLabel')}
+              options={getImageFormats(kind).map((value) => ({
+                value,
+                label: t(`composer.format.${value}`),
+              }))}
+              value={prefs.format}
+              onChange={(format) => !isExporting && savePrefs({ format })}
+            />
+          </View>
+          {KINDS_WITH_PITCH.includes(kind) && (
+            <Button
+              label={t('editor.toolbar.pitchStyle')}
+              variant="secondary"
+              icon="pitchStyle"
+              onPress={onOpenPitchStyles}
+            />
+          )}
         </View>
       )}
-      <View role="group" aria-label={t('composer.toggles')} style={styles.toggles}>
-        {TOGGLES.map((toggle) => (
-          <SelectableChip
-            key={toggle}
-            label={t(`composer.toggle.${toggle}`)}
-            isSelected={prefs[toggle]}
-            onPress={() => savePrefs({ [toggle]: !prefs[toggle] })}
-          />
-        ))}
-      </View>
       <ColorPicker
+        isCompact
         label={t('composer.theme')}
         swatches={swatches}
         value={getThemeSource(prefs.themeId, kit).primary}
@@ -104,13 +94,25 @@ export function ImageControls({
             : savePrefs({ themeId: THEME_IDS[swatchIndex] ?? SQUAD_THEME_ID })
         }
       />
+      {!isKeyboardVisible && (
+        <View role="group" aria-label={t('composer.toggles')}>
+          <ScrollRow gap={SPACING.tight}>
+            {toggles.map((toggle) => (
+              <SelectableChip
+                key={toggle}
+                label={t(`composer.toggle.${toggle}`)}
+                isSelected={prefs[toggle]}
+                onPress={() => savePrefs({ [toggle]: !prefs[toggle] })}
+              />
+            ))}
+          </ScrollRow>
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  field: { flexGrow: 1, flexShrink: 1 },
-  resetRow: { alignItems: 'flex-start', marginVertical: -SPACING.sm },
-  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
+  formatRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  formats: { flexGrow: 1, maxWidth: '100%' },
 });

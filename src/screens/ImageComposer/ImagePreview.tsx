@@ -6,41 +6,65 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { DirectionView, INK, SPACING, THIN_OUTLINE_WIDTH, useTheme } from '../../design-system';
-import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../graphics/image/imageMetrics';
-import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
+import { IMAGE_FORMAT_SIZES } from '../../data/imageFormats';
+import {
+  DirectionView,
+  INK,
+  Pressable,
+  SPACING,
+  THIN_OUTLINE_WIDTH,
+  useTheme,
+} from '../../design-system';
+import type { Size } from '../../graphics/image/imageElements';
+import { getCanvas } from '../../graphics/image/imageMetrics';
+import type { ImageFormat } from '../../types/image';
 import { createSignal } from './createSignal';
+import { getFitScale, ScaledView } from './ScaledView';
 
 /** The view has its size from its first commit, so a missed layout event only delays the capture. */
 const LAYOUT_TIMEOUT_MS = 200;
 const PHOTO_TIMEOUT_MS = 5000;
 
+interface CaptureTarget {
+  view: View;
+  widthPx: number;
+  heightPx: number;
+}
+
 export interface ImagePreviewHandle {
   /** Resolves to null when the preview has been unmounted. Rejects when the photo times out. */
-  waitForCaptureTarget: () => Promise<View | null>;
+  waitForCaptureTarget: () => Promise<CaptureTarget | null>;
 }
 
 interface ImagePreviewProps {
   ref: Ref<ImagePreviewHandle>;
   label: string;
+  /** Must not change while the preview is mounted. */
+  format: ImageFormat;
   hasPhoto: boolean;
   renderImage: (onPhotoSettled: () => void) => ReactNode;
+  onPress: () => void;
 }
 
 /** Shows the image as large as its parent allows. The export is a capture of the same views. */
 export function ImagePreview({
   ref,
   label,
+  format,
   hasPhoto,
   renderImage,
+  onPress,
 }: ImagePreviewProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const targetRef = useRef<View>(null);
   const [layoutSignal] = useState(createSignal);
   const [photoSignal] = useState(createSignal);
-  const [previewWidth, setPreviewWidth] = useState(0);
+  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const { widthPx, heightPx } = IMAGE_FORMAT_SIZES[format];
 
   useImperativeHandle(ref, () => ({
     async waitForCaptureTarget() {
@@ -48,60 +72,49 @@ export function ImagePreview({
       if (hasPhoto && !(await photoSignal.wait(PHOTO_TIMEOUT_MS))) {
         throw new Error(`The badge photo did not load within ${PHOTO_TIMEOUT_MS} ms`);
       }
-      return targetRef.current;
+      return targetRef.current && { view: targetRef.current, widthPx, heightPx };
     },
   }));
 
   // Android captures at the view's own pixel size, so the target has exactly the export's pixels.
-  const targetSize = {
-    width: IMAGE_WIDTH_PX / PixelRatio.get(),
-    height: IMAGE_HEIGHT_PX / PixelRatio.get(),
-  };
-  const previewSize = {
-    width: previewWidth,
-    height: (previewWidth * CANVAS_HEIGHT) / CANVAS_WIDTH,
-  };
-  const previewScale = previewWidth > 0 ? previewWidth / targetSize.width : 1;
+  const targetSize = { width: widthPx / PixelRatio.get(), height: heightPx / PixelRatio.get() };
+  const canvas = getCanvas(format);
   return (
     <DirectionView
       direction="ltr"
       style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setPreviewWidth(Math.min(layout.width, (layout.height * CANVAS_WIDTH) / CANVAS_HEIGHT))
-      }
+      onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
     >
-      <View style={[styles.outline, { borderColor: colors.outline }]}>
-        <View accessible role="img" aria-label={label} style={[styles.viewport, previewSize]}>
-          <View style={[styles.scaled, targetSize, { transform: [{ scale: previewScale }] }]}>
-            <View
-              ref={targetRef}
-              testID="capture-target"
-              collapsable={false}
-              onLayout={layoutSignal.emit}
-              style={[styles.target, targetSize]}
-            >
-              <View
-                style={[
-                  styles.scaled,
-                  styles.canvas,
-                  { transform: [{ scale: targetSize.width / CANVAS_WIDTH }] },
-                ]}
-              >
-                {renderImage(photoSignal.emit)}
-              </View>
-            </View>
+      <Pressable
+        label={label}
+        accessibilityHint={t('composer.fullScreen')}
+        onPress={onPress}
+        style={[styles.outline, { borderColor: colors.outline }, !stageSize && styles.unmeasured]}
+      >
+        <ScaledView
+          contentSize={targetSize}
+          scale={stageSize ? getFitScale(targetSize, stageSize) : 1}
+        >
+          <View
+            ref={targetRef}
+            testID="capture-target"
+            collapsable={false}
+            onLayout={layoutSignal.emit}
+            style={[styles.target, targetSize]}
+          >
+            <ScaledView contentSize={canvas} scale={targetSize.width / canvas.width}>
+              {renderImage(photoSignal.emit)}
+            </ScaledView>
           </View>
-        </View>
-      </View>
+        </ScaledView>
+      </Pressable>
     </DirectionView>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.md },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.sm },
   outline: { position: 'absolute', borderWidth: THIN_OUTLINE_WIDTH },
-  viewport: { overflow: 'hidden' },
-  scaled: { position: 'absolute', top: 0, start: 0, transformOrigin: 'top left' },
+  unmeasured: { opacity: 0 },
   target: { backgroundColor: INK },
-  canvas: { width: CANVAS_WIDTH, height: CANVAS_HEIGHT },
 });

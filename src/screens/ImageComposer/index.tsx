@@ -1,64 +1,46 @@
-import type { TFunction } from 'i18next';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { isSmallSided } from '../../data/formations';
+import { getDefaultTexts } from '../../components/images/content/getDefaultTexts';
 import {
   Button,
   EmptyState,
+  IconButton,
   Screen,
-  SegmentedControl,
   SPACING,
   useIsKeyboardVisible,
   useTheme,
 } from '../../design-system';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
-import { IMAGE_KINDS, type ImageKind } from '../../types/image';
-import type { Squad } from '../../types/squad';
 import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
+import { PitchStyleSheet } from '../../features/PitchStyleSheet';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { useSquad } from '../../store/useSquad';
 import { ComposedImage } from './ComposedImage';
 import { ExportBar } from './ExportBar';
+import { FullScreenPreview } from './FullScreenPreview';
 import { ImageControls } from './ImageControls';
 import { ImagePreview, type ImagePreviewHandle } from './ImagePreview';
+import { KindPicker } from './KindPicker';
+import { TextFields } from './TextFields';
 import { useImageExport } from './useImageExport';
 import { useImagePrefs } from './useImagePrefs';
 
-function getDefaultTexts(
-  kind: ImageKind,
-  squad: Squad,
-  baseSquad: Squad,
-  t: TFunction,
-): { title: string; subtitle: string } {
-  switch (kind) {
-    case 'squad':
-      return {
-        title: squad.name,
-        subtitle: isSmallSided(squad)
-          ? t('images.squad.smallSidedSubtitle', { size: squad.slots.length })
-          : t('images.squad.subtitle'),
-      };
-    case 'foreign':
-      return { title: t('images.foreign.title'), subtitle: squad.name };
-    case 'comparison':
-      return {
-        title: t('images.comparison.title'),
-        subtitle: t('images.comparison.subtitle', { before: baseSquad.name, after: squad.name }),
-      };
-  }
-}
+type ModalName = 'rule' | 'pitchStyle' | 'fullScreen';
+
+/** Relative to the controls. It is lower while the keyboard is visible and at a large text scale. */
+const PREVIEW_FLEX = { regular: 1.9, withKeyboard: 0.9 };
 
 export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): ReactElement {
-  const { squadId, baseSquadId } = route.params;
+  const { squadId, baseSquadId, kind: initialKind } = route.params;
   const { t } = useTranslation();
   const { colors, textScale } = useTheme();
   const squad = useSquad(squadId);
   const baseSquad = useSquad(baseSquadId ?? squadId);
-  const [kind, setKind] = useState(route.params.kind);
-  const [isRuleSheetVisible, setIsRuleSheetVisible] = useState(false);
+  const [kind, setKind] = useState(initialKind);
+  const [modalName, setModalName] = useState<ModalName | null>(null);
   const previewRef = useRef<ImagePreviewHandle>(null);
   const imageExport = useImageExport(previewRef);
   const prefsControls = useImagePrefs(squad, kind);
@@ -70,22 +52,29 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
     title: prefs.title ?? defaultTexts.title,
     subtitle: prefs.subtitle ?? defaultTexts.subtitle,
   };
+  const imageProps = { kind, squad, baseSquad, prefs, texts };
+  const previewLabel = t('composer.preview', { title: texts.title });
   const isRuleMissing = kind === 'foreign' && getActiveRule(squad) === null;
-  const kindOptions = IMAGE_KINDS.filter(
-    (value) => value !== 'comparison' || baseSquadId !== undefined,
-  ).map((value) => ({ value, label: t(`composer.kind.${value}`) }));
-  // The preview's flex is lower while the keyboard is visible and at a large text scale.
-  const previewFlex = isKeyboardVisible ? 0.9 : 1.55 / textScale;
-
-  function changeKind(nextKind: ImageKind): void {
-    if (imageExport.pendingDestination === null) {
-      setKind(nextKind);
-    }
-  }
+  const isExporting = imageExport.pendingDestination !== null;
+  const previewFlex = isKeyboardVisible ? PREVIEW_FLEX.withKeyboard : PREVIEW_FLEX.regular / textScale;
+  const openFullScreen = (): void => setModalName('fullScreen');
+  const closeModal = (): void => setModalName(null);
 
   return (
     <Screen
-      header={<ScreenHeader title={t('composer.heading')} />}
+      header={
+        <ScreenHeader
+          title={t('composer.heading')}
+          trailing={
+            <IconButton
+              icon="fullScreen"
+              label={t('composer.fullScreen')}
+              isDisabled={isRuleMissing}
+              onPress={openFullScreen}
+            />
+          }
+        />
+      }
       footer={!isRuleMissing && !isKeyboardVisible && <ExportBar {...imageExport} />}
     >
       <View style={{ flex: isRuleMissing ? 1 : previewFlex, backgroundColor: colors.panelMuted }}>
@@ -98,25 +87,20 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
             <Button
               label={t('composer.ruleOff.action')}
               icon="rule"
-              onPress={() => setIsRuleSheetVisible(true)}
+              onPress={() => setModalName('rule')}
             />
           </EmptyState>
         ) : (
           <ImagePreview
-            key={kind}
+            key={`${kind}-${prefs.format}`}
             ref={previewRef}
-            label={t('composer.preview', { title: texts.title })}
+            label={previewLabel}
+            format={prefs.format}
             hasPhoto={squad.badge.photoFileName !== null}
             renderImage={(onPhotoSettled) => (
-              <ComposedImage
-                kind={kind}
-                squad={squad}
-                baseSquad={baseSquad}
-                prefs={prefs}
-                texts={texts}
-                onPhotoSettled={onPhotoSettled}
-              />
+              <ComposedImage {...imageProps} onPhotoSettled={onPhotoSettled} />
             )}
+            onPress={openFullScreen}
           />
         )}
       </View>
@@ -126,20 +110,36 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
         contentContainerStyle={styles.controls}
       >
         {!isKeyboardVisible && (
-          <SegmentedControl
-            label={t('composer.kindLabel')}
-            options={kindOptions}
+          <KindPicker
+            squad={squad}
+            initialKind={initialKind}
             value={kind}
-            onChange={changeKind}
+            onChange={(nextKind) => !isExporting && setKind(nextKind)}
           />
         )}
-        {!isRuleMissing && <ImageControls {...prefsControls} texts={texts} kit={squad.badge} />}
+        {!isRuleMissing && (
+          <>
+            <ImageControls
+              {...prefsControls}
+              kind={kind}
+              kit={squad.badge}
+              isExporting={isExporting}
+              onOpenPitchStyles={() => setModalName('pitchStyle')}
+            />
+            <TextFields {...prefsControls} texts={texts} />
+          </>
+        )}
       </ScrollView>
-      <ForeignRuleSheet
-        squadId={squadId}
-        isVisible={isRuleSheetVisible}
-        onClose={() => setIsRuleSheetVisible(false)}
-      />
+      <ForeignRuleSheet squadId={squadId} isVisible={modalName === 'rule'} onClose={closeModal} />
+      <PitchStyleSheet squad={squad} isVisible={modalName === 'pitchStyle'} onClose={closeModal} />
+      <FullScreenPreview
+        isVisible={modalName === 'fullScreen'}
+        label={previewLabel}
+        format={prefs.format}
+        onClose={closeModal}
+      >
+        <ComposedImage {...imageProps} />
+      </FullScreenPreview>
     </Screen>
   );
 }
@@ -147,5 +147,10 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   compactScrollView: { flexGrow: 0 },
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  controls: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
 });

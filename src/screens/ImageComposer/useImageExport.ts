@@ -6,7 +6,6 @@ import { AppState, Keyboard } from 'react-native';
 import { useShowToast } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
 import { useAppStores } from '../../store/StoreProvider';
-import { IMAGE_HEIGHT_PX, IMAGE_WIDTH_PX } from '../../types/image';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
 import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedErrorToast';
 import type { ImagePreviewHandle } from './ImagePreview';
@@ -38,7 +37,7 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
     if (!target) {
       return 'left';
     }
-    const uri = await services.viewCapture.capturePng(target, IMAGE_WIDTH_PX, IMAGE_HEIGHT_PX);
+    const uri = await services.viewCapture.capturePng(target.view, target.widthPx, target.heightPx);
     if (destination === 'photos') {
       return (await services.photoLibrary.saveImage(uri)) === 'saved' ? 'done' : 'denied';
     }

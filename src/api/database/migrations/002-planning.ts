@@ -66,6 +66,10 @@ const SQUAD_CHANGES = [
     'is_foreign_max_tradable INTEGER NOT NULL DEFAULT 0',
     "terminology TEXT NOT NULL DEFAULT 'foreign'",
   ]),
+  ...addColumns('image_prefs', [
+    'show_fees INTEGER NOT NULL DEFAULT 1',
+    "format TEXT NOT NULL DEFAULT 'post'",
+  ]),
   `UPDATE squad_members SET transfer_json =
     '{"direction":"out","kind":"permanent","fee":null,"clubName":null,"previousStatus":"none"}'
     WHERE status = 'outgoing'`,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { ScrollRow } from '../ScrollRow';
 import { SectionHeader } from '../SectionHeader';
 import { Icon } from '../../primitives/Icon';
 import { Pressable } from '../../primitives/Pressable';
@@ -40,6 +41,8 @@ interface ColorPickerProps {
   value: HexColor;
   /** Needed when swatches may share a color. -1 marks value as a custom color. */
   selectedIndex?: number;
+  /** Omits the heading, and scrolls the swatches on one line. */
+  isCompact?: boolean;
   /** swatchIndex is undefined for a custom color. */
   onChange: (color: HexColor, swatchIndex?: number) => void;
 }
@@ -50,6 +53,7 @@ export function ColorPicker({
   swatches,
   value,
   selectedIndex = swatches.findIndex((swatch) => swatch.color === value),
+  isCompact = false,
   onChange,
 }: ColorPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -59,11 +63,7 @@ export function ColorPicker({
   const checkMark = (
     <Icon name="check" size={20} strokeWidth={3} tint={pickReadableColor(value, [PAPER, INK])} />
   );
-
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.picker}>
-      <SectionHeader title={label} />
-      <View style={styles.row}>
+  const swatchButtons = (<>
         {swatches.map((swatch, index) => (
           <Pressable
             key={swatch.label}
@@ -101,7 +101,18 @@ export function ColorPicker({
             )}
           </View>
         </Pressable>
-      </View>
+</>);
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.picker}>
+      {isCompact ? (
+        <ScrollRow>{swatchButtons}</ScrollRow>
+      ) : (
+        <>
+          <SectionHeader title={label} />
+          <View style={styles.row}>{swatchButtons}</View>
+        </>
+      )}
       {isExpanded && <CustomColorPanel value={value} onChange={onChange} />}
     </View>
   );

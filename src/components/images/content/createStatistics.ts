@@ -1,28 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import { joinDetails } from '../../../engine/formatting/details';
-import {
-  convertValueChange,
-  type SquadComparison,
-  type ValueChange,
-} from '../../../engine/squad/compareSquads';
+import { getTextDirection, isolateLeftToRight } from '../../../engine/formatting/bidi';
+import { convertValueChange, type SquadComparison, type ValueChange } from '../../../engine/squad/compareSquads';
+import type { Statistic } from '../../../graphics/image/layoutComparison';
 import type { Formatters } from '../../../i18n/createFormatters';
-import { getVerdictTitle } from '../../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../../types/quota';
+import { createVerdict } from './quotaContent';
 
 const UNKNOWN_VALUE = '–';
 const STATISTIC_COUNT = 3;
 
-export interface Statistic {
-  label: string;
-  value: string;
-  /** Signed. Null when nothing changed or a side is unknown. */
-  difference: string | null;
-  note: string;
-  isWarning?: boolean;
-}
-
-interface Localization extends Pick<Formatters, 'formatDifference'> {
+interface Localization extends Pick<Formatters, 'formatDifference' | 'language'> {
   t: TFunction;
 }
 
@@ -46,7 +34,7 @@ function createStatistic(
 function createQuotaStatistic(
   before: QuotaSummary | null,
   after: QuotaSummary,
-  { t, formatDifference }: Localization,
+  { t, formatDifference, language }: Localization,
 ): Statistic {
   const getTotal = (summary: QuotaSummary): number =>
     summary.foreignCount + summary.youngForeignCount;
@@ -59,11 +47,12 @@ function createQuotaStatistic(
     label: t('images.comparison.foreignCount'),
     value: formatCounts(after),
     difference: formatDifference(before && getTotal(after) - getTotal(before), String),
-    note: joinDetails([
-      hasChanged && t('images.comparison.previousValue', { value: formatCounts(before) }),
-      getVerdictTitle(after, t),
-    ]),
-    isWarning: after.excessCount > 0,
+    note: hasChanged
+      ? t('images.comparison.previousValue', {
+          value: isolateLeftToRight(formatCounts(before), getTextDirection(language)),
+        })
+      : '',
+    verdict: createVerdict(after, t),
   };
 }
 
@@ -71,10 +60,10 @@ function createQuotaStatistic(
 export function createStatistics(
   { averageAge, totalValue, playerCount, quota }: SquadComparison,
   showAges: boolean,
-  { formatDecimal, formatDifference, formatInteger, formatExactMoney, displayCurrency }: Formatters,
+  { formatDecimal, formatDifference, formatInteger, formatExactMoney, displayCurrency, language }: Formatters,
   t: TFunction,
 ): Statistic[] {
-  const localization = { t, formatDifference };
+  const localization = { t, formatDifference, language };
   return [
     showAges
       ? createStatistic(t('images.comparison.averageAge'), averageAge, formatDecimal, localization)

@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { INK, SHADOW_OFFSET } from '../../design-system';
+import { BORDER_WIDTH } from '../../graphics/image/imageMetrics';
+
+const RADIUS = 6;
+
+/** An outlined box with a hard shadow that fills its parent. Unlike Card, it ignores the theme. */
+export function Panel({ color, children }: PropsWithChildren<{ color: string }>): ReactElement {
+  return (
+    <>
+      <View style={styles.shadow} />
+      <View style={[styles.face, { backgroundColor: color }]}>{children}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shadow: {
+    position: 'absolute',
+    top: SHADOW_OFFSET,
+    bottom: -SHADOW_OFFSET,
+    start: SHADOW_OFFSET,
+    end: -SHADOW_OFFSET,
+    borderRadius: RADIUS,
+    backgroundColor: INK,
+  },
+  face: {
+    flex: 1,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS,
+    borderColor: INK,
+    overflow: 'hidden',
+  },
+});

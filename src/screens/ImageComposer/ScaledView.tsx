@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Size } from '../../graphics/image/imageElements';
+
+interface ScaledViewProps {
+  /** The size at which children are laid out. */
+  contentSize: Size;
+  scale: number;
+}
+
+export function getFitScale(content: Size, container: Size): number {
+  return Math.min(container.width / content.width, container.height / content.height);
+}
+
+/** Takes the room of its children after scaling, which a transform alone does not. */
+export function ScaledView({
+  contentSize: { width, height },
+  scale,
+  children,
+}: PropsWithChildren<ScaledViewProps>): ReactElement {
+  return (
+    <View style={[styles.viewport, { width: width * scale, height: height * scale }]}>
+      <View style={[styles.content, { width, height, transform: [{ scale }] }]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden' },
+  content: { position: 'absolute', top: 0, start: 0, transformOrigin: 'top left' },
+});
