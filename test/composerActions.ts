@@ -21,6 +21,12 @@ export function getImageTexts(root = screen.getByTestId('capture-target')): stri
     .map((element) => element.children.join(''));
 }
 
+export function queryImageElements(testID: string | RegExp) {
+  return within(screen.getByTestId('capture-target')).queryAllByTestId(testID, {
+    includeHiddenElements: true,
+  });
+}
+
 /** Title and Subtitle each label both a field and a switch. */
 export async function typeComposerText(label: string, text: string) {
   const field = screen.getAllByLabelText(label).find(({ props }) => props.onChangeText);

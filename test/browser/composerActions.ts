@@ -1,4 +1,4 @@
-import type { ImageKind } from '../../src/types/image';
+import type { ImageFormat, ImageKind } from '../../src/types/image';
 import type { Squad } from '../../src/types/squad';
 import type { OpenOptions, PreviewApp } from './previewApp';
 
@@ -17,6 +17,10 @@ export async function openComparisonComposer(app: PreviewApp, before: Squad, aft
 
 export function selectImageKind(app: PreviewApp, kind: ImageKind) {
   return app.tapControl(app.t(`composer.kind.${kind}`), 'radio');
+}
+
+export function selectImageFormat(app: PreviewApp, format: ImageFormat) {
+  return app.tapControl(app.t(`composer.format.${format}`), 'radio');
 }
 
 export function saveImage(app: PreviewApp) {

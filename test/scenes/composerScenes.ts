@@ -1,22 +1,30 @@
 import { PITCH_STYLES } from '../../src/data/pitchStyles';
+import { getImageFormats } from '../../src/data/imageFormats';
 import { IMAGE_THEMES } from '../../src/data/imageThemes';
+import { changeFormation } from '../../src/engine/formation/changeFormation';
+import type { ImageKind } from '../../src/types/image';
 import type { Squad } from '../../src/types/squad';
 import {
   openComparisonComposer,
   openComposer,
   saveImage,
+  selectImageFormat,
   selectImageKind,
 } from '../browser/composerActions';
 import { buildRule, buildSquad } from '../builders';
 import {
+  addTransfers,
   applyImagePrefs,
   buildBlackKitSquad,
   buildElevenPlayerSquad,
   buildFortyPlayerSquad,
   buildLongNameSquad,
+  buildMergedSquad,
   buildPlannedSquad,
   buildSquadWithRule,
+  buildTransferWindowSquad,
   buildYoungOverflowSquad,
+  linkAllBackups,
 } from './exportSquads';
 import { buildSampleSquads } from './sampleSquads';
 import type { Scene, SceneContext } from './scene';
@@ -38,6 +46,8 @@ const SQUAD_BUILDERS: Record<string, () => Squad> = {
   empty: () => buildSquad({ foreignRule: buildRule() }),
   'forty-players': buildFortyPlayerSquad,
   'long-names': buildLongNameSquad,
+  'five-a-side': () =>
+    changeFormation(buildElevenPlayerSquad('liverpool', 'Tuesday night'), '1-2-1'),
   'toggles-off': () => applyImagePrefs(buildPlannedSquad(), ALL_TOGGLES_OFF),
   ...Object.fromEntries(
     PITCH_STYLES.map(({ id }, index) => [
@@ -76,6 +86,17 @@ async function visitSquadImages(context: SceneContext, name: string, squad: Squa
   }
 }
 
+/** Exports each of kinds in each of its formats. */
+async function visitKinds(context: SceneContext, name: string, kinds: readonly ImageKind[]) {
+  for (const kind of kinds) {
+    await selectImageKind(context.app, kind);
+    for (const format of getImageFormats(kind)) {
+      await selectImageFormat(context.app, format);
+      await visitImage(context, `${name}-${kind}-${format}`);
+    }
+  }
+}
+
 export const composerScenes: Record<string, Scene> = {
   async 'composer controls'({ app, visitState }) {
     await openComposer(app, buildPlannedSquad());
@@ -90,6 +111,53 @@ export const composerScenes: Record<string, Scene> = {
     await codeField.fill('#0E7C86');
     await app.getControl(app.t('images.colorPicker.saturation'), 'slider').tap();
     await visitState('composer-any-color');
+  },
+
+  async 'composer formats'({ app, visitState }) {
+    await openComposer(app, buildTransferWindowSquad());
+    await visitState('composer-post');
+    await selectImageFormat(app, 'wide');
+    await visitState('composer-wide');
+    await selectImageFormat(app, 'story');
+    await visitState('composer-story');
+    await app.tapControl(app.t('composer.fullScreen'));
+    await visitState('composer-full-screen');
+    await app.tapControl(app.t('composer.zoomIn'));
+    await visitState('composer-zoomed');
+    await app.tapControl(app.t('common.close'));
+    await selectImageKind(app, 'transfers');
+    await visitState('composer-transfers');
+  },
+
+  async 'exports of every kind of a transfer window'(context) {
+    await openComposer(context.app, buildTransferWindowSquad());
+    await visitKinds(context, 'window', [
+      'squad',
+      'depthChart',
+      'squadList',
+      'foreign',
+      'transfers',
+    ]);
+  },
+
+  async 'exports of every kind of a full squad'(context) {
+    const squad = buildMergedSquad(['liverpool', 'napoli'], 28);
+    await openComposer(
+      context.app,
+      linkAllBackups(
+        addTransfers(squad, buildMergedSquad(['real-madrid', 'barcelona'], 30), 12, 12),
+      ),
+    );
+    await visitKinds(context, 'full', ['squad', 'depthChart', 'squadList', 'transfers']);
+  },
+
+  async 'exports of 30 players against 30'(context) {
+    await openComparisonComposer(
+      context.app,
+      buildMergedSquad(['galatasaray', 'napoli'], 30),
+      buildMergedSquad(['fenerbahce', 'arsenal'], 30),
+    );
+    await visitKinds(context, 'thirty', ['comparison']);
   },
 
   async 'composer problems'({ app, visitState }) {
@@ -141,6 +209,7 @@ export const composerScenes: Record<string, Scene> = {
     const titlesByName = {
       arabic: 'تشكيلة الأحلام لنهائي دوري أبطال آسيا 27',
       japanese: '来季のチャンピオンズリーグ決勝で見たい最強のベストイレブンと冬の補強プランまとめ',
+      vietnamese: 'Đội hình Hạ Long của Ødegaard',
       unbroken: 'W'.repeat(40),
     };
     await openComposer(context.app, squad);

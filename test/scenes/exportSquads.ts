@@ -1,12 +1,24 @@
 import { changeFormation } from '../../src/engine/formation/changeFormation';
+import { getRoleFitCost } from '../../src/engine/formation/roleFit';
 import { updateImagePrefs } from '../../src/engine/squad/imagePrefs';
 import { linkBackup } from '../../src/engine/squad/backupEdits';
-import { addPlayerToBench, setMemberStatus } from '../../src/engine/squad/memberEdits';
-import { getMemberCount, getMembers, getStarters } from '../../src/engine/squad/selectors';
+import { addPlayerToBench, setCaptain, setMemberStatus } from '../../src/engine/squad/memberEdits';
+import {
+  getBenchMembers,
+  getMemberCount,
+  getMembers,
+  getStarters,
+} from '../../src/engine/squad/selectors';
+import { startPlayer } from '../../src/engine/squad/slotEdits';
+import {
+  addDeparture,
+  markAsSigning,
+  setTransferTerms,
+} from '../../src/engine/transfer/transferEdits';
 import { IMAGE_KINDS, type ImagePrefs } from '../../src/types/image';
-import type { Squad } from '../../src/types/squad';
+import type { Squad, SquadMember } from '../../src/types/squad';
 import { buildPlayer, buildRule, buildSquad } from '../builders';
-import { buildClubSquad } from '../seedDatabase';
+import { buildClubSquad, getRealSnapshot } from '../seedDatabase';
 
 const LONG_NAMES = [
   'Vanja Milinković-Savić',
@@ -44,10 +56,8 @@ export function buildPlannedSquad() {
 }
 
 export function buildFortyPlayerSquad() {
-  const squad = buildSquadWithRule('arsenal', 'Everyone we are linked with', 'ENG');
-  return [...getMembers(buildClubSquad('barcelona')), ...getMembers(buildClubSquad('napoli'))]
-    .slice(0, 40 - getMemberCount(squad))
-    .reduce((result, { player }) => addPlayerToBench(result, player), squad);
+  const squad = buildMergedSquad(['arsenal', 'barcelona', 'napoli'], 40);
+  return { ...squad, name: 'Everyone we are linked with' };
 }
 
 export function buildElevenPlayerSquad(clubId: string, name: string) {
@@ -93,4 +103,67 @@ export function buildBlackKitSquad(): Squad {
     ...squad,
     badge: { ...squad.badge, primary: '#000000', secondary: '#000000', kitPattern: 'solid' },
   };
+}
+
+const EURO = { currencyCode: 'EUR', rates: [] };
+
+/** Links each bench player to the slot that fits him best. */
+export function linkAllBackups(squad: Squad) {
+  return getBenchMembers(squad).reduce((result, { player }) => {
+    const costs = squad.slots.map(({ role }) => getRoleFitCost(player, role));
+    return linkBackup(result, player.id, costs.indexOf(Math.min(...costs)));
+  }, squad);
+}
+
+/** Signs the first members of sellingSquad, and sells the last of squad. Every third is a loan. */
+export function addTransfers(squad: Squad, sellingSquad: Squad, inCount: number, outCount: number) {
+  const { clubs } = getRealSnapshot();
+  const createTerms = ({ player }: SquadMember, index: number) =>
+    index % 3 === 2
+      ? { kind: 'loan' as const, fee: null, clubName: clubs[index].name }
+      : {
+          kind: 'permanent' as const,
+          fee: player.marketValue && { cents: player.marketValue, currencyCode: 'EUR' },
+          clubName: clubs[index].name,
+        };
+  const reducedSquad = getMembers(squad)
+    .reverse()
+    .slice(0, outCount)
+    .reduce(
+      (result, member, index) => addDeparture(result, member.player.id, createTerms(member, index)),
+      squad,
+    );
+  return getMembers(sellingSquad)
+    .slice(0, inCount)
+    .reduce((result, member, index) => {
+      const { id, clubName } = member.player;
+      const signedSquad = markAsSigning(addPlayerToBench(result, member.player), id, EURO);
+      return setTransferTerms(signedSquad, id, 'in', { ...createTerms(member, index), clubName });
+    }, reducedSquad);
+}
+
+/** Has a captain, three signings of whom two start, four departures and a full depth chart. */
+export function buildTransferWindowSquad(): Squad {
+  const clubSquad = buildClubSquad('fenerbahce', { id: 'window', name: 'Fenerbahçe' });
+  const sellingSquad = buildClubSquad('arsenal');
+  const signings = getStarters(sellingSquad)
+    .slice(-5)
+    .filter((_, index) => index % 2 === 0);
+  const squad = addTransfers(clubSquad, buildSquad({ bench: signings }), 3, 4);
+  const startedSquad = startPlayer(
+    startPlayer(squad, signings[0].player.id, 6),
+    signings[2].player.id,
+    10,
+  );
+  return linkAllBackups(setCaptain(startedSquad, squad.slots[2].playerId));
+}
+
+/** Has count members, from the squads of clubIds in order. */
+export function buildMergedSquad(clubIds: readonly string[], count: number) {
+  const [firstId, ...otherIds] = clubIds;
+  const squad = buildClubSquad(firstId, { id: firstId, name: firstId });
+  return otherIds
+    .flatMap((clubId) => getMembers(buildClubSquad(clubId)))
+    .slice(0, count - getMemberCount(squad))
+    .reduce((result, { player }) => addPlayerToBench(result, player), squad);
 }

@@ -27,7 +27,9 @@ function renderElement(element: ImageElement, context: DrawingContext): ReactEle
     case 'emptyShirt':
       return <EmptyShirt size={rect.height} color={element.color} label={element.label} />;
     case 'fill':
-      return <View style={[StyleSheet.absoluteFill, { backgroundColor: palette[element.color] }]} />;
+      return (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: palette[element.color] }]} />
+      );
     case 'badge':
       return (
         <TeamBadge

@@ -18,7 +18,9 @@ interface LineViewProps {
 export function LineView({ line, context }: LineViewProps): ReactElement {
   const { spans, align, plateColor } = line;
   const rowStyle = [styles.row, context.isMirrored && styles.mirrored];
-  const spanViews = spans.map((span, index) => <SpanView key={index} span={span} context={context} />);
+  const spanViews = spans.map((span, index) => (
+    <SpanView key={index} span={span} context={context} />
+  ));
   return (
     <View style={[StyleSheet.absoluteFill, rowStyle, { justifyContent: JUSTIFICATIONS[align] }]}>
       {plateColor ? (

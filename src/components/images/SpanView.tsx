@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Icon,
-  INK,
-  LIGHT_COLORS,
-  PAPER,
-  RADII,
-  THIN_OUTLINE_WIDTH,
-} from '../../design-system';
+import { Icon, INK, LIGHT_COLORS, PAPER, RADII, THIN_OUTLINE_WIDTH } from '../../design-system';
 import type { Span, TextSpan } from '../../graphics/image/imageElements';
 import { TAG_PADDING_RATIO } from '../../graphics/image/spans';
 import { needsSystemFont } from '../../graphics/text/needsSystemFont';
@@ -50,7 +43,9 @@ function TextView({ span, palette }: { span: TextSpan; palette: Palette }): Reac
       }}
     >
       {shadowColor && (
-        <View style={[styles.shadow, { top: shadowOffset, start: shadowOffset, end: -shadowOffset }]}>
+        <View
+          style={[styles.shadow, { top: shadowOffset, start: shadowOffset, end: -shadowOffset }]}
+        >
           {renderText(palette[shadowColor])}
         </View>
       )}

@@ -46,7 +46,11 @@ export function SquadImage({
       <GradientBackground colors={theme.gradientColors} />
       <View style={StyleSheet.absoluteFill}>
         <Svg width={width} height={height}>
-          <Path d={drawStripes({ width, height })} fill={theme.stripeColor} opacity={STRIPE_OPACITY} />
+          <Path
+            d={drawStripes({ width, height })}
+            fill={theme.stripeColor}
+            opacity={STRIPE_OPACITY}
+          />
         </Svg>
       </View>
       <ElementList elements={frameElements} context={context} />

@@ -32,7 +32,11 @@ export function useImageElements(source: ImageSource): ImageElements {
   const formatters = useFormatters();
   const isMirrored = getTextDirection(formatters.language) === 'rtl';
   const canvas = useMemo(() => getCanvas(format), [format]);
-  const { content, tag = null, verdict = null } = useMemo(
+  const {
+    content,
+    tag = null,
+    verdict = null,
+  } = useMemo(
     () => describeImage(kind, { squad, baseSquad, options, today, t, formatters }),
     [kind, squad, baseSquad, options, today, t, formatters],
   );
@@ -40,7 +44,9 @@ export function useImageElements(source: ImageSource): ImageElements {
   const frame = layoutFrame(
     {
       badge: squad.badge,
-      title: formatters.mustKeepCase(texts.title) ? texts.title : formatters.toUpperCase(texts.title),
+      title: formatters.mustKeepCase(texts.title)
+        ? texts.title
+        : formatters.toUpperCase(texts.title),
       subtitle: texts.subtitle,
       tag,
       verdict,

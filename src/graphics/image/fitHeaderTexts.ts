@@ -68,4 +68,3 @@ export function fitSubtitle(text: string, maxWidth: number, maxFontSize: number)
   const fittedText = fitHeaderText({ text, font: 'textBold', maxWidth, maxFontSize }, 14);
   return { ...fittedText, lineHeight: fittedText.fontSize * (needsSystemFont(text) ? 1.4 : 1.25) };
 }
-

@@ -45,7 +45,11 @@ const CARD_SIZES: readonly CardSize[] = [
 ];
 
 /** Lists the backups that are on no card, before the other sections. */
-function layoutLists(content: DepthChartContent, area: Rect, maxBackupCount: number): SectionsLayout {
+function layoutLists(
+  content: DepthChartContent,
+  area: Rect,
+  maxBackupCount: number,
+): SectionsLayout {
   const { slots } = content.pitch;
   const cardIds = new Set(
     slots.flatMap(({ backups }) => backups.slice(0, maxBackupCount).map(({ id }) => id)),
@@ -73,7 +77,9 @@ export function layoutDepthChart(content: DepthChartContent, area: Rect): ImageE
   const limitedCounts = createRange(Math.min(longestCount, MAX_LIMITED_BACKUP_COUNT + 1)).reverse();
   for (const backupCount of [longestCount, ...limitedCounts]) {
     const { elements, remainingArea } = layoutLists(content, area, backupCount);
-    const sizes = CARD_SIZES.filter(({ hasDetails }) => backupCount === longestCount || !hasDetails);
+    const sizes = CARD_SIZES.filter(
+      ({ hasDetails }) => backupCount === longestCount || !hasDetails,
+    );
     for (const size of sizes) {
       const element = arrangeOnPitch(pitch, createOptions(remainingArea, size, backupCount));
       if (element) {

@@ -37,7 +37,11 @@ const LABEL_STYLES: readonly LabelStyle[] = [
 ];
 
 function measureEmptySlot(label: string, size: number, color: string): Block {
-  return { width: size, height: size, place: (rect) => [{ type: 'emptyShirt', rect, color, label }] };
+  return {
+    width: size,
+    height: size,
+    place: (rect) => [{ type: 'emptyShirt', rect, color, label }],
+  };
 }
 
 /** The starters on a pitch that fills rect, with the largest shirts that do not overlap. */
@@ -65,7 +69,11 @@ export function layoutLineupPitch(pitch: PitchContent, rect: Rect): PitchElement
   const maxShirtSize = Math.min(rect.height * SHIRT.heightRatio, rect.width * SHIRT.widthRatio);
   for (const labelStyle of LABEL_STYLES) {
     const { minShirtSize } = labelStyle;
-    for (let size = Math.max(maxShirtSize, minShirtSize); size >= minShirtSize; size -= SHIRT.step) {
+    for (
+      let size = Math.max(maxShirtSize, minShirtSize);
+      size >= minShirtSize;
+      size -= SHIRT.step
+    ) {
       const element = arrangeOnPitch(pitch, createOptions(labelStyle, size));
       if (element) {
         return element;

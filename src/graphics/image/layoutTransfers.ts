@@ -81,7 +81,10 @@ function layoutQuota({ verdict, limits }: QuotaPanel, rect: Rect): ImageElement 
       maxWidth: width / 2,
     });
     const meterSpan = createMeter(meter, height * 0.6, width - label.width - SPAN_GAP);
-    return createLine({ ...limitsRect, y: limitsRect.y + index * height, height }, [meterSpan, label]);
+    return createLine({ ...limitsRect, y: limitsRect.y + index * height, height }, [
+      meterSpan,
+      label,
+    ]);
   });
   const verdictLine = createLine(
     { ...textRect, height: SUMMARY.titleHeight },
@@ -111,6 +114,11 @@ export function layoutTransfers(content: TransfersContent, area: Rect): ImageEle
   const panelsArea = summary.length === 0 ? area : removeTop(area, SUMMARY.height + SECTION_GAP);
   return [
     ...summary,
-    ...layoutPanels(content.panels, panelsArea, [...MOVE_BODIES, ...LIST_BODIES], MAX_STRETCH_RATIO),
+    ...layoutPanels(
+      content.panels,
+      panelsArea,
+      [...MOVE_BODIES, ...LIST_BODIES],
+      MAX_STRETCH_RATIO,
+    ),
   ];
 }

@@ -4,7 +4,14 @@ import { createRange } from '../pitch/groundPaths';
 import type { Block, ImageColor, ImageElement, Span } from './imageElements';
 import type { EntrySection, ImageEntry } from './imageEntry';
 import { MIN_NAME_FONT_SIZE, MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
-import { createFlag, createLabel, createLine, createMarks, createName, getSpansWidth } from './spans';
+import {
+  createFlag,
+  createLabel,
+  createLine,
+  createMarks,
+  createName,
+  getSpansWidth,
+} from './spans';
 
 export interface ListStyle {
   fontSize: number;
@@ -25,7 +32,11 @@ interface ListOptions {
   maxColumnCount?: number;
 }
 
-export const BACKGROUND_COLORS: ListColors = { name: 'text', detail: 'subtleText', number: 'accent' };
+export const BACKGROUND_COLORS: ListColors = {
+  name: 'text',
+  detail: 'subtleText',
+  number: 'accent',
+};
 
 const REGULAR_FONT_SIZE = MIN_PITCH_NAME_FONT_SIZE;
 /** Only a squad of more than 40 players, or of very long names, goes below MIN_NAME_FONT_SIZE. */
@@ -78,11 +89,7 @@ export function createEntrySpans(
   ];
 }
 
-function measureColumns(
-  cells: readonly Span[][],
-  columnCount: number,
-  rowHeight: number,
-): Block {
+function measureColumns(cells: readonly Span[][], columnCount: number, rowHeight: number): Block {
   const columnWidths = createRange(columnCount).map((column) =>
     Math.max(0, ...cells.filter((_, index) => index % columnCount === column).map(getSpansWidth)),
   );

@@ -36,16 +36,14 @@ function createLabels(entry: ImageEntry, style: MarkerStyle, backup?: ImageEntry
   const detail = createLabel(detailText, { fontSize: detailFontSize, color: 'subtleInk' });
   const isHighlighted = !hasPlates && entry.signingLabel !== null;
   const plateColor = hasPlates ? 'paper' : undefined;
-  const labels = wrapName(entry.name, fontSize, maxWidth - 2 * PLATE_INSET).map(
-    (name): Label => ({
-      spans: [
-        createName({ id: entry.id, name }, fontSize, 'ink'),
-        ...(detailText && detailPosition === 'inline' ? [detail] : []),
-      ],
-      height: fontSize * NAME_HEIGHT_RATIO,
-      plateColor: isHighlighted ? 'highlight' : plateColor,
-    }),
-  );
+  const labels = wrapName(entry.name, fontSize, maxWidth - 2 * PLATE_INSET).map((name): Label => ({
+    spans: [
+      createName({ id: entry.id, name }, fontSize, 'ink'),
+      ...(detailText && detailPosition === 'inline' ? [detail] : []),
+    ],
+    height: fontSize * NAME_HEIGHT_RATIO,
+    plateColor: isHighlighted ? 'highlight' : plateColor,
+  }));
   if (detailText && detailPosition === 'below') {
     labels.push({
       spans: [detail],

@@ -65,7 +65,12 @@ function measureTwoLineMove(move: MoveEntry, kit: Kit, fontSize: number): Block 
     height: fontSize * TWO_LINE_RATIOS.height,
     place(rect) {
       const centerY = rect.y + rect.height / 2;
-      const shirtRect = { x: rect.x, y: centerY - shirtSize / 2, width: shirtSize, height: shirtSize };
+      const shirtRect = {
+        x: rect.x,
+        y: centerY - shirtSize / 2,
+        width: shirtSize,
+        height: shirtSize,
+      };
       const nameRect = {
         x: rect.x + shirtSize + COLUMN_GAP,
         y: centerY - (nameHeight + detailHeight) / 2,
@@ -77,7 +82,11 @@ function measureTwoLineMove(move: MoveEntry, kit: Kit, fontSize: number): Block 
         { type: 'shirt', rect: shirtRect, kit, entry: { ...move, flagCode: null } },
         createLine(nameRect, nameSpans),
         ...(detail.text ? [createLine(detailRect, [detail])] : []),
-        createLine({ ...rect, x: rect.x + rect.width - feeWidth, width: feeWidth }, feeSpans, 'end'),
+        createLine(
+          { ...rect, x: rect.x + rect.width - feeWidth, width: feeWidth },
+          feeSpans,
+          'end',
+        ),
       ];
     },
   };
@@ -127,7 +136,10 @@ export const MOVE_BODIES: readonly MeasureBody<MovesPanel>[] = [
       ({ entries, kit }) =>
         stackMoves(entries.map((move) => measureTwoLineMove(move, kit, fontSize))),
   ),
-  ...[...createListStyles('details', 17, 13), ...createListStyles('flags', 13, MIN_NAME_FONT_SIZE)].map(
+  ...[
+    ...createListStyles('details', 17, 13),
+    ...createListStyles('flags', 13, MIN_NAME_FONT_SIZE),
+  ].map(
     (style): MeasureBody<MovesPanel> =>
       ({ entries }) =>
         stackMoves(entries.map((move) => measureOneLineMove(move, style))),

@@ -19,7 +19,12 @@ interface ViewerProps {
   onClose: () => void;
 }
 
-function Viewer({ label, format, onClose, children }: PropsWithChildren<ViewerProps>): ReactElement {
+function Viewer({
+  label,
+  format,
+  onClose,
+  children,
+}: PropsWithChildren<ViewerProps>): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [stageSize, setStageSize] = useState<Size | null>(null);

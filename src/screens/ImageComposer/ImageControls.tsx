@@ -19,7 +19,13 @@ import type { Kit } from '../../types/badge';
 import type { ImageKind } from '../../types/image';
 import type { ImagePrefsControls } from './useImagePrefs';
 
-const SHARED_TOGGLES = ['showAges', 'showPositions', 'showFlags', 'showTitle', 'showSubtitle'] as const;
+const SHARED_TOGGLES = [
+  'showAges',
+  'showPositions',
+  'showFlags',
+  'showTitle',
+  'showSubtitle',
+] as const;
 const THEME_IDS = [SQUAD_THEME_ID, ...IMAGE_THEMES.map(({ id }) => id)];
 const KINDS_WITH_PITCH: readonly ImageKind[] = ['squad', 'depthChart'];
 

@@ -19,7 +19,9 @@ export function KindPicker({ squad, initialKind, value, onChange }: KindPickerPr
   const { t } = useTranslation();
   const otherKinds = IMAGE_KINDS.filter(
     (kind) =>
-      kind !== initialKind && kind !== 'comparison' && (kind !== 'transfers' || hasTransfers(squad)),
+      kind !== initialKind &&
+      kind !== 'comparison' &&
+      (kind !== 'transfers' || hasTransfers(squad)),
   );
   return (
     <View role="radiogroup" aria-label={t('composer.kindLabel')}>

@@ -56,7 +56,9 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
   const previewLabel = t('composer.preview', { title: texts.title });
   const isRuleMissing = kind === 'foreign' && getActiveRule(squad) === null;
   const isExporting = imageExport.pendingDestination !== null;
-  const previewFlex = isKeyboardVisible ? PREVIEW_FLEX.withKeyboard : PREVIEW_FLEX.regular / textScale;
+  const previewFlex = isKeyboardVisible
+    ? PREVIEW_FLEX.withKeyboard
+    : PREVIEW_FLEX.regular / textScale;
   const openFullScreen = (): void => setModalName('fullScreen');
   const closeModal = (): void => setModalName(null);
 

@@ -15,7 +15,7 @@ import { useSquad } from '../../store/useSquad';
 import { Board } from './Board';
 import { PITCH_MARGIN } from './drag/boardGeometry';
 import { FormationSheet } from './FormationSheet';
-import { PitchStyleSheet } from './PitchStyleSheet';
+import { PitchStyleSheet } from '../../features/PitchStyleSheet';
 import { SummaryBar } from './SummaryBar';
 import { Toolbar, type ToolName } from './Toolbar';
 

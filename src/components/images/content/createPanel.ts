@@ -5,7 +5,10 @@ import type { SquadMember } from '../../../types/squad';
 import type { ContentContext } from './contentContext';
 import { isShown } from './createEntries';
 
-interface PanelOptions<Entry> extends Pick<PanelContent, 'heading' | 'headerColor' | 'summary' | 'emptyText'> {
+interface PanelOptions<Entry> extends Pick<
+  PanelContent,
+  'heading' | 'headerColor' | 'summary' | 'emptyText'
+> {
   caption?: string;
   members: readonly SquadMember[];
   createEntry: (member: SquadMember) => Entry;

@@ -37,10 +37,12 @@ export function describeComparison(context: ContentContext): ImageDescription {
     content: {
       kind: 'comparison',
       panels: [createGroup('ins', squad), createGroup('outs', baseSquad)],
-      statistics: createStatistics(comparison, options.showAges, formatters, t).map((statistic) => ({
-        ...statistic,
-        label: formatters.toUpperCase(statistic.label),
-      })),
+      statistics: createStatistics(comparison, options.showAges, formatters, t).map(
+        (statistic) => ({
+          ...statistic,
+          label: formatters.toUpperCase(statistic.label),
+        }),
+      ),
     },
   };
 }

@@ -4,11 +4,7 @@ import type { PanelContent } from '../../../graphics/image/layoutPanels';
 import { POSITIONS } from '../../../types/player';
 import type { SquadMember } from '../../../types/squad';
 import type { ContentContext, ImageDescription } from './contentContext';
-import {
-  createEntryFactory,
-  getUncountedHeading,
-  isShown,
-} from './createEntries';
+import { createEntryFactory, getUncountedHeading, isShown } from './createEntries';
 import { createPanel } from './createPanel';
 import { createQuotaLine } from './quotaContent';
 

@@ -63,45 +63,47 @@ export function ColorPicker({
   const checkMark = (
     <Icon name="check" size={20} strokeWidth={3} tint={pickReadableColor(value, [PAPER, INK])} />
   );
-  const swatchButtons = (<>
-        {swatches.map((swatch, index) => (
-          <Pressable
-            key={swatch.label}
-            role="radio"
-            label={swatch.label}
-            aria-checked={index === selectedIndex}
-            onPress={() => onChange(swatch.color, index)}
-            style={styles.touchArea}
-          >
-            <View style={[faceStyle, { backgroundColor: swatch.color }]}>
-              {swatch.accentColor !== undefined && (
-                <View style={[styles.accent, { backgroundColor: swatch.accentColor }]} />
-              )}
-              {index === selectedIndex && checkMark}
-            </View>
-          </Pressable>
-        ))}
+  const swatchButtons = (
+    <>
+      {swatches.map((swatch, index) => (
         <Pressable
-          label={t('images.colorPicker.anyColor')}
-          aria-expanded={isExpanded}
-          aria-selected={selectedIndex === -1}
-          onPress={() => setIsExpanded(!isExpanded)}
+          key={swatch.label}
+          role="radio"
+          label={swatch.label}
+          aria-checked={index === selectedIndex}
+          onPress={() => onChange(swatch.color, index)}
           style={styles.touchArea}
         >
-          <View style={faceStyle}>
-            <View style={StyleSheet.absoluteFill}>
-              <Svg width="100%" height="100%" viewBox="-1 -1 2 2">
-                {HUE_WEDGES.map(({ path, color }) => (
-                  <Path key={color} d={path} fill={color} />
-                ))}
-              </Svg>
-            </View>
-            {selectedIndex === -1 && (
-              <View style={[styles.customColor, { backgroundColor: value }]}>{checkMark}</View>
+          <View style={[faceStyle, { backgroundColor: swatch.color }]}>
+            {swatch.accentColor !== undefined && (
+              <View style={[styles.accent, { backgroundColor: swatch.accentColor }]} />
             )}
+            {index === selectedIndex && checkMark}
           </View>
         </Pressable>
-</>);
+      ))}
+      <Pressable
+        label={t('images.colorPicker.anyColor')}
+        aria-expanded={isExpanded}
+        aria-selected={selectedIndex === -1}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.touchArea}
+      >
+        <View style={faceStyle}>
+          <View style={StyleSheet.absoluteFill}>
+            <Svg width="100%" height="100%" viewBox="-1 -1 2 2">
+              {HUE_WEDGES.map(({ path, color }) => (
+                <Path key={color} d={path} fill={color} />
+              ))}
+            </Svg>
+          </View>
+          {selectedIndex === -1 && (
+            <View style={[styles.customColor, { backgroundColor: value }]}>{checkMark}</View>
+          )}
+        </View>
+      </Pressable>
+    </>
+  );
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.picker}>

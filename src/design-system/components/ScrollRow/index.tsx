@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../tokens/dimensions';
 
 /** One line of controls that scrolls sideways, across the screen's margins. */
-export function ScrollRow({ gap = 0, children }: PropsWithChildren<{ gap?: number }>): ReactElement {
+export function ScrollRow({
+  gap = 0,
+  children,
+}: PropsWithChildren<{ gap?: number }>): ReactElement {
   return (
     <ScrollView
       horizontal

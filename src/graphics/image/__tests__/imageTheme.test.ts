@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { IMAGE_THEMES, SQUAD_THEME_ID } from '../../../data/imageThemes';
-import { getContrastRatio } from '../../color/contrast';
+import { BLACK, getContrastRatio } from '../../color/contrast';
 import { mixColors } from '../../color/mixColors';
 import { createImageTheme, getThemeSource, MIN_TEXT_CONTRAST, STRIPE_OPACITY } from '../imageTheme';
 
@@ -55,6 +55,16 @@ describe('createImageTheme', () => {
 });
 
 describe('getThemeSource', () => {
+  it.each([
+    ['#FFED00', '#163962', '#163962'],
+    ['#FFFFFF', '#FEBE10', BLACK],
+  ])('puts the bright kit %s and %s on %s', (primary, secondary, expectedColor) => {
+    expect(getThemeSource(SQUAD_THEME_ID, { ...KIT, primary, secondary })).toEqual({
+      primary: expectedColor,
+      secondary: primary,
+    });
+  });
+
   it.each([
     [SQUAD_THEME_ID, KIT.primary],
     ['navy', '#1B2A6B'],

@@ -1,0 +1,142 @@
+import fc from 'fast-check';
+
+import { buildRule } from '../../../../test/builders';
+import { findImageFaults, type ImageCase } from '../../../../test/imageLayout';
+import {
+  addTransfers,
+  applyImagePrefs,
+  buildFortyPlayerSquad,
+  buildLongNameSquad,
+  buildMergedSquad,
+  linkAllBackups,
+} from '../../../../test/scenes/exportSquads';
+import { buildClubSquad, getRealSnapshot } from '../../../../test/seedDatabase';
+import { FORMATIONS } from '../../../data/formations';
+import { getImageFormats } from '../../../data/imageFormats';
+import { PITCH_STYLES } from '../../../data/pitchStyles';
+import { changeFormation } from '../../../engine/formation/changeFormation';
+import { moveSlot } from '../../../engine/formation/moveSlot';
+import { linkBackup } from '../../../engine/squad/backupEdits';
+import { getMemberCount } from '../../../engine/squad/selectors';
+import { IMAGE_KINDS } from '../../../types/image';
+import { LANGUAGE_CODES, type LanguageCode } from '../../../types/settings';
+import type { Squad } from '../../../types/squad';
+
+/** Checks every club in every language, instead of a sample. */
+const IS_EXHAUSTIVE = process.env.ALL_IMAGES === '1';
+const WIDEST_LANGUAGES: LanguageCode[] = ['en', 'de', 'ar', 'ru', 'ja'];
+const HARD_CASE_LANGUAGES = IS_EXHAUSTIVE ? LANGUAGE_CODES : WIDEST_LANGUAGES;
+const RUN_OPTIONS = { seed: 1, numRuns: IS_EXHAUSTIVE ? 1000 : 30 };
+
+const { clubs } = getRealSnapshot();
+
+function findFaultsOfAllKinds(imageCase: ImageCase) {
+  return IMAGE_KINDS.flatMap((kind) =>
+    getImageFormats(kind).flatMap((format) => findImageFaults({ ...imageCase, kind, format })),
+  );
+}
+
+function buildRuledSquad(clubIndex: number): Squad {
+  const { id, name, countryCode } = clubs[clubIndex % clubs.length];
+  const squad = buildClubSquad(id, { name });
+  return { ...squad, foreignRule: squad.foreignRule ?? buildRule({ homeNation: countryCode }) };
+}
+
+/** The club with backups, five departures and up to five signings, compared with the next club. */
+function buildClubCase(clubIndex: number): ImageCase {
+  const clubSquad = buildRuledSquad(clubIndex);
+  const baseSquad = buildRuledSquad(clubIndex + 1);
+  const inCount = Math.min(5, 40 - getMemberCount(clubSquad));
+  return { squad: addTransfers(linkAllBackups(clubSquad), baseSquad, inCount, 5), baseSquad };
+}
+
+function listClubCases(): [number, readonly LanguageCode[]][] {
+  const clubIndex = fc.nat(clubs.length - 1);
+  return IS_EXHAUSTIVE
+    ? clubs.map((_, index) => [index, LANGUAGE_CODES])
+    : fc
+        .sample(clubIndex, { seed: 1, numRuns: LANGUAGE_CODES.length })
+        .map((index, languageIndex) => [index, [LANGUAGE_CODES[languageIndex]]]);
+}
+
+describe('every image names everyone, legibly and without overlap', () => {
+  it.each(listClubCases())('for the real club at index %i in %j', (clubIndex, languages) => {
+    const imageCase = buildClubCase(clubIndex);
+
+    const faults = languages.flatMap((language) =>
+      findFaultsOfAllKinds({ ...imageCase, language }),
+    );
+
+    expect(faults).toEqual([]);
+  });
+
+  describe.each(HARD_CASE_LANGUAGES)('in %s', (language) => {
+    it('for 40 players with every detail on', () => {
+      const squad = applyImagePrefs(linkAllBackups(buildFortyPlayerSquad()), {
+        showAges: true,
+        showPositions: true,
+        showFlags: true,
+      });
+
+      expect(findFaultsOfAllKinds({ squad, language })).toEqual([]);
+    });
+
+    it('for long names in a back five', () => {
+      expect(findFaultsOfAllKinds({ squad: buildLongNameSquad(), language })).toEqual([]);
+    });
+
+    it('for 24 moves', () => {
+      const squad = addTransfers(
+        buildClubSquad('liverpool'),
+        buildClubSquad('real-madrid'),
+        12,
+        12,
+      );
+
+      expect(findFaultsOfAllKinds({ squad, language })).toEqual([]);
+    });
+
+    it('for 30 players against 30', () => {
+      const squad = buildMergedSquad(['galatasaray', 'napoli'], 30);
+      const baseSquad = buildMergedSquad(['al-ittihad', 'arsenal'], 30);
+
+      expect(findImageFaults({ squad, baseSquad, kind: 'comparison', language })).toEqual([]);
+    });
+  });
+
+  it('for 29 backups of one slot', () => {
+    const fullSquad = buildFortyPlayerSquad();
+    const squad = fullSquad.benchPlayerIds.reduce(
+      (result, id) => linkBackup(result, id, 5),
+      fullSquad,
+    );
+
+    expect(findImageFaults({ squad, kind: 'depthChart' })).toEqual([]);
+  });
+
+  it('for any formation, pitch style and freely placed slots', () => {
+    const coordinate = fc.nat(100).map((percent) => percent / 100);
+    const move = fc.record({ slotIndex: fc.nat(10), x: coordinate, y: coordinate });
+    const parameters = fc.record({
+      clubIndex: fc.nat(clubs.length - 1),
+      formation: fc.constantFrom(...FORMATIONS),
+      pitchStyle: fc.constantFrom(...PITCH_STYLES),
+      language: fc.constantFrom(...LANGUAGE_CODES),
+      moves: fc.array(move, { maxLength: 12 }),
+    });
+
+    fc.assert(
+      fc.property(parameters, ({ clubIndex, formation, pitchStyle, language, moves }) => {
+        const movedSquad = moves.reduce(
+          (result, { slotIndex, ...position }) =>
+            moveSlot(result, slotIndex % result.slots.length, position),
+          changeFormation(buildRuledSquad(clubIndex), formation.id),
+        );
+        const squad = { ...linkAllBackups(movedSquad), pitchStyleId: pitchStyle.id };
+
+        expect(findFaultsOfAllKinds({ squad, language })).toEqual([]);
+      }),
+      RUN_OPTIONS,
+    );
+  });
+});

@@ -1,0 +1,182 @@
+import { buildMember, buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
+import { flattenElements, getLineTexts, layoutImage } from '../../../../test/imageLayout';
+import { addTransfers, applyImagePrefs } from '../../../../test/scenes/exportSquads';
+import { buildClubSquad } from '../../../../test/seedDatabase';
+import type { Transfer } from '../../../types/transfer';
+import type { ImageElement } from '../imageElements';
+import { getCanvas } from '../imageMetrics';
+import { mirrorElements } from '../mirrorElements';
+
+function findPitch(elements: ImageElement[]) {
+  return elements.find((element) => element.type === 'pitch');
+}
+
+function buildSigning(name: string, terms: Partial<Transfer> = {}) {
+  const fee = { cents: 2_400_000_000, currencyCode: 'EUR' };
+  const transfer = {
+    direction: 'in',
+    kind: 'permanent',
+    fee,
+    clubName: null,
+    ...terms,
+  } as Transfer;
+  return buildMember({ player: buildPlayer({ id: name }), transfer });
+}
+
+describe('the line-up', () => {
+  it('lists an outgoing bench player apart from the substitutes', () => {
+    const outgoingMember = buildMember({
+      player: buildPlayer({ id: 'Benali' }),
+      status: 'outgoing',
+    });
+    const squad = buildSquad({ bench: [outgoingMember, buildPlayer({ id: 'Erdem' })] });
+
+    expect(getLineTexts(layoutImage({ squad })).slice(-4)).toEqual([
+      'SUBSTITUTES',
+      '– Erdem 30',
+      'OUTGOING',
+      '– Benali 30',
+    ]);
+  });
+
+  it.each(['post', 'story', 'wide'] as const)('has a pitch taller than wide as a %s', (format) => {
+    const { rect } = findPitch(layoutImage({ squad: buildClubSquad('fenerbahce'), format }));
+
+    expect(rect.height).toBeGreaterThan(rect.width);
+  });
+
+  it('shows the quota while a rule is on', () => {
+    const texts = getLineTexts(layoutImage({ squad: buildSquad({ foreignCount: 11 }) }));
+
+    expect(texts).toContain('1 over the quota · Foreign\u00a011/10 · Young foreign\u00a00/4');
+  });
+
+  it('draws no empty shirt for five a side', () => {
+    const squad = buildSquad({ formationId: '1-2-1', starters: buildPlayers(3) });
+
+    const types = flattenElements(layoutImage({ squad })).map(({ type }) => type);
+
+    expect(types).not.toContain('emptyShirt');
+  });
+
+  it('uses a shirt name', () => {
+    const squad = buildSquad({ starters: [buildMember({ shirtName: 'The Wall' })] });
+
+    expect(getLineTexts(layoutImage({ squad }))).toContain('The Wall 30');
+  });
+
+  it('drops the details of a long bench, and keeps its signing mark', () => {
+    const squad = buildSquad({
+      bench: [...buildPlayers(28, 'long substitute'), buildSigning('Okonjo')],
+    });
+
+    expect(getLineTexts(layoutImage({ squad }))).toContain('– Okonjo NEW');
+  });
+});
+
+describe('the depth chart', () => {
+  const squad = buildSquad({
+    starters: buildPlayers(11),
+    bench: buildPlayers(3, 'keeper'),
+    backupIdsBySlotIndex: { 0: ['keeper-2', 'keeper-3', 'keeper-1'] },
+  });
+  const getCardTexts = (slotIndex: number) =>
+    getLineTexts([findPitch(layoutImage({ squad, kind: 'depthChart' })).children[slotIndex]]);
+
+  it('names every backup in order under the starter', () => {
+    expect(getCardTexts(0)).toEqual(['GK', 'player-1', 'keeper-2', 'keeper-3', 'keeper-1']);
+  });
+
+  it('says when a slot has no backup', () => {
+    expect(getCardTexts(1)).toEqual(['LB', 'player-2', 'No cover']);
+  });
+});
+
+describe('the squad list', () => {
+  it('groups the players by position', () => {
+    const bench = [
+      buildPlayer({ id: 'Okonjo', position: 'FW' }),
+      buildPlayer({ id: 'Erdem', position: 'GK' }),
+    ];
+
+    const texts = getLineTexts(layoutImage({ squad: buildSquad({ bench }), kind: 'squadList' }));
+
+    expect(texts.filter((text) => /GOALKEEPERS|FORWARDS|Okonjo|Erdem/.test(text))).toEqual([
+      'GOALKEEPERS',
+      '– Erdem 30',
+      'FORWARDS',
+      '– Okonjo 30',
+    ]);
+  });
+
+  it("names the club of a national team's player", () => {
+    const squad = buildSquad({
+      bench: [buildPlayer({ id: 'Okonjo', clubName: 'Nordvik' })],
+      sourceTeam: { kind: 'nationalTeam', id: 'england', nationCode: 'ENG' },
+    });
+
+    expect(getLineTexts(layoutImage({ squad, kind: 'squadList' }))).toContain(
+      '– Okonjo 30 · Nordvik',
+    );
+  });
+});
+
+describe('the transfer image', () => {
+  const getTexts = (...bench) =>
+    getLineTexts(layoutImage({ squad: buildSquad({ bench }), kind: 'transfers' }));
+
+  it('shows the other club', () => {
+    expect(getTexts(buildSigning('Okonjo', { clubName: 'Nordvik' }))).toContain(
+      'MF · 30 · from Nordvik',
+    );
+  });
+
+  it('marks a loan', () => {
+    expect(getTexts(buildSigning('Okonjo', { kind: 'loan', fee: null }))).toContain('LOAN');
+  });
+
+  it('says how many fees the net spend leaves out', () => {
+    const texts = getTexts(buildSigning('Okonjo'), buildSigning('Erdem', { fee: null }));
+
+    expect(texts.join('|')).toContain('NET SPEND|€24M|Leaves out 1 unknown fee');
+  });
+
+  it('shows no net spend of zero when every fee is unknown', () => {
+    expect(getTexts(buildSigning('Erdem', { fee: null })).join('|')).toContain('NET SPEND|?');
+  });
+
+  it('keeps the other club of all 24 moves', () => {
+    const squad = addTransfers(buildClubSquad('liverpool'), buildClubSquad('real-madrid'), 12, 12);
+
+    const texts = getLineTexts(layoutImage({ squad, kind: 'transfers' }));
+
+    expect(texts.filter((text) => / (from|to) /.test(text))).toHaveLength(24);
+  });
+});
+
+it('puts the verdict of a comparison beside the new count', () => {
+  const baseSquad = buildSquad({ foreignCount: 14, youngForeignCount: 1 });
+  const squad = buildSquad({ foreignCount: 9, youngForeignCount: 5 });
+
+  const texts = getLineTexts(layoutImage({ squad, baseSquad, kind: 'comparison' }));
+
+  expect(texts.slice(-2)).toEqual(['9+5 Within the quota', '−1 Was 14+1']);
+});
+
+describe('mirrorElements', () => {
+  const squad = applyImagePrefs(buildSquad({ starters: buildPlayers(11) }), { showSubs: false });
+  const elements = layoutImage({ squad, language: 'ar' });
+  const { width } = getCanvas('post');
+
+  it('moves the badge to the right', () => {
+    const badge = mirrorElements(elements, width).find(({ type }) => type === 'badge');
+
+    expect(badge.rect.x).toBeGreaterThan(width / 2);
+  });
+
+  it('leaves the players where they are on the pitch', () => {
+    expect(findPitch(mirrorElements(elements, width)).children).toEqual(
+      findPitch(elements).children,
+    );
+  });
+});
