@@ -1,7 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import { getTextDirection, isolateLeftToRight } from '../../../engine/formatting/bidi';
-import { convertValueChange, type SquadComparison, type ValueChange } from '../../../engine/squad/compareSquads';
+import {
+  convertValueChange,
+  type SquadComparison,
+  type ValueChange,
+} from '../../../engine/squad/compareSquads';
 import type { Statistic } from '../../../graphics/image/layoutComparison';
 import type { Formatters } from '../../../i18n/createFormatters';
 import type { QuotaSummary } from '../../../types/quota';
@@ -60,7 +64,14 @@ function createQuotaStatistic(
 export function createStatistics(
   { averageAge, totalValue, playerCount, quota }: SquadComparison,
   showAges: boolean,
-  { formatDecimal, formatDifference, formatInteger, formatExactMoney, displayCurrency, language }: Formatters,
+  {
+    formatDecimal,
+    formatDifference,
+    formatInteger,
+    formatExactMoney,
+    displayCurrency,
+    language,
+  }: Formatters,
   t: TFunction,
 ): Statistic[] {
   const localization = { t, formatDifference, language };

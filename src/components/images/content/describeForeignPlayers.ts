@@ -9,14 +9,20 @@ import {
   groupMembersByCategory,
 } from '../../../engine/quota/quotaSummary';
 import type { PanelContent } from '../../../graphics/image/layoutPanels';
-import { formatCounter, getCategoryName, getPresetName, listNotes } from '../../../i18n/quotaTexts';
+import {
+  formatCounter,
+  getCategoryName,
+  getPresetName,
+  listFixes,
+  listNotes,
+} from '../../../i18n/quotaTexts';
 import type { ForeignCategory, QuotaSummary } from '../../../types/quota';
 import type { ContentContext, ImageDescription } from './contentContext';
 import { createEntryFactory, isShown } from './createEntries';
 import { createPanel } from './createPanel';
 import { createLimitMeter, createVerdict, formatLimit } from './quotaContent';
 
-/** The home nation and the preset, the limits that have no panel, and any surplus that is allowed. */
+/** The home nation and the preset, the limits that have no panel, and each fix and explanation. */
 function listBannerNotes(summary: QuotaSummary, context: ContentContext): string[] {
   const { t, formatters } = context;
   const preset = findMatchingPreset(summary.rule);
@@ -30,6 +36,7 @@ function listBannerNotes(summary: QuotaSummary, context: ContentContext): string
         .filter(({ kind }) => kind === 'starters' || kind === 'squad')
         .map((limit) => formatLimit(limit, summary, context)),
     ),
+    ...listFixes(summary, t),
     ...listNotes(summary, t),
   ].filter((note) => note !== '');
 }
