@@ -1,0 +1,58 @@
+import { MONTH_PREFIXES } from '../../data/teamListTerms';
+import type { CalendarDate } from '../../types/player';
+import { isCalendarDate } from '../formatting/calendarDate';
+import { normalizeSearchText } from '../search/normalizeSearchText';
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** A two-digit year below this is in the 2000s. */
+const CENTURY_PIVOT = 40;
+
+const YEAR_FIRST = /\b(\d{4}) ?[-./年년] ?(\d\d?) ?[-./月월] ?(\d\d?)(?!\d)[日일]?/;
+const YEAR_LAST = /\b(\d\d?)[-./](\d\d?)[-./](\d{4}|\d\d)\b/;
+const DAY_THEN_MONTH_NAME = /\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b/u;
+const MONTH_NAME_THEN_DAY = /(\p{L}{3,12})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/u;
+
+/** A list is month-first only when one of its dates, such as 04/23/2004, proves it. */
+export function detectDateOrder(lines: readonly string[]): DateOrder {
+  return lines.some((line) => Number(YEAR_LAST.exec(line)?.[2]) > 12) ? 'monthFirst' : 'dayFirst';
+}
+
+/** Returns 0 for a word that names no month. */
+function findMonth(word = ''): string {
+  const normalizedWord = normalizeSearchText(word);
+  const monthIndex = MONTH_PREFIXES.findIndex((prefixes) =>
+    prefixes.split(',').some((prefix) => normalizedWord.startsWith(normalizeSearchText(prefix))),
+  );
+  return String(monthIndex + 1);
+}
+
+function formatDate(year = '', month = '', day = ''): CalendarDate {
+  const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
+  return `${year.padStart(4, century)}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+}
+
+/** Replaces each valid date with its YYYY-MM-DD form, which holds no separator of a list. */
+export function normalizeDates(line: string, order: DateOrder): string {
+  function replaceDate(
+    text: string,
+    pattern: RegExp,
+    readDate: (parts: string[]) => CalendarDate,
+  ): string {
+    return text.replace(new RegExp(pattern, `${pattern.flags}g`), (match, ...parts: string[]) => {
+      const date = readDate(parts);
+      return isCalendarDate(date) ? date : match;
+    });
+  }
+
+  let text = replaceDate(line, YEAR_FIRST, ([year, month, day]) => formatDate(year, month, day));
+  text = replaceDate(text, YEAR_LAST, ([first, second, year]) =>
+    order === 'dayFirst' ? formatDate(year, second, first) : formatDate(year, first, second),
+  );
+  text = replaceDate(text, DAY_THEN_MONTH_NAME, ([day, month, year]) =>
+    formatDate(year, findMonth(month), day),
+  );
+  return replaceDate(text, MONTH_NAME_THEN_DAY, ([month, day, year]) =>
+    formatDate(year, findMonth(month), day),
+  );
+}

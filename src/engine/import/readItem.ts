@@ -1,0 +1,154 @@
+import { findNationForFlagCode } from '../../data/nations';
+import { getRolePosition } from '../../data/roles';
+import {
+  CAPTAIN_INITIALS,
+  CAPTAIN_TERMS,
+  POSITION_TERMS,
+  SECTION_TERMS,
+  VERSUS_TERMS,
+} from '../../data/teamListTerms';
+import { ROLE_LABELS } from '../../types/formation';
+import type { NationCode } from '../../types/player';
+import type { EntryDetails } from '../../types/teamList';
+import { isCalendarDate } from '../formatting/calendarDate';
+import { splitWords } from '../formatting/text';
+import { validatePlayerName } from '../player/customPlayer';
+import { parseKitNumber } from '../player/kitNumber';
+import { createTermFinder } from './createTermFinder';
+
+/** The text between two separators. name is empty when the item holds only details. */
+export interface ListItem {
+  name: string;
+  details: Partial<EntryDetails>;
+}
+
+const MAX_NAME_WORD_COUNT = 7;
+/** "Edwin van der Sar" has two. More make a capitalized text a sentence. */
+const MAX_LOWER_CASE_WORD_COUNT = 2;
+
+const BRACKETS = /[([【]([^()[\]【】]*)[)\]】]/g;
+const DATE = /\d{4}-\d\d-\d\d/;
+const COUNTRY_FLAG = /[\u{1f1e6}-\u{1f1ff}]{2}/u;
+const SUBDIVISION_FLAG = /\u{1f3f4}([\u{e0061}-\u{e007a}]{5})/u;
+const NON_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N}'’ʼ.·・=-]+/gu;
+const OUTER_PUNCTUATION = /^[-.·・= ]+|[-·・= ]+$|(\p{L}{3})\.+$/gu;
+const LEADING_NUMBER = /^(?:no?\.?|nr\.?|nº)? ?(\d{1,3})(?!\d)[-. ]*(?:[番번号] ?)?/i;
+const TRAILING_NUMBER = /(?:^|(\D))(\d\d?)$/;
+const TITLE_WORD = /^(?:XI|FC|[Tt]eam|TEAM|[Ss]quad|SQUAD|[Ll]ine-?up|LINE-?UP)$/;
+const EMAIL_QUESTION_OR_TIME = /\w@\w|\p{L}[?؟]|\d:\d\d|\d ?[ap]m\b/u;
+
+export const findSection = createTermFinder(SECTION_TERMS);
+const findPosition = createTermFinder(POSITION_TERMS);
+const findMarker = createTermFinder({
+  captain: CAPTAIN_TERMS,
+  captainInitial: CAPTAIN_INITIALS,
+  versus: VERSUS_TERMS,
+});
+
+/** Reads a text that is only a role, a position or the word for a captain. */
+export function readLabel(text: string): Partial<EntryDetails> | null {
+  const role = ROLE_LABELS.find((label) => label === text.trim().toUpperCase());
+  if (role) {
+    return { role, position: getRolePosition(role) };
+  }
+  const position = findPosition(text);
+  if (position) {
+    return { position };
+  }
+  return findMarker(text) === 'captain' ? { isCaptain: true } : null;
+}
+
+function readNote(note: string): Partial<EntryDetails> {
+  const kitNumber = parseKitNumber(note.replace('#', ''));
+  return {
+    ...(kitNumber !== null && { kitNumber }),
+    ...(findMarker(note) === 'captainInitial' && { isCaptain: true }),
+    ...(findSection(note) === 'substitutes' && { isSubstitute: true }),
+    ...readLabel(note),
+  };
+}
+
+/** A flag emoji spells its region in the 26 code points that start at firstCodePoint. */
+function decodeLetters(text: string, firstCodePoint: number): string {
+  const toLetter = (character: string): string =>
+    String.fromCharCode((character.codePointAt(0) ?? 0) - firstCodePoint + 'A'.charCodeAt(0));
+  return Array.from(text, toLetter).join('');
+}
+
+function findFlagNation(text: string): NationCode | undefined {
+  const country = decodeLetters(COUNTRY_FLAG.exec(text)?.[0] ?? '', 0x1f1e6);
+  const subdivision = decodeLetters(SUBDIVISION_FLAG.exec(text)?.[1] ?? '', 0xe0061);
+  return findNationForFlagCode(country || subdivision.replace('GB', 'GB-'));
+}
+
+/** Takes an abbreviation in capitals, such as GK, from either end of the name. */
+function takeAbbreviation({ name, details }: ListItem): ListItem {
+  const words = splitWords(name);
+  const index = [0, words.length - 1].find((wordIndex) => {
+    const word = words[wordIndex] ?? '';
+    return /^[A-Z]{2}$|^[LR]WB$/.test(word) && readLabel(word) !== null;
+  });
+  return index === undefined
+    ? { name, details }
+    : {
+        name: words.filter((_, wordIndex) => wordIndex !== index).join(' '),
+        details: { ...details, ...readLabel(words[index] ?? '') },
+      };
+}
+
+function takeKitNumber({ name, details }: ListItem): ListItem {
+  const leadingMatch = LEADING_NUMBER.exec(name);
+  const digits = leadingMatch?.[1] ?? TRAILING_NUMBER.exec(name)?.[2];
+  if (digits === undefined) {
+    return { name, details };
+  }
+  return {
+    name: leadingMatch ? name.slice(leadingMatch[0].length) : name.slice(0, -digits.length),
+    details: { ...details, kitNumber: parseKitNumber(digits) },
+  };
+}
+
+function trimPunctuation({ name, details }: ListItem): ListItem {
+  return { name: name.replace(OUTER_PUNCTUATION, '$1'), details };
+}
+
+function isPlausibleName(name: string): boolean {
+  const words = splitWords(name);
+  const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
+  const isSentence = lowerCaseCount > MAX_LOWER_CASE_WORD_COUNT && lowerCaseCount < words.length;
+  const isTitle = words.some((word) => findMarker(word) === 'versus' || TITLE_WORD.test(word));
+  return (
+    validatePlayerName(name) === null &&
+    words.length <= MAX_NAME_WORD_COUNT &&
+    /^[^\d]*\p{L}[^\d]*\d{0,2}$/u.test(name) &&
+    !isSentence &&
+    !isTitle
+  );
+}
+
+/** Returns null when the text holds something other than a name and its details. */
+export function readItem(text: string): ListItem | null {
+  if (EMAIL_QUESTION_OR_TIME.test(text)) {
+    return null;
+  }
+  const birthDate = DATE.exec(text)?.[0] ?? '';
+  const nationalityCode = findFlagNation(text);
+  const notes = [...text.matchAll(BRACKETS)].flatMap(([, note = '']) => note.split(/[,/&]/));
+  const details = notes.reduce<Partial<EntryDetails>>(
+    (noteDetails, note) => ({ ...noteDetails, ...readNote(note) }),
+    {
+      ...(isCalendarDate(birthDate) && { birthDate }),
+      ...(nationalityCode !== undefined && { nationalityCode }),
+    },
+  );
+  const name = text.replace(BRACKETS, ' ').replace(DATE, ' ').replace(NON_NAME_CHARACTERS, ' ');
+  const item = [takeAbbreviation, takeKitNumber, takeAbbreviation].reduce(
+    (previousItem, takeDetail) => trimPunctuation(takeDetail(previousItem)),
+    trimPunctuation({ name, details }),
+  );
+  const labelDetails = readLabel(item.name);
+  if (labelDetails || item.name === '') {
+    return { name: '', details: { ...item.details, ...labelDetails } };
+  }
+  return isPlausibleName(item.name) ? item : null;
+}

@@ -1,0 +1,150 @@
+import { CONJUNCTIONS } from '../../data/teamListTerms';
+import type { EntryDetails } from '../../types/teamList';
+import { collapseWhitespace, splitWords } from '../formatting/text';
+import { findSection, readItem, readLabel, type ListItem } from './readItem';
+
+export interface SourcedItem extends ListItem {
+  sourceText: string;
+}
+
+/** What a heading says about the lines below it. */
+export interface Section {
+  details: Partial<EntryDetails>;
+  isStaff: boolean;
+}
+
+export interface LineContent {
+  /** Semicolons separate the groups, which in a line-up are the lines of a formation. */
+  groups: SourcedItem[][];
+  unreadTexts: string[];
+  /** The section of the next line. */
+  section: Section;
+}
+
+export const FIRST_SECTION: Section = { details: {}, isStaff: false };
+
+const GROUP_SEPARATOR = /[;؛]/;
+const ITEM_SEPARATOR = /[,،、|/\t•]| [·&+] | {3,}| (?=\d\d?[.)] ?\p{L})/u;
+/** A dash or an emoji separates two names, or a name from its details. Flags are details. */
+const PART_SEPARATOR = / -+ |[–—]|:(?!\d\d|\/)|(?![\u{1f1e6}-\u{1f1ff}\u{1f3f4}№])\p{So}/u;
+const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*$)`);
+const LINK = /https?:|www\./;
+const LABEL_PREFIX = /^([^:,;]+):(?!\d\d|\/)(.*)$/;
+
+/** Splits at each separator that is not in brackets. */
+function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  return text.split(new RegExp(`(?:${separator.source})(?![^()]{0,60}\\))`, separator.flags));
+}
+
+/** "Raya, Saliba. Subs: Kepa" becomes two lines. */
+export function splitAtLabels(line: string): string[] {
+  return line.split(/[.;。] *(?=\p{L}[^.,;:\d]{1,24}:)/u).reduce<string[]>((lines, part) => {
+    const label = part.split(':')[0] ?? '';
+    const previousLine = lines[lines.length - 1];
+    return previousLine === undefined || findSection(label) || readLabel(label)
+      ? [...lines, part]
+      : [...lines.slice(0, -1), `${previousLine}. ${part}`];
+  }, []);
+}
+
+function readHeading(text: string, section: Section): Section | null {
+  const kind = findSection(text);
+  if (kind) {
+    return { details: { isSubstitute: kind === 'substitutes' }, isStaff: kind === 'staff' };
+  }
+  const details = readLabel(text.replace(/[^\p{L}\p{M} ]/gu, ' '));
+  const { isSubstitute = false } = section.details;
+  return details && { details: { isSubstitute, ...details }, isStaff: false };
+}
+
+/** An item without a name gives its details to the name before it, or else to the one after. */
+function attachDetails(items: readonly SourcedItem[]): SourcedItem[] {
+  return items.reduce<SourcedItem[]>((mergedItems, item) => {
+    const previousItem = mergedItems[mergedItems.length - 1];
+    if (!previousItem || (previousItem.name !== '' && item.name !== '')) {
+      return [...mergedItems, item];
+    }
+    return [
+      ...mergedItems.slice(0, -1),
+      {
+        name: previousItem.name || item.name,
+        details: { ...item.details, ...previousItem.details },
+        sourceText: collapseWhitespace(`${previousItem.sourceText} ${item.sourceText}`),
+      },
+    ];
+  }, []);
+}
+
+function readNames(text: string, details: Partial<EntryDetails>): Omit<LineContent, 'section'> {
+  const unreadTexts: string[] = [];
+
+  function readParts(itemText: string): SourcedItem[] {
+    const parts = splitOutsideBrackets(itemText, PART_SEPARATOR);
+    const items = parts.flatMap((part) => {
+      const item = readItem(part);
+      return item ? { ...item, sourceText: collapseWhitespace(part) } : [];
+    });
+    if (items.length < parts.length) {
+      unreadTexts.push(collapseWhitespace(itemText));
+      return [];
+    }
+    return attachDetails(items);
+  }
+
+  // The "2)" of a numbered list would read as a closing bracket.
+  const numberedText = text.replace(/(^|\s)(\d\d?)\)(?= ?\p{L})/gu, '$1$2.');
+  const separatedText = text.includes(',') ? numberedText.replace(FINAL_CONJUNCTION, ', ') : numberedText;
+  const groups = splitOutsideBrackets(separatedText, GROUP_SEPARATOR).map((groupText) => {
+    const itemTexts = splitOutsideBrackets(groupText, ITEM_SEPARATOR);
+    const items = attachDetails(itemTexts.flatMap(readParts));
+    const namelessItem = items.find(({ name, sourceText }) => name === '' && sourceText !== '');
+    if (namelessItem) {
+      unreadTexts.push(namelessItem.sourceText);
+    }
+    return items
+      .filter(({ name }) => name !== '')
+      .map((item) => ({ ...item, details: { ...details, ...item.details } }));
+  });
+  return { groups, unreadTexts };
+}
+
+/** Reads the label of "Subs: Kepa, Lewis-Skelly". It may have other words, as "Arsenal subs" has. */
+function readLabeledLine(label: string, text: string, section: Section): LineContent | null {
+  const heading = [label, ...splitWords(label).filter(findSection)]
+    .map((candidate) => readHeading(candidate, section))
+    .find(Boolean);
+  if (heading?.isStaff) {
+    return { groups: [], unreadTexts: [collapseWhitespace(`${label}:${text}`)], section };
+  }
+  if (heading) {
+    // A position applies to its own line, and the bench to all that follow.
+    const isPosition = readLabel(label) !== null;
+    return { ...readNames(text, heading.details), section: isPosition ? section : heading };
+  }
+  // In "Dave: GK" the label is the name.
+  if (text.trim() !== '' && readItem(text)?.name === '') {
+    return null;
+  }
+  const { groups, unreadTexts } = readNames(text, section.details);
+  return { groups, unreadTexts: [collapseWhitespace(label), ...unreadTexts], section };
+}
+
+/** Reads a line that is not a row of a table. */
+export function readLine(line: string, section: Section): LineContent {
+  if (LINK.test(line)) {
+    return { groups: [], unreadTexts: [collapseWhitespace(line)], section };
+  }
+  const heading = readHeading(line, section);
+  if (heading) {
+    return { groups: [], unreadTexts: [], section: heading };
+  }
+  const [, label, text = ''] = LABEL_PREFIX.exec(line) ?? [];
+  const labeledLine =
+    label !== undefined && /\p{L}/u.test(label) ? readLabeledLine(label, text, section) : null;
+  if (labeledLine) {
+    return labeledLine;
+  }
+  return section.isStaff
+    ? { groups: [], unreadTexts: [collapseWhitespace(line)], section }
+    : { ...readNames(line, section.details), section };
+}

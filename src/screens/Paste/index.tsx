@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button, Screen, Text, TextField, useIsKeyboardVisible } from '../../design-system';
+import { MAX_NAME_COUNT, MAX_TEXT_LENGTH, parseTeamList } from '../../engine/import/parseTeamList';
+import { DiscardGuard } from '../../features/Routing/DiscardGuard';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { useFormatters } from '../../i18n/useFormatters';
+
+export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactElement {
+  const { squadId, initialText = '' } = route.params;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string>();
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(undefined);
+  }
+
+  function checkList(): void {
+    const list = parseTeamList(text);
+    if (list.error === 'tooLong') {
+      setError(t('paste.error.tooLong', { max: formatNumber(MAX_TEXT_LENGTH) }));
+    } else if (list.error === 'tooManyNames') {
+      setError(t('paste.error.tooManyNames', { max: formatNumber(MAX_NAME_COUNT) }));
+    } else if (list.entries.length === 0) {
+      setError(t(text.trim() === '' ? 'paste.error.empty' : 'paste.error.noNames'));
+    } else {
+      Keyboard.dismiss();
+      navigation.navigate('PasteReview', { squadId, list });
+    }
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={<ScreenHeader title={t('paste.title')} exit="close" />}
+      footer={<Button label={t('paste.check')} onPress={checkList} />}
+    >
+      <TextField
+        multiline
+        autoFocus
+        label={t('paste.field')}
+        placeholder={t('paste.example')}
+        autoCapitalize="words"
+        value={text}
+        error={error}
+        onChangeText={changeText}
+      />
+      {!isKeyboardVisible && <Text color="textSubtle">{t('paste.hint')}</Text>}
+      {/* A later screen that has used the text removes this one while it is unfocused. */}
+      <DiscardGuard hasChanges={isFocused && text.trim() !== ''} />
+    </Screen>
+  );
+}

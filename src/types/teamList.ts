@@ -1,0 +1,34 @@
+import type { RoleLabel } from './formation';
+import type { CalendarDate, NationCode, Position } from './player';
+
+/** What a pasted list says about a player besides the name. */
+export interface EntryDetails {
+  kitNumber: number | null;
+  isCaptain: boolean;
+  isSubstitute: boolean;
+  position: Position | null;
+  role: RoleLabel | null;
+  birthDate: CalendarDate | null;
+  /** From a flag emoji or a nation code. */
+  nationalityCode: NationCode | null;
+  /** The text of a nationality column that holds no nation code, in any language. */
+  nationName: string | null;
+}
+
+export interface TeamListEntry extends EntryDetails {
+  name: string;
+  /** The part of the list that the entry was read from, without chat formatting. */
+  sourceText: string;
+  /** True when the list holds the name more than once. */
+  isRepeated: boolean;
+}
+
+export interface TeamList {
+  entries: TeamListEntry[];
+  /** Text that is neither a name, a heading nor a formation. */
+  unreadLines: string[];
+  /** The formation that the list names, or that the grouping of its eleven starters implies. */
+  formationId: string | null;
+  /** When not null, the list is refused and has no entries. */
+  error: 'tooLong' | 'tooManyNames' | null;
+}
