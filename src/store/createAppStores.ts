@@ -62,13 +62,14 @@ export function createAppStores(services: AppServices): AppStores {
 
   const proStore = createProStore(services);
   const getIsPro = (): boolean => selectIsPro(proStore.getState());
-  const squadsStore = createSquadsStore({ services, squadRepository, writeQueue, getIsPro });
+  const onPlayersChanged = (): void => void queryClient.invalidateQueries();
+  const squadsStore = createSquadsStore({ services, squadRepository, writeQueue, getIsPro, onPlayersChanged });
   const playerActions = createPlayerActions({
     playerRepository,
     writeQueue,
     squadsStore,
     logger,
-    onPlayersChanged: () => void queryClient.invalidateQueries(),
+    onPlayersChanged,
   });
   const playerDatabaseStore = createPlayerDatabaseStore({
     services,

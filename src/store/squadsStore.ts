@@ -17,6 +17,7 @@ import {
   type HistoryStep,
   type SquadHistory,
 } from '../engine/squad/history';
+import { findMember } from '../engine/squad/selectors';
 import type { AppServices } from '../services/appServices';
 import type { Squad, SquadSummary } from '../types/squad';
 
@@ -54,6 +55,11 @@ export interface SquadsState {
   deleteSquad: (squadId: string) => Promise<void>;
   /** Shows the edit at once, records it for undo and queues the write. See recordEdit for groupId. */
   editSquad: (squadId: string, edit: SquadEdit, groupId?: string) => void;
+  /**
+   * Like editSquad, for an edit that adds custom players who are not stored yet. They are written
+   * in the squad's transaction. Called right after addSquad, it shares that squad's first write.
+   */
+  editSquadWithNewPlayers: (squadId: string, edit: SquadEdit, newPlayerIds: readonly string[]) => void;
   undo: (squadId: string) => void;
   redo: (squadId: string) => void;
   /** Never rejects: a failure is listed in unsavedSquadIds. */
@@ -65,6 +71,7 @@ interface Dependencies {
   squadRepository: SquadRepository;
   writeQueue: WriteQueue;
   getIsPro: () => boolean;
+  onPlayersChanged?: () => void;
 }
 
 export function selectSquad(state: SquadsState, squadId: string): Squad {
@@ -91,9 +98,20 @@ export function createSquadsStore({
   squadRepository,
   writeQueue,
   getIsPro,
+  onPlayersChanged,
 }: Dependencies): StoreApi<SquadsState> {
   /** A write stores the squad as it is when the write starts, so one queued write is enough. */
   const queuedSquadIds = new Set<string>();
+  const unstoredPlayerIds = new Set<string>();
+
+  async function writeSquad(squad: Squad): Promise<void> {
+    const newPlayers = [...unstoredPlayerIds].flatMap((id) => findMember(squad, id)?.player ?? []);
+    await squadRepository.saveSquad(squad, newPlayers);
+    if (newPlayers.length > 0) {
+      newPlayers.forEach(({ id }) => unstoredPlayerIds.delete(id));
+      onPlayersChanged?.();
+    }
+  }
 
   return createStore<SquadsState>((set, get) => {
     function setIsUnsaved(squadId: string, isUnsaved: boolean): void {
@@ -220,6 +238,11 @@ export function createSquadsStore({
           return { squad, history: recordEdit(history, previousSquad, squad, groupId) };
         }),
 
+      editSquadWithNewPlayers(squadId, edit, newPlayerIds) {
+        newPlayerIds.forEach((playerId) => unstoredPlayerIds.add(playerId));
+        get().editSquad(squadId, edit);
+      },
+
       undo: (squadId) => applyStep(squadId, undoEdit),
 
       redo: (squadId) => applyStep(squadId, redoEdit),
@@ -233,7 +256,7 @@ export function createSquadsStore({
           queuedSquadIds.delete(squadId);
           const squad = get().squadsById[squadId];
           if (squad) {
-            await squadRepository.saveSquad(squad).then(
+            await writeSquad(squad).then(
               () => setIsUnsaved(squadId, false),
               (error: unknown) => {
                 logger.logError('saveSquad', error);

@@ -20,7 +20,8 @@ export interface Player {
   /** Nicknames and other spellings, which are searched but never shown. */
   searchAliases: readonly string[];
   birthDate: CalendarDate | null;
-  nationalityCode: NationCode;
+  /** null only on a custom player, when a pasted list did not give it. */
+  nationalityCode: NationCode | null;
   /** A second passport. It matters only against a rule's exempt nations. */
   secondNationalityCode: NationCode | null;
   /** Further nations whose league registers the player as domestic or home-grown. */

@@ -59,7 +59,7 @@ export interface ExchangeRate {
 export type SnapshotPlayer = Omit<
   Player,
   'source' | 'clubName' | 'clubLocalNames' | 'originalPlayerId'
->;
+> & { nationalityCode: NationCode };
 
 /** The body of GET /db/snapshot. */
 export interface Snapshot {

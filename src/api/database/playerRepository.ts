@@ -1,7 +1,7 @@
 import { createCustomCopy, getOriginalId } from '../../engine/player/createCustomCopy';
 import type { PlayerPage, PlayerQuery } from '../../engine/search/playerQuery';
 import { getPersonId } from '../../engine/squad/selectors';
-import type { SqlDatabase, SqlValue } from '../../services/sqlDatabase';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../../services/sqlDatabase';
 import type { NationCode, Player } from '../../types/player';
 import { selectStoredCopies } from './customCopies';
 import type { Stored } from './jsonColumns';
@@ -25,12 +25,21 @@ export interface PlayerRepository {
   resolvePlayers(ids: readonly string[]): Promise<Map<string, Player>>;
   /** Returns a copy of a database player with an unused id, without storing it. */
   createCopy(original: Player): Promise<Player>;
-  /** The nationality of the newest player that the user created. */
+  /** The nationality of the newest player that the user created with one. */
   findLastCustomNationality(): Promise<NationCode | null>;
 }
 
 const SELECT_PLAYERS = `SELECT ${PLAYER_COLUMNS} FROM players ${CLUB_JOIN}`;
 const IS_CUSTOM_PLAYER = "id = ? AND source = 'custom'";
+
+/** Inserts or updates the row and its entry in the search index. */
+export function buildCustomPlayerStatements(player: Player): SqlStatement[] {
+  return [
+    buildIndexRemoval(player.id),
+    ...buildCustomPlayerUpsert(player),
+    ...buildIndexInsertion(player),
+  ];
+}
 
 export function createPlayerRepository(database: SqlDatabase): PlayerRepository {
   async function selectPlayers(sql: string, parameters?: readonly SqlValue[]): Promise<Player[]> {
@@ -71,9 +80,7 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
             WHERE player_id = ? AND kit_number IS (SELECT kit_number FROM players WHERE id = ?)`,
           parameters: [player.kitNumber, player.id, player.id],
         },
-        buildIndexRemoval(player.id),
-        ...buildCustomPlayerUpsert(player),
-        ...buildIndexInsertion(player),
+        ...buildCustomPlayerStatements(player),
       ]);
     },
 
@@ -116,7 +123,8 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
     async findLastCustomNationality() {
       const [row] = await database.selectRows<{ nationalityCode: NationCode }>(
         `SELECT nationality_code AS nationalityCode FROM players
-          WHERE search_rank < 0 AND original_player_id IS NULL ORDER BY search_rank LIMIT 1`,
+          WHERE search_rank < 0 AND original_player_id IS NULL AND nationality_code <> ''
+          ORDER BY search_rank LIMIT 1`,
       );
       return row?.nationalityCode ?? null;
     },

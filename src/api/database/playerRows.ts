@@ -7,7 +7,8 @@ import { buildUpsertStatements, type TableRow } from './statements';
 
 /** Selects a Stored<Player> from `players` joined with CLUB_JOIN. */
 export const PLAYER_COLUMNS = `players.id AS id, source, players.name AS name,
-  short_name AS shortName, birth_date AS birthDate, nationality_code AS nationalityCode,
+  short_name AS shortName, birth_date AS birthDate,
+  nullif(nationality_code, '') AS nationalityCode,
   position, height_cm AS heightCm, market_value AS marketValue, club_id AS clubId,
   ifnull(clubs.name, custom_club_name) AS clubName, players.kit_number AS kitNumber,
   original_player_id AS originalPlayerId, players.local_names_json AS localNames,
@@ -35,13 +36,14 @@ export function toPlayer(row: Stored<Player>): Player {
 }
 
 /** The columns that custom and database players share. */
-export function toPlayerRow(player: SnapshotPlayer): TableRow & { id: string } {
+export function toPlayerRow(player: Player | SnapshotPlayer): TableRow & { id: string } {
   return {
     id: player.id,
     name: player.name,
     short_name: player.shortName,
     birth_date: player.birthDate,
-    nationality_code: player.nationalityCode,
+    // The released column is NOT NULL.
+    nationality_code: player.nationalityCode ?? '',
     position: player.position,
     height_cm: player.heightCm,
     market_value: player.marketValue,

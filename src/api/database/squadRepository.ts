@@ -1,6 +1,8 @@
 import type { SqlDatabase } from '../../services/sqlDatabase';
+import type { Player } from '../../types/player';
 import type { Squad, SquadSummary } from '../../types/squad';
 import { buildSquadStatements } from './buildSquadStatements';
+import { buildCustomPlayerStatements } from './playerRepository';
 import { selectSquads } from './selectSquads';
 
 export interface SquadRepository {
@@ -8,8 +10,11 @@ export interface SquadRepository {
   listSummaries(): Promise<SquadSummary[]>;
   /** In the order of `ids`, omitting unknown and unreadable ones. No write may overlap. */
   loadSquads(ids: readonly string[], onUnreadable?: (error: unknown) => void): Promise<Squad[]>;
-  /** Inserts or updates in one transaction. Rejects if a member's player is not stored. */
-  saveSquad(squad: Squad): Promise<void>;
+  /**
+   * Inserts or updates the squad and the custom newPlayers in one transaction. Rejects if another
+   * member's player is not stored.
+   */
+  saveSquad(squad: Squad, newPlayers?: readonly Player[]): Promise<void>;
   deleteSquad(id: string): Promise<void>;
   /** Oldest first. */
   listSummariesWithPlayer(playerId: string): Promise<SquadSummary[]>;
@@ -30,8 +35,11 @@ export function createSquadRepository(database: SqlDatabase): SquadRepository {
       return selectSquads(database, [...new Set(ids)], onUnreadable);
     },
 
-    saveSquad(squad) {
-      return database.executeBatch(buildSquadStatements(squad));
+    saveSquad(squad, newPlayers = []) {
+      return database.executeBatch([
+        ...newPlayers.flatMap(buildCustomPlayerStatements),
+        ...buildSquadStatements(squad),
+      ]);
     },
 
     deleteSquad(id) {

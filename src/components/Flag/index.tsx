@@ -15,13 +15,13 @@ export function findFlagXml(nationCode: NationCode): string | undefined {
 }
 
 interface FlagProps {
-  nationCode: NationCode;
+  nationCode: NationCode | null;
   width: number;
 }
 
-/** A 3:2 flag. An unknown nationCode draws a blank one. */
+/** A 3:2 flag. A null or unknown nationCode draws a blank one. */
 export const Flag = memo(function Flag({ nationCode, width }: FlagProps): ReactElement {
-  const xml = findFlagXml(nationCode);
+  const xml = nationCode === null ? undefined : findFlagXml(nationCode);
   const height = (width * 2) / 3;
   const borderWidth = Math.max(1, Math.round(width / 24));
   return (

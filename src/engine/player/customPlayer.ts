@@ -16,7 +16,7 @@ export interface CustomPlayerFields {
   /** Blank text selects the default short name. */
   shortName: string;
   birthDate: CalendarDate | null;
-  nationalityCode: NationCode;
+  nationalityCode: NationCode | null;
   secondNationalityCode: NationCode | null;
   domesticNationCodes: readonly NationCode[];
   position: Position;
@@ -51,8 +51,9 @@ export function validateBirthDate(
   return birthDate > today ? 'future' : null;
 }
 
-export function validateNationality(nationalityCode: string): 'required' | null {
-  return isNationCode(nationalityCode) ? null : 'required';
+/** An unknown nationality is valid, so that a pasted player can be edited without one. */
+export function validateNationality(nationalityCode: string | null): 'required' | null {
+  return nationalityCode === null || isNationCode(nationalityCode) ? null : 'required';
 }
 
 export function getCustomPlayerFields(player: Player): CustomPlayerFields {

@@ -41,7 +41,7 @@ function getPlayerReason(player: Player, rule: RuleValues): keyof typeof CATEGOR
   if (player.domesticNationCodes.includes(rule.homeNation)) {
     return 'registered';
   }
-  if (rule.exemptNationCodes.includes(nationalityCode)) {
+  if (nationalityCode !== null && rule.exemptNationCodes.includes(nationalityCode)) {
     return 'exemptNation';
   }
   if (secondNationalityCode !== null && rule.exemptNationCodes.includes(secondNationalityCode)) {

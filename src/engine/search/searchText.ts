@@ -1,3 +1,4 @@
+import type { Player } from '../../types/player';
 import type { Club, SnapshotPlayer } from '../../types/snapshot';
 import { normalizeSearchText } from './normalizeSearchText';
 import { getSearchWords, omitClubDesignators } from './parseSearchText';
@@ -46,7 +47,7 @@ export function createSearchText(names: readonly string[]): string {
   return [...tokens].join(' ');
 }
 
-export function createPlayerSearchText(player: SnapshotPlayer): string {
+export function createPlayerSearchText(player: Player | SnapshotPlayer): string {
   return createSearchText([
     player.name,
     player.shortName,

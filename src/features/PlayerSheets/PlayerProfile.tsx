@@ -6,6 +6,7 @@ import { Flag } from '../../components/Flag';
 import { PositionTag } from '../../components/PositionTag';
 import { Card, Icon, Pressable, SPACING, Text, useTheme } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
+import { describeNationality } from '../../i18n/describeNationality';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
 import { CaptainToggle } from './CaptainToggle';
@@ -45,7 +46,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
           <View style={styles.line}>
             <Flag nationCode={nationalityCode} width={27} />
             <Text variant="bodyBold" style={styles.text}>
-              {formatters.getNationName(nationalityCode)}
+              {describeNationality(nationalityCode, t, formatters)}
             </Text>
           </View>
           <View style={styles.line}>

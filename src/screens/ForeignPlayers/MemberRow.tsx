@@ -8,6 +8,7 @@ import { Divider, IconButton, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { classifyMember, isOutsideSquadLimit } from '../../engine/quota/classifyMember';
+import { describeNationality } from '../../i18n/describeNationality';
 import { getCategoryName } from '../../i18n/quotaTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
@@ -50,7 +51,7 @@ export const MemberRow = memo(function MemberRow({
   const isYoungDomestic =
     classifyMember(member, rule) === 'domestic' && isOutsideSquadLimit(member, rule);
   const details = [
-    formatters.getNationName(player.nationalityCode),
+    describeNationality(player.nationalityCode, t, formatters),
     describeReason(member, rule, t, formatters),
     isYoungDomestic && getCategoryName('youngForeign', rule, t),
     isLimitedStarter && t('quota.page.starter'),

@@ -13,7 +13,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactElement {
   const { squadId, initialText = '' } = route.params;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatInteger } = useFormatters();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState(initialText);
@@ -27,14 +27,14 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
   function checkList(): void {
     const list = parseTeamList(text);
     if (list.error === 'tooLong') {
-      setError(t('paste.error.tooLong', { max: formatNumber(MAX_TEXT_LENGTH) }));
+      setError(t('paste.error.tooLong', { max: formatInteger(MAX_TEXT_LENGTH) }));
     } else if (list.error === 'tooManyNames') {
-      setError(t('paste.error.tooManyNames', { max: formatNumber(MAX_NAME_COUNT) }));
+      setError(t('paste.error.tooManyNames', { max: formatInteger(MAX_NAME_COUNT) }));
     } else if (list.entries.length === 0) {
       setError(t(text.trim() === '' ? 'paste.error.empty' : 'paste.error.noNames'));
     } else {
       Keyboard.dismiss();
-      navigation.navigate('PasteReview', { squadId, list });
+      navigation.navigate('PasteReview', { squadId, text });
     }
   }
 

@@ -45,7 +45,7 @@ export const PickerRow = memo(function PickerRow({
     getName(player),
     t(`common.positionName.${player.position}`),
     ...player.roles.map((role) => t(`common.roleName.${role}`)),
-    getNationName(player.nationalityCode),
+    player.nationalityCode !== null && getNationName(player.nationalityCode),
     origin,
     age && t('players.row.age', { age }),
     height,

@@ -30,7 +30,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={styles.input}
+        style={[styles.input, inputProps.multiline && styles.multilineInput]}
       />
     </FieldFrame>
   );
@@ -47,4 +47,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tight,
     paddingHorizontal: SPACING.md,
   },
+  // A fixed height keeps the error and the screen's button in view however long the text is.
+  multilineInput: { height: 200, marginTop: 0, paddingTop: SPACING.xs, textAlignVertical: 'top' },
 });
