@@ -1,0 +1,65 @@
+import type { Player } from '../../types/player';
+import type { TeamList, TeamListEntry } from '../../types/teamList';
+import { normalizeSearchText } from '../search/normalizeSearchText';
+import { getPersonId } from '../squad/selectors';
+import { UNKNOWN_ENTRY_DETAILS } from './parseTeamList';
+import type { EntryResolution } from './resolveEntries';
+
+/** What the user can make of a row. */
+export type RowChoice =
+  { kind: 'found'; player: Player } | { kind: 'new'; name: string } | { kind: 'skipped' };
+
+export type RowOutcome = RowChoice | { kind: 'ambiguous' } | { kind: 'unread' };
+
+export interface ReviewRow {
+  index: number;
+  entry: TeamListEntry;
+  outcome: RowOutcome;
+  candidates: readonly Player[];
+  /** True when an earlier row has the same player. */
+  isDuplicate: boolean;
+}
+
+function getDefaultOutcome({ name }: TeamListEntry, { player, candidates }: EntryResolution): RowOutcome {
+  if (player) {
+    return { kind: 'found', player };
+  }
+  return candidates.length > 0 ? { kind: 'ambiguous' } : { kind: 'new', name };
+}
+
+function getIdentity({ outcome, entry }: Pick<ReviewRow, 'outcome' | 'entry'>): string | null {
+  if (outcome.kind === 'new') {
+    return `new ${normalizeSearchText(outcome.name)} ${entry.birthDate ?? ''}`;
+  }
+  return outcome.kind === 'found' ? getPersonId(outcome.player) : null;
+}
+
+/** The entries come first, then the unread lines. resolutions has one item for each entry. */
+export function createReviewRows(
+  { entries, unreadLines }: TeamList,
+  resolutions: readonly EntryResolution[],
+  choicesByIndex: Readonly<Record<number, RowChoice>>,
+): ReviewRow[] {
+  const unreadEntries = unreadLines.map((line) => ({
+    ...UNKNOWN_ENTRY_DETAILS,
+    name: line,
+    sourceText: line,
+    isRepeated: false,
+  }));
+  const rows = [...entries, ...unreadEntries].map((entry, index) => {
+    const resolution = resolutions[index];
+    const outcome: RowOutcome =
+      choicesByIndex[index] ??
+      (resolution ? getDefaultOutcome(entry, resolution) : { kind: 'unread' });
+    return { index, entry, outcome, candidates: resolution?.candidates ?? [] };
+  });
+  const identities = rows.map(getIdentity);
+  return rows.map((row) => {
+    const identity = identities[row.index] ?? null;
+    return { ...row, isDuplicate: identity !== null && identities.indexOf(identity) < row.index };
+  });
+}
+
+export function filterRows(rows: readonly ReviewRow[], kind: RowOutcome['kind']): ReviewRow[] {
+  return rows.filter(({ outcome, isDuplicate }) => outcome.kind === kind && !isDuplicate);
+}

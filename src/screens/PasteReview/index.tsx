@@ -1,0 +1,124 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
+import {
+  Button,
+  LoadingState,
+  Screen,
+  SearchResultList,
+  SPACING,
+  Switch,
+  useBlockTaps,
+} from '../../design-system';
+import { parseTeamList } from '../../engine/import/parseTeamList';
+import { filterRows, type RowChoice } from '../../engine/import/reviewRows';
+import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { useTeamListMatches } from '../../store/queries/useTeamListMatches';
+import { usePlayerDatabaseStore } from '../../store/StoreProvider';
+import { ChoiceSheet } from './ChoiceSheet';
+import { EntryRow } from './EntryRow';
+import { FurtherOptions } from './FurtherOptions';
+import { ModeControl } from './ModeControl';
+import { ReviewSummary } from './ReviewSummary';
+import { TargetField } from './TargetField';
+import { useApplyList } from './useApplyList';
+import { useListReview } from './useListReview';
+
+export function PasteReviewScreen({ route }: ScreenProps<'PasteReview'>): ReactElement {
+  const { text, squadId: fixedSquadId } = route.params;
+  const { t } = useTranslation();
+  const blockTaps = useBlockTaps();
+  const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
+  const list = useMemo(() => parseTeamList(text), [text]);
+  const [squadId, setSquadId] = useState(fixedSquadId ?? null);
+  const [openRowIndex, setOpenRowIndex] = useState<number | null>(null);
+  const query = useTeamListMatches(list.entries, squadId);
+  const review = useListReview(list, query.data);
+  const applyList = useApplyList(list, review, squadId);
+  const { rows, options } = review;
+  const ambiguousIndexes = filterRows(rows, 'ambiguous').map(({ index }) => index);
+  const playerCount = filterRows(rows, 'found').length + filterRows(rows, 'new').length;
+  const header = <ScreenHeader title={t('paste.check')} />;
+  const targetField = fixedSquadId === undefined && <TargetField squadId={squadId} onChange={setSquadId} />;
+
+  /** The answer to one question leads to the next. */
+  function chooseOpenRow(choice: RowChoice): void {
+    if (openRowIndex !== null) {
+      blockTaps();
+      review.chooseRow(openRowIndex, choice);
+      const nextIndex = ambiguousIndexes.find((index) => index !== openRowIndex);
+      setOpenRowIndex(ambiguousIndexes.includes(openRowIndex) ? (nextIndex ?? null) : null);
+    }
+  }
+
+  if (query.isPending) {
+    return (
+      <Screen header={header}>
+        <LoadingState label={t('paste.review.matching')} />
+      </Screen>
+    );
+  }
+  if (query.isLoadingError) {
+    return (
+      <Screen header={header}>
+        <View style={styles.failedTarget}>{targetField}</View>
+        <LoadFailedState onRetry={() => void query.refetch()} />
+      </Screen>
+    );
+  }
+
+  const footer =
+    ambiguousIndexes.length > 0 ? (
+      <Button
+        label={t('paste.review.chooseNext', { count: ambiguousIndexes.length })}
+        onPress={() => setOpenRowIndex(ambiguousIndexes[0] ?? null)}
+      />
+    ) : (
+      <Button
+        label={t('paste.review.use', { count: playerCount })}
+        isDisabled={playerCount === 0}
+        isBusy={query.isFetching}
+        onPress={applyList}
+      />
+    );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SearchResultList
+        searchKey={text}
+        data={rows}
+        keyExtractor={({ index }) => String(index)}
+        renderItem={({ item }) => <EntryRow row={item} onPress={setOpenRowIndex} />}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <ReviewSummary rows={rows} />
+            {targetField}
+            {squadId !== null && <ModeControl squadId={squadId} review={review} />}
+            {hasDatabase && (
+              <Switch
+                label={t('paste.review.allNew')}
+                description={t('paste.review.allNewHint')}
+                isOn={options.areAllNew}
+                onChange={(areAllNew) => review.changeOptions({ areAllNew })}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={<FurtherOptions review={review} />}
+      />
+      <ChoiceSheet
+        row={openRowIndex === null ? undefined : rows[openRowIndex]}
+        onChoose={chooseOpenRow}
+        onClose={() => setOpenRowIndex(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  failedTarget: { gap: SPACING.md, padding: SPACING.lg },
+});

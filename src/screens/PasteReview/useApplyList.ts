@@ -1,0 +1,77 @@
+import { CommonActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { DEFAULT_FORMATION_ID } from '../../data/formations';
+import { useTheme } from '../../design-system';
+import { applyTeamList } from '../../engine/import/applyTeamList';
+import { createListedPlayers } from '../../engine/import/createListedPlayers';
+import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
+import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
+import { findNationCodes } from '../../i18n/nationNames';
+import { suggestSquadName } from '../../i18n/suggestSquadName';
+import { useAppStores } from '../../store/StoreProvider';
+import { useToday } from '../../store/useToday';
+import type { NationCode } from '../../types/player';
+import type { TeamList, TeamListEntry } from '../../types/teamList';
+import type { ListReview } from './useListReview';
+
+/** Returns a function that applies the list to the squad, or to a new one when squadId is null. */
+export function useApplyList(
+  list: TeamList,
+  { rows, options }: ListReview,
+  squadId: string | null,
+): () => void {
+  const { t } = useTranslation();
+  const { language } = useTheme();
+  const { squadsStore, services } = useAppStores();
+  const navigation = useAppNavigation();
+  const openPaywall = useOpenPaywall();
+  const showSquadToast = useShowSquadToast();
+  const today = useToday();
+
+  function findNationality({ nationalityCode, nationName }: TeamListEntry): NationCode | null {
+    const [namedCode, ...otherCodes] = nationName === null ? [] : findNationCodes(nationName, language);
+    return nationalityCode ?? (otherCodes.length === 0 ? namedCode : null) ?? options.nationalityCode;
+  }
+
+  /** Keeps the squad's editor if it is open below, so that it does not mount again. */
+  function openEditor(editedSquadId: string): void {
+    navigation.dispatch((state) => {
+      const editorIndex = state.routes.findIndex(({ name }) => name === 'SquadEditor');
+      const routes =
+        editorIndex === -1
+          ? [...state.routes.slice(0, 1), { name: 'SquadEditor', params: { squadId: editedSquadId } }]
+          : state.routes.slice(0, editorIndex + 1);
+      return CommonActions.reset({ index: routes.length - 1, routes });
+    });
+  }
+
+  return function applyList() {
+    const { summaries, addSquad, editSquadWithNewPlayers } = squadsStore.getState();
+    const targetId =
+      squadId ??
+      addSquad({
+        name: suggestSquadName(summaries, t),
+        isNameUserEdited: false,
+        formationId: list.formationId ?? DEFAULT_FORMATION_ID,
+        language,
+      });
+    if (targetId === null) {
+      openPaywall('squadLimit', applyList);
+      return;
+    }
+    const listedPlayers = createListedPlayers(rows, {
+      createId: services.createId,
+      today,
+      findNationality,
+    });
+    editSquadWithNewPlayers(
+      targetId,
+      (squad) => applyTeamList(squad, listedPlayers, options),
+      listedPlayers.filter(({ isNew }) => isNew).map(({ player }) => player.id),
+    );
+    showSquadToast(targetId, t('paste.review.done', { count: listedPlayers.length }));
+    openEditor(targetId);
+  };
+}

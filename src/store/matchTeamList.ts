@@ -1,0 +1,107 @@
+import type { CatalogRepository } from '../api/database/catalogRepository';
+import type { PlayerRepository } from '../api/database/playerRepository';
+import { yieldToEventLoop } from '../api/yieldToEventLoop';
+import { findSharedTeam } from '../engine/import/findSharedTeam';
+import type { EntryMatches } from '../engine/import/resolveEntries';
+import { getMatchQuality } from '../engine/search/matchQuality';
+import { getSearchWords } from '../engine/search/parseSearchText';
+import type { PlayerMatch } from '../engine/search/playerQuery';
+import { createPlayerSearchText } from '../engine/search/searchText';
+import { getMembers, hasPlayer } from '../engine/squad/selectors';
+import type { Player } from '../types/player';
+import type { NationalTeam } from '../types/snapshot';
+import type { Squad } from '../types/squad';
+import type { TeamListEntry } from '../types/teamList';
+
+/** The number of database matches read for each name. */
+export const MAX_MATCH_COUNT = 12;
+const NAMES_PER_TASK = 5;
+
+interface Repositories {
+  playerRepository: PlayerRepository;
+  catalogRepository: CatalogRepository;
+}
+
+/** A club's id, or a national team. */
+type Team = string | NationalTeam;
+
+async function mapInTasks<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.length % NAMES_PER_TASK === NAMES_PER_TASK - 1) {
+      await yieldToEventLoop();
+    }
+    results.push(await mapItem(item));
+  }
+  return results;
+}
+
+/** A team is matched in memory, because a common name's first matches may not include its player. */
+function createMatcher(players: readonly Player[]): (name: string) => PlayerMatch[] {
+  const indexedPlayers = players.map((player) => ({ player, text: createPlayerSearchText(player) }));
+  return (name) => {
+    const words = getSearchWords(name);
+    return indexedPlayers.flatMap(({ player, text }) => {
+      const quality = getMatchQuality(text, words);
+      return quality === null ? [] : { player, quality };
+    });
+  };
+}
+
+/** Finds the players that each entry may name. squad is null when the list starts a new one. */
+export async function matchTeamList(
+  { playerRepository, catalogRepository }: Repositories,
+  entries: readonly TeamListEntry[],
+  squad: Squad | null,
+): Promise<EntryMatches[]> {
+  const nationalTeams = await catalogRepository.listNationalTeams();
+
+  function listTeams({ id, clubId }: Player): Team[] {
+    const teams = nationalTeams.filter(({ members }) => members.some(({ playerId }) => playerId === id));
+    return clubId === null ? teams : [clubId, ...teams];
+  }
+
+  function listTeamPlayers(team: Team): Promise<Player[]> {
+    return typeof team === 'string'
+      ? playerRepository.listClubPlayers(team)
+      : playerRepository.listPlayers(team.members.map(({ playerId }) => playerId));
+  }
+
+  async function listSquadPlayers(): Promise<Player[]> {
+    if (!squad) {
+      return [];
+    }
+    const { sourceTeam } = squad;
+    const team =
+      sourceTeam?.kind === 'club' ? sourceTeam.id : nationalTeams.find(({ id }) => id === sourceTeam?.id);
+    const teamPlayers = team === undefined ? [] : await listTeamPlayers(team);
+    return [
+      ...getMembers(squad).map(({ player }) => player),
+      ...teamPlayers.filter((player) => !hasPlayer(squad, player)),
+    ];
+  }
+
+  const searches = await mapInTasks(entries, async (entry) => {
+    const { matches } = await playerRepository.searchPlayers({
+      text: entry.name,
+      // "Jordan" is a name here, never a nation.
+      findNationCodes: () => [],
+      limit: MAX_MATCH_COUNT,
+    });
+    return { entry, databaseMatches: matches };
+  });
+  const sharedTeam = findSharedTeam(
+    searches.map(({ databaseMatches }) => databaseMatches),
+    listTeams,
+  );
+  const matchSquad = createMatcher(await listSquadPlayers());
+  const matchTeam = sharedTeam === null ? null : createMatcher(await listTeamPlayers(sharedTeam));
+  return mapInTasks(searches, (search) => ({
+    ...search,
+    squadMatches: matchSquad(search.entry.name),
+    teamMatches: matchTeam?.(search.entry.name) ?? null,
+  }));
+}
