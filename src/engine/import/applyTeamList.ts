@@ -108,7 +108,8 @@ export function applyTeamList(
   const captain = listedPlayers.find(
     ({ isCaptain, player }) => isCaptain && player.id in filledSquad.membersById,
   );
+  const captainId = captain?.player.id ?? filledSquad.captainId;
   return listedPlayers
     .filter(({ hasPosition }) => !hasPosition)
-    .reduce(takeSlotPosition, { ...filledSquad, captainId: captain?.player.id ?? filledSquad.captainId });
+    .reduce(takeSlotPosition, captainId === filledSquad.captainId ? filledSquad : { ...filledSquad, captainId });
 }

@@ -1,0 +1,94 @@
+import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
+import type { Player } from '../../../types/player';
+import { addBackup } from '../../squad/backupEdits';
+import { setMemberStatus } from '../../squad/memberEdits';
+import { getMembers, getSlotRole, findSlotIndex } from '../../squad/selectors';
+import { applyTeamList, type ListedPlayer } from '../applyTeamList';
+
+const ADD_BY_ROLE = { mode: 'add', fillOrder: 'role' } as const;
+const ADD_IN_ORDER = { mode: 'add', fillOrder: 'list' } as const;
+const REPLACE = { mode: 'replace', fillOrder: 'role' } as const;
+
+const KEEPER = buildPlayer({ id: 'keeper', position: 'GK', kitNumber: 1 });
+const STRIKER = buildPlayer({ id: 'striker', position: 'FW', roles: ['ST'], kitNumber: 9 });
+const RESERVE = buildPlayer({ id: 'reserve', position: 'GK', kitNumber: 13 });
+
+function listPlayer(player: Player, overrides: Partial<ListedPlayer> = {}): ListedPlayer {
+  return { player, isNew: false, hasPosition: true, kitNumber: null, isCaptain: false, isSubstitute: false, ...overrides };
+}
+
+it('fills a slot by role', () => {
+  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER)], ADD_BY_ROLE);
+
+  expect(getSlotRole(squad, findSlotIndex(squad, 'striker') ?? 0)).toBe('ST');
+});
+
+it("fills the slots in the list's order, with the goalkeeper in goal", () => {
+  const players = [...buildPlayers(2, 'outfield'), KEEPER].map((player) => listPlayer(player, { hasPosition: player === KEEPER }));
+
+  const { slots } = applyTeamList(buildSquad(), players, ADD_IN_ORDER);
+
+  expect(slots.slice(0, 3).map(({ playerId }) => playerId)).toEqual(['keeper', 'outfield-1', 'outfield-2']);
+});
+
+it('gives a player without a position that of the slot', () => {
+  const squad = applyTeamList(buildSquad(), [listPlayer(buildPlayer(), { hasPosition: false })], ADD_BY_ROLE);
+
+  expect(getMembers(squad)[0].player.position).toBe('GK');
+});
+
+it('leaves a substitute on the bench although slots are empty', () => {
+  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER, { isSubstitute: true })], ADD_BY_ROLE);
+
+  expect(squad.benchPlayerIds).toEqual(['striker']);
+});
+
+it('gives a newcomer the listed number', () => {
+  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER, { kitNumber: 45 })], ADD_BY_ROLE);
+
+  expect(squad.membersById.striker.kitNumber).toBe(45);
+});
+
+it('sets the captain', () => {
+  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER, { isCaptain: true })], ADD_BY_ROLE);
+
+  expect(squad.captainId).toBe('striker');
+});
+
+it('moves no starter when adding', () => {
+  const squad = applyTeamList(buildSquad({ starters: [KEEPER] }), [listPlayer(RESERVE)], ADD_IN_ORDER);
+
+  expect(squad.slots[0].playerId).toBe('keeper');
+});
+
+it('returns the same squad when the list changes nothing', () => {
+  const squad = buildSquad({ starters: [KEEPER] });
+
+  expect(applyTeamList(squad, [listPlayer(KEEPER)], REPLACE)).toBe(squad);
+});
+
+describe('replacing', () => {
+  const squad = setMemberStatus(
+    addBackup(buildSquad({ starters: [KEEPER, STRIKER], bench: [RESERVE] }), 0, 'reserve'),
+    'keeper',
+    'injured',
+  );
+  const stayingPlayers = [listPlayer(RESERVE), listPlayer(KEEPER, { kitNumber: 30, isSubstitute: true })];
+
+  it('keeps the slot and backups of those who stay', () => {
+    expect(applyTeamList(squad, stayingPlayers, REPLACE).slots[0]).toEqual(squad.slots[0]);
+  });
+
+  it('keeps the status and number of those who stay', () => {
+    expect(applyTeamList(squad, stayingPlayers, REPLACE).membersById.keeper).toMatchObject({ status: 'injured', kitNumber: 1 });
+  });
+
+  it('removes the others without marking a transfer', () => {
+    const members = getMembers(applyTeamList(squad, stayingPlayers, REPLACE));
+
+    expect(members.map(({ player, transfer }) => [player.id, transfer])).toEqual([
+      ['keeper', null],
+      ['reserve', null],
+    ]);
+  });
+});
