@@ -27,6 +27,7 @@ function createNewPlayer(
     domesticNationCodes: [],
     position: entry.position ?? DEFAULT_POSITION,
     roles: entry.role === null ? [] : [entry.role],
+    marketValue: null,
     kitNumber: String(entry.kitNumber ?? ''),
   });
 }

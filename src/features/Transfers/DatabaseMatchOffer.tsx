@@ -47,7 +47,7 @@ export function DatabaseMatchOffer({
             title={t('transfers.match.title', { name: getName(namesake) })}
             message={joinDetails([
               getClubName(namesake),
-              getNationName(namesake.nationalityCode),
+              namesake.nationalityCode !== null && getNationName(namesake.nationalityCode),
               t(`common.positionName.${namesake.position}`),
             ])}
             action={{ label: t('transfers.match.use'), onPress: () => replacePlayer(namesake) }}

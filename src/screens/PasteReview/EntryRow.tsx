@@ -65,7 +65,7 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
       <Chip label={stateLabel} tone="highlight" />
     ) : (
       <View style={[styles.tag, { backgroundColor: colors.panelMuted }]}>
-        <Text variant="tag">{stateLabel}</Text>
+        <Text variant="micro">{stateLabel}</Text>
       </View>
     );
   }

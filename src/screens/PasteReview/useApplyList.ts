@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_FORMATION_ID } from '../../data/formations';
@@ -37,14 +36,13 @@ export function useApplyList(
 
   /** Keeps the squad's editor if it is open below, so that it does not mount again. */
   function openEditor(editedSquadId: string): void {
-    navigation.dispatch((state) => {
-      const editorIndex = state.routes.findIndex(({ name }) => name === 'SquadEditor');
-      const routes =
-        editorIndex === -1
-          ? [...state.routes.slice(0, 1), { name: 'SquadEditor', params: { squadId: editedSquadId } }]
-          : state.routes.slice(0, editorIndex + 1);
-      return CommonActions.reset({ index: routes.length - 1, routes });
-    });
+    const params = { squadId: editedSquadId };
+    if (navigation.getState().routes.some(({ name }) => name === 'SquadEditor')) {
+      navigation.popTo('SquadEditor', params);
+    } else {
+      navigation.popToTop();
+      navigation.navigate('SquadEditor', params);
+    }
   }
 
   return function applyList() {

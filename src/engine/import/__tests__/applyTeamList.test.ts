@@ -1,6 +1,5 @@
 import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
 import type { Player } from '../../../types/player';
-import { addBackup } from '../../squad/backupEdits';
 import { setMemberStatus } from '../../squad/memberEdits';
 import { getMembers, getSlotRole, findSlotIndex } from '../../squad/selectors';
 import { applyTeamList, type ListedPlayer } from '../applyTeamList';
@@ -69,7 +68,7 @@ it('returns the same squad when the list changes nothing', () => {
 
 describe('replacing', () => {
   const squad = setMemberStatus(
-    addBackup(buildSquad({ starters: [KEEPER, STRIKER], bench: [RESERVE] }), 0, 'reserve'),
+    buildSquad({ starters: [KEEPER, STRIKER], bench: [RESERVE], backupIdsBySlotIndex: { 0: ['reserve'] } }),
     'keeper',
     'injured',
   );
