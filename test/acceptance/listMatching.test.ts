@@ -6,10 +6,9 @@ import type { SqlDatabase } from '../../src/services/sqlDatabase';
 import { matchTeamList } from '../../src/store/matchTeamList';
 import type { Squad } from '../../src/types/squad';
 import { buildPlayer } from '../builders';
+import { GALATASARAY_LIST } from '../fixtures/teamLists';
 import { buildClubSquad, seedDatabase } from '../seedDatabase';
 
-const GALATASARAY_LIST =
-  'Uğurcan, Sallai, Sanchez, Abdulkerim, Eren; Torreira, Lemina; Sane, İlkay, Barış; Osimhen';
 const CUSTOM_PLAYER = buildPlayer({ id: 'custom:1', source: 'custom', name: 'Sam Whitlow' });
 
 let database: SqlDatabase;

@@ -29,15 +29,17 @@ function searchNations(
 interface NationListProps {
   /** An array makes the rows checkboxes. */
   selection: NationCode | readonly NationCode[] | null;
+  /** Listed first in place of the selected nations. */
+  firstCodes?: readonly NationCode[];
   onSelect: (nationCode: NationCode) => void;
 }
 
 /** Fills a full-height sheet. Until a search is typed, the selected nations are listed first. */
-export function NationList({ selection, onSelect }: NationListProps): ReactElement {
+export function NationList({ selection, firstCodes, onSelect }: NationListProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useTheme();
   const selectedCodes = [selection ?? []].flat();
-  const [initialCodes] = useState(selectedCodes);
+  const [initialCodes] = useState(firstCodes ?? selectedCodes);
   const sortedCodes = useMemo(() => listNationCodes(language), [language]);
 
   function findCodes(searchText: string): NationCode[] {

@@ -17,6 +17,7 @@ import type { Squad } from '../../types/squad';
 import { GroupHeader } from './GroupHeader';
 import { createListItems } from './listItems';
 import { MemberRow } from './MemberRow';
+import { UnknownNationalityBanner } from './UnknownNationalityBanner';
 import { useMemberAction } from './useMemberAction';
 
 // By default FlashList would scroll after a player who moves to another group.
@@ -47,6 +48,7 @@ export function QuotaList({ squad, summary, onMemberPress }: QuotaListProps): Re
       ListHeaderComponent={
         <View style={styles.header}>
           <QuotaCard summary={summary} />
+          <UnknownNationalityBanner squad={squad} homeNation={rule.homeNation} />
           <View style={styles.ruleLine}>
             <Flag nationCode={rule.homeNation} width={21} />
             <Text variant="caption" color="textSubtle" style={styles.ruleText}>
