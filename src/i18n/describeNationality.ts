@@ -8,5 +8,7 @@ export function describeNationality(
   t: TFunction,
   { getNationName }: Formatters,
 ): string {
-  return nationalityCode === null ? t('players.nationalityUnknown') : getNationName(nationalityCode);
+  return nationalityCode === null
+    ? t('players.nationalityUnknown')
+    : getNationName(nationalityCode);
 }

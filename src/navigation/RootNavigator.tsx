@@ -20,6 +20,8 @@ import { ImageComposerScreen } from '../screens/ImageComposer';
 import { LegalScreen } from '../screens/Legal';
 import { LicensesScreen } from '../screens/Licenses';
 import { NewCustomPlayerScreen } from '../screens/NewCustomPlayer';
+import { PasteScreen } from '../screens/Paste';
+import { PasteReviewScreen } from '../screens/PasteReview';
 import { PaywallScreen } from '../screens/Paywall';
 import { PlayerPickerScreen } from '../screens/PlayerPicker';
 import { SettingsScreen } from '../screens/Settings';
@@ -72,6 +74,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AutoFill" component={AutoFillScreen} />
         <Stack.Screen name="AutoFillTeams" component={AutoFillTeamsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />
+        <Stack.Screen name="PasteReview" component={PasteReviewScreen} />
         <Stack.Screen name="ForeignPlayers" component={ForeignPlayersScreen} />
         <Stack.Screen name="Transfers" component={TransfersScreen} />
         <Stack.Screen
@@ -86,6 +89,7 @@ export function RootNavigator(): ReactElement {
         {/* These are pushed, not presented: an iOS modal would cover toasts and block sheets. */}
         <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
           <Stack.Screen name="PlayerPicker" component={PlayerPickerScreen} />
+          <Stack.Screen name="Paste" component={PasteScreen} />
           <Stack.Screen name="NewCustomPlayer" component={NewCustomPlayerScreen} />
           <Stack.Screen name="EditCustomPlayer" component={EditCustomPlayerScreen} />
           <Stack.Screen

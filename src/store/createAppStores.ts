@@ -63,7 +63,13 @@ export function createAppStores(services: AppServices): AppStores {
   const proStore = createProStore(services);
   const getIsPro = (): boolean => selectIsPro(proStore.getState());
   const onPlayersChanged = (): void => void queryClient.invalidateQueries();
-  const squadsStore = createSquadsStore({ services, squadRepository, writeQueue, getIsPro, onPlayersChanged });
+  const squadsStore = createSquadsStore({
+    services,
+    squadRepository,
+    writeQueue,
+    getIsPro,
+    onPlayersChanged,
+  });
   const playerActions = createPlayerActions({
     playerRepository,
     writeQueue,

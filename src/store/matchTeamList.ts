@@ -41,7 +41,10 @@ async function mapInTasks<Item, Result>(
 
 /** A team is matched in memory, because a common name's first matches may not include its player. */
 function createMatcher(players: readonly Player[]): (name: string) => PlayerMatch[] {
-  const indexedPlayers = players.map((player) => ({ player, text: createPlayerSearchText(player) }));
+  const indexedPlayers = players.map((player) => ({
+    player,
+    text: createPlayerSearchText(player),
+  }));
   return (name) => {
     const words = getSearchWords(name);
     return indexedPlayers.flatMap(({ player, text }) => {
@@ -60,7 +63,9 @@ export async function matchTeamList(
   const nationalTeams = await catalogRepository.listNationalTeams();
 
   function listTeams({ id, clubId }: Player): Team[] {
-    const teams = nationalTeams.filter(({ members }) => members.some(({ playerId }) => playerId === id));
+    const teams = nationalTeams.filter(({ members }) =>
+      members.some(({ playerId }) => playerId === id),
+    );
     return clubId === null ? teams : [clubId, ...teams];
   }
 
@@ -76,7 +81,9 @@ export async function matchTeamList(
     }
     const { sourceTeam } = squad;
     const team =
-      sourceTeam?.kind === 'club' ? sourceTeam.id : nationalTeams.find(({ id }) => id === sourceTeam?.id);
+      sourceTeam?.kind === 'club'
+        ? sourceTeam.id
+        : nationalTeams.find(({ id }) => id === sourceTeam?.id);
     const teamPlayers = team === undefined ? [] : await listTeamPlayers(team);
     return [
       ...getMembers(squad).map(({ player }) => player),

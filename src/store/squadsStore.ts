@@ -59,7 +59,11 @@ export interface SquadsState {
    * Like editSquad, for an edit that adds custom players who are not stored yet. They are written
    * in the squad's transaction. Called right after addSquad, it shares that squad's first write.
    */
-  editSquadWithNewPlayers: (squadId: string, edit: SquadEdit, newPlayerIds: readonly string[]) => void;
+  editSquadWithNewPlayers: (
+    squadId: string,
+    edit: SquadEdit,
+    newPlayerIds: readonly string[],
+  ) => void;
   undo: (squadId: string) => void;
   redo: (squadId: string) => void;
   /** Never rejects: a failure is listed in unsavedSquadIds. */

@@ -26,6 +26,10 @@ export type RootStackParamList = {
   /** A null competitionId lists the national teams. */
   AutoFillTeams: { squadId: string; competitionId: string | null };
   AutoFillPreview: { squadId: string; teamKey: TeamKey };
+  /** Without squadId, the user chooses between a new squad and an existing one. */
+  Paste: { squadId?: string; initialText?: string };
+  /** text must be a list that parseTeamList accepts. */
+  PasteReview: { squadId?: string; text: string };
   ForeignPlayers: { squadId: string };
   Transfers: { squadId: string };
   BadgeEditor: { squadId: string };

@@ -27,7 +27,7 @@ export interface TeamList {
   entries: TeamListEntry[];
   /** Text that is neither a name, a heading nor a formation. */
   unreadLines: string[];
-  /** The formation that the list names, or that the grouping of its eleven starters implies. */
+  /** The formation that the list names, or that the grouping or number of its starters implies. */
   formationId: string | null;
   /** When not null, the list is refused and has no entries. */
   error: 'tooLong' | 'tooManyNames' | null;

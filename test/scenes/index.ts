@@ -4,6 +4,7 @@ import { badgeScenes } from './badgeScenes';
 import { compareScenes } from './compareScenes';
 import { composerScenes } from './composerScenes';
 import { editorScenes } from './editorScenes';
+import { pasteScenes } from './pasteScenes';
 import { playersScenes } from './playersScenes';
 import { proScenes } from './proScenes';
 import { quotaScenes } from './quotaScenes';
@@ -18,6 +19,7 @@ export const SCENES = {
   ...editorScenes,
   ...wholeSquadScenes,
   ...playersScenes,
+  ...pasteScenes,
   ...autoFillScenes,
   ...quotaScenes,
   ...transferScenes,

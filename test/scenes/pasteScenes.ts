@@ -51,7 +51,9 @@ export const pasteScenes: Record<string, Scene> = {
     await visitState('paste-review-amateurs');
     await app.tapControl(useLabel);
     await visitState('paste-applied');
-    await app.page.getByTestId('quota-button').tap();
+    await app.tapControl(
+      new RegExp(app.t('common.quotaChip.spokenOver', { excess: '' }).slice(0, 8)),
+    );
     await visitState('paste-unknown-nationality');
     await app.tapControl(app.t('quota.unknown.action'));
     await visitState('paste-set-nationality');

@@ -36,7 +36,10 @@ export function listLeavingMembers(squad: Squad, players: readonly Player[]): Sq
 }
 
 function addListedPlayer(squad: Squad, { player, kitNumber }: ListedPlayer): Squad {
-  return addMemberToBench(squad, { ...createMember(player), kitNumber: kitNumber ?? player.kitNumber });
+  return addMemberToBench(squad, {
+    ...createMember(player),
+    kitNumber: kitNumber ?? player.kitNumber,
+  });
 }
 
 /** Starting would end a backup link, and an unavailable member must not start. */
@@ -63,7 +66,10 @@ function fillByRole(squad: Squad, starters: readonly ListedPlayer[]): Squad {
 /** A known goalkeeper takes only the goal, and a known outfield player never does. */
 function fillInOrder(squad: Squad, starters: readonly ListedPlayer[]): Squad {
   const isGoalkeeper = ({ player }: ListedPlayer): boolean => player.position === 'GK';
-  const sortedStarters = [...starters.filter(isGoalkeeper), ...starters.filter((starter) => !isGoalkeeper(starter))];
+  const sortedStarters = [
+    ...starters.filter(isGoalkeeper),
+    ...starters.filter((starter) => !isGoalkeeper(starter)),
+  ];
   return sortedStarters.reduce((filledSquad, starter) => {
     const slotIndex = filledSquad.slots.findIndex(
       ({ playerId, role }) =>
@@ -92,7 +98,12 @@ export function applyTeamList(
   { mode, fillOrder }: { mode: ListMode; fillOrder: FillOrder },
 ): Squad {
   const leavingMembers =
-    mode === 'replace' ? listLeavingMembers(squad, listedPlayers.map(({ player }) => player)) : [];
+    mode === 'replace'
+      ? listLeavingMembers(
+          squad,
+          listedPlayers.map(({ player }) => player),
+        )
+      : [];
   const remainingSquad = leavingMembers.map(({ player }) => player.id).reduce(removeMember, squad);
   const joinedSquad = listedPlayers.reduce(addListedPlayer, remainingSquad);
 
@@ -101,7 +112,10 @@ export function applyTeamList(
     fillOrder === 'list'
       ? fillInOrder(joinedSquad, starters)
       : fillInOrder(
-          fillByRole(joinedSquad, starters.filter(({ hasPosition }) => hasPosition)),
+          fillByRole(
+            joinedSquad,
+            starters.filter(({ hasPosition }) => hasPosition),
+          ),
           starters.filter(({ hasPosition }) => !hasPosition),
         );
 
@@ -111,5 +125,8 @@ export function applyTeamList(
   const captainId = captain?.player.id ?? filledSquad.captainId;
   return listedPlayers
     .filter(({ hasPosition }) => !hasPosition)
-    .reduce(takeSlotPosition, captainId === filledSquad.captainId ? filledSquad : { ...filledSquad, captainId });
+    .reduce(
+      takeSlotPosition,
+      captainId === filledSquad.captainId ? filledSquad : { ...filledSquad, captainId },
+    );
 }

@@ -4,7 +4,8 @@ import { toLatinDigits } from '../formatting/digits';
 const COMPATIBILITY_CHARACTERS = /[\u2460-\u2473\uff01-\uff5e\u{1d400}-\u{1d7ff}]/gu;
 const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
 /** "[10/01/2027, 18:02] Sam: " and "10/01/2027, 18:02 - Sam: ", which chat apps put on a copy. */
-const CHAT_PREFIX = /^(?:\[[^\]]{0,24}\d:\d\d[^\]]{0,24}\]|[\d/.]{6,10},? \d\d?:\d\d.{0,3} -)[^:]{1,40}:/;
+const CHAT_PREFIX =
+  /^(?:\[[^\]]{0,24}\d:\d\d[^\]]{0,24}\]|[\d/.]{6,10},? \d\d?:\d\d.{0,3} -)[^:]{1,40}:/;
 const QUOTE_OR_HEADING_PREFIX = /^(?:> ?)+|^#{1,6} (?=\p{L})/u;
 const EMPHASIS_MARKS = /[*_~`]/g;
 

@@ -10,7 +10,8 @@ const CENTURY_PIVOT = 40;
 
 const YEAR_FIRST = /\b(\d{4}) ?[-./年년] ?(\d\d?) ?[-./月월] ?(\d\d?)(?!\d)[日일]?/;
 const YEAR_LAST = /\b(\d\d?)[-./](\d\d?)[-./](\d{4}|\d\d)\b/;
-const DAY_THEN_MONTH_NAME = /\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b/u;
+const DAY_THEN_MONTH_NAME =
+  /\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b/u;
 const MONTH_NAME_THEN_DAY = /(\p{L}{3,12})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/u;
 
 /** A list is month-first only when one of its dates, such as 04/23/2004, proves it. */

@@ -1,4 +1,5 @@
 import { findFormation, FULL_TEAM_SIZE } from '../../data/formations';
+import { SMALL_SIDED_FORMATIONS } from '../../data/smallSidedFormations';
 import type { EntryDetails, TeamList, TeamListEntry } from '../../types/teamList';
 import { collapseWhitespace } from '../formatting/text';
 import { normalizeSearchText } from '../search/normalizeSearchText';
@@ -100,6 +101,14 @@ function getGroupedFormationId(groups: readonly SourcedItem[][]): string | undef
   return formation?.slots.length === FULL_TEAM_SIZE ? formation.id : undefined;
 }
 
+/** A list that names substitutes has named all its starters, so seven of them are seven a side. */
+function getSmallSidedFormationId(entries: readonly TeamListEntry[]): string | undefined {
+  const starterCount = entries.filter(({ isSubstitute }) => !isSubstitute).length;
+  return starterCount < entries.length
+    ? SMALL_SIDED_FORMATIONS.find(({ slots }) => slots.length === starterCount)?.id
+    : undefined;
+}
+
 function refuseList(error: TeamList['error']): TeamList {
   return { entries: [], unreadLines: [], formationId: null, error };
 }
@@ -123,6 +132,10 @@ export function parseTeamList(text: string): TeamList {
   if (entries.length > MAX_NAME_COUNT) {
     return refuseList('tooManyNames');
   }
-  const formationId = namedFormation?.id ?? getGroupedFormationId(groups) ?? null;
+  const formationId =
+    namedFormation?.id ??
+    getGroupedFormationId(groups) ??
+    getSmallSidedFormationId(entries) ??
+    null;
   return { entries, unreadLines, formationId, error: null };
 }

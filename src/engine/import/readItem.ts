@@ -1,4 +1,4 @@
-import { findNationForFlagCode } from '../../data/nations';
+import { findNationForRegion } from '../../data/nations';
 import { getRolePosition } from '../../data/roles';
 import {
   CAPTAIN_INITIALS,
@@ -78,7 +78,7 @@ function decodeLetters(text: string, firstCodePoint: number): string {
 function findFlagNation(text: string): NationCode | undefined {
   const country = decodeLetters(COUNTRY_FLAG.exec(text)?.[0] ?? '', 0x1f1e6);
   const subdivision = decodeLetters(SUBDIVISION_FLAG.exec(text)?.[1] ?? '', 0xe0061);
-  return findNationForFlagCode(country || subdivision.replace('GB', 'GB-'));
+  return findNationForRegion(country || subdivision.replace('GB', 'GB-'));
 }
 
 /** Takes an abbreviation in capitals, such as GK, from either end of the name. */

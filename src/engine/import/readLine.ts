@@ -93,7 +93,9 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
 
   // The "2)" of a numbered list would read as a closing bracket.
   const numberedText = text.replace(/(^|\s)(\d\d?)\)(?= ?\p{L})/gu, '$1$2.');
-  const separatedText = text.includes(',') ? numberedText.replace(FINAL_CONJUNCTION, ', ') : numberedText;
+  const separatedText = text.includes(',')
+    ? numberedText.replace(FINAL_CONJUNCTION, ', ')
+    : numberedText;
   const groups = splitOutsideBrackets(separatedText, GROUP_SEPARATOR).map((groupText) => {
     const itemTexts = splitOutsideBrackets(groupText, ITEM_SEPARATOR);
     const items = attachDetails(itemTexts.flatMap(readParts));

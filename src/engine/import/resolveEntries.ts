@@ -71,7 +71,8 @@ function pickMatch(
   const [best, ...others] = [...tests.reduce(narrowMatches, matches)].sort(
     (first, second) => getValue(second) - getValue(first),
   );
-  const isBestKnown = best?.quality === 'exact' && others.every(({ quality }) => quality !== 'exact');
+  const isBestKnown =
+    best?.quality === 'exact' && others.every(({ quality }) => quality !== 'exact');
   return others.length === 0 || isBestKnown ? best : undefined;
 }
 
@@ -123,11 +124,16 @@ function resolveEntry(
   return outsiderMatches.length > 0
     ? resolveAmong(outsiderMatches, getOutsiderEvidence)
     : resolveAmong(databaseMatches, (match) =>
-        hasSeveralWords && match.quality === 'near' && getValue(match) >= FAMOUS_PLAYER_VALUE ? 1 : null,
+        hasSeveralWords && match.quality === 'near' && getValue(match) >= FAMOUS_PLAYER_VALUE
+          ? 1
+          : null,
       );
 }
 
-function filterMatches(matches: EntryMatches, isKept: (match: PlayerMatch) => boolean): EntryMatches {
+function filterMatches(
+  matches: EntryMatches,
+  isKept: (match: PlayerMatch) => boolean,
+): EntryMatches {
   return {
     entry: matches.entry,
     squadMatches: matches.squadMatches.filter(isKept),
@@ -141,7 +147,11 @@ function hasOtherBirthDate({ birthDate }: TeamListEntry, player: Player): boolea
 }
 
 /** Prefers a member of the squad between custom players of the same name. */
-function findCustomNamesake({ entry, squadMatches, databaseMatches }: EntryMatches): Player | undefined {
+function findCustomNamesake({
+  entry,
+  squadMatches,
+  databaseMatches,
+}: EntryMatches): Player | undefined {
   const name = normalizeSearchText(entry.name);
   return [...squadMatches, ...databaseMatches].find(
     ({ player }) => player.source === 'custom' && normalizeSearchText(player.name) === name,
@@ -153,7 +163,9 @@ function resolveAll(
   resolve: typeof resolveEntry,
 ): EntryResolution[] {
   const hasKitNumbers = !isNumberedInSequence(allMatches.map(({ entry }) => entry));
-  const resolvePass = (isTaken: (player: Player, entryIndex: number) => boolean): EntryResolution[] =>
+  const resolvePass = (
+    isTaken: (player: Player, entryIndex: number) => boolean,
+  ): EntryResolution[] =>
     allMatches.map((entryMatches, entryIndex) => {
       const entry = { ...entryMatches.entry, ...(!hasKitNumbers && { kitNumber: null }) };
       const matches = filterMatches(
@@ -192,7 +204,8 @@ export function resolveAsCustomPlayers(allMatches: readonly EntryMatches[]): Ent
   return resolveAll(allMatches, (matches, isTaken) => {
     const { entry, squadMatches } = filterMatches(
       matches,
-      (match) => match.player.source === 'custom' && isWholeWordMatch(match) && !isTaken(match.player),
+      (match) =>
+        match.player.source === 'custom' && isWholeWordMatch(match) && !isTaken(match.player),
     );
     return resolveEntry({ entry, squadMatches, teamMatches: null, databaseMatches: [] }, isTaken);
   });

@@ -20,7 +20,10 @@ export interface ReviewRow {
   isDuplicate: boolean;
 }
 
-function getDefaultOutcome({ name }: TeamListEntry, { player, candidates }: EntryResolution): RowOutcome {
+function getDefaultOutcome(
+  { name }: TeamListEntry,
+  { player, candidates }: EntryResolution,
+): RowOutcome {
   if (player) {
     return { kind: 'found', player };
   }
@@ -58,6 +61,19 @@ export function createReviewRows(
     const identity = identities[row.index] ?? null;
     return { ...row, isDuplicate: identity !== null && identities.indexOf(identity) < row.index };
   });
+}
+
+/** Returns the club of more than half of the listed players, or null. */
+export function findMainClubId(rows: readonly ReviewRow[]): string | null {
+  const clubIds = rows.flatMap(({ outcome }) => {
+    if (outcome.kind === 'found') {
+      return [outcome.player.clubId];
+    }
+    return outcome.kind === 'new' ? [null] : [];
+  });
+  const isMainClub = (clubId: string | null): boolean =>
+    clubIds.filter((id) => id === clubId).length > clubIds.length / 2;
+  return clubIds.find(isMainClub) ?? null;
 }
 
 export function filterRows(rows: readonly ReviewRow[], kind: RowOutcome['kind']): ReviewRow[] {

@@ -58,7 +58,7 @@ function assignMissingKitNumbers(squad: Squad): Squad {
 }
 
 /** Sets the source team with its rule, and its kit unless the user has edited the badge. */
-function applyTeamIdentity(squad: Squad, { team, competition }: TeamRoster): Squad {
+export function applyTeamIdentity(squad: Squad, { team, competition }: TeamRoster): Squad {
   const sourceTeam: SourceTeam = competition
     ? createSourceClub(team, competition)
     : { kind: 'nationalTeam', id: team.id, nationCode: team.countryCode };

@@ -16,7 +16,10 @@ interface UnknownNationalityBannerProps {
 }
 
 /** Its sheet asks for one player's nationality after another, or for all of them at once. */
-export function UnknownNationalityBanner({ squad, homeNation }: UnknownNationalityBannerProps): ReactElement {
+export function UnknownNationalityBanner({
+  squad,
+  homeNation,
+}: UnknownNationalityBannerProps): ReactElement {
   const { t } = useTranslation();
   const { playerActions } = useAppStores();
   const blockTaps = useBlockTaps();
@@ -35,9 +38,13 @@ export function UnknownNationalityBanner({ squad, homeNation }: UnknownNationali
     // The next player's list appears under the finger.
     blockTaps();
     const editedPlayers = appliesToAll ? players : players.slice(0, 1);
-    saveMutation.mutate(editedPlayers.map((player) => ({ ...player, nationalityCode })), {
-      onSuccess: () => setIsSheetOpen((isOpen) => isOpen && editedPlayers.length < players.length),
-    });
+    saveMutation.mutate(
+      editedPlayers.map((player) => ({ ...player, nationalityCode })),
+      {
+        onSuccess: () =>
+          setIsSheetOpen((isOpen) => isOpen && editedPlayers.length < players.length),
+      },
+    );
   }
 
   return (

@@ -30,7 +30,10 @@ interface ChoiceListProps {
   onChoose: (choice: RowChoice) => void;
 }
 
-function ChoiceList({ row: { entry, outcome, candidates }, onChoose }: ChoiceListProps): ReactElement {
+function ChoiceList({
+  row: { entry, outcome, candidates },
+  onChoose,
+}: ChoiceListProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useTheme();
   const { getName, getClubName } = useFormatters();
@@ -57,7 +60,11 @@ function ChoiceList({ row: { entry, outcome, candidates }, onChoose }: ChoiceLis
         showsRoles
         player={player}
         subtitle={joinDetails(details)}
-        label={joinSpokenDetails([getName(player), ...details, isSelected && t('paste.review.found')])}
+        label={joinSpokenDetails([
+          getName(player),
+          ...details,
+          isSelected && t('paste.review.found'),
+        ])}
         trailing={isSelected && <Icon name="check" color="primary" strokeWidth={3} />}
         onPress={() => onChoose({ kind: 'found', player })}
       />

@@ -12,7 +12,12 @@ import { MAX_MATCH_COUNT } from '../../store/matchTeamList';
 const FLAG_WIDTH = 30;
 /** Below this width of the text, the state wraps below it. */
 const MIN_TEXT_WIDTH = 120;
-const ICONS = { ambiguous: 'question', new: 'addPlayer', skipped: 'removePlayer', unread: 'warning' } as const;
+const ICONS = {
+  ambiguous: 'info',
+  new: 'addPlayer',
+  skipped: 'removePlayer',
+  unread: 'warning',
+} as const;
 const STATE_KEYS = {
   found: 'paste.review.found',
   ambiguous: 'paste.review.choose',
@@ -109,7 +114,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   leading: { width: FLAG_WIDTH, alignItems: 'center' },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   text: { flexGrow: 1, flexShrink: 1 },
   // Yoga ignores the flexBasis of a row's only flexible child, so the state is flexible too.
   state: { flexShrink: 1 },

@@ -20,7 +20,6 @@ export function ReviewSummary({ rows }: { rows: readonly ReviewRow[] }): ReactEl
   return (
     <Banner
       tone="success"
-      icon="checklist"
       title={t('paste.review.summary', {
         count: foundCount + newCount + ambiguousCount,
         found: foundCount,

@@ -42,7 +42,9 @@ export function PasteReviewScreen({ route }: ScreenProps<'PasteReview'>): ReactE
   const ambiguousIndexes = filterRows(rows, 'ambiguous').map(({ index }) => index);
   const playerCount = filterRows(rows, 'found').length + filterRows(rows, 'new').length;
   const header = <ScreenHeader title={t('paste.check')} />;
-  const targetField = fixedSquadId === undefined && <TargetField squadId={squadId} onChange={setSquadId} />;
+  const targetField = fixedSquadId === undefined && (
+    <TargetField squadId={squadId} onChange={setSquadId} />
+  );
 
   /** The answer to one question leads to the next. */
   function chooseOpenRow(choice: RowChoice): void {

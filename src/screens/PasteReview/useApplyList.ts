@@ -4,18 +4,25 @@ import { DEFAULT_FORMATION_ID } from '../../data/formations';
 import { useTheme } from '../../design-system';
 import { applyTeamList } from '../../engine/import/applyTeamList';
 import { createListedPlayers } from '../../engine/import/createListedPlayers';
+import { findMainClubId } from '../../engine/import/reviewRows';
+import { applyTeamIdentity } from '../../engine/squad/autoFill';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
+import { useApplyTeamName } from '../../features/TeamBrowser/useApplyTeamName';
 import { findNationCodes } from '../../i18n/nationNames';
 import { suggestSquadName } from '../../i18n/suggestSquadName';
+import { useTeamRoster } from '../../store/queries/useTeamRoster';
 import { useAppStores } from '../../store/StoreProvider';
 import { useToday } from '../../store/useToday';
 import type { NationCode } from '../../types/player';
 import type { TeamList, TeamListEntry } from '../../types/teamList';
 import type { ListReview } from './useListReview';
 
-/** Returns a function that applies the list to the squad, or to a new one when squadId is null. */
+/**
+ * Returns a function that applies the list to the squad, or to a new one when squadId is null. A
+ * new squad takes the name, kit and rule of the club that most of its players are from.
+ */
 export function useApplyList(
   list: TeamList,
   { rows, options }: ListReview,
@@ -28,10 +35,16 @@ export function useApplyList(
   const openPaywall = useOpenPaywall();
   const showSquadToast = useShowSquadToast();
   const today = useToday();
+  const applyTeamName = useApplyTeamName();
+  const clubId = squadId === null ? findMainClubId(rows) : null;
+  const { data: roster } = useTeamRoster(clubId === null ? null : { kind: 'club', id: clubId });
 
   function findNationality({ nationalityCode, nationName }: TeamListEntry): NationCode | null {
-    const [namedCode, ...otherCodes] = nationName === null ? [] : findNationCodes(nationName, language);
-    return nationalityCode ?? (otherCodes.length === 0 ? namedCode : null) ?? options.nationalityCode;
+    const [namedCode, ...otherCodes] =
+      nationName === null ? [] : findNationCodes(nationName, language);
+    return (
+      nationalityCode ?? (otherCodes.length === 0 ? namedCode : null) ?? options.nationalityCode
+    );
   }
 
   /** Keeps the squad's editor if it is open below, so that it does not mount again. */
@@ -52,8 +65,10 @@ export function useApplyList(
       addSquad({
         name: suggestSquadName(summaries, t),
         isNameUserEdited: false,
-        formationId: list.formationId ?? DEFAULT_FORMATION_ID,
+        formationId: list.formationId ?? roster?.team.formationId ?? DEFAULT_FORMATION_ID,
         language,
+        initialEdit: (squad) =>
+          roster ? applyTeamName(applyTeamIdentity(squad, roster), roster.team) : squad,
       });
     if (targetId === null) {
       openPaywall('squadLimit', applyList);

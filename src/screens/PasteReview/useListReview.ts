@@ -31,7 +31,10 @@ export interface ListReview {
 }
 
 /** Holds the user's decisions. An option that the user has not set follows the matches. */
-export function useListReview(list: TeamList, matches: readonly EntryMatches[] | undefined): ListReview {
+export function useListReview(
+  list: TeamList,
+  matches: readonly EntryMatches[] | undefined,
+): ListReview {
   const [chosenOptions, setChosenOptions] = useState<Partial<ReviewOptions>>({});
   const [choicesByIndex, setChoicesByIndex] = useState<Record<number, RowChoice>>({});
   const { resolutions, isProfessional } = useMemo(() => resolveEntries(matches ?? []), [matches]);
@@ -45,7 +48,9 @@ export function useListReview(list: TeamList, matches: readonly EntryMatches[] |
       ),
     [list, areAllNew, matches, resolutions, choicesByIndex],
   );
-  const unknownPositionCount = filterRows(rows, 'new').filter(({ entry }) => !entry.position).length;
+  const unknownPositionCount = filterRows(rows, 'new').filter(
+    ({ entry }) => !entry.position,
+  ).length;
   const fillOrder = unknownPositionCount > list.entries.length / 2 ? 'list' : 'role';
 
   return {

@@ -20,10 +20,11 @@ import { countSheetOptions, FilterSheet } from './FilterSheet';
 interface SearchBarProps {
   criteria: PickerCriteria;
   onChange: (changes: Partial<PickerCriteria>) => void;
+  onPasteLines: (text: string) => void;
 }
 
 /** The search field, and the button that opens the sheet of further filters. */
-export function SearchBar({ criteria, onChange }: SearchBarProps): ReactElement {
+export function SearchBar({ criteria, onChange, onPasteLines }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -42,6 +43,7 @@ export function SearchBar({ criteria, onChange }: SearchBarProps): ReactElement 
           label={t('players.picker.search')}
           value={criteria.text}
           selectTextOnFocus
+          onPasteLines={onPasteLines}
           onChangeText={(text) => onChange({ text })}
         />
       </View>

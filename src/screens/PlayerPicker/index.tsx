@@ -118,7 +118,11 @@ export function PlayerPickerScreen({
 
   return (
     <Screen header={<PickerHeader squad={squad} destination={destination} />} footer={footer}>
-      <SearchBar criteria={criteria} onChange={(changes) => updateCriteria(squadId, changes)} />
+      <SearchBar
+        criteria={criteria}
+        onChange={(changes) => updateCriteria(squadId, changes)}
+        onPasteLines={(initialText) => navigation.navigate('Paste', { squadId, initialText })}
+      />
       <FilterChips filters={filters} rule={rule} constraints={constraints} onChange={setFilters} />
       {renderResults()}
       {addedMember && !isUnsaved && <AdditionNotice squad={squad} member={addedMember} />}

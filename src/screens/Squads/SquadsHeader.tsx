@@ -16,6 +16,11 @@ export function SquadsHeader(): ReactElement {
         <Wordmark />
       </View>
       <IconButton
+        icon="document"
+        label={t('paste.open')}
+        onPress={() => navigation.navigate('Paste', {})}
+      />
+      <IconButton
         icon="settings"
         label={t('squads.settings')}
         onPress={() => navigation.navigate('Settings')}

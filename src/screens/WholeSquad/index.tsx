@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Screen, SegmentedControl, SPACING } from '../../design-system';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { HistoryButtons } from '../../features/HistoryButtons';
+import { PasteButtonRow } from '../../features/PasteButtonRow';
 import { PlayerSheets } from '../../features/PlayerSheets';
 import { usePlayerSheets } from '../../features/PlayerSheets/usePlayerSheets';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
@@ -55,13 +56,15 @@ export function WholeSquadScreen({ navigation, route }: ScreenProps<'WholeSquad'
     return view === 'depth' && squad.benchPlayerIds.length > 0 ? (
       <SuggestBackupsButton squad={squad} />
     ) : (
-      <Button
-        label={t('wholeSquad.addPlayers')}
-        icon="addPlayer"
-        onPress={() =>
-          navigation.navigate('PlayerPicker', { squadId, destination: { kind: 'bench' } })
-        }
-      />
+      <PasteButtonRow squadId={squadId}>
+        <Button
+          label={t('wholeSquad.addPlayers')}
+          icon="addPlayer"
+          onPress={() =>
+            navigation.navigate('PlayerPicker', { squadId, destination: { kind: 'bench' } })
+          }
+        />
+      </PasteButtonRow>
     );
   }
 

@@ -17,22 +17,43 @@ interface SearchFieldProps {
   /** Lets typing replace a text that was kept from an earlier visit. */
   selectTextOnFocus?: boolean;
   onChangeText: (text: string) => void;
+  /** Receives a pasted text of several lines in place of onChangeText. */
+  onPasteLines?: (text: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export function SearchField({ onPasteLines, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+
+  function changeMultilineText(text: string): void {
+    if (text.trim().includes('\n')) {
+      onPasteLines?.(text);
+    } else {
+      props.onChangeText(text.replace(/[\r\n]/g, '').slice(0, MAX_QUERY_LENGTH));
+    }
+  }
+
+  // A single-line input would turn pasted line breaks into spaces, and maxLength would cut the text.
+  const lineProps = onPasteLines
+    ? ({
+        multiline: true,
+        numberOfLines: 1,
+        submitBehavior: 'blurAndSubmit',
+        onChangeText: changeMultilineText,
+      } as const)
+    : { maxLength: MAX_QUERY_LENGTH };
+
   return (
     <View style={[styles.box, { backgroundColor: colors.panel, borderColor: colors.outline }]}>
       <Icon name="search" size={20} />
       <ThemedInput
         {...props}
+        {...lineProps}
         role="searchbox"
         placeholder={props.label}
-        maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         returnKeyType="search"
-        style={styles.input}
+        style={[styles.input, onPasteLines && styles.multilineInput]}
       />
       {props.value !== '' && (
         <IconButton
@@ -56,4 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
   },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  // iOS does not center the text of a multi-line input.
+  multilineInput: { paddingVertical: SPACING.md, textAlignVertical: 'center' },
 });

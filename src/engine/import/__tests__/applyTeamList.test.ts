@@ -13,7 +13,15 @@ const STRIKER = buildPlayer({ id: 'striker', position: 'FW', roles: ['ST'], kitN
 const RESERVE = buildPlayer({ id: 'reserve', position: 'GK', kitNumber: 13 });
 
 function listPlayer(player: Player, overrides: Partial<ListedPlayer> = {}): ListedPlayer {
-  return { player, isNew: false, hasPosition: true, kitNumber: null, isCaptain: false, isSubstitute: false, ...overrides };
+  return {
+    player,
+    isNew: false,
+    hasPosition: true,
+    kitNumber: null,
+    isCaptain: false,
+    isSubstitute: false,
+    ...overrides,
+  };
 }
 
 it('fills a slot by role', () => {
@@ -23,21 +31,35 @@ it('fills a slot by role', () => {
 });
 
 it("fills the slots in the list's order, with the goalkeeper in goal", () => {
-  const players = [...buildPlayers(2, 'outfield'), KEEPER].map((player) => listPlayer(player, { hasPosition: player === KEEPER }));
+  const players = [...buildPlayers(2, 'outfield'), KEEPER].map((player) =>
+    listPlayer(player, { hasPosition: player === KEEPER }),
+  );
 
   const { slots } = applyTeamList(buildSquad(), players, ADD_IN_ORDER);
 
-  expect(slots.slice(0, 3).map(({ playerId }) => playerId)).toEqual(['keeper', 'outfield-1', 'outfield-2']);
+  expect(slots.slice(0, 3).map(({ playerId }) => playerId)).toEqual([
+    'keeper',
+    'outfield-1',
+    'outfield-2',
+  ]);
 });
 
 it('gives a player without a position that of the slot', () => {
-  const squad = applyTeamList(buildSquad(), [listPlayer(buildPlayer(), { hasPosition: false })], ADD_BY_ROLE);
+  const squad = applyTeamList(
+    buildSquad(),
+    [listPlayer(buildPlayer(), { hasPosition: false })],
+    ADD_BY_ROLE,
+  );
 
   expect(getMembers(squad)[0].player.position).toBe('GK');
 });
 
 it('leaves a substitute on the bench although slots are empty', () => {
-  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER, { isSubstitute: true })], ADD_BY_ROLE);
+  const squad = applyTeamList(
+    buildSquad(),
+    [listPlayer(STRIKER, { isSubstitute: true })],
+    ADD_BY_ROLE,
+  );
 
   expect(squad.benchPlayerIds).toEqual(['striker']);
 });
@@ -49,13 +71,21 @@ it('gives a newcomer the listed number', () => {
 });
 
 it('sets the captain', () => {
-  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER, { isCaptain: true })], ADD_BY_ROLE);
+  const squad = applyTeamList(
+    buildSquad(),
+    [listPlayer(STRIKER, { isCaptain: true })],
+    ADD_BY_ROLE,
+  );
 
   expect(squad.captainId).toBe('striker');
 });
 
 it('moves no starter when adding', () => {
-  const squad = applyTeamList(buildSquad({ starters: [KEEPER] }), [listPlayer(RESERVE)], ADD_IN_ORDER);
+  const squad = applyTeamList(
+    buildSquad({ starters: [KEEPER] }),
+    [listPlayer(RESERVE)],
+    ADD_IN_ORDER,
+  );
 
   expect(squad.slots[0].playerId).toBe('keeper');
 });
@@ -68,18 +98,28 @@ it('returns the same squad when the list changes nothing', () => {
 
 describe('replacing', () => {
   const squad = setMemberStatus(
-    buildSquad({ starters: [KEEPER, STRIKER], bench: [RESERVE], backupIdsBySlotIndex: { 0: ['reserve'] } }),
+    buildSquad({
+      starters: [KEEPER, STRIKER],
+      bench: [RESERVE],
+      backupIdsBySlotIndex: { 0: ['reserve'] },
+    }),
     'keeper',
     'injured',
   );
-  const stayingPlayers = [listPlayer(RESERVE), listPlayer(KEEPER, { kitNumber: 30, isSubstitute: true })];
+  const stayingPlayers = [
+    listPlayer(RESERVE),
+    listPlayer(KEEPER, { kitNumber: 30, isSubstitute: true }),
+  ];
 
   it('keeps the slot and backups of those who stay', () => {
     expect(applyTeamList(squad, stayingPlayers, REPLACE).slots[0]).toEqual(squad.slots[0]);
   });
 
   it('keeps the status and number of those who stay', () => {
-    expect(applyTeamList(squad, stayingPlayers, REPLACE).membersById.keeper).toMatchObject({ status: 'injured', kitNumber: 1 });
+    expect(applyTeamList(squad, stayingPlayers, REPLACE).membersById.keeper).toMatchObject({
+      status: 'injured',
+      kitNumber: 1,
+    });
   });
 
   it('removes the others without marking a transfer', () => {

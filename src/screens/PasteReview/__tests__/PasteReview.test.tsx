@@ -48,6 +48,17 @@ it('places a professional line-up by role', async () => {
   });
 });
 
+it('names a new squad after the club of its players', async () => {
+  const app = await renderApp();
+  await pasteList(GALATASARAY_LIST);
+  await screen.findByText('11 names: 11 found, 0 new');
+  await flushPendingWork();
+
+  await pressControl('Use 11 players');
+
+  expect(await app.loadStoredSquads()).toMatchObject([{ name: 'Galatasaray' }]);
+});
+
 it('asks about an ambiguous name before it uses the list', async () => {
   const app = await renderApp();
   await pasteList('Silva, Osimhen, Haaland, Bellingham');
@@ -82,7 +93,9 @@ it('shows a line that it cannot read', async () => {
 
   await pasteList('Kick-off 14:30\nAl Moss');
 
-  expect(await screen.findByRole('button', { name: /^Kick-off 14:30, Not read/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Kick-off 14:30, Not read/ }),
+  ).toBeOnTheScreen();
 });
 
 it('refuses a long text and names the limit', async () => {
@@ -131,7 +144,9 @@ it('stores a new squad and its new players in one transaction', async () => {
 it('stores the new players when a failed save is retried', async () => {
   const app = await renderApp();
   await pasteList(AMATEUR_LIST);
-  jest.spyOn(app.services.sqlDatabase, 'executeBatch').mockRejectedValueOnce(new Error('disk is full'));
+  jest
+    .spyOn(app.services.sqlDatabase, 'executeBatch')
+    .mockRejectedValueOnce(new Error('disk is full'));
   await pressControl('Use 3 players');
 
   await pressControl('Try again');
@@ -155,7 +170,9 @@ it("takes several lines from the picker's search", async () => {
 
   await typeText('Name, club or nation', 'Cy Day\nEd Fox');
 
-  expect(await screen.findByLabelText('Names or a squad code')).toHaveDisplayValue(/Cy Day\sEd Fox/);
+  expect(await screen.findByLabelText('Names or a squad code')).toHaveDisplayValue(
+    /Cy Day\sEd Fox/,
+  );
 });
 
 describe('an unknown nationality', () => {
@@ -186,6 +203,9 @@ describe('an unknown nationality', () => {
     await pressControl('England', 'radio');
 
     const [storedSquad] = await app.loadStoredSquads();
-    expect(getMembers(storedSquad).map(({ player }) => player.nationalityCode)).toEqual(['ENG', 'ENG']);
+    expect(getMembers(storedSquad).map(({ player }) => player.nationalityCode)).toEqual([
+      'ENG',
+      'ENG',
+    ]);
   });
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { FormScrollView } from '../../../design-system';
+import { Button, FormScrollView } from '../../../design-system';
 import { MissingDatabase } from '../../../features/MissingDatabase';
 import { TeamSearchField } from '../../../features/TeamBrowser/TeamSearchField';
 import { TeamSearchResults } from '../../../features/TeamBrowser/TeamSearchResults';
@@ -16,6 +17,7 @@ interface StartPageProps {
   onChangeSearchText: (text: string) => void;
   onSelectTeam: (teamKey: TeamKey) => void;
   onBrowse: () => void;
+  onPaste: () => void;
 }
 
 /** The search field, above either its results or the other ways to start a squad. */
@@ -25,7 +27,9 @@ export function StartPage({
   onChangeSearchText,
   onSelectTeam,
   onBrowse,
+  onPaste,
 }: StartPageProps): ReactElement {
+  const { t } = useTranslation();
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
 
   function renderContent(): ReactElement {
@@ -37,6 +41,7 @@ export function StartPage({
           ) : (
             <MissingDatabase layout="banner" />
           )}
+          <Button variant="secondary" icon="document" label={t('paste.open')} onPress={onPaste} />
           <EmptySquadFields draft={draft} />
         </FormScrollView>
       );

@@ -5,6 +5,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { BottomSheet, Button } from '../../../design-system';
 import { autoFill } from '../../../engine/squad/autoFill';
 import { validateSquadName } from '../../../engine/squad/squadName';
+import { useAppNavigation } from '../../../features/Routing/useAppNavigation';
 import { CompetitionList } from '../../../features/TeamBrowser/CompetitionList';
 import { CompetitionTeams } from '../../../features/TeamBrowser/CompetitionTeams';
 import { RemovedEntryState } from '../../../features/TeamBrowser/RemovedEntryState';
@@ -31,6 +32,7 @@ interface NewSquadSheetProps {
 
 export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const applyTeamName = useApplyTeamName();
   // The draft is stored outside the sheet's content, so a dismissal does not discard it.
   const draft = useNewSquadDraft();
@@ -69,6 +71,11 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
     onCreate(request, () => draft.setTypedName(null));
   }
 
+  function openPaste(): void {
+    onClose();
+    navigation.navigate('Paste', {});
+  }
+
   function renderPage(): ReactElement {
     switch (page?.kind) {
       case undefined:
@@ -78,6 +85,7 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
             searchText={searchText}
             onChangeSearchText={setSearchText}
             onSelectTeam={openTeam}
+            onPaste={openPaste}
             onBrowse={() => openPage({ kind: 'competitions' })}
           />
         );

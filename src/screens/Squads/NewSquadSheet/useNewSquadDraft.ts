@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_FORMATION_ID } from '../../../data/formations';
+import { suggestSquadName } from '../../../i18n/suggestSquadName';
 import { useSquadsStore } from '../../../store/StoreProvider';
-
-const SUGGESTED_NAME_KEYS = ['current', 'transfer', 'dream'] as const;
 
 export interface NewSquadDraft {
   /** A name that no squad has. */
@@ -21,9 +20,6 @@ export function useNewSquadDraft(): NewSquadDraft {
   const summaries = useSquadsStore((state) => state.summaries);
   const [typedName, setTypedName] = useState<string | null>(null);
   const [formationId, setFormationId] = useState(DEFAULT_FORMATION_ID);
-  const suggestedName =
-    SUGGESTED_NAME_KEYS.map((key) => t(`squads.suggestedName.${key}`)).find((candidate) =>
-      summaries.every((summary) => summary.name !== candidate),
-    ) ?? t('squads.suggestedName.numbered', { number: summaries.length + 1 });
+  const suggestedName = suggestSquadName(summaries, t);
   return { suggestedName, typedName, formationId, setTypedName, setFormationId };
 }
