@@ -44,16 +44,14 @@ export const pasteScenes: Record<string, Scene> = {
     await app.open({ squads: [squad] });
     await app.tapControl(squad.name);
     await visitState('paste-empty-pitch');
-    await app.tapControl(app.t('paste.openList'));
+    await app.tapControl(app.t('paste.title'));
     await checkList(app, SUNDAY_LEAGUE_LIST);
     const useLabel = app.t('paste.review.use', { count: 16 });
     await app.getControl(useLabel).waitFor();
     await visitState('paste-review-amateurs');
     await app.tapControl(useLabel);
     await visitState('paste-applied');
-    await app.tapControl(
-      new RegExp(app.t('common.quotaChip.spokenOver', { excess: '' }).slice(0, 8)),
-    );
+    await app.page.getByTestId('quota-chip').tap();
     await visitState('paste-unknown-nationality');
     await app.tapControl(app.t('quota.unknown.action'));
     await visitState('paste-set-nationality');
