@@ -7,6 +7,7 @@ import { getMemberCount } from '../../engine/squad/selectors';
 import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
 import { HistoryButtons } from '../../features/HistoryButtons';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { PasteButtonRow } from '../../features/PasteButtonRow';
 import { PlayerSheets } from '../../features/PlayerSheets';
 import { usePlayerSheets } from '../../features/PlayerSheets/usePlayerSheets';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
@@ -66,12 +67,13 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
         onDrop={playerSheets.dropPlayer}
       />
       {getMemberCount(squad) === 0 && (
-        <Button
-          label={t('editor.startFromClub')}
-          icon="autoFill"
-          onPress={() => openTool('autoFill')}
-          style={styles.startButton}
-        />
+        <PasteButtonRow squadId={squadId} style={styles.startButtons}>
+          <Button
+            label={t('editor.startFromClub')}
+            icon="autoFill"
+            onPress={() => openTool('autoFill')}
+          />
+        </PasteButtonRow>
       )}
       <Toolbar onPress={openTool} />
       <PlayerSheets squad={squad} controller={playerSheets} />
@@ -87,5 +89,5 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
 }
 
 const styles = StyleSheet.create({
-  startButton: { marginHorizontal: PITCH_MARGIN, marginBottom: SPACING.md },
+  startButtons: { marginHorizontal: PITCH_MARGIN, marginBottom: SPACING.md },
 });
