@@ -88,7 +88,7 @@ it('shortens a very long image title without splitting an emoji', async () => {
 
 it.each([
   ['Name, club or nation', /No player found/i, () => openBenchPicker(SQUAD.name)],
-  ['Club or national team', /No club found/i, () => pressControls(SQUAD.name, 'Auto-fill')],
+  ['Club or national team', /No team found/i, () => pressControls(SQUAD.name, 'Auto-fill')],
   ['Search nations', /No nation found/i, () => pressControls(SQUAD.name, 'Badge', /^Flag/)],
   ['Search currencies', /No currency found/i, () => pressControls('Settings', /^Currency/)],
 ])('"%s" treats any input as text', async (label, expectedText, openSearch) => {
