@@ -11,6 +11,7 @@ import {
   getSlotRole,
 } from '../engine/squad/selectors';
 import type { SlotRole } from '../types/formation';
+import type { Player } from '../types/player';
 import type { LanguageCode } from '../types/settings';
 import type { Lineup, Squad, SquadMember } from '../types/squad';
 import { getCategoryName } from './quotaTexts';
@@ -31,6 +32,13 @@ export function getSlotName(lineup: Lineup, slotIndex: number, t: TFunction): st
 
 export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunction): string {
   return t(`common.role.${getRoleLabel(getSlotRole(lineup, slotIndex))}`);
+}
+
+/** The player's roles, as "CB, RB", or the position's name when none is known. */
+export function formatPlayerRoles({ roles, position }: Player, t: TFunction): string {
+  return roles.length === 0
+    ? t(`common.positionName.${position}`)
+    : roles.map((role) => t(`common.role.${role}`)).join(', ');
 }
 
 function describeMember(

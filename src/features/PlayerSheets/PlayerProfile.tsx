@@ -94,7 +94,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lines: { flex: 1, gap: SPACING.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   text: { flexShrink: 1 },
   table: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.hairline },
   cell: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: SPACING.tight },

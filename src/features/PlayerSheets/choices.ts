@@ -5,7 +5,7 @@ import { getLocalName } from '../../engine/formatting/localNames';
 import { findMember, getSlot } from '../../engine/squad/selectors';
 import type { LanguageCode } from '../../types/settings';
 import type { Lineup, SquadMember } from '../../types/squad';
-import { getSlotAbbreviation, getSlotName } from '../../i18n/lineupLabels';
+import { formatPlayerRoles, getSlotAbbreviation, getSlotName } from '../../i18n/lineupLabels';
 
 export interface Choice {
   key: string;
@@ -46,15 +46,13 @@ export function createSubstituteChoice(
   language: LanguageCode,
   onPress: () => void,
 ): Choice {
-  const { id, position, roles } = member.player;
-  const roleLabels = roles.map((role) => t(`common.role.${role}`)).join(', ');
   return {
-    key: `player-${id}`,
+    key: `player-${member.player.id}`,
     section,
     title: getLocalName(member.player, language),
     subtitle: joinDetails([
       member.status !== 'none' && t(`common.status.${member.status}`),
-      roleLabels || t(`common.positionName.${position}`),
+      formatPlayerRoles(member.player, t),
     ]),
     member,
     onPress,

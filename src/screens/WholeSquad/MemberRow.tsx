@@ -11,7 +11,12 @@ import { isNewSigning } from '../../engine/transfer/selectors';
 import { getMemberActionProps } from '../../features/PlayerSheets/memberActions';
 import { MemberShirt } from '../../features/PlayerSheets/MemberShirt';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
-import { getSlotAbbreviation, getSlotLabel, getSubstituteLabel } from '../../i18n/lineupLabels';
+import {
+  formatPlayerRoles,
+  getSlotAbbreviation,
+  getSlotLabel,
+  getSubstituteLabel,
+} from '../../i18n/lineupLabels';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
 import type { Squad, SquadMember } from '../../types/squad';
@@ -44,7 +49,7 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
     status !== 'none' && t(`common.status.${status}`),
     backupRoles.size > 0
       ? t('editor.bench.backupFor', { roles: [...backupRoles].join(', ') })
-      : player.roles.map((role) => t(`common.role.${role}`)).join(', '),
+      : formatPlayerRoles(player, t),
     player.birthDate && getAge(player.birthDate, today),
   ];
   const togglePlayer = (): void => selection.togglePlayers([player.id]);
