@@ -16,7 +16,8 @@ body,
   scrollbar-width: none;
   user-select: none;
 }
-input {
+input,
+textarea {
   outline: none;
   user-select: text;
 }

@@ -5,7 +5,8 @@ import type { Position } from '../types/player';
 
 export const SECTION_TERMS = {
   starters: `starters, starting, starting xi, starting eleven, starting lineup, starting line up,
-    xi, first xi, lineup, line up, team, squad, players, formation, ilk, ilk on bir, kadro,
+    xi, first xi, lineup, line up, team, squad, players, name, names,
+    formation, ilk, ilk on bir, kadro,
     diziliş, oyuncular, titulares, once, once inicial, alineación, plantilla, convocados, jugadores,
     escalação, onze, onze inicial, elenco, jogadores, startelf, aufstellung, kader, titulaires,
     compo, composition, effectif, joueurs, titolari, formazione, convocati, giocatori, basis,

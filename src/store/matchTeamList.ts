@@ -15,7 +15,7 @@ import type { TeamListEntry } from '../types/teamList';
 
 /** The number of database matches read for each name. */
 export const MAX_MATCH_COUNT = 12;
-const NAMES_PER_TASK = 5;
+const NAMES_PER_TASK = 10;
 
 interface Repositories {
   playerRepository: PlayerRepository;

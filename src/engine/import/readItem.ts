@@ -58,6 +58,11 @@ export function readLabel(text: string): Partial<EntryDetails> | null {
   return findMarker(text) === 'captain' ? { isCaptain: true } : null;
 }
 
+/** Without a colon or brackets, Tor and Kale are given names rather than words for the goal. */
+export function isShortName(text: string): boolean {
+  return /^\p{Lu}\p{Ll}{1,3}$/u.test(text.trim());
+}
+
 function readNote(note: string): Partial<EntryDetails> {
   const kitNumber = parseKitNumber(note.replace('#', ''));
   return {
@@ -146,7 +151,7 @@ export function readItem(text: string): ListItem | null {
     (previousItem, takeDetail) => trimPunctuation(takeDetail(previousItem)),
     trimPunctuation({ name, details }),
   );
-  const labelDetails = readLabel(item.name);
+  const labelDetails = isShortName(item.name) ? null : readLabel(item.name);
   if (labelDetails || item.name === '') {
     return { name: '', details: { ...item.details, ...labelDetails } };
   }

@@ -1,7 +1,7 @@
 import { CONJUNCTIONS } from '../../data/teamListTerms';
 import type { EntryDetails } from '../../types/teamList';
 import { collapseWhitespace, splitWords } from '../formatting/text';
-import { findSection, readItem, readLabel, type ListItem } from './readItem';
+import { findSection, isShortName, readItem, readLabel, type ListItem } from './readItem';
 
 export interface SourcedItem extends ListItem {
   sourceText: string;
@@ -10,6 +10,7 @@ export interface SourcedItem extends ListItem {
 /** What a heading says about the lines below it. */
 export interface Section {
   details: Partial<EntryDetails>;
+  /** True for the one line below a heading such as "Coach". */
   isStaff: boolean;
 }
 
@@ -24,11 +25,14 @@ export interface LineContent {
 export const FIRST_SECTION: Section = { details: {}, isStaff: false };
 
 const GROUP_SEPARATOR = /[;؛]/;
-const ITEM_SEPARATOR = /[,،、|/\t•]| [·&+] | {3,}| (?=\d\d?[.)] ?\p{L})/u;
+const ITEM_SEPARATOR = /[,،、|/\t•]| [·&+] | {3,}| (?=\d\d?\. ?\p{L})/u;
+/** The start of a later item in "10 Messi 7 Ronaldo", or in a line with a flag before each name. */
+const NEXT_ITEM_PREFIX = /(\p{Ll}) (?=\d\d? \p{Lu}\p{Ll}|[\u{1f1e6}-\u{1f1ff}]{2} ?\p{Lu}\p{Ll})/gu;
 /** A dash or an emoji separates two names, or a name from its details. Flags are details. */
 const PART_SEPARATOR = / -+ |[–—]|:(?!\d\d|\/)|(?![\u{1f1e6}-\u{1f1ff}\u{1f3f4}№])\p{So}/u;
 const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*$)`);
 const LINK = /https?:|www\./;
+const DASH_LABEL_PREFIX = /^([^:,;]+?) [-–—] (.*)$/;
 const LABEL_PREFIX = /^([^:,;]+):(?!\d\d|\/)(.*)$/;
 
 /** Splits at each separator that is not in brackets. */
@@ -59,20 +63,20 @@ function readHeading(text: string, section: Section): Section | null {
 
 /** An item without a name gives its details to the name before it, or else to the one after. */
 function attachDetails(items: readonly SourcedItem[]): SourcedItem[] {
-  return items.reduce<SourcedItem[]>((mergedItems, item) => {
+  const mergedItems: SourcedItem[] = [];
+  for (const item of items) {
     const previousItem = mergedItems[mergedItems.length - 1];
     if (!previousItem || (previousItem.name !== '' && item.name !== '')) {
-      return [...mergedItems, item];
-    }
-    return [
-      ...mergedItems.slice(0, -1),
-      {
+      mergedItems.push(item);
+    } else {
+      mergedItems[mergedItems.length - 1] = {
         name: previousItem.name || item.name,
         details: { ...item.details, ...previousItem.details },
-        sourceText: collapseWhitespace(`${previousItem.sourceText} ${item.sourceText}`),
-      },
-    ];
-  }, []);
+        sourceText: `${previousItem.sourceText} ${item.sourceText}`.trim(),
+      };
+    }
+  }
+  return mergedItems;
 }
 
 function readNames(text: string, details: Partial<EntryDetails>): Omit<LineContent, 'section'> {
@@ -92,7 +96,9 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
   }
 
   // The "2)" of a numbered list would read as a closing bracket.
-  const numberedText = text.replace(/(^|\s)(\d\d?)\)(?= ?\p{L})/gu, '$1$2.');
+  const numberedText = text
+    .replace(/(^|\s)(\d\d?)\)(?= ?\p{L})/gu, '$1$2.')
+    .replace(NEXT_ITEM_PREFIX, '$1\t');
   const separatedText = text.includes(',')
     ? numberedText.replace(FINAL_CONJUNCTION, ', ')
     : numberedText;
@@ -136,17 +142,19 @@ export function readLine(line: string, section: Section): LineContent {
   if (LINK.test(line)) {
     return { groups: [], unreadTexts: [collapseWhitespace(line)], section };
   }
-  const heading = readHeading(line, section);
+  const heading = isShortName(line) && !findSection(line) ? null : readHeading(line, section);
   if (heading) {
     return { groups: [], unreadTexts: [], section: heading };
   }
-  const [, label, text = ''] = LABEL_PREFIX.exec(line) ?? [];
+  const dashMatch = DASH_LABEL_PREFIX.exec(line);
+  const hasDashLabel = dashMatch !== null && readHeading(dashMatch[1] ?? '', section) !== null;
+  const [, label, text = ''] = (hasDashLabel ? dashMatch : LABEL_PREFIX.exec(line)) ?? [];
   const labeledLine =
     label !== undefined && /\p{L}/u.test(label) ? readLabeledLine(label, text, section) : null;
   if (labeledLine) {
     return labeledLine;
   }
   return section.isStaff
-    ? { groups: [], unreadTexts: [collapseWhitespace(line)], section }
+    ? { groups: [], unreadTexts: [collapseWhitespace(line)], section: FIRST_SECTION }
     : { ...readNames(line, section.details), section };
 }

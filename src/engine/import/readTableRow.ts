@@ -2,7 +2,7 @@ import { isNationCode } from '../../data/nations';
 import { COLUMN_TERMS } from '../../data/teamListTerms';
 import type { EntryDetails } from '../../types/teamList';
 import { createTermFinder } from './createTermFinder';
-import { readItem, type ListItem } from './readItem';
+import { readItem, readLabel, type ListItem } from './readItem';
 
 type Column = keyof typeof COLUMN_TERMS;
 
@@ -67,7 +67,7 @@ export function readTableRow(line: string, { delimiter, columns }: TableHeader):
     name: item.name,
     details: {
       ...item.details,
-      ...readItem(getCell('position'))?.details,
+      ...readLabel(getCell('position')),
       ...readItem(getCell('kitNumber'))?.details,
       ...readNation(getCell('nation')),
       ...(birthDate && { birthDate }),

@@ -2,8 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Button, SPACING } from '../../design-system';
+import { Button, SPACING, useTheme } from '../../design-system';
 import { useAppNavigation } from '../Routing/useAppNavigation';
+
+/** Below this width, the main button moves to a line of its own. */
+const MIN_MAIN_BUTTON_WIDTH = 170;
 
 interface PasteButtonRowProps {
   squadId: string;
@@ -17,6 +20,7 @@ export function PasteButtonRow({
   children,
 }: PropsWithChildren<PasteButtonRowProps>): ReactElement {
   const { t } = useTranslation();
+  const { textScale } = useTheme();
   const navigation = useAppNavigation();
   return (
     <View style={[styles.row, style]}>
@@ -26,13 +30,15 @@ export function PasteButtonRow({
         onPress={() => navigation.navigate('Paste', { squadId })}
         style={styles.pasteButton}
       />
-      <View style={styles.mainButton}>{children}</View>
+      <View style={[styles.mainButton, { flexBasis: MIN_MAIN_BUTTON_WIDTH * textScale }]}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  pasteButton: { flexGrow: 1, maxWidth: '100%' },
-  mainButton: { flexGrow: 3, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  pasteButton: { flexGrow: 1, flexShrink: 1 },
+  mainButton: { flexGrow: 100, flexShrink: 1 },
 });

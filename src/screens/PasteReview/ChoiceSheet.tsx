@@ -129,5 +129,5 @@ export function ChoiceSheet({ row, onChoose, onClose }: ChoiceSheetProps): React
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

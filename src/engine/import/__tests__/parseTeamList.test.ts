@@ -24,6 +24,8 @@ describe('names', () => {
     ['tabs', 'Al Moss\tBo Hill'],
     ['bullets', '• Al Moss\n- Bo Hill'],
     ['numbers on one line', '1) Al Moss 2) Bo Hill'],
+    ['bare numbers on one line', '10 Al Moss 7 Bo Hill'],
+    ['flags on one line', '🇧🇷 Al Moss 🇳🇱 Bo Hill'],
     ['emoji', '⚽️ Al Moss 🔥🔥\n👍🏽 Bo Hill ✅'],
     ['chat formatting', '> *Al Moss*\n> _Bo Hill_'],
     ['chat timestamps', '[10/01/2027, 18:02] Sam: Al Moss\n10/01/2027, 18:03 - Jo: Bo Hill'],
@@ -58,6 +60,10 @@ describe('names', () => {
       'Cy Day',
       'Ed Fox',
     ]);
+  });
+
+  it('keeps a short name that is a position in another language', () => {
+    expect(parseNames('Tor\nAl, Kale')).toEqual(['Tor', 'Al', 'Kale']);
   });
 
   it('merges a repeated name and marks it', () => {
@@ -163,6 +169,17 @@ describe('headings', () => {
     expect(
       parseTeamList('Moss, Hill. Subs: Day').entries.map(({ isSubstitute }) => isSubstitute),
     ).toEqual([false, false, true]);
+  });
+
+  it('reads a heading before a dash', () => {
+    expect(parseTeamList('Subs - Moss, Hill').entries).toMatchObject([
+      { name: 'Moss', isSubstitute: true },
+      { name: 'Hill', isSubstitute: true },
+    ]);
+  });
+
+  it('leaves out only the line below a staff heading', () => {
+    expect(parseNames('Manager\nJo Day\nAl Moss')).toEqual(['Al Moss']);
   });
 
   it('applies a position label only to its own line', () => {
