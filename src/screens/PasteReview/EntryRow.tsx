@@ -43,9 +43,12 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
       return getName(outcome.player);
     }
     if (outcome.kind === 'ambiguous' && candidates[0]) {
+      if (candidates.length === 1) {
+        return t('paste.review.oneCandidate', { name: getName(candidates[0]) });
+      }
       return candidates.length >= MAX_MATCH_COUNT
         ? t('paste.review.manyCandidates')
-        : t('paste.review.candidates', { count: candidates.length, name: getName(candidates[0]) });
+        : t('paste.review.candidates', { count: candidates.length });
     }
     return outcome.kind === 'new' ? outcome.name : entry.name;
   }
