@@ -12,6 +12,7 @@ import {
   checkPlists,
   checkXcodeProject,
 } from './checkIosProject';
+import { checkSqlitePatch } from './checkSqlitePatch';
 import { checkSyntax } from './checkSyntax';
 import { checkWorklets } from './checkWorklets';
 import { OUTPUT_DIRECTORY } from './projectFiles';
@@ -25,6 +26,7 @@ const CHECKS: Record<string, () => string> = {
   plists: checkPlists,
   'asset-catalog': checkAssetCatalog,
   'camera-apis': checkCameraApis,
+  'sqlite-patch': checkSqlitePatch,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   'glyph-bounds': checkGlyphBounds,

@@ -38,3 +38,9 @@ it('uses the system font for a script that Barlow lacks, in any language', () =>
 
   expect(screen.getByText('Зенит')).toHaveStyle({ fontFamily: undefined, fontWeight: '500' });
 });
+
+it('gives a Vietnamese heading a line height that holds its stacked marks', () => {
+  render(<Text variant="title">Thẻ cầu thủ</Text>);
+
+  expect(screen.getByText('THẺ CẦU THỦ')).toHaveStyle({ fontSize: 23, lineHeight: 33 });
+});
