@@ -1,46 +1,25 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type FocusEvent,
-  type LayoutChangeEvent,
-} from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../../tokens/dimensions';
 
-/** Scrolls the focused field to the top when the keyboard reduces the viewport. */
+/** From the keyboard to the caret: a footer with one button, and the field's lower padding. */
+const CARET_OFFSET = 104;
+
+/** Keeps the focused field above the keyboard and the footer. */
 export function FormScrollView({ children }: PropsWithChildren): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<FocusEvent['target'] | null>(null);
-  const viewportHeightRef = useRef(0);
-
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height < viewportHeightRef.current && contentRef.current) {
-      focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) =>
-        scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated: false }),
-      );
-    }
-    viewportHeightRef.current = layout.height;
-  }
-
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
-    <ScrollView
-      ref={scrollViewRef}
+    <KeyboardAwareScrollView
+      bottomOffset={CARET_OFFSET}
+      // Cancels the keyboard inset, because the screen or sheet already ends above the keyboard.
+      extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      contentContainerStyle={styles.content}
     >
-      <View
-        ref={contentRef}
-        collapsable={false}
-        onFocus={({ target }) => (focusedFieldRef.current = target)}
-        onBlur={() => (focusedFieldRef.current = null)}
-        style={styles.content}
-      >
-        {children}
-      </View>
-    </ScrollView>
+      {children}
+    </KeyboardAwareScrollView>
   );
 }
 
