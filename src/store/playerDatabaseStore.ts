@@ -38,6 +38,8 @@ export interface PlayerDatabaseState {
   downloadDatabase: () => Promise<void>;
   /** Downloads the installed version again if its rows are incomplete. Free for every user. */
   reinstallIfNeeded: () => Promise<void>;
+  /** Resets downloadStatus if its phase is 'updated', after the user has seen it. */
+  clearUpdatedStatus: () => void;
 }
 
 interface Dependencies {
@@ -119,6 +121,12 @@ export function createPlayerDatabaseStore({
         if (needsReinstall && dbMeta && downloadStatus.phase !== 'downloading') {
           setProgress(0);
           await installVersion(dbMeta).finally(() => set({ downloadStatus: { phase: 'idle' } }));
+        }
+      },
+
+      clearUpdatedStatus() {
+        if (get().downloadStatus.phase === 'updated') {
+          set({ downloadStatus: { phase: 'idle' } });
         }
       },
 

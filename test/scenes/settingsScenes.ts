@@ -1,6 +1,9 @@
 import type { PreviewApp } from '../browser/previewApp';
-import { getRealSnapshot } from '../seedDatabase';
+import { buildNextSnapshot, NEXT_VERSION } from '../proFixtures';
+import { buildClubSquad, getRealSnapshot } from '../seedDatabase';
 import type { Scene } from './scene';
+
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 async function scrollToText(app: PreviewApp, text: string) {
   await app.page
@@ -58,10 +61,9 @@ export const settingsScenes: Record<string, Scene> = {
     await visitState('settings-refresh-offline');
 
     await app.setDeviceSwitches({ isOffline: false });
-    const headers = { 'Access-Control-Allow-Origin': '*' };
     let { version } = getRealSnapshot().dbMeta;
     await app.page.route('**/db/version', (route) =>
-      route.fulfill({ headers, json: { version, sizeBytes: 1000 } }),
+      route.fulfill({ headers: CORS_HEADERS, json: { version, sizeBytes: 1000 } }),
     );
     await app.tapControl(refreshLabel);
     await scrollToText(app, app.t('settings.database.upToDate'));
@@ -72,6 +74,22 @@ export const settingsScenes: Record<string, Scene> = {
     await app.page.route('**/db/snapshot?*', () => undefined);
     await app.tapControl(refreshLabel);
     await visitState('settings-refresh-downloading');
+  },
+
+  async 'settings dropped player'({ app, visitState }) {
+    const squad = buildClubSquad('galatasaray');
+    const body = JSON.stringify(buildNextSnapshot(squad.benchPlayerIds[0]));
+    await app.open({ squads: [squad], isPro: true });
+    await app.page.route('**/db/version', (route) =>
+      route.fulfill({ headers: CORS_HEADERS, json: { version: NEXT_VERSION, sizeBytes: 1000 } }),
+    );
+    await app.page.route('**/db/snapshot?*', (route) =>
+      route.fulfill({ headers: CORS_HEADERS, body }),
+    );
+    await app.tapControl(app.t('squads.settings'));
+    await app.tapControl(app.t('settings.database.refresh'));
+    await scrollToText(app, app.t('settings.database.updated'));
+    await visitState('settings-refresh-dropped');
   },
 
   async 'settings without database'({ app, visitState }) {

@@ -64,6 +64,15 @@ describe('a refresh that finishes', () => {
     expect((await loadSquad()).membersById[COPY_ID].transfer?.fee).toEqual(buildMoney(12.5));
   });
 
+  it('on another screen names the removed player at the next visit to Settings', async () => {
+    const { finishRefresh } = await startRefresh();
+    await finishRefresh();
+
+    await pressControl('Settings');
+
+    expect(screen.getByText(new RegExp(`^${REMOVED.name} is no longer`))).toBeOnTheScreen();
+  });
+
   it('updates the open editor', async () => {
     const { finishRefresh } = await startRefresh();
     await openEditor(SQUAD.name);

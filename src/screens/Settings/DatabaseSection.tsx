@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AnnouncedBanner, Button, ProgressBar, SPACING, Text } from '../../desig
 import { useIsPro, usePlayerDatabaseStore } from '../../store/StoreProvider';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
+import { useFormatters } from '../../i18n/useFormatters';
 import type { Player } from '../../types/player';
 import { DatabaseMetadata } from './DatabaseMetadata';
 import { SettingsSection } from './SettingsSection';
@@ -34,16 +35,21 @@ export function DatabaseSection(): ReactElement {
 
 function RefreshControls(): ReactElement {
   const { t } = useTranslation();
+  const { getName } = useFormatters();
   const isPro = useIsPro();
   const openPaywall = useOpenPaywall();
   const status = usePlayerDatabaseStore((state) => state.downloadStatus);
   const downloadDatabase = usePlayerDatabaseStore((state) => state.downloadDatabase);
+  const clearUpdatedStatus = usePlayerDatabaseStore((state) => state.clearUpdatedStatus);
   // A success from before this mount does not reflect the server's current version.
   const [initialStatus] = useState(status);
   const isNewStatus = status !== initialStatus;
 
+  // Dropped players are listed once, also when the refresh ended on another screen.
+  useEffect(() => clearUpdatedStatus, [clearUpdatedStatus]);
+
   function describeDroppedPlayers(players: readonly Player[]): string | undefined {
-    const names = players.map(({ name }) => name).join(', ');
+    const names = players.map(getName).join(', ');
     return players.length > 0
       ? t('settings.database.dropped', { count: players.length, names })
       : undefined;
@@ -69,7 +75,7 @@ function RefreshControls(): ReactElement {
       {isNewStatus && status.phase === 'upToDate' && (
         <AnnouncedBanner tone="success" title={t('settings.database.upToDate')} />
       )}
-      {isNewStatus && status.phase === 'updated' && (
+      {status.phase === 'updated' && (isNewStatus || status.droppedPlayers.length > 0) && (
         <AnnouncedBanner
           tone="success"
           title={t('settings.database.updated')}

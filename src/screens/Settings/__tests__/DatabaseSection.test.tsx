@@ -103,6 +103,34 @@ describe('refresh', () => {
   });
 });
 
+describe('a refresh that drops a member', () => {
+  const squad = buildClubSquad('galatasaray');
+  const { player } = squad.membersById[squad.benchPlayerIds[0]];
+  const message = `${player.name} is no longer in the database, and stays in your squads as a custom player.`;
+
+  async function refreshDatabase() {
+    const { fakes } = await openSettings({ isPro: true, squads: [squad] });
+    fakes.backend.snapshot = buildNextSnapshot(player.id);
+    await pressControl('Refresh');
+    await screen.findByText('Database updated');
+  }
+
+  it('names the member', async () => {
+    await refreshDatabase();
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('does not name the member again on a later visit', async () => {
+    await refreshDatabase();
+
+    await pressControl('Back');
+    await pressControl('Settings');
+
+    expect(screen.queryByText(message)).toBeNull();
+  });
+});
+
 describe('a failed first download', () => {
   const FAILED_OPTIONS = { hasDatabase: false, device: { isOffline: true } };
 
