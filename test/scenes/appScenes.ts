@@ -1,4 +1,5 @@
 import { createTestDatabase } from '../createTestDatabase';
+import { seedDatabase } from '../seedDatabase';
 import { buildSampleSquads } from './sampleSquads';
 import type { Scene } from './scene';
 
@@ -23,6 +24,19 @@ export const appScenes: Record<string, Scene> = {
   async 'app unreadable database'({ app, visitState }) {
     await app.open({ databaseBytes: Buffer.from('This file is not a database. '.repeat(100)) });
     await visitState('app-launch-failed');
+  },
+
+  async 'app unreadable squad'({ app, visitState }) {
+    const squads = buildSampleSquads().slice(0, 2);
+    const { sqlDatabase, exportBytes } = await seedDatabase({ squads });
+    await sqlDatabase.executeBatch([
+      { sql: "UPDATE squads SET budget_json = '{' WHERE id = ?", parameters: [squads[0].id] },
+    ]);
+    await app.open({ databaseBytes: exportBytes() });
+    await app.page.getByText(app.t('squads.unreadable')).waitFor();
+    await visitState('app-unreadable-squad');
+    await app.tapControl(app.t('squads.compare'));
+    await visitState('app-unreadable-squad-compare');
   },
 
   async 'app newer database'({ app, visitState }) {

@@ -1,9 +1,12 @@
+import * as v from 'valibot';
+
 import { createPlayerSearchText } from '../../engine/search/searchText';
 import type { SqlStatement } from '../../services/sqlDatabase';
 import type { Player } from '../../types/player';
 import type { SnapshotPlayer } from '../../types/snapshot';
 import { parseJsonColumn, type Stored } from './jsonColumns';
 import { buildUpsertStatements, type TableRow } from './statements';
+import { dateSchema } from './storedValueSchemas';
 
 /** Selects a Stored<Player> from `players` joined with CLUB_JOIN. */
 export const PLAYER_COLUMNS = `players.id AS id, source, players.name AS name,
@@ -25,6 +28,7 @@ const MIN_SEARCH_RANK = 'min(0, ifnull((SELECT min(search_rank) FROM players), 0
 export function toPlayer(row: Stored<Player>): Player {
   return {
     ...row,
+    birthDate: v.parse(dateSchema, row.birthDate),
     localNames: parseJsonColumn(row.localNames),
     localShortNames: parseJsonColumn(row.localShortNames),
     searchAliases: parseJsonColumn(row.searchAliases),

@@ -18,6 +18,7 @@ import type { SquadSummary } from '../../types/squad';
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import { useAppNavigation, useGoBack } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useLoadedSquad } from '../../store/queries/useLoadedSquad';
 import { Comparison } from './Comparison';
 
@@ -49,6 +50,7 @@ export function CompareSquadsScreen(): ReactElement {
 
 function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElement {
   const { t } = useTranslation();
+  const { mustKeepCase } = useFormatters();
   const navigation = useAppNavigation();
   const summaries = useSquadsStore((state) => state.summaries);
   const [pair, setPair] = useState(initialPair);
@@ -69,7 +71,14 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
     }
     if (before.isUnreadable || after.isUnreadable) {
       const { name } = before.isUnreadable ? pair.from : pair.to;
-      return <EmptyState icon="database" title={name} message={t('squads.unreadable')} />;
+      return (
+        <EmptyState
+          icon="database"
+          title={name}
+          keepsCase={mustKeepCase(name)}
+          message={t('squads.unreadable')}
+        />
+      );
     }
     return failedLoad ? (
       <LoadFailedState onRetry={failedLoad.retry} />
