@@ -60,19 +60,26 @@ it('is within the Premier League rule when the 18th is born on the threshold dat
   expect(screen.getByText('Within the quota')).toBeVisible();
 });
 
-it("clears Russia's excess on the pitch by benching one starter", async () => {
-  await openForeignPlayers(
-    buildSquad({
-      starters: [...buildBrazilians(9), buildPlayer({ nationalityCode: 'BLR' })],
-      bench: buildBrazilians(4, 'substitute'),
-      foreignRule: buildPresetRule('russian-premier-league-2025-26'),
-    }),
-  );
-  expect(screen.getByRole('alert')).toHaveTextContent(/1 over on the pitch.*bench 1 player\.$/);
+describe("one starter over Russia's limit on the pitch", () => {
+  const squad = buildSquad({
+    starters: [...buildBrazilians(9), buildPlayer({ nationalityCode: 'BLR' })],
+    bench: buildBrazilians(4, 'substitute'),
+    foreignRule: buildPresetRule('russian-premier-league-2025-26'),
+  });
 
-  await pressControl('Bench brazilian-1');
+  it('is reported with its fix', async () => {
+    await openForeignPlayers(squad);
 
-  expect(screen.getByText('Within the quota')).toBeVisible();
+    expect(screen.getByRole('alert')).toHaveTextContent(/1 over on the pitch.*bench 1 player\.$/);
+  });
+
+  it('is cleared by benching one starter', async () => {
+    await openForeignPlayers(squad);
+
+    await pressControl('Bench brazilian-1');
+
+    expect(screen.getByText('Within the quota')).toBeVisible();
+  });
 });
 
 it('says without a warning that one J1 player must sit out', async () => {

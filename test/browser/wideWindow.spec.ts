@@ -22,7 +22,7 @@ test('the editor shows the whole line-up, the bench and the toolbar', async ({ a
   }
 });
 
-test('a drag drops on the slot under the finger', async ({ app }) => {
+test('a drag drops on the slot at the touch point', async ({ app }) => {
   const rightBack = app.page.getByTestId('slot-RB');
 
   await app.dragTo(app.page.getByTestId('slot-LB'), rightBack);

@@ -20,7 +20,7 @@ describe('the confirmation of an edit', () => {
     await launchEditor(SQUAD);
     await pressSlot('GK');
     await pressControl('Remove');
-    expect(queryAnyText(/left the squad/)).toBeOnTheScreen();
+    await screen.findByText(/left the squad/, { includeHiddenElements: true });
 
     await pressControl('Undo');
 

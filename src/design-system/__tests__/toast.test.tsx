@@ -29,14 +29,21 @@ function Layers({ isDialogVisible }) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('keeps the timer of a toast running when a dialog opens', () => {
-  render(<Layers isDialogVisible={false} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Show' }));
-  act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));
+describe('a dialog that opens 1 ms before a toast expires', () => {
+  beforeEach(() => {
+    render(<Layers isDialogVisible={false} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Show' }));
+    act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));
+    screen.rerender(<Layers isDialogVisible />);
+  });
 
-  screen.rerender(<Layers isDialogVisible />);
-  expect(screen.getByText('Saved', { includeHiddenElements: true })).toBeOnTheScreen();
-  act(() => jest.advanceTimersByTime(1));
+  it('keeps the toast', () => {
+    expect(screen.getByText('Saved', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+  it("does not restart the toast's timer", () => {
+    act(() => jest.advanceTimersByTime(1));
+
+    expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+  });
 });

@@ -5,7 +5,7 @@ import { useOverlayStore } from './overlayStore';
 
 /**
  * Discards touches for a moment after a sheet, dialog or screen has opened or closed, so that the
- * second tap of a double tap does not act on whatever is now under the finger.
+ * second tap of a double tap does not act on the control that is now at the tap point.
  */
 export function TapShield({ children }: PropsWithChildren): ReactElement {
   const isTapBlocked = useOverlayStore((state) => state.isTapBlocked);

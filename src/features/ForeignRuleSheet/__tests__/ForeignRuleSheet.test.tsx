@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPresetRule, buildRule, buildSquad } from '../../../../test/builders';
+import { closeSheet } from '../../../../test/quotaActions';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { buildClubSquad } from '../../../../test/seedDatabase';
 import { RULE_MAXIMUMS } from '../../../engine/quota/ruleEdits';
@@ -24,7 +25,7 @@ async function toggleRule() {
 }
 
 async function adjustStepper(name: string, actionName: 'increment' | 'decrement') {
-  const stepper = screen.getByRole('adjustable', { name });
+  const stepper = await screen.findByRole('adjustable', { name });
   await act(async () => fireEvent(stepper, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
@@ -78,6 +79,36 @@ it('fills every value from a preset that a search finds', async () => {
   await pressControl(/^J1 League 2025,/, 'radio');
 
   expect(await app.loadStoredRule()).toEqual(buildPresetRule('j1-league-2025'));
+});
+
+describe('Undo', () => {
+  const foreignRule = buildRule({ foreignMax: 7 });
+
+  async function raiseLimitTwice() {
+    await adjustStepper('Foreign places', 'increment');
+    await adjustStepper('Foreign places', 'increment');
+    await closeSheet();
+  }
+
+  it('reverts every change of one visit', async () => {
+    const app = await openRuleSheet(buildSquad({ foreignRule }));
+    await raiseLimitTwice();
+
+    await pressControl('Undo');
+
+    expect(await app.loadStoredRule()).toEqual(foreignRule);
+  });
+
+  it('keeps the changes of an earlier visit', async () => {
+    const app = await openRuleSheet(buildSquad({ foreignRule }));
+    await raiseLimitTwice();
+    await pressControl('Foreign rule');
+    await raiseLimitTwice();
+
+    await pressControl('Undo');
+
+    expect(await app.loadStoredRule()).toMatchObject({ foreignMax: 9 });
+  });
 });
 
 describe('More limits', () => {

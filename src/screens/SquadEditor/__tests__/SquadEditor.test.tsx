@@ -109,6 +109,18 @@ it('undoes a swap', async () => {
   expect(screen.getByTestId('slot-LB')).toHaveAccessibleName('Left-back, player-2');
 });
 
+it('undoes a pitch style, and keeps the swap before it', async () => {
+  const { loadSquad } = await launchEditor(buildSquad({ starters }));
+  await dragPlayer('player-2', 'RB');
+  const { pitchStyleId, slots } = await loadSquad();
+  await pressControl('Pitch style');
+  await pressControl('Snow', 'radio');
+
+  await pressControl('Undo');
+
+  expect(await loadSquad()).toMatchObject({ pitchStyleId, slots });
+});
+
 it('redoes an undone swap', async () => {
   await launchEditor(buildSquad({ starters }));
   await dragPlayer('player-2', 'RB');

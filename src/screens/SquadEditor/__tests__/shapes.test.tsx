@@ -62,18 +62,29 @@ it('moves a slot into open space by screen-reader action and announces its new r
   );
 });
 
-it('restores the eleven after a visit to five a side', async () => {
-  const { loadSquad } = await launchEditor(squad);
-  await pressControl('Formation');
-  await pressControl('5-a-side', 'radio');
-  await pressControl('1-2-1', 'radio');
-  expect((await loadSquad()).benchPlayerIds).toHaveLength(6);
+describe('a change to five a side', () => {
+  async function chooseFormation(teamSizeLabel: string, formationLabel: string) {
+    await pressControl('Formation');
+    await pressControl(teamSizeLabel, 'radio');
+    await pressControl(formationLabel, 'radio');
+  }
 
-  await pressControl('Formation');
-  await pressControl('11-a-side', 'radio');
-  await pressControl('4-3-3', 'radio');
+  it('benches six starters', async () => {
+    const { loadSquad } = await launchEditor(squad);
 
-  expect((await loadSquad()).slots).toEqual(squad.slots);
+    await chooseFormation('5-a-side', '1-2-1');
+
+    expect((await loadSquad()).benchPlayerIds).toHaveLength(6);
+  });
+
+  it('is reverted by choosing the first formation again', async () => {
+    const { loadSquad } = await launchEditor(squad);
+    await chooseFormation('5-a-side', '1-2-1');
+
+    await chooseFormation('11-a-side', '4-3-3');
+
+    expect((await loadSquad()).slots).toEqual(squad.slots);
+  });
 });
 
 describe('the image of a seven-a-side squad with six players', () => {
