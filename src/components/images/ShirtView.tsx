@@ -44,7 +44,7 @@ export function ShirtView({ shirt: { rect, kit, entry }, context }: ShirtViewPro
         </View>
       )}
       {entry.flagCode !== null && (
-        <View style={[styles.mark, { start: inset, top }]}>
+        <View style={[styles.mark, { start: inset / 2, top }]}>
           <Flag nationCode={entry.flagCode} width={size * RATIOS.flag} />
         </View>
       )}

@@ -22,13 +22,10 @@ const METER_COLORS: QuotaMeterColors = {
 const SHADOW_RATIO = 0.045;
 /** The system font stacks marks above and below its letters. */
 const SYSTEM_LINE_HEIGHT_RATIO = 1.4;
-/** The middle of a Barlow capital is this far below the middle of its line, in ems. */
-const CAPITAL_OFFSET = 0.05;
 
 function TextView({ span, palette }: { span: TextSpan; palette: Palette }): ReactElement {
   const { text, font, fontSize, color, shadowColor, hasFixedWidth, width } = span;
-  const isSystemFont = needsSystemFont(text);
-  const lineHeight = isSystemFont ? fontSize * SYSTEM_LINE_HEIGHT_RATIO : undefined;
+  const lineHeight = needsSystemFont(text) ? fontSize * SYSTEM_LINE_HEIGHT_RATIO : undefined;
   const shadowOffset = fontSize * SHADOW_RATIO;
   const renderText = (textColor: string): ReactElement => (
     <GraphicText font={font} fontSize={fontSize} lineHeight={lineHeight} color={textColor}>
@@ -36,12 +33,7 @@ function TextView({ span, palette }: { span: TextSpan; palette: Palette }): Reac
     </GraphicText>
   );
   return (
-    <View
-      style={{
-        top: isSystemFont ? 0 : -fontSize * CAPITAL_OFFSET,
-        width: hasFixedWidth ? width : undefined,
-      }}
-    >
+    <View style={hasFixedWidth && { width }}>
       {shadowColor && (
         <View
           style={[styles.shadow, { top: shadowOffset, start: shadowOffset, end: -shadowOffset }]}

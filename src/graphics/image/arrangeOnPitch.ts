@@ -29,12 +29,13 @@ export interface ArrangeOptions {
   measureSlot: (slot: PitchSlot) => Block;
 }
 
+/** The point is where the block's center would ideally be. */
 interface Target extends Point {
   block: Block;
 }
 
 const PADDING = 4;
-const BLOCK_GAP = 4;
+const BLOCK_GAPS = { width: 5, height: 7 };
 /** Blocks keep this fraction of their distance on each axis, so the formation keeps its shape. */
 const SHAPE_RETENTION = 0.55;
 /** Weights for separating a diagonal pair vertically rather than horizontally, tried in order. */
@@ -49,7 +50,7 @@ function separateTargets(
   verticalWeight: number,
 ): ImageElement[] | null {
   const getClearance = (first: Target, second: Target, side: 'width' | 'height'): number =>
-    (first.block[side] + second.block[side]) / 2 + BLOCK_GAP;
+    (first.block[side] + second.block[side]) / 2 + BLOCK_GAPS[side];
   const isStacked = (first: Target, second: Target): boolean =>
     (verticalWeight * Math.abs(first.y - second.y)) / getClearance(first, second, 'height') >
     Math.abs(first.x - second.x) / getClearance(first, second, 'width');
@@ -86,12 +87,15 @@ function createTargets(
   const { width, height } = getInnerSize(rect);
   const { projectPoint } = createProjection(getPitchStyle(pitchStyleId), width, height);
   const top = Math.max(PADDING, projectPoint(0.5, minY).y);
+  const blocks = slots.map((slot) => ({ slot, block: measureSlot(slot) }));
+  const minHeight = Math.min(...blocks.map(({ block }) => block.height));
   return {
     bounds: { x: PADDING, y: top, width: width - 2 * PADDING, height: height - PADDING - top },
-    targets: slots.map((slot, index) => {
+    targets: blocks.map(({ slot, block }, index) => {
       const { x, y } = projectPoint(slot.x, slot.y);
       const offset = index * TIE_BREAK_OFFSET;
-      return { x: x + offset, y: y + offset, block: measureSlot(slot) };
+      // A taller block extends downward, so that the blocks of one line share their top edge.
+      return { x: x + offset, y: y + offset + (block.height - minHeight) / 2, block };
     }),
   };
 }
@@ -118,7 +122,7 @@ export function arrangeOnPitch(pitch: PitchContent, options: ArrangeOptions): Pi
 
 /** The widest block of which blockCount fit side by side on a pitch that fills rect. */
 export function getMaxBlockWidth(rect: Rect, blockCount: number): number {
-  return Math.floor((getInnerSize(rect).width - 2 * PADDING) / blockCount - BLOCK_GAP);
+  return Math.floor((getInnerSize(rect).width - 2 * PADDING) / blockCount - BLOCK_GAPS.width);
 }
 
 /**

@@ -5,7 +5,7 @@ import { layoutForeignPlayers, type ForeignPlayersContent } from './layoutForeig
 import { layoutLineup, type LineupContent } from './layoutLineup';
 import { layoutPanels, type PanelContent } from './layoutPanels';
 import { layoutTransfers, type TransfersContent } from './layoutTransfers';
-import { LIST_BODIES } from './panelBodies';
+import { LIST_BODIES, TWO_COLUMN_BODIES } from './panelBodies';
 
 export interface SquadListContent {
   kind: 'squadList';
@@ -33,7 +33,7 @@ export function layoutContent(
     case 'depthChart':
       return layoutDepthChart(content, area);
     case 'squadList':
-      return layoutPanels(content.panels, area, LIST_BODIES);
+      return layoutPanels(content.panels, area, [...TWO_COLUMN_BODIES, ...LIST_BODIES]);
     case 'foreign':
       return layoutForeignPlayers(content, area);
     case 'transfers':

@@ -12,7 +12,7 @@ import type { EntrySection } from './imageEntry';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
 import { layoutSectionsBelow, type SectionsLayout } from './layoutSectionsBelow';
 import { measureDepthCard, type DepthCardStyle, type DepthCardTexts } from './measureDepthCard';
-import { getListStyles } from './measureList';
+import { getListStyles, REGULAR_FONT_SIZE } from './measureList';
 
 export interface DepthChartContent {
   kind: 'depthChart';
@@ -27,7 +27,7 @@ interface CardSize extends Pick<DepthCardStyle, 'fontSize' | 'hasDetails'> {
   columnCount: number;
 }
 
-const LIST_STYLES = getListStyles(MIN_PITCH_NAME_FONT_SIZE);
+const LIST_STYLES = getListStyles(REGULAR_FONT_SIZE);
 const MIN_PITCH_HEIGHT = 350;
 /** Above the goal line, which leaves only a stadium's stands uncovered. */
 const MIN_CARD_Y = -0.02;

@@ -1,9 +1,9 @@
 import type { ImageElement, Rect } from './imageElements';
 import type { EntrySection } from './imageEntry';
-import { getInnerSize, MIN_PITCH_NAME_FONT_SIZE, removeTop, SECTION_GAP } from './imageMetrics';
+import { getInnerSize, removeTop, SECTION_GAP } from './imageMetrics';
 import { layoutPanels, type PanelContent } from './layoutPanels';
 import { layoutSectionsBelow } from './layoutSectionsBelow';
-import { createListStyles } from './measureList';
+import { createListStyles, REGULAR_FONT_SIZE } from './measureList';
 import { LIST_BODIES, SHIRT_BODIES } from './panelBodies';
 import { createLabel, createLine, createVerdictSpans, type Verdict } from './spans';
 
@@ -17,7 +17,7 @@ export interface ForeignPlayersContent {
 }
 
 const BANNER = { minHeight: 36, padding: 10, noteHeight: 15, verdictShare: 0.42 };
-const DOMESTIC_STYLES = createListStyles('names', MIN_PITCH_NAME_FONT_SIZE + 1);
+const DOMESTIC_STYLES = createListStyles('names', REGULAR_FONT_SIZE + 1);
 const MAX_DOMESTIC_SHARE = 0.4;
 
 function layoutBanner({ verdict, notes }: ForeignPlayersContent, area: Rect): ImageElement {

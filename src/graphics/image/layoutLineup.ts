@@ -3,10 +3,10 @@ import type { PitchContent } from './arrangeOnPitch';
 import { findFirstFit } from './findFirstFit';
 import type { ImageElement, Rect } from './imageElements';
 import type { EntrySection, ImageEntry } from './imageEntry';
-import { MIN_PITCH_NAME_FONT_SIZE, SECTION_GAP } from './imageMetrics';
+import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
+import { layoutBench } from './layoutBench';
 import { layoutLineupPitch } from './layoutLineupPitch';
-import { layoutSectionsBelow, type SectionsLayout } from './layoutSectionsBelow';
-import { BACKGROUND_COLORS, getListStyles, measureList, measureSections } from './measureList';
+import { BACKGROUND_COLORS, getListStyles, measureList } from './measureList';
 import { createName, PLATE_INSET } from './spans';
 
 export interface LineupContent {
@@ -18,13 +18,9 @@ export interface LineupContent {
   sections: readonly EntrySection[];
 }
 
-const BENCH_STYLES = getListStyles(15);
 const TEAM_SHEET_STYLES = getListStyles(22).filter(({ content }) => content !== 'names');
 const MIN_PITCH = { width: 350, height: 380 };
-/** Above this ratio of height to width, a pitch has height to spare for a larger bench. */
-const TALL_PITCH_RATIO = 1.12;
-const SIDE_BENCH = { minWidth: 96, maxStretchRatio: 1.45 };
-const TEAM_SHEET = { minRowHeight: 19, maxStretchRatio: 1.3 };
+const TEAM_SHEET = { minWidth: 262, minRowHeight: 19, rowHeight: 26, maxStretchRatio: 1.3 };
 
 /** A back four must fit side by side on one line each. */
 function getMinPitchWidth({ slots }: PitchContent): number {
@@ -35,36 +31,12 @@ function getMinPitchWidth({ slots }: PitchContent): number {
   return Math.max(MIN_PITCH.width, sumNumbers(labelWidths.slice(0, 4)));
 }
 
-/** Keeps the pitch taller than wide when it can: a long bench stands beside it, not below it. */
-function layoutBench({ pitch, sections }: LineupContent, area: Rect): SectionsLayout {
-  const maxSideWidth = area.width - getMinPitchWidth(pitch) - SECTION_GAP;
-  for (const style of BENCH_STYLES.filter(({ content }) => content !== 'names')) {
-    const below = layoutSectionsBelow(sections, area, area.height, [style]);
-    const minRatio = style.fontSize > MIN_PITCH_NAME_FONT_SIZE ? TALL_PITCH_RATIO : 1;
-    if (sections.length === 0 || below.remainingArea.height >= area.width * minRatio) {
-      return below;
-    }
-    const side = measureSections(sections, { width: maxSideWidth, style, maxColumnCount: 1 });
-    const width = Math.max(side.width, SIDE_BENCH.minWidth);
-    if (minRatio === 1 && width <= maxSideWidth && side.height <= area.height) {
-      const height = Math.min(area.height, side.height * SIDE_BENCH.maxStretchRatio);
-      return {
-        elements: side.place({ x: area.x + area.width - width, y: area.y, width, height }),
-        remainingArea: { ...area, width: area.width - width - SECTION_GAP },
-      };
-    }
-  }
-  return layoutSectionsBelow(sections, area, area.height - MIN_PITCH.height, BENCH_STYLES);
-}
-
 function layoutTeamSheet({ teamSheet, sections }: LineupContent, area: Rect): ImageElement[] {
-  const maxBenchHeight = area.height - teamSheet.length * TEAM_SHEET.minRowHeight;
-  const { elements, remainingArea } = layoutSectionsBelow(
-    sections,
-    area,
-    maxBenchHeight,
-    getListStyles(MIN_PITCH_NAME_FONT_SIZE + 1),
-  );
+  const { elements, remainingArea } = layoutBench(sections, area, {
+    preferredHeight: teamSheet.length * TEAM_SHEET.rowHeight,
+    minHeight: teamSheet.length * TEAM_SHEET.minRowHeight,
+    minWidth: TEAM_SHEET.minWidth,
+  });
   const list = findFirstFit(
     TEAM_SHEET_STYLES,
     (style) =>
@@ -89,6 +61,11 @@ export function layoutLineup(
   if (aside) {
     return [...layoutTeamSheet(content, area), layoutLineupPitch(content.pitch, aside)];
   }
-  const { elements, remainingArea } = layoutBench(content, area);
+  const { elements, remainingArea } = layoutBench(content.sections, area, {
+    // The pitch stays taller than wide.
+    preferredHeight: area.width,
+    minHeight: MIN_PITCH.height,
+    minWidth: getMinPitchWidth(content.pitch),
+  });
   return [layoutLineupPitch(content.pitch, remainingArea), ...elements];
 }

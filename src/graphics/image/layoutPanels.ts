@@ -55,7 +55,6 @@ function layoutHeader(panel: PanelContent, width: number): ImageElement[] {
     maxWidth: maxWidth - headingSpan.width,
   });
   return [
-    { type: 'fill', rect, color: headerColor },
     { type: 'fill', rect: { ...rect, y: HEADER_HEIGHT - 0.5, height: 1.5 }, color: 'ink' },
     ...createSplitLine(lineRect, caption ? [headingSpan, captionSpan] : [headingSpan], endSpans),
   ];
@@ -110,11 +109,21 @@ export function layoutPanels<Panel extends PanelContent>(
       width: bodyWidth,
       height,
     };
+    const paperRect = {
+      x: 0,
+      y: HEADER_HEIGHT,
+      width: innerWidth,
+      height: height + 2 * PADDING.vertical,
+    };
     return {
       type: 'panel',
       rect: { ...area, y: area.y + offset, height: CHROME_HEIGHT + height },
-      fill: 'paper',
-      children: [...layoutHeader(panel, innerWidth), ...body.place(bodyRect)],
+      fill: panel.headerColor,
+      children: [
+        { type: 'fill', rect: paperRect, color: 'paper' },
+        ...layoutHeader(panel, innerWidth),
+        ...body.place(bodyRect),
+      ],
     };
   });
 }

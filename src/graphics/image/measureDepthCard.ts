@@ -123,7 +123,7 @@ export function measureDepthCard(
           ),
         ];
       });
-      return [{ type: 'panel', rect, fill: 'divider', children }];
+      return [{ type: 'panel', rect, fill: 'ink', children }];
     },
   };
 }

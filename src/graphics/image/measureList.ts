@@ -3,7 +3,7 @@ import { sumNumbers } from '../../engine/math/arithmetic';
 import { createRange } from '../pitch/groundPaths';
 import type { Block, ImageColor, ImageElement, Span } from './imageElements';
 import type { EntrySection, ImageEntry } from './imageEntry';
-import { MIN_NAME_FONT_SIZE, MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
+import { MIN_NAME_FONT_SIZE } from './imageMetrics';
 import {
   createFlag,
   createLabel,
@@ -38,7 +38,7 @@ export const BACKGROUND_COLORS: ListColors = {
   number: 'accent',
 };
 
-const REGULAR_FONT_SIZE = MIN_PITCH_NAME_FONT_SIZE;
+export const REGULAR_FONT_SIZE = 13;
 /** Only a squad of more than 40 players, or of very long names, goes below MIN_NAME_FONT_SIZE. */
 const SMALLEST_FONT_SIZE = 3;
 const ROW_HEIGHT_RATIO = 1.32;

@@ -3,14 +3,21 @@ import { createRange } from '../pitch/groundPaths';
 import type { Block } from './imageElements';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
 import type { MeasureBody, PanelContent } from './layoutPanels';
-import { getListStyles, measureList, type ListColors } from './measureList';
+import {
+  createListStyles,
+  getListStyles,
+  measureList,
+  REGULAR_FONT_SIZE,
+  type ListColors,
+  type ListStyle,
+} from './measureList';
 import { measureMarker } from './measureMarker';
 
 export const PANEL_COLORS: ListColors = { name: 'ink', detail: 'subtleInk', number: 'errorText' };
 
 const SHIRT_SIZES = [96, 80, 68, 60, 54, 48, 44, 40, 36];
 const SHIRT_COLUMN_COUNTS = createRange(4, 3);
-const LIST_COLUMN_COUNTS = [1, 2, 3, 5];
+const MAX_LIST_FONT_SIZE = 22;
 const MARKER_GAP = 5;
 
 /** Balances the rows: six entries in five columns become two rows of three. */
@@ -55,11 +62,28 @@ export const SHIRT_BODIES: readonly MeasureBody[] = SHIRT_SIZES.flatMap((shirtSi
   ),
 );
 
-/** Lists, from the largest. Each style takes the fewest columns that fit the height. */
-export const LIST_BODIES: readonly MeasureBody[] = getListStyles(22).flatMap((style) =>
-  LIST_COLUMN_COUNTS.map(
-    (maxColumnCount): MeasureBody =>
-      ({ entries }, width) =>
-        measureList(entries, { width, style, colors: PANEL_COLORS, maxColumnCount }),
-  ),
+/** Each style takes the fewest of columnCounts that fits the height. */
+function createListBodies(
+  styles: readonly ListStyle[],
+  columnCounts: readonly number[],
+): MeasureBody[] {
+  return styles.flatMap((style) =>
+    columnCounts.map(
+      (maxColumnCount): MeasureBody =>
+        ({ entries }, width) =>
+          measureList(entries, { width, style, colors: PANEL_COLORS, maxColumnCount }),
+    ),
+  );
+}
+
+/** Lists, from the largest. */
+export const LIST_BODIES: readonly MeasureBody[] = createListBodies(
+  getListStyles(MAX_LIST_FONT_SIZE),
+  [1, 2, 3, 5],
+);
+
+/** Full names line up across panels in two columns, which more columns of uneven width do not. */
+export const TWO_COLUMN_BODIES: readonly MeasureBody[] = createListBodies(
+  createListStyles('details', MAX_LIST_FONT_SIZE, REGULAR_FONT_SIZE),
+  [2],
 );

@@ -16,6 +16,7 @@ const ASCII_EQUIVALENTS: Readonly<Record<string, string>> = {
   ß: 'N',
   '\u00a0': ' ',
   '·': ':',
+  '−': '+',
   '’': ':',
 };
 

@@ -114,7 +114,7 @@ export function ImagePreview({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.sm },
-  outline: { position: 'absolute', borderWidth: THIN_OUTLINE_WIDTH },
+  outline: { position: 'absolute', borderWidth: THIN_OUTLINE_WIDTH, backgroundColor: INK },
   unmeasured: { opacity: 0 },
   target: { backgroundColor: INK },
 });
