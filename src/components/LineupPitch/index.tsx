@@ -5,14 +5,11 @@ import { isSmallSided } from '../../data/formations';
 import { getPitchStyle } from '../../data/pitchStyles';
 import { getRoleLabel } from '../../data/roles';
 import { DirectionView } from '../../design-system';
-import { getAge } from '../../engine/formatting/calendarDate';
-import { joinDetails } from '../../engine/formatting/details';
 import { layoutMarkers } from '../../graphics/pitch/layoutMarkers';
 import { getDisplayNames } from '../../engine/squad/displayNames';
 import { findMember, getSlot, getSlotRole } from '../../engine/squad/selectors';
 import { isNewSigning } from '../../engine/transfer/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { CalendarDate, Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import { Pitch } from '../Pitch';
 import { EmptySlotMarker, PlayerMarker } from '../PlayerMarker';
@@ -22,13 +19,7 @@ interface LineupPitchProps {
   squad: Squad;
   width: number;
   height: number;
-  /** The date on which ages are computed. showAges has no effect without it. */
-  today?: CalendarDate;
-  showAges?: boolean;
-  showPositions?: boolean;
-  showFlags?: boolean;
   showBackups?: boolean;
-  minFontSize?: number;
   highlightedPlayerIds?: readonly string[];
 }
 
@@ -37,19 +28,13 @@ export const LineupPitch = memo(function LineupPitch({
   squad,
   width,
   height,
-  today,
-  showAges = false,
-  showPositions = false,
-  showFlags = false,
   showBackups = true,
-  minFontSize,
   highlightedPlayerIds = [],
 }: LineupPitchProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const { slots } = squad;
   const pitchStyle = getPitchStyle(squad.pitchStyleId);
-  const hasDetailLine = showAges || showPositions;
   const hasBackupLine = useMemo(
     () => squad.slots.map((slot) => showBackups && slot.backupPlayerIds.length > 0),
     [squad.slots, showBackups],
@@ -61,18 +46,11 @@ export const LineupPitch = memo(function LineupPitch({
         pitchStyle,
         width,
         height,
-        hasDetailLine,
         hasBackupLine,
-        minFontSize,
       }),
-    [slots, pitchStyle, width, height, hasDetailLine, hasBackupLine, minFontSize],
+    [slots, pitchStyle, width, height, hasBackupLine],
   );
   const displayNames = getDisplayNames(squad, language);
-
-  function formatDetail({ birthDate }: Player, roleLabel: string): string | null {
-    const age = showAges && today && birthDate ? getAge(birthDate, today) : null;
-    return joinDetails([showPositions && roleLabel, age]) || null;
-  }
 
   return (
     <DirectionView direction="ltr" testID="lineup-pitch" style={{ width, height }}>
@@ -111,10 +89,6 @@ export const LineupPitch = memo(function LineupPitch({
                 isCaptain={member.player.id === squad.captainId}
                 status={member.status}
                 isSigning={isNewSigning(member)}
-                minFontSize={layout.minFontSize}
-                hasDetailLine={layout.hasDetailLine}
-                detail={formatDetail(member.player, roleLabel)}
-                flagCode={showFlags ? member.player.nationalityCode : null}
               />
             ) : (
               <EmptySlotMarker

@@ -2,13 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView, OPACITIES } from '../../design-system';
 import { fitNameLabel } from '../../graphics/pitch/fitNameLabel';
-import { DEFAULT_MIN_FONT_SIZE } from '../../graphics/pitch/layoutMarkers';
 import type { Kit } from '../../types/badge';
-import type { NationCode } from '../../types/player';
 import type { ForeignCategory } from '../../types/quota';
 import type { MemberStatus } from '../../types/squad';
 import { CaptainIcon } from '../CaptainIcon';
-import { Flag } from '../Flag';
 import { EmptyShirt, Shirt } from '../Shirt';
 import { StatusIcon } from '../StatusIcon';
 import { BackupLabel } from './BackupLabel';
@@ -31,17 +28,12 @@ interface PlayerMarkerProps extends MarkerProps {
   name: string;
   kit: Kit;
   kitNumber: number | null;
-  minFontSize?: number;
   isGoalkeeper?: boolean;
   isCaptain?: boolean;
   isSigning?: boolean;
   /** Dims the shirt only, so that the name keeps its contrast. */
   isDimmed?: boolean;
   status?: MemberStatus;
-  detail?: string | null;
-  /** The layout's value. When false, the detail follows the name on its line if it fits. */
-  hasDetailLine?: boolean;
-  flagCode?: NationCode | null;
   foreignCategory?: ForeignCategory | null;
 }
 
@@ -56,29 +48,18 @@ export const PlayerMarker = memo(function PlayerMarker({
   shirtSize,
   labelWidth,
   fontSize,
-  minFontSize = DEFAULT_MIN_FONT_SIZE,
   isGoalkeeper = false,
   isCaptain = false,
   isSigning = false,
   isDimmed = false,
   status = 'none',
-  detail = null,
-  hasDetailLine = true,
-  flagCode = null,
   foreignCategory = null,
   backupName = null,
   backupStatus = 'none',
   backupCount = 1,
   testID,
 }: PlayerMarkerProps): ReactElement {
-  const label = fitNameLabel({
-    name,
-    detail,
-    hasDetailLine,
-    maxWidth: labelWidth,
-    fontSize,
-    minFontSize,
-  });
+  const label = fitNameLabel({ name, maxWidth: labelWidth, fontSize });
   const visibleShirtHeight = shirtSize - label.excessHeight;
   const size = Math.min(shirtSize, visibleShirtHeight / (1 - HEM_RATIO));
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
@@ -89,11 +70,6 @@ export const PlayerMarker = memo(function PlayerMarker({
         <View style={isDimmed && styles.dimmed}>
           <Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
         </View>
-        {flagCode !== null && (
-          <View style={[styles.accessory, { start: -overhang * 0.85, top: size * 0.48 }]}>
-            <Flag nationCode={flagCode} width={size * 0.4} />
-          </View>
-        )}
         {foreignCategory !== null && (
           <View style={[styles.accessory, { end: -overhang * 0.3, top: size * 0.52 }]}>
             <QuotaMark category={foreignCategory} size={size * 0.36} />
@@ -111,7 +87,7 @@ export const PlayerMarker = memo(function PlayerMarker({
           </View>
         )}
       </View>
-      <NameLabel label={label} detail={detail} maxWidth={labelWidth} fontSize={fontSize} />
+      <NameLabel label={label} maxWidth={labelWidth} fontSize={fontSize} />
       {backupName !== null && (
         <BackupLabel
           name={backupName}

@@ -31,6 +31,7 @@ export interface ComparisonContent {
 }
 
 const STATISTIC = { height: 78, padding: 9, verdictWeight: 1.55 };
+const MIN_NOTE_FONT_SIZE = 10;
 
 function layoutStatistic(statistic: Statistic, rect: Rect): ImageElement {
   const { label, value, difference, note, verdict } = statistic;
@@ -48,8 +49,11 @@ function layoutStatistic(statistic: Statistic, rect: Rect): ImageElement {
   const tags =
     difference === null
       ? []
-      : [createTag(difference, { fontSize: 12, color: 'paper', fill: 'ink', maxWidth: width / 2 })];
+      : [createTag(difference, { fontSize: 12, color: 'paper', fill: 'ink', maxWidth: width })];
   const noteWidth = width - getSpansWidth(tags) - SPAN_GAP;
+  const noteSpan = createLabel(note, { fontSize: 13, color: 'subtleInk', maxWidth: noteWidth });
+  // A long difference, such as "−48,5 Mio. €", takes the note's line.
+  const noteSpans = tags.length > 0 && noteSpan.fontSize < MIN_NOTE_FONT_SIZE ? [] : [noteSpan];
   return {
     type: 'panel',
     rect,
@@ -59,10 +63,7 @@ function layoutStatistic(statistic: Statistic, rect: Rect): ImageElement {
         createLabel(label, { font: 'display', fontSize: 13, color: 'subtleInk', maxWidth: width }),
       ]),
       createLine(getRect(20, 33), [valueSpan, ...verdictSpans]),
-      createLine(getRect(53, 17), [
-        ...tags,
-        createLabel(note, { fontSize: 13, color: 'subtleInk', maxWidth: noteWidth }),
-      ]),
+      createLine(getRect(53, 17), [...tags, ...noteSpans]),
     ],
   };
 }

@@ -41,12 +41,12 @@ function layoutTeamSheet({ teamSheet, sections }: LineupContent, area: Rect): Im
     TEAM_SHEET_STYLES,
     (style) =>
       measureList(teamSheet, {
-        width: area.width,
+        width: remainingArea.width,
         style,
         colors: BACKGROUND_COLORS,
         maxColumnCount: 1,
       }),
-    ({ width, height }) => width <= area.width && height <= remainingArea.height,
+    ({ width, height }) => width <= remainingArea.width && height <= remainingArea.height,
   );
   const height = Math.min(remainingArea.height, list.height * TEAM_SHEET.maxStretchRatio);
   return [...list.place({ ...remainingArea, height }), ...elements];

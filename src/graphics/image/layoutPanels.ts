@@ -16,11 +16,12 @@ export interface PanelContent extends EntrySection {
   emptyText: string;
 }
 
-/** Measures the body of a panel that has entries. */
-export type MeasureBody<Panel extends PanelContent = PanelContent> = (
-  panel: Panel,
-  width: number,
-) => Block;
+export interface BodyStyle<Panel extends PanelContent = PanelContent> {
+  /** A lower bound of the height per entry, which rules a style out before it is measured. */
+  minEntryHeight: number;
+  /** Measures the body of a panel that has entries. */
+  measure: (panel: Panel, width: number) => Block;
+}
 
 const HEADER_HEIGHT = 28;
 const PADDING = { horizontal: 10, vertical: 3 };
@@ -76,7 +77,7 @@ function measureEmptyBody(text: string, width: number): Block {
 export function layoutPanels<Panel extends PanelContent>(
   panels: readonly Panel[],
   area: Rect,
-  bodyStyles: readonly MeasureBody<Panel>[],
+  bodyStyles: readonly BodyStyle<Panel>[],
   maxStretchRatio = Infinity,
 ): ImageElement[] {
   const innerWidth = getInnerSize(area).width;
@@ -84,15 +85,19 @@ export function layoutPanels<Panel extends PanelContent>(
   const bodiesHeight = area.height + SECTION_GAP - panels.length * (CHROME_HEIGHT + SECTION_GAP);
   const sumHeights = (parts: readonly { body: Block }[]): number =>
     sumNumbers(parts.map(({ body }) => body.height));
+  const entryCount = sumNumbers(panels.map(({ entries }) => entries.length));
   const parts = findFirstFit(
-    bodyStyles,
-    (measureBody) =>
+    bodyStyles.filter(
+      ({ minEntryHeight }, index) =>
+        minEntryHeight * entryCount <= bodiesHeight || index === bodyStyles.length - 1,
+    ),
+    (style) =>
       panels.map((panel) => ({
         panel,
         body:
           panel.entries.length === 0
             ? measureEmptyBody(panel.emptyText, bodyWidth)
-            : measureBody(panel, bodyWidth),
+            : style.measure(panel, bodyWidth),
       })),
     (candidates) =>
       sumHeights(candidates) <= bodiesHeight &&

@@ -41,7 +41,7 @@ export const BACKGROUND_COLORS: ListColors = {
 export const REGULAR_FONT_SIZE = 13;
 /** Only a squad of more than 40 players, or of very long names, goes below MIN_NAME_FONT_SIZE. */
 const SMALLEST_FONT_SIZE = 3;
-const ROW_HEIGHT_RATIO = 1.32;
+export const ROW_HEIGHT_RATIO = 1.32;
 const COLUMN_GAP = 8;
 const MAX_COLUMN_COUNT = 5;
 const HEADING = { height: 18, fontSize: 13, gap: 4 };
@@ -90,9 +90,11 @@ export function createEntrySpans(
 }
 
 function measureColumns(cells: readonly Span[][], columnCount: number, rowHeight: number): Block {
-  const columnWidths = createRange(columnCount).map((column) =>
-    Math.max(0, ...cells.filter((_, index) => index % columnCount === column).map(getSpansWidth)),
-  );
+  const columnWidths = new Array<number>(columnCount).fill(0);
+  cells.forEach((spans, index) => {
+    const column = index % columnCount;
+    columnWidths[column] = Math.max(columnWidths[column] ?? 0, getSpansWidth(spans));
+  });
   const width = sumNumbers(columnWidths) + (columnCount - 1) * COLUMN_GAP;
   const rowCount = Math.ceil(cells.length / columnCount);
   return {

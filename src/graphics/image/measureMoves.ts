@@ -3,8 +3,13 @@ import type { Kit } from '../../types/badge';
 import type { Block, ImageElement, Span } from './imageElements';
 import type { ImageEntry } from './imageEntry';
 import { MIN_NAME_FONT_SIZE } from './imageMetrics';
-import type { MeasureBody, PanelContent } from './layoutPanels';
-import { createListStyles, createEntrySpans, type ListStyle } from './measureList';
+import type { BodyStyle, PanelContent } from './layoutPanels';
+import {
+  createListStyles,
+  createEntrySpans,
+  REGULAR_FONT_SIZE,
+  type ListStyle,
+} from './measureList';
 import { PANEL_COLORS } from './panelBodies';
 import {
   createFlag,
@@ -32,6 +37,10 @@ export interface MovesPanel extends PanelContent {
 
 const TWO_LINE_FONT_SIZES = [28, 25, 22, 20, 18, 17, 16, 15, 14];
 const TWO_LINE_RATIOS = { height: 2.35, shirt: 1.95, name: 1.2, detail: 0.92, detailFont: 0.72 };
+const ONE_LINE_STYLES = [
+  ...createListStyles('details', 17, REGULAR_FONT_SIZE),
+  ...createListStyles('flags', REGULAR_FONT_SIZE, MIN_NAME_FONT_SIZE),
+];
 const ONE_LINE_HEIGHT_RATIO = 1.28;
 const COLUMN_GAP = 8;
 /** The other club's text shrinks to fit, but reserves this fraction of its width. */
@@ -130,18 +139,15 @@ function stackMoves(moves: readonly Block[]): Block {
 }
 
 /** One move a row, from the largest. */
-export const MOVE_BODIES: readonly MeasureBody<MovesPanel>[] = [
-  ...TWO_LINE_FONT_SIZES.map(
-    (fontSize): MeasureBody<MovesPanel> =>
-      ({ entries, kit }) =>
-        stackMoves(entries.map((move) => measureTwoLineMove(move, kit, fontSize))),
-  ),
-  ...[
-    ...createListStyles('details', 17, 13),
-    ...createListStyles('flags', 13, MIN_NAME_FONT_SIZE),
-  ].map(
-    (style): MeasureBody<MovesPanel> =>
-      ({ entries }) =>
-        stackMoves(entries.map((move) => measureOneLineMove(move, style))),
-  ),
+export const MOVE_BODIES: readonly BodyStyle<MovesPanel>[] = [
+  ...TWO_LINE_FONT_SIZES.map((fontSize) => ({
+    minEntryHeight: fontSize * TWO_LINE_RATIOS.height,
+    measure: ({ entries, kit }: MovesPanel) =>
+      stackMoves(entries.map((move) => measureTwoLineMove(move, kit, fontSize))),
+  })),
+  ...ONE_LINE_STYLES.map((style) => ({
+    minEntryHeight: style.fontSize * ONE_LINE_HEIGHT_RATIO,
+    measure: ({ entries }: MovesPanel) =>
+      stackMoves(entries.map((move) => measureOneLineMove(move, style))),
+  })),
 ];

@@ -2,12 +2,13 @@ import { clampNumber } from '../../engine/math/arithmetic';
 import { createRange } from '../pitch/groundPaths';
 import type { Block } from './imageElements';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
-import type { MeasureBody, PanelContent } from './layoutPanels';
+import type { BodyStyle, PanelContent } from './layoutPanels';
 import {
   createListStyles,
   getListStyles,
   measureList,
   REGULAR_FONT_SIZE,
+  ROW_HEIGHT_RATIO,
   type ListColors,
   type ListStyle,
 } from './measureList';
@@ -54,36 +55,36 @@ function measureShirtGrid(
 }
 
 /** Shirts above names, from the largest. */
-export const SHIRT_BODIES: readonly MeasureBody[] = SHIRT_SIZES.flatMap((shirtSize) =>
-  SHIRT_COLUMN_COUNTS.map(
-    (columnCount): MeasureBody =>
-      (panel) =>
-        measureShirtGrid(panel, shirtSize, columnCount),
-  ),
+export const SHIRT_BODIES: readonly BodyStyle[] = SHIRT_SIZES.flatMap((shirtSize) =>
+  SHIRT_COLUMN_COUNTS.map((columnCount) => ({
+    minEntryHeight: (shirtSize + MIN_PITCH_NAME_FONT_SIZE + MARKER_GAP) / columnCount,
+    measure: (panel) => measureShirtGrid(panel, shirtSize, columnCount),
+  })),
 );
 
 /** Each style takes the fewest of columnCounts that fits the height. */
 function createListBodies(
   styles: readonly ListStyle[],
   columnCounts: readonly number[],
-): MeasureBody[] {
+): BodyStyle[] {
   return styles.flatMap((style) =>
-    columnCounts.map(
-      (maxColumnCount): MeasureBody =>
-        ({ entries }, width) =>
-          measureList(entries, { width, style, colors: PANEL_COLORS, maxColumnCount }),
-    ),
+    columnCounts.map((maxColumnCount) => ({
+      minEntryHeight:
+        style.content === 'names' ? 0 : (style.fontSize * ROW_HEIGHT_RATIO) / maxColumnCount,
+      measure: ({ entries }, width) =>
+        measureList(entries, { width, style, colors: PANEL_COLORS, maxColumnCount }),
+    })),
   );
 }
 
 /** Lists, from the largest. */
-export const LIST_BODIES: readonly MeasureBody[] = createListBodies(
+export const LIST_BODIES: readonly BodyStyle[] = createListBodies(
   getListStyles(MAX_LIST_FONT_SIZE),
   [1, 2, 3, 5],
 );
 
 /** Full names line up across panels in two columns, which more columns of uneven width do not. */
-export const TWO_COLUMN_BODIES: readonly MeasureBody[] = createListBodies(
+export const TWO_COLUMN_BODIES: readonly BodyStyle[] = createListBodies(
   createListStyles('details', MAX_LIST_FONT_SIZE, REGULAR_FONT_SIZE),
   [2],
 );

@@ -1,4 +1,3 @@
-import { sumNumbers } from '../../engine/math/arithmetic';
 import type { FontRole } from '../text/advanceWidths';
 import { estimateTextWidth } from '../text/estimateTextWidth';
 import { fitFontSize } from '../text/fitText';
@@ -80,7 +79,10 @@ export function createMeter(meter: Meter, height: number, maxWidth: number): Spa
 }
 
 export function getSpansWidth(spans: readonly Span[]): number {
-  return sumNumbers(spans.map(({ width }) => width)) + SPAN_GAP * Math.max(spans.length - 1, 0);
+  return Math.max(
+    0,
+    spans.reduce((sum, { width }) => sum + width + SPAN_GAP, -SPAN_GAP),
+  );
 }
 
 export function createLine(

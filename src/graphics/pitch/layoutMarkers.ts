@@ -2,7 +2,7 @@ import type { PitchStyle } from '../../data/pitchStyles';
 import type { FieldPosition } from '../../types/formation';
 import { clampNumber } from '../../engine/math/arithmetic';
 import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
-import { getMarkerHeight } from './markerMetrics';
+import { getMarkerHeight, MIN_FONT_SIZE } from './markerMetrics';
 import { createProjection } from './projection';
 
 interface MarkerLayoutOptions {
@@ -10,14 +10,10 @@ interface MarkerLayoutOptions {
   pitchStyle: PitchStyle;
   width: number;
   height: number;
-  /** Requests a line for the detail. It is omitted when it would make the shirts too small. */
-  hasDetailLine?: boolean;
   /** One value for all slots, or one for each slot, which allows larger shirts. */
   hasBackupLine?: boolean | readonly boolean[];
   /** The system's text scale. Values above 1.2 count as 1.2. */
   textScale?: number;
-  /** Names wrap rather than shrink below this size. */
-  minFontSize?: number;
 }
 
 /** The bounding box of a marker with its labels. Its width is also the maximum label width. */
@@ -37,15 +33,12 @@ export interface MarkerLayout {
   hasPerspective: boolean;
   shirtSize: number;
   fontSize: number;
-  minFontSize: number;
-  hasDetailLine: boolean;
   /** In the order of the formation's slots. */
   slots: readonly MarkerBox[];
 }
 
-export const DEFAULT_MIN_FONT_SIZE = 10;
 const MAX_TEXT_SCALE = 1.2;
-const FONT_TO_SHIRT_RATIO = { preferred: 0.29, withDetailLine: 0.37, max: 0.62 };
+const FONT_TO_SHIRT_RATIO = { preferred: 0.29, max: 0.62 };
 const LABEL_WIDTH_EMS = { preferred: 7, max: 11 };
 /** Reserves width for the flag and the status icon beside the shirt. */
 const MIN_WIDTH_TO_SHIRT_RATIO = 1.3;
@@ -61,8 +54,8 @@ interface LayoutAttempt {
 }
 
 function attemptLayout(options: MarkerLayoutOptions, shirtSize: number): LayoutAttempt {
-  const { formation, pitchStyle, width, height, hasDetailLine = false, hasBackupLine } = options;
-  const { textScale = 1, minFontSize = DEFAULT_MIN_FONT_SIZE } = options;
+  const { formation, pitchStyle, width, height, hasBackupLine } = options;
+  const { textScale = 1 } = options;
   const { projectPoint } = createProjection(pitchStyle, width, height);
   const gap = Math.min(width, height) * 0.005;
   const padding = gap * 2;
@@ -74,7 +67,7 @@ function attemptLayout(options: MarkerLayoutOptions, shirtSize: number): LayoutA
     bottom: height - gap,
   };
   const fontSize = Math.min(
-    Math.max(minFontSize * 1.08, shirtSize * FONT_TO_SHIRT_RATIO.preferred) *
+    Math.max(MIN_FONT_SIZE * 1.08, shirtSize * FONT_TO_SHIRT_RATIO.preferred) *
       clampNumber(textScale, 1, MAX_TEXT_SCALE),
     shirtSize * FONT_TO_SHIRT_RATIO.max,
   );
@@ -83,7 +76,7 @@ function attemptLayout(options: MarkerLayoutOptions, shirtSize: number): LayoutA
     shirtSize * MIN_WIDTH_TO_SHIRT_RATIO,
     Math.min(columnWidth, fontSize * LABEL_WIDTH_EMS.preferred),
   );
-  const markerSize = { shirtSize, fontSize, hasDetailLine };
+  const markerSize = { shirtSize, fontSize };
   const targets = formation.slots.map(({ x, y }, slotIndex): Cell => {
     const point = projectPoint(x, y);
     const slotHasBackupLine =
@@ -121,14 +114,13 @@ function attemptLayout(options: MarkerLayoutOptions, shirtSize: number): LayoutA
     hasPerspective: Boolean(pitchStyle.stadium),
     shirtSize,
     fontSize,
-    minFontSize: Math.min(minFontSize, fontSize),
-    hasDetailLine,
     slots,
   };
   return { layout, doesFit: arrangedCells !== null };
 }
 
-function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
+/** Lays out the largest markers that neither overlap nor overflow the view. It never throws. */
+export function layoutMarkers(options: MarkerLayoutOptions): MarkerLayout {
   const { width, height } = options;
   const maxShirtSize = Math.min(width * 0.14, height * 0.115);
   let bestAttempt = attemptLayout(options, maxShirtSize);
@@ -148,13 +140,4 @@ function findLargestLayout(options: MarkerLayoutOptions): MarkerLayout {
     }
   }
   return bestAttempt.layout;
-}
-
-/** Lays out the largest markers that neither overlap nor overflow the view. It never throws. */
-export function layoutMarkers(options: MarkerLayoutOptions): MarkerLayout {
-  const layout = findLargestLayout(options);
-  const areShirtsTooSmall = layout.fontSize / layout.shirtSize > FONT_TO_SHIRT_RATIO.withDetailLine;
-  return layout.hasDetailLine && areShirtsTooSmall
-    ? findLargestLayout({ ...options, hasDetailLine: false })
-    : layout;
 }

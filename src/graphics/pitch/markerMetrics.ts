@@ -1,8 +1,9 @@
+/** Names wrap rather than shrink below this size. */
+export const MIN_FONT_SIZE = 10;
+
 /** Heights and font sizes of a marker's labels, as multiples of the name's font size. */
 export const LABEL_RATIOS = {
   nameHeight: 1.36,
-  detailHeight: 0.8,
-  detailFontSize: 0.76,
   backupHeight: 1.06,
   backupFontSize: 0.86,
 } as const;
@@ -10,19 +11,14 @@ export const LABEL_RATIOS = {
 interface MarkerSize {
   shirtSize: number;
   fontSize: number;
-  hasDetailLine?: boolean;
   hasBackupLine?: boolean;
 }
 
 export function getMarkerHeight({
   shirtSize,
   fontSize,
-  hasDetailLine = false,
   hasBackupLine = false,
 }: MarkerSize): number {
-  const labelRatio =
-    LABEL_RATIOS.nameHeight +
-    (hasDetailLine ? LABEL_RATIOS.detailHeight : 0) +
-    (hasBackupLine ? LABEL_RATIOS.backupHeight : 0);
+  const labelRatio = LABEL_RATIOS.nameHeight + (hasBackupLine ? LABEL_RATIOS.backupHeight : 0);
   return shirtSize + fontSize * labelRatio;
 }

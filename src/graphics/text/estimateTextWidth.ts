@@ -37,20 +37,8 @@ const EMOJI_WIDTH = 1300;
 /** A bold system font's Latin letters and digits are up to 15% wider than Barlow Bold's. */
 const SYSTEM_LATIN_WIDTHS = ADVANCE_WIDTHS.textBold.map((width) => width * 1.15);
 
-/** An image's layout measures each name many times, and normalize is slow on Hermes. */
-const baseCharacterCache = new Map<string, string>();
-
-function getBaseCharacter(character: string): string {
-  let baseCharacter = baseCharacterCache.get(character);
-  if (baseCharacter === undefined) {
-    baseCharacter = character.normalize('NFD').replace(COMBINING_MARKS, '').charAt(0);
-    baseCharacterCache.set(character, baseCharacter);
-  }
-  return baseCharacter;
-}
-
 function getAdvanceWidth(character: string, latinWidths: readonly number[]): number {
-  const baseCharacter = getBaseCharacter(character);
+  const baseCharacter = character.normalize('NFD').replace(COMBINING_MARKS, '').charAt(0);
   if (baseCharacter === '') {
     return 0;
   }
@@ -65,12 +53,29 @@ function getAdvanceWidth(character: string, latinWidths: readonly number[]): num
 /** Covers positive kerning and the rounding of glyph advances to device pixels. */
 const SAFETY_FACTOR = 1.03;
 
-/** Returns the width of one line of text, in the unit of fontSize, as an upper bound. */
-export function estimateTextWidth(text: string, font: FontRole, fontSize: number): number {
+/** An image's layout measures each name at many sizes, which is slow on Hermes without a cache. */
+const unitsCache = new Map<string, number>();
+const MAX_CACHE_SIZE = 2000;
+
+function getTextUnits(text: string, font: FontRole): number {
+  const key = `${font}:${text}`;
+  const cachedUnits = unitsCache.get(key);
+  if (cachedUnits !== undefined) {
+    return cachedUnits;
+  }
   const latinWidths = needsSystemFont(text) ? SYSTEM_LATIN_WIDTHS : ADVANCE_WIDTHS[font];
   const units = Array.from(text).reduce(
     (sum, character) => sum + getAdvanceWidth(character, latinWidths),
     0,
   );
-  return (units / UNITS_PER_EM) * fontSize * SAFETY_FACTOR;
+  if (unitsCache.size >= MAX_CACHE_SIZE) {
+    unitsCache.clear();
+  }
+  unitsCache.set(key, units);
+  return units;
+}
+
+/** Returns the width of one line of text, in the unit of fontSize, as an upper bound. */
+export function estimateTextWidth(text: string, font: FontRole, fontSize: number): number {
+  return (getTextUnits(text, font) / UNITS_PER_EM) * fontSize * SAFETY_FACTOR;
 }

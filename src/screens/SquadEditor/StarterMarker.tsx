@@ -102,7 +102,6 @@ export const StarterMarker = memo(function StarterMarker({
           isGoalkeeper={role === 'GK'}
           shirtSize={layout.shirtSize}
           fontSize={layout.fontSize}
-          minFontSize={layout.minFontSize}
           labelWidth={box.width}
           backupName={backupName}
           backupStatus={backupStatus}

@@ -1,4 +1,5 @@
 import { getRoleLabel } from '../../../data/roles';
+import { getTextDirection, RIGHT_TO_LEFT_MARK } from '../../../engine/formatting/bidi';
 import { getAge } from '../../../engine/formatting/calendarDate';
 import { getDisplayNames } from '../../../engine/squad/displayNames';
 import {
@@ -22,6 +23,8 @@ export function createEntryFactory(
   nameLength: 'short' | 'full' = 'short',
 ): CreateEntry {
   const shortNames = getDisplayNames(squad, formatters.language);
+  // The mark keeps a Latin role code from setting the direction of the details after it.
+  const detailPrefix = getTextDirection(formatters.language) === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
   return (member) => {
     const { player, kitNumber, status } = member;
     const slotIndex = findSlotIndex(squad, player.id);
@@ -45,7 +48,9 @@ export function createEntryFactory(
       isCaptain: squad.captainId === player.id,
       status,
       flagCode: options.showFlags ? player.nationalityCode : null,
-      details: details.filter((detail) => detail !== null).map(String),
+      details: details
+        .filter((detail) => detail !== null)
+        .map((detail) => `${detailPrefix}${detail}`),
       signingLabel: isNewSigning(member) ? formatters.toUpperCase(t('transfers.new')) : null,
     };
   };

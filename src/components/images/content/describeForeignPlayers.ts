@@ -25,6 +25,7 @@ import { createLimitMeter, createVerdict, formatLimit } from './quotaContent';
 /** The home nation and the preset, the limits that have no panel, and each fix and explanation. */
 function listBannerNotes(summary: QuotaSummary, context: ContentContext): string[] {
   const { t, formatters } = context;
+  const count = summary.youngOverflowCount;
   const preset = findMatchingPreset(summary.rule);
   return [
     joinDetails([
@@ -37,7 +38,9 @@ function listBannerNotes(summary: QuotaSummary, context: ContentContext): string
         .map((limit) => formatLimit(limit, summary, context)),
     ),
     ...listFixes(summary, t),
-    ...listNotes(summary, t),
+    // The page's sentence about young players is too long for the banner.
+    count > 0 ? t('images.foreign.overflow', { count }) : '',
+    ...listNotes({ ...summary, youngOverflowCount: 0 }, t),
   ].filter((note) => note !== '');
 }
 
