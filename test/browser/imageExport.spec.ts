@@ -6,7 +6,7 @@ import {
   buildLongNameSquad,
   buildPlannedSquad,
 } from '../scenes/exportSquads';
-import { openComposer, saveImage, selectImageKind } from './composerActions';
+import { openComposer, saveImage, selectImageFormat, selectImageKind } from './composerActions';
 import { findTextFaults } from './findTextFaults';
 import { createPreviewApp, expect, test } from './previewApp';
 
@@ -63,12 +63,35 @@ for (const buildLargeSquad of [buildLongNameSquad, buildFortyPlayerSquad]) {
   test(`clips no text in the images of ${buildLargeSquad.name}`, async ({ app }) => {
     await openComposer(app, buildLargeSquad());
 
-    for (const kind of ['squad', 'foreign'] as const) {
+    for (const kind of ['squad', 'depthChart', 'squadList', 'foreign'] as const) {
       await selectImageKind(app, kind);
       expect(await app.page.locator('body').evaluate(findTextFaults)).toEqual([]);
     }
   });
 }
+
+for (const [format, expectedSize] of [
+  ['story', [1080, 1920]],
+  ['wide', [1920, 1080]],
+] as const) {
+  test(`exports a ${format} image of ${expectedSize.join('×')}`, async ({ app }) => {
+    await openComposer(app, buildPlannedSquad());
+
+    await selectImageFormat(app, format);
+    const { png } = await saveImage(app);
+
+    expect([png.width, png.height]).toEqual(expectedSize);
+  });
+}
+
+test('shows the kind, format, pitch style and theme without scrolling', async ({ app }) => {
+  await openComposer(app, buildPlannedSquad());
+
+  for (const name of ['Depth chart', 'Story', 'Navy']) {
+    await expect(app.getControl(name, 'radio')).toBeInViewport({ ratio: 1 });
+  }
+  await expect(app.getControl('Pitch style')).toBeInViewport({ ratio: 1 });
+});
 
 const DEVICES = {
   'a pixel ratio of 2.75': { deviceScaleFactor: 2.75 },

@@ -20,6 +20,7 @@ import {
   buildFortyPlayerSquad,
   buildLongNameSquad,
   buildMergedSquad,
+  buildNationalSquad,
   buildPlannedSquad,
   buildSquadWithRule,
   buildTransferWindowSquad,
@@ -149,6 +150,11 @@ export const composerScenes: Record<string, Scene> = {
       ),
     );
     await visitKinds(context, 'full', ['squad', 'depthChart', 'squadList', 'transfers']);
+  },
+
+  async 'exports of a national team'(context) {
+    await openComposer(context.app, buildNationalSquad());
+    await visitKinds(context, 'national', ['squadList', 'depthChart']);
   },
 
   async 'exports of 30 players against 30'(context) {

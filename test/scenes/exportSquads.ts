@@ -1,5 +1,7 @@
 import { changeFormation } from '../../src/engine/formation/changeFormation';
 import { getRoleFitCost } from '../../src/engine/formation/roleFit';
+import { getClubRoster } from '../../src/engine/snapshot/getClubRoster';
+import { autoFill } from '../../src/engine/squad/autoFill';
 import { updateImagePrefs } from '../../src/engine/squad/imagePrefs';
 import { linkBackup } from '../../src/engine/squad/backupEdits';
 import { addPlayerToBench, setCaptain, setMemberStatus } from '../../src/engine/squad/memberEdits';
@@ -166,4 +168,17 @@ export function buildMergedSquad(clubIds: readonly string[], count: number) {
     .flatMap((clubId) => getMembers(buildClubSquad(clubId)))
     .slice(0, count - getMemberCount(squad))
     .reduce((result, { player }) => addPlayerToBench(result, player), squad);
+}
+
+export function buildNationalSquad() {
+  const snapshot = getRealSnapshot();
+  const team = snapshot.nationalTeams.find(({ countryCode }) => countryCode === 'NOR');
+  const players = team.members.map(({ playerId, kitNumber }) => {
+    const { clubId } = snapshot.players.find(({ id }) => id === playerId);
+    const player = getClubRoster(snapshot, clubId).players.find(({ id }) => id === playerId);
+    return { ...player, kitNumber };
+  });
+  return linkAllBackups(
+    autoFill(buildSquad({ id: 'national', name: 'Norway' }), { team, competition: null, players }),
+  );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImageElement } from '../../graphics/image/imageElements';
@@ -56,10 +56,7 @@ function renderElement(element: ImageElement, context: DrawingContext): ReactEle
 }
 
 /** Draws each element at its position in the parent view. */
-export const ElementList = memo(function ElementList({
-  elements,
-  context,
-}: ElementListProps): ReactElement[] {
+export function ElementList({ elements, context }: ElementListProps): ReactElement[] {
   return elements.map((element, index) => {
     const { x, y, width, height } = element.rect;
     return (
@@ -68,7 +65,7 @@ export const ElementList = memo(function ElementList({
       </View>
     );
   });
-});
+}
 
 const styles = StyleSheet.create({
   element: { position: 'absolute' },

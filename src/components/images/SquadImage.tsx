@@ -1,17 +1,32 @@
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Size } from '../../graphics/image/imageElements';
+import { getTextDirection } from '../../engine/formatting/bidi';
+import type { ImageElement, Rect, Size } from '../../graphics/image/imageElements';
 import { getCanvas } from '../../graphics/image/imageMetrics';
 import { STRIPE_OPACITY, type ImageTheme } from '../../graphics/image/imageTheme';
+import { layoutContent, type ImageContent } from '../../graphics/image/layoutContent';
+import { layoutFrame } from '../../graphics/image/layoutFrame';
+import { mirrorElements } from '../../graphics/image/mirrorElements';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { ImageFormat, ImageKind, ImageTexts } from '../../types/image';
 import type { GradientBackgroundProps } from '../../types/injectedComponents';
 import { Graphic } from '../Graphic';
+import type { ContentContext } from './content/contentContext';
+import { describeImage } from './content/describeImage';
 import { createPalette, type DrawingContext } from './drawingContext';
 import { ElementList } from './ElementList';
-import { useImageElements, type ImageSource } from './useImageElements';
 
-interface SquadImageProps extends ImageSource, Pick<DrawingContext, 'photoUri' | 'onPhotoSettled'> {
+interface SquadImageProps
+  extends
+    Omit<ContentContext, 't' | 'formatters'>,
+    Pick<DrawingContext, 'photoUri' | 'onPhotoSettled'> {
+  kind: ImageKind;
+  format: ImageFormat;
+  /** A hidden text is empty. */
+  texts: ImageTexts;
   theme: ImageTheme;
   GradientBackground: ComponentType<GradientBackgroundProps>;
 }
@@ -27,34 +42,88 @@ function drawStripes({ width, height }: Size): string {
   ).join('');
 }
 
+function renderElements(
+  elements: readonly ImageElement[],
+  canvas: Size,
+  context: DrawingContext,
+): ReactElement {
+  return (
+    <ElementList
+      elements={context.isMirrored ? mirrorElements(elements, canvas.width) : elements}
+      context={context}
+    />
+  );
+}
+
+interface ContentLayerProps extends Rect {
+  content: ImageContent;
+  format: ImageFormat;
+  context: DrawingContext;
+}
+
+/** Takes its area as numbers, so that a typed title redraws it only when the header's height changes. */
+const ContentLayer = memo(function ContentLayer({
+  content,
+  format,
+  context,
+  ...area
+}: ContentLayerProps): ReactElement {
+  const canvas = getCanvas(format);
+  return renderElements(layoutContent(content, area, canvas.aside), canvas, context);
+});
+
 /** An image of any kind, at the size of its format's canvas. */
 export function SquadImage({
+  kind,
+  format,
+  texts: { title, subtitle },
   theme,
+  squad,
+  baseSquad,
+  options,
+  today,
   photoUri,
   onPhotoSettled,
   GradientBackground,
-  ...source
 }: SquadImageProps): ReactElement {
-  const { width, height } = getCanvas(source.format);
-  const { frameElements, contentElements, isMirrored } = useImageElements(source);
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const isMirrored = getTextDirection(formatters.language) === 'rtl';
+  const {
+    content,
+    tag = null,
+    verdict = null,
+  } = useMemo(
+    () => describeImage(kind, { squad, baseSquad, options, today, t, formatters }),
+    [kind, squad, baseSquad, options, today, t, formatters],
+  );
   const context = useMemo(
     () => ({ palette: createPalette(theme), isMirrored, photoUri, onPhotoSettled }),
     [theme, isMirrored, photoUri, onPhotoSettled],
+  );
+  const canvas = getCanvas(format);
+  const { width, height } = canvas;
+  const frame = layoutFrame(
+    {
+      badge: squad.badge,
+      title: formatters.mustKeepCase(title) ? title : formatters.toUpperCase(title),
+      subtitle,
+      tag,
+      verdict,
+      wordmark: t('images.wordmark'),
+    },
+    canvas,
   );
   return (
     <Graphic width={width} height={height} style={{ backgroundColor: theme.gradientColors[0] }}>
       <GradientBackground colors={theme.gradientColors} />
       <View style={StyleSheet.absoluteFill}>
         <Svg width={width} height={height}>
-          <Path
-            d={drawStripes({ width, height })}
-            fill={theme.stripeColor}
-            opacity={STRIPE_OPACITY}
-          />
+          <Path d={drawStripes(canvas)} fill={theme.stripeColor} opacity={STRIPE_OPACITY} />
         </Svg>
       </View>
-      <ElementList elements={frameElements} context={context} />
-      <ElementList elements={contentElements} context={context} />
+      {renderElements(frame.elements, canvas, context)}
+      <ContentLayer {...frame.contentArea} content={content} format={format} context={context} />
     </Graphic>
   );
 }

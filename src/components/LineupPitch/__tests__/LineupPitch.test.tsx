@@ -3,8 +3,16 @@ import type { ComponentProps } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { LineupPitch } from '..';
 import { buildMember, buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
+import { createFormatters } from '../../../i18n/createFormatters';
 import { createI18n } from '../../../i18n/createI18n';
+import { FormattersContext } from '../../../i18n/useFormatters';
 
+const FORMATTERS = createFormatters({
+  language: 'en',
+  units: 'metric',
+  currency: 'EUR',
+  rates: [],
+});
 const HIDDEN = { includeHiddenElements: true };
 
 const squad = buildSquad({
@@ -24,7 +32,9 @@ const squad = buildSquad({
 function renderPitch(props: Partial<ComponentProps<typeof LineupPitch>> = {}) {
   render(
     <I18nextProvider i18n={createI18n('en')}>
-      <LineupPitch squad={squad} width={1000} height={900} {...props} />
+      <FormattersContext value={FORMATTERS}>
+        <LineupPitch squad={squad} width={1000} height={900} {...props} />
+      </FormattersContext>
     </I18nextProvider>,
   );
 }
