@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'nanoid',
+  '@scure/base',
 ];
 
 const NODE_TEST_DIRECTORIES = [
@@ -26,8 +27,8 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
-      // Fastify depends on these ESM-only packages.
-      transformIgnorePatterns: ['node_modules/(?!(content-disposition|cookie)/)'],
+      // ESM-only packages: two of Fastify's dependencies, and the squad code's base58.
+      transformIgnorePatterns: ['node_modules/(?!(content-disposition|cookie|@scure/base)/)'],
     },
     {
       displayName: 'app',

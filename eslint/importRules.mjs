@@ -37,7 +37,7 @@ const ALLOWED_LAYERS = {
 const PURE_PACKAGES = {
   types: [],
   data: [],
-  engine: ['valibot', 'fflate', 'fastest-levenshtein'],
+  engine: ['valibot', 'fflate', '@scure/base', 'fastest-levenshtein'],
   graphics: ['colord'],
 };
 

@@ -1,4 +1,5 @@
+/** Each method resolves when the sheet has closed, whether anything was shared or not. */
 export interface ShareSheet {
-  /** Resolves when the sheet has closed, whether the image was shared or not. */
   shareImage: (uri: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
 }

@@ -44,6 +44,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Search from 'lucide-react-native/icons/search';
+import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Shield from 'lucide-react-native/icons/shield';
@@ -122,6 +123,7 @@ export const ICONS = {
   rule: SlidersHorizontal,
   save: Download,
   search: Search,
+  send: Send,
   settings: Settings,
   share: Share,
   shirt: Shirt,

@@ -12,6 +12,7 @@ const SECTION_KEYS = {
   terms: ['terms.free', 'terms.subscription', 'terms.cancelling', 'terms.data', 'terms.content'],
   privacy: [
     'privacy.storage',
+    'privacy.sending',
     'privacy.downloads',
     'privacy.purchases',
     'privacy.photos',

@@ -15,7 +15,7 @@ import {
   Text,
   useTheme,
 } from '../../design-system';
-import { SQUAD_MENU_ITEMS, type SquadAction } from './squadActions';
+import { SQUAD_SWIPE_ITEMS, type SquadAction } from './squadActions';
 
 interface ActionButtonsProps {
   isOpen: boolean;
@@ -80,7 +80,7 @@ function ActionButtons({
       style={[{ pointerEvents: isOpen ? 'auto' : 'none' }, fadeStyle]}
     >
       <DirectionView direction={direction} testID="swipe-actions" style={styles.actions}>
-        {SQUAD_MENU_ITEMS.map(({ action, icon, labelKey }) => {
+        {SQUAD_SWIPE_ITEMS.map(({ action, icon, labelKey }) => {
           const contentColor = action === 'delete' ? 'onError' : 'text';
           return (
             <Pressable

@@ -2,11 +2,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button, Dialog, EmptyState, Screen, SPACING } from '../../design-system';
+import { Button, EmptyState, Screen, SPACING } from '../../design-system';
 import { PRELOADED_SQUAD_COUNT } from '../../store/squadsStore';
 import { useIsPro, useServices, useSquadsStore } from '../../store/StoreProvider';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
+import { SendSheet } from '../../features/SendSheet';
+import { DeleteDialog } from './DeleteDialog';
 import { EmptyPitchIllustration } from './EmptyPitchIllustration';
 import { ListHeading } from './ListHeading';
 import { NewSquadSheet } from './NewSquadSheet';
@@ -85,18 +87,8 @@ export function SquadsScreen(): ReactElement {
         summary={overlay?.kind === 'rename' ? overlay.summary : null}
         onClose={closeOverlay}
       />
-      <Dialog
-        isVisible={overlay?.kind === 'delete'}
-        title={t('squads.deleteTitle')}
-        message={t('squads.deleteMessage', {
-          name: overlay?.kind === 'delete' ? overlay.summary.name : '',
-        })}
-        confirmLabel={t('common.delete')}
-        cancelLabel={t('common.cancel')}
-        isDestructive
-        onConfirm={deleteSquad}
-        onCancel={closeOverlay}
-      />
+      <SendSheet squadId={overlay?.kind === 'send' ? overlay.summary.id : null} onClose={closeOverlay} />
+      <DeleteDialog summary={overlay?.kind === 'delete' ? overlay.summary : null} onConfirm={deleteSquad} onCancel={closeOverlay} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import type { SquadActionHandler } from './squadActions';
 
-type Overlay = { kind: 'new' } | { kind: 'actions' | 'rename' | 'delete'; summary: SquadSummary };
+type Overlay = { kind: 'new' } | { kind: 'actions' | 'send' | 'rename' | 'delete'; summary: SquadSummary };
 
 interface SquadListActions {
   overlay: Overlay | null;

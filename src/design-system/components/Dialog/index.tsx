@@ -6,6 +6,7 @@ import { ModalLayer } from '../Overlay/ModalLayer';
 import { useWindowInsets } from '../Overlay/overlayStore';
 import { Text } from '../../primitives/Text';
 import { SPACING } from '../../tokens/dimensions';
+import type { LabelledAction } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 
@@ -16,6 +17,8 @@ interface DialogProps {
   confirmLabel: string;
   cancelLabel: string;
   isDestructive?: boolean;
+  /** A third button, between the other two. */
+  extraAction?: LabelledAction;
   onConfirm: () => void;
   onCancel: () => void;
   /** Called for the backdrop and the back button. Defaults to onCancel. */
@@ -29,6 +32,7 @@ export function Dialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  extraAction,
   onConfirm,
   onCancel,
   onDismiss = onCancel,
@@ -58,6 +62,7 @@ export function Dialog({
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={onConfirm}
             />
+            {extraAction && <Button {...extraAction} variant="secondary" />}
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
           </ScrollView>
         </Card>

@@ -1,90 +1,10 @@
 import fc from 'fast-check';
-import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
-import { positionArbitrary } from '../../../../test/slotMoves';
-import { buildMoney, EUROS } from '../../../../test/transferFixtures';
-import { ELEVEN_A_SIDE_FORMATIONS } from '../../../data/elevenASideFormations';
-import { COUNT_AS_VALUES, MEMBER_STATUSES, type Squad } from '../../../types/squad';
-import { TRANSFER_KINDS } from '../../../types/transfer';
-import { changeFormation } from '../../formation/changeFormation';
-import { moveSlot } from '../../formation/moveSlot';
-import { addPlayerWithSigning } from '../../transfer/addPlayerWithSigning';
-import { replaceCustomPlayer } from '../../transfer/replaceCustomPlayer';
-import {
-  addDeparture,
-  cancelDeparture,
-  completeTransfers,
-  setBudget,
-  setTransferTerms,
-  unmarkSigning,
-} from '../../transfer/transferEdits';
-import { linkBackup, unlinkBackup } from '../backupEdits';
+import { editArbitrary, INITIAL_SQUAD } from '../../../../test/editArbitrary';
+import type { Squad } from '../../../types/squad';
 import { EMPTY_HISTORY, recordEdit, redoEdit, undoEdit, type HistoryStep } from '../history';
-import {
-  addPlayerToBench,
-  addPlayerToSlot,
-  removeMember,
-  replaceMember,
-  setMemberCountAs,
-  setMemberKitNumber,
-  setMemberStatus,
-} from '../memberEdits';
 import { getMembers, getPersonId } from '../selectors';
-import { benchPlayer, startPlayer, swapSlotPlayers } from '../slotEdits';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 100 };
-const players = [
-  ...buildPlayers(14),
-  buildPlayer({ id: 'copy', source: 'custom', originalPlayerId: 'player-1' }),
-];
-const initialSquad = buildSquad({ starters: players.slice(0, 6), bench: players.slice(6, 11) });
-
-const player = fc.constantFrom(...players);
-const playerId = player.map(({ id }) => id);
-const slotIndex = fc.nat(10);
-const money = fc.option(fc.nat(2).map((millions) => buildMoney(millions)));
-const terms = fc.record({
-  kind: fc.constantFrom(...TRANSFER_KINDS),
-  fee: money,
-  clubName: fc.constantFrom(null, 'Nordvik'),
-});
-
-function generateEdit<Args extends unknown[]>(
-  edit: (squad: Squad, ...args: Args) => Squad,
-  args: fc.Arbitrary<Args>,
-) {
-  return args.map((values) => (squad: Squad) => edit(squad, ...values));
-}
-
-const edit = fc.oneof(
-  generateEdit(swapSlotPlayers, fc.tuple(slotIndex, slotIndex)),
-  generateEdit(moveSlot, fc.tuple(slotIndex, positionArbitrary)),
-  generateEdit(benchPlayer, fc.tuple(playerId)),
-  generateEdit(startPlayer, fc.tuple(playerId, slotIndex)),
-  generateEdit(linkBackup, fc.tuple(playerId, slotIndex)),
-  generateEdit(unlinkBackup, fc.tuple(playerId, slotIndex)),
-  generateEdit(addPlayerToBench, fc.tuple(player)),
-  generateEdit(addPlayerToSlot, fc.tuple(player, slotIndex)),
-  generateEdit(replaceMember, fc.tuple(playerId, player)),
-  generateEdit(removeMember, fc.tuple(playerId)),
-  generateEdit(setMemberStatus, fc.tuple(playerId, fc.constantFrom(...MEMBER_STATUSES))),
-  generateEdit(
-    addPlayerWithSigning,
-    fc.tuple(player, fc.constant({ kind: 'bench', isSigning: true } as const), fc.constant(EUROS)),
-  ),
-  generateEdit(unmarkSigning, fc.tuple(playerId)),
-  generateEdit(addDeparture, fc.tuple(playerId, terms)),
-  generateEdit(cancelDeparture, fc.tuple(playerId)),
-  generateEdit(setTransferTerms, fc.tuple(playerId, fc.constantFrom('in', 'out'), terms)),
-  generateEdit(replaceCustomPlayer, fc.tuple(playerId, fc.constantFrom(...players.slice(0, 14)))),
-  generateEdit(setBudget, fc.tuple(money)),
-  generateEdit(completeTransfers, fc.tuple()),
-  generateEdit(setMemberCountAs, fc.tuple(playerId, fc.constantFrom(...COUNT_AS_VALUES))),
-  generateEdit(setMemberKitNumber, fc.tuple(playerId, fc.option(fc.nat(99)))),
-  generateEdit(
-    changeFormation,
-    fc.tuple(fc.constantFrom(...ELEVEN_A_SIDE_FORMATIONS.map(({ id }) => id))),
-  ),
-);
 const sequenceLength = { minLength: 20, maxLength: 40 };
 
 function applyEdit(
@@ -115,13 +35,13 @@ function expectValidLineup(squad: Squad) {
 
 it('keeps the line-up valid through any sequence of edits, undos and redos', () => {
   const command = fc.oneof(
-    { arbitrary: edit, weight: 5 },
+    { arbitrary: editArbitrary, weight: 5 },
     { arbitrary: fc.constantFrom('undo', 'redo'), weight: 1 },
   );
 
   fc.assert(
     fc.property(fc.array(command, sequenceLength), (commands) => {
-      let step: HistoryStep = { squad: initialSquad, history: EMPTY_HISTORY };
+      let step: HistoryStep = { squad: INITIAL_SQUAD, history: EMPTY_HISTORY };
       for (const nextCommand of commands) {
         if (typeof nextCommand === 'function') {
           step = applyEdit(step, nextCommand);
@@ -137,9 +57,9 @@ it('keeps the line-up valid through any sequence of edits, undos and redos', () 
 
 it('gives a member a departure exactly while the status is outgoing', () => {
   fc.assert(
-    fc.property(fc.array(edit, sequenceLength), (edits) => {
+    fc.property(fc.array(editArbitrary, sequenceLength), (edits) => {
       const members = getMembers(
-        edits.reduce((squad, editSquad) => editSquad(squad), initialSquad),
+        edits.reduce((squad, editSquad) => editSquad(squad), INITIAL_SQUAD),
       );
       expect(members.filter(({ transfer }) => transfer?.direction === 'out')).toEqual(
         members.filter(({ status }) => status === 'outgoing'),
@@ -150,11 +70,11 @@ it('gives a member a departure exactly while the status is outgoing', () => {
 });
 
 it('returns to the initial squad when every edit is undone', () => {
-  const initialJson = JSON.stringify(initialSquad);
+  const initialJson = JSON.stringify(INITIAL_SQUAD);
 
   fc.assert(
-    fc.property(fc.array(edit, sequenceLength), (edits) => {
-      let step = edits.reduce(applyEdit, { squad: initialSquad, history: EMPTY_HISTORY });
+    fc.property(fc.array(editArbitrary, sequenceLength), (edits) => {
+      let step = edits.reduce(applyEdit, { squad: INITIAL_SQUAD, history: EMPTY_HISTORY });
       while (step.history.past.length > 0) {
         step = undoEdit(step.history, step.squad);
       }
@@ -166,8 +86,8 @@ it('returns to the initial squad when every edit is undone', () => {
 
 it('returns a new squad only when an edit changes something', () => {
   fc.assert(
-    fc.property(fc.array(edit, sequenceLength), (edits) => {
-      let squad = initialSquad;
+    fc.property(fc.array(editArbitrary, sequenceLength), (edits) => {
+      let squad = INITIAL_SQUAD;
       for (const editSquad of edits) {
         const nextSquad = editSquad(squad);
         expect(nextSquad === squad).toBe(JSON.stringify(nextSquad) === JSON.stringify(squad));

@@ -33,6 +33,14 @@ describe.each(PLATFORMS)('nativeShareSheet on %s', (platform) => {
     );
   });
 
+  it('shares text as a message without a file', async () => {
+    open.mockResolvedValue({ success: true, message: '' });
+
+    await nativeShareSheet.shareText('Line-up');
+
+    expect(open).toHaveBeenLastCalledWith({ message: 'Line-up', failOnCancel: false });
+  });
+
   it('resolves when the sheet is dismissed', async () => {
     open.mockResolvedValue({ success: false, message: '' });
 

@@ -1,0 +1,77 @@
+import { base58xmr } from '@scure/base';
+import { deflateSync, gzipSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
+import { COMPRESSION_DICTIONARY } from './compressionDictionary';
+
+/** Increment when an installed app could not read the new codes. An optional field needs none. */
+const CODE_VERSION = 1;
+export const MAX_DOCUMENT_BYTES = 200_000;
+const MAX_PAYLOAD_LENGTH = 40_000;
+const CHECKSUM_BYTES = 4;
+
+// Base58 has no letter O, so a payload contains neither marker.
+const START_PATTERN = /SQUAD(\d+)CODE/g;
+const END_MARKER = 'ENDOFCODE';
+
+export type SquadCodeError = 'truncated' | 'altered' | 'newer' | 'tooLarge' | 'invalid';
+
+/** Returns the CRC-32. fflate exposes it only in a gzip trailer, and never verifies it. */
+function getChecksum(bytes: Uint8Array): Uint8Array {
+  return gzipSync(bytes, { level: 0, mtime: 0 }).slice(-8, -8 + CHECKSUM_BYTES);
+}
+
+/** A code is alphanumeric, so this removes line breaks, quoting and chat formatting from it. */
+function removeFormatting(text: string): string {
+  return text.replace(/[^A-Za-z0-9]/g, '');
+}
+
+/** Also true for a code that has lost its start or its end. */
+export function hasSquadCode(text: string): boolean {
+  const characters = removeFormatting(text);
+  return characters.search(START_PATTERN) !== -1 || characters.includes(END_MARKER);
+}
+
+export function encodeFrame(json: string): string {
+  const dictionary = strToU8(COMPRESSION_DICTIONARY);
+  const compressedBytes = deflateSync(strToU8(json), { level: 9, dictionary });
+  const bytes = Uint8Array.from([...getChecksum(compressedBytes), ...compressedBytes]);
+  return `SQUAD${CODE_VERSION}CODE${base58xmr.encode(bytes)}${END_MARKER}`;
+}
+
+/** Throws when payload is not base58 or does not hold a deflate stream. */
+function decodePayload(payload: string): { json: string } | { error: SquadCodeError } {
+  const bytes = base58xmr.decode(payload);
+  const compressedBytes = bytes.subarray(CHECKSUM_BYTES);
+  if (getChecksum(compressedBytes).join() !== bytes.subarray(0, CHECKSUM_BYTES).join()) {
+    return { error: 'altered' };
+  }
+  // fflate stops at the end of `out`, so a full buffer means that the limit was exceeded.
+  const jsonBytes = inflateSync(compressedBytes, {
+    dictionary: strToU8(COMPRESSION_DICTIONARY),
+    out: new Uint8Array(MAX_DOCUMENT_BYTES + 1),
+  });
+  return jsonBytes.length > MAX_DOCUMENT_BYTES ? { error: 'tooLarge' } : { json: strFromU8(jsonBytes) };
+}
+
+/** Reads the last code in text, since the names above a code may contain a marker. */
+export function decodeFrame(text: string): { json: string } | { error: SquadCodeError } {
+  const [version, remainder] = removeFormatting(text).split(START_PATTERN).slice(-2);
+  if (remainder === undefined) {
+    return { error: 'truncated' };
+  }
+  if (Number(version) !== CODE_VERSION) {
+    return { error: Number(version) > CODE_VERSION ? 'newer' : 'altered' };
+  }
+  const payloadLength = remainder.indexOf(END_MARKER);
+  if (payloadLength === -1) {
+    return { error: 'truncated' };
+  }
+  if (payloadLength > MAX_PAYLOAD_LENGTH) {
+    return { error: 'tooLarge' };
+  }
+  try {
+    return decodePayload(remainder.slice(0, payloadLength));
+  } catch {
+    return { error: 'altered' };
+  }
+}

@@ -1,0 +1,47 @@
+import type { TFunction } from 'i18next';
+
+import { getRoleLabel } from '../data/roles';
+import { getFormationLabel } from '../engine/formation/getFormationLabel';
+import { getTextDirection, isolateLeftToRight } from '../engine/formatting/bidi';
+import { joinDetails } from '../engine/formatting/details';
+import { getDisplayNames } from '../engine/squad/displayNames';
+import { getBenchMembers, isCountedMember } from '../engine/squad/selectors';
+import { getTransferPlan, type PlanEntry } from '../engine/transfer/transferPlan';
+import type { Squad, SquadMember } from '../types/squad';
+import { describeFee } from './transferTexts';
+import type { Formatters } from './createFormatters';
+
+/** The readable part of a message: the line-up, the transfers and how to open the code below. */
+export function formatSquadMessage(squad: Squad, t: TFunction, formatters: Formatters): string {
+  const { language, displayCurrency } = formatters;
+  const namesById = getDisplayNames(squad, language);
+
+  function formatName(playerId: string): string {
+    const name = namesById[playerId] ?? '';
+    return playerId === squad.captainId ? t('send.message.captain', { name }) : name;
+  }
+
+  const formatMember = ({ player }: SquadMember): string => formatName(player.id);
+  const formatTransfer = (entry: PlanEntry): string =>
+    `${namesById[entry.member.player.id]} (${describeFee(entry, t, formatters)})`;
+
+  const formationLabel = isolateLeftToRight(getFormationLabel(squad), getTextDirection(language));
+  const starterLines = squad.slots.flatMap(({ role, playerId }) =>
+    playerId === null ? [] : `${t(`common.role.${getRoleLabel(role)}`)}: ${formatName(playerId)}`,
+  );
+  const bench = getBenchMembers(squad);
+  const { ins, outs } = getTransferPlan(squad, displayCurrency);
+  const lists = [
+    ['send.message.subs', bench.filter(isCountedMember).map(formatMember)],
+    ['send.message.outOfSquad', bench.filter(({ status }) => status === 'outOfSquad').map(formatMember)],
+    ['send.message.ins', ins.map(formatTransfer)],
+    ['send.message.outs', outs.map(formatTransfer)],
+  ] as const;
+  const paragraphs = [
+    joinDetails([squad.name, formationLabel]),
+    starterLines.join('\n'),
+    ...lists.map(([key, names]) => (names.length > 0 ? t(key, { names: names.join(', ') }) : '')),
+    t('send.message.howToOpen'),
+  ];
+  return paragraphs.filter((paragraph) => paragraph !== '').join('\n\n');
+}
