@@ -33,7 +33,10 @@ const players = [
   ...buildPlayers(14),
   buildPlayer({ id: 'copy', source: 'custom', originalPlayerId: 'player-1' }),
 ];
-export const INITIAL_SQUAD = buildSquad({ starters: players.slice(0, 6), bench: players.slice(6, 11) });
+export const INITIAL_SQUAD = buildSquad({
+  starters: players.slice(0, 6),
+  bench: players.slice(6, 11),
+});
 
 const player = fc.constantFrom(...players);
 const playerId = player.map(({ id }) => id);

@@ -33,7 +33,10 @@ export function formatSquadMessage(squad: Squad, t: TFunction, formatters: Forma
   const { ins, outs } = getTransferPlan(squad, displayCurrency);
   const lists = [
     ['send.message.subs', bench.filter(isCountedMember).map(formatMember)],
-    ['send.message.outOfSquad', bench.filter(({ status }) => status === 'outOfSquad').map(formatMember)],
+    [
+      'send.message.outOfSquad',
+      bench.filter(({ status }) => status === 'outOfSquad').map(formatMember),
+    ],
     ['send.message.ins', ins.map(formatTransfer)],
     ['send.message.outs', outs.map(formatTransfer)],
   ] as const;

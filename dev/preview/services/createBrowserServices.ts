@@ -41,9 +41,11 @@ export async function createBrowserServices(): Promise<
       deletePickedPhoto: () => Promise.resolve(),
       saveImage: (uri) => downloadImage(uri, 'saved.png').then(() => 'saved'),
     },
-    shareSheet: { shareImage: (uri) => downloadImage(uri, 'shared.png'),
-// The clipboard substitutes for a chat, so that the message can be pasted.
-shareText: (text) => navigator.clipboard.writeText(text) },
+    shareSheet: {
+      shareImage: (uri) => downloadImage(uri, 'shared.png'),
+      // The clipboard substitutes for a chat, so that the message can be pasted.
+      shareText: (text) => navigator.clipboard.writeText(text),
+    },
     haptics: { playFeedback: (kind) => console.info(`Haptic feedback: ${kind}`) },
     deviceLocale: getDeviceLocale(),
     logger: consoleLogger,

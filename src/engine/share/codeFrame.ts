@@ -50,7 +50,9 @@ function decodePayload(payload: string): { json: string } | { error: SquadCodeEr
     dictionary: strToU8(COMPRESSION_DICTIONARY),
     out: new Uint8Array(MAX_DOCUMENT_BYTES + 1),
   });
-  return jsonBytes.length > MAX_DOCUMENT_BYTES ? { error: 'tooLarge' } : { json: strFromU8(jsonBytes) };
+  return jsonBytes.length > MAX_DOCUMENT_BYTES
+    ? { error: 'tooLarge' }
+    : { json: strFromU8(jsonBytes) };
 }
 
 /** Reads the last code in text, since the names above a code may contain a marker. */

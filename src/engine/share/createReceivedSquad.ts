@@ -26,9 +26,14 @@ export function createReceivedSquad(
       playerId: starterIndex === null ? null : getPlayer(starterIndex).id,
       backupPlayerIds: backupIndexes.map((index) => getPlayer(index).id),
     })),
-    benchPlayerIds: players.flatMap((player, index) => (starterIndexes.includes(index) ? [] : player.id)),
+    benchPlayerIds: players.flatMap((player, index) =>
+      starterIndexes.includes(index) ? [] : player.id,
+    ),
     membersById: Object.fromEntries(
-      members.map((member, index) => [getPlayer(index).id, { ...member, player: getPlayer(index) }]),
+      members.map((member, index) => [
+        getPlayer(index).id,
+        { ...member, player: getPlayer(index) },
+      ]),
     ),
     captainId: captainIndex === null ? null : getPlayer(captainIndex).id,
     badge: { ...settings.badge, id, photoFileName: null },

@@ -16,7 +16,12 @@ function getSlug(name: string): string {
 }
 
 /** A custom copy gives its original's id. Most ids are the name's slug, and are sent as ''. */
-export function abbreviateDatabaseId({ id, name, source, originalPlayerId }: Player): string | null {
+export function abbreviateDatabaseId({
+  id,
+  name,
+  source,
+  originalPlayerId,
+}: Player): string | null {
   const databaseId = source === 'db' ? id : originalPlayerId;
   return databaseId === getSlug(name) ? '' : databaseId;
 }

@@ -66,12 +66,7 @@ export const moneySchema = v.object({
 
 /** databaseId stands for the ids and the source. The other fields need the player database. */
 type UnsentPlayerField =
-  | 'id'
-  | 'source'
-  | 'originalPlayerId'
-  | 'clubId'
-  | 'clubLocalNames'
-  | 'searchAliases';
+  'id' | 'source' | 'originalPlayerId' | 'clubId' | 'clubLocalNames' | 'searchAliases';
 
 const playerFactSchemas = {
   name: createNameSchema(),

@@ -49,7 +49,8 @@ export function matchSentPlayers(
     const key = getPersonKey(sentPlayer);
     const ownPlayer = ownPlayers.find(
       (player) =>
-        (player.id.startsWith(`${key}:`) || getPersonKey(player) === key) && !usedIds.has(player.id),
+        (player.id.startsWith(`${key}:`) || getPersonKey(player) === key) &&
+        !usedIds.has(player.id),
     );
     let ordinal = 1;
     while (usedIds.has(`${key}:${ordinal}`)) {
@@ -61,7 +62,9 @@ export function matchSentPlayers(
   const players = sentPlayers.map((sentPlayer) => {
     const databaseId = expandDatabaseId(sentPlayer);
     const player =
-      databaseId === null ? matchCustomPlayer(sentPlayer) : matchDatabasePlayer(databaseId, sentPlayer);
+      databaseId === null
+        ? matchCustomPlayer(sentPlayer)
+        : matchDatabasePlayer(databaseId, sentPlayer);
     usedIds.add(player.id);
     return player;
   });

@@ -83,7 +83,9 @@ function hasValidMembers({ members, players }: SquadDocument): boolean {
     members.length === players.length &&
     isUnique(databaseIds) &&
     !databaseIds.includes('') &&
-    members.every(({ status, transfer }) => (status === 'outgoing') === (transfer?.direction === 'out'))
+    members.every(
+      ({ status, transfer }) => (status === 'outgoing') === (transfer?.direction === 'out'),
+    )
   );
 }
 
@@ -99,7 +101,10 @@ export const squadDocumentSchema = v.pipe(
 
 /** Returns JSON. The schemas select the fields that are sent, and throw on an invalid value. */
 export function formatSquadDocument(squad: Squad): string {
-  const members = [...getStarters(squad), ...squad.benchPlayerIds.map((id) => getMember(squad, id))];
+  const members = [
+    ...getStarters(squad),
+    ...squad.benchPlayerIds.map((id) => getMember(squad, id)),
+  ];
   const getIndex = (playerId: string): number =>
     members.findIndex(({ player }) => player.id === playerId);
   const slots = squad.slots.map(({ playerId, backupPlayerIds, ...shape }) => ({

@@ -3,7 +3,16 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnouncedBanner, Banner, BottomSheet, Button, Card, Icon, SPACING, Text } from '../../design-system';
+import {
+  AnnouncedBanner,
+  Banner,
+  BottomSheet,
+  Button,
+  Card,
+  Icon,
+  SPACING,
+  Text,
+} from '../../design-system';
 import { encodeSquad } from '../../engine/share/squadCode';
 import { MAX_MEMBER_COUNT } from '../../engine/share/squadDocument';
 import { getMemberCount } from '../../engine/squad/selectors';
@@ -21,7 +30,9 @@ interface SendSheetProps {
 /** Shows a squad's message and what it discloses, and passes it to the system's share sheet. */
 export function SendSheet({ squadId, onClose }: SendSheetProps): ReactElement {
   const { t } = useTranslation();
-  const squad = useSquadsStore((state) => (squadId === null ? undefined : state.squadsById[squadId]));
+  const squad = useSquadsStore((state) =>
+    squadId === null ? undefined : state.squadsById[squadId],
+  );
   return (
     <BottomSheet
       isVisible={squad !== undefined}

@@ -20,7 +20,7 @@ import { useAppNavigation, useGoBack } from '../../features/Routing/useAppNaviga
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLoadedSquad } from '../../store/queries/useLoadedSquad';
-import { Comparison } from './Comparison';
+import { Comparison } from '../../features/Comparison';
 
 const SIDES = ['from', 'to'] as const;
 type Side = (typeof SIDES)[number];

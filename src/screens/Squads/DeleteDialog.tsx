@@ -32,7 +32,10 @@ export function DeleteDialog({ summary, onConfirm, onCancel }: DeleteDialogProps
         onConfirm={onConfirm}
         onCancel={onCancel}
       />
-      <SendSheet squadId={isSending && summary ? summary.id : null} onClose={() => setIsSending(false)} />
+      <SendSheet
+        squadId={isSending && summary ? summary.id : null}
+        onClose={() => setIsSending(false)}
+      />
     </>
   );
 }

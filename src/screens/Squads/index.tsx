@@ -87,8 +87,15 @@ export function SquadsScreen(): ReactElement {
         summary={overlay?.kind === 'rename' ? overlay.summary : null}
         onClose={closeOverlay}
       />
-      <SendSheet squadId={overlay?.kind === 'send' ? overlay.summary.id : null} onClose={closeOverlay} />
-      <DeleteDialog summary={overlay?.kind === 'delete' ? overlay.summary : null} onConfirm={deleteSquad} onCancel={closeOverlay} />
+      <SendSheet
+        squadId={overlay?.kind === 'send' ? overlay.summary.id : null}
+        onClose={closeOverlay}
+      />
+      <DeleteDialog
+        summary={overlay?.kind === 'delete' ? overlay.summary : null}
+        onConfirm={deleteSquad}
+        onCancel={closeOverlay}
+      />
     </Screen>
   );
 }

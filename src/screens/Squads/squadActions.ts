@@ -8,8 +8,9 @@ export const SQUAD_SWIPE_ITEMS = [
 
 /** Offered by the options sheet and to screen readers. */
 export const SQUAD_MENU_ITEMS = [
-{ action: 'send', icon: 'send', labelKey: 'send.title' },
-...SQUAD_SWIPE_ITEMS] as const;
+  { action: 'send', icon: 'send', labelKey: 'send.title' },
+  ...SQUAD_SWIPE_ITEMS,
+] as const;
 
 export type SquadAction = (typeof SQUAD_MENU_ITEMS)[number]['action'] | 'open' | 'actions';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShowToast, useTheme } from '../../design-system';
 import { canCreateSquad } from '../../engine/entitlement/squadLimit';
-import { createDuplicateName } from '../../engine/squad/squadName';
+import { suggestCopyName } from '../../i18n/suggestCopyName';
 import type { NewSquadRequest } from '../../store/squadsStore';
 import { useAppStores, useIsPro, useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
@@ -12,7 +12,8 @@ import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import type { SquadActionHandler } from './squadActions';
 
-type Overlay = { kind: 'new' } | { kind: 'actions' | 'send' | 'rename' | 'delete'; summary: SquadSummary };
+type Overlay =
+  { kind: 'new' } | { kind: 'actions' | 'send' | 'rename' | 'delete'; summary: SquadSummary };
 
 interface SquadListActions {
   overlay: Overlay | null;
@@ -40,15 +41,7 @@ export function useSquadListActions(): SquadListActions {
     (action, summary) => {
       function duplicateSquad(): void {
         const { summaries, addDuplicate } = squadsStore.getState();
-        const name = createDuplicateName(
-          summary.name,
-          summaries.map((existingSummary) => existingSummary.name),
-          (originalName, number) =>
-            t(number === 1 ? 'squads.copyName' : 'squads.numberedCopyName', {
-              name: originalName,
-              number,
-            }),
-        );
+        const name = suggestCopyName(summary.name, summaries, t);
         const duplicateId = addDuplicate(summary.id, name);
         if (duplicateId === null) {
           openPaywall('squadLimit', duplicateSquad);
