@@ -24,6 +24,7 @@ import { PasteScreen } from '../screens/Paste';
 import { PasteReviewScreen } from '../screens/PasteReview';
 import { PaywallScreen } from '../screens/Paywall';
 import { PlayerPickerScreen } from '../screens/PlayerPicker';
+import { ReceivedSquadScreen } from '../screens/ReceivedSquad';
 import { SettingsScreen } from '../screens/Settings';
 import { SquadEditorScreen } from '../screens/SquadEditor';
 import { SquadsScreen } from '../screens/Squads';
@@ -75,6 +76,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AutoFillTeams" component={AutoFillTeamsScreen} />
         <Stack.Screen name="AutoFillPreview" component={AutoFillPreviewScreen} />
         <Stack.Screen name="PasteReview" component={PasteReviewScreen} />
+        <Stack.Screen name="ReceivedSquad" component={ReceivedSquadScreen} />
         <Stack.Screen name="ForeignPlayers" component={ForeignPlayersScreen} />
         <Stack.Screen name="Transfers" component={TransfersScreen} />
         <Stack.Screen

@@ -32,6 +32,8 @@ export interface NewSquadRequest extends Pick<
 > {
   /** Applied before the first write. It is not an undo step. */
   initialEdit?: SquadEdit;
+  /** The custom players that initialEdit adds and that are not stored yet. */
+  newPlayerIds?: readonly string[];
 }
 
 export interface SquadsState {
@@ -202,10 +204,13 @@ export function createSquadsStore({
           }
         }),
 
-      addSquad: ({ initialEdit = (squad) => squad, ...options }) =>
-        insertSquad((identity) =>
-          initialEdit(createSquad({ ...options, ...identity, kitIndex: get().summaries.length })),
-        ),
+      addSquad: ({ initialEdit = (squad) => squad, newPlayerIds = [], ...options }) =>
+        insertSquad((identity) => {
+          newPlayerIds.forEach((playerId) => unstoredPlayerIds.add(playerId));
+          return initialEdit(
+            createSquad({ ...options, ...identity, kitIndex: get().summaries.length }),
+          );
+        }),
 
       addDuplicate: (squadId, name) =>
         insertSquad((identity) =>

@@ -30,6 +30,8 @@ export type RootStackParamList = {
   Paste: { squadId?: string; initialText?: string };
   /** text must be a list that parseTeamList accepts. */
   PasteReview: { squadId?: string; text: string };
+  /** text holds a readable squad code. */
+  ReceivedSquad: { text: string };
   ForeignPlayers: { squadId: string };
   Transfers: { squadId: string };
   BadgeEditor: { squadId: string };

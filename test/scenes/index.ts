@@ -8,6 +8,7 @@ import { pasteScenes } from './pasteScenes';
 import { playersScenes } from './playersScenes';
 import { proScenes } from './proScenes';
 import { quotaScenes } from './quotaScenes';
+import { sendScenes } from './sendScenes';
 import { settingsScenes } from './settingsScenes';
 import { squadsScenes } from './squadsScenes';
 import { transferScenes } from './transferScenes';
@@ -20,6 +21,7 @@ export const SCENES = {
   ...wholeSquadScenes,
   ...playersScenes,
   ...pasteScenes,
+  ...sendScenes,
   ...autoFillScenes,
   ...quotaScenes,
   ...transferScenes,

@@ -1,46 +1,9 @@
-import { addPlayerWithSigning } from '../../src/engine/transfer/addPlayerWithSigning';
-import { addDeparture, setTransferTerms } from '../../src/engine/transfer/transferEdits';
-import type { Squad } from '../../src/types/squad';
+import { setTransferTerms } from '../../src/engine/transfer/transferEdits';
 import type { PreviewApp } from '../browser/previewApp';
-import { buildPlayer } from '../builders';
+import { buildPlanSquad, RUMOURED_PLAYER } from '../fixtures/planSquad';
 import { buildClubSquad } from '../seedDatabase';
-import { buildMoney, buildTerms, EUROS } from '../transferFixtures';
+import { buildTerms } from '../transferFixtures';
 import type { Scene } from './scene';
-
-const RUMOURED_PLAYER = buildPlayer({
-  id: 'rumour',
-  source: 'custom',
-  name: 'Jamal Musiala',
-  shortName: 'Musiala',
-  nationalityCode: 'DEU',
-  marketValue: null,
-});
-
-/** Galatasaray with three signings and four departures, of every kind. */
-function buildPlanSquad(): Squad {
-  const departures = Object.entries({
-    'victor-osimhen': buildTerms({ fee: buildMoney(75), clubName: 'Manchester United' }),
-    'mario-lemina': buildTerms({ fee: buildMoney(2.25), clubName: 'Al-Qadsiah' }),
-    'yusuf-demir': buildTerms({ kind: 'loan', clubName: 'Rapid Wien' }),
-    'mauro-icardi': buildTerms({ kind: 'free' }),
-  });
-  const soldSquad = departures.reduce(
-    (squad, [playerId, terms]) => addDeparture(squad, playerId, terms),
-    buildClubSquad('galatasaray', { budget: buildMoney(40) }),
-  );
-  const { membersById } = buildClubSquad('real-madrid');
-  const signedSquad = [
-    membersById['arda-guler'].player,
-    membersById['rodrygo-goes'].player,
-    RUMOURED_PLAYER,
-  ].reduce(
-    (squad, player) =>
-      addPlayerWithSigning(squad, player, { kind: 'bench', isSigning: true }, EUROS),
-    soldSquad,
-  );
-  const loan = buildTerms({ kind: 'loan', fee: buildMoney(8), clubName: 'Real Madrid' });
-  return setTransferTerms(signedSquad, 'rodrygo-goes', 'in', loan);
-}
 
 function tapTransferChip({ page }: PreviewApp) {
   return page.getByTestId('transfer-chip').tap();

@@ -17,6 +17,8 @@ export interface PlayerRepository {
   listClubPlayers(clubId: string): Promise<Player[]>;
   /** In no fixed order, omitting unknown ids. */
   listPlayers(ids: readonly string[]): Promise<Player[]>;
+  /** Oldest first, copies included. */
+  listCustomPlayers(): Promise<Player[]>;
   /** Inserts or updates. Repeats applyPlayerEdit's kit number rule for squads not in memory. */
   saveCustomPlayer(player: Player): Promise<void>;
   /** Also removes the player from every stored squad. Ignores the id of a database player. */
@@ -68,6 +70,10 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
     listClubPlayers(clubId) {
       const sql = `${SELECT_PLAYERS} WHERE club_id = ? ORDER BY search_rank`;
       return selectPlayers(sql, [clubId]);
+    },
+
+    listCustomPlayers() {
+      return selectPlayers(`${SELECT_PLAYERS} WHERE search_rank < 0 ORDER BY search_rank DESC`);
     },
 
     async saveCustomPlayer(player) {

@@ -4,7 +4,7 @@ import { isNationCode } from '../../data/nations';
 import { isSlotRole } from '../../data/roles';
 import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge } from '../../types/badge';
 import { ROLE_LABELS, type SlotRole } from '../../types/formation';
-import { type ImagePrefs } from '../../types/image';
+import { IMAGE_FORMATS, type ImagePrefs } from '../../types/image';
 import { POSITIONS, type Player } from '../../types/player';
 import { QUOTA_TERMINOLOGIES, type ForeignRule } from '../../types/quota';
 import { LANGUAGE_CODES } from '../../types/settings';
@@ -174,5 +174,7 @@ export const imagePrefsSchema = v.object({
   showPositions: v.boolean(),
   showFlags: v.boolean(),
   showSubs: v.boolean(),
+  showFees: v.boolean(),
+  format: v.picklist(IMAGE_FORMATS),
   themeId: v.union([colorSchema, v.pipe(identifierSchema, v.regex(/^[a-z]+$/i))]),
 } satisfies FieldSchemas<ImagePrefs>);

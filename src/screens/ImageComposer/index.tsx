@@ -17,6 +17,7 @@ import { ForeignRuleSheet } from '../../features/ForeignRuleSheet';
 import { PitchStyleSheet } from '../../features/PitchStyleSheet';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { SendSheet } from '../../features/SendSheet';
 import { useSquad } from '../../store/useSquad';
 import { ComposedImage } from './ComposedImage';
 import { ExportBar } from './ExportBar';
@@ -28,7 +29,7 @@ import { TextFields } from './TextFields';
 import { useImageExport } from './useImageExport';
 import { useImagePrefs } from './useImagePrefs';
 
-type ModalName = 'rule' | 'pitchStyle' | 'fullScreen';
+type ModalName = 'rule' | 'pitchStyle' | 'fullScreen' | 'send';
 
 /** Relative to the controls. It is lower while the keyboard is visible and at a large text scale. */
 const PREVIEW_FLEX = { regular: 1.9, withKeyboard: 0.9 };
@@ -68,12 +69,20 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
         <ScreenHeader
           title={t('composer.heading')}
           trailing={
-            <IconButton
-              icon="fullScreen"
-              label={t('composer.fullScreen')}
-              isDisabled={isRuleMissing}
-              onPress={openFullScreen}
-            />
+            <>
+              <IconButton
+                icon="send"
+                label={t('send.title')}
+                isDisabled={isExporting}
+                onPress={() => setModalName('send')}
+              />
+              <IconButton
+                icon="fullScreen"
+                label={t('composer.fullScreen')}
+                isDisabled={isRuleMissing}
+                onPress={openFullScreen}
+              />
+            </>
           }
         />
       }
@@ -134,6 +143,7 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
       </ScrollView>
       <ForeignRuleSheet squadId={squadId} isVisible={modalName === 'rule'} onClose={closeModal} />
       <PitchStyleSheet squad={squad} isVisible={modalName === 'pitchStyle'} onClose={closeModal} />
+      <SendSheet squadId={modalName === 'send' ? squadId : null} onClose={closeModal} />
       <FullScreenPreview
         isVisible={modalName === 'fullScreen'}
         label={previewLabel}

@@ -5,6 +5,9 @@ import { Keyboard } from 'react-native';
 
 import { Button, Screen, Text, TextField, useIsKeyboardVisible } from '../../design-system';
 import { MAX_NAME_COUNT, MAX_TEXT_LENGTH, parseTeamList } from '../../engine/import/parseTeamList';
+import { hasSquadCode } from '../../engine/share/codeFrame';
+import { decodeSquad } from '../../engine/share/squadCode';
+import { MAX_MEMBER_COUNT } from '../../engine/share/squadDocument';
 import { DiscardGuard } from '../../features/Routing/DiscardGuard';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
@@ -38,11 +41,27 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
     }
   }
 
+  function openSquadCode(): void {
+    const result = decodeSquad(text);
+    if ('error' in result) {
+      setError(t(`receive.error.${result.error}`, { max: formatInteger(MAX_MEMBER_COUNT) }));
+    } else {
+      Keyboard.dismiss();
+      navigation.navigate('ReceivedSquad', { text });
+    }
+  }
+
+  const footer = hasSquadCode(text) ? (
+    <Button label={t('receive.open')} onPress={openSquadCode} />
+  ) : (
+    <Button label={t('paste.check')} onPress={checkList} />
+  );
+
   return (
     <Screen
       isScrollable
       header={<ScreenHeader title={t('paste.title')} exit="close" />}
-      footer={<Button label={t('paste.check')} onPress={checkList} />}
+      footer={footer}
     >
       <TextField
         multiline

@@ -1,0 +1,56 @@
+import { encodeSquad } from '../../src/engine/share/squadCode';
+import type { PreviewApp } from '../browser/previewApp';
+import { buildPlanSquad } from '../fixtures/planSquad';
+import { buildClubSquad } from '../seedDatabase';
+import type { Scene } from './scene';
+
+async function openCode(app: PreviewApp, code: string) {
+  await app.getControl(app.t('paste.field'), 'textbox').fill(code);
+  await app.tapControl(app.t('receive.open'));
+}
+
+export const sendScenes: Record<string, Scene> = {
+  async 'send a squad'({ app, visitState }) {
+    const squad = buildPlanSquad();
+    await app.open({ squads: [squad] });
+    await app.tapControl(app.t('squads.actionsFor', { name: squad.name }));
+    await app.tapControl(app.t('common.delete'));
+    await visitState('send-delete-dialog');
+    await app.tapControl(app.t('send.beforeDelete'));
+    await visitState('send-sheet');
+  },
+
+  async 'send a squad to an installation without a database'({ app, visitState }) {
+    const code = encodeSquad(buildPlanSquad());
+    await app.open({ hasDatabase: false, device: { isOffline: true } });
+    await app.tapControl(app.t('paste.open'));
+    await openCode(app, code.slice(0, -50));
+    await visitState('send-truncated');
+    await openCode(app, code);
+    await app.getControl(app.t('receive.add')).waitFor();
+    await visitState('send-preview');
+    await app.page.getByText(app.t('transfers.kind.free')).scrollIntoViewIfNeeded();
+    await visitState('send-preview-transfers');
+    await app.tapControl(app.t('receive.add'));
+    await app.tapControl(app.t('common.share'));
+    await visitState('send-composer');
+  },
+
+  async 'send a squad to a user at the free limit'({ app, visitState }) {
+    const squads = ['galatasaray', 'arsenal', 'al-hilal'].map((id) =>
+      buildClubSquad(id, { id, name: id }),
+    );
+    await app.open({ squads });
+    await app.tapControl(app.t('paste.open'));
+    await openCode(app, encodeSquad(buildPlanSquad()));
+    await app.getControl(app.t('receive.replace')).waitFor();
+    await visitState('send-at-limit');
+    await app.tapControl(`${app.t('receive.compare')}, ${app.t('common.none')}`);
+    await app.tapControl(squads[0].name, 'radio');
+    await visitState('send-compare');
+    await app.tapControl(app.t('receive.replace'));
+    await visitState('send-replace-choice');
+    await app.tapControl(squads[1].name);
+    await visitState('send-replace-dialog');
+  },
+};
