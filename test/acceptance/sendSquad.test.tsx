@@ -139,12 +139,12 @@ describe('receiving', () => {
     expect(await listCustomPlayerIds(app)).toHaveLength(2);
   });
 
-  it('links the players to a database that downloads later', async () => {
+  it('links the players to the database that the next launch downloads', async () => {
     const app = await renderApp(WITHOUT_DATABASE);
     await importMessage(encodeSquad(buildClubSquad('arsenal')));
-    await app.loadStoredSquads();
-
     await act(async () => app.fakes.device.setState({ isOffline: false }));
+
+    await app.relaunch();
 
     await waitFor(async () => expect(await listCustomPlayerIds(app)).toEqual([]));
     const [squad] = await app.loadStoredSquads();
