@@ -1,6 +1,5 @@
 import { changeFormation } from '../../src/engine/formation/changeFormation';
 import { getRoleFitCost } from '../../src/engine/formation/roleFit';
-import { getClubRoster } from '../../src/engine/snapshot/getClubRoster';
 import { autoFill } from '../../src/engine/squad/autoFill';
 import { updateImagePrefs } from '../../src/engine/squad/imagePrefs';
 import { linkBackup } from '../../src/engine/squad/backupEdits';
@@ -174,9 +173,9 @@ export function buildNationalSquad() {
   const snapshot = getRealSnapshot();
   const team = snapshot.nationalTeams.find(({ countryCode }) => countryCode === 'NOR');
   const players = team.members.map(({ playerId, kitNumber }) => {
-    const { clubId } = snapshot.players.find(({ id }) => id === playerId);
-    const player = getClubRoster(snapshot, clubId).players.find(({ id }) => id === playerId);
-    return { ...player, kitNumber };
+    const player = snapshot.players.find(({ id }) => id === playerId);
+    const clubName = snapshot.clubs.find(({ id }) => id === player.clubId)?.name ?? null;
+    return buildPlayer({ ...player, kitNumber, clubName });
   });
   return linkAllBackups(
     autoFill(buildSquad({ id: 'national', name: 'Norway' }), { team, competition: null, players }),
