@@ -54,6 +54,9 @@ export const transferScenes: Record<string, Scene> = {
       .fill('120000000');
     await app.getControl(app.t('transfers.form.fromClub'), 'textbox').fill('bayer');
     await visitState('transfers-signing-sheet');
+    await app.tapControl(app.t('common.close'));
+    await visitState('transfers-discard');
+    await app.tapControl(app.t('common.discard.cancel'));
     await app.tapControl(app.t('common.save'));
     await visitState('transfers-over-budget');
     await app.tapControl(app.t('transfers.complete.action'));

@@ -1,7 +1,7 @@
 import { POSITIONS } from '../../types/player';
 import type { Lineup, SquadMember } from '../../types/squad';
 import type { Departure, Signing, Transfer, TransferDirection } from '../../types/transfer';
-import { getMembers } from '../squad/selectors';
+import { getMember, getMembers } from '../squad/selectors';
 
 /** Also returns the signing of a member who leaves again. */
 export function findSigning({ transfer }: SquadMember): Signing | null {
@@ -31,4 +31,8 @@ export function getStayingMembers(lineup: Lineup): SquadMember[] {
   return POSITIONS.flatMap((position) =>
     members.filter(({ player }) => player.position === position),
   );
+}
+
+export function getStayingBenchIds(lineup: Lineup): string[] {
+  return lineup.benchPlayerIds.filter((playerId) => !findDeparture(getMember(lineup, playerId)));
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +18,7 @@ import type { TransferFormValues } from './transferFormValues';
 interface TransferFormProps {
   direction: TransferDirection;
   initialTerms: TransferTerms;
+  onDirtyChange: (isDirty: boolean) => void;
   onSave: (terms: TransferTerms) => void;
   /** Given for a starter who leaves. */
   onSaveAndReplace?: (terms: TransferTerms) => void;
@@ -27,6 +28,7 @@ interface TransferFormProps {
 export function TransferForm({
   direction,
   initialTerms,
+  onDirtyChange,
   onSave,
   onSaveAndReplace,
 }: TransferFormProps): ReactElement {
@@ -34,7 +36,7 @@ export function TransferForm({
   const { displayCurrency, formatMoneyInput, parseMoneyInput } = useFormatters();
   const { currencyCode } = initialTerms.fee ?? displayCurrency;
   const initialFeeText = initialTerms.fee ? formatMoneyInput(initialTerms.fee) : '';
-  const { control, getValues, handleSubmit, setValue } = useForm<TransferFormValues>({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm<TransferFormValues>({
     defaultValues: {
       kind: initialTerms.kind,
       fee: initialFeeText,
@@ -43,6 +45,9 @@ export function TransferForm({
   });
   const { field: kindField } = useController({ control, name: 'kind' });
   const kind = kindField.value;
+  const { isDirty } = formState;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   /** A sale's fee must not become a loan fee unless the user typed it. */
   function changeKind(newKind: TransferKind): void {

@@ -1,8 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, SectionHeader, SPACING, TextButton } from '../../design-system';
+import {
+  AnnouncedBanner,
+  BottomSheet,
+  SectionHeader,
+  SPACING,
+  TextButton,
+} from '../../design-system';
 import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
 import { removeMember } from '../../engine/squad/memberEdits';
 import { findSlotIndex } from '../../engine/squad/selectors';
@@ -39,28 +45,61 @@ interface TransferSheetProps {
 
 /** Adds a departure, or changes or cancels a transfer. */
 export function TransferSheet({ squad, target, onClose }: TransferSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { getName } = useFormatters();
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const member = findMemberOrCopy(squad, target?.playerId ?? null);
+
+  function closeSheet(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  // A dialog would unmount the sheet and its form, because only one modal shows at a time.
+  const discardBanner = isDirty && isConfirmingDiscard && (
+    <AnnouncedBanner
+      tone="notice"
+      title={t('common.discard.title')}
+      action={{ label: t('common.discard.cancel'), onPress: () => setIsConfirmingDiscard(false) }}
+      secondaryAction={{ label: t('common.discard.confirm'), onPress: closeSheet }}
+    />
+  );
+
   return (
     <BottomSheet
       title={member ? getName(member.player) : ''}
       keepsTitleCase
       isVisible={member !== undefined}
-      onClose={onClose}
+      footer={discardBanner}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
     >
       {member && target && (
-        <TransferEditor squad={squad} member={member} target={target} onClose={onClose} />
+        <TransferEditor
+          squad={squad}
+          member={member}
+          target={target}
+          onDirtyChange={setIsDirty}
+          onClose={closeSheet}
+        />
       )}
     </BottomSheet>
   );
+}
+
+interface TransferEditorProps extends TransferSheetProps {
+  member: SquadMember;
+  target: TransferTarget;
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
 function TransferEditor({
   squad,
   member,
   target: { direction, initialKind = 'permanent' },
+  onDirtyChange,
   onClose,
-}: TransferSheetProps & { member: SquadMember; target: TransferTarget }): ReactElement {
+}: TransferEditorProps): ReactElement {
   const { t } = useTranslation();
   const { displayCurrency } = useFormatters();
   const navigation = useAppNavigation();
@@ -99,6 +138,7 @@ function TransferEditor({
       <TransferForm
         direction={direction}
         initialTerms={transfer ?? getDefaultDepartureTerms(member, initialKind, displayCurrency)}
+        onDirtyChange={onDirtyChange}
         onSave={saveTerms}
         onSaveAndReplace={
           vacatedSlotIndex === null ? undefined : (terms) => saveAndReplace(terms, vacatedSlotIndex)

@@ -67,6 +67,17 @@ describe('the Transfers screen', () => {
     expect(screen.getByLabelText('Fee (EUR)')).toHaveDisplayValue('1,250m');
   });
 
+  it('asks before a typed fee is discarded', async () => {
+    await launchTransfers();
+    await pressControl(/^Chidi Okonjo, €24M/);
+    await typeText('Fee (EUR)', '30m');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Fee (EUR)')).toHaveDisplayValue('30m');
+  });
+
   it('takes the other club from the suggestions', async () => {
     await launchTransfers();
     await pressControl(/^Chidi Okonjo, €24M/);
