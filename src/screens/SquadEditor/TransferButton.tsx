@@ -24,6 +24,8 @@ interface TransferButtonProps {
 
 /** Below this window width, relative to the text scale, the chip omits the net spend. */
 const MIN_WIDTH_FOR_NET_SPEND = 375;
+/** A longer net spend, as in German or Arabic, would move the quota chip to a second row. */
+const MAX_NET_SPEND_LENGTH = 8;
 
 /** The plan's chip as a control, or "Transfers" while the squad has none. */
 export function TransferButton({ squad, onPress }: TransferButtonProps): ReactElement {
@@ -32,6 +34,7 @@ export function TransferButton({ squad, onPress }: TransferButtonProps): ReactEl
   const { textScale } = useTheme();
   const isCompact = useContentColumn().width / textScale < MIN_WIDTH_FOR_NET_SPEND;
   const plan = getTransferPlan(squad, formatters.displayCurrency);
+  const isNetSpendLong = formatters.formatExactMoney(plan.netSpend).length > MAX_NET_SPEND_LENGTH;
   return (
     <Pressable
       label={describePlan(plan, t, formatters)}
@@ -40,7 +43,7 @@ export function TransferButton({ squad, onPress }: TransferButtonProps): ReactEl
       style={styles.button}
     >
       {hasTransfers(squad) ? (
-        <TransferChip plan={plan} isCompact={isCompact} />
+        <TransferChip plan={plan} isCompact={isCompact || isNetSpendLong} />
       ) : (
         <Chip
           label={t('transfers.title')}

@@ -62,7 +62,7 @@ export function TransfersScreen({ route, navigation }: ScreenProps<'Transfers'>)
           icon="share"
           label={t('transfers.share')}
           isDisabled={!hasTransfers(squad)}
-          onPress={() => navigation.navigate('ImageComposer', { squadId, kind: 'squad' })}
+          onPress={() => navigation.navigate('ImageComposer', { squadId, kind: 'transfers' })}
         />
       }
     >
