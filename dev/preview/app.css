@@ -37,3 +37,8 @@ textarea {
 [role='slider'] {
   touch-action: pan-y !important;
 }
+
+/* A phone clips a one-line input at its padding, where a browser would show the next line. */
+textarea[rows='1'] {
+  white-space: nowrap;
+}

@@ -12,7 +12,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import Coins from 'lucide-react-native/icons/coins';
 import Columns2 from 'lucide-react-native/icons/columns-2';
@@ -32,6 +34,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
@@ -78,6 +81,7 @@ export const ICONS = {
   bench: Armchair,
   calendar: Calendar,
   check: Check,
+  checklist: ListChecks,
   clear: CircleX,
   close: X,
   compare: Columns2,
@@ -104,6 +108,7 @@ export const ICONS = {
   noAds: Ban,
   offline: WifiOff,
   outgoing: ArrowUpRight,
+  paste: ClipboardPaste,
   pending: Clock,
   photo: Image,
   pitchStyle: LandPlot,
@@ -112,6 +117,7 @@ export const ICONS = {
   privacy: ShieldCheck,
   pro: Star,
   promote: ArrowUp,
+  question: CircleQuestionMark,
   quota: Globe,
   radioOff: Circle,
   radioOn: CircleCheck,

@@ -8,15 +8,17 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 /** A two-digit year below this is in the 2000s. */
 const CENTURY_PIVOT = 40;
 
-const YEAR_FIRST = /\b(\d{4}) ?[-./年년] ?(\d\d?) ?[-./月월] ?(\d\d?)(?!\d)[日일]?/;
-const YEAR_LAST = /\b(\d\d?)[-./](\d\d?)[-./](\d{4}|\d\d)\b/;
+const YEAR_FIRST = /\b(\d{4}) ?[-./年년] ?(\d\d?) ?[-./月월] ?(\d\d?)(?!\d)[日일]?/g;
+const YEAR_LAST = /\b(\d\d?)[-./](\d\d?)[-./](\d{4}|\d\d)\b/g;
 const DAY_THEN_MONTH_NAME =
-  /\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b/u;
-const MONTH_NAME_THEN_DAY = /(\p{L}{3,12})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/u;
+  /\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b/gu;
+const MONTH_NAME_THEN_DAY = /(\p{L}{3,12})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/gu;
 
 /** A list is month-first only when one of its dates, such as 04/23/2004, proves it. */
 export function detectDateOrder(lines: readonly string[]): DateOrder {
-  return lines.some((line) => Number(YEAR_LAST.exec(line)?.[2]) > 12) ? 'monthFirst' : 'dayFirst';
+  return [...lines.join('\n').matchAll(YEAR_LAST)].some(([, , second]) => Number(second) > 12)
+    ? 'monthFirst'
+    : 'dayFirst';
 }
 
 /** Returns 0 for a word that names no month. */
@@ -40,7 +42,7 @@ export function normalizeDates(line: string, order: DateOrder): string {
     pattern: RegExp,
     readDate: (parts: string[]) => CalendarDate,
   ): string {
-    return text.replace(new RegExp(pattern, `${pattern.flags}g`), (match, ...parts: string[]) => {
+    return text.replace(pattern, (match, ...parts: string[]) => {
       const date = readDate(parts);
       return isCalendarDate(date) ? date : match;
     });

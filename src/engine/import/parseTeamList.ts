@@ -109,6 +109,13 @@ function getSmallSidedFormationId(entries: readonly TeamListEntry[]): string | u
     : undefined;
 }
 
+/** A quick estimate, with a margin for headings, so that a huge list is refused unread. */
+function hasFarTooManyNames(text: string): boolean {
+  const lines = text.split('\n').filter((line) => /\p{L}/u.test(line));
+  const maxCount = 2 * MAX_NAME_COUNT;
+  return lines.length > maxCount || lines.some((line) => line.split(/[,;،、]/).length > maxCount);
+}
+
 function refuseList(error: TeamList['error']): TeamList {
   return { entries: [], unreadLines: [], formationId: null, error };
 }
@@ -117,6 +124,9 @@ function refuseList(error: TeamList['error']): TeamList {
 export function parseTeamList(text: string): TeamList {
   if (text.length > MAX_TEXT_LENGTH) {
     return refuseList('tooLong');
+  }
+  if (hasFarTooManyNames(text)) {
+    return refuseList('tooManyNames');
   }
   const cleanLines = getCleanLines(text);
   const dateOrder = detectDateOrder(cleanLines);

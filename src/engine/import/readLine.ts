@@ -24,21 +24,22 @@ export interface LineContent {
 
 export const FIRST_SECTION: Section = { details: {}, isStaff: false };
 
-const GROUP_SEPARATOR = /[;؛]/;
-const ITEM_SEPARATOR = /[,،、|/\t•]| [·&+] | {3,}| (?=\d\d?\. ?\p{L})/u;
+function matchOutsideBrackets(pattern: RegExp): RegExp {
+  return new RegExp(`(?:${pattern.source})(?![^()]{0,60}\\))`, pattern.flags);
+}
+
+const GROUP_SEPARATOR = matchOutsideBrackets(/[;؛]/);
+const ITEM_SEPARATOR = matchOutsideBrackets(/[,،、|/\t•]| [·&+] | {3,}| (?=\d\d?\. ?\p{L})/u);
 /** The start of a later item in "10 Messi 7 Ronaldo", or in a line with a flag before each name. */
 const NEXT_ITEM_PREFIX = /(\p{Ll}) (?=\d\d? \p{Lu}\p{Ll}|[\u{1f1e6}-\u{1f1ff}]{2} ?\p{Lu}\p{Ll})/gu;
 /** A dash or an emoji separates two names, or a name from its details. Flags are details. */
-const PART_SEPARATOR = / -+ |[–—]|:(?!\d\d|\/)|(?![\u{1f1e6}-\u{1f1ff}\u{1f3f4}№])\p{So}/u;
+const PART_SEPARATOR = matchOutsideBrackets(
+  / -+ |[–—]|:(?!\d\d|\/)|(?![\u{1f1e6}-\u{1f1ff}\u{1f3f4}№])\p{So}/u,
+);
 const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*$)`);
 const LINK = /https?:|www\./;
 const DASH_LABEL_PREFIX = /^([^:,;]+?) [-–—] (.*)$/;
 const LABEL_PREFIX = /^([^:,;]+):(?!\d\d|\/)(.*)$/;
-
-/** Splits at each separator that is not in brackets. */
-function splitOutsideBrackets(text: string, separator: RegExp): string[] {
-  return text.split(new RegExp(`(?:${separator.source})(?![^()]{0,60}\\))`, separator.flags));
-}
 
 /** "Raya, Saliba. Subs: Kepa" becomes two lines. */
 export function splitAtLabels(line: string): string[] {
@@ -83,7 +84,7 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
   const unreadTexts: string[] = [];
 
   function readParts(itemText: string): SourcedItem[] {
-    const parts = splitOutsideBrackets(itemText, PART_SEPARATOR);
+    const parts = itemText.split(PART_SEPARATOR);
     const items = parts.flatMap((part) => {
       const item = readItem(part);
       return item ? { ...item, sourceText: collapseWhitespace(part) } : [];
@@ -102,8 +103,8 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
   const separatedText = text.includes(',')
     ? numberedText.replace(FINAL_CONJUNCTION, ', ')
     : numberedText;
-  const groups = splitOutsideBrackets(separatedText, GROUP_SEPARATOR).map((groupText) => {
-    const itemTexts = splitOutsideBrackets(groupText, ITEM_SEPARATOR);
+  const groups = separatedText.split(GROUP_SEPARATOR).map((groupText) => {
+    const itemTexts = groupText.split(ITEM_SEPARATOR);
     const items = attachDetails(itemTexts.flatMap(readParts));
     const namelessItem = items.find(({ name, sourceText }) => name === '' && sourceText !== '');
     if (namelessItem) {

@@ -28,6 +28,8 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
   }
 
   function checkList(): void {
+    // On a small phone, the keyboard would cover the error.
+    Keyboard.dismiss();
     const list = parseTeamList(text);
     if (list.error === 'tooLong') {
       setError(t('paste.error.tooLong', { max: formatInteger(MAX_TEXT_LENGTH) }));
@@ -36,17 +38,16 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
     } else if (list.entries.length === 0) {
       setError(t(text.trim() === '' ? 'paste.error.empty' : 'paste.error.noNames'));
     } else {
-      Keyboard.dismiss();
       navigation.navigate('PasteReview', { squadId, text });
     }
   }
 
   function openSquadCode(): void {
+    Keyboard.dismiss();
     const result = decodeSquad(text);
     if ('error' in result) {
       setError(t(`receive.error.${result.error}`, { max: formatInteger(MAX_MEMBER_COUNT) }));
     } else {
-      Keyboard.dismiss();
       navigation.navigate('ReceivedSquad', { text });
     }
   }

@@ -13,7 +13,7 @@ const FLAG_WIDTH = 30;
 /** Below this width of the text, the state wraps below it. */
 const MIN_TEXT_WIDTH = 120;
 const ICONS = {
-  ambiguous: 'info',
+  ambiguous: 'question',
   new: 'addPlayer',
   skipped: 'removePlayer',
   unread: 'warning',

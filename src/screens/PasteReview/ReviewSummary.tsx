@@ -20,6 +20,7 @@ export function ReviewSummary({ rows }: { rows: readonly ReviewRow[] }): ReactEl
   return (
     <Banner
       tone="success"
+      icon="checklist"
       title={t('paste.review.summary', {
         count: foundCount + newCount + ambiguousCount,
         found: foundCount,

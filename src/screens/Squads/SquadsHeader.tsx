@@ -16,7 +16,7 @@ export function SquadsHeader(): ReactElement {
         <Wordmark />
       </View>
       <IconButton
-        icon="document"
+        icon="paste"
         label={t('paste.open')}
         onPress={() => navigation.navigate('Paste', {})}
       />

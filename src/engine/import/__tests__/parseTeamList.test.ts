@@ -270,6 +270,10 @@ describe('limits', () => {
     });
   });
 
+  it('refuses hundreds of names on one line', () => {
+    expect(parseTeamList(createNames(3 * MAX_NAME_COUNT).join(', ')).error).toBe('tooManyNames');
+  });
+
   it('refuses a text over the maximum length', () => {
     expect(parseTeamList('a'.repeat(MAX_TEXT_LENGTH + 1)).error).toBe('tooLong');
   });

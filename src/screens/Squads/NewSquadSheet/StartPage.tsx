@@ -41,7 +41,7 @@ export function StartPage({
           ) : (
             <MissingDatabase layout="banner" />
           )}
-          <Button variant="secondary" icon="document" label={t('paste.open')} onPress={onPaste} />
+          <Button variant="secondary" icon="paste" label={t('paste.open')} onPress={onPaste} />
           <EmptySquadFields draft={draft} />
         </FormScrollView>
       );
