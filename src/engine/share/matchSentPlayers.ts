@@ -12,12 +12,14 @@ export interface MatchedPlayers {
   newPlayerIds: string[];
 }
 
+type PlayerFacts = Omit<SentPlayer, 'databaseId'>;
+
 /** Custom players with the same key are the same person, on any installation. */
-function getPersonKey({ name, birthDate, nationalityCode }: Player | SentPlayer): string {
+function getPersonKey({ name, birthDate, nationalityCode }: PlayerFacts): string {
   return ['received', name, birthDate, nationalityCode].join(':');
 }
 
-function createPlayer(id: string, { databaseId: _, ...facts }: SentPlayer): Player {
+function createPlayer(id: string, facts: PlayerFacts): Player {
   return { ...UNKNOWN_PLAYER_DETAILS, ...facts, id, source: 'custom' };
 }
 
@@ -36,17 +38,17 @@ export function matchSentPlayers(
   );
 
   /** A later download replaces an unedited copy with its original. */
-  function matchDatabasePlayer(databaseId: string, sentPlayer: SentPlayer): Player {
+  function matchDatabasePlayer(databaseId: string, facts: PlayerFacts): Player {
     return (
       storedPlayers.find(
         (player) => getPersonId(player) === databaseId && !ownPlayers.includes(player),
-      ) ?? createCustomCopy(createPlayer(databaseId, sentPlayer), [...storedIds])
+      ) ?? createCustomCopy(createPlayer(databaseId, facts), [...storedIds])
     );
   }
 
   /** A new id contains the key, so the player is found again after the receiver has edited it. */
-  function matchCustomPlayer(sentPlayer: SentPlayer): Player {
-    const key = getPersonKey(sentPlayer);
+  function matchCustomPlayer(facts: PlayerFacts): Player {
+    const key = getPersonKey(facts);
     const ownPlayer = ownPlayers.find(
       (player) =>
         (player.id.startsWith(`${key}:`) || getPersonKey(player) === key) &&
@@ -56,15 +58,13 @@ export function matchSentPlayers(
     while (usedIds.has(`${key}:${ordinal}`)) {
       ordinal += 1;
     }
-    return ownPlayer ?? createPlayer(`${key}:${ordinal}`, sentPlayer);
+    return ownPlayer ?? createPlayer(`${key}:${ordinal}`, facts);
   }
 
-  const players = sentPlayers.map((sentPlayer) => {
-    const databaseId = expandDatabaseId(sentPlayer);
+  const players = sentPlayers.map(({ databaseId: sentId, ...facts }) => {
+    const databaseId = expandDatabaseId({ databaseId: sentId, name: facts.name });
     const player =
-      databaseId === null
-        ? matchCustomPlayer(sentPlayer)
-        : matchDatabasePlayer(databaseId, sentPlayer);
+      databaseId === null ? matchCustomPlayer(facts) : matchDatabasePlayer(databaseId, facts);
     usedIds.add(player.id);
     return player;
   });
