@@ -75,7 +75,7 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
         <EmptyState
           icon="database"
           title={name}
-          keepsCase={mustKeepCase(name)}
+          keepsTitleCase={mustKeepCase(name)}
           message={t('squads.unreadable')}
         />
       );

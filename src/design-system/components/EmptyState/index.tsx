@@ -10,7 +10,7 @@ import { Card } from '../Card';
 interface EmptyStateProps {
   title: string;
   /** Keeps the title from being upper-cased. */
-  keepsCase?: boolean;
+  keepsTitleCase?: boolean;
   message?: string;
   icon?: IconName;
   /** Replaces the icon. */
@@ -20,7 +20,7 @@ interface EmptyStateProps {
 /** Fills its parent and scrolls when needed. The children are the next actions. */
 export function EmptyState({
   title,
-  keepsCase,
+  keepsTitleCase,
   message,
   icon,
   illustration,
@@ -34,7 +34,13 @@ export function EmptyState({
           <Icon name={icon} size={36} color="onHighlight" />
         </Card>
       )}
-      <Text role="heading" variant="title" keepsCase={keepsCase} align="center" style={styles.text}>
+      <Text
+        role="heading"
+        variant="title"
+        keepsCase={keepsTitleCase}
+        align="center"
+        style={styles.text}
+      >
         {title}
       </Text>
       {message !== undefined && (

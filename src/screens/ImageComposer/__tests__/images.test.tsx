@@ -46,10 +46,17 @@ describe('the transfer image', () => {
     expect(screen.queryByRole('radio', { name: 'Transfers' })).toBeNull();
   });
 
+  it("shows a signing's fee", async () => {
+    await renderComposer(buildSquad({ starters: [signing] }));
+
+    await pressControl('Transfers', 'radio');
+
+    expect(getImageTexts()).toContain('€24M');
+  });
+
   it('drops every amount with the fees', async () => {
     await renderComposer(buildSquad({ starters: [signing] }));
     await pressControl('Transfers', 'radio');
-    expect(getImageTexts()).toContain('€24M');
 
     await pressControl('Fees', 'checkbox');
 
