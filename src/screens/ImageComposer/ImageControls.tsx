@@ -67,7 +67,7 @@ export function ImageControls({
     <>
       {!isKeyboardVisible && (
         <View style={styles.formatRow}>
-          <View style={styles.formats}>
+          <View style={styles.formatRowItem}>
             <SegmentedControl
               label={t('composer.formatLabel')}
               options={getImageFormats(kind).map((value) => ({
@@ -84,6 +84,7 @@ export function ImageControls({
               variant="secondary"
               icon="pitchStyle"
               onPress={onOpenPitchStyles}
+              style={styles.formatRowItem}
             />
           )}
         </View>
@@ -120,5 +121,5 @@ export function ImageControls({
 
 const styles = StyleSheet.create({
   formatRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  formats: { flexGrow: 1, maxWidth: '100%' },
+  formatRowItem: { flexGrow: 1, maxWidth: '100%' },
 });
