@@ -59,7 +59,12 @@ function MessagePreview({ squad }: { squad: Squad }): ReactElement {
         </Text>
       </View>
       <Card isRaised={false} contentStyle={styles.message}>
-        <Text variant="caption">{message}</Text>
+        {/* Each paragraph takes its direction from its own text. */}
+        {message.split('\n\n').map((paragraph, index) => (
+          <Text key={index} variant="caption">
+            {paragraph}
+          </Text>
+        ))}
       </Card>
     </View>
   );
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
   preview: { gap: SPACING.md },
   notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   noticeText: { flex: 1 },
-  message: { padding: SPACING.md },
+  message: { gap: SPACING.md, padding: SPACING.md },
 });
