@@ -13,6 +13,8 @@ import {
 const SHARED_BACKUP_COST = 0.6;
 /** Added for each backup that a slot already has, which spreads them over equal slots. */
 const SLOT_DEPTH_COST = 0.1;
+/** The highest cost of an adjacent role, such as AM or ST for LW, CB for LB, or RB for LWB. */
+const MAX_ADJACENT_FIT_COST = 1.65;
 
 interface BackupCandidate {
   playerId: string;
@@ -91,16 +93,17 @@ function linkToBestSlot(squad: Squad, member: SquadMember): Squad {
 
 /**
  * Gives each slot without cover an available substitute who fits its role, then appends every
- * other available substitute to the slot that fits them best. Value decides between equal fits,
- * and existing links stay.
+ * other available substitute to the slot that fits them best. A slot that still has no cover gets
+ * a substitute of an adjacent role. Value decides between equal fits, and existing links stay.
  */
 export function suggestBackups(squad: Squad): Squad {
   const substitutes = getBenchMembers(squad).filter(isAvailable).sort(compareValues);
-  const naturalCandidates = substitutes
-    .flatMap((member) => listCandidates(squad, member))
-    .filter(({ fitCost }) => fitCost <= MAX_NATURAL_FIT_COST);
+  const candidates = substitutes.flatMap((member) => listCandidates(squad, member));
+  const naturalCandidates = candidates.filter(({ fitCost }) => fitCost <= MAX_NATURAL_FIT_COST);
+  const adjacentCandidates = candidates.filter(({ fitCost }) => fitCost <= MAX_ADJACENT_FIT_COST);
   const coveredSquad = coverSlots(squad, naturalCandidates);
-  return substitutes
+  const linkedSquad = substitutes
     .filter(({ player }) => getBackupSlotIndexes(coveredSquad, player.id).length === 0)
     .reduce(linkToBestSlot, coveredSquad);
+  return coverSlots(linkedSquad, adjacentCandidates);
 }

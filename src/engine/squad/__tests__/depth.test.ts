@@ -53,6 +53,21 @@ describe('suggestBackups', () => {
     expect([getBackupIds(squad, 'LCB'), getBackupIds(squad, 'RCB')]).toEqual([['only'], ['only']]);
   });
 
+  it('covers a wing with a striker when no winger is available', () => {
+    const squad = suggestBackups(buildSquad({ bench: [buildSubstitute('striker', 'ST')] }));
+
+    expect([getBackupIds(squad, 'ST'), getBackupIds(squad, 'LW')]).toEqual([
+      ['striker'],
+      ['striker'],
+    ]);
+  });
+
+  it('prefers a shared winger to a striker for a wing', () => {
+    const bench = [buildSubstitute('striker', 'ST', 2), buildSubstitute('winger', 'RW', 1)];
+
+    expect(getBackupIds(suggestBackups(buildSquad({ bench })), 'LW')).toEqual(['winger']);
+  });
+
   it('leaves a slot that nobody fits without cover', () => {
     const squad = suggestBackups(buildSquad({ bench: [buildSubstitute('striker', 'ST')] }));
 
