@@ -40,5 +40,5 @@ export function QuotaButton({ summary, onPress }: QuotaButtonProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+  button: { justifyContent: 'center', flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
 });

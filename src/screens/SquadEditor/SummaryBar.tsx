@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { TeamBadge } from '../../components/TeamBadge';
 import { getFormationLabel } from '../../engine/formation/getFormationLabel';
-import { COMPACT_MAX_TEXT_SCALE, SPACING, Text, useTheme } from '../../design-system';
+import {
+  COMPACT_MAX_TEXT_SCALE,
+  SPACING,
+  Text,
+  useContentColumn,
+  useTheme,
+} from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
-import { joinDetails } from '../../engine/formatting/details';
-import { getQuotaSummary } from '../../engine/quota/quotaSummary';
+import { findLimit, getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getMemberCount, getSquadSize } from '../../engine/squad/selectors';
-import { getAverageAge, getTotalValue } from '../../engine/squad/statistics';
-import { hasTransfers } from '../../engine/transfer/selectors';
+import { describeStatistics } from '../../i18n/describeStatistics';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
 import { useBadgePhotoUri } from '../../store/useBadgePhotoUri';
@@ -26,44 +30,66 @@ interface SummaryBarProps {
 }
 
 const BADGE_SIZE = 34;
+/** What the counter of a limit on starters adds to the quota chip. */
+const STARTER_COUNTER_WIDTH = 60;
+/** The available widths from which these parts fit in one row with two chips. */
+const MIN_WIDTH_FOR_BADGE = 300;
+const MIN_WIDTH_FOR_FULL_TRANSFER_CHIP = 375;
+const MIN_WIDTH_FOR_DETAIL = 480;
 
+/** One row. With two chips, a narrow window drops the detail, the transfer text and the badge. */
 export function SummaryBar({
   squad,
   onQuotaPress,
   onTransfersPress,
 }: SummaryBarProps): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useTheme();
-  const { formatDecimal, formatMoney } = useFormatters();
+  const { direction, textScale } = useTheme();
+  const formatters = useFormatters();
+  const today = useToday();
   const photoUri = useBadgePhotoUri(squad.badge);
-  const averageAge = getAverageAge(squad, useToday());
-  const totalValue = getTotalValue(squad);
-  const statistics = [
-    averageAge !== null && t('editor.averageAge', { age: formatDecimal(averageAge) }),
-    // The chip of a plan needs the width, and has an amount of its own.
-    totalValue !== null && !hasTransfers(squad) && formatMoney(totalValue),
-  ];
-  const textWithoutStatistics =
-    getMemberCount(squad) === 0
-      ? t('editor.emptyHint')
-      : t('common.playerCount', { count: getSquadSize(squad) });
-  const detail = joinDetails(statistics) || textWithoutStatistics;
+  const { width } = useContentColumn();
+  const quotaSummary = getQuotaSummary(squad);
+  const isEmpty = getMemberCount(squad) === 0;
+  const availableWidth =
+    width / Math.min(textScale, COMPACT_MAX_TEXT_SCALE) -
+    (findLimit(quotaSummary, 'starters') ? STARTER_COUNTER_WIDTH : 0);
+  const hasTwoChips = quotaSummary !== null && !isEmpty;
+  const canFit = (minWidth: number): boolean => !hasTwoChips || availableWidth >= minWidth;
+  const isDetailShown = canFit(MIN_WIDTH_FOR_DETAIL);
+  const detail = isEmpty
+    ? t('editor.emptyHint')
+    : describeStatistics(squad, today, t, formatters) ||
+      t('common.playerCount', { count: getSquadSize(squad) });
 
   return (
-    <View style={styles.bar}>
-      <TeamBadge badge={squad.badge} size={BADGE_SIZE} photoUri={photoUri} />
-      <View accessible style={styles.text}>
-        <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.formation}>
+    <View testID="summary-bar" style={styles.bar}>
+      {canFit(MIN_WIDTH_FOR_BADGE) && (
+        <TeamBadge badge={squad.badge} size={BADGE_SIZE} photoUri={photoUri} />
+      )}
+      <View accessible style={[styles.text, isDetailShown && styles.shrinkable]}>
+        <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {isolateLeftToRight(getFormationLabel(squad), direction)}
         </Text>
-        <Text variant="captionSmall" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
-          {detail}
-        </Text>
+        {isDetailShown && (
+          <Text
+            variant="captionSmall"
+            color="textSubtle"
+            maxScale={COMPACT_MAX_TEXT_SCALE}
+            style={styles.detail}
+          >
+            {detail}
+          </Text>
+        )}
       </View>
-      <View style={styles.chips}>
-        {getMemberCount(squad) > 0 && <TransferButton squad={squad} onPress={onTransfersPress} />}
-        <QuotaButton summary={getQuotaSummary(squad)} onPress={onQuotaPress} />
-      </View>
+      {!isEmpty && (
+        <TransferButton
+          squad={squad}
+          isCompact={!canFit(MIN_WIDTH_FOR_FULL_TRANSFER_CHIP)}
+          onPress={onTransfersPress}
+        />
+      )}
+      <QuotaButton summary={quotaSummary} onPress={onQuotaPress} />
     </View>
   );
 }
@@ -77,13 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PITCH_MARGIN,
     paddingVertical: SPACING.xs,
   },
-  text: { flex: 1 },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.xs,
-    maxWidth: '70%',
-  },
-  formation: { marginBottom: -SPACING.xxs },
+  text: { flexGrow: 1 },
+  shrinkable: { flexShrink: 1, flexBasis: 0 },
+  detail: { marginTop: -SPACING.xxs },
 });

@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TransferChip } from '../../components/TransferChip';
-import {
-  Chip,
-  COMPACT_MAX_TEXT_SCALE,
-  MIN_TOUCH_SIZE,
-  Pressable,
-  useContentColumn,
-  useTheme,
-} from '../../design-system';
+import { Chip, COMPACT_MAX_TEXT_SCALE, MIN_TOUCH_SIZE, Pressable } from '../../design-system';
 import { hasTransfers } from '../../engine/transfer/selectors';
 import { getTransferPlan } from '../../engine/transfer/transferPlan';
 import { describePlan } from '../../i18n/transferTexts';
@@ -19,20 +12,18 @@ import type { Squad } from '../../types/squad';
 
 interface TransferButtonProps {
   squad: Squad;
+  /** Omits the net spend, or the word "Transfers" while the squad has none. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-/** Below this window width, relative to the text scale, the chip omits the net spend. */
-const MIN_WIDTH_FOR_NET_SPEND = 375;
-/** A longer net spend, as in German or Arabic, would move the quota chip to a second row. */
+/** A longer net spend, as in German or Arabic, would wrap the quota chip's text. */
 const MAX_NET_SPEND_LENGTH = 8;
 
 /** The plan's chip as a control, or "Transfers" while the squad has none. */
-export function TransferButton({ squad, onPress }: TransferButtonProps): ReactElement {
+export function TransferButton({ squad, isCompact, onPress }: TransferButtonProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { textScale } = useTheme();
-  const isCompact = useContentColumn().width / textScale < MIN_WIDTH_FOR_NET_SPEND;
   const plan = getTransferPlan(squad, formatters.displayCurrency);
   const isNetSpendLong = formatters.formatExactMoney(plan.netSpend).length > MAX_NET_SPEND_LENGTH;
   return (
@@ -46,8 +37,8 @@ export function TransferButton({ squad, onPress }: TransferButtonProps): ReactEl
         <TransferChip plan={plan} isCompact={isCompact || isNetSpendLong} />
       ) : (
         <Chip
-          label={t('transfers.title')}
-          icon={isCompact ? undefined : 'transfers'}
+          label={isCompact ? undefined : t('transfers.title')}
+          icon="transfers"
           maxScale={COMPACT_MAX_TEXT_SCALE}
         />
       )}
@@ -56,5 +47,5 @@ export function TransferButton({ squad, onPress }: TransferButtonProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+  button: { justifyContent: 'center', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
 });

@@ -13,6 +13,9 @@ import {
 import { joinDetails } from '../../engine/formatting/details';
 import { groupMembersByPosition } from '../../engine/squad/groupMembers';
 import { getSquadSize } from '../../engine/squad/selectors';
+import { describeStatistics } from '../../i18n/describeStatistics';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
 import type { Squad } from '../../types/squad';
 import type { MemberSelection } from './useMemberSelection';
 
@@ -21,10 +24,11 @@ interface SquadCountsProps {
   selection: MemberSelection;
 }
 
-/** The squad's size by position, and the control that starts and ends a selection. */
+/** The squad's size by position, its statistics, and the control that starts and ends a selection. */
 export function SquadCounts({ squad, selection }: SquadCountsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const statistics = describeStatistics(squad, useToday(), t, useFormatters());
   const positionCounts = groupMembersByPosition(squad).map(({ id, members }) =>
     t('wholeSquad.positionCount', { total: members.length, position: t(`common.position.${id}`) }),
   );
@@ -39,6 +43,11 @@ export function SquadCounts({ squad, selection }: SquadCountsProps): ReactElemen
         <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {joinDetails(positionCounts)}
         </Text>
+        {statistics !== '' && (
+          <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
+            {statistics}
+          </Text>
+        )}
       </View>
       <TextButton
         label={selection.isActive ? t('common.cancel') : t('wholeSquad.select')}

@@ -17,7 +17,8 @@ const TONE_COLORS = {
 } satisfies Record<string, Record<'fill' | 'border' | 'content', ColorToken>>;
 
 interface ChipProps {
-  label: string;
+  /** Omit it only inside a control that has a label of its own. */
+  label?: string;
   tone?: keyof typeof TONE_COLORS;
   icon?: IconName;
   leading?: ReactElement;
@@ -38,9 +39,11 @@ export function Chip({
     <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
       {icon && <Icon name={icon} size={15} color={content} strokeWidth={2.6} />}
       {leading}
-      <Text variant="chip" color={content} maxScale={maxScale} style={styles.label}>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="chip" color={content} maxScale={maxScale} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }

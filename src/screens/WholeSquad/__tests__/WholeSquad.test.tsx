@@ -53,6 +53,12 @@ it('leaves an outgoing player out of the counts', async () => {
   expect(screen.getByText('2 GK · 0 DF · 2 MF · 0 FW')).toBeOnTheScreen();
 });
 
+it('shows the average age and the total value', async () => {
+  await launchWholeSquad();
+
+  expect(screen.getByText('Avg age 30.0 · €4M')).toBeOnTheScreen();
+});
+
 it("states the same size on the squad's card", async () => {
   await renderApp({ squads: [squad] });
 
