@@ -1,6 +1,7 @@
 import type { NationCode } from '../../types/player';
 import type { Club, NationalTeam } from '../../types/snapshot';
 import { getMatchQuality, MATCH_QUALITIES, type MatchQuality } from './matchQuality';
+import { normalizeSearchText } from './normalizeSearchText';
 import { getSearchWords } from './parseSearchText';
 import { createTeamSearchText, listClubNames } from './searchText';
 
@@ -30,6 +31,10 @@ export function createTeamIndex(
   });
 }
 
+function orderByQuality(matches: readonly TeamMatch[]): TeamMatch[] {
+  return MATCH_QUALITIES.flatMap((quality) => matches.filter((match) => match.quality === quality));
+}
+
 /** Ordered by quality, then as in teamIndex. Blank text matches no team. */
 export function searchTeams(teamIndex: readonly IndexedTeam[], text: string): TeamMatch[] {
   const words = getSearchWords(text);
@@ -37,5 +42,23 @@ export function searchTeams(teamIndex: readonly IndexedTeam[], text: string): Te
     const quality = getMatchQuality(searchText, words);
     return quality === null ? [] : [{ team, quality }];
   });
-  return MATCH_QUALITIES.flatMap((quality) => matches.filter((match) => match.quality === quality));
+  return orderByQuality(matches);
+}
+
+/**
+ * Within each quality, puts first the teams whose shown name starts with text, so that "ar" lists
+ * Arsenal before a team that matches only by an alias or by its name in another language.
+ */
+export function rankByShownName(
+  matches: readonly TeamMatch[],
+  text: string,
+  getShownName: (team: Club | NationalTeam) => string,
+): TeamMatch[] {
+  const prefix = normalizeSearchText(text);
+  const hasPrefix = ({ team }: TeamMatch): boolean =>
+    normalizeSearchText(getShownName(team)).startsWith(prefix);
+  return orderByQuality([
+    ...matches.filter(hasPrefix),
+    ...matches.filter((match) => !hasPrefix(match)),
+  ]);
 }

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/QueryContent';
 import { Button, EmptyState } from '../../design-system';
+import { rankByShownName } from '../../engine/search/searchTeams';
 import { listNationNames } from '../../i18n/nationNames';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useTeamSearch } from '../../store/queries/useTeamSearch';
 import type { TeamKey } from '../../types/snapshot';
 import { TeamList } from './TeamList';
@@ -20,13 +22,14 @@ export function TeamSearchResults({
   onBrowse,
 }: TeamSearchResultsProps): ReactElement {
   const { t } = useTranslation();
+  const { getTeamName } = useFormatters();
   const teamsQuery = useTeamSearch(searchText, listNationNames);
   return (
     <QueryContent query={teamsQuery}>
       {(matches) =>
         matches.length > 0 ? (
           <TeamList
-            teams={matches.map(({ team }) => team)}
+            teams={rankByShownName(matches, searchText, getTeamName).map(({ team }) => team)}
             searchText={searchText}
             onSelect={onSelect}
           />

@@ -1,5 +1,5 @@
 import { buildSampleSnapshot } from '../../../../test/fixtures/sampleData';
-import { createTeamIndex, searchTeams } from '../searchTeams';
+import { createTeamIndex, rankByShownName, searchTeams } from '../searchTeams';
 
 const { clubs } = buildSampleSnapshot();
 const NATIONAL_TEAM = {
@@ -52,4 +52,23 @@ it('lists a better match before an earlier team', () => {
   );
 
   expect(matches.map(({ team }) => team.id)).toEqual(['Inter', 'Inter Miami']);
+});
+
+describe('rankByShownName', () => {
+  const aliasedClub = { ...clubs[0], id: 'Scotland', name: 'Scotland', searchAliases: ['Army'] };
+  const namedClub = { ...clubs[0], id: 'Armyville', name: 'Armyville', searchAliases: [] };
+  const teamIndex = createTeamIndex([aliasedClub, namedClub], () => []);
+
+  function getRankedIds(text: string) {
+    const matches = rankByShownName(searchTeams(teamIndex, text), text, (team) => team.id);
+    return matches.map(({ team }) => team.id);
+  }
+
+  it('lists a match of the shown name before a match of an alias', () => {
+    expect(getRankedIds('arm')).toEqual(['Armyville', 'Scotland']);
+  });
+
+  it('keeps an exact alias first', () => {
+    expect(getRankedIds('army')).toEqual(['Scotland', 'Armyville']);
+  });
 });
