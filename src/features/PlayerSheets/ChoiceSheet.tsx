@@ -55,7 +55,7 @@ export function ChoiceSheet({
         <Icon name="bench" size={26} />
       </View>
     ) : (
-      <EmptyShirt size={SHIRT_SIZE} color={colors.textSubtle} label={roleLabel} />
+      <EmptyShirt size={SHIRT_SIZE} color={colors.text} label={roleLabel} />
     );
   }
 

@@ -18,6 +18,11 @@ interface FormationSheetProps {
   onClose: () => void;
 }
 
+/** A word joiner after each hyphen keeps a label such as 4-2-4 on one line. */
+function preventHyphenBreaks(label: string): string {
+  return label.replace(/-/g, '-\u2060');
+}
+
 export function FormationSheet({ squad, isVisible, onClose }: FormationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();
@@ -49,7 +54,7 @@ export function FormationSheet({ squad, isVisible, onClose }: FormationSheetProp
           tone="success"
           icon="move"
           title={t('editor.formation.customShape', {
-            label: isolateLeftToRight(getFormationLabel(squad), direction),
+            label: isolateLeftToRight(preventHyphenBreaks(getFormationLabel(squad)), direction),
           })}
           action={{
             label: t('editor.formation.reset', {

@@ -43,7 +43,7 @@ export function DepthCard({ squad, slotIndex, onPress }: DepthCardProps): ReactE
         {starter ? (
           <MemberShirt squad={squad} member={starter} size={SHIRT_SIZE} />
         ) : (
-          <EmptyShirt size={SHIRT_SIZE} color={colors.textSubtle} />
+          <EmptyShirt size={SHIRT_SIZE} color={colors.text} />
         )}
         <View style={styles.lines}>
           <View style={styles.line}>

@@ -9,6 +9,8 @@ import { IconButton } from '../IconButton';
 import { ThemedInput } from './ThemedInput';
 
 const MAX_QUERY_LENGTH = 80;
+/** The placeholder is the field's only visible label, and cannot wrap. */
+const MAX_INPUT_TEXT_SCALE = 1.4;
 
 interface SearchFieldProps {
   /** Also shown as the placeholder. */
@@ -51,6 +53,7 @@ export function SearchField({ onPasteLines, ...props }: SearchFieldProps): React
         {...lineProps}
         role="searchbox"
         placeholder={props.label}
+        maxFontSizeMultiplier={MAX_INPUT_TEXT_SCALE}
         autoCapitalize="none"
         returnKeyType="search"
         style={[styles.input, onPasteLines && styles.multilineInput]}

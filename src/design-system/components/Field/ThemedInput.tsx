@@ -45,10 +45,10 @@ export function ThemedInput({
   return (
     <NativeInput
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...inputProps}
       ref={inputRef}
       aria-label={label}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       keyboardAppearance={theme.colorScheme}
       placeholderTextColor={theme.colors.textSubtle}
       style={[
