@@ -11,23 +11,27 @@ import {
   THIN_OUTLINE_WIDTH,
   useTheme,
 } from '../../design-system';
+import { joinSpokenDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { findSlotIndex } from '../../engine/squad/selectors';
 import { isNewSigning } from '../../engine/transfer/selectors';
 import { getSlotAbbreviation } from '../../i18n/lineupLabels';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
+import { useDescribeNumberChange } from './useDescribeNumberChange';
 
 interface AdditionNoticeProps {
   squad: Squad;
   member: SquadMember;
+  isNewcomer: boolean;
 }
 
 /** Confirms the latest addition to the squad. A toast would cover the search field. */
-export function AdditionNotice({ squad, member }: AdditionNoticeProps): ReactElement {
+export function AdditionNotice({ squad, member, isNewcomer }: AdditionNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const name = useFormatters().getShortName(member.player);
+  const describeNumberChange = useDescribeNumberChange();
   const quotaSummary = getQuotaSummary(squad);
   const slotIndex = findSlotIndex(squad, member.player.id);
   const placementMessage =
@@ -35,17 +39,26 @@ export function AdditionNotice({ squad, member }: AdditionNoticeProps): ReactEle
       ? t('players.addedToBench', { name })
       : t('players.addedToSlot', { name, role: getSlotAbbreviation(squad, slotIndex, t) });
   const message = isNewSigning(member) ? t('transfers.signed', { name }) : placementMessage;
+  const numberMessage = isNewcomer ? describeNumberChange(member) : null;
+  const announcement = joinSpokenDetails([message, numberMessage]);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
     <View
       style={[styles.notice, { backgroundColor: colors.primaryTint, borderColor: colors.outline }]}
     >
       <Icon name="radioOn" size={20} color="onPrimaryTint" />
-      <Text variant="label" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.messages}>
+        <Text variant="label" maxScale={COMPACT_MAX_TEXT_SCALE}>
+          {message}
+        </Text>
+        {numberMessage !== null && (
+          <Text variant="caption" maxScale={COMPACT_MAX_TEXT_SCALE}>
+            {numberMessage}
+          </Text>
+        )}
+      </View>
       {quotaSummary && <QuotaChip summary={quotaSummary} isCompact />}
     </View>
   );
@@ -62,5 +75,5 @@ const styles = StyleSheet.create({
     borderTopWidth: THIN_OUTLINE_WIDTH,
     borderBottomWidth: THIN_OUTLINE_WIDTH,
   },
-  message: { flex: 1 },
+  messages: { flex: 1 },
 });

@@ -41,7 +41,7 @@ export function PlayerPickerScreen({
   const isKeyboardVisible = useIsKeyboardVisible();
   const criteria = usePickerStore((state) => selectCriteria(state, squadId));
   const updateCriteria = usePickerStore((state) => state.updateCriteria);
-  const { pickPlayer, addedPlayerId } = usePickPlayer(squadId, destination);
+  const { pickPlayer, addition } = usePickPlayer(squadId, destination);
   // A replacement removes the member that the destination names while the screen is still closing.
   const [initialRole] = useState(() => findDestinationRole(squad, destination));
   const preferredRole = findDestinationRole(squad, destination) ?? initialRole;
@@ -64,7 +64,7 @@ export function PlayerPickerScreen({
   const results = usePlayerSearch(search, offeredBenchIds);
   const isEmpty =
     results.status === 'success' && results.benchMatches.length + results.otherMatches.length === 0;
-  const addedMember = findMember(squad, addedPlayerId);
+  const addedMember = findMember(squad, addition?.playerId ?? null);
 
   function setFilters(newFilters: PickerFilters): void {
     updateCriteria(squadId, { filters: newFilters });
@@ -126,7 +126,9 @@ export function PlayerPickerScreen({
       />
       <FilterChips filters={filters} rule={rule} constraints={constraints} onChange={setFilters} />
       {renderResults()}
-      {addedMember && !isUnsaved && <AdditionNotice squad={squad} member={addedMember} />}
+      {addition && addedMember && !isUnsaved && (
+        <AdditionNotice squad={squad} member={addedMember} isNewcomer={addition.isNewcomer} />
+      )}
     </Screen>
   );
 }

@@ -2,19 +2,28 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useBlockTaps } from '../../design-system';
 import { findNextDestination } from '../../engine/squad/playerDestination';
+import { findMember, hasPlayer } from '../../engine/squad/selectors';
 import { addPlayerWithSigning } from '../../engine/transfer/addPlayerWithSigning';
 import { useAppNavigation } from '../../features/Routing/useAppNavigation';
+import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectSquad } from '../../store/squadsStore';
 import { useAppStores } from '../../store/StoreProvider';
 import { useEditSquad } from '../../store/useSquad';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Player } from '../../types/player';
+import { useDescribeNumberChange } from './useDescribeNumberChange';
+
+interface Addition {
+  playerId: string;
+  /** False for a substitute who was picked to start. */
+  isNewcomer: boolean;
+}
 
 interface PlayerPicking {
   pickPlayer: (player: Player) => void;
   /** The latest pick that left the picker open. */
-  addedPlayerId: string | null;
+  addition: Addition | null;
 }
 
 /** The picker stays open for the bench, advances while a slot is empty, and otherwise closes. */
@@ -24,7 +33,9 @@ export function usePickPlayer(squadId: string, destination: PlayerDestination): 
   const { squadsStore } = useAppStores();
   const editSquad = useEditSquad(squadId);
   const blockTaps = useBlockTaps();
-  const [addedPlayerId, setAddedPlayerId] = useState<string | null>(null);
+  const showSquadToast = useShowSquadToast();
+  const describeNumberChange = useDescribeNumberChange();
+  const [addition, setAddition] = useState<Addition | null>(null);
   const filledDestinationRef = useRef<PlayerDestination | null>(null);
 
   const pickPlayer = useCallback(
@@ -33,9 +44,10 @@ export function usePickPlayer(squadId: string, destination: PlayerDestination): 
       if (!navigation.isFocused() || filledDestinationRef.current === destination) {
         return;
       }
+      const isNewcomer = !hasPlayer(selectSquad(squadsStore.getState(), squadId), player);
       editSquad((squad) => addPlayerWithSigning(squad, player, destination, displayCurrency));
       if (destination.kind === 'bench') {
-        setAddedPlayerId(player.id);
+        setAddition({ playerId: player.id, isNewcomer });
         return;
       }
       filledDestinationRef.current = destination;
@@ -43,14 +55,29 @@ export function usePickPlayer(squadId: string, destination: PlayerDestination): 
       const nextDestination = findNextDestination(squad, destination);
       if (nextDestination) {
         blockTaps();
-        setAddedPlayerId(player.id);
+        setAddition({ playerId: player.id, isNewcomer });
         navigation.setParams({ destination: nextDestination });
-      } else {
-        navigation.goBack();
+        return;
       }
+      const newcomer = isNewcomer && findMember(squad, player.id);
+      const numberMessage = newcomer && describeNumberChange(newcomer);
+      if (numberMessage) {
+        showSquadToast(squadId, numberMessage);
+      }
+      navigation.goBack();
     },
-    [navigation, squadsStore, squadId, editSquad, blockTaps, destination, displayCurrency],
+    [
+      navigation,
+      squadsStore,
+      squadId,
+      editSquad,
+      blockTaps,
+      showSquadToast,
+      describeNumberChange,
+      destination,
+      displayCurrency,
+    ],
   );
 
-  return { pickPlayer, addedPlayerId };
+  return { pickPlayer, addition };
 }

@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPlayer, buildPlayers, buildRule, buildSquad } from '../../../../test/builders';
+import {
+  buildMember,
+  buildPlayer,
+  buildPlayers,
+  buildRule,
+  buildSquad,
+} from '../../../../test/builders';
 import { getSlotIndex, openEditor, pressSlot } from '../../../../test/editorActions';
 import { openBenchPicker, typeText } from '../../../../test/pickerActions';
 import { flushPendingWork, pressControl, renderApp } from '../../../../test/renderApp';
@@ -125,6 +131,39 @@ it('replaces a member with the picked player', async () => {
   await pressControl(/^Thibaut Courtois,/);
 
   expect(getMemberNames((await app.loadStoredSquads())[0])).toEqual(['Thibaut Courtois']);
+});
+
+describe('a taken kit number', () => {
+  const NUMBER_MESSAGE = '9 is taken, so Haaland wears 10';
+  const starters = [buildPlayer({ id: 'keeper' }), buildPlayer({ id: 'holder', kitNumber: 9 })];
+
+  it('is explained while the picker stays open', async () => {
+    await openSlotPicker(buildSquad({ starters }), 'ST');
+
+    await pressControl(/^Erling Haaland,/);
+
+    expect(screen.getByText(NUMBER_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('is explained after a pick that closes the picker', async () => {
+    await openSlotPicker(buildSquad({ starters }), 'GK');
+    await pressControl('Replace');
+
+    await typeText(SEARCH_LABEL, 'haaland');
+    await pressControl(/^Erling Haaland,/);
+
+    expect(await screen.findByText(NUMBER_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('is not reported for a substitute who already has another number', async () => {
+    const player = buildPlayer({ name: 'Sam Reserve', kitNumber: 9 });
+    const bench = [buildMember({ player, kitNumber: 20 })];
+    await openSlotPicker(buildSquad({ starters, bench }), 'ST');
+
+    await pressControl(/^Sam Reserve,/);
+
+    expect(screen.queryByText(/is taken/)).toBeNull();
+  });
 });
 
 describe('Replace on a starter', () => {
