@@ -54,13 +54,17 @@ function findCounter(summary: QuotaSummary, kind: LimitKind): string | null {
   return kind === 'foreign' ? String(summary.foreignCount + summary.youngForeignCount) : null;
 }
 
-function formatCompactLabel(summary: QuotaSummary, t: TFunction): string {
+function formatCompactLabel(summary: QuotaSummary, t: TFunction, direction: TextDirection): string {
   const youngCounter = findCounter(summary, 'youngForeign');
   const starterCounter = findCounter(summary, 'starters');
+  const squadCounter = findCounter(summary, 'squad');
+  const foreignCounters = [findCounter(summary, 'foreign'), youngCounter]
+    .filter(Boolean)
+    .join(' + ');
   return joinDetails([
-    [findCounter(summary, 'foreign'), youngCounter].filter(Boolean).join(' + '),
-    starterCounter && `${t('quota.limit.startersShort')} ${starterCounter}`,
-    findCounter(summary, 'squad'),
+    isolateLeftToRight(foreignCounters, direction),
+    starterCounter && formatNamedValue(t('quota.limit.startersShort'), starterCounter, direction),
+    squadCounter && isolateLeftToRight(squadCounter, direction),
   ]);
 }
 
@@ -88,7 +92,7 @@ export function QuotaChip({ summary, isCompact = false }: QuotaChipProps): React
     <Chip
       label={
         isCompact
-          ? isolateLeftToRight(formatCompactLabel(summary, t), direction)
+          ? formatCompactLabel(summary, t, direction)
           : formatFullLabel(summary, t, direction)
       }
       tone={isOverQuota ? 'error' : 'neutral'}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { Checkbox, Pressable, SPACING, Text } from '../../design-system';
+import { Checkbox, Pressable, SPACING, Text, useTheme } from '../../design-system';
+import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails } from '../../engine/formatting/details';
 import { findSlotIndex, getBackupSlotIndexes } from '../../engine/squad/selectors';
@@ -37,6 +38,7 @@ const FLAG_WIDTH = 21;
 export function MemberRow({ squad, member, selection, onAction }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { getName, language } = useFormatters();
+  const { direction } = useTheme();
   const today = useToday();
   const { player, status } = member;
   const slotIndex = findSlotIndex(squad, player.id);
@@ -48,8 +50,10 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
     isNewSigning(member) && t('transfers.newSigning'),
     status !== 'none' && t(`common.status.${status}`),
     backupRoles.size > 0
-      ? t('editor.bench.backupFor', { roles: [...backupRoles].join(', ') })
-      : formatPlayerRoles(player, t),
+      ? t('editor.bench.backupFor', {
+          roles: isolateLeftToRight([...backupRoles].join(', '), direction),
+        })
+      : isolateLeftToRight(formatPlayerRoles(player, t), direction),
     player.birthDate && getAge(player.birthDate, today),
   ];
   const togglePlayer = (): void => selection.togglePlayers([player.id]);
