@@ -13,7 +13,14 @@ import { FOREIGN_RULE_COLUMNS, toForeignRule } from './foreignRuleRows';
 import { parseJsonColumn, type Stored } from './jsonColumns';
 import { CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
 import { selectRowsByIds } from './statements';
-import { countAsSchema, parseBadge, slotShapesSchema, statusSchema } from './storedValueSchemas';
+import {
+  budgetSchema,
+  countAsSchema,
+  parseBadge,
+  slotShapesSchema,
+  statusSchema,
+  transferSchema,
+} from './storedValueSchemas';
 
 type SlotShape = Omit<SquadSlot, 'playerId' | 'backupPlayerIds'>;
 
@@ -108,7 +115,7 @@ function toLineup(
       countAs: v.parse(countAsSchema, countAs),
       kitNumber: memberKitNumber,
       shirtName,
-      transfer: parseJsonColumn(transfer),
+      transfer: v.parse(transferSchema, parseJsonColumn(transfer)),
     };
     if (slotIndex !== null && slotIndex < shapes.length) {
       starterIds.set(slotIndex, row.id);
@@ -183,7 +190,7 @@ export async function selectSquads(
       ...toLineup(squadRow, members.get(id) ?? [], backups.get(id) ?? []),
       isNameUserEdited: Boolean(squadRow.isNameUserEdited),
       sourceTeam: parseJsonColumn(squadRow.sourceTeam),
-      budget: parseJsonColumn(squadRow.budget),
+      budget: v.parse(budgetSchema, parseJsonColumn(squadRow.budget)),
       badge: parseBadge(badges.get(id)?.[0], createDefaultBadge(id, '', 0)),
       foreignRule: ruleRow ? toForeignRule(ruleRow) : null,
       imagePrefs: Object.fromEntries(imagePrefsRows.map((row) => [row.kind, toImagePrefs(row)])),

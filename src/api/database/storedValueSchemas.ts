@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { isNationCode } from '../../data/nations';
 import { isSlotRole } from '../../data/roles';
 import { isCalendarDate } from '../../engine/formatting/calendarDate';
+import { memberSchema, moneySchema } from '../../engine/share/fieldSchemas';
 import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge } from '../../types/badge';
 import type { SlotRole } from '../../types/formation';
 import { COUNT_AS_VALUES, MEMBER_STATUSES } from '../../types/squad';
@@ -33,6 +34,8 @@ export const slotShapesSchema = v.fallback(
 
 export const statusSchema = v.fallback(v.picklist(MEMBER_STATUSES), 'none');
 export const countAsSchema = v.fallback(v.picklist(COUNT_AS_VALUES), 'auto');
+export const transferSchema = v.fallback(memberSchema.entries.transfer, null);
+export const budgetSchema = v.fallback(v.nullable(moneySchema), null);
 export const dateSchema = v.fallback(v.nullable(v.pipe(v.string(), v.check(isCalendarDate))), null);
 
 /** Also accepts undefined, for a missing row. */

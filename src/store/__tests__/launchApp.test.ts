@@ -103,6 +103,24 @@ it.each([
   await expectWholeDatabase(stores);
 });
 
+it('reads a transfer of an unknown kind as no transfer', async () => {
+  const damageSql = `UPDATE squad_members SET transfer_json = '{"kind":"swap","fee":5}'`;
+  const stores = await createStores(readFixture(2), damageSql);
+
+  await launchApp(stores);
+
+  const { membersById } = stores.squadsStore.getState().squadsById['squad-1'];
+  expect(Object.values(membersById).filter(({ transfer }) => transfer !== null)).toEqual([]);
+});
+
+it('reads a budget without an amount as no budget', async () => {
+  const stores = await createStores(readFixture(2), "UPDATE squads SET budget_json = '{}'");
+
+  await launchApp(stores);
+
+  expect(stores.squadsStore.getState().squadsById['squad-1'].budget).toBeNull();
+});
+
 it('lists a squad with invalid rows without loading it', async () => {
   const stores = await createStores(readFixture(2), "UPDATE squads SET budget_json = '{'");
 
