@@ -1,30 +1,32 @@
-import type { ResourceKey } from 'i18next';
-
 import type { LanguageCode } from '../types/settings';
-import ar from './locales/ar.json';
-import de from './locales/de.json';
-import el from './locales/el.json';
 import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import id from './locales/id.json';
-import it from './locales/it.json';
-import ja from './locales/ja.json';
-import ko from './locales/ko.json';
-import nl from './locales/nl.json';
-import pl from './locales/pl.json';
-import pt from './locales/pt.json';
-import ru from './locales/ru.json';
-import sv from './locales/sv.json';
-import th from './locales/th.json';
-import tr from './locales/tr.json';
-import uk from './locales/uk.json';
-import vi from './locales/vi.json';
-import zh from './locales/zh.json';
+import ar from './packedLocales/ar.generated.json';
+import de from './packedLocales/de.generated.json';
+import el from './packedLocales/el.generated.json';
+import es from './packedLocales/es.generated.json';
+import fr from './packedLocales/fr.generated.json';
+import id from './packedLocales/id.generated.json';
+import it from './packedLocales/it.generated.json';
+import ja from './packedLocales/ja.generated.json';
+import keyTree from './packedLocales/keys.generated.json';
+import ko from './packedLocales/ko.generated.json';
+import nl from './packedLocales/nl.generated.json';
+import { unpackTranslations, type TextList, type TextTree } from './packedLocales/packTranslations';
+import pl from './packedLocales/pl.generated.json';
+import pt from './packedLocales/pt.generated.json';
+import ru from './packedLocales/ru.generated.json';
+import sv from './packedLocales/sv.generated.json';
+import th from './packedLocales/th.generated.json';
+import tr from './packedLocales/tr.generated.json';
+import uk from './packedLocales/uk.generated.json';
+import vi from './packedLocales/vi.generated.json';
+import zh from './packedLocales/zh.generated.json';
 
-/** babel.config.js makes JSON imports lazy, so a language is evaluated when its getter first runs. */
-const GETTERS_BY_LANGUAGE: Readonly<Record<LanguageCode, () => ResourceKey>> = {
-  en: () => en,
+/**
+ * babel.config.js makes JSON imports lazy, so a language is evaluated when its getter first runs.
+ * The lists come from `npm run generate:translations`.
+ */
+const GETTERS_BY_LANGUAGE: Readonly<Record<Exclude<LanguageCode, 'en'>, () => TextList>> = {
   tr: () => tr,
   es: () => es,
   pt: () => pt,
@@ -46,6 +48,6 @@ const GETTERS_BY_LANGUAGE: Readonly<Record<LanguageCode, () => ResourceKey>> = {
   th: () => th,
 };
 
-export function getTranslations(language: LanguageCode): ResourceKey {
-  return GETTERS_BY_LANGUAGE[language]();
+export function getTranslations(language: LanguageCode): TextTree {
+  return language === 'en' ? en : unpackTranslations(keyTree, GETTERS_BY_LANGUAGE[language]());
 }

@@ -30,6 +30,12 @@ it('has no key that the source does not use', () => {
 describe.each(LANGUAGE_CODES)('%s', (language) => {
   const texts = flattenTexts(getTranslations(language));
 
+  it('matches its source file, or else run `npm run generate:translations`', () => {
+    const sourceTexts = flattenTexts(jest.requireActual(`../locales/${language}.json`));
+
+    expect(Object.fromEntries(texts)).toEqual(Object.fromEntries(sourceTexts));
+  });
+
   it('has every English key, with the plural forms of the language and nothing else', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const expectedKeys = [...englishTexts.keys()].flatMap((key) =>
