@@ -44,6 +44,28 @@ function listTranspositions(word: string): string[] {
 }
 
 /**
+ * A name has few misspellings by an omitted, doubled or transposed character, and dozens by a wrong
+ * one, so each of the former is more likely to be what was typed.
+ */
+export function isLikelyError(word: string, correction: string): boolean {
+  const collapseRepeats = (text: string): string => text.replace(/(.)\1/g, '$1');
+  return (
+    correction.length > word.length ||
+    collapseRepeats(word) === collapseRepeats(correction) ||
+    listTranspositions(word).includes(correction)
+  );
+}
+
+/** Omits each inner character in turn, since it may have been typed in place of a space. */
+export function listSpaceCorrections(word: string): string[] {
+  const characters = [...word];
+  return characters
+    .slice(1, -1)
+    .slice(0, MAX_CORRECTION_COUNT)
+    .map((_, index) => [...characters.slice(0, index + 1), ...characters.slice(index + 2)].join(''));
+}
+
+/**
  * Returns the terms that are one typing error from word: an inserted, omitted or replaced
  * character, or two transposed ones. When there is none, returns the terms with such a prefix.
  */

@@ -2,7 +2,6 @@ import { getRolePosition, listInterchangeableRoles } from '../../../data/roles';
 import type { PlayerQuery, PlayerSort } from '../../../engine/search/playerQuery';
 import type { RoleLabel } from '../../../types/formation';
 import { CLUB_JOIN, PLAYER_COLUMNS } from '../playerRows';
-import { formatLiteral } from '../statements';
 import { getFilterConditions } from './filterConditions';
 import type { Tier } from './searchTiers';
 
@@ -73,7 +72,7 @@ function splitTier(tier: Tier, { preferredRole, sort = 'highestValue' }: PlayerQ
 }
 
 function formatMatchCondition({ terms }: Tier): string {
-  return terms === null ? '1' : `player_search MATCH ${formatLiteral(terms)}`;
+  return terms === null ? '1' : `player_search MATCH ${terms}`;
 }
 
 function formatExclusion(tier: Tier): string {

@@ -1,3 +1,4 @@
+import { isLikelyError, listSpaceCorrections } from '../../../engine/search/corrections';
 import { MATCH_QUALITIES, type MatchQuality } from '../../../engine/search/matchQuality';
 import { findNationPhrases, type NationPhrase } from '../../../engine/search/parseSearchText';
 import type { NationMatcher } from '../../../engine/search/playerQuery';
@@ -7,9 +8,12 @@ import { formatLiteral } from '../statements';
 /** Precedes the nation code in the player_search_content view. */
 const NATION_TOKEN_PREFIX = '§';
 
+/** A shorter word is more often the start of a long name than a name without its last letter. */
+const MIN_COMPLETED_LENGTH = 4;
+
 /** The players who match `terms` and no earlier tier. They precede those of all later tiers. */
 export interface Tier {
-  /** An FTS expression, or null for every player. */
+  /** A SQL expression for the FTS query, or null for every player. */
   terms: string | null;
   /** The equivalent of terms as a condition on `players`, which is cheaper to negate. */
   rowCondition?: string;
@@ -53,6 +57,18 @@ function formatTokenCondition(token: string): string {
   return formatPrefixCondition(`${token} `);
 }
 
+/** The one-word names that are one letter longer than word: Jorge precedes Jørgensen for "jorg". */
+function getCompletionTier(word: string): Tier {
+  const nameKeys = `group_concat(${formatLiteral(getNameKey([]))} || term, ' OR ')`;
+  return {
+    // The second group excludes a name of several words that has the same key.
+    terms: `(SELECT '(' || ${nameKeys} || ') (' || group_concat(term, ' OR ') || ')'
+      FROM search_words WHERE term GLOB ${formatLiteral(`${word}?`)})`,
+    quality: formatQuality('prefix'),
+    isLarge: false,
+  };
+}
+
 // These two functions repeat getMatchQuality, so that it orders rows before paging. A property
 // test compares them.
 
@@ -61,18 +77,19 @@ function getSingleWordTiers(word: string): Tier[] {
   const isExact = formatTokenCondition(nameKey);
   return [
     {
-      terms: formatAlternatives([nameKey, `name:${word}`]),
+      terms: formatLiteral(formatAlternatives([nameKey, `name:${word}`])),
       rowCondition: `${isExact} OR ${formatTokenCondition(word)}`,
       quality: `CASE WHEN ${isExact} THEN ${formatQuality('exact')} ELSE ${formatQuality('word')} END`,
       isLarge: false,
     },
+    ...(word.length >= MIN_COMPLETED_LENGTH ? [getCompletionTier(word)] : []),
     {
-      terms: `name:${word}*`,
+      terms: formatLiteral(`name:${word}*`),
       rowCondition: formatPrefixCondition(word),
       quality: formatQuality('prefix'),
       isLarge: true,
     },
-    { terms: `club:${word}*`, quality: formatQuality('related'), isLarge: true },
+    { terms: formatLiteral(`club:${word}*`), quality: formatQuality('related'), isLarge: true },
   ];
 }
 
@@ -85,12 +102,12 @@ function getMultipleWordTiers(words: readonly string[]): Tier[] {
     ELSE ${formatQuality('prefix')} END`;
   return [
     {
-      terms: nameKey,
+      terms: formatLiteral(nameKey),
       rowCondition: formatTokenCondition(nameKey),
       quality: formatQuality('exact'),
       isLarge: false,
     },
-    { terms: formatPrefixTerms(words), quality, isLarge: false },
+    { terms: formatLiteral(formatPrefixTerms(words)), quality, isLarge: false },
   ];
 }
 
@@ -99,30 +116,41 @@ export function getDirectTiers(words: readonly string[], findNationCodes: Nation
   return [
     ...(words.length === 1 ? words.flatMap(getSingleWordTiers) : getMultipleWordTiers(words)),
     ...findNationPhrases(words, findNationCodes).map((phrase) => ({
-      terms: formatNationTerms(phrase),
+      terms: formatLiteral(formatNationTerms(phrase)),
       quality: formatQuality('related'),
       isLarge: phrase.remainingWords.length === 0,
     })),
   ];
 }
 
-/** Whole names with one corrected word, then every other combination of corrections. */
+/**
+ * Whole names with one likely error, whole names with one other error, then every other
+ * combination of corrections.
+ */
 export function getNearTiers(
   words: readonly string[],
   correctionsByWord: ReadonlyMap<string, readonly string[]>,
 ): Tier[] {
   const getCorrections = (word: string): readonly string[] => correctionsByWord.get(word) ?? [];
-  const nameKeys = words.flatMap((word, wordIndex) =>
-    getCorrections(word).map((correction) =>
-      getNameKey(words.map((other, index) => (index === wordIndex ? correction : other))),
-    ),
-  );
-  if (nameKeys.length === 0) {
+  const names = words.flatMap((word, wordIndex) => {
+    const corrections = getCorrections(word);
+    return (corrections.length > 0 ? corrections : listSpaceCorrections(word)).map((correction) => ({
+      key: getNameKey(words.map((other, index) => (index === wordIndex ? correction : other))),
+      isLikely: isLikelyError(word, correction),
+    }));
+  });
+  const nameTerms = [
+    names.filter(({ isLikely }) => isLikely),
+    names.filter(({ isLikely }) => !isLikely),
+  ]
+    .filter((group) => group.length > 0)
+    .map((group) => formatAlternatives(group.map(({ key }) => key)));
+  if (nameTerms.length === 0) {
     return [];
   }
   const wordTerms = words.map((word) => formatAlternatives([`${word}*`, ...getCorrections(word)]));
-  return [formatAlternatives(nameKeys), wordTerms.join(' ')].map((terms) => ({
-    terms,
+  return [...nameTerms, wordTerms.join(' ')].map((terms) => ({
+    terms: formatLiteral(terms),
     quality: formatQuality('near'),
     isLarge: false,
   }));
