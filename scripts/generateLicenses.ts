@@ -29,6 +29,11 @@ interface LicenseFile {
 const ASSET_LICENSES: readonly LicenseFile[] = [
   { name: 'Barlow', licenseId: 'OFL-1.1', filePath: 'src/assets/fonts/OFL.txt' },
   {
+    name: 'country-flag-icons',
+    licenseId: 'MIT',
+    filePath: 'node_modules/country-flag-icons/LICENSE',
+  },
+  {
     name: 'Unicode CLDR',
     licenseId: 'Unicode-3.0',
     filePath: 'src/i18n/localeData/UNICODE-LICENSE.txt',

@@ -1,10 +1,10 @@
-// Writes the nation table, and each language's nation names and formats, from Unicode CLDR.
+// Writes the nation table, the flags, and each language's nation names and formats.
 import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { LocaleData } from '../src/i18n/localeData/types';
 import { LANGUAGE_CODES } from '../src/types/settings';
 import { buildFormats } from './cldr/formats';
-import { buildFlagCodeTable, buildNationNames } from './cldr/nations';
+import { buildFlagCodeTable, buildFlagXmlTable, buildNationNames } from './cldr/nations';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../src');
 const LOCALE_DATA_DIRECTORY = path.join(SOURCE_DIRECTORY, 'i18n/localeData');
@@ -15,6 +15,10 @@ function writeJsonFile(filePath: string, value: unknown): void {
 
 const flagCodeTable = buildFlagCodeTable();
 writeJsonFile(path.join(SOURCE_DIRECTORY, 'data/nations.generated.json'), flagCodeTable);
+writeJsonFile(
+  path.join(SOURCE_DIRECTORY, 'components/Flag/flags.generated.json'),
+  buildFlagXmlTable(flagCodeTable),
+);
 
 for (const language of LANGUAGE_CODES) {
   const localeData: LocaleData = {

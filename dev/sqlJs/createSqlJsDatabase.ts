@@ -1,5 +1,10 @@
 import type { Database } from 'sql.js';
-import type { SqlDatabase, SqlStatement, SqlValue } from '../../src/services/sqlDatabase';
+import {
+  CONNECTION_PRAGMAS,
+  type SqlDatabase,
+  type SqlStatement,
+  type SqlValue,
+} from '../../src/services/sqlDatabase';
 
 function readRows<Row>(database: Database, sql: string, parameters: readonly SqlValue[]): Row[] {
   const statement = database.prepare(sql);
@@ -36,8 +41,8 @@ function runTransaction(database: Database, statements: readonly SqlStatement[])
 
 export function exportDatabase(database: Database): Uint8Array {
   const bytes = database.export();
-  // export() reopens the connection, which resets this setting.
-  database.run('PRAGMA foreign_keys = ON');
+  // export() reopens the connection, which resets these settings.
+  database.run(CONNECTION_PRAGMAS.join(';'));
   return bytes;
 }
 
@@ -46,7 +51,7 @@ export function createSqlJsDatabase(
   database: Database,
   onCommit?: () => Promise<void>,
 ): SqlDatabase {
-  database.run('PRAGMA foreign_keys = ON');
+  database.run(CONNECTION_PRAGMAS.join(';'));
   return {
     selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
       return Promise.resolve().then(() => readRows<Row>(database, sql, parameters));

@@ -1,4 +1,5 @@
 import { countries } from 'country-flag-icons';
+import * as flagIcons from 'country-flag-icons/string/3x2';
 import * as v from 'valibot';
 import type { NationCode } from '../../src/types/player';
 import type { LanguageCode } from '../../src/types/settings';
@@ -36,6 +37,19 @@ export function buildFlagCodeTable(): Record<NationCode, string> {
         : [];
     });
   return Object.fromEntries([...isoEntries, ...Object.entries(NON_ISO_FLAG_CODES)].sort());
+}
+
+/** Maps each nation code to its 3:2 flag as SVG text. */
+export function buildFlagXmlTable(
+  flagCodeTable: Record<NationCode, string>,
+): Record<NationCode, string | undefined> {
+  const xmlByExportName: Readonly<Record<string, string>> = flagIcons;
+  return Object.fromEntries(
+    Object.entries(flagCodeTable).map(([nationCode, flagCode]) => [
+      nationCode,
+      xmlByExportName[flagCode.replace('-', '_')],
+    ]),
+  );
 }
 
 export function buildNationNames(

@@ -1,17 +1,17 @@
-import * as flagIcons from 'country-flag-icons/string/3x2';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { getFlagCode } from '../../data/nations';
+import { isNationCode } from '../../data/nations';
 import { INK, LIGHT_COLORS } from '../../design-system';
 import type { NationCode } from '../../types/player';
 import { Graphic } from '../Graphic';
+import flagXmlTable from './flags.generated.json';
 
-const FLAG_XML_BY_EXPORT_NAME: Readonly<Record<string, string>> = flagIcons;
+/** From `npm run generate:nations`. Importing country-flag-icons would load a module for each flag. */
+const FLAG_XML_BY_NATION: Readonly<Record<NationCode, string>> = flagXmlTable;
 
 export function findFlagXml(nationCode: NationCode): string | undefined {
-  const flagCode = getFlagCode(nationCode);
-  return flagCode === undefined ? undefined : FLAG_XML_BY_EXPORT_NAME[flagCode.replace('-', '_')];
+  return isNationCode(nationCode) ? FLAG_XML_BY_NATION[nationCode] : undefined;
 }
 
 interface FlagProps {

@@ -1,3 +1,4 @@
+import { createLetterPattern } from '../formatting/createLetterPattern';
 import { toLatinDigits } from '../formatting/digits';
 
 /** Circled numbers, full-width ASCII and the styled letters of social media. */
@@ -6,7 +7,7 @@ const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u206
 /** "[10/01/2027, 18:02] Sam: " and "10/01/2027, 18:02 - Sam: ", which chat apps put on a copy. */
 const CHAT_PREFIX =
   /^(?:\[[^\]]{0,24}\d:\d\d[^\]]{0,24}\]|[\d/.]{6,10},? \d\d?:\d\d.{0,3} -)[^:]{1,40}:/;
-const QUOTE_OR_HEADING_PREFIX = /^(?:> ?)+|^#{1,6} (?=\p{L})/u;
+const QUOTE_OR_HEADING_PREFIX = createLetterPattern(String.raw`^(?:> ?)+|^#{1,6} (?=\p{L})`);
 const EMPHASIS_MARKS = /[*_~`]/g;
 
 function cleanLine(line: string): string {

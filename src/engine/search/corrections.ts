@@ -62,7 +62,9 @@ export function listSpaceCorrections(word: string): string[] {
   return characters
     .slice(1, -1)
     .slice(0, MAX_CORRECTION_COUNT)
-    .map((_, index) => [...characters.slice(0, index + 1), ...characters.slice(index + 2)].join(''));
+    .map((_, index) =>
+      [...characters.slice(0, index + 1), ...characters.slice(index + 2)].join(''),
+    );
 }
 
 /**

@@ -1,6 +1,6 @@
 import SQLite, { type SQLiteDatabase } from 'react-native-sqlite-storage';
 
-import type { SqlDatabase, SqlValue } from '../sqlDatabase';
+import { CONNECTION_PRAGMAS, type SqlDatabase, type SqlValue } from '../sqlDatabase';
 import { rejectAfterTimeout } from './rejectAfterTimeout';
 
 export const OPEN_TIMEOUT_MS = 15_000;
@@ -22,8 +22,9 @@ async function openConnection(): Promise<Connection> {
     // iOS backs up 'Library' but not 'default'. Changing name or location opens an empty database.
     SQLite.openDatabase({ name: 'squadsheet.db', location: 'Library' }, resolve, reject);
   });
-  // The pragma has no effect inside a transaction.
-  await database.executeSql('PRAGMA foreign_keys = ON').catch(throwAsError);
+  for (const pragma of CONNECTION_PRAGMAS) {
+    await database.executeSql(pragma).catch(throwAsError);
+  }
   return database as Connection;
 }
 

@@ -43,10 +43,34 @@ describe('match quality', () => {
     ['transposed letters', 'osihmen'],
     ['an error in each word', 'viktor osimen'],
     ['an unfinished word', 'osihm'],
+    ['a letter in place of the space', 'victorbosimhen'],
   ])('is near for %s', async (_description, text) => {
     const { listMatches } = await openStorageWith([{ id: 'osimhen', name: 'Victor Osimhen' }]);
 
     expect(await listMatches(text)).toMatchObject([{ quality: 'near', player: { id: 'osimhen' } }]);
+  });
+
+  it.each([
+    ['an omitted letter', 'tago', 'Tiago', 'Lago'],
+    ['a doubled letter', 'kanne', 'Kane', 'Kante'],
+    ['transposed letters', 'grya', 'Gray', 'Gaya'],
+  ])('ranks %s above a replaced one', async (_description, text, likelyName, otherName) => {
+    const { searchIds } = await openStorageWith([
+      { id: 'other', name: otherName, shortName: otherName },
+      { id: 'likely', name: likelyName, shortName: likelyName },
+    ]);
+
+    expect(await searchIds(text)).toEqual(['likely', 'other']);
+  });
+
+  it('ranks a name that lacks only its last letter above other prefix matches', async () => {
+    const { searchIds } = await openStorageWith([
+      { id: 'longer-name', name: 'Filip Jørgensen', shortName: 'Jørgensen' },
+      { id: 'given-name', name: 'Jorge Cuenca', shortName: 'Cuenca' },
+      { id: 'jorge', name: 'Jorge Moraes', shortName: 'Jorge' },
+    ]);
+
+    expect(await searchIds('jorg')).toEqual(['jorge', 'longer-name', 'given-name']);
   });
 
   it('is near for the misspelt name of a new custom player', async () => {

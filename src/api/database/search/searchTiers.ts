@@ -134,10 +134,12 @@ export function getNearTiers(
   const getCorrections = (word: string): readonly string[] => correctionsByWord.get(word) ?? [];
   const names = words.flatMap((word, wordIndex) => {
     const corrections = getCorrections(word);
-    return (corrections.length > 0 ? corrections : listSpaceCorrections(word)).map((correction) => ({
-      key: getNameKey(words.map((other, index) => (index === wordIndex ? correction : other))),
-      isLikely: isLikelyError(word, correction),
-    }));
+    return (corrections.length > 0 ? corrections : listSpaceCorrections(word)).map(
+      (correction) => ({
+        key: getNameKey(words.map((other, index) => (index === wordIndex ? correction : other))),
+        isLikely: isLikelyError(word, correction),
+      }),
+    );
   });
   const nameTerms = [
     names.filter(({ isLikely }) => isLikely),
