@@ -1,6 +1,7 @@
 import { MONTH_PREFIXES } from '../../data/teamListTerms';
 import type { CalendarDate } from '../../types/player';
 import { isCalendarDate } from '../formatting/calendarDate';
+import { createLetterPattern } from '../formatting/createLetterPattern';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -10,9 +11,14 @@ const CENTURY_PIVOT = 40;
 
 const YEAR_FIRST = /\b(\d{4}) ?[-./年년] ?(\d\d?) ?[-./月월] ?(\d\d?)(?!\d)[日일]?/g;
 const YEAR_LAST = /\b(\d\d?)[-./](\d\d?)[-./](\d{4}|\d\d)\b/g;
-const DAY_THEN_MONTH_NAME =
-  /\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b/gu;
-const MONTH_NAME_THEN_DAY = /(\p{L}{3,12})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/gu;
+const DAY_THEN_MONTH_NAME = createLetterPattern(
+  String.raw`\b(\d\d?)(?:\.|st|nd|rd|th)?[ -](?:de )?(\p{L}{3,})\.?[ -](?:de )?(\d{4})\b`,
+  'g',
+);
+const MONTH_NAME_THEN_DAY = createLetterPattern(
+  String.raw`(\p{L}{3,12})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b`,
+  'g',
+);
 
 /** A list is month-first only when one of its dates, such as 04/23/2004, proves it. */
 export function detectDateOrder(lines: readonly string[]): DateOrder {

@@ -11,6 +11,7 @@ import { ROLE_LABELS } from '../../types/formation';
 import type { NationCode } from '../../types/player';
 import type { EntryDetails } from '../../types/teamList';
 import { isCalendarDate } from '../formatting/calendarDate';
+import { createLetterPattern } from '../formatting/createLetterPattern';
 import { splitWords } from '../formatting/text';
 import { validatePlayerName } from '../player/customPlayer';
 import { parseKitNumber } from '../player/kitNumber';
@@ -31,11 +32,15 @@ const DATE = /\d{4}-\d\d-\d\d/;
 const COUNTRY_FLAG = /[\u{1f1e6}-\u{1f1ff}]{2}/u;
 const SUBDIVISION_FLAG = /\u{1f3f4}([\u{e0061}-\u{e007a}]{5})/u;
 const NON_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N}'’ʼ.·・=-]+/gu;
-const OUTER_PUNCTUATION = /^[-.·・= ]+|[-·・= ]+$|(\p{L}{3})\.+$/gu;
+const OUTER_PUNCTUATION = createLetterPattern(
+  String.raw`^[-.·・= ]+|[-·・= ]+$|(\p{L}{3})\.+$`,
+  'g',
+);
 const LEADING_NUMBER = /^(?:no?\.?|nr\.?|nº)? ?(\d{1,3})(?!\d)[-. ]*(?:[番번号] ?)?/i;
 const TRAILING_NUMBER = /(?:^|(\D))(\d\d?)$/;
 const TITLE_WORD = /^(?:XI|FC|[Tt]eam|TEAM|[Ss]quad|SQUAD|[Ll]ine-?up|LINE-?UP)$/;
-const EMAIL_QUESTION_OR_TIME = /\w@\w|\p{L}[?؟]|\d:\d\d|\d ?[ap]m\b/u;
+const EMAIL_QUESTION_OR_TIME = createLetterPattern(String.raw`\w@\w|\p{L}[?؟]|\d:\d\d|\d ?[ap]m\b`);
+const NAME_WITH_OPTIONAL_NUMBER = createLetterPattern(String.raw`^[^\d]*\p{L}[^\d]*\d{0,2}$`);
 
 export const findSection = createTermFinder(SECTION_TERMS);
 const findPosition = createTermFinder(POSITION_TERMS);
@@ -125,7 +130,7 @@ function isPlausibleName(name: string): boolean {
   return (
     validatePlayerName(name) === null &&
     words.length <= MAX_NAME_WORD_COUNT &&
-    /^[^\d]*\p{L}[^\d]*\d{0,2}$/u.test(name) &&
+    NAME_WITH_OPTIONAL_NUMBER.test(name) &&
     !isSentence &&
     !isTitle
   );

@@ -1,5 +1,6 @@
 import { CONJUNCTIONS } from '../../data/teamListTerms';
 import type { EntryDetails } from '../../types/teamList';
+import { createLetterPattern } from '../formatting/createLetterPattern';
 import { collapseWhitespace, splitWords } from '../formatting/text';
 import { findSection, isShortName, readItem, readLabel, type ListItem } from './readItem';
 
@@ -40,10 +41,13 @@ const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*$)
 const LINK = /https?:|www\./;
 const DASH_LABEL_PREFIX = /^([^:,;]+?) [-–—] (.*)$/;
 const LABEL_PREFIX = /^([^:,;]+):(?!\d\d|\/)(.*)$/;
+const LABEL_SEPARATOR = createLetterPattern(String.raw`[.;。] *(?=\p{L}[^.,;:\d]{1,24}:)`);
+const BRACKETED_LIST_NUMBER = createLetterPattern(String.raw`(^|\s)(\d\d?)\)(?= ?\p{L})`, 'g');
+const ANY_LETTER = createLetterPattern(String.raw`\p{L}`);
 
 /** "Raya, Saliba. Subs: Kepa" becomes two lines. */
 export function splitAtLabels(line: string): string[] {
-  return line.split(/[.;。] *(?=\p{L}[^.,;:\d]{1,24}:)/u).reduce<string[]>((lines, part) => {
+  return line.split(LABEL_SEPARATOR).reduce<string[]>((lines, part) => {
     const label = part.split(':')[0] ?? '';
     const previousLine = lines[lines.length - 1];
     return previousLine === undefined || findSection(label) || readLabel(label)
@@ -98,7 +102,7 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
 
   // The "2)" of a numbered list would read as a closing bracket.
   const numberedText = text
-    .replace(/(^|\s)(\d\d?)\)(?= ?\p{L})/gu, '$1$2.')
+    .replace(BRACKETED_LIST_NUMBER, '$1$2.')
     .replace(NEXT_ITEM_PREFIX, '$1\t');
   const separatedText = text.includes(',')
     ? numberedText.replace(FINAL_CONJUNCTION, ', ')
@@ -151,7 +155,7 @@ export function readLine(line: string, section: Section): LineContent {
   const hasDashLabel = dashMatch !== null && readHeading(dashMatch[1] ?? '', section) !== null;
   const [, label, text = ''] = (hasDashLabel ? dashMatch : LABEL_PREFIX.exec(line)) ?? [];
   const labeledLine =
-    label !== undefined && /\p{L}/u.test(label) ? readLabeledLine(label, text, section) : null;
+    label !== undefined && ANY_LETTER.test(label) ? readLabeledLine(label, text, section) : null;
   if (labeledLine) {
     return labeledLine;
   }
