@@ -13,8 +13,8 @@ import {
 const SHARED_BACKUP_COST = 0.6;
 /** Added for each backup that a slot already has, which spreads them over equal slots. */
 const SLOT_DEPTH_COST = 0.1;
-/** The highest cost of an adjacent role, such as AM or ST for LW, CB for LB, or RB for LWB. */
-const MAX_ADJACENT_FIT_COST = 1.65;
+/** The highest cost of an adjacent role, such as AM or ST for LW, CB or DM for LB, or RB for LWB. */
+const MAX_ADJACENT_FIT_COST = 1.8;
 
 interface BackupCandidate {
   playerId: string;
