@@ -59,7 +59,11 @@ export function AdditionNotice({ squad, member, isNewcomer }: AdditionNoticeProp
           </Text>
         )}
       </View>
-      {quotaSummary && <QuotaChip summary={quotaSummary} isCompact />}
+      {quotaSummary && (
+        <View style={styles.chip}>
+          <QuotaChip summary={quotaSummary} isCompact />
+        </View>
+      )}
     </View>
   );
 }
@@ -76,4 +80,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: THIN_OUTLINE_WIDTH,
   },
   messages: { flex: 1 },
+  chip: { maxWidth: '52%' },
 });
