@@ -1,7 +1,7 @@
 import type { PlanId } from './types/billing';
 
 /** `npm run check:native` compares this with package.json and both native projects. */
-export const APP_VERSION = '1.0.0';
+export const APP_VERSION = '1.1.0';
 
 /** HTTPS base URL of the player database API, without a trailing slash. See docs/release.md. */
 export const BACKEND_URL = 'https://api.squadsheet.example';
