@@ -5,6 +5,7 @@ import { checkAppIdentity } from './checkAppIdentity';
 import { checkAutolinking } from './checkAutolinking';
 import { checkDebugBundle, checkReleaseBundle } from './checkBundles';
 import { checkCodegen } from './checkCodegen';
+import { checkFontChange } from './checkFontChange';
 import { checkGlyphBounds } from './checkGlyphBounds';
 import {
   checkAssetCatalog,
@@ -30,6 +31,7 @@ const CHECKS: Record<string, () => string> = {
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   'glyph-bounds': checkGlyphBounds,
+  'font-change': checkFontChange,
   worklets: checkWorklets,
   'ios-bundle': () => checkReleaseBundle('ios'),
   'android-bundle': () => checkReleaseBundle('android'),

@@ -1,4 +1,4 @@
-/** Each method resolves when the sheet has closed, whether anything was shared or not. */
+/** Each method resolves whether anything was shared or not. On Android, shareText does so on opening. */
 export interface ShareSheet {
   shareImage: (uri: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +33,7 @@ function Viewer({
   const zoomAction = isZoomed ? 'zoomOut' : 'zoomIn';
   return (
     <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
+      <StatusBar barStyle="light-content" />
       <View style={styles.buttons}>
         <IconButton icon="close" label={t('common.close')} tint={PAPER} onPress={onClose} />
         <IconButton

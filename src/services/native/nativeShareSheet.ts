@@ -1,13 +1,16 @@
-import Share from 'react-native-share';
+import { Share } from 'react-native';
+import FileShare from 'react-native-share';
 
 import type { ShareSheet } from '../shareSheet';
 
 export const nativeShareSheet: ShareSheet = {
   async shareImage(uri) {
-    await Share.open({ url: uri, type: 'image/png', failOnCancel: false });
+    await FileShare.open({ url: uri, type: 'image/png', failOnCancel: false });
   },
 
+  // Text is shared from a modal. On iOS, react-native-share can dismiss its presenting view
+  // controller on completion, and Modal is not notified of that dismissal.
   async shareText(text) {
-    await Share.open({ message: text, failOnCancel: false });
+    await Share.share({ message: text });
   },
 };
