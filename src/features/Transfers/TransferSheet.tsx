@@ -1,14 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AnnouncedBanner,
-  BottomSheet,
-  SectionHeader,
-  SPACING,
-  TextButton,
-} from '../../design-system';
+import { BottomSheet, SectionHeader, SPACING, TextButton } from '../../design-system';
 import { findMemberOrCopy } from '../../engine/squad/findMemberOrCopy';
 import { removeMember } from '../../engine/squad/memberEdits';
 import { findSlotIndex } from '../../engine/squad/selectors';
@@ -28,6 +22,7 @@ import type { DepartureKind, TransferDirection, TransferTerms } from '../../type
 import { useAppNavigation } from '../Routing/useAppNavigation';
 import { DatabaseMatchOffer } from './DatabaseMatchOffer';
 import { TransferForm } from './TransferForm';
+import { useSheetDiscardGuard } from './useSheetDiscardGuard';
 
 export interface TransferTarget {
   playerId: string;
@@ -45,26 +40,9 @@ interface TransferSheetProps {
 
 /** Adds a departure, or changes or cancels a transfer. */
 export function TransferSheet({ squad, target, onClose }: TransferSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { getName } = useFormatters();
-  const [isDirty, setIsDirty] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { setIsDirty, requestClose, closeSheet, discardBanner } = useSheetDiscardGuard(onClose);
   const member = findMemberOrCopy(squad, target?.playerId ?? null);
-
-  function closeSheet(): void {
-    setIsConfirmingDiscard(false);
-    onClose();
-  }
-
-  // A dialog would unmount the sheet and its form, because only one modal shows at a time.
-  const discardBanner = isDirty && isConfirmingDiscard && (
-    <AnnouncedBanner
-      tone="notice"
-      title={t('common.discard.title')}
-      action={{ label: t('common.discard.cancel'), onPress: () => setIsConfirmingDiscard(false) }}
-      secondaryAction={{ label: t('common.discard.confirm'), onPress: closeSheet }}
-    />
-  );
 
   return (
     <BottomSheet
@@ -72,7 +50,7 @@ export function TransferSheet({ squad, target, onClose }: TransferSheetProps): R
       keepsTitleCase
       isVisible={member !== undefined}
       footer={discardBanner}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
+      onClose={requestClose}
     >
       {member && target && (
         <TransferEditor

@@ -1,40 +1,57 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MoneyField } from '../../components/MoneyField';
 import { BottomSheet, Button, Text } from '../../design-system';
 import { setBudget } from '../../engine/transfer/transferEdits';
+import { useSheetDiscardGuard } from '../../features/Transfers/useSheetDiscardGuard';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
 import type { Squad } from '../../types/squad';
 
-interface BudgetFormProps {
+interface BudgetSheetProps {
   squad: Squad;
+  isVisible: boolean;
   onClose: () => void;
 }
 
-export function BudgetSheet({
-  squad,
-  isVisible,
-  onClose,
-}: BudgetFormProps & { isVisible: boolean }): ReactElement {
+interface BudgetFormProps {
+  squad: Squad;
+  onDirtyChange: (isDirty: boolean) => void;
+  onClose: () => void;
+}
+
+export function BudgetSheet({ squad, isVisible, onClose }: BudgetSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { setIsDirty, requestClose, closeSheet, discardBanner } = useSheetDiscardGuard(onClose);
   return (
-    <BottomSheet title={t('transfers.budget.title')} isVisible={isVisible} onClose={onClose}>
-      <BudgetForm squad={squad} onClose={onClose} />
+    <BottomSheet
+      title={t('transfers.budget.title')}
+      isVisible={isVisible}
+      footer={discardBanner}
+      onClose={requestClose}
+    >
+      <BudgetForm squad={squad} onDirtyChange={setIsDirty} onClose={closeSheet} />
     </BottomSheet>
   );
 }
 
-function BudgetForm({ squad: { id, budget }, onClose }: BudgetFormProps): ReactElement {
+function BudgetForm({
+  squad: { id, budget },
+  onDirtyChange,
+  onClose,
+}: BudgetFormProps): ReactElement {
   const { t } = useTranslation();
   const { displayCurrency, formatMoneyInput, parseMoneyInput } = useFormatters();
   const editSquad = useEditSquad(id);
   const { currencyCode } = budget ?? displayCurrency;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { budget: budget ? formatMoneyInput(budget) : '' },
   });
+  const { isDirty } = formState;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function saveBudget(): void {
     void handleSubmit((values) => {

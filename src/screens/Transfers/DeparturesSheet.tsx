@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,37 +11,43 @@ import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getStayingMembers } from '../../engine/transfer/selectors';
 import { addDepartures, type DepartureKinds } from '../../engine/transfer/transferEdits';
 import { getTransferPlan } from '../../engine/transfer/transferPlan';
+import { useSheetDiscardGuard } from '../../features/Transfers/useSheetDiscardGuard';
 import { describePlan } from '../../i18n/transferTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
 import type { Squad } from '../../types/squad';
 import { DepartureRow } from './DepartureRow';
 
+interface DeparturesSheetProps {
+  squad: Squad;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
 interface DeparturesFormProps {
   squad: Squad;
+  onDirtyChange: (isDirty: boolean) => void;
   onClose: () => void;
 }
 
 /** Sells or loans several players in one undo step, with a preview of the plan and the quota. */
-export function DeparturesSheet({
-  squad,
-  isVisible,
-  onClose,
-}: DeparturesFormProps & { isVisible: boolean }): ReactElement {
+export function DeparturesSheet({ squad, isVisible, onClose }: DeparturesSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { setIsDirty, requestClose, closeSheet, discardBanner } = useSheetDiscardGuard(onClose);
   return (
     <BottomSheet
       isFullHeight
       title={t('transfers.sellOrLoan')}
       isVisible={isVisible}
-      onClose={onClose}
+      footer={discardBanner}
+      onClose={requestClose}
     >
-      <DeparturesForm squad={squad} onClose={onClose} />
+      <DeparturesForm squad={squad} onDirtyChange={setIsDirty} onClose={closeSheet} />
     </BottomSheet>
   );
 }
 
-function DeparturesForm({ squad, onClose }: DeparturesFormProps): ReactElement {
+function DeparturesForm({ squad, onDirtyChange, onClose }: DeparturesFormProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const getQuotaChipLabel = useQuotaChipLabel();
@@ -51,6 +57,9 @@ function DeparturesForm({ squad, onClose }: DeparturesFormProps): ReactElement {
   const previewSquad = addDepartures(squad, kindsByPlayerId, formatters.displayCurrency);
   const plan = getTransferPlan(previewSquad, formatters.displayCurrency);
   const quotaSummary = getQuotaSummary(previewSquad);
+  const isDirty = previewSquad !== squad;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function saveDepartures(): void {
     editSquad((latest) => addDepartures(latest, kindsByPlayerId, formatters.displayCurrency));
@@ -97,11 +106,7 @@ function DeparturesForm({ squad, onClose }: DeparturesFormProps): ReactElement {
           <TransferChip plan={plan} />
           {quotaSummary && <QuotaChip summary={quotaSummary} isCompact />}
         </View>
-        <Button
-          label={t('transfers.addToPlan')}
-          isDisabled={previewSquad === squad}
-          onPress={saveDepartures}
-        />
+        <Button label={t('transfers.addToPlan')} isDisabled={!isDirty} onPress={saveDepartures} />
       </View>
     </>
   );

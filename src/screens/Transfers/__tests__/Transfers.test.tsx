@@ -78,6 +78,29 @@ describe('the Transfers screen', () => {
     expect(screen.getByLabelText('Fee (EUR)')).toHaveDisplayValue('30m');
   });
 
+  it('asks before a typed budget is discarded', async () => {
+    await launchTransfers();
+    await pressControl('Set a budget');
+    await typeText('Budget (EUR)', '20m');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Budget (EUR)')).toHaveDisplayValue('20m');
+  });
+
+  it('discards the selected departures after a confirmation', async () => {
+    await launchTransfers();
+    await pressControl('Sell or loan');
+    await pressControl('Sell Rémi Valcourt', 'checkbox');
+
+    await pressControl('Close');
+    await pressControl('Discard');
+    await pressControl('Sell or loan');
+
+    expect(screen.getByRole('checkbox', { name: 'Sell Rémi Valcourt' })).not.toBeChecked();
+  });
+
   it('takes the other club from the suggestions', async () => {
     await launchTransfers();
     await pressControl(/^Chidi Okonjo, €24M/);
