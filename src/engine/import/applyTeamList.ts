@@ -8,12 +8,16 @@ import {
   findSlotIndex,
   getBackupSlotIndexes,
   getMember,
+  getMemberCount,
   getMembers,
   getPersonId,
   getSlotRole,
+  hasPlayer,
   isOnBench,
 } from '../squad/selectors';
 import { startPlayer } from '../squad/slotEdits';
+import type { DisplayCurrency } from '../transfer/convertMoney';
+import { isFromAnotherClub, markAsSigning } from '../transfer/transferEdits';
 
 export interface ListedPlayer {
   player: Player;
@@ -29,6 +33,13 @@ export interface ListedPlayer {
 
 export type ListMode = 'add' | 'replace';
 export type FillOrder = 'role' | 'list';
+
+interface ListOptions {
+  mode: ListMode;
+  fillOrder: FillOrder;
+  /** The currency of the signings' fees. */
+  currency: DisplayCurrency;
+}
 
 export function listLeavingMembers(squad: Squad, players: readonly Player[]): SquadMember[] {
   const personIds = new Set(players.map(getPersonId));
@@ -88,6 +99,20 @@ function takeSlotPosition(squad: Squad, { player }: ListedPlayer): Squad {
   return upsertMember(squad, { ...getMember(squad, player.id), player: { ...player, position } });
 }
 
+/** A list that replaces a squad or fills an empty one states the roster, so it has no signings. */
+function listSigningIds(
+  squad: Squad,
+  listedPlayers: readonly ListedPlayer[],
+  mode: ListMode,
+): string[] {
+  if (mode === 'replace' || getMemberCount(squad) === 0) {
+    return [];
+  }
+  return listedPlayers
+    .filter(({ player }) => !hasPlayer(squad, player) && isFromAnotherClub(squad, player))
+    .map(({ player }) => player.id);
+}
+
 /**
  * Adds the listed players, and in replace mode removes every other member without marking a
  * transfer. A member who stays keeps slot, backups, status and number. Only empty slots are filled.
@@ -95,7 +120,7 @@ function takeSlotPosition(squad: Squad, { player }: ListedPlayer): Squad {
 export function applyTeamList(
   squad: Squad,
   listedPlayers: readonly ListedPlayer[],
-  { mode, fillOrder }: { mode: ListMode; fillOrder: FillOrder },
+  { mode, fillOrder, currency }: ListOptions,
 ): Squad {
   const leavingMembers =
     mode === 'replace'
@@ -105,7 +130,10 @@ export function applyTeamList(
         )
       : [];
   const remainingSquad = leavingMembers.map(({ player }) => player.id).reduce(removeMember, squad);
-  const joinedSquad = listedPlayers.reduce(addListedPlayer, remainingSquad);
+  const joinedSquad = listSigningIds(squad, listedPlayers, mode).reduce(
+    (signedSquad, playerId) => markAsSigning(signedSquad, playerId, currency),
+    listedPlayers.reduce(addListedPlayer, remainingSquad),
+  );
 
   const starters = listedPlayers.filter((listedPlayer) => canStart(joinedSquad, listedPlayer));
   const filledSquad =

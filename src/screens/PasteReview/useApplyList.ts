@@ -12,6 +12,7 @@ import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useApplyTeamName } from '../../features/TeamBrowser/useApplyTeamName';
 import { findNationCodes } from '../../i18n/nationNames';
 import { suggestSquadName } from '../../i18n/suggestSquadName';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useTeamRoster } from '../../store/queries/useTeamRoster';
 import { useAppStores } from '../../store/StoreProvider';
 import { useToday } from '../../store/useToday';
@@ -30,6 +31,7 @@ export function useApplyList(
 ): () => void {
   const { t } = useTranslation();
   const { language } = useTheme();
+  const { displayCurrency } = useFormatters();
   const { squadsStore, services } = useAppStores();
   const navigation = useAppNavigation();
   const openPaywall = useOpenPaywall();
@@ -81,7 +83,7 @@ export function useApplyList(
     });
     editSquadWithNewPlayers(
       targetId,
-      (squad) => applyTeamList(squad, listedPlayers, options),
+      (squad) => applyTeamList(squad, listedPlayers, { ...options, currency: displayCurrency }),
       listedPlayers.filter(({ isNew }) => isNew).map(({ player }) => player.id),
     );
     showSquadToast(targetId, t('paste.review.done', { count: listedPlayers.length }));

@@ -1,12 +1,14 @@
 import { buildPlayer, buildPlayers, buildSquad } from '../../../../test/builders';
+import { buildMoney, SOURCE_CLUB } from '../../../../test/transferFixtures';
 import type { Player } from '../../../types/player';
 import { setMemberStatus } from '../../squad/memberEdits';
 import { getMembers, getSlotRole, findSlotIndex } from '../../squad/selectors';
 import { applyTeamList, type ListedPlayer } from '../applyTeamList';
 
-const ADD_BY_ROLE = { mode: 'add', fillOrder: 'role' } as const;
-const ADD_IN_ORDER = { mode: 'add', fillOrder: 'list' } as const;
-const REPLACE = { mode: 'replace', fillOrder: 'role' } as const;
+const CURRENCY = { currencyCode: 'EUR', rates: [] };
+const ADD_BY_ROLE = { mode: 'add', fillOrder: 'role', currency: CURRENCY } as const;
+const ADD_IN_ORDER = { mode: 'add', fillOrder: 'list', currency: CURRENCY } as const;
+const REPLACE = { mode: 'replace', fillOrder: 'role', currency: CURRENCY } as const;
 
 const KEEPER = buildPlayer({ id: 'keeper', position: 'GK', kitNumber: 1 });
 const STRIKER = buildPlayer({ id: 'striker', position: 'FW', roles: ['ST'], kitNumber: 9 });
@@ -129,5 +131,26 @@ describe('replacing', () => {
       ['keeper', null],
       ['reserve', null],
     ]);
+  });
+});
+
+describe('a squad started from a club', () => {
+  const squad = buildSquad({ sourceTeam: SOURCE_CLUB, starters: [KEEPER] });
+
+  it('marks a player added from another club as a signing', () => {
+    const { membersById } = applyTeamList(squad, [listPlayer(STRIKER)], ADD_BY_ROLE);
+
+    expect(membersById.striker.transfer).toMatchObject({ direction: 'in', fee: buildMoney(1) });
+  });
+
+  it.each([
+    ['an existing member', squad, KEEPER, ADD_BY_ROLE],
+    ["the club's own player", squad, { ...STRIKER, clubId: SOURCE_CLUB.id }, ADD_BY_ROLE],
+    ['a replacing list', squad, STRIKER, REPLACE],
+    ['an empty squad', buildSquad({ sourceTeam: SOURCE_CLUB }), STRIKER, ADD_BY_ROLE],
+  ])('marks no signing for %s', (_, initialSquad, player, options) => {
+    const { membersById } = applyTeamList(initialSquad, [listPlayer(player)], options);
+
+    expect(membersById[player.id].transfer).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildMember, buildPlayer, buildSquad } from '../../../../test/builders';
 import { launchEditor, openEditor, pressSlot } from '../../../../test/editorActions';
@@ -96,6 +96,9 @@ describe('the Transfers screen', () => {
 
     await pressControl('Close');
     await pressControl('Discard');
+    await waitFor(() =>
+      expect(screen.queryByTestId('departure-list', { includeHiddenElements: true })).toBeNull(),
+    );
     await pressControl('Sell or loan');
 
     expect(screen.getByRole('checkbox', { name: 'Sell Rémi Valcourt' })).not.toBeChecked();
