@@ -1,3 +1,4 @@
+import type { RoleLabel } from '../types/formation';
 import type { Position } from '../types/player';
 
 // Each value lists terms in the app's 20 languages, separated by commas. Case, accents,
@@ -26,6 +27,10 @@ export const SECTION_TERMS = {
     árbitro, treinador, técnico, trainer, schiedsrichter, entraîneur, allenatore, trener, tränare,
     тренер, главный тренер, προπονητής, المدرب, مدرب, 監督, 감독, 主教练, 教练, pelatih, hlv,
     huấn luyện viên, โค้ช, ผู้ฝึกสอน`,
+  absentees: `out, absent, unavailable, not available, missing, suspended, eksikler, cezalılar,
+    bajas, ausentes, desfalques, ausfälle, absents, indisponibili, squalificati, afwezig,
+    nieobecni, frånvarande, отсутствуют, відсутні, απόντες, الغيابات, 欠場, 欠席, 결장, 缺席, absen,
+    vắng mặt`,
 } as const;
 
 export const POSITION_TERMS: Readonly<Record<Position, string>> = {
@@ -55,6 +60,41 @@ export const POSITION_TERMS: Readonly<Record<Position, string>> = {
     مهاجم, الهجوم, المهاجمون, خط الهجوم, フォワード, 공격수, 공격, 前锋, penyerang, depan, tiền đạo, กองหน้า`,
 };
 
+/** Beside a name these count only in capitals, because Del and Ata are also names. */
+export const POSITION_CODES: Readonly<Record<Position, string>> = {
+  GK: 'gol, gl, br, kl, gb, pt, врт, tm',
+  DF: 'abw, dif, dfc, zag, obr, ver, stp, защ, зах, hv',
+  MF: 'med, mil, cen, mei, vol, pom, os, пзщ, пзх, tv',
+  FW: 'del, ata, ang, aan, nap, fv, нап',
+};
+
+/** These mark a position only in brackets or in a table's column. In brackets, K is a captain. */
+export const POSITION_INITIALS: Readonly<Record<Position, string>> = {
+  GK: 'g, k, p, в',
+  DF: 'd',
+  MF: 'm',
+  FW: 'a, f, n',
+};
+
+/** English only: the other languages' codes conflict with each other and with initials. */
+export const ROLE_TERMS: Readonly<Record<RoleLabel, string>> = {
+  GK: 'gk',
+  LB: 'lb, lsb, left back',
+  CB: 'cb, lcb, rcb, centre back, center back, centre backs, centre half',
+  RB: 'rb, rsb, right back',
+  LWB: 'lwb, left wing back',
+  RWB: 'rwb, right wing back',
+  DM: 'dm, cdm, dmf, defensive midfield, defensive midfielder',
+  CM: 'cm, lcm, rcm, cmf, central midfield, central midfielder, centre mid',
+  AM: 'am, cam, amf, omf, attacking midfield, attacking midfielder',
+  LM: 'lm, left midfield, left mid',
+  RM: 'rm, right midfield, right mid',
+  LW: 'lw, lwg, left wing, left winger',
+  RW: 'rw, rwg, right wing, right winger',
+  SS: 'ss, second striker',
+  ST: 'st, cf, centre forward, center forward',
+};
+
 export const CAPTAIN_TERMS = `capt, cap, cpt, captain, skipper, kaptan, capitán, capitão, kapitän,
   capitaine, capitano, aanvoerder, kapitan, kapten, капитан, капітан, αρχηγός, القائد, قائد, كابتن,
   キャプテン, 主将, 주장, 队长, đội trưởng, กัปตัน`;
@@ -78,7 +118,7 @@ export const COLUMN_TERMS = {
     geburtsdatum, naissance, date de naissance, né le, nato, data di nascita, geboortedatum,
     data urodzenia, född, födelsedatum, дата рождения, дата народження, ημερομηνία γέννησης,
     تاريخ الميلاد, 生年月日, 생년월일, 出生日期, tanggal lahir, ngày sinh, วันเกิด`,
-  position: `pos, position, role, mevki, pozisyon, posición, posição, poste, ruolo, positie, pozycja,
+  position: `p, pos, position, role, mevki, pozisyon, posición, posição, poste, ruolo, positie, pozycja,
     позиция, амплуа, позиція, θέση, المركز, ポジション, 포지션, 位置, posisi, vị trí, ตำแหน่ง`,
   nation: `nat, nation, nationality, country, uyruk, ülke, nacionalidad, país, nacionalidade,
     nationalität, land, nationalité, pays, nazionalità, nationaliteit, narodowość, kraj,

@@ -4,6 +4,7 @@ import type { EntryDetails, TeamList, TeamListEntry } from '../../types/teamList
 import { collapseWhitespace } from '../formatting/text';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import { getCleanLines } from './getCleanLines';
+import { joinStackedRows } from './joinStackedRows';
 import { detectDateOrder, normalizeDates } from './normalizeDates';
 import { FIRST_SECTION, readLine, splitAtLabels, type SourcedItem } from './readLine';
 import {
@@ -13,6 +14,7 @@ import {
   readTableRow,
   type TableHeader,
 } from './readTableRow';
+import { separateFormationLines } from './separateFormationLines';
 
 export const MAX_TEXT_LENGTH = 20_000;
 export const MAX_NAME_COUNT = 200;
@@ -136,7 +138,9 @@ export function parseTeamList(text: string): TeamList {
   );
   const lines = datedLines.map((line) => (namedFormation ? line.replace(FORMATION, ' ') : line));
   const { groups, unreadLines } = readLines(
-    hasInvertedNames(lines) ? lines.map(putGivenNameFirst) : lines,
+    hasInvertedNames(lines)
+      ? lines.map(putGivenNameFirst)
+      : separateFormationLines(joinStackedRows(lines)),
   );
   const entries = mergeRepeatedNames(groups.flat());
   if (entries.length > MAX_NAME_COUNT) {

@@ -1,13 +1,4 @@
 import { findNationForRegion } from '../../data/nations';
-import { getRolePosition } from '../../data/roles';
-import {
-  CAPTAIN_INITIALS,
-  CAPTAIN_TERMS,
-  POSITION_TERMS,
-  SECTION_TERMS,
-  VERSUS_TERMS,
-} from '../../data/teamListTerms';
-import { ROLE_LABELS } from '../../types/formation';
 import type { NationCode } from '../../types/player';
 import type { EntryDetails } from '../../types/teamList';
 import { isCalendarDate } from '../formatting/calendarDate';
@@ -15,7 +6,7 @@ import { createLetterPattern } from '../formatting/createLetterPattern';
 import { splitWords } from '../formatting/text';
 import { validatePlayerName } from '../player/customPlayer';
 import { parseKitNumber } from '../player/kitNumber';
-import { createTermFinder } from './createTermFinder';
+import { findMarker, findSection, isShortName, readLabel, readLabelOrInitial } from './readLabel';
 
 /** The text between two separators. name is empty when the item holds only details. */
 export interface ListItem {
@@ -39,42 +30,22 @@ const OUTER_PUNCTUATION = createLetterPattern(
 const LEADING_NUMBER = /^(?:no?\.?|nr\.?|nº)? ?(\d{1,3})(?!\d)[-. ]*(?:[番번号] ?)?/i;
 const TRAILING_NUMBER = /(?:^|(\D))(\d\d?)$/;
 const TITLE_WORD = /^(?:XI|FC|[Tt]eam|TEAM|[Ss]quad|SQUAD|[Ll]ine-?up|LINE-?UP)$/;
-const EMAIL_QUESTION_OR_TIME = createLetterPattern(String.raw`\w@\w|\p{L}[?؟]|\d:\d\d|\d ?[ap]m\b`);
+/** An email address, a hashtag, a question or a time. */
+const NON_NAME_TEXT = createLetterPattern(
+  String.raw`\w@\w|#[A-Za-z]{2}|\p{L}[?؟]|\d:\d\d|\d ?[ap]m\b`,
+);
 const NAME_WITH_OPTIONAL_NUMBER = createLetterPattern(String.raw`^[^\d]*\p{L}[^\d]*\d{0,2}$`);
 
-export const findSection = createTermFinder(SECTION_TERMS);
-const findPosition = createTermFinder(POSITION_TERMS);
-const findMarker = createTermFinder({
-  captain: CAPTAIN_TERMS,
-  captainInitial: CAPTAIN_INITIALS,
-  versus: VERSUS_TERMS,
-});
-
-/** Reads a text that is only a role, a position or the word for a captain. */
-export function readLabel(text: string): Partial<EntryDetails> | null {
-  const role = ROLE_LABELS.find((label) => label === text.trim().toUpperCase());
-  if (role) {
-    return { role, position: getRolePosition(role) };
-  }
-  const position = findPosition(text);
-  if (position) {
-    return { position };
-  }
-  return findMarker(text) === 'captain' ? { isCaptain: true } : null;
-}
-
-/** Without a colon or brackets, Tor and Kale are given names rather than words for the goal. */
-export function isShortName(text: string): boolean {
-  return /^\p{Lu}\p{Ll}{1,3}$/u.test(text.trim());
-}
+/** A code in capitals, which a space, a hyphen or a digit separates from the name. */
+const LEADING_CODE = /^([A-ZА-Я]{2,3})(?:[ -]+|(?=[\d\u3040-\ud7a3])|$)/;
+const TRAILING_CODE = / ([A-ZА-Я]{2,3})$/;
 
 function readNote(note: string): Partial<EntryDetails> {
   const kitNumber = parseKitNumber(note.replace('#', ''));
   return {
     ...(kitNumber !== null && { kitNumber }),
-    ...(findMarker(note) === 'captainInitial' && { isCaptain: true }),
     ...(findSection(note) === 'substitutes' && { isSubstitute: true }),
-    ...readLabel(note),
+    ...(findMarker(note) === 'captainInitial' ? { isCaptain: true } : readLabelOrInitial(note)),
   };
 }
 
@@ -91,19 +62,19 @@ function findFlagNation(text: string): NationCode | undefined {
   return findNationForRegion(country || subdivision.replace('GB', 'GB-'));
 }
 
-/** Takes an abbreviation in capitals, such as GK, from either end of the name. */
+/** "DEL PIERO" keeps DEL: in a name written in capitals, only LWB, RWB and codes of two letters count. */
 function takeAbbreviation({ name, details }: ListItem): ListItem {
-  const words = splitWords(name);
-  const index = [0, words.length - 1].find((wordIndex) => {
-    const word = words[wordIndex] ?? '';
-    return /^[A-Z]{2}$|^[LR]WB$/.test(word) && readLabel(word) !== null;
-  });
-  return index === undefined
-    ? { name, details }
-    : {
-        name: words.filter((_, wordIndex) => wordIndex !== index).join(' '),
-        details: { ...details, ...readLabel(words[index] ?? '') },
-      };
+  for (const pattern of [LEADING_CODE, TRAILING_CODE]) {
+    const code = pattern.exec(name)?.[1] ?? '';
+    const remainingName = name.replace(pattern, '');
+    const isPartOfName =
+      code.length > 2 && !code.endsWith('WB') && /^[A-ZА-Я]{2}\S*(?: |$)/.test(remainingName);
+    const label = isPartOfName ? null : readLabel(code);
+    if (label) {
+      return { name: remainingName, details: { ...details, ...label } };
+    }
+  }
+  return { name, details };
 }
 
 function takeKitNumber({ name, details }: ListItem): ListItem {
@@ -138,7 +109,7 @@ function isPlausibleName(name: string): boolean {
 
 /** Returns null when the text holds something other than a name and its details. */
 export function readItem(text: string): ListItem | null {
-  if (EMAIL_QUESTION_OR_TIME.test(text)) {
+  if (NON_NAME_TEXT.test(text)) {
     return null;
   }
   const birthDate = DATE.exec(text)?.[0] ?? '';

@@ -1,8 +1,9 @@
-import { CONJUNCTIONS } from '../../data/teamListTerms';
 import type { EntryDetails } from '../../types/teamList';
 import { createLetterPattern } from '../formatting/createLetterPattern';
 import { collapseWhitespace, splitWords } from '../formatting/text';
-import { findSection, isShortName, readItem, readLabel, type ListItem } from './readItem';
+import { readItem, type ListItem } from './readItem';
+import { findSection, isShortName, readLabel } from './readLabel';
+import { separateNames } from './separateNames';
 
 export interface SourcedItem extends ListItem {
   sourceText: string;
@@ -11,8 +12,8 @@ export interface SourcedItem extends ListItem {
 /** What a heading says about the lines below it. */
 export interface Section {
   details: Partial<EntryDetails>;
-  /** True for the one line below a heading such as "Coach". */
-  isStaff: boolean;
+  /** What names no players: the one line below "Coach", or every line below "Out". */
+  excludedScope: 'line' | 'section' | null;
 }
 
 export interface LineContent {
@@ -23,7 +24,14 @@ export interface LineContent {
   section: Section;
 }
 
-export const FIRST_SECTION: Section = { details: {}, isStaff: false };
+export const FIRST_SECTION: Section = { details: {}, excludedScope: null };
+
+const EXCLUDED_SCOPES = {
+  starters: null,
+  substitutes: null,
+  staff: 'line',
+  absentees: 'section',
+} as const;
 
 function matchOutsideBrackets(pattern: RegExp): RegExp {
   return new RegExp(`(?:${pattern.source})(?![^()]{0,60}\\))`, pattern.flags);
@@ -31,18 +39,16 @@ function matchOutsideBrackets(pattern: RegExp): RegExp {
 
 const GROUP_SEPARATOR = matchOutsideBrackets(/[;؛]/);
 const ITEM_SEPARATOR = matchOutsideBrackets(/[,،、|/\t•]| [·&+] | {3,}| (?=\d\d?\. ?\p{L})/u);
-/** The start of a later item in "10 Messi 7 Ronaldo", or in a line with a flag before each name. */
-const NEXT_ITEM_PREFIX = /(\p{Ll}) (?=\d\d? \p{Lu}\p{Ll}|[\u{1f1e6}-\u{1f1ff}]{2} ?\p{Lu}\p{Ll})/gu;
 /** A dash or an emoji separates two names, or a name from its details. Flags are details. */
 const PART_SEPARATOR = matchOutsideBrackets(
   / -+ |[–—]|:(?!\d\d|\/)|(?![\u{1f1e6}-\u{1f1ff}\u{1f3f4}№])\p{So}/u,
 );
-const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*$)`);
+/** A position before the first name applies to the whole line, as in "DF Itakura, Ito". */
+const LEADING_POSITION = /^\s*(?:DF|MF|FW)(?![A-Za-z])/;
 const LINK = /https?:|www\./;
 const DASH_LABEL_PREFIX = /^([^:,;]+?) [-–—] (.*)$/;
 const LABEL_PREFIX = /^([^:,;]+):(?!\d\d|\/)(.*)$/;
 const LABEL_SEPARATOR = createLetterPattern(String.raw`[.;。] *(?=\p{L}[^.,;:\d]{1,24}:)`);
-const BRACKETED_LIST_NUMBER = createLetterPattern(String.raw`(^|\s)(\d\d?)\)(?= ?\p{L})`, 'g');
 const ANY_LETTER = createLetterPattern(String.raw`\p{L}`);
 
 /** "Raya, Saliba. Subs: Kepa" becomes two lines. */
@@ -59,11 +65,14 @@ export function splitAtLabels(line: string): string[] {
 function readHeading(text: string, section: Section): Section | null {
   const kind = findSection(text);
   if (kind) {
-    return { details: { isSubstitute: kind === 'substitutes' }, isStaff: kind === 'staff' };
+    return {
+      details: { isSubstitute: kind === 'substitutes' },
+      excludedScope: EXCLUDED_SCOPES[kind],
+    };
   }
   const details = readLabel(text.replace(/[^\p{L}\p{M} ]/gu, ' '));
   const { isSubstitute = false } = section.details;
-  return details && { details: { isSubstitute, ...details }, isStaff: false };
+  return details && { details: { isSubstitute, ...details }, excludedScope: null };
 }
 
 /** An item without a name gives its details to the name before it, or else to the one after. */
@@ -100,24 +109,19 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
     return attachDetails(items);
   }
 
-  // The "2)" of a numbered list would read as a closing bracket.
-  const numberedText = text
-    .replace(BRACKETED_LIST_NUMBER, '$1$2.')
-    .replace(NEXT_ITEM_PREFIX, '$1\t');
-  const separatedText = text.includes(',')
-    ? numberedText.replace(FINAL_CONJUNCTION, ', ')
-    : numberedText;
-  const groups = separatedText.split(GROUP_SEPARATOR).map((groupText) => {
-    const itemTexts = groupText.split(ITEM_SEPARATOR);
-    const items = attachDetails(itemTexts.flatMap(readParts));
-    const namelessItem = items.find(({ name, sourceText }) => name === '' && sourceText !== '');
-    if (namelessItem) {
-      unreadTexts.push(namelessItem.sourceText);
-    }
-    return items
-      .filter(({ name }) => name !== '')
-      .map((item) => ({ ...item, details: { ...details, ...item.details } }));
-  });
+  const groups = separateNames(text)
+    .split(GROUP_SEPARATOR)
+    .map((groupText) => {
+      const itemTexts = groupText.split(ITEM_SEPARATOR);
+      const items = attachDetails(itemTexts.flatMap(readParts));
+      const namelessItem = items.find(({ name, sourceText }) => name === '' && sourceText !== '');
+      if (namelessItem) {
+        unreadTexts.push(namelessItem.sourceText);
+      }
+      return items
+        .filter(({ name }) => name !== '')
+        .map((item) => ({ ...item, details: { ...details, ...item.details } }));
+    });
   return { groups, unreadTexts };
 }
 
@@ -126,7 +130,7 @@ function readLabeledLine(label: string, text: string, section: Section): LineCon
   const heading = [label, ...splitWords(label).filter(findSection)]
     .map((candidate) => readHeading(candidate, section))
     .find(Boolean);
-  if (heading?.isStaff) {
+  if (heading?.excludedScope) {
     return { groups: [], unreadTexts: [collapseWhitespace(`${label}:${text}`)], section };
   }
   if (heading) {
@@ -159,7 +163,10 @@ export function readLine(line: string, section: Section): LineContent {
   if (labeledLine) {
     return labeledLine;
   }
-  return section.isStaff
-    ? { groups: [], unreadTexts: [collapseWhitespace(line)], section: FIRST_SECTION }
-    : { ...readNames(line, section.details), section };
+  if (section.excludedScope) {
+    const nextSection = section.excludedScope === 'line' ? FIRST_SECTION : section;
+    return { groups: [], unreadTexts: [collapseWhitespace(line)], section: nextSection };
+  }
+  const lineDetails = readLabel(LEADING_POSITION.exec(line)?.[0] ?? '');
+  return { ...readNames(line, { ...section.details, ...lineDetails }), section };
 }

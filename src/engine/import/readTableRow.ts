@@ -1,8 +1,11 @@
+import { NATION_CODES_BY_FIFA_CODE } from '../../data/fifaCodes';
 import { isNationCode } from '../../data/nations';
 import { COLUMN_TERMS } from '../../data/teamListTerms';
+import type { NationCode } from '../../types/player';
 import type { EntryDetails } from '../../types/teamList';
 import { createTermFinder } from './createTermFinder';
-import { readItem, readLabel, type ListItem } from './readItem';
+import { readItem, type ListItem } from './readItem';
+import { readLabel, readLabelOrInitial } from './readLabel';
 
 type Column = keyof typeof COLUMN_TERMS;
 
@@ -47,10 +50,17 @@ export function putGivenNameFirst(text: string): string {
   return text.replace(/(\p{L}[^,\d()]*), *([^,\d()]*[\p{L}.])/u, '$2 $1');
 }
 
+/** Reads an ISO or FIFA code, which may follow the name of a flag's image: "Germany GER". */
+function findNationCode(cell: string): NationCode | undefined {
+  const code = /(?:^|[a-z]\s)([A-Z]{3})$/.exec(cell)?.[1] ?? '';
+  return isNationCode(code) ? code : NATION_CODES_BY_FIFA_CODE[code];
+}
+
 function readNation(cell: string): Partial<EntryDetails> {
-  return isNationCode(cell)
-    ? { nationalityCode: cell }
-    : { nationName: cell || null, ...readItem(cell)?.details };
+  const nationalityCode = findNationCode(cell);
+  return nationalityCode === undefined
+    ? { nationName: cell || null, ...readItem(cell)?.details }
+    : { nationalityCode };
 }
 
 /** Returns null when the row has no readable name. */
@@ -67,7 +77,7 @@ export function readTableRow(line: string, { delimiter, columns }: TableHeader):
     name: item.name,
     details: {
       ...item.details,
-      ...readLabel(getCell('position')),
+      ...readLabelOrInitial(getCell('position')),
       ...readItem(getCell('kitNumber'))?.details,
       ...readNation(getCell('nation')),
       ...(birthDate && { birthDate }),
@@ -78,8 +88,10 @@ export function readTableRow(line: string, { delimiter, columns }: TableHeader):
 /** Returns null unless a cell holds only a detail, which tells a table's row from a row of names. */
 export function readHeaderlessRow(line: string): ListItem | null {
   const cells = splitCells(line, '\t').filter((cell) => cell !== '');
+  // POR, CAM and ANG are also positions, which they stay in a row that has no other position.
+  const hasPosition = cells.some((cell) => !findNationCode(cell) && readLabel(cell)?.position);
   const items = cells.flatMap((cell) =>
-    isNationCode(cell)
+    findNationCode(cell) !== undefined && (hasPosition || !readLabel(cell))
       ? { name: '', details: readNation(cell) }
       : (readItem(putGivenNameFirst(cell)) ?? []),
   );
