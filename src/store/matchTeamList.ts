@@ -91,24 +91,31 @@ export async function matchTeamList(
     ];
   }
 
-  const searches = await mapInTasks(entries, async (entry) => {
+  const matchSquad = createMatcher(await listSquadPlayers());
+  const searches = await mapInTasks(entries, async (entry): Promise<EntryMatches> => {
     const { matches } = await playerRepository.searchPlayers({
       text: entry.name,
       // "Jordan" is a name here, never a nation.
       findNationCodes: () => [],
       limit: MAX_MATCH_COUNT,
     });
-    return { entry, databaseMatches: matches };
+    return {
+      entry,
+      databaseMatches: matches,
+      squadMatches: matchSquad(entry.name),
+      teamMatches: null,
+    };
   });
   const sharedTeam = findSharedTeam(
     searches.map(({ databaseMatches }) => databaseMatches),
     listTeams,
   );
-  const matchSquad = createMatcher(await listSquadPlayers());
-  const matchTeam = sharedTeam === null ? null : createMatcher(await listTeamPlayers(sharedTeam));
+  if (sharedTeam === null) {
+    return searches;
+  }
+  const matchTeam = createMatcher(await listTeamPlayers(sharedTeam));
   return mapInTasks(searches, (search) => ({
     ...search,
-    squadMatches: matchSquad(search.entry.name),
-    teamMatches: matchTeam?.(search.entry.name) ?? null,
+    teamMatches: matchTeam(search.entry.name),
   }));
 }
