@@ -25,7 +25,11 @@ export function ProgressBar({ fraction, label, fill = 'primary' }: ProgressBarPr
       aria-valuenow={percent}
       style={[styles.track, { borderColor: colors.outline, backgroundColor: colors.panel }]}
     >
-      <View style={{ width: `${percent}%`, minWidth: SPACING.sm, backgroundColor: colors[fill] }} />
+      {fraction > 0 && (
+        <View
+          style={{ width: `${percent}%`, minWidth: SPACING.sm, backgroundColor: colors[fill] }}
+        />
+      )}
     </View>
   );
 }
