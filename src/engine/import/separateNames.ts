@@ -9,7 +9,7 @@ const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*(?
 /** These also join two names in a line that has no comma. */
 const STANDALONE_CONJUNCTION = / and (?=[A-Z])| و /g;
 /** A middle dot joins the parts of one name in katakana, but separates names in kanji. */
-const DOT_BETWEEN_KANJI = /([\u4e00-\u9fff])・(?=[\u4e00-\u9fff])/g;
+const DOT_BETWEEN_KANJI = /([\u4e00-\u9fff)])・(?=[\u4e00-\u9fff])/g;
 /** Full names in kanji or Hangul, of which three or more are separated by spaces alone. */
 const SPACED_FULL_NAMES = /(?:(?:^| )(?:[\u4e00-\u9fff]{3,5}|[\uac00-\ud7a3]{3})(?= |$)){3,}/g;
 /** "Sallai-Sanchez-Eren". Two parts would be one name, such as Alexander-Arnold. */
