@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView, OPACITIES } from '../../design-system';
+import { fitBackupLabel } from '../../graphics/pitch/fitBackupLabel';
 import { fitNameLabel } from '../../graphics/pitch/fitNameLabel';
 import type { Kit } from '../../types/badge';
 import type { ForeignCategory } from '../../types/quota';
@@ -60,7 +61,19 @@ export const PlayerMarker = memo(function PlayerMarker({
   testID,
 }: PlayerMarkerProps): ReactElement {
   const label = fitNameLabel({ name, maxWidth: labelWidth, fontSize });
-  const visibleShirtHeight = shirtSize - label.excessHeight;
+  const backupLabel =
+    backupName === null
+      ? null
+      : fitBackupLabel({
+          name: backupName,
+          hasStatusIcon: backupStatus !== 'none',
+          backupCount,
+          maxWidth: labelWidth,
+          fontSize,
+          // The shirt can yield the height of one extra line only.
+          canWrap: label.lines.length === 1,
+        });
+  const visibleShirtHeight = shirtSize - label.excessHeight - (backupLabel?.excessHeight ?? 0);
   const size = Math.min(shirtSize, visibleShirtHeight / (1 - HEM_RATIO));
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
   const iconSize = Math.max(size * 0.38, Math.min(fontSize * 1.3, size * 0.55));
@@ -88,14 +101,8 @@ export const PlayerMarker = memo(function PlayerMarker({
         )}
       </View>
       <NameLabel label={label} maxWidth={labelWidth} fontSize={fontSize} />
-      {backupName !== null && (
-        <BackupLabel
-          name={backupName}
-          status={backupStatus}
-          backupCount={backupCount}
-          maxWidth={labelWidth}
-          fontSize={fontSize}
-        />
+      {backupLabel && (
+        <BackupLabel label={backupLabel} status={backupStatus} maxWidth={labelWidth} />
       )}
     </DirectionView>
   );
@@ -118,17 +125,23 @@ export const EmptySlotMarker = memo(function EmptySlotMarker({
   backupCount = 1,
   testID,
 }: EmptySlotMarkerProps): ReactElement {
+  const backupLabel =
+    backupName === null
+      ? null
+      : fitBackupLabel({
+          name: backupName,
+          hasStatusIcon: backupStatus !== 'none',
+          backupCount,
+          maxWidth: labelWidth,
+          fontSize,
+          // The extra line takes the height that is reserved for the name label.
+          canWrap: true,
+        });
   return (
     <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <EmptyShirt size={shirtSize} color={color} label={roleLabel} />
-      {backupName !== null && (
-        <BackupLabel
-          name={backupName}
-          status={backupStatus}
-          backupCount={backupCount}
-          maxWidth={labelWidth}
-          fontSize={fontSize}
-        />
+      {backupLabel && (
+        <BackupLabel label={backupLabel} status={backupStatus} maxWidth={labelWidth} />
       )}
     </DirectionView>
   );

@@ -1,4 +1,4 @@
-/** Names wrap rather than shrink below this size. */
+/** Names wrap or are truncated rather than shrink below this size. */
 export const MIN_FONT_SIZE = 10;
 
 /** Heights and font sizes of a marker's labels, as multiples of the name's font size. */

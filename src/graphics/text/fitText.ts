@@ -15,8 +15,11 @@ export interface FittedText {
   fontSize: number;
 }
 
-/** Text with no break opportunity may shrink to this fraction of minFontSize. */
-export const UNBREAKABLE_SHRINK_RATIO = 0.7;
+interface LineFitOptions extends Required<TextFitOptions> {
+  canWrap?: boolean;
+}
+
+const ELLIPSIS = '…';
 
 /** Returns the largest font size at which text fits on one line, but not below minFontSize. */
 export function fitFontSize({
@@ -62,20 +65,26 @@ function splitIntoLines(text: string, font: FontRole): string[] {
   return findNarrowestSplit(text, candidates, font);
 }
 
-/** Shrinks text on one line down to minFontSize, then wraps it onto two lines. */
-export function fitTextLines(options: TextFitOptions): FittedText {
-  const { text, font, maxFontSize, minFontSize = 1 } = options;
-  const wrapFontSize = Math.min(minFontSize, maxFontSize);
-  const singleLineFontSize = fitFontSize({ ...options, minFontSize: 0 });
-  if (singleLineFontSize >= wrapFontSize) {
-    return { lines: [text], fontSize: singleLineFontSize };
+/** Returns text, or its longest prefix that fits in maxWidth with an ellipsis. */
+function truncateLine({ text, font, maxWidth, minFontSize }: LineFitOptions): string {
+  const characters = Array.from(text);
+  let line = text;
+  while (characters.length > 1 && estimateTextWidth(line, font, minFontSize) > maxWidth) {
+    characters.pop();
+    line = characters.join('').replace(/[ -]+$/, '') + ELLIPSIS;
   }
-  const lines = splitIntoLines(text, font);
-  const fontSize = fitFontSize({
-    ...options,
-    text: findWidestLine(lines, font),
-    maxFontSize: wrapFontSize,
-    minFontSize: wrapFontSize * UNBREAKABLE_SHRINK_RATIO,
-  });
-  return { lines, fontSize };
+  return line;
+}
+
+/** Shrinks text down to minFontSize, then wraps it onto two lines, and then truncates the lines. */
+export function fitTextLines(options: LineFitOptions): FittedText {
+  const { text, font, maxWidth, minFontSize, canWrap = true } = options;
+  if (estimateTextWidth(text, font, minFontSize) <= maxWidth) {
+    return { lines: [text], fontSize: Math.max(minFontSize, fitFontSize(options)) };
+  }
+  const lines = canWrap ? splitIntoLines(text, font) : [text];
+  return {
+    lines: lines.map((line) => truncateLine({ ...options, text: line })),
+    fontSize: minFontSize,
+  };
 }

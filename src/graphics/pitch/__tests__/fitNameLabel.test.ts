@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { fitNameLabel } from '../fitNameLabel';
 
 const OPTIONS = { maxWidth: 60, fontSize: 12 };
@@ -12,5 +13,20 @@ describe('fitNameLabel', () => {
       lines: ['Alexander-', 'Arnold'],
       nameFontSize: 10,
     });
+  });
+
+  it('never draws a name below 10 pt', () => {
+    const options = fc.record({
+      name: fc.string({ unit: 'grapheme', maxLength: 40 }),
+      maxWidth: fc.integer({ min: 30, max: 140 }),
+      fontSize: fc.integer({ min: 9, max: 20 }),
+    });
+
+    fc.assert(
+      fc.property(options, (labelOptions) => {
+        expect(fitNameLabel(labelOptions).nameFontSize).toBeGreaterThanOrEqual(10);
+      }),
+      { seed: 1 },
+    );
   });
 });

@@ -59,9 +59,28 @@ describe('fitTextLines', () => {
     ]);
   });
 
-  it('shrinks a name that cannot wrap below minFontSize', () => {
-    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Papastathopoulos' }).fontSize).toBeLessThan(
-      10,
+  it('truncates a name that cannot wrap, at minFontSize', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Papastathopoulos' })).toEqual({
+      lines: ['Papastatho…'],
+      fontSize: 10,
+    });
+  });
+
+  it('truncates only the line that is too wide', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'S. Papastathopoulos' }).lines).toEqual([
+      'S.',
+      'Papastatho…',
+    ]);
+  });
+
+  it('fits every line in maxWidth', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme', maxLength: 40 }), (text) => {
+        const { lines, fontSize } = fitTextLines({ ...BACK_FIVE_LABEL, text });
+        const widths = lines.map((line) => estimateTextWidth(line, 'heading', fontSize));
+        expect(Math.max(...widths)).toBeLessThan(52.001);
+      }),
+      { seed: 1 },
     );
   });
 });

@@ -49,6 +49,14 @@ it('reads a slot as role, name, number, status and backups', async () => {
   );
 });
 
+it('reads the full name of a starter whose label is truncated', async () => {
+  const name = 'Papastathopoulopoulopoulopoulos';
+  await launchEditor(buildSquad({ starters: [buildPlayer({ name, shortName: name })] }));
+
+  expect(screen.getByText(/^Papa.*…$/, HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByTestId('slot-GK')).toHaveAccessibleName(new RegExp(name));
+});
+
 it('gives two players named Yılmaz different labels', async () => {
   const sameSurnamePlayers = ['Barış Yılmaz', 'Rıdvan Yılmaz'].map((id) =>
     buildPlayer({ id, shortName: 'Yılmaz' }),
