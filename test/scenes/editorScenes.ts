@@ -61,14 +61,15 @@ export const editorScenes: Record<string, Scene> = {
 
     await app.tapControl(t('wholeSquad.title'));
     const substituteName = squad.membersById[squad.benchPlayerIds[1] ?? '']?.player.name ?? '';
-    await app.tapControl(new RegExp(substituteName));
+    const substituteRow = page.getByText(substituteName, { exact: true });
+    await substituteRow.tap();
     await visitState('editor-substitute');
     await app.tapControl(t('editor.backups.addSlot'));
     await page.getByTestId('choice-list').waitFor();
     await visitState('editor-backup');
     await app.tapControl(t('common.done'));
 
-    await app.tapControl(new RegExp(substituteName));
+    await substituteRow.tap();
     await page.getByTestId('kit-number').tap();
     await app.getControl(t('editor.member.kitNumber'), 'textbox').fill('100');
     await visitState('editor-kit-number');

@@ -50,7 +50,7 @@ it('reads a slot as role, name, number, status and backups', async () => {
 });
 
 it('reads the full name of a starter whose label is truncated', async () => {
-  const name = 'Papastathopoulopoulopoulopoulos';
+  const name = 'W'.repeat(40);
   await launchEditor(buildSquad({ starters: [buildPlayer({ name, shortName: name })] }));
 
   expect(screen.getByText(/^Papa.*…$/, HIDDEN)).toBeOnTheScreen();
