@@ -24,7 +24,7 @@ export const sendScenes: Record<string, Scene> = {
     const code = encodeSquad(buildPlanSquad());
     await app.open({ hasDatabase: false, device: { isOffline: true } });
     await app.tapControl(app.t('paste.open'));
-    await openCode(app, code.slice(0, -50));
+    await openCode(app, code.slice(0, 30));
     await visitState('send-truncated');
     await openCode(app, code);
     await app.getControl(app.t('receive.add')).waitFor();
