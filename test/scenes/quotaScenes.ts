@@ -91,7 +91,7 @@ export const quotaScenes: Record<string, Scene> = {
     await visitState('quota-picker-warning');
     await app.tapControl(app.t('players.picker.addCustom'));
     await app.tapControl(new RegExp(`^${app.t('players.form.domesticNations')},`));
-    await app.page.getByRole('checkbox').first().tap();
+    await app.page.getByRole('dialog').getByRole('checkbox').first().tap();
     await visitState('quota-form-domestic-nations');
     await app.tapControl(app.t('common.done'));
     await visitState('quota-form-passports');

@@ -53,7 +53,7 @@ it('reads the full name of a starter whose label is truncated', async () => {
   const name = 'W'.repeat(40);
   await launchEditor(buildSquad({ starters: [buildPlayer({ name, shortName: name })] }));
 
-  expect(screen.getByText(/^Papa.*…$/, HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByText(/^W+…$/, HIDDEN)).toBeOnTheScreen();
   expect(screen.getByTestId('slot-GK')).toHaveAccessibleName(new RegExp(name));
 });
 
