@@ -79,9 +79,10 @@ const styles = StyleSheet.create({
   counter: { flexGrow: 1, width: '45%', justifyContent: 'space-between', gap: SPACING.xxs },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.xs,
+    columnGap: SPACING.xs,
   },
   name: { flexShrink: 1 },
   fraction: { flexDirection: 'row', alignItems: 'baseline' },
