@@ -9,6 +9,12 @@ const VITE_CONFIG = '--config dev/preview/vite.config.mts';
 /** Set it to test against the preview of a running `npm run dev` instead of a fresh build. */
 const previewUrl = process.env.PREVIEW_URL;
 
+// The headless shell starts no browser interface, so each test costs less CPU time.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   fullyParallel: true,
   workers: '100%',
@@ -24,7 +30,7 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },
