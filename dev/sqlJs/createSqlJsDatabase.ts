@@ -51,13 +51,23 @@ export function createSqlJsDatabase(
   database: Database,
   onCommit?: () => Promise<void>,
 ): SqlDatabase {
-  database.run(CONNECTION_PRAGMAS.join(';'));
+  let isConfigured = false;
+
+  /** The pragmas read the file, so an unreadable one must reject a query rather than throw here. */
+  function getConnection(): Database {
+    if (!isConfigured) {
+      database.run(CONNECTION_PRAGMAS.join(';'));
+      isConfigured = true;
+    }
+    return database;
+  }
+
   return {
     selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
-      return Promise.resolve().then(() => readRows<Row>(database, sql, parameters));
+      return Promise.resolve().then(() => readRows<Row>(getConnection(), sql, parameters));
     },
     async executeBatch(statements) {
-      runTransaction(database, statements);
+      runTransaction(getConnection(), statements);
       await onCommit?.();
     },
   };

@@ -117,6 +117,7 @@ export const quotaScenes: Record<string, Scene> = {
     await app.tapControl(squad.name);
     await app.page.getByTestId('quota-chip').tap();
     await visitState('quota-page-over');
+    await scrollListTo(app, 'İlkay Gündoğan');
     await app.tapControl(/^İlkay Gündoğan,/);
     await visitState('quota-page-member');
     await app.tapControl(app.t('common.status.injured'), 'radio');

@@ -35,3 +35,10 @@ it('neither keeps nor persists a batch that fails', async () => {
   expect(await sqlDatabase.selectRows('SELECT * FROM nodes')).toEqual([]);
   expect(onCommit).not.toHaveBeenCalled();
 });
+
+it('rejects the first query of a file that is not a database', async () => {
+  const { Database } = await initSqlJs();
+  const sqlDatabase = createSqlJsDatabase(new Database(Buffer.from('Not SQLite. '.repeat(100))));
+
+  await expect(sqlDatabase.selectRows('SELECT 1')).rejects.toThrow('file is not a database');
+});
