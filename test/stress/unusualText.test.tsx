@@ -9,7 +9,8 @@ import { openBadgeEditor, openNewPlayerForm, openSquadAction, SQUAD } from './st
 const MIXED_TEXT = `🦁 علي "O'Neil" %;--`;
 const TEMPLATE_TEXT = '{{name}} $t(x) $& <b>';
 const LONG_TEXT = '🦁علي x'.repeat(2000);
-const SEARCH_TEXTS = [MIXED_TEXT, TEMPLATE_TEXT, 'a\nb', '\\ ( [ \u0000', LONG_TEXT];
+const SEARCH_TEXTS = [MIXED_TEXT, TEMPLATE_TEXT, '\\ ( [ \u0000', LONG_TEXT];
+const MULTILINE_SEARCH_TEXTS = [...SEARCH_TEXTS, 'a\nb'];
 
 describe.each([
   ['emoji, Arabic and quotes', MIXED_TEXT, MIXED_TEXT],
@@ -87,15 +88,31 @@ it('shortens a very long image title without splitting an emoji', async () => {
 });
 
 it.each([
-  ['Name, club or nation', /No player found/i, () => openBenchPicker(SQUAD.name)],
-  ['Club or national team', /No team found/i, () => pressControls(SQUAD.name, 'Auto-fill')],
-  ['Search nations', /No nation found/i, () => pressControls(SQUAD.name, 'Badge', /^Flag/)],
-  ['Search currencies', /No currency found/i, () => pressControls('Settings', /^Currency/)],
-])('"%s" treats any input as text', async (label, expectedText, openSearch) => {
+  // Several lines in the picker's field open the Paste screen instead.
+  ['Name, club or nation', /No player found/i, () => openBenchPicker(SQUAD.name), SEARCH_TEXTS],
+  [
+    'Club or national team',
+    /No team found/i,
+    () => pressControls(SQUAD.name, 'Auto-fill'),
+    MULTILINE_SEARCH_TEXTS,
+  ],
+  [
+    'Search nations',
+    /No nation found/i,
+    () => pressControls(SQUAD.name, 'Badge', /^Flag/),
+    MULTILINE_SEARCH_TEXTS,
+  ],
+  [
+    'Search currencies',
+    /No currency found/i,
+    () => pressControls('Settings', /^Currency/),
+    MULTILINE_SEARCH_TEXTS,
+  ],
+])('"%s" treats any input as text', async (label, expectedText, openSearch, texts) => {
   await renderApp({ squads: [SQUAD] });
   await openSearch();
 
-  for (const text of SEARCH_TEXTS) {
+  for (const text of texts) {
     await typeText(label, `${text} qqq`);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();

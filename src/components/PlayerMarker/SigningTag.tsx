@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { INK, LIGHT_COLORS } from '../../design-system';
+import { MIN_FONT_SIZE } from '../../graphics/pitch/markerMetrics';
 import { useFormatters } from '../../i18n/useFormatters';
 import { GraphicText } from '../Graphic/GraphicText';
 
+const FONT_TO_HEIGHT_RATIO = 0.66;
+
 /** "New" on a yellow plate, which ignores the theme like the shirt that wears it. */
-export function SigningTag({ height }: { height: number }): ReactElement {
+export function SigningTag({ minHeight }: { minHeight: number }): ReactElement {
   const { t } = useTranslation();
   const { toUpperCase } = useFormatters();
+  const height = Math.max(minHeight, MIN_FONT_SIZE / FONT_TO_HEIGHT_RATIO);
   return (
     <View
       testID="signing-tag"
@@ -23,7 +27,7 @@ export function SigningTag({ height }: { height: number }): ReactElement {
         },
       ]}
     >
-      <GraphicText font="display" fontSize={height * 0.66} color={INK}>
+      <GraphicText font="display" fontSize={height * FONT_TO_HEIGHT_RATIO} color={INK}>
         {toUpperCase(t('transfers.new'))}
       </GraphicText>
     </View>

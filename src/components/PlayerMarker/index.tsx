@@ -95,7 +95,7 @@ export const PlayerMarker = memo(function PlayerMarker({
         )}
         {(isSigning || status !== 'none') && (
           <View style={[styles.accessory, styles.marks, { end: -overhang * 0.7 }]}>
-            {isSigning && <SigningTag height={iconSize * 0.85} />}
+            {isSigning && <SigningTag minHeight={iconSize * 0.85} />}
             <StatusIcon status={status} size={iconSize} />
           </View>
         )}

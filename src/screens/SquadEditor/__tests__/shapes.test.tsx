@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildPlayers, buildSquad } from '../../../../test/builders';
+import { getImageTexts } from '../../../../test/composerActions';
 import {
   dragPlayer,
   getSlotIndex,
@@ -98,9 +99,14 @@ describe('the image of a seven-a-side squad with six players', () => {
   });
 
   it('draws no empty shirt', () => {
-    const hiddenOptions = { includeHiddenElements: true };
-
-    expect(screen.getAllByTestId('lineup-marker-GK', hiddenOptions)).not.toEqual([]);
-    expect(screen.queryAllByTestId('lineup-marker-ST', hiddenOptions)).toEqual([]);
+    expect(getImageTexts()).not.toContain('ST');
   });
+});
+
+it('draws an empty shirt with its role in the image of an eleven-a-side squad', async () => {
+  await launchEditor(buildSquad({ formationId: '4-3-3', starters: buildPlayers(6) }));
+
+  await pressControl('Share');
+
+  expect(getImageTexts()).toContain('ST');
 });
