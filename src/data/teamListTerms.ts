@@ -129,6 +129,23 @@ export const COLUMN_TERMS = {
 /** Joins the last two names of a list. */
 export const CONJUNCTIONS = 'and ve y e und et en i och и і та και dan và และ'.split(' ');
 
+/** Names whose first letter is not the Arabic conjunction و, which attaches to the next word. */
+export const NAMES_STARTING_WITH_WAW =
+  `وليد وسام وسيم وعد وناس وائل وحيد وديع ودود وجدي وجيه وجدان وهبي
+  وهبة وهيب وهاب وهب ورد وردة وضاح وفاء وفيق وقاص ولد ولي وئام وداد وصفي وزير وصال وزان ونيس
+  ورقة وست وستون وسلي ولسون وليام وليامز وليم وليان ويا وياه والكر والكوت والاس والتر والش`.split(
+    /\s+/,
+  );
+
+/** Greetings, thanks and farewells. None is a common name. */
+export const CHAT_TERMS = `cheers, thanks, thank you, thx, hello, hey, hi all, hi everyone, hi lads,
+  good luck, good morning, see you, see you there, regards, best regards, bye, sorry, please, lol,
+  come on, let's go, teşekkürler, merhaba, başarılar, gracias, hola, saludos, vamos, obrigado,
+  obrigada, valeu, abraços, danke, hallo, viel glück, merci, bonjour, salut, grazie, ciao, bedankt,
+  groetjes, dzięki, cześć, powodzenia, tack, hej, lycka till, спасибо, привет, удачи, дякую, привіт,
+  ευχαριστώ, καλημέρα, شكرا, مرحبا, بالتوفيق, السلام عليكم, ありがとう, よろしく, よろしくお願いします,
+  감사합니다, 안녕하세요, 화이팅, 谢谢, 大家好, 加油, terima kasih, makasih, cảm ơn, xin chào, ขอบคุณ, สวัสดี`;
+
 /** Marks a line as the title of a match. */
 export const VERSUS_TERMS = 'vs, versus, gegen, contra, против, проти, ضد';
 

@@ -1,5 +1,6 @@
 import { NATION_ALIASES } from '../data/nationAliases';
 import { NATION_CODES } from '../data/nations';
+import type { NationFinder } from '../engine/import/readTableRow';
 import { createNationMatcher, createPhraseMatcher } from '../engine/search/createNationMatcher';
 import { normalizeSearchText } from '../engine/search/normalizeSearchText';
 import type { NationMatcher } from '../engine/search/playerQuery';
@@ -54,6 +55,20 @@ export function findNationCodes(searchWord: string, language: LanguageCode): Nat
   const languages = new Set<LanguageCode>([language, 'en', ...scriptLanguages]);
   const matchers = [...[...languages].flatMap(getMatchers), matchAliases];
   return [...new Set(matchers.flatMap((matchNations) => matchNations(phrase)))];
+}
+
+/** Finds a nation by its whole name in the language or in English. Indexes the names on first use. */
+export function createNationFinder(language: LanguageCode): NationFinder {
+  let matchName: NationMatcher | undefined;
+  return (text) => {
+    matchName ??= createPhraseMatcher(
+      NATION_CODES.flatMap((code) => [
+        { code, phrase: getNationName(code, language) },
+        { code, phrase: getNationName(code, 'en') },
+      ]),
+    );
+    return matchName(normalizeSearchText(text))[0];
+  };
 }
 
 /** Returns every nation, in the alphabetical order of the language. */

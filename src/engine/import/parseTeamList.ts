@@ -12,6 +12,7 @@ import {
   readHeaderlessRow,
   readTableHeader,
   readTableRow,
+  type NationFinder,
   type TableHeader,
 } from './readTableRow';
 import { separateFormationLines } from './separateFormationLines';
@@ -44,7 +45,10 @@ function hasInvertedNames(lines: readonly string[]): boolean {
   );
 }
 
-function readLines(lines: readonly string[]): { groups: SourcedItem[][]; unreadLines: string[] } {
+function readLines(
+  lines: readonly string[],
+  findNation: NationFinder,
+): { groups: SourcedItem[][]; unreadLines: string[] } {
   const groups: SourcedItem[][] = [];
   const unreadLines: string[] = [];
   let section = FIRST_SECTION;
@@ -57,7 +61,7 @@ function readLines(lines: readonly string[]): { groups: SourcedItem[][]; unreadL
       continue;
     }
     const rowHeader = header && line.includes(header.delimiter) ? header : null;
-    const row = rowHeader ? readTableRow(line, rowHeader) : readHeaderlessRow(line);
+    const row = rowHeader ? readTableRow(line, rowHeader) : readHeaderlessRow(line, findNation);
     if (row) {
       const sourceText = collapseWhitespace(line.replace(/\|/g, ' '));
       groups.push([{ ...row, details: { ...section.details, ...row.details }, sourceText }]);
@@ -122,8 +126,8 @@ function refuseList(error: TeamList['error']): TeamList {
   return { entries: [], unreadLines: [], formationId: null, error };
 }
 
-/** Reads the players of a line-up, a squad list or a table. */
-export function parseTeamList(text: string): TeamList {
+/** Reads the players of a line-up, a squad list or a table. findNation applies to headerless rows. */
+export function parseTeamList(text: string, findNation: NationFinder = () => undefined): TeamList {
   if (text.length > MAX_TEXT_LENGTH) {
     return refuseList('tooLong');
   }
@@ -141,6 +145,7 @@ export function parseTeamList(text: string): TeamList {
     hasInvertedNames(lines)
       ? lines.map(putGivenNameFirst)
       : separateFormationLines(joinStackedRows(lines)),
+    findNation,
   );
   const entries = mergeRepeatedNames(groups.flat());
   if (entries.length > MAX_NAME_COUNT) {

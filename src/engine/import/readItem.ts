@@ -98,12 +98,14 @@ function isPlausibleName(name: string): boolean {
   const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
   const isSentence = lowerCaseCount > MAX_LOWER_CASE_WORD_COUNT && lowerCaseCount < words.length;
   const isTitle = words.some((word) => findMarker(word) === 'versus' || TITLE_WORD.test(word));
+  const isChat = findMarker(name) === 'chat' || findMarker(words[0] ?? '') === 'chat';
   return (
     validatePlayerName(name) === null &&
     words.length <= MAX_NAME_WORD_COUNT &&
     NAME_WITH_OPTIONAL_NUMBER.test(name) &&
     !isSentence &&
-    !isTitle
+    !isTitle &&
+    !isChat
   );
 }
 

@@ -2,6 +2,7 @@ import { getRolePosition } from '../../data/roles';
 import {
   CAPTAIN_INITIALS,
   CAPTAIN_TERMS,
+  CHAT_TERMS,
   POSITION_CODES,
   POSITION_INITIALS,
   POSITION_TERMS,
@@ -16,6 +17,7 @@ export const findSection = createTermFinder(SECTION_TERMS);
 export const findMarker = createTermFinder({
   captain: CAPTAIN_TERMS,
   captainInitial: CAPTAIN_INITIALS,
+  chat: CHAT_TERMS,
   versus: VERSUS_TERMS,
 });
 const findRole = createTermFinder(ROLE_TERMS);

@@ -15,6 +15,11 @@ export interface TableHeader {
   columns: readonly (Column | undefined)[];
 }
 
+/** Returns the nation whose whole name is text. */
+export type NationFinder = (text: string) => NationCode | undefined;
+
+/** Chad, Georgia, Israel and Jordan are also given names. */
+const AMBIGUOUS_NATION_CODES: readonly NationCode[] = ['TCD', 'GEO', 'ISR', 'JOR'];
 const DELIMITERS = ['\t', '|', ';', ','];
 
 const findColumnByTerm = createTermFinder(COLUMN_TERMS);
@@ -85,16 +90,28 @@ export function readTableRow(line: string, { delimiter, columns }: TableHeader):
   };
 }
 
+/** Turns each nation's name into a detail, unless the row would be left without a name. */
+function readNationNames(items: ListItem[], findNation: NationFinder): ListItem[] {
+  const readItems = items.map((item) => {
+    const nationalityCode = findNation(item.name);
+    return nationalityCode === undefined || AMBIGUOUS_NATION_CODES.includes(nationalityCode)
+      ? item
+      : { name: '', details: { nationalityCode, ...item.details } };
+  });
+  return readItems.some(({ name }) => name !== '') ? readItems : items;
+}
+
 /** Returns null unless a cell holds only a detail, which tells a table's row from a row of names. */
-export function readHeaderlessRow(line: string): ListItem | null {
+export function readHeaderlessRow(line: string, findNation: NationFinder): ListItem | null {
   const cells = splitCells(line, '\t').filter((cell) => cell !== '');
   // POR, CAM and ANG are also positions, which they stay in a row that has no other position.
   const hasPosition = cells.some((cell) => !findNationCode(cell) && readLabel(cell)?.position);
-  const items = cells.flatMap((cell) =>
+  const cellItems = cells.flatMap((cell) =>
     findNationCode(cell) !== undefined && (hasPosition || !readLabel(cell))
       ? { name: '', details: readNation(cell) }
       : (readItem(putGivenNameFirst(cell)) ?? []),
   );
+  const items = cells.length > 1 ? readNationNames(cellItems, findNation) : cellItems;
   const namedItem = items.find(({ name }) => name !== '');
   if (!namedItem || items.every(({ name }) => name !== '')) {
     return null;

@@ -1,4 +1,4 @@
-import { CONJUNCTIONS } from '../../data/teamListTerms';
+import { CONJUNCTIONS, NAMES_STARTING_WITH_WAW } from '../../data/teamListTerms';
 import { createLetterPattern } from '../formatting/createLetterPattern';
 
 /** The "2)" of a numbered list would read as a closing bracket. */
@@ -8,6 +8,15 @@ const NEXT_ITEM_PREFIX = /(\p{Ll}) (?=\d\d? \p{Lu}\p{Ll}|[\u{1f1e6}-\u{1f1ff}]{2
 const FINAL_CONJUNCTION = new RegExp(` (?:${CONJUNCTIONS.join('|')}) (?=[^,;]*(?:;|$))`, 'g');
 /** These also join two names in a line that has no comma. */
 const STANDALONE_CONJUNCTION = / and (?=[A-Z])| و /g;
+const ARABIC_LETTER = '[\u0621-\u064a]';
+/** A listed name, or the Wa, Wi or Wo of a foreign one. وال, واحمد and ويا are "and" with a name. */
+const NAME_WITH_WAW = `(?:${NAMES_STARTING_WITH_WAW.join('|')})(?!${ARABIC_LETTER})|وا(?!ل|حمد)|وي(?![اوح])|وو`;
+const ATTACHED_ARABIC_CONJUNCTION = new RegExp(
+  `(${ARABIC_LETTER}|[)،]) (?:و(?=${NAME_WITH_WAW})|(?!${NAME_WITH_WAW})و(?=${ARABIC_LETTER}{3}))`,
+  'g',
+);
+/** Requires two characters on each side, since 和 is also part of names such as 山村和也. */
+const CHINESE_CONJUNCTION = /([\u4e00-\u9fffa-z]{2}|\)) ?和 ?(?=[\u4e00-\u9fffa-z]{2})/gi;
 /** A middle dot joins the parts of one name in katakana, but separates names in kanji. */
 const DOT_BETWEEN_KANJI = /([\u4e00-\u9fff)])・(?=[\u4e00-\u9fff])/g;
 /** Full names in kanji or Hangul, of which three or more are separated by spaces alone. */
@@ -21,6 +30,8 @@ export function separateNames(text: string): string {
     .replace(BRACKETED_LIST_NUMBER, '$1$2.')
     .replace(NEXT_ITEM_PREFIX, '$1\t')
     .replace(STANDALONE_CONJUNCTION, ', ')
+    .replace(ATTACHED_ARABIC_CONJUNCTION, '$1, ')
+    .replace(CHINESE_CONJUNCTION, '$1, ')
     .replace(DOT_BETWEEN_KANJI, '$1, ')
     .replace(SPACED_FULL_NAMES, (names) => ` ${names.trim().replace(/ /g, ', ')}`)
     .replace(HYPHENATED_NAMES, (names) => names.replace(/-/g, ', '));

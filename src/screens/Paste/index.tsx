@@ -11,12 +11,13 @@ import { MAX_MEMBER_COUNT } from '../../engine/share/squadDocument';
 import { DiscardGuard } from '../../features/Routing/DiscardGuard';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
+import { createNationFinder } from '../../i18n/nationNames';
 import { useFormatters } from '../../i18n/useFormatters';
 
 export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactElement {
   const { squadId, initialText = '' } = route.params;
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
+  const { formatInteger, language } = useFormatters();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState(initialText);
@@ -30,7 +31,7 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
   function checkList(): void {
     // On a small phone, the keyboard would cover the error.
     Keyboard.dismiss();
-    const list = parseTeamList(text);
+    const list = parseTeamList(text, createNationFinder(language));
     if (list.error === 'tooLong') {
       setError(t('paste.error.tooLong', { max: formatInteger(MAX_TEXT_LENGTH) }));
     } else if (list.error === 'tooManyNames') {

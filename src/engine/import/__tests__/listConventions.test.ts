@@ -1,5 +1,7 @@
+import { getRealSnapshot } from '../../../../test/seedDatabase';
 import { NATION_CODES_BY_FIFA_CODE } from '../../../data/fifaCodes';
 import { isNationCode } from '../../../data/nations';
+import { createNationFinder } from '../../../i18n/nationNames';
 import { parseTeamList } from '../parseTeamList';
 
 function parseNames(text: string) {
@@ -58,6 +60,10 @@ describe('separators', () => {
     ['Moss and Hill', ['Moss', 'Hill']],
     ['Sallai-Sanchez-Eren', ['Sallai', 'Sanchez', 'Eren']],
     ['٣ـ صلاح و وليد', ['صلاح', 'وليد']],
+    ['صلاح ومرموش والشناوي', ['صلاح', 'مرموش', 'الشناوي']],
+    ['صلاح، وياسر ووليد', ['صلاح', 'ياسر', 'وليد']],
+    ['وسام أبو علي وكايل ووكر', ['وسام أبو علي', 'كايل ووكر']],
+    ['武磊和张玉宁和韦世豪', ['武磊', '张玉宁', '韦世豪']],
     ['遠藤航（C）・守田英正・堂安律', ['遠藤航', '守田英正', '堂安律']],
     ['板倉滉 冨安健洋 伊藤洋輝', ['板倉滉', '冨安健洋', '伊藤洋輝']],
     ['김민재 김영권 설영우', ['김민재', '김영권', '설영우']],
@@ -67,6 +73,21 @@ describe('separators', () => {
 
   it.each(['Abd-al-Rahman', '冨安 健洋', '트렌트 알렉산더 아놀드'])('keeps %s whole', (name) => {
     expect(parseNames(name)).toEqual([name]);
+  });
+
+  it.each(['خالد وليد', 'عمرو وردة', 'بن وايت', 'كريس وود', '山村和也', '和田拓也'])(
+    'reads no conjunction in %s',
+    (name) => {
+      expect(parseNames(name)).toEqual([name]);
+    },
+  );
+
+  it('reads no conjunction in any local name of the database', () => {
+    const names = getRealSnapshot()
+      .players.flatMap(({ localNames }) => Object.values(localNames))
+      .filter((name) => /[و和]/.test(name));
+
+    expect(new Set(names.map((name) => parseNames(name).length))).toEqual(new Set([1]));
   });
 
   it('splits at spaces where the lines form a formation', () => {
@@ -87,6 +108,9 @@ describe('text that names no player', () => {
     ['Moss\nOut: Hill, Day', ['Out: Hill, Day']],
     ['Moss\nUnavailable\nHill\nDay', ['Hill', 'Day']],
     ['Moss. All. Conte', ['Allenatore: Conte']],
+    ['Moss\nCheers!', ['Cheers!']],
+    ['Hi all\nMoss\nThanks lads', ['Hi all', 'Thanks lads']],
+    ['Moss\nTeşekkürler', ['Teşekkürler']],
     ['Moss\n#AFC #ARSCHE', ['#AFC #ARSCHE']],
   ])('is reported for %j', (text, unreadLines) => {
     expect(parseTeamList(text)).toMatchObject({ entries: [{ name: 'Moss' }], unreadLines });
@@ -102,6 +126,24 @@ describe('web tables', () => {
     expect(parseTeamList(text).entries).toMatchObject([
       { name: 'Al Moss', position: 'MF', nationalityCode: 'PRT' },
     ]);
+  });
+
+  it.each(['Spain\tKepa', 'Kepa\tSpain', '13\tGK\tSpain\tKepa', 'İspanya\tKepa'])(
+    "reads the nation's name in %j",
+    (text) => {
+      expect(parseTeamList(text, createNationFinder('tr')).entries).toMatchObject([
+        { name: 'Kepa', nationalityCode: 'ESP' },
+      ]);
+    },
+  );
+
+  it.each([
+    ['Jordan\tKepa', ['Jordan', 'Kepa']],
+    ['9\tFrance\tFW', ['France']],
+  ])('keeps the player who is named like a nation in %j', (text, expectedNames) => {
+    const { entries } = parseTeamList(text, createNationFinder('en'));
+
+    expect(entries.map(({ name }) => name)).toEqual(expectedNames);
   });
 
   it('reads POR as the position in a row that has no other', () => {
