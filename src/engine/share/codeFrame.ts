@@ -8,6 +8,8 @@ const CODE_VERSION = 1;
 export const MAX_DOCUMENT_BYTES = 200_000;
 const MAX_PAYLOAD_LENGTH = 40_000;
 const CHECKSUM_BYTES = 4;
+/** The number of leading payload characters that encode the checksum, and so identify a code. */
+const CHECKSUM_LENGTH = 6;
 
 // Base58 has no letter O, so a payload contains neither marker.
 const START_PATTERN = /SQUAD(\d+)CODE/g;
@@ -55,12 +57,30 @@ function decodePayload(payload: string): { json: string } | { error: SquadCodeEr
     : { json: strFromU8(jsonBytes) };
 }
 
-/** Reads the last code in text, since the names above a code may contain a marker. */
+/**
+ * Returns the version of the last code and the text after its start marker, since the names above a
+ * code may contain a marker. A truncated quotation resolves to the complete code that it repeats.
+ */
+function findLastCode(text: string): { version: string; remainder: string } | undefined {
+  const [, ...parts] = removeFormatting(text).split(START_PATTERN);
+  const codes = parts.flatMap((version, index) =>
+    index % 2 === 0 ? { version, remainder: parts[index + 1] ?? '' } : [],
+  );
+  const lastCode = codes[codes.length - 1];
+  const checksum = lastCode?.remainder.slice(0, CHECKSUM_LENGTH) ?? '';
+  const completeCopies = codes.filter(
+    ({ remainder }) =>
+      remainder.slice(0, CHECKSUM_LENGTH) === checksum && remainder.includes(END_MARKER),
+  );
+  return completeCopies.pop() ?? lastCode;
+}
+
 export function decodeFrame(text: string): { json: string } | { error: SquadCodeError } {
-  const [version, remainder] = removeFormatting(text).split(START_PATTERN).slice(-2);
-  if (remainder === undefined) {
+  const code = findLastCode(text);
+  if (!code) {
     return { error: 'truncated' };
   }
+  const { version, remainder } = code;
   if (Number(version) !== CODE_VERSION) {
     return { error: Number(version) > CODE_VERSION ? 'newer' : 'altered' };
   }

@@ -117,6 +117,16 @@ describe('a code in a chat', () => {
     );
   });
 
+  it('opens when a truncated quotation of it follows', () => {
+    expect(decodeSquad(`${code}\n> ${code.slice(0, 40)}…\nNice team`)).toEqual(decodedSquad);
+  });
+
+  it('does not open in place of another truncated code that follows', () => {
+    const otherCode = encodeSquad(buildSquad());
+
+    expect(decodeSquad(`${code}\n${otherCode.slice(0, 40)}`)).toEqual({ error: 'truncated' });
+  });
+
   it('is not found in an ordinary list', () => {
     expect(hasSquadCode('Squad 1\n1. Dave Smith\n2. Cody Gakpo')).toBe(false);
   });
