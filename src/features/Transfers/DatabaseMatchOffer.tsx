@@ -16,7 +16,8 @@ import type { Squad } from '../../types/squad';
 interface DatabaseMatchOfferProps {
   squad: Squad;
   player: Player;
-  onReplace: () => void;
+  /** Called before the edit, with the id that the member has after it. */
+  onReplace: (databasePlayerId: string) => void;
 }
 
 /** Offers each database player who has a custom player's name. Renders nothing without one. */
@@ -31,8 +32,8 @@ export function DatabaseMatchOffer({
   const namesakes = useDatabaseNamesakes(player).data ?? [];
 
   function replacePlayer(databasePlayer: Player): void {
+    onReplace(databasePlayer.id);
     editSquad((latest) => replaceCustomPlayer(latest, player.id, databasePlayer));
-    onReplace();
   }
 
   return (

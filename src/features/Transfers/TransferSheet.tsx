@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,7 +42,12 @@ interface TransferSheetProps {
 export function TransferSheet({ squad, target, onClose }: TransferSheetProps): ReactElement {
   const { getName } = useFormatters();
   const { setIsDirty, requestClose, closeSheet, discardBanner } = useSheetDiscardGuard(onClose);
-  const member = findMemberOrCopy(squad, target?.playerId ?? null);
+  // The sheet follows a custom player's replacement, so that the form keeps its unsaved values.
+  const [replacementIds, setReplacementIds] = useState<Record<string, string>>({});
+  const member = target
+    ? (findMemberOrCopy(squad, target.playerId) ??
+      findMemberOrCopy(squad, replacementIds[target.playerId] ?? null))
+    : undefined;
 
   return (
     <BottomSheet
@@ -58,6 +63,7 @@ export function TransferSheet({ squad, target, onClose }: TransferSheetProps): R
           member={member}
           target={target}
           onDirtyChange={setIsDirty}
+          onReplace={(playerId) => setReplacementIds({ [target.playerId]: playerId })}
           onClose={closeSheet}
         />
       )}
@@ -69,6 +75,7 @@ interface TransferEditorProps extends TransferSheetProps {
   member: SquadMember;
   target: TransferTarget;
   onDirtyChange: (isDirty: boolean) => void;
+  onReplace: (databasePlayerId: string) => void;
 }
 
 function TransferEditor({
@@ -76,6 +83,7 @@ function TransferEditor({
   member,
   target: { direction, initialKind = 'permanent' },
   onDirtyChange,
+  onReplace,
   onClose,
 }: TransferEditorProps): ReactElement {
   const { t } = useTranslation();
@@ -109,7 +117,7 @@ function TransferEditor({
 
   return (
     <>
-      <DatabaseMatchOffer squad={squad} player={member.player} onReplace={onClose} />
+      <DatabaseMatchOffer squad={squad} player={member.player} onReplace={onReplace} />
       <SectionHeader
         title={t(direction === 'in' ? 'transfers.newSigning' : 'transfers.departure')}
       />

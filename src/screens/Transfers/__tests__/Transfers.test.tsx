@@ -133,16 +133,37 @@ describe('the Transfers screen', () => {
     expect(await screen.findByText('€4M over the €20M budget')).toBeOnTheScreen();
   });
 
-  it('completes the transfers in one undo step', async () => {
+  it('keeps a typed fee when the database player replaces a rumoured one', async () => {
+    const player = buildPlayer({ id: 'rumour', source: 'custom', name: 'Arda Guler' });
+    const { loadSquad } = await launchTransfers(buildSquad({ starters: [{ ...SIGNING, player }] }));
+    await pressControl(/^Arda Guler, €24M/);
+    await typeText('Fee (EUR)', '30m');
+
+    await pressControl('Use this player');
+    await pressControl('Save');
+
+    expect((await loadSquad()).membersById['arda-guler'].transfer?.fee).toEqual(buildMoney(30));
+  });
+
+  it('removes the departures when the transfers are completed', async () => {
     const { loadSquad } = await launchTransfers();
     await sellAndLoanPlayers();
-    const { membersById } = await loadSquad();
 
     await pressControl('Complete transfers');
     await pressControl('Complete');
+
     expect(Object.keys((await loadSquad()).membersById)).toEqual(['signing']);
+  });
+
+  it('restores completed transfers in one undo step', async () => {
+    const { loadSquad } = await launchTransfers();
+    await sellAndLoanPlayers();
+    const { membersById } = await loadSquad();
+    await pressControl('Complete transfers');
+    await pressControl('Complete');
 
     await pressControl('Undo');
+
     expect((await loadSquad()).membersById).toEqual(membersById);
   });
 
@@ -187,6 +208,14 @@ describe('the Transfers screen', () => {
   });
 });
 
+describe('the pitch', () => {
+  it('shows the "New" mark on a signing', async () => {
+    await launchEditor(SQUAD);
+
+    expect(screen.getByTestId('slot-LB')).toHaveAccessibleName(/New signing/);
+  });
+});
+
 describe('the player sheet', () => {
   it("offers a sold starter's slot in the picker", async () => {
     await launchEditor(SQUAD);
@@ -213,7 +242,6 @@ describe('the player sheet', () => {
 
   it('removes the "New" mark with "Already at the club"', async () => {
     await launchEditor(SQUAD);
-    expect(screen.getByTestId('slot-LB')).toHaveAccessibleName(/New signing/);
     await pressSlot('LB');
 
     await pressControl('Already at the club');
