@@ -16,14 +16,17 @@ import type { LanguageCode } from '../types/settings';
 import type { Lineup, Squad, SquadMember } from '../types/squad';
 import { getCategoryName } from './quotaTexts';
 
-/** Names the side of a slot that shares its role label with another: "Centre-back (left)". */
-export function getRoleName(slotRole: SlotRole, t: TFunction): string {
+/**
+ * Names the side of a slot that shares its role label with another: "Centre-back (left)".
+ * side is for a role that has none of its own.
+ */
+export function getRoleName(slotRole: SlotRole, t: TFunction, side?: 'left' | 'right'): string {
   const roleLabel = getRoleLabel(slotRole);
   const role = t(`common.roleName.${roleLabel}`);
-  if (slotRole === `L${roleLabel}`) {
+  if (side === 'left' || slotRole === `L${roleLabel}`) {
     return t('editor.side.left', { role });
   }
-  return slotRole === `R${roleLabel}` ? t('editor.side.right', { role }) : role;
+  return side === 'right' || slotRole === `R${roleLabel}` ? t('editor.side.right', { role }) : role;
 }
 
 export function getSlotName(lineup: Lineup, slotIndex: number, t: TFunction): string {

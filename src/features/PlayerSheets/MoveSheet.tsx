@@ -34,14 +34,16 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
       title: t('editor.move.toBench'),
       onPress: () => dropPlayer(playerId, { type: 'bench' }),
     };
-    const openSpaceChoices = listOpenPositions(squad, currentSlotIndex).map(({ role, x, y }) => ({
-      key: `open-${role}`,
-      section: t('editor.move.openSpace'),
-      title: getRoleName(role, t),
-      subtitle: t('editor.move.changesShape'),
-      roleLabel: t(`common.role.${getRoleLabel(role)}`),
-      onPress: () => dropPlayer(playerId, { type: 'grass', position: { x, y } }),
-    }));
+    const openSpaceChoices = listOpenPositions(squad, currentSlotIndex).map(
+      ({ role, side, x, y }) => ({
+        key: `open-${role}-${x}`,
+        section: t('editor.move.openSpace'),
+        title: getRoleName(role, t, side),
+        subtitle: t('editor.move.changesShape'),
+        roleLabel: t(`common.role.${getRoleLabel(role)}`),
+        onPress: () => dropPlayer(playerId, { type: 'grass', position: { x, y } }),
+      }),
+    );
     const substituteChoices = getBenchMembers(squad).map((substitute) =>
       createSubstituteChoice(substitute, t('editor.move.swapWithBench'), t, language, () =>
         dropPlayer(playerId, { type: 'benchPlayer', playerId: substitute.player.id }),

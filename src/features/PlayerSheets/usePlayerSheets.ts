@@ -17,6 +17,7 @@ import { useAppStores } from '../../store/StoreProvider';
 import { useAppNavigation } from '../Routing/useAppNavigation';
 import { useEditSquad } from '../../store/useSquad';
 import { useShowSquadToast } from '../SquadToast/useShowSquadToast';
+import { describeCaptainEdit } from './describeCaptainEdit';
 import { describeDropEdit } from './describeDropEdit';
 
 type SheetName =
@@ -91,7 +92,10 @@ export function usePlayerSheets(squadId: string): PlayerSheetsController {
         case 'bench':
           return applyEdit({ type: 'bench', playerId });
         case 'captain':
-          return editSquad((squad) => toggleCaptain(squad, playerId));
+          editSquad((squad) => toggleCaptain(squad, playerId));
+          return AccessibilityInfo.announceForAccessibility(
+            describeCaptainEdit(getName(member.player), getSquad().captainId === playerId, t),
+          );
         case 'replace':
           return navigation.navigate('PlayerPicker', {
             squadId,

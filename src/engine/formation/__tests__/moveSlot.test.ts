@@ -127,7 +127,16 @@ describe('listOpenPositions', () => {
     expect(listOpenPositions(squad, LB).map(({ role }) => role)).toContain('LWB');
   });
 
-  it('offers the goalkeeper none', () => {
-    expect(listOpenPositions(squad, GK)).toEqual([]);
+  it('offers the goalkeeper both sides of the penalty area', () => {
+    expect(listOpenPositions(squad, GK)).toMatchObject([
+      { role: 'GK', side: 'left', x: 0.3 },
+      { role: 'GK', side: 'right', x: 0.7 },
+    ]);
+  });
+
+  it('offers the center to a goalkeeper who has left it', () => {
+    const movedSquad = moveSlot(squad, GK, { x: 0.3, y: 0.9 });
+
+    expect(listOpenPositions(movedSquad, GK).map(({ x }) => x)).toEqual([0.5, 0.7]);
   });
 });

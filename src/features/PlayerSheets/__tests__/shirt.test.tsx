@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPlayer, buildSquad } from '../../../../test/builders';
 import { launchEditor, pressSlot, runAccessibilityAction } from '../../../../test/editorActions';
@@ -30,6 +31,17 @@ it("removes the armband through the screen reader's action", async () => {
   await runAccessibilityAction('slot-GK', 'captain');
 
   expect((await loadSquad()).captainId).toBeNull();
+});
+
+it.each([
+  [null, 'starter, Captain'],
+  ['starter', 'starter, Remove the armband'],
+])('announces the captain action when captainId is %s', async (captainId, expectedText) => {
+  await launchEditor({ ...squad, captainId });
+
+  await runAccessibilityAction('slot-GK', 'captain');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedText);
 });
 
 it('shows the typed shirt name on the pitch', async () => {

@@ -63,6 +63,15 @@ it('moves a slot into open space by screen-reader action and announces its new r
   );
 });
 
+it("moves the goalkeeper within the penalty area through the screen reader's action", async () => {
+  const { loadSquad } = await launchEditor(squad);
+  await runAccessibilityAction('slot-GK', 'move');
+
+  await pressControl(/^Goalkeeper \(left\)/);
+
+  expect((await loadSquad()).slots[0]).toMatchObject({ role: 'GK', x: 0.3 });
+});
+
 describe('a change to five a side', () => {
   async function chooseFormation(teamSizeLabel: string, formationLabel: string) {
     await pressControl('Formation');
