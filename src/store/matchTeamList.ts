@@ -25,16 +25,17 @@ interface Repositories {
 /** A club's id, or a national team. */
 type Team = string | NationalTeam;
 
+/** Maps NAMES_PER_TASK items at a time, and yields to the event loop between the batches. */
 async function mapInTasks<Item, Result>(
   items: readonly Item[],
-  mapItem: (item: Item) => Result | Promise<Result>,
+  mapBatch: (batch: Item[]) => Result[] | Promise<Result[]>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const item of items) {
-    if (results.length % NAMES_PER_TASK === NAMES_PER_TASK - 1) {
+  for (let index = 0; index < items.length; index += NAMES_PER_TASK) {
+    if (index > 0) {
       await yieldToEventLoop();
     }
-    results.push(await mapItem(item));
+    results.push(...(await mapBatch(items.slice(index, index + NAMES_PER_TASK))));
   }
   return results;
 }
@@ -92,19 +93,15 @@ export async function matchTeamList(
   }
 
   const matchSquad = createMatcher(await listSquadPlayers());
-  const searches = await mapInTasks(entries, async (entry): Promise<EntryMatches> => {
-    const { matches } = await playerRepository.searchPlayers({
-      text: entry.name,
-      // "Jordan" is a name here, never a nation.
-      findNationCodes: () => [],
-      limit: MAX_MATCH_COUNT,
-    });
-    return {
+  const searches = await mapInTasks(entries, async (batch): Promise<EntryMatches[]> => {
+    const names = batch.map(({ name }) => name);
+    const matchLists = await playerRepository.searchPlayerNames(names, MAX_MATCH_COUNT);
+    return batch.map((entry, index) => ({
       entry,
-      databaseMatches: matches,
+      databaseMatches: matchLists[index] ?? [],
       squadMatches: matchSquad(entry.name),
       teamMatches: null,
-    };
+    }));
   });
   const sharedTeam = findSharedTeam(
     searches.map(({ databaseMatches }) => databaseMatches),
@@ -114,8 +111,7 @@ export async function matchTeamList(
     return searches;
   }
   const matchTeam = createMatcher(await listTeamPlayers(sharedTeam));
-  return mapInTasks(searches, (search) => ({
-    ...search,
-    teamMatches: matchTeam(search.entry.name),
-  }));
+  return mapInTasks(searches, (batch) =>
+    batch.map((search) => ({ ...search, teamMatches: matchTeam(search.entry.name) })),
+  );
 }

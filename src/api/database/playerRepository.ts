@@ -1,5 +1,5 @@
 import { createCustomCopy, getOriginalId } from '../../engine/player/createCustomCopy';
-import type { PlayerPage, PlayerQuery } from '../../engine/search/playerQuery';
+import type { PlayerMatch, PlayerPage, PlayerQuery } from '../../engine/search/playerQuery';
 import { getPersonId } from '../../engine/squad/selectors';
 import type { SqlDatabase, SqlStatement, SqlValue } from '../../services/sqlDatabase';
 import type { NationCode, Player } from '../../types/player';
@@ -7,11 +7,13 @@ import { selectStoredCopies } from './customCopies';
 import type { Stored } from './jsonColumns';
 import { buildCustomPlayerUpsert, CLUB_JOIN, PLAYER_COLUMNS, toPlayer } from './playerRows';
 import { buildIndexInsertion, buildIndexRemoval } from './search/searchIndex';
-import { searchPlayers } from './search/searchPlayers';
+import { searchPlayerNames, searchPlayers } from './search/searchPlayers';
 import { selectRowsByIds } from './statements';
 
 export interface PlayerRepository {
   searchPlayers(query: PlayerQuery): Promise<PlayerPage>;
+  /** The first `limit` matches of each name. "Jordan" is a name here, never a nation. */
+  searchPlayerNames(names: readonly string[], limit: number): Promise<PlayerMatch[][]>;
   findPlayer(id: string): Promise<Player | null>;
   /** In rank order. */
   listClubPlayers(clubId: string): Promise<Player[]>;
@@ -60,6 +62,7 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
   return {
     listPlayers,
     searchPlayers: (query) => searchPlayers(database, query),
+    searchPlayerNames: (names, limit) => searchPlayerNames(database, names, limit),
 
     async findPlayer(id) {
       const sql = `${SELECT_PLAYERS} WHERE players.id = ?`;

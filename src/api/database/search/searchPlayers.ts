@@ -1,7 +1,12 @@
 import { canCorrectWords } from '../../../engine/search/corrections';
 import { MATCH_QUALITIES } from '../../../engine/search/matchQuality';
 import { getSearchWords } from '../../../engine/search/parseSearchText';
-import type { PlayerPage, PlayerQuery, SearchCursor } from '../../../engine/search/playerQuery';
+import type {
+  PlayerMatch,
+  PlayerPage,
+  PlayerQuery,
+  SearchCursor,
+} from '../../../engine/search/playerQuery';
 import type { SqlDatabase } from '../../../services/sqlDatabase';
 import type { Player } from '../../../types/player';
 import type { Stored } from '../jsonColumns';
@@ -57,4 +62,38 @@ export async function searchPlayers(
   return page.matches.length > 0
     ? { ...page, nextCursor: FIRST_NEAR_CURSOR }
     : searchPlayers(database, { ...query, cursor: FIRST_NEAR_CURSOR });
+}
+
+/**
+ * Returns the first matches of each name, as searchPlayers does without nations. The misspelt names
+ * share one scan of search_words.
+ */
+export async function searchPlayerNames(
+  database: SqlDatabase,
+  names: readonly string[],
+  limit: number,
+): Promise<PlayerMatch[][]> {
+  async function selectMatches(text: string, tiers: readonly Tier[]): Promise<PlayerMatch[]> {
+    return (await selectPage(database, tiers, [], { text, findNationCodes: () => [], limit }))
+      .matches;
+  }
+
+  const searches = [];
+  for (const name of names) {
+    const words = getSearchWords(name);
+    const tiers = words.length === 0 ? [] : getDirectTiers(words, () => []);
+    searches.push({ name, words, matches: await selectMatches(name, tiers) });
+  }
+  const misspeltSearches = searches.filter(
+    ({ words, matches }) => matches.length === 0 && canCorrectWords(words),
+  );
+  const corrections = await selectCorrections(
+    database,
+    misspeltSearches.flatMap(({ words }) => words),
+  );
+  for (const search of misspeltSearches) {
+    // The direct tiers matched nobody, so none has to be excluded.
+    search.matches = await selectMatches(search.name, getNearTiers(search.words, corrections));
+  }
+  return searches.map(({ matches }) => matches);
 }
