@@ -30,7 +30,8 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: chromiumPath },
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { executablePath: chromiumPath, args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },

@@ -1,25 +1,46 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type FocusEvent,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { SPACING } from '../../tokens/dimensions';
 
-/** From the keyboard to the caret: a footer with one button, and the field's lower padding. */
-const CARET_OFFSET = 104;
-
-/** Keeps the focused field above the keyboard and the footer. */
+/** Scrolls the focused field to the top when the keyboard reduces the viewport. */
 export function FormScrollView({ children }: PropsWithChildren): ReactElement {
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedFieldRef = useRef<FocusEvent['target'] | null>(null);
+  const viewportHeightRef = useRef(0);
+
+  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < viewportHeightRef.current && contentRef.current) {
+      focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated: false }),
+      );
+    }
+    viewportHeightRef.current = layout.height;
+  }
+
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={CARET_OFFSET}
-      // Cancels the keyboard inset, because the screen or sheet already ends above the keyboard.
-      extraKeyboardSpace={-keyboardHeight}
+    <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      onLayout={revealFocusedField}
     >
-      {children}
-    </KeyboardAwareScrollView>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onFocus={({ target }) => (focusedFieldRef.current = target)}
+        onBlur={() => (focusedFieldRef.current = null)}
+        style={styles.content}
+      >
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 
