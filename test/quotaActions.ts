@@ -15,7 +15,7 @@ export async function openForeignPlayers(squad: Squad, options: RenderOptions = 
 /** Presses Done, and waits until the sheet's exit transition has ended. */
 export async function closeSheet() {
   await pressControl('Done');
-  await waitFor(() => expect(screen.UNSAFE_queryByType('Modal')).toBeNull());
+  await waitFor(() => expect(screen.UNSAFE_queryByType('Modal')).not.toBeOnTheScreen());
 }
 
 /** Presses one option of Set status or Count as in the player's sheet, and closes the sheet. */

@@ -8,5 +8,5 @@ export async function deleteSquad(name: string) {
   await pressControl('Delete');
   await screen.findByRole('button', { name: 'Cancel' });
   await pressControl('Delete');
-  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
 }

@@ -97,7 +97,9 @@ describe('the Transfers screen', () => {
     await pressControl('Close');
     await pressControl('Discard');
     await waitFor(() =>
-      expect(screen.queryByTestId('departure-list', { includeHiddenElements: true })).toBeNull(),
+      expect(
+        screen.queryByTestId('departure-list', { includeHiddenElements: true }),
+      ).not.toBeOnTheScreen(),
     );
     await pressControl('Sell or loan');
 
