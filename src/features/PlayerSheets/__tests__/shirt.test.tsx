@@ -35,7 +35,7 @@ it("removes the armband through the screen reader's action", async () => {
 
 it.each([
   [null, 'starter, Captain'],
-  ['starter', 'starter, Remove the armband'],
+  ['starter', 'starter is no longer captain'],
 ])('announces the captain action when captainId is %s', async (captainId, expectedText) => {
   await launchEditor({ ...squad, captainId });
 
