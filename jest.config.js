@@ -22,6 +22,7 @@ const NODE_TEST_DIRECTORIES = [
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
