@@ -16,10 +16,8 @@ const SORT_KEYS: Readonly<Record<PlayerSort, string | null>> = {
 /** One SELECT of the union: a tier, or a part of one. */
 interface Branch {
   tier: Tier;
-  /** A SQL expression that orders equally good matches. */
-  penalty: string;
   conditions: string[];
-  /** The keys that precede the rank. Without any, SQLite reads in rank order and stops early. */
+  /** The expressions that precede the rank. Without any, SQLite reads in rank order and stops early. */
   orderKeys: string[];
 }
 
@@ -34,18 +32,18 @@ function formatBestFitCondition(role: RoleLabel): string {
 }
 
 /**
- * 0 for the best fit to the role, 1 for a further role that fits, 2 for the role's position, 3 for
- * the rest and 4 for a custom copy.
+ * For a player without the best fit: 1 for a further role that fits, 2 for the role's position, 3
+ * for the rest and 4 for a custom copy.
  */
-function formatPenalty(role: RoleLabel | undefined): string {
+function formatNonzeroPenalty(role: RoleLabel | undefined): string {
   if (role === undefined) {
-    return `4 * (${IS_COPY})`;
+    return '4';
   }
   const roleTests = listInterchangeableRoles(role).map(
     (label) => `instr(roles_json, '"${label}"')`,
   );
-  return `CASE WHEN ${IS_COPY} THEN 4 WHEN ${formatBestFitCondition(role)} THEN 0
-    WHEN ${roleTests.join(' OR ')} THEN 1 WHEN position = '${getRolePosition(role)}' THEN 2 ELSE 3 END`;
+  return `CASE WHEN ${IS_COPY} THEN 4 WHEN ${roleTests.join(' OR ')} THEN 1
+    WHEN position = '${getRolePosition(role)}' THEN 2 ELSE 3 END`;
 }
 
 function getRankColumn({ terms }: Tier): string {
@@ -54,20 +52,24 @@ function getRankColumn({ terms }: Tier): string {
 
 /** A large tier is split, so that it is sorted only when too few players have no penalty. */
 function splitTier(tier: Tier, { preferredRole, sort = 'highestValue' }: PlayerQuery): Branch[] {
-  const penalty = formatPenalty(preferredRole);
-  if (!tier.isLarge || SORT_KEYS[sort] !== null) {
-    return [{ tier, penalty, conditions: [], orderKeys: ['quality', 'penalty', 'sort_key'] }];
-  }
+  const nonzeroPenalty = formatNonzeroPenalty(preferredRole);
   const isUnpenalized = preferredRole
     ? `${formatBestFitCondition(preferredRole)} AND NOT ${IS_COPY}`
     : `NOT ${IS_COPY}`;
+  const sortKey = SORT_KEYS[sort];
+  if (!tier.isLarge || sortKey !== null) {
+    const penalty = `CASE WHEN ${isUnpenalized} THEN 0 ELSE ${nonzeroPenalty} END`;
+    return [
+      { tier, conditions: [], orderKeys: ['quality', penalty, ...(sortKey ? [sortKey] : [])] },
+    ];
+  }
   // Copies have negative ranks, so the scan for them alone ends early.
   const isPenalized = preferredRole
     ? `NOT (${isUnpenalized})`
     : `${getRankColumn(tier)} < 0 AND ${IS_COPY}`;
   return [
-    { tier, penalty: '0', conditions: [isUnpenalized], orderKeys: [] },
-    { tier, penalty, conditions: [isPenalized], orderKeys: ['penalty'] },
+    { tier, conditions: [isUnpenalized], orderKeys: [] },
+    { tier, conditions: [isPenalized], orderKeys: preferredRole ? [nonzeroPenalty] : [] },
   ];
 }
 
@@ -81,11 +83,16 @@ function formatExclusion(tier: Tier): string {
     : `NOT (${tier.rowCondition})`;
 }
 
+/** Omits the exclusions that a later one implies, since each costs time to compile and to run. */
+function formatExclusions(tiers: readonly Tier[]): string[] {
+  const coveringIndex = tiers.findIndex((tier) => tier.coversEarlierTiers);
+  return tiers.slice(Math.max(coveringIndex, 0)).map(formatExclusion);
+}
+
 function formatBranchSelect(
-  { tier, penalty, conditions, orderKeys }: Branch,
-  tierIndex: number,
+  { tier, conditions, orderKeys }: Branch,
   earlierTiers: readonly Tier[],
-  { filters = {}, sort = 'highestValue' }: PlayerQuery,
+  { filters = {} }: PlayerQuery,
 ): string {
   const rankColumn = getRankColumn(tier);
   const tables =
@@ -93,12 +100,10 @@ function formatBranchSelect(
   const allConditions = [
     formatMatchCondition(tier),
     ...conditions,
-    ...earlierTiers.map(formatExclusion),
+    ...formatExclusions(earlierTiers),
     ...getFilterConditions(filters, rankColumn),
   ];
-  return `SELECT ${tierIndex} AS tier, ${tier.quality} AS quality,
-      ${penalty} AS penalty, ${SORT_KEYS[sort] ?? 0} AS sort_key,
-      ${rankColumn} AS tier_rank
+  return `SELECT ${tier.quality} AS quality, ${rankColumn} AS tier_rank
     FROM ${tables} WHERE ${allConditions.join(' AND ')}
     ORDER BY ${[...orderKeys, rankColumn].join(', ')}`;
 }
@@ -119,11 +124,12 @@ export function formatPageSelect(
     const earlierTiers = [...excludedTiers, ...tiers.slice(0, tierIndex)];
     return splitTier(tier, query).map(
       (branch) =>
-        `SELECT * FROM (${formatBranchSelect(branch, tierIndex, earlierTiers, query)} LIMIT ${rowCount})`,
+        `SELECT * FROM (${formatBranchSelect(branch, earlierTiers, query)} LIMIT ${rowCount})`,
     );
   });
+  // CROSS JOIN keeps the union as the outer loop, and so keeps its order.
   // OFFSET is on the outer query, because SQLite 3.9 misapplies it to a union of limited queries.
   return `SELECT ${PLAYER_COLUMNS}, quality FROM (${selects.join(' UNION ALL ')} LIMIT ${rowCount})
       CROSS JOIN players ON search_rank = tier_rank ${CLUB_JOIN}
-      ORDER BY tier, quality, penalty, sort_key, tier_rank LIMIT ${query.limit} OFFSET ${offset}`;
+      LIMIT ${query.limit} OFFSET ${offset}`;
 }

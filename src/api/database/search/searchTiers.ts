@@ -17,6 +17,8 @@ export interface Tier {
   terms: string | null;
   /** The equivalent of terms as a condition on `players`, which is cheaper to negate. */
   rowCondition?: string;
+  /** True when rowCondition also holds for the players of every earlier tier. */
+  coversEarlierTiers?: boolean;
   /** A SQL expression for the index in MATCH_QUALITIES. */
   quality: string;
   /** True when the tier can hold too many players to sort. Its quality must then be constant. */
@@ -64,6 +66,9 @@ function getCompletionTier(word: string): Tier {
     // The second group excludes a name of several words that has the same key.
     terms: `(SELECT '(' || ${nameKeys} || ') (' || group_concat(term, ' OR ') || ')'
       FROM search_words WHERE term GLOB ${formatLiteral(`${word}?`)})`,
+    rowCondition: [getNameKey([word]), word]
+      .map((stem) => `' ' || search_text || ' ' GLOB ${formatLiteral(`* ${stem}[^ ] *`)}`)
+      .join(' AND '),
     quality: formatQuality('prefix'),
     isLarge: false,
   };
@@ -85,7 +90,8 @@ function getSingleWordTiers(word: string): Tier[] {
     ...(word.length >= MIN_COMPLETED_LENGTH ? [getCompletionTier(word)] : []),
     {
       terms: formatLiteral(`name:${word}*`),
-      rowCondition: formatPrefixCondition(word),
+      rowCondition: `${formatPrefixCondition(word)} OR ${isExact}`,
+      coversEarlierTiers: true,
       quality: formatQuality('prefix'),
       isLarge: true,
     },
