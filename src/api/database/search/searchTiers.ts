@@ -55,6 +55,12 @@ function formatPrefixCondition(prefix: string): string {
   return `instr(' ' || search_text || ' ', ${formatLiteral(` ${prefix}`)})`;
 }
 
+function formatNameOrClubCondition(prefix: string): string {
+  const condition = formatPrefixCondition(prefix);
+  // In the subquery, search_text is the club's column.
+  return `(${condition} OR EXISTS (SELECT 1 FROM clubs WHERE clubs.id = club_id AND ${condition}))`;
+}
+
 function formatTokenCondition(token: string): string {
   return formatPrefixCondition(`${token} `);
 }
@@ -113,7 +119,12 @@ function getMultipleWordTiers(words: readonly string[]): Tier[] {
       quality: formatQuality('exact'),
       isLarge: false,
     },
-    { terms: formatLiteral(formatPrefixTerms(words)), quality, isLarge: false },
+    {
+      terms: formatLiteral(formatPrefixTerms(words)),
+      rowCondition: words.map(formatNameOrClubCondition).join(' AND '),
+      quality,
+      isLarge: false,
+    },
   ];
 }
 
