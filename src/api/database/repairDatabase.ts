@@ -5,14 +5,7 @@ import { createCatalogRepository } from './catalogRepository';
 import { isDamageError } from './isDamageError';
 import { recreateTable } from './recreateTable';
 import { REBUILD_INDEX_STATEMENTS } from './search/searchIndex';
-
-const STAGING_TABLES = [
-  'staged_exchange_rates',
-  'staged_competitions',
-  'staged_clubs',
-  'staged_national_teams',
-  'staged_players',
-];
+import { STAGING_TABLES } from './snapshotInstaller';
 
 /** Resolves to false when runCheck finds damage, and rejects on any other failure. */
 async function isIntact(runCheck: () => Promise<unknown>): Promise<boolean> {

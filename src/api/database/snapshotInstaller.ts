@@ -21,13 +21,17 @@ import { buildInsertStatements, splitIntoChunks, type TableRow } from './stateme
 /** Keeps the time to build one batch near 10 ms on Hermes. */
 const ROWS_PER_BATCH = 500;
 
-const CLEAR_STAGING_TABLES: readonly SqlStatement[] = [
-  { sql: 'DELETE FROM staged_exchange_rates' },
-  { sql: 'DELETE FROM staged_competitions' },
-  { sql: 'DELETE FROM staged_clubs' },
-  { sql: 'DELETE FROM staged_national_teams' },
-  { sql: 'DELETE FROM staged_players' },
+export const STAGING_TABLES = [
+  'staged_exchange_rates',
+  'staged_competitions',
+  'staged_clubs',
+  'staged_national_teams',
+  'staged_players',
 ];
+
+const CLEAR_STAGING_TABLES: readonly SqlStatement[] = STAGING_TABLES.map((table) => ({
+  sql: `DELETE FROM ${table}`,
+}));
 
 function toRateRow(rate: ExchangeRate): TableRow {
   return { currency_code: rate.currencyCode, units_per_euro: rate.unitsPerEuro };
