@@ -6,7 +6,7 @@ import { Button, EmptyState, LoadingState, Screen } from '../design-system';
 import { isNewerDatabaseError, launchApp } from '../store/launchApp';
 import { useAppStores } from '../store/StoreProvider';
 
-/** Renders its children once storage is open, and explains why when it cannot be opened. */
+/** Renders its children once storage is open, and an error screen if launchApp rejects. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const stores = useAppStores();

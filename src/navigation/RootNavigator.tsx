@@ -35,7 +35,7 @@ import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** From iOS 26 the back swipe may start anywhere, which would take the drag of a player or slider. */
+/** From iOS 26 the back swipe may start anywhere, which would intercept a player or slider drag. */
 const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function RootNavigator(): ReactElement {

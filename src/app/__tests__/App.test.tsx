@@ -39,7 +39,7 @@ describe('failed save', () => {
     return app;
   }
 
-  it('keeps the edit on screen and says that it is not saved', async () => {
+  it('keeps the edit on screen and shows the unsaved banner', async () => {
     await duplicateOnFullDisk();
 
     expect(await screen.findByText('Changes not saved yet')).toBeOnTheScreen();
@@ -64,7 +64,9 @@ it('returns to the squads after a screen has thrown', async () => {
   });
   await renderApp({
     squads: [buildSquad({ name: 'Plan' })],
-    beforeLaunch: ({ services }) => void (services.adSlot.Banner = Banner),
+    beforeLaunch: ({ services }) => {
+      services.adSlot.Banner = Banner;
+    },
   });
 
   Banner.mockImplementation(() => null);

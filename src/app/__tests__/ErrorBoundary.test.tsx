@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
 
-const RENDER_ERROR = new Error('Banner is broken');
+const RENDER_ERROR = new Error('Banner failed to render');
 
-function BrokenBanner(): never {
+function ThrowingBanner(): never {
   throw RENDER_ERROR;
 }
 
@@ -13,14 +13,16 @@ it('logs a render error with the component that threw it', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
   const { fakes } = await renderApp({
-    beforeLaunch: ({ services }) => void (services.adSlot.Banner = BrokenBanner),
+    beforeLaunch: ({ services }) => {
+      services.adSlot.Banner = ThrowingBanner;
+    },
   });
 
   expect(screen.getByRole('heading', { name: /went wrong/i })).toBeVisible();
   expect(fakes.logError).toHaveBeenCalledWith(
     'render',
     expect.objectContaining({
-      message: expect.stringContaining('BrokenBanner'),
+      message: expect.stringContaining('ThrowingBanner'),
       cause: RENDER_ERROR,
     }),
   );

@@ -58,7 +58,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
 it('presents a modal again when iOS has not shown it', async () => {
   const renderedAttempts = new Set();
-  jest.spyOn(ModalModule, 'default').mockImplementation(function RefusedModal() {
+  jest.spyOn(ModalModule, 'default').mockImplementation(function UnpresentedModal() {
     renderedAttempts.add(useId());
     return null;
   });

@@ -41,7 +41,7 @@ it('captures a touch on a dialog that has just opened', () => {
   expect(isTouchCaptured()).toBe(true);
 });
 
-it('lets a touch through after TAP_BLOCK_DURATION_MS', () => {
+it('does not capture a touch after TAP_BLOCK_DURATION_MS', () => {
   render(<ShieldedDialog isVisible />);
 
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS));

@@ -55,7 +55,7 @@ it('offsets the keyboard out of the window for the screens under a modal', () =>
   );
 });
 
-it("passes the first tap to a dialog's button while the keyboard is open", () => {
+it("delivers the first tap to a dialog's button while the keyboard is open", () => {
   renderWithKeyboard({ isDialogVisible: true });
 
   expect(screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps).toBe('handled');

@@ -1,4 +1,4 @@
-/** Ink and paper keep their value in both themes, for artwork such as shirts and exports. */
+/** INK and PAPER are the same in both themes, for artwork such as shirts and exports. */
 export const INK = '#16150F';
 export const PAPER = '#FCFAF3';
 

@@ -35,7 +35,7 @@ export interface TextVariantSpec {
   /** Replaces fontSize with the system font, which is wider than Barlow Condensed. */
   systemFontSize?: number;
   isUpperCase?: boolean;
-  /** Set in Barlow in every language, unless the text has another script. */
+  /** Uses Barlow in every language, unless the text has another script. */
   isNumeric?: boolean;
   maxScale?: number;
 }

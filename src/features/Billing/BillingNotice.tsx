@@ -18,7 +18,7 @@ export const NOTICE_STYLES: Record<NoticeOutcome, Pick<BannerProps, 'tone' | 'ic
   unreachable: { tone: 'error', icon: 'offline' },
 };
 
-/** A completed or cancelled purchase needs no explanation. */
+/** The outcomes 'purchased' and 'cancelled' have no notice. */
 export function hasNotice(outcome: BillingOutcome | null): outcome is NoticeOutcome {
   return outcome !== null && outcome !== 'purchased' && outcome !== 'cancelled';
 }

@@ -16,7 +16,11 @@ export function useBillingStatus(): BillingStatus {
   const outcome = useProStore(selectBillingOutcome);
   const clearOutcome = useProStore((state) => state.clearOutcome);
 
-  useFocusEffect(useCallback(() => clearOutcome, [clearOutcome]));
+  useFocusEffect(
+    useCallback(() => {
+      return () => clearOutcome();
+    }, [clearOutcome]),
+  );
 
   return { isBusy, outcome: isFocused ? outcome : null };
 }

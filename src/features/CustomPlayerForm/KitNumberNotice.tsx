@@ -16,7 +16,7 @@ export interface Membership {
   member: SquadMember | null;
 }
 
-/** Says what saving does when another member has the typed number. */
+/** Describes the result of a save when another member has the typed kit number. */
 export function KitNumberNotice({
   control,
   lineup,
@@ -35,8 +35,10 @@ export function KitNumberNotice({
     if (member) {
       return t('editor.shirt.swapOnSave');
     }
-    const number = findFreeKitNumber(lineup, { kitNumber, position });
-    return number === null ? undefined : t('editor.shirt.newcomerNumber', { number });
+    const freeKitNumber = findFreeKitNumber(lineup, { kitNumber, position });
+    return freeKitNumber === null
+      ? undefined
+      : t('editor.shirt.newcomerNumber', { number: freeKitNumber });
   }
 
   return (

@@ -18,9 +18,9 @@ import type { PlayerFormValues } from './formValues';
 import { RolesField } from './RolesField';
 import { useFieldRules } from './useFieldRules';
 
-/** The date picker opens this many years back, near most players' birth dates. */
+/** The date picker's initial date is this many years before today. */
 const TYPICAL_PLAYER_AGE = 23;
-// The two fields share a line while these widths fit.
+// The short name and kit number fields share a row while both minimum widths fit.
 const SHORT_NAME_MIN_WIDTH = 160;
 const KIT_NUMBER_MIN_WIDTH = 100;
 
@@ -33,7 +33,7 @@ export function PlayerFields({ form }: { form: UseFormReturn<PlayerFormValues> }
   const { currencyCode } = useFormatters().displayCurrency;
   const isGoalkeeper = useWatch({ control, name: 'position' }) === 'GK';
 
-  /** Must run before the name changes. A short name that the user has edited stays. */
+  /** Call it before the name field is updated. It preserves a user-edited short name. */
   function updateShortName(newName: string): void {
     const { name, shortName } = getValues();
     if (shortName === '' || shortName === getDefaultShortName(name)) {

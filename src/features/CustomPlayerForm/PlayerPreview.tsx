@@ -19,7 +19,7 @@ interface PlayerPreviewProps {
   kit: Kit;
 }
 
-/** Repeats the fields as they are typed, so screen readers skip it. */
+/** Mirrors the form's values, so it is hidden from screen readers. */
 export function PlayerPreview({ control, kit }: PlayerPreviewProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();

@@ -31,7 +31,7 @@ interface CustomPlayerFormProps {
   onSaveAndAddAnother?: (fields: CustomPlayerFields) => void;
 }
 
-/** The whole screen for a new or an existing custom player. The children are further actions. */
+/** The screen for a new or an existing custom player. The children are additional buttons. */
 export function CustomPlayerForm({
   header,
   defaultValues,

@@ -30,7 +30,7 @@ function createRule<Value, ErrorCode extends string>(
   return {
     validate: (value) => {
       const errorCode = validateValue(value);
-      return errorCode === null || messagesByCode[errorCode];
+      return errorCode === null ? true : messagesByCode[errorCode];
     },
   };
 }

@@ -34,7 +34,7 @@ export function DateField(props: DateFieldProps): ReactElement {
     setIsPickerOpen(!isPickerOpen);
   }
 
-  // An inline picker reports only changes, so the date that it opens on needs a confirmation.
+  // An inline picker reports only changes, so its initial date needs a confirmation.
   function confirmShownDate(): void {
     props.onChange(shownDate);
     setIsPickerOpen(false);

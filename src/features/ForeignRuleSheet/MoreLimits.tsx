@@ -39,7 +39,7 @@ interface MoreLimitsProps {
   onExemptListPress: () => void;
 }
 
-/** Every value that a plain rule such as 10+4 does not use. */
+/** The fields that a basic rule such as 10+4 does not use. */
 export function MoreLimits({
   rule,
   onChange,

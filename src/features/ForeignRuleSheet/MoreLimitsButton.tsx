@@ -12,13 +12,13 @@ interface MoreLimitsButtonProps {
   onPress: () => void;
 }
 
-/** Names the further limits that are in force, so that none applies unseen. */
+/** Opens MoreLimits, and lists the limits of that page that are active. */
 export function MoreLimitsButton({ rule, onPress }: MoreLimitsButtonProps): ReactElement {
   const { t } = useTranslation();
   const { direction } = useTheme();
-  const hasFurtherMaximum = rule.startingForeignMax !== null || rule.squadMax !== null;
+  const hasStarterOrSquadMaximum = rule.startingForeignMax !== null || rule.squadMax !== null;
   const details = [
-    hasFurtherMaximum && describeRule({ ...rule, foreignMax: null }, t, direction),
+    hasStarterOrSquadMaximum && describeRule({ ...rule, foreignMax: null }, t, direction),
     rule.exemptNationCodes.length > 0 && t('quota.rule.exempt'),
     rule.isForeignMaxTradable && t('quota.rule.traded'),
   ];

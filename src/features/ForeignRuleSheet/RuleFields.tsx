@@ -26,7 +26,7 @@ import type { ForeignRule } from '../../types/quota';
 import { DateField } from '../DateField';
 
 const MIN_THRESHOLD = '1980-01-01';
-const PLACE_FIELDS = [
+const MAXIMUM_FIELDS = [
   { name: 'foreignMax', labelKey: 'quota.rule.foreignMax' },
   { name: 'youngForeignMax', labelKey: 'quota.rule.youngForeignMax' },
 ] as const;
@@ -40,7 +40,7 @@ interface RuleFieldsProps {
   onDatePickerExpanded: () => void;
 }
 
-/** The league and the values of a plain rule such as 10+4. */
+/** The preset selector and the fields of a basic rule such as 10+4. */
 export function RuleFields({
   rule,
   onChange,
@@ -53,6 +53,7 @@ export function RuleFields({
   const { getNationName } = useFormatters();
   const today = useToday();
   const blockTaps = useBlockTaps();
+  // Infinity, so that the first layout is not treated as an expansion.
   const dateFieldHeightRef = useRef(Infinity);
   const preset = findMatchingPreset(rule);
   const newerPreset = findNewerPreset(rule);
@@ -78,7 +79,7 @@ export function RuleFields({
           icon="calendar"
           variant="secondary"
           onPress={() => {
-            // The button disappears, so a second tap would land on the next field.
+            // The button unmounts, so a second tap would press the next field.
             blockTaps();
             onChange(newerPreset.values);
           }}
@@ -90,7 +91,7 @@ export function RuleFields({
         leading={<Flag nationCode={rule.homeNation} width={27} />}
         onPress={onHomeNationPress}
       />
-      {PLACE_FIELDS.map(({ name, labelKey }) => {
+      {MAXIMUM_FIELDS.map(({ name, labelKey }) => {
         const max = rule[name];
         return max === null ? (
           <UnlimitedField

@@ -70,7 +70,7 @@ export function ForeignRuleSheet({
   }
 
   function applyChanges(changes: RuleChanges): void {
-    editSquad((latest) => updateRule(latest, changes));
+    editSquad((latestSquad) => updateRule(latestSquad, changes));
   }
 
   function applyChoice(changes: RuleChanges): void {
@@ -79,7 +79,7 @@ export function ForeignRuleSheet({
   }
 
   function toggleExempt(nationCodes: readonly NationCode[]): void {
-    editSquad((latest) => toggleExemptNations(latest, nationCodes));
+    editSquad((latestSquad) => toggleExemptNations(latestSquad, nationCodes));
   }
 
   function renderRulePage(rule: ForeignRule | undefined): ReactElement {

@@ -20,8 +20,8 @@ export function useEnableRule(squadId: string, undoGroupId?: string): () => void
     async mutationFn() {
       const clubId = squad.foreignRule || squad.sourceTeam ? null : findMostCommonClubId(squad);
       const team = clubId === null ? squad.sourceTeam : await fetchSourceClub(clubId);
-      editSquad((latest) =>
-        enableRule(latest, getDefaultRuleValues(team, deviceLocale.regionCode)),
+      editSquad((latestSquad) =>
+        enableRule(latestSquad, getDefaultRuleValues(team, deviceLocale.regionCode)),
       );
     },
     onError: () => showToast({ tone: 'error', title: t('quota.rule.enableFailed') }),

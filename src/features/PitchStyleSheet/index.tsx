@@ -31,7 +31,7 @@ export function PitchStyleSheet({ squad, isVisible, onClose }: PitchStyleSheetPr
         labelVariant="label"
         onSelect={(pitchStyleId) => {
           onClose();
-          editSquad((latest) => setPitchStyle(latest, pitchStyleId));
+          editSquad((latestSquad) => setPitchStyle(latestSquad, pitchStyleId));
         }}
         renderThumbnail={(pitchStyleId, size) => (
           <PitchThumbnail

@@ -96,7 +96,9 @@ function BackupRow({ isFirst, ...props }: LinkProps & { isFirst: boolean }): Rea
         <IconButton
           icon="promote"
           label={t('editor.backups.promote', { name })}
-          onPress={() => editSquad((latest) => promoteBackup(latest, player.id, props.slotIndex))}
+          onPress={() =>
+            editSquad((latestSquad) => promoteBackup(latestSquad, player.id, props.slotIndex))
+          }
         />
       )}
       <UnlinkButton {...props} />
@@ -114,7 +116,7 @@ function UnlinkButton({ squad, backup: { player }, slotIndex }: LinkProps): Reac
       icon="unlink"
       color="onErrorTint"
       label={t('editor.backups.unlink', { name: getName(player), role })}
-      onPress={() => editSquad((latest) => unlinkBackup(latest, player.id, slotIndex))}
+      onPress={() => editSquad((latestSquad) => unlinkBackup(latestSquad, player.id, slotIndex))}
     />
   );
 }

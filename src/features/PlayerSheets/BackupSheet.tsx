@@ -23,7 +23,7 @@ export function BackupSheet({ squad, member, controller }: PlayerSheetProps): Re
       title: t('editor.backups.chooseSlot', { name: getShortName(player) }),
       choices: squad.slots.map((slot, slotIndex) => ({
         ...createSlotChoice(squad, slotIndex, t, language, () =>
-          editSquad((latest) => toggleBackup(latest, player.id, slotIndex)),
+          editSquad((latestSquad) => toggleBackup(latestSquad, player.id, slotIndex)),
         ),
         isChecked: slot.backupPlayerIds.includes(player.id),
       })),

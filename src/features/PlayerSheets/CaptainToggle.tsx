@@ -27,7 +27,7 @@ export function CaptainToggle({ squad, member }: Omit<MemberProps, 'controller'>
       role="switch"
       aria-checked={isCaptain}
       label={t('editor.member.captain')}
-      onPress={() => editSquad((latest) => toggleCaptain(latest, member.player.id))}
+      onPress={() => editSquad((latestSquad) => toggleCaptain(latestSquad, member.player.id))}
       style={styles.toggle}
     >
       <CaptainIcon size={ICON_SIZE} outlineColor={isCaptain ? undefined : colors.textSubtle} />

@@ -46,7 +46,7 @@ export function ChoiceSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  function renderPicture({ member, roleLabel }: Choice): ReactElement {
+  function renderGraphic({ member, roleLabel }: Choice): ReactElement {
     if (member) {
       return <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />;
     }
@@ -85,7 +85,7 @@ export function ChoiceSheet({
             <ListRow
               title={choice.title}
               subtitle={choice.subtitle}
-              leading={renderPicture(choice)}
+              leading={renderGraphic(choice)}
               isSelected={choice.isChecked}
               selectionRole={isMultiSelect ? 'checkbox' : undefined}
               onPress={choice.onPress}

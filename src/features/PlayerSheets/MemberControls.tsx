@@ -34,7 +34,9 @@ export function MemberControls({ squadId, playerId }: MemberControlsProps): Reac
           label={t('editor.member.setStatus')}
           options={MEMBER_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
           value={member.status}
-          onChange={(status) => editSquad((latest) => setMemberStatus(latest, playerId, status))}
+          onChange={(status) =>
+            editSquad((latestSquad) => setMemberStatus(latestSquad, playerId, status))
+          }
         />
       </View>
       {rule && (
@@ -55,7 +57,7 @@ export function MemberControls({ squadId, playerId }: MemberControlsProps): Reac
             }))}
             value={member.countAs}
             onChange={(countAs) =>
-              editSquad((latest) => setMemberCountAs(latest, playerId, countAs))
+              editSquad((latestSquad) => setMemberCountAs(latestSquad, playerId, countAs))
             }
           />
         </View>

@@ -10,7 +10,7 @@ import { ChoiceSheet } from './ChoiceSheet';
 import { createSlotChoice, createSubstituteChoice, type Choice } from './choices';
 import type { PlayerSheetProps } from './sheetProps';
 
-/** Offers every target that dragging the player does. */
+/** Lists every drop target of the member, as an alternative to dragging. */
 export function MoveSheet({ squad, member, controller }: PlayerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getShortName, language } = useFormatters();

@@ -15,7 +15,7 @@ import { ShirtButton } from './ShirtButton';
 
 const MISSING_VALUE = '–';
 
-/** Shirt, nation, club and armband above a table of age, height, value and kit number. */
+/** Shirt, nation, club and captain toggle above a table of age, height, value and kit number. */
 export function PlayerProfile({ squad, member, controller }: MemberProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();

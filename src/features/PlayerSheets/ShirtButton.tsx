@@ -19,7 +19,7 @@ import type { MemberProps } from './sheetProps';
 
 const SHIRT_SIZE = 48;
 
-/** The shirt above the name on it, which a tap edits. */
+/** Shows the shirt and the shirt name, and opens ShirtSheet on press. */
 export function ShirtButton({ squad, member, controller }: MemberProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,7 +34,10 @@ export function ShirtButton({ squad, member, controller }: MemberProps): ReactEl
     >
       <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />
       <View
-        style={[styles.plate, { backgroundColor: colors.primaryTint, borderColor: colors.outline }]}
+        style={[
+          styles.nameTag,
+          { backgroundColor: colors.primaryTint, borderColor: colors.outline },
+        ]}
       >
         <Text variant="chip" align="center" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.name}>
           {name}
@@ -47,7 +50,7 @@ export function ShirtButton({ squad, member, controller }: MemberProps): ReactEl
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', maxWidth: '42%' },
-  plate: {
+  nameTag: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

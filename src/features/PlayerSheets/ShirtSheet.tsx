@@ -19,7 +19,7 @@ interface FocusProps {
 
 const SHIRT_SIZE = 54;
 
-/** Edits the name and the number that a member wears in this squad. */
+/** Edits a member's shirtName and kitNumber. */
 export function ShirtSheet({ member, ...props }: PlayerSheetProps & FocusProps): ReactElement {
   const { getName } = useFormatters();
   return (
@@ -53,13 +53,13 @@ function ShirtForm({
 
   function saveShirt(): void {
     const playerId = member.player.id;
-    editSquad((latest) =>
-      setMemberKitNumber(setMemberShirtName(latest, playerId, nameText), playerId, kitNumber),
+    editSquad((latestSquad) =>
+      setMemberKitNumber(setMemberShirtName(latestSquad, playerId, nameText), playerId, kitNumber),
     );
     controller.closeSheet();
   }
 
-  // A swap changes another player, so only its own button confirms it.
+  // A swap changes another member, so the keyboard's submit key does not confirm it.
   const handleSubmit = isValid && !swap ? saveShirt : undefined;
 
   return (

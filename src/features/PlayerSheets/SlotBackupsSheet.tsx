@@ -39,7 +39,7 @@ export function SlotBackupsSheet({
     const choices = rankSubstitutes(squad, index).map((member) => {
       const rank = backupPlayerIds.indexOf(member.player.id) + 1;
       const choice = createSubstituteChoice(member, t('editor.bench.title'), t, language, () =>
-        editSquad((latest) => toggleBackup(latest, member.player.id, index)),
+        editSquad((latestSquad) => toggleBackup(latestSquad, member.player.id, index)),
       );
       return {
         ...choice,

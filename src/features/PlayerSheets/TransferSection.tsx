@@ -59,7 +59,7 @@ export function TransferSection({ squad, member, controller }: MemberProps): Rea
                 <TextButton
                   label={t(cancelKey)}
                   color="onHighlightTint"
-                  onPress={() => editSquad((latest) => cancelTransfer(latest, playerId))}
+                  onPress={() => editSquad((latestSquad) => cancelTransfer(latestSquad, playerId))}
                 />
               </View>
             </Card>

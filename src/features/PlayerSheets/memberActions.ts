@@ -3,7 +3,7 @@ import type { AccessibilityProps } from 'react-native';
 
 import type { PlayerActionName } from './usePlayerSheets';
 
-/** The screen-reader actions of a control that stands for a member. */
+/** The screen-reader actions of a control that represents a member. */
 export function getMemberActionProps(
   { isStarter, isCaptain }: { isStarter: boolean; isCaptain: boolean },
   t: TFunction,

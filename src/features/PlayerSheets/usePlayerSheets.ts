@@ -28,12 +28,12 @@ export type PlayerActionName = SheetName | 'bench' | 'captain' | 'replace' | 'ed
 export type OpenSheet =
   { type: SheetName; playerId: string } | { type: 'prompt'; playerId: string; slotIndex: number };
 
-/** The functions keep their identity, so that memoized markers can take them as props. */
+/** The functions are referentially stable, so that memoized markers can take them as props. */
 export interface PlayerSheetsController {
   openSheet: OpenSheet | null;
   closeSheet: () => void;
   runAction: (name: PlayerActionName, playerId: string) => void;
-  /** Applies the drop, or asks Start or Backup when a substitute is dropped on a slot. */
+  /** Applies the drop, or opens StartOrBackupSheet when a substitute is dropped on a slot. */
   dropPlayer: (playerId: string, target: DropTarget) => void;
   applyEdit: (edit: DropEdit) => void;
 }

@@ -6,7 +6,8 @@ import { Dialog } from '../../design-system';
 import { useAppNavigation } from './useAppNavigation';
 
 /**
- * Confirms navigation while hasChanges is true. After a save, render it false before navigating.
+ * Asks for confirmation before the screen is removed while hasChanges is true. After a save, render
+ * it with hasChanges false before navigating.
  */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useGoBack } from './useAppNavigation';
 interface ScreenHeaderProps {
   title: string;
   keepsTitleCase?: boolean;
-  /** 'close' suits a screen that slides up from the bottom. */
+  /** Use 'close' for a screen that slides up from the bottom. */
   exit?: 'back' | 'close';
   trailing?: ReactNode;
 }

@@ -4,8 +4,8 @@ import { useShowToast } from '../../design-system';
 import { useAppStores } from '../../store/StoreProvider';
 
 /**
- * Confirms the change that has just been made to a squad. The toast ends when that squad changes
- * again, as by Undo, when it is deleted, or when its save fails.
+ * Shows a success toast for a squad's latest edit. The toast is hidden when that squad changes
+ * again, is deleted or fails to save.
  */
 export function useShowSquadToast(): (squadId: string, title: string) => void {
   const { squadsStore } = useAppStores();

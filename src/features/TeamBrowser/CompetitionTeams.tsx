@@ -27,9 +27,12 @@ export function CompetitionTeams({
   const teamsQuery = useCompetitionTeams(competitionId);
 
   function compareTeams(first: Club | NationalTeam, second: Club | NationalTeam): number {
-    const isNameLower =
-      normalizeSearchText(getTeamName(first)) < normalizeSearchText(getTeamName(second));
-    return Number(hasTeamLineup(second)) - Number(hasTeamLineup(first)) || (isNameLower ? -1 : 1);
+    if (hasTeamLineup(first) !== hasTeamLineup(second)) {
+      return hasTeamLineup(first) ? -1 : 1;
+    }
+    const firstName = normalizeSearchText(getTeamName(first));
+    const secondName = normalizeSearchText(getTeamName(second));
+    return firstName < secondName ? -1 : 1;
   }
 
   return (

@@ -12,7 +12,7 @@ import { TeamRow } from './TeamRow';
 
 interface TeamListProps {
   teams: readonly (Club | NationalTeam)[];
-  /** Given for search results, which span competitions and so name each club's nation. */
+  /** Set for search results, which span competitions and so show each club's nation. */
   searchText?: string;
   header?: ReactElement | null;
   onSelect: (teamKey: TeamKey) => void;

@@ -20,7 +20,8 @@ export function useApplyTeamName(): (squad: Squad, team: Club | NationalTeam) =>
     }
     const otherNames = squadsStore
       .getState()
-      .summaries.flatMap(({ id, name }) => (id === squad.id ? [] : name));
+      .summaries.filter(({ id }) => id !== squad.id)
+      .map(({ name }) => name);
     const teamName = createDuplicateName(getTeamName(team), otherNames, (name, number) =>
       number === 1 ? name : t('squads.numberedTeamName', { name, number }),
     );

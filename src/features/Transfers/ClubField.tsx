@@ -33,8 +33,9 @@ export function ClubField({ control, label }: ClubFieldProps): ReactElement {
     name: 'clubName',
     rules: {
       validate: (name) =>
-        validateRequiredText(name, CLUB_NAME_MAX_LENGTH) !== 'tooLong' ||
-        t('players.form.error.tooLong', { max: CLUB_NAME_MAX_LENGTH }),
+        validateRequiredText(name, CLUB_NAME_MAX_LENGTH) === 'tooLong'
+          ? t('players.form.error.tooLong', { max: CLUB_NAME_MAX_LENGTH })
+          : true,
     },
   });
   const { ref, value, onChange } = field;

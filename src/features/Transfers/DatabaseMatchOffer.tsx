@@ -33,7 +33,7 @@ export function DatabaseMatchOffer({
 
   function replacePlayer(databasePlayer: Player): void {
     onReplace(databasePlayer.id);
-    editSquad((latest) => replaceCustomPlayer(latest, player.id, databasePlayer));
+    editSquad((latestSquad) => replaceCustomPlayer(latestSquad, player.id, databasePlayer));
   }
 
   return (

@@ -20,7 +20,7 @@ interface TransferFormProps {
   initialTerms: TransferTerms;
   onDirtyChange: (isDirty: boolean) => void;
   onSave: (terms: TransferTerms) => void;
-  /** Given for a starter who leaves. */
+  /** Set for the departure of a starter. */
   onSaveAndReplace?: (terms: TransferTerms) => void;
 }
 
@@ -51,7 +51,9 @@ export function TransferForm({
 
   /** A sale's fee must not become a loan fee unless the user typed it. */
   function changeKind(newKind: TransferKind): void {
-    if ([initialFeeText, ''].includes(getValues('fee'))) {
+    const feeText = getValues('fee');
+    const isFeeTyped = feeText !== '' && feeText !== initialFeeText;
+    if (!isFeeTyped) {
       setValue('fee', newKind === initialTerms.kind ? initialFeeText : '');
     }
     kindField.onChange(newKind);

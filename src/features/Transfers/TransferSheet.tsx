@@ -42,7 +42,7 @@ interface TransferSheetProps {
 export function TransferSheet({ squad, target, onClose }: TransferSheetProps): ReactElement {
   const { getName } = useFormatters();
   const { setIsDirty, requestClose, closeSheet, discardBanner } = useSheetDiscardGuard(onClose);
-  // The sheet follows a custom player's replacement, so that the form keeps its unsaved values.
+  // Maps a replaced custom player's id to the new id, so that the form keeps its unsaved values.
   const [replacementIds, setReplacementIds] = useState<Record<string, string>>({});
   const member = target
     ? (findMemberOrCopy(squad, target.playerId) ??
@@ -100,10 +100,10 @@ function TransferEditor({
   }
 
   function saveTerms(terms: TransferTerms): void {
-    applyEdit((latest) =>
+    applyEdit((latestSquad) =>
       direction === 'in'
-        ? setTransferTerms(latest, playerId, 'in', terms)
-        : addDeparture(latest, playerId, terms),
+        ? setTransferTerms(latestSquad, playerId, 'in', terms)
+        : addDeparture(latestSquad, playerId, terms),
     );
   }
 
@@ -134,19 +134,19 @@ function TransferEditor({
         <View style={styles.actions}>
           <TextButton
             label={t('transfers.alreadyAtClub')}
-            onPress={() => applyEdit((latest) => unmarkSigning(latest, playerId))}
+            onPress={() => applyEdit((latestSquad) => unmarkSigning(latestSquad, playerId))}
           />
           <TextButton
             label={t('transfers.cancelSigning')}
             color="onErrorTint"
-            onPress={() => applyEdit((latest) => removeMember(latest, playerId))}
+            onPress={() => applyEdit((latestSquad) => removeMember(latestSquad, playerId))}
           />
         </View>
       )}
       {transfer?.direction === 'out' && (
         <TextButton
           label={t('transfers.cancelDeparture')}
-          onPress={() => applyEdit((latest) => cancelDeparture(latest, playerId))}
+          onPress={() => applyEdit((latestSquad) => cancelDeparture(latestSquad, playerId))}
         />
       )}
     </>

@@ -22,7 +22,7 @@ export function NoLineupState({ squadId, roster, onSuggest }: NoLineupStateProps
   const { t } = useTranslation();
   const { getTeamName } = useFormatters();
   const goBack = useGoBack();
-  // The squad at mount, so that the offer does not change during the exit transition.
+  // The squad at mount, so that newPlayerCount does not change during the exit transition.
   const [squad] = useState(useSquad(squadId));
   const filledSquad = addRosterToBench(squad, roster);
   const { startFill, ruleDialog } = useConfirmFill(

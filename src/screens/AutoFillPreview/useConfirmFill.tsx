@@ -14,7 +14,10 @@ import type { Squad } from '../../types/squad';
 import { useReturnToEditor } from './useReturnToEditor';
 
 interface FillConfirmation {
-  /** Applies the edit and the team's name, and returns to the editor, after asking about a rule that the user set. */
+  /**
+   * Applies fillSquad and the team's name, and returns to the editor. Opens ruleDialog first if the
+   * squad's rule conflicts with the team's preset.
+   */
   startFill: () => void;
   ruleDialog: ReactElement;
 }

@@ -16,7 +16,7 @@ interface PhotoFieldProps {
 export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { photoLibrary } = useServices();
-  const photoPick = useMutation({
+  const pickMutation = useMutation({
     mutationFn: () => photoLibrary.pickPhoto(),
     onSuccess(pickedPhotoUri) {
       if (pickedPhotoUri !== null) {
@@ -26,9 +26,9 @@ export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): Rea
   });
 
   function openPhotoPicker(): void {
-    if (!photoPick.isPending) {
+    if (!pickMutation.isPending) {
       Keyboard.dismiss();
-      photoPick.mutate();
+      pickMutation.mutate();
     }
   }
 
@@ -38,7 +38,7 @@ export function PhotoField({ photoUri, onPick, onRemove }: PhotoFieldProps): Rea
       value={photoUri === null ? t('badge.addPhoto') : t('badge.changePhoto')}
       leading={photoUri !== null && <Image source={{ uri: photoUri }} style={styles.thumbnail} />}
       icon="photo"
-      error={photoPick.isError ? t('badge.photoFailed') : undefined}
+      error={pickMutation.isError ? t('badge.photoFailed') : undefined}
       removal={photoUri === null ? undefined : { label: t('badge.removePhoto'), onPress: onRemove }}
       onPress={openPhotoPicker}
     />

@@ -23,7 +23,7 @@ interface TilePickerProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-/** A heading and a radio group of labeled thumbnails, in fewer columns as the text grows. */
+/** A heading and a radio group of labeled thumbnails. A larger textScale gives fewer columns. */
 export function TilePicker<Value extends string>({
   label,
   values,

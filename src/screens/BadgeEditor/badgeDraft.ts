@@ -33,7 +33,7 @@ export function hasKitNumberError({ kitNumberText }: BadgeDraft): boolean {
   return validateKitNumber(kitNumberText) !== null;
 }
 
-/** Returns a valid badge for any draft, so that the preview can follow each keystroke. */
+/** Returns a valid badge for any draft, so that the preview can update on each keystroke. */
 export function convertDraftToBadge(draft: BadgeDraft): Badge {
   const { id, layout, primary, secondary, kitPattern, flagCode, photoFileName, isUserEdited } =
     draft;

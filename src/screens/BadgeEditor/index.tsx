@@ -50,7 +50,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
   const photoUri = draft.pickedPhotoUri ?? storedPhotoUri;
   const hasChanges = !shallow(draft, savedDraft);
   const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useTheme().textScale };
-  const badgeSave = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () => badgeActions.saveBadge(squadId, badge, draft.pickedPhotoUri),
     onError: (error) =>
       showToast({
@@ -61,10 +61,10 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
 
   // An effect, because DiscardGuard must have rendered without changes before the screen closes.
   useEffect(() => {
-    if (badgeSave.isSuccess) {
+    if (saveMutation.isSuccess) {
       goBack();
     }
-  }, [badgeSave.isSuccess, goBack]);
+  }, [saveMutation.isSuccess, goBack]);
 
   // The temporary file is obsolete once the photo is replaced or removed, or the screen is left.
   useEffect(() => {
@@ -73,7 +73,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
   }, [draft.pickedPhotoUri, badgeActions]);
 
   function updateDraft(changes: Partial<BadgeDraft>): void {
-    setDraft((latest) => ({ ...latest, ...changes }));
+    setDraft((latestDraft) => ({ ...latestDraft, ...changes }));
   }
 
   function submitDraft(): void {
@@ -82,7 +82,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
     } else if (hasKitNumberError(draft)) {
       kitNumberInputRef.current?.focus();
     } else if (hasChanges) {
-      badgeSave.mutate();
+      saveMutation.mutate();
     } else {
       // A save would set isUserEdited, which stops auto-fill from applying a club's colors.
       goBack();
@@ -95,7 +95,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
       footer={
         <Button
           label={t('badge.save')}
-          isBusy={badgeSave.isPending || badgeSave.isSuccess}
+          isBusy={saveMutation.isPending || saveMutation.isSuccess}
           onPress={submitDraft}
         />
       }
@@ -143,7 +143,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
           onRemove={() => updateDraft({ pickedPhotoUri: null, photoFileName: null })}
         />
       </FormScrollView>
-      <DiscardGuard hasChanges={hasChanges && !badgeSave.isSuccess} />
+      <DiscardGuard hasChanges={hasChanges && !saveMutation.isSuccess} />
     </Screen>
   );
 }

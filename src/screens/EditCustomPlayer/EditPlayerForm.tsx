@@ -44,13 +44,15 @@ export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps)
     const editedPlayer = updateCustomPlayer(player, fields);
     const { kitNumber } = editedPlayer;
     if (kitNumber === initialKitNumber) {
-      // This squad's number must not become the player's own, which other squads follow.
+      // The member's kitNumber must not overwrite player.kitNumber, which other squads use.
       await playerActions.saveCustomPlayer({ ...editedPlayer, kitNumber: player.kitNumber });
       return;
     }
     await playerActions.saveCustomPlayer(editedPlayer);
-    editSquad((latest) =>
-      findMember(latest, player.id) ? setMemberKitNumber(latest, player.id, kitNumber) : latest,
+    editSquad((latestSquad) =>
+      findMember(latestSquad, player.id)
+        ? setMemberKitNumber(latestSquad, player.id, kitNumber)
+        : latestSquad,
     );
   }
 

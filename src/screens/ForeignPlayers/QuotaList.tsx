@@ -20,7 +20,7 @@ import { MemberRow } from './MemberRow';
 import { UnknownNationalityBanner } from './UnknownNationalityBanner';
 import { useMemberAction } from './useMemberAction';
 
-// By default FlashList would scroll after a player who moves to another group.
+// By default FlashList would scroll to keep a row visible when it moves to another group.
 const WITHOUT_SCROLL_ANCHORING = { disabled: true };
 
 interface QuotaListProps {

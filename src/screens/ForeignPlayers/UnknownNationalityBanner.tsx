@@ -15,7 +15,7 @@ interface UnknownNationalityBannerProps {
   homeNation: NationCode;
 }
 
-/** Its sheet asks for one player's nationality after another, or for all of them at once. */
+/** Its sheet sets the missing nationalities one player at a time, or for all players at once. */
 export function UnknownNationalityBanner({
   squad,
   homeNation,
@@ -35,7 +35,8 @@ export function UnknownNationalityBanner({
   });
 
   function setNationality(nationalityCode: NationCode): void {
-    // The next player's list appears under the finger.
+    // The next player's list renders at the same position, where a second tap would select a
+    // nation.
     blockTaps();
     const editedPlayers = appliesToAll ? players : players.slice(0, 1);
     saveMutation.mutate(

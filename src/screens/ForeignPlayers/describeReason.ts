@@ -6,7 +6,7 @@ import type { NationCode } from '../../types/player';
 import type { ForeignRule } from '../../types/quota';
 import type { SquadMember } from '../../types/squad';
 
-/** The locale data has no adjectives of nations, so only the commonest passports have one. */
+/** The locale data has no demonyms, so only the most common passports have a translation key. */
 const PASSPORT_KEYS = {
   BEL: 'quota.passport.belgian',
   DEU: 'quota.passport.german',
@@ -24,7 +24,10 @@ function hasPassportKey(code: NationCode): code is keyof typeof PASSPORT_KEYS {
   return code in PASSPORT_KEYS;
 }
 
-/** Says why the member has his category. Returns null when his nation and age, which the row shows, say it. */
+/**
+ * Returns the reason for the member's category, or null when it follows from the nation and age
+ * that the row shows.
+ */
 export function describeReason(
   member: SquadMember,
   rule: ForeignRule,

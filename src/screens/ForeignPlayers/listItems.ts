@@ -21,14 +21,14 @@ type ListItem =
 export function createListItems(squad: Squad, summary: QuotaSummary): ListItem[] {
   const groups = { ...groupMembersByCategory(squad), uncounted: getUncountedMembers(squad) };
   const starterLimit = findLimit(summary, 'starters');
-  const isOverOnPitch = starterLimit !== undefined && starterLimit.excessCount > 0;
+  const isStarterLimitExceeded = starterLimit !== undefined && starterLimit.excessCount > 0;
 
   function createMemberItem(group: MemberGroup, member: SquadMember): ListItem {
     const isLimitedStarter =
       starterLimit !== undefined &&
       (group === 'foreign' || group === 'youngForeign') &&
       findSlotIndex(squad, member.player.id) !== null;
-    const countedAction = isLimitedStarter && isOverOnPitch ? 'bench' : 'release';
+    const countedAction = isLimitedStarter && isStarterLimitExceeded ? 'bench' : 'release';
     return {
       type: 'member',
       key: `member:${member.player.id}`,

@@ -20,7 +20,7 @@ export function useMemberAction(
   const showSquadToast = useShowSquadToast();
   const blockTaps = useBlockTaps();
   return (action, { player, status }) => {
-    // The row moves away, so a second tap would land on the next player's button.
+    // The row moves to another group, so a second tap would press the next player's button.
     blockTaps();
     if (action === 'bench') {
       editSquad((squad) => benchPlayer(squad, player.id));

@@ -21,8 +21,8 @@ export function ExportBar({
   exportImage,
   retryExport,
   pendingDestination,
-  problem,
-  dismissProblem,
+  failure,
+  dismissFailure,
 }: ImageExport): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
@@ -36,14 +36,14 @@ export function ExportBar({
   const hasIcons = width / textScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <>
-      {problem !== null && (
+      {failure !== null && (
         <Banner
           tone="error"
-          title={t(`composer.problem.${problem}.title`)}
-          message={t(`composer.problem.${problem}.message`)}
-          secondaryAction={{ label: t('common.dismiss'), onPress: dismissProblem }}
+          title={t(`composer.problem.${failure}.title`)}
+          message={t(`composer.problem.${failure}.message`)}
+          secondaryAction={{ label: t('common.dismiss'), onPress: dismissFailure }}
           action={
-            problem === 'denied'
+            failure === 'denied'
               ? { label: t('composer.openSettings'), onPress: () => settingsMutation.mutate() }
               : { label: t('common.retry'), onPress: retryExport }
           }

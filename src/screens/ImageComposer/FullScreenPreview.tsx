@@ -10,7 +10,7 @@ import { getCanvas } from '../../graphics/image/imageMetrics';
 import type { ImageFormat } from '../../types/image';
 import { getFitScale, ScaledView } from './ScaledView';
 
-/** Times the canvas's size, at which the smallest name is as large as body text. */
+/** The canvas scale at which the smallest name is as large as body text. */
 const ZOOM_SCALE = 1.4;
 
 interface ViewerProps {
@@ -27,7 +27,7 @@ function Viewer({
 }: PropsWithChildren<ViewerProps>): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const [containerSize, setContainerSize] = useState<Size | null>(null);
   const [isZoomed, setIsZoomed] = useState(false);
   const canvas = getCanvas(format);
   const zoomAction = isZoomed ? 'zoomOut' : 'zoomIn';
@@ -49,14 +49,14 @@ function Viewer({
         role="img"
         aria-label={label}
         style={styles.fill}
-        onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
       >
-        {stageSize && (
+        {containerSize && (
           <ScrollView contentContainerStyle={styles.grow}>
             <ScrollView horizontal contentContainerStyle={[styles.grow, styles.centered]}>
               <ScaledView
                 contentSize={canvas}
-                scale={isZoomed ? ZOOM_SCALE : getFitScale(canvas, stageSize)}
+                scale={isZoomed ? ZOOM_SCALE : getFitScale(canvas, containerSize)}
               >
                 {children}
               </ScaledView>

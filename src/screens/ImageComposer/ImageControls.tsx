@@ -75,7 +75,11 @@ export function ImageControls({
                 label: t(`composer.format.${value}`),
               }))}
               value={prefs.format}
-              onChange={(format) => !isExporting && savePrefs({ format })}
+              onChange={(format) => {
+                if (!isExporting) {
+                  savePrefs({ format });
+                }
+              }}
             />
           </View>
           {KINDS_WITH_PITCH.includes(kind) && (

@@ -63,7 +63,7 @@ export function ImagePreview({
   const targetRef = useRef<View>(null);
   const [layoutSignal] = useState(createSignal);
   const [photoSignal] = useState(createSignal);
-  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const [containerSize, setContainerSize] = useState<Size | null>(null);
   const { widthPx, heightPx } = IMAGE_FORMAT_SIZES[format];
 
   useImperativeHandle(ref, () => ({
@@ -82,18 +82,22 @@ export function ImagePreview({
   return (
     <DirectionView
       direction="ltr"
-      style={styles.stage}
-      onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
     >
       <Pressable
         label={label}
         accessibilityHint={t('composer.fullScreen')}
         onPress={onPress}
-        style={[styles.outline, { borderColor: colors.outline }, !stageSize && styles.unmeasured]}
+        style={[
+          styles.outline,
+          { borderColor: colors.outline },
+          !containerSize && styles.unmeasured,
+        ]}
       >
         <ScaledView
           contentSize={targetSize}
-          scale={stageSize ? getFitScale(targetSize, stageSize) : 1}
+          scale={containerSize ? getFitScale(targetSize, containerSize) : 1}
         >
           <View
             ref={targetRef}
@@ -113,7 +117,7 @@ export function ImagePreview({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.sm },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.sm },
   outline: { position: 'absolute', borderWidth: THIN_OUTLINE_WIDTH, backgroundColor: INK },
   unmeasured: { opacity: 0 },
   target: { backgroundColor: INK },

@@ -9,7 +9,9 @@ import type { Squad } from '../../types/squad';
 
 interface KindPickerProps {
   squad: Squad;
-  /** The kind that the composer opened with. It comes first, so that it starts in view. */
+  /**
+   * The kind that the composer opened with. It is listed first, so that it is initially visible.
+   */
   initialKind: ImageKind;
   value: ImageKind;
   onChange: (kind: ImageKind) => void;

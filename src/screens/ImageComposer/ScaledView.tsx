@@ -13,7 +13,7 @@ export function getFitScale(content: Size, container: Size): number {
   return Math.min(container.width / content.width, container.height / content.height);
 }
 
-/** Takes the room of its children after scaling, which a transform alone does not. */
+/** Has the layout size of its scaled children. A transform alone does not affect layout. */
 export function ScaledView({
   contentSize: { width, height },
   scale,

@@ -125,7 +125,11 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
             squad={squad}
             initialKind={initialKind}
             value={kind}
-            onChange={(nextKind) => !isExporting && setKind(nextKind)}
+            onChange={(nextKind) => {
+              if (!isExporting) {
+                setKind(nextKind);
+              }
+            }}
           />
         )}
         {!isRuleMissing && (

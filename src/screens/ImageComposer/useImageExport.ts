@@ -11,17 +11,17 @@ import { useUnfocusedErrorToast } from '../../features/Routing/useUnfocusedError
 import type { ImagePreviewHandle } from './ImagePreview';
 
 type ExportDestination = 'photos' | 'share';
-type ExportProblem = 'denied' | 'storageFull' | 'failed';
+type ExportFailure = 'denied' | 'storageFull' | 'failed';
 
 export interface ImageExport {
   exportImage: (destination: ExportDestination) => void;
   retryExport: () => void;
   pendingDestination: ExportDestination | null;
-  problem: ExportProblem | null;
-  dismissProblem: () => void;
+  failure: ExportFailure | null;
+  dismissFailure: () => void;
 }
 
-function classifyError(error: Error): ExportProblem {
+function classifyError(error: Error): ExportFailure {
   return isStorageFullError(error) ? 'storageFull' : 'failed';
 }
 
@@ -32,39 +32,41 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
   const showToast = useShowToast();
   const showErrorIfUnfocused = useUnfocusedErrorToast();
 
-  async function runExport(destination: ExportDestination): Promise<'done' | 'denied' | 'left'> {
+  async function runExport(
+    destination: ExportDestination,
+  ): Promise<'completed' | 'denied' | 'cancelled'> {
     const target = await previewRef.current?.waitForCaptureTarget();
     if (!target) {
-      return 'left';
+      return 'cancelled';
     }
     const uri = await services.viewCapture.capturePng(target.view, target.widthPx, target.heightPx);
     if (destination === 'photos') {
-      return (await services.photoLibrary.saveImage(uri)) === 'saved' ? 'done' : 'denied';
+      return (await services.photoLibrary.saveImage(uri)) === 'saved' ? 'completed' : 'denied';
     }
     if (!navigation.isFocused()) {
-      return 'left';
+      return 'cancelled';
     }
     await services.shareSheet.shareImage(uri);
-    return 'done';
+    return 'completed';
   }
 
-  function reportProblem(problem: ExportProblem): void {
-    showErrorIfUnfocused(t(`composer.problem.${problem}.title`));
+  function reportFailure(failure: ExportFailure): void {
+    showErrorIfUnfocused(t(`composer.problem.${failure}.title`));
   }
 
   const mutation = useMutation({
     mutationFn: runExport,
     onSuccess(outcome, destination) {
       if (outcome === 'denied') {
-        reportProblem(outcome);
-      } else if (outcome === 'done') {
+        reportFailure(outcome);
+      } else if (outcome === 'completed') {
         if (destination === 'photos') {
           showToast({ tone: 'success', title: t('composer.saved') });
         }
         void exportCounter.recordExport();
       }
     },
-    onError: (error) => reportProblem(classifyError(error)),
+    onError: (error) => reportFailure(classifyError(error)),
   });
 
   function exportImage(destination: ExportDestination): void {
@@ -72,28 +74,28 @@ export function useImageExport(previewRef: RefObject<ImagePreviewHandle | null>)
     mutation.mutate(destination);
   }
 
-  const deniedProblem = mutation.data === 'denied' ? 'denied' : null;
-  const problem = mutation.error ? classifyError(mutation.error) : deniedProblem;
-  const dismissProblem = mutation.reset;
+  const permissionFailure = mutation.data === 'denied' ? 'denied' : null;
+  const failure = mutation.error ? classifyError(mutation.error) : permissionFailure;
+  const dismissFailure = mutation.reset;
 
-  // Outside the app the user can grant access or free space, which makes the problem obsolete.
+  // In the background the user can grant access or free storage, which makes failure stale.
   useEffect(() => {
-    if (problem === null) {
+    if (failure === null) {
       return;
     }
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') {
-        dismissProblem();
+        dismissFailure();
       }
     });
     return () => subscription.remove();
-  }, [problem, dismissProblem]);
+  }, [failure, dismissFailure]);
 
   return {
     exportImage,
     retryExport: () => exportImage(mutation.variables ?? 'photos'),
     pendingDestination: mutation.isPending ? mutation.variables : null,
-    problem,
-    dismissProblem,
+    failure,
+    dismissFailure,
   };
 }

@@ -32,7 +32,9 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
     const unsavedDraft = unsavedDraftRef.current;
     if (unsavedDraft) {
       unsavedDraftRef.current = null;
-      editSquad((current) => updateImagePrefs(current, unsavedDraft.kind, unsavedDraft.changes));
+      editSquad((latestSquad) =>
+        updateImagePrefs(latestSquad, unsavedDraft.kind, unsavedDraft.changes),
+      );
       setDraft(null);
     }
   }, [editSquad]);
@@ -43,7 +45,9 @@ export function useImagePrefs(squad: Squad, kind: ImageKind): ImagePrefsControls
   }, [draft, saveDraft]);
 
   // The cleanup runs when kind changes and when the screen closes.
-  useEffect(() => saveDraft, [kind, saveDraft]);
+  useEffect(() => {
+    return () => saveDraft();
+  }, [kind, saveDraft]);
 
   // In the background the timer may never fire, and the system may terminate the app.
   useEffect(() => {

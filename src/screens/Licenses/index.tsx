@@ -13,7 +13,7 @@ import {
 } from '../../design-system';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import type { LicenseEntry } from './licenseCatalog';
-// Metro inlines named imports, so the file is evaluated only when this screen first renders.
+// Metro inlines named imports, so this JSON is evaluated only when the screen first renders.
 import { entries, paragraphs } from './licenses.generated.json';
 
 export function LicensesScreen(): ReactElement {

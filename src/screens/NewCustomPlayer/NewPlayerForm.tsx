@@ -23,7 +23,9 @@ import { useEditSquad } from '../../store/useSquad';
 const DEFAULT_POSITION: Position = 'MF';
 
 interface Draft {
-  /** Fixed before the save, so that a double tap stores the same player twice and not two. */
+  /**
+   * Generated before the save, so that a repeated save updates one player instead of creating two.
+   */
   playerId: string;
   destination: PlayerDestination;
   defaultValues: CustomPlayerFields;
@@ -114,7 +116,7 @@ export function NewPlayerForm({
             : 'players.addedToBench';
           showSquadToast(squad.id, t(messageKey, { name }));
         } else {
-          // The picker's destination is now filled.
+          // The picker's destination is filled, so Back must skip the picker.
           removePickerRoute();
           showSquadToast(squad.id, t('players.addedToSquad', { name }));
         }

@@ -28,7 +28,7 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
     setError(undefined);
   }
 
-  function checkList(): void {
+  function submitList(): void {
     // On a small phone, the keyboard would cover the error.
     Keyboard.dismiss();
     const list = parseTeamList(text, createNationFinder(language));
@@ -56,7 +56,7 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
   const footer = hasSquadCode(text) ? (
     <Button label={t('receive.open')} onPress={openSquadCode} />
   ) : (
-    <Button label={t('paste.check')} onPress={checkList} />
+    <Button label={t('paste.check')} onPress={submitList} />
   );
 
   return (

@@ -49,6 +49,12 @@ function ChoiceList({
     .map(({ player }) => player)
     .filter(({ id }) => leadingPlayers.every((player) => player.id !== id));
 
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
   function renderPlayer(player: Player): ReactElement {
     const isSelected = outcome.kind === 'found' && outcome.player.id === player.id;
     const details = [
@@ -81,7 +87,7 @@ function ChoiceList({
         data={[...leadingPlayers, ...otherPlayers]}
         keyExtractor={(player) => player.id}
         renderItem={({ item }) => renderPlayer(item)}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        onEndReached={loadNextPage}
         ListHeaderComponent={
           <>
             {validatePlayerName(name) === null && (

@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { MAX_MATCH_COUNT } from '../../store/matchTeamList';
 
 const FLAG_WIDTH = 30;
-/** Below this width of the text, the state wraps below it. */
+/** Below this text width, the status tag wraps below the text. */
 const MIN_TEXT_WIDTH = 120;
 const ICONS = {
   ambiguous: 'question',
@@ -36,7 +36,7 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
   const { colors, textScale } = useTheme();
   const { getName, getClubName } = useFormatters();
   const { entry, outcome, candidates, isDuplicate } = row;
-  const isLeftOut = outcome.kind === 'skipped' || outcome.kind === 'unread';
+  const isExcluded = outcome.kind === 'skipped' || outcome.kind === 'unread';
 
   function getTitle(): string {
     if (outcome.kind === 'found') {
@@ -59,9 +59,9 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
     entry.sourceText !== title && entry.sourceText,
     outcome.kind === 'found' && (getClubName(outcome.player) ?? t('players.row.custom')),
     outcome.kind === 'unread' && t('paste.review.unread'),
-    !isLeftOut && entry.isCaptain && t('paste.review.captain'),
-    !isLeftOut && entry.isSubstitute && t('paste.review.substitute'),
-    !isLeftOut && (entry.isRepeated || isDuplicate) && t('paste.review.repeated'),
+    !isExcluded && entry.isCaptain && t('paste.review.captain'),
+    !isExcluded && entry.isSubstitute && t('paste.review.substitute'),
+    !isExcluded && (entry.isRepeated || isDuplicate) && t('paste.review.repeated'),
   ];
   const subtitle = joinDetails(details);
 
@@ -88,12 +88,12 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
         {outcome.kind === 'found' ? (
           <Flag nationCode={outcome.player.nationalityCode} width={FLAG_WIDTH} />
         ) : (
-          <Icon name={ICONS[outcome.kind]} color={isLeftOut ? 'textSubtle' : 'text'} />
+          <Icon name={ICONS[outcome.kind]} color={isExcluded ? 'textSubtle' : 'text'} />
         )}
       </View>
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
-          <Text variant="bodyBold" color={isLeftOut ? 'textSubtle' : 'text'}>
+          <Text variant="bodyBold" color={isExcluded ? 'textSubtle' : 'text'}>
             {title}
           </Text>
           {subtitle !== '' && (

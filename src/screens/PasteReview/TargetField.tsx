@@ -6,12 +6,12 @@ import { canCreateSquad } from '../../engine/entitlement/squadLimit';
 import { useIsPro, useSquadsStore } from '../../store/StoreProvider';
 
 interface TargetFieldProps {
-  /** null stands for a new squad. */
+  /** Null selects a new squad. */
   squadId: string | null;
   onChange: (squadId: string | null) => void;
 }
 
-/** Chooses the squad that takes the list. Renders nothing while the user has no squad. */
+/** Selects the squad that the list is applied to. Renders nothing while the user has no squad. */
 export function TargetField({ squadId, onChange }: TargetFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const summaries = useSquadsStore((state) => state.summaries);

@@ -22,7 +22,7 @@ import { useTeamListMatches } from '../../store/queries/useTeamListMatches';
 import { usePlayerDatabaseStore } from '../../store/StoreProvider';
 import { ChoiceSheet } from './ChoiceSheet';
 import { EntryRow } from './EntryRow';
-import { FurtherOptions } from './FurtherOptions';
+import { AdditionalOptions } from './AdditionalOptions';
 import { ModeControl } from './ModeControl';
 import { ReviewSummary } from './ReviewSummary';
 import { TargetField } from './TargetField';
@@ -49,8 +49,8 @@ export function PasteReviewScreen({ route }: ScreenProps<'PasteReview'>): ReactE
     <TargetField squadId={squadId} onChange={setSquadId} />
   );
 
-  /** The answer to one question leads to the next. */
-  function chooseOpenRow(choice: RowChoice): void {
+  /** Stores choice for the open row. If that row was ambiguous, opens the next ambiguous row. */
+  function applyRowChoice(choice: RowChoice): void {
     if (openRowIndex !== null) {
       blockTaps();
       review.chooseRow(openRowIndex, choice);
@@ -112,11 +112,11 @@ export function PasteReviewScreen({ route }: ScreenProps<'PasteReview'>): ReactE
             )}
           </View>
         }
-        ListFooterComponent={<FurtherOptions review={review} />}
+        ListFooterComponent={<AdditionalOptions review={review} />}
       />
       <ChoiceSheet
         row={openRowIndex === null ? undefined : rows[openRowIndex]}
-        onChoose={chooseOpenRow}
+        onChoose={applyRowChoice}
         onClose={() => setOpenRowIndex(null)}
       />
     </Screen>

@@ -42,14 +42,12 @@ export function useApplyList(
   const { data: roster } = useTeamRoster(clubId === null ? null : { kind: 'club', id: clubId });
 
   function findNationality({ nationalityCode, nationName }: TeamListEntry): NationCode | null {
-    const [namedCode, ...otherCodes] =
-      nationName === null ? [] : findNationCodes(nationName, language);
-    return (
-      nationalityCode ?? (otherCodes.length === 0 ? namedCode : null) ?? options.nationalityCode
-    );
+    const matchingCodes = nationName === null ? [] : findNationCodes(nationName, language);
+    const unambiguousCode = matchingCodes.length === 1 ? matchingCodes[0] : null;
+    return nationalityCode ?? unambiguousCode ?? options.nationalityCode;
   }
 
-  /** Keeps the squad's editor if it is open below, so that it does not mount again. */
+  /** Pops to SquadEditor if it is in the stack, so that it does not mount again. */
   function openEditor(editedSquadId: string): void {
     const params = { squadId: editedSquadId };
     if (navigation.getState().routes.some(({ name }) => name === 'SquadEditor')) {

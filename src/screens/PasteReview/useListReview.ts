@@ -30,7 +30,7 @@ export interface ListReview {
   chooseRow: (rowIndex: number, choice: RowChoice) => void;
 }
 
-/** Holds the user's decisions. An option that the user has not set follows the matches. */
+/** Holds the user's options and row choices. An unset option is derived from matches. */
 export function useListReview(
   list: TeamList,
   matches: readonly EntryMatches[] | undefined,

@@ -13,6 +13,7 @@ import {
   THIN_OUTLINE_WIDTH,
   useTheme,
 } from '../../design-system';
+import { joinSpokenDetails } from '../../engine/formatting/details';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Plan } from '../../types/billing';
 
@@ -42,7 +43,7 @@ export function PlanOption({
   return (
     <Pressable
       role="radio"
-      label={[name, plan.displayPrice, period, saving].filter((part) => part !== null).join(', ')}
+      label={joinSpokenDetails([name, plan.displayPrice, period, saving])}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}

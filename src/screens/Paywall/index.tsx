@@ -32,7 +32,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const restorePurchases = useProStore((state) => state.restorePurchases);
   const { isBusy, outcome } = useBillingStatus();
 
-  // Watching the entitlement covers a purchase, a restore and an approved pending purchase alike.
+  // isPro becomes true after a purchase, a restore or the approval of a pending purchase.
   useEffect(() => {
     if (isPro && isFocused) {
       showToast({ tone: 'success', title: t('pro.unlocked') });
@@ -41,7 +41,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   }, [isPro, isFocused, goBack, showToast, t]);
 
   /** On a short screen, the outcome's notice moves the buttons outside the viewport. */
-  function revealOutcome(): void {
+  function scrollToOutcome(): void {
     if (outcome !== null) {
       scrollViewRef.current?.scrollToEnd();
     }
@@ -55,7 +55,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <ScrollView
           ref={scrollViewRef}
           bounces={false}
-          onContentSizeChange={revealOutcome}
+          onContentSizeChange={scrollToOutcome}
           contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}
         >
           <ProHero message={t(`pro.reason.${route.params.reason}`, { limit: FREE_SQUAD_LIMIT })} />

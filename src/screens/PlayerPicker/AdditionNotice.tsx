@@ -23,11 +23,11 @@ import { useDescribeNumberChange } from './useDescribeNumberChange';
 interface AdditionNoticeProps {
   squad: Squad;
   member: SquadMember;
-  isNewcomer: boolean;
+  isNewMember: boolean;
 }
 
 /** Confirms the latest addition to the squad. A toast would cover the search field. */
-export function AdditionNotice({ squad, member, isNewcomer }: AdditionNoticeProps): ReactElement {
+export function AdditionNotice({ squad, member, isNewMember }: AdditionNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const name = useFormatters().getShortName(member.player);
@@ -39,7 +39,7 @@ export function AdditionNotice({ squad, member, isNewcomer }: AdditionNoticeProp
       ? t('players.addedToBench', { name })
       : t('players.addedToSlot', { name, role: getSlotAbbreviation(squad, slotIndex, t) });
   const message = isNewSigning(member) ? t('transfers.signed', { name }) : placementMessage;
-  const numberMessage = isNewcomer ? describeNumberChange(member) : null;
+  const numberMessage = isNewMember ? describeNumberChange(member) : null;
   const announcement = joinSpokenDetails([message, numberMessage]);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);

@@ -20,7 +20,7 @@ interface FilterChipsProps {
   onChange: (filters: PickerFilters) => void;
 }
 
-/** The quota categories wrap, so that all of them are in view. */
+/** The quota category chips wrap, so that all of them are visible. */
 export function FilterChips({
   filters,
   rule,
@@ -37,7 +37,7 @@ export function FilterChips({
     onChange({ ...filters, [key]: filters[key] === value ? undefined : value });
   }
 
-  const squadChips =
+  const categoryChips =
     rule &&
     listFilterCategories(rule).map((category) => (
       <SelectableChip
@@ -98,7 +98,7 @@ export function FilterChips({
           />
         </ScrollView>
       )}
-      <View style={[styles.row, styles.wrappingRow]}>{squadChips}</View>
+      <View style={[styles.row, styles.wrappingRow]}>{categoryChips}</View>
     </View>
   );
 }

@@ -25,7 +25,7 @@ const WARNING_KEYS = {
   squad: 'players.row.squadFull',
 } as const;
 
-/** The item without a player is the section's heading. */
+/** The item whose player is null is the section's heading. */
 function createSectionItems(section: Section, matches: readonly PlayerMatch[]): PickerItem[] {
   const players = matches.map(({ player }) => player);
   return players.length === 0 ? [] : [null, ...players].map((player) => ({ section, player }));

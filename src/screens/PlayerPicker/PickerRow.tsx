@@ -14,9 +14,9 @@ import { useToday } from '../../store/useToday';
 interface PickerRowProps {
   squadId: string;
   player: Player;
-  /** How the player would count, or why they cannot be picked. */
+  /** The player's quota category or status, or the reason why the row is disabled. */
   note: string | null;
-  /** The limit that picking the player would break. It is shown instead of note. */
+  /** The limit that picking the player would exceed. It is shown instead of note. */
   warning: string | null;
   isDisabled: boolean;
   onPick: (player: Player) => void;

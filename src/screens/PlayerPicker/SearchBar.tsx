@@ -23,7 +23,7 @@ interface SearchBarProps {
   onPasteLines: (text: string) => void;
 }
 
-/** The search field, and the button that opens the sheet of further filters. */
+/** The search field, and the button that opens FilterSheet. */
 export function SearchBar({ criteria, onChange, onPasteLines }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -127,7 +127,7 @@ export function PlayerPickerScreen({
       <FilterChips filters={filters} rule={rule} constraints={constraints} onChange={setFilters} />
       {renderResults()}
       {addition && addedMember && !isUnsaved && (
-        <AdditionNotice squad={squad} member={addedMember} isNewcomer={addition.isNewcomer} />
+        <AdditionNotice squad={squad} member={addedMember} isNewMember={addition.isNewMember} />
       )}
     </Screen>
   );

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { SquadMember } from '../../types/squad';
 
-/** Returns a function that explains a newcomer's kit number, or gives null when it is their own. */
-export function useDescribeNumberChange(): (newcomer: SquadMember) => string | null {
+/**
+ * Returns a function that describes a new member's reassigned kit number. Its result is null when
+ * the number is unchanged.
+ */
+export function useDescribeNumberChange(): (newMember: SquadMember) => string | null {
   const { t } = useTranslation();
   const { getShortName } = useFormatters();
   return useCallback(

@@ -17,17 +17,17 @@ import { useDescribeNumberChange } from './useDescribeNumberChange';
 interface Addition {
   playerId: string;
   /** False for a substitute who was picked to start. */
-  isNewcomer: boolean;
+  isNewMember: boolean;
 }
 
-interface PlayerPicking {
+interface PickPlayerResult {
   pickPlayer: (player: Player) => void;
   /** The latest pick that left the picker open. */
   addition: Addition | null;
 }
 
 /** The picker stays open for the bench, advances while a slot is empty, and otherwise closes. */
-export function usePickPlayer(squadId: string, destination: PlayerDestination): PlayerPicking {
+export function usePickPlayer(squadId: string, destination: PlayerDestination): PickPlayerResult {
   const navigation = useAppNavigation();
   const { displayCurrency } = useFormatters();
   const { squadsStore } = useAppStores();
@@ -44,10 +44,10 @@ export function usePickPlayer(squadId: string, destination: PlayerDestination): 
       if (!navigation.isFocused() || filledDestinationRef.current === destination) {
         return;
       }
-      const isNewcomer = !hasPlayer(selectSquad(squadsStore.getState(), squadId), player);
+      const isNewMember = !hasPlayer(selectSquad(squadsStore.getState(), squadId), player);
       editSquad((squad) => addPlayerWithSigning(squad, player, destination, displayCurrency));
       if (destination.kind === 'bench') {
-        setAddition({ playerId: player.id, isNewcomer });
+        setAddition({ playerId: player.id, isNewMember });
         return;
       }
       filledDestinationRef.current = destination;
@@ -55,12 +55,12 @@ export function usePickPlayer(squadId: string, destination: PlayerDestination): 
       const nextDestination = findNextDestination(squad, destination);
       if (nextDestination) {
         blockTaps();
-        setAddition({ playerId: player.id, isNewcomer });
+        setAddition({ playerId: player.id, isNewMember });
         navigation.setParams({ destination: nextDestination });
         return;
       }
-      const newcomer = isNewcomer && findMember(squad, player.id);
-      const numberMessage = newcomer && describeNumberChange(newcomer);
+      const newMember = isNewMember && findMember(squad, player.id);
+      const numberMessage = newMember && describeNumberChange(newMember);
       if (numberMessage) {
         showSquadToast(squadId, numberMessage);
       }

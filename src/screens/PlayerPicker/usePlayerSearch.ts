@@ -24,10 +24,7 @@ export interface PlayerSearchResults {
   retry: () => void;
 }
 
-/**
- * The previous results stay until the latest search has its own, and an outdated response is
- * discarded.
- */
+/** Keeps the previous results until the latest query resolves, and discards stale responses. */
 export function usePlayerSearch(
   { text, filters, sort, rule, constraints, preferredRole }: PickerSearch,
   benchPlayerIds: readonly string[],

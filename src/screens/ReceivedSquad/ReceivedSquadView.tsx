@@ -34,7 +34,10 @@ export function ReceivedSquadView({
   // The squads at mount, so that an import does not change the screen during its exit transition.
   const [summaries] = useState(useSquadsStore((state) => state.summaries));
   const canAdd = canCreateSquad(useIsPro(), summaries.length);
-  const { addCopy, replaceSquad, isReplacing } = useImportSquad(squadDocument, matchedPlayers);
+  const { addReceivedSquad, replaceSquad, isReplacing } = useImportSquad(
+    squadDocument,
+    matchedPlayers,
+  );
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [comparedSummary, setComparedSummary] = useState<SquadSummary | null>(null);
   const squad = useMemo(
@@ -56,7 +59,7 @@ export function ReceivedSquadView({
   }
 
   const footer = canAdd ? (
-    <Button label={t('receive.add')} icon="add" onPress={addCopy} />
+    <Button label={t('receive.add')} icon="add" onPress={addReceivedSquad} />
   ) : (
     <Button
       label={t('receive.replace')}
@@ -74,7 +77,7 @@ export function ReceivedSquadView({
           icon="lock"
           title={t('receive.atLimit')}
           message={t('receive.atLimitHint')}
-          action={{ label: t('receive.getPro'), onPress: addCopy }}
+          action={{ label: t('receive.getPro'), onPress: addReceivedSquad }}
         />
       )}
       {summaries.length > 0 && (

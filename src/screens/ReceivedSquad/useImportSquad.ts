@@ -16,7 +16,7 @@ import type { Squad } from '../../types/squad';
 
 interface SquadImport {
   /** Opens the Paywall at the free limit. */
-  addCopy: () => void;
+  addReceivedSquad: () => void;
   replaceSquad: (squadId: string) => void;
   isReplacing: boolean;
 }
@@ -34,7 +34,7 @@ export function useImportSquad(
   const showSquadToast = useShowSquadToast();
   const sentName = squadDocument.settings.name;
 
-  /** Keeps only the identity of squad, and avoids the name of another squad. */
+  /** Keeps only the identity of squad. Renames the result if another squad has sentName. */
   function overwriteSquad(squad: Squad): Squad {
     const otherSummaries = squadsStore.getState().summaries.filter(({ id }) => id !== squad.id);
     const isNameUsed = otherSummaries.some(({ name }) => name === sentName);
@@ -51,7 +51,7 @@ export function useImportSquad(
     navigation.navigate('SquadEditor', { squadId });
   }
 
-  function addCopy(): void {
+  function addReceivedSquad(): void {
     const squadId = squadsStore.getState().addSquad({
       name: sentName,
       formationId: DEFAULT_FORMATION_ID,
@@ -59,13 +59,13 @@ export function useImportSquad(
       newPlayerIds,
     });
     if (squadId === null) {
-      openPaywall('squadLimit', addCopy);
+      openPaywall('squadLimit', addReceivedSquad);
     } else {
       openEditor(squadId);
     }
   }
 
-  const replacement = useMutation({
+  const replaceMutation = useMutation({
     mutationFn: async (squadId: string) => {
       await squadsStore.getState().loadSquads([squadId]);
       squadsStore.getState().editSquadWithNewPlayers(squadId, overwriteSquad, newPlayerIds);
@@ -74,9 +74,9 @@ export function useImportSquad(
   });
 
   return {
-    addCopy,
+    addReceivedSquad,
     replaceSquad: (squadId) =>
-      replacement.mutate(squadId, { onSuccess: () => openEditor(squadId) }),
-    isReplacing: replacement.isPending,
+      replaceMutation.mutate(squadId, { onSuccess: () => openEditor(squadId) }),
+    isReplacing: replaceMutation.isPending,
   };
 }

@@ -46,7 +46,9 @@ function RefreshControls(): ReactElement {
   const isNewStatus = status !== initialStatus;
 
   // Dropped players are listed once, also when the refresh ended on another screen.
-  useEffect(() => clearUpdatedStatus, [clearUpdatedStatus]);
+  useEffect(() => {
+    return () => clearUpdatedStatus();
+  }, [clearUpdatedStatus]);
 
   function describeDroppedPlayers(players: readonly Player[]): string | undefined {
     const names = players.map(getName).join(', ');

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../../types/settings';
 
-/** Each language in its own name, so that its speakers find it whichever language is active. */
+/** Each language's endonym, which is shown regardless of the active language. */
 export const LANGUAGE_NAMES: Record<LanguageCode, string> = {
   en: 'English',
   tr: 'Türkçe',

@@ -26,7 +26,7 @@ interface EditorPitchProps {
   onEmptySlotPress: (slotIndex: number) => void;
 }
 
-/** The highlight is larger than the lifted shirt, so that it is visible around the touch point. */
+/** The highlight is larger than the dragged shirt, so that it is visible around the pointer. */
 const HIGHLIGHT_TO_SHIRT_RATIO = 2;
 
 const SlotHighlights = memo(function SlotHighlights({

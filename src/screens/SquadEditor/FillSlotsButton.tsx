@@ -20,9 +20,10 @@ export function FillSlotsButton({ squad }: { squad: Squad }): ReactElement | nul
   }
 
   function fillSlots(): void {
-    const count = squad.benchPlayerIds.length - fillEmptySlots(squad).benchPlayerIds.length;
+    const filledSlotCount =
+      squad.benchPlayerIds.length - fillEmptySlots(squad).benchPlayerIds.length;
     editSquad(fillEmptySlots);
-    showSquadToast(squad.id, t('editor.filledSlots', { count }));
+    showSquadToast(squad.id, t('editor.filledSlots', { count: filledSlotCount }));
   }
 
   return (

@@ -35,10 +35,10 @@ export function FormationSheet({ squad, isVisible, onClose }: FormationSheetProp
   }
 
   function handleSelect(formationId: string): void {
-    closeAndEdit((latest) =>
-      formationId === latest.formationId
-        ? resetShape(latest)
-        : chooseFormation(latest, formationId),
+    closeAndEdit((latestSquad) =>
+      formationId === latestSquad.formationId
+        ? resetShape(latestSquad)
+        : chooseFormation(latestSquad, formationId),
     );
   }
 

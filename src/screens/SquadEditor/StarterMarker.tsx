@@ -72,7 +72,7 @@ export const StarterMarker = memo(function StarterMarker({
     'worklet';
     centerX.set(position.x - PITCH_ORIGIN.x);
     top.set(position.y - PITCH_ORIGIN.y - layout.shirtSize / 2);
-    // A drop that leaves the box unchanged does not run the effect, so the marker returns by itself.
+    // A drop that leaves box unchanged does not run the effect, so schedule the return here.
     centerX.set(withDelay(RETURN_DELAY_MS, withTiming(box.centerX, MOVE_TIMING)));
     top.set(withDelay(RETURN_DELAY_MS, withTiming(box.top, MOVE_TIMING)));
   };

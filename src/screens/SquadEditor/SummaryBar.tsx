@@ -30,14 +30,14 @@ interface SummaryBarProps {
 }
 
 const BADGE_SIZE = 34;
-/** What the counter of a limit on starters adds to the quota chip. */
+/** The width that the starter limit's counter adds to the quota chip. */
 const STARTER_COUNTER_WIDTH = 60;
 /** The available widths from which these parts fit in one row with two chips. */
 const MIN_WIDTH_FOR_BADGE = 300;
 const MIN_WIDTH_FOR_FULL_TRANSFER_CHIP = 375;
 const MIN_WIDTH_FOR_DETAIL = 480;
 
-/** One row. With two chips, a narrow window drops the detail, the transfer text and the badge. */
+/** One row. With two chips, a narrow window omits the detail, the transfer text and the badge. */
 export function SummaryBar({
   squad,
   onQuotaPress,

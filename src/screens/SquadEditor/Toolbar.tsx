@@ -62,7 +62,7 @@ export const Toolbar = memo(function Toolbar({
         onPress={() => onPress('share')}
         style={styles.share}
       >
-        <Card fill="primary" contentStyle={styles.shareFace}>
+        <Card fill="primary" contentStyle={styles.shareContent}>
           <Icon name="share" size={20} color="onPrimary" />
           <Text variant="micro" color="onPrimary" align="center" maxScale={maxScale}>
             {t('editor.toolbar.share')}
@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.tight,
   },
-  shareFace: { alignItems: 'center', padding: SPACING.xxs },
+  shareContent: { alignItems: 'center', padding: SPACING.xxs },
 });

@@ -13,7 +13,7 @@ interface DeleteDialogProps {
   onCancel: () => void;
 }
 
-/** Offers to send a readable squad first, and asks again afterwards. */
+/** For a readable squad, has a button that opens SendSheet. The dialog reopens when that closes. */
 export function DeleteDialog({ summary, onConfirm, onCancel }: DeleteDialogProps): ReactElement {
   const { t } = useTranslation();
   const [isSending, setIsSending] = useState(false);

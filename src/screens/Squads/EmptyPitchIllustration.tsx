@@ -34,7 +34,7 @@ const ROTATED_PITCHES: readonly {
 
 export function EmptyPitchIllustration(): ReactElement {
   return (
-    <View aria-hidden style={styles.fan}>
+    <View aria-hidden style={styles.cardRow}>
       {ROTATED_PITCHES.map(({ rotation, formationId, ...pitchProps }, index) => (
         <Card
           key={pitchProps.pitchStyleId}
@@ -56,7 +56,7 @@ export function EmptyPitchIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fan: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: SPACING.xl },
+  cardRow: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: SPACING.xl },
   frontCard: { zIndex: 1, marginHorizontal: -SPACING.xl },
   backCard: { marginTop: SPACING.lg },
 });

@@ -18,6 +18,7 @@ import {
   Text,
   useTheme,
 } from '../../design-system';
+import { joinSpokenDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
 import { getSquadSize } from '../../engine/squad/selectors';
 import { hasTransfers } from '../../engine/transfer/selectors';
@@ -56,12 +57,12 @@ export function SquadCard({ squad, onAction }: SquadCardProps): ReactElement {
     <Card>
       <Pressable
         label={squad.name}
-        accessibilityHint={[
+        accessibilityHint={joinSpokenDetails([
           formationLabel,
           playerCountLabel,
-          ...(quotaSummary ? [getQuotaChipLabel(quotaSummary)] : []),
-          ...(plan ? [describePlan(plan, t, formatters)] : []),
-        ].join(', ')}
+          quotaSummary && getQuotaChipLabel(quotaSummary),
+          plan && describePlan(plan, t, formatters),
+        ])}
         accessibilityActions={SQUAD_MENU_ITEMS.map(({ action, labelKey }) => ({
           name: action,
           label: t(labelKey),

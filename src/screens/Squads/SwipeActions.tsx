@@ -36,8 +36,14 @@ export function SwipeActions({
   const { direction } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  // The cleanup closes the row when isOpen turns false.
-  useEffect(() => (isOpen ? swipeableRef.current?.close : undefined), [isOpen]);
+  // The cleanup closes the row when isOpen becomes false.
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.close();
+  }, [isOpen]);
 
   function runAction(action: SquadAction): void {
     onOpenChange(false);

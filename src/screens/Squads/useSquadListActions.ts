@@ -21,7 +21,7 @@ interface SquadListActions {
   openNewSquadSheet: () => void;
   runSquadAction: SquadActionHandler;
   createSquad: (request: NewSquadRequest, onCreated: () => void) => void;
-  /** Deletes the squad that the confirmation dialog names. */
+  /** Deletes the squad of the open 'delete' overlay. */
   deleteSquad: () => void;
 }
 
@@ -74,7 +74,7 @@ export function useSquadListActions(): SquadListActions {
     setOverlay(null);
     const squadId = squadsStore.getState().addSquad({ ...request, language });
     if (squadId === null) {
-      // Pro lapsed while the sheet was open.
+      // The Pro entitlement expired while the sheet was open.
       openPaywall('squadLimit', () => createSquad(request, onCreated));
     } else {
       onCreated();

@@ -55,7 +55,9 @@ function BudgetForm({
 
   function saveBudget(): void {
     void handleSubmit((values) => {
-      editSquad((latest) => setBudget(latest, parseMoneyInput(values.budget, currencyCode).money));
+      editSquad((latestSquad) =>
+        setBudget(latestSquad, parseMoneyInput(values.budget, currencyCode).money),
+      );
       onClose();
     })();
   }

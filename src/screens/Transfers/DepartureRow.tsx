@@ -23,7 +23,7 @@ const OPTIONS = [
 interface DepartureRowProps {
   squad: Squad;
   member: SquadMember;
-  /** Undefined while the player stays. */
+  /** Undefined while no departure is selected. */
   kind: DepartureKind | undefined;
   onChange: (kind: DepartureKind | undefined) => void;
 }

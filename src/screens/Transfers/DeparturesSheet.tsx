@@ -62,7 +62,9 @@ function DeparturesForm({ squad, onDirtyChange, onClose }: DeparturesFormProps):
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function saveDepartures(): void {
-    editSquad((latest) => addDepartures(latest, kindsByPlayerId, formatters.displayCurrency));
+    editSquad((latestSquad) =>
+      addDepartures(latestSquad, kindsByPlayerId, formatters.displayCurrency),
+    );
     onClose();
   }
 

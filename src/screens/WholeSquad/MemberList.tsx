@@ -10,7 +10,7 @@ import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerShee
 import type { Squad, SquadMember } from '../../types/squad';
 import { MemberRow } from './MemberRow';
 import type { MemberSelection } from './useMemberSelection';
-import { useRevealAddedRow } from './useRevealAddedRow';
+import { useScrollToAddedRow } from './useScrollToAddedRow';
 
 type ListItem =
   | { type: 'group'; key: string; group: MemberGroup }
@@ -31,7 +31,7 @@ function createListItems(squad: Squad): ListItem[] {
 
 export function MemberList({ squad, selection, onAction }: MemberListProps): ReactElement {
   const items = useMemo(() => createListItems(squad), [squad]);
-  const listRef = useRevealAddedRow(items);
+  const listRef = useScrollToAddedRow(items);
   return (
     <FlashList
       ref={listRef}

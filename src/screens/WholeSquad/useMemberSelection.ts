@@ -10,7 +10,7 @@ import type { MemberStatus, Squad } from '../../types/squad';
 
 export interface MemberSelection {
   isActive: boolean;
-  /** Omits selected players who have since left the squad, as by Undo. */
+  /** Omits selected players who are no longer members, for example after Undo. */
   playerIds: readonly string[];
   startSelection: () => void;
   endSelection: () => void;
@@ -43,7 +43,7 @@ export function useMemberSelection(squad: Squad): MemberSelection {
   }
 
   function applyStatus(status: MemberStatus): void {
-    editSquad((latest) => setMembersStatus(latest, playerIds, status));
+    editSquad((latestSquad) => setMembersStatus(latestSquad, playerIds, status));
     endSelection();
     showSquadToast(
       squad.id,
@@ -52,7 +52,7 @@ export function useMemberSelection(squad: Squad): MemberSelection {
   }
 
   function removePlayers(): void {
-    editSquad((latest) => removeMembers(latest, playerIds));
+    editSquad((latestSquad) => removeMembers(latestSquad, playerIds));
     endSelection();
     showSquadToast(squad.id, t('wholeSquad.removed', { count }));
   }

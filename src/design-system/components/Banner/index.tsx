@@ -33,7 +33,7 @@ interface BannerProps {
   message?: string;
   icon?: IconName;
   action?: LabelledAction;
-  /** A quieter action before the main one, such as Dismiss. */
+  /** A low-emphasis action before `action`, such as Dismiss. */
   secondaryAction?: LabelledAction;
 }
 

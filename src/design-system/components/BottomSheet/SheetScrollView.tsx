@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { SPACING } from '../../tokens/dimensions';
 import { SelectionRefContext } from '../OptionTile';
 
-/** Where the top of the selected tile comes to rest, as a fraction of the viewport's height. */
+/** The target offset of the selected tile's top, as a fraction of the viewport's height. */
 const SELECTION_VIEWPORT_FRACTION = 0.35;
 
 export function SheetScrollView({

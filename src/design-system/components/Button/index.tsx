@@ -64,7 +64,7 @@ export function Button({
           {!isDisabled && <HardShadow radius={RADII.md} />}
           <View
             style={[
-              styles.face,
+              styles.surface,
               { backgroundColor: colors[fill], borderColor },
               pressed && offsetStyles.offset,
             ]}
@@ -82,7 +82,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  face: {
+  surface: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,7 +28,7 @@ export function Card({
       {isRaised && <HardShadow radius={RADII.lg} />}
       <View
         style={[
-          styles.face,
+          styles.surface,
           { backgroundColor: colors[fill], borderColor: colors.outline },
           contentStyle,
         ]}
@@ -40,7 +40,7 @@ export function Card({
 }
 
 const styles = StyleSheet.create({
-  face: {
+  surface: {
     flexShrink: 1,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: RADII.lg,

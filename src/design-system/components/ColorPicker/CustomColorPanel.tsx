@@ -23,7 +23,7 @@ interface CustomColorPanelProps {
 
 export function CustomColorPanel({ value, onChange }: CustomColorPanelProps): ReactElement {
   const { t } = useTranslation();
-  // Gray and black have no hue, so the sliders keep their own channels while they match value.
+  // Gray and black have no hue, so sliderColor is kept while it converts to value.
   const [sliderColor, setSliderColor] = useState(() => convertHexToHsv(value));
   const hsv = convertHsvToHex(sliderColor) === value ? sliderColor : convertHexToHsv(value);
   const [draft, setDraft] = useState<{ text: string; color: HexColor } | null>(null);
@@ -34,6 +34,11 @@ export function CustomColorPanel({ value, onChange }: CustomColorPanelProps): Re
   function changeChannels(changes: Partial<HsvColor>): void {
     setSliderColor({ ...hsv, ...changes });
     onChange(convertHsvToHex({ ...hsv, ...changes }));
+  }
+
+  /** At a saturation of 0 the hue has no effect, so the other channels are reset too. */
+  function changeHue(hue: number): void {
+    changeChannels(hsv.saturation === 0 ? { hue, saturation: 0.8, brightness: 0.8 } : { hue });
   }
 
   function changeCode(text: string): void {
@@ -50,9 +55,7 @@ export function CustomColorPanel({ value, onChange }: CustomColorPanelProps): Re
         label={t('images.colorPicker.hue')}
         value={hsv.hue}
         trackColors={HUE_STOPS}
-        onChange={(hue) =>
-          changeChannels(hsv.saturation === 0 ? { hue, saturation: 0.8, brightness: 0.8 } : { hue })
-        }
+        onChange={changeHue}
       />
       <ColorSlider
         label={t('images.colorPicker.saturation')}

@@ -17,13 +17,15 @@ import { convertHsvToHex } from './hsvColor';
 
 const SWATCH_SIZE = 38;
 const WEDGE_COUNT = 12;
+/** A fraction of one wedge. It hides the anti-aliasing gaps between adjacent wedges. */
+const WEDGE_OVERLAP = 0.05;
 const HUE_WEDGES = Array.from({ length: WEDGE_COUNT }, (_, index) => {
-  const getPoint = (step: number): string => {
+  const formatWedgePoint = (step: number): string => {
     const angle = (step / WEDGE_COUNT) * 2 * Math.PI;
     return `${2 * Math.sin(angle)} ${-2 * Math.cos(angle)}`;
   };
   return {
-    path: `M0 0L${getPoint(index)}L${getPoint(index + 1.05)}Z`,
+    path: `M0 0L${formatWedgePoint(index)}L${formatWedgePoint(index + 1 + WEDGE_OVERLAP)}Z`,
     color: convertHsvToHex({ hue: index / WEDGE_COUNT, saturation: 0.85, brightness: 0.95 }),
   };
 });
@@ -59,7 +61,7 @@ export function ColorPicker({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
-  const faceStyle = [styles.face, { borderColor: colors.outline }];
+  const swatchStyle = [styles.swatch, { borderColor: colors.outline }];
   const checkMark = (
     <Icon name="check" size={20} strokeWidth={3} tint={pickReadableColor(value, [PAPER, INK])} />
   );
@@ -74,7 +76,7 @@ export function ColorPicker({
           onPress={() => onChange(swatch.color, index)}
           style={styles.touchArea}
         >
-          <View style={[faceStyle, { backgroundColor: swatch.color }]}>
+          <View style={[swatchStyle, { backgroundColor: swatch.color }]}>
             {swatch.accentColor !== undefined && (
               <View style={[styles.accent, { backgroundColor: swatch.accentColor }]} />
             )}
@@ -89,7 +91,7 @@ export function ColorPicker({
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.touchArea}
       >
-        <View style={faceStyle}>
+        <View style={swatchStyle}>
           <View style={StyleSheet.absoluteFill}>
             <Svg width="100%" height="100%" viewBox="-1 -1 2 2">
               {HUE_WEDGES.map(({ path, color }) => (
@@ -133,7 +135,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  face: {
+  swatch: {
     width: SWATCH_SIZE,
     height: SWATCH_SIZE,
     alignItems: 'center',

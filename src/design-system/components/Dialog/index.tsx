@@ -10,6 +10,8 @@ import type { LabelledAction } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 
+const INITIAL_SCALE = 0.94;
+
 interface DialogProps {
   isVisible: boolean;
   title: string;
@@ -41,7 +43,7 @@ export function Dialog({
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ scale: 0.94 + 0.06 * progress.get() }],
+    transform: [{ scale: INITIAL_SCALE + (1 - INITIAL_SCALE) * progress.get() }],
   }));
   return (
     <ModalLayer isVisible={isVisible} onClose={onDismiss} progress={progress}>

@@ -30,7 +30,7 @@ export function EmptyState({
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {illustration}
       {icon && (
-        <Card fill="highlight" style={styles.iconCard} contentStyle={styles.iconFace}>
+        <Card fill="highlight" style={styles.iconCard} contentStyle={styles.iconContent}>
           <Icon name={icon} size={36} color="onHighlight" />
         </Card>
       )}
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   iconCard: { marginBottom: SPACING.lg, transform: [{ rotate: '-4deg' }] },
-  iconFace: { padding: SPACING.lg },
+  iconContent: { padding: SPACING.lg },
   text: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', gap: SPACING.md, marginTop: SPACING.lg },
 });

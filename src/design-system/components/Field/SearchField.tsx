@@ -16,7 +16,7 @@ interface SearchFieldProps {
   /** Also shown as the placeholder. */
   label: string;
   value: string;
-  /** Lets typing replace a text that was kept from an earlier visit. */
+  /** Lets typing replace a value that was restored from an earlier mount. */
   selectTextOnFocus?: boolean;
   onChangeText: (text: string) => void;
   /** Receives a pasted text of several lines in place of onChangeText. */
@@ -35,7 +35,7 @@ export function SearchField({ onPasteLines, ...props }: SearchFieldProps): React
     }
   }
 
-  // A single-line input would turn pasted line breaks into spaces, and maxLength would cut the text.
+  // A single-line input converts pasted line breaks to spaces, and maxLength truncates the text.
   const lineProps = onPasteLines
     ? ({
         multiline: true,

@@ -15,7 +15,7 @@ interface SelectFieldProps extends FieldFrameProps {
   icon?: IconName;
 }
 
-/** Looks like a text field and opens a picker. */
+/** A button, styled as a text field, that opens a picker. */
 export function SelectField({
   label,
   value,

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.tight,
     paddingHorizontal: SPACING.md,
   },
-  // A fixed height keeps the error and the screen's button in view however long the text is.
+  // A fixed height keeps the error and the screen's button visible for any text length.
   multilineInput: { height: 200, marginTop: 0, paddingTop: SPACING.xs, textAlignVertical: 'top' },
 });

@@ -40,7 +40,7 @@ export function ThemedInput({
     return () => clearTimeout(timer);
   }, [autoFocus]);
 
-  // lineHeight is left out because it shifts the text of an iOS input off center.
+  // lineHeight is omitted because it shifts the text of an iOS input off center.
   const { fontFamily, fontWeight, fontSize } = getTextStyle(theme, 'body', inputProps.value ?? '');
   return (
     <NativeInput

@@ -16,7 +16,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
   const focusedFieldRef = useRef<FocusEvent['target'] | null>(null);
   const viewportHeightRef = useRef(0);
 
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function scrollToFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height < viewportHeightRef.current && contentRef.current) {
       focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) =>
         scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated: false }),
@@ -29,7 +29,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      onLayout={scrollToFocusedField}
     >
       <View
         ref={contentRef}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from './overlayStore';
 
-/** Keeps the screens above their own keyboard, and at full height under a sheet's keyboard. */
+/** Pads the screens by the keyboard's height, except while a modal is open. */
 export function ScreenKeyboardAvoidingView(props: ViewProps): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();

@@ -11,7 +11,7 @@ import { useOverlayStore } from './overlayStore';
 /** Keeps the toast below the header's buttons. */
 const TOAST_TOP_OFFSET = 58;
 
-/** Shows the toast while modalId is the top layer. Without modalId it serves the screens. */
+/** Shows the toast while modalId is the presented modal, or, without modalId, while none is. */
 export function ToastHost({ modalId }: { modalId?: string }): ReactElement | null {
   const toast = useOverlayStore((state) => (state.modalIds[0] === modalId ? state.toast : null));
   const hideToast = useOverlayStore((state) => state.hideToast);

@@ -18,7 +18,7 @@ interface OverlayState {
   /** iOS presents one modal at a time, so only the first in this queue is presented. */
   modalIds: readonly string[];
   isTapBlocked: boolean;
-  /** Raises every TapShield until TAP_BLOCK_DURATION_MS after the latest call. */
+  /** Sets isTapBlocked until TAP_BLOCK_DURATION_MS after the latest call. */
   blockTaps: () => void;
   showToast: (toast: ToastMessage) => void;
   hideToast: () => void;

@@ -10,7 +10,7 @@ export interface ToastMessage {
   tone: BannerTone;
   title: string;
   action?: LabelledAction;
-  /** For a title that can become untrue: isValid is checked after each change that subscribe reports. */
+  /** For a title that can become stale. isValid is called each time subscribe reports a change. */
   validity?: { subscribe: (listener: () => void) => () => void; isValid: () => boolean };
 }
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../tokens/dimensions';
 
-/** One line of controls that scrolls sideways, across the screen's margins. */
+/** A row of controls that scrolls horizontally and extends into the screen's margins. */
 export function ScrollRow({
   gap = 0,
   children,

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Divider } from '../../primitives/Divider';
 import { SPACING } from '../../tokens/dimensions';
 
-// By default FlashList keeps the first visible row in view, which would hide better matches above it.
+// By default FlashList anchors the first visible row, which would hide matches inserted above it.
 const WITHOUT_SCROLL_ANCHORING = { disabled: true };
 
 interface SearchResultListProps<Item> extends FlashListProps<Item> {

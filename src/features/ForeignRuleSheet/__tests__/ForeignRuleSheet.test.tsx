@@ -84,7 +84,7 @@ it('fills every value from a preset that a search finds', async () => {
 describe('Undo', () => {
   const foreignRule = buildRule({ foreignMax: 7 });
 
-  async function raiseLimitTwice() {
+  async function incrementMaximumTwice() {
     await adjustStepper('Foreign places', 'increment');
     await adjustStepper('Foreign places', 'increment');
     await closeSheet();
@@ -92,7 +92,7 @@ describe('Undo', () => {
 
   it('reverts every change of one visit', async () => {
     const app = await openRuleSheet(buildSquad({ foreignRule }));
-    await raiseLimitTwice();
+    await incrementMaximumTwice();
 
     await pressControl('Undo');
 
@@ -101,9 +101,9 @@ describe('Undo', () => {
 
   it('keeps the changes of an earlier visit', async () => {
     const app = await openRuleSheet(buildSquad({ foreignRule }));
-    await raiseLimitTwice();
+    await incrementMaximumTwice();
     await pressControl('Foreign rule');
-    await raiseLimitTwice();
+    await incrementMaximumTwice();
 
     await pressControl('Undo');
 
@@ -184,15 +184,18 @@ it('selects no preset for custom maximums', async () => {
 it.each([
   ['increment', 5],
   ['decrement', 3],
-] as const)("adjusts a maximum with a screen reader's %s action", async (actionName, now) => {
-  await openRuleSheet(buildSquad({ foreignRule: buildRule() }));
+] as const)(
+  "adjusts a maximum with a screen reader's %s action",
+  async (actionName, expectedValue) => {
+    await openRuleSheet(buildSquad({ foreignRule: buildRule() }));
 
-  await adjustStepper('Extra young places', actionName);
+    await adjustStepper('Extra young places', actionName);
 
-  expect(screen.getByRole('adjustable', { name: 'Extra young places' })).toHaveAccessibilityValue({
-    now,
-  });
-});
+    expect(screen.getByRole('adjustable', { name: 'Extra young places' })).toHaveAccessibilityValue(
+      { now: expectedValue },
+    );
+  },
+);
 
 it.each([
   [0, 'Foreign places: fewer'],

@@ -25,7 +25,7 @@ it('marks the captain on the pitch', async () => {
   ).toBeOnTheScreen();
 });
 
-it("removes the armband through the screen reader's action", async () => {
+it("clears captainId through the screen reader's action", async () => {
   const { loadSquad } = await launchEditor({ ...squad, captainId: 'starter' });
 
   await runAccessibilityAction('slot-GK', 'captain');

@@ -45,7 +45,7 @@ it('marks a club without a line-up', async () => {
   ).toBeVisible();
 });
 
-it('leads back to the competitions from a search without results', async () => {
+it('returns to the competitions from a search without results', async () => {
   await openAutoFill();
   await typeText('Club or national team', 'zzz');
 
@@ -78,7 +78,7 @@ describe('a refresh that removes the Süper Lig', () => {
     };
   }
 
-  /** Returns a function that lets the refresh finish. */
+  /** Returns a function that resolves the pending download. */
   async function openAutoFillDuringRefresh() {
     const squad = buildSquad();
     let finishDownload = () => {};
@@ -111,7 +111,7 @@ describe('a refresh that removes the Süper Lig', () => {
     expect(await screen.findByText(/no longer available/i)).toBeVisible();
   });
 
-  it("leads from a club's open preview back to the remaining competitions", async () => {
+  it("returns from a club's open preview to the remaining competitions", async () => {
     const finishRefresh = await openAutoFillDuringRefresh();
     await pressControl(/^Süper Lig,/);
     await pressControl(/^Galatasaray,/);

@@ -23,7 +23,7 @@ async function openPreview(
   return async () => (await app.loadStoredSquads())[0];
 }
 
-it('says how many current players the club replaces', async () => {
+it('shows the count of members that the club replaces', async () => {
   await openPreview('Arsenal');
 
   expect(await screen.findByText(/Replaces your 3 current players/)).toBeVisible();
@@ -70,7 +70,7 @@ describe('a squad whose name the user never typed', () => {
     expect(screen.getByRole('heading', { name: /^arsenal$/i })).toBeVisible();
   });
 
-  it('gets its previous name back on Undo', async () => {
+  it('has its previous name after Undo', async () => {
     await fillUnnamedSquad();
 
     await pressControl('Undo');

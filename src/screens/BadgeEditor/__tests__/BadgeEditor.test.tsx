@@ -63,7 +63,7 @@ it('previews a change without storing it', async () => {
   expect((await app.loadStoredBadge()).initials).toBe('CT');
 });
 
-it('keeps a saved color that has no swatch within reach', async () => {
+it('offers a swatch for a saved color that is not in KIT_COLORS', async () => {
   const app = await openBadgeEditor(buildSquadWithBadge({ primary: '#A90432' }));
   chooseColor('Main colour', 'Navy');
 
@@ -90,7 +90,7 @@ it.each([
   ['Number', '100', 'Use a number from 0 to 99.'],
   ['Number', '-1', 'Use a number from 0 to 99.'],
   ['Initials', 'ABCD', 'Use 3 characters at most.'],
-])('refuses to save the %s "%s"', async (label, text, expectedError) => {
+])('rejects the %s "%s"', async (label, text, expectedError) => {
   const app = await openBadgeEditor();
 
   enterText(label, text);
@@ -126,7 +126,7 @@ it('does not mark an unchanged badge as edited', async () => {
   expect((await app.loadStoredBadge()).isUserEdited).toBe(false);
 });
 
-it('closes without a question when nothing has changed', async () => {
+it('closes without a confirmation when nothing has changed', async () => {
   await openBadgeEditor();
 
   await pressControl('Close');

@@ -33,7 +33,7 @@ it('shows the saved name in the picker', async () => {
   expect(await screen.findByLabelText(/^Sam Renamed,/)).toBeVisible();
 });
 
-it('gives a new number only to the memberships that carried the old one', async () => {
+it('gives a new number only to the members that had the previous number', async () => {
   const { loadMembers } = await openForm();
 
   await typeText('Number', '10');

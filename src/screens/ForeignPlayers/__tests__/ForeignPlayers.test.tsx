@@ -46,11 +46,14 @@ describe('with the home nation ENG and players from the four UK nations', () => 
 it.each([
   [12, 0, 'Foreign: let 2 players go.'],
   [8, 6, /^The young places are full, so 2 young players take open foreign places\./],
-])('explains %i foreign and %i young players', async (foreignCount, youngForeignCount, message) => {
-  await openForeignPlayers(buildSquad({ foreignCount, youngForeignCount }));
+])(
+  'explains %i foreign and %i young players',
+  async (foreignCount, youngForeignCount, expectedMessage) => {
+    await openForeignPlayers(buildSquad({ foreignCount, youngForeignCount }));
 
-  expect(screen.getByText(message)).toBeVisible();
-});
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  },
+);
 
 it('draws surplus young players in unused foreign cells, and no excess', async () => {
   await openForeignPlayers(buildSquad({ foreignCount: 8, youngForeignCount: 6 }));
@@ -98,7 +101,7 @@ it('releases a player in one tap', async () => {
   expect(screen.getByText('Within the quota')).toBeVisible();
 });
 
-it('gives a kept player the status that he had before he was released', async () => {
+it('restores the previous status of a released player who is kept', async () => {
   const player = buildPlayer({ nationalityCode: 'BRA' });
   const bench = [buildMember({ player, status: 'injured' })];
   await openForeignPlayers(buildSquad({ bench, foreignRule: buildRule() }));
@@ -117,7 +120,7 @@ it('marks an override', async () => {
   expect(screen.getByText('England · Set by you')).toBeVisible();
 });
 
-it('lists uncounted players apart', async () => {
+it('lists uncounted players in a separate group', async () => {
   await openForeignPlayers(buildSquad({ foreignCount: 2 }));
 
   await chooseMemberOption('foreign-1', 'Out of squad');
@@ -149,7 +152,7 @@ it('opens the foreign-players image from Share', async () => {
   expect(await screen.findByRole('radio', { name: /foreign/i, checked: true })).toBeVisible();
 });
 
-it('leads back to the pitch when the squad has no players', async () => {
+it('returns to the pitch when the squad has no players', async () => {
   await openForeignPlayers(buildSquad({ foreignRule: buildRule() }));
 
   await pressControl('Back to the pitch');

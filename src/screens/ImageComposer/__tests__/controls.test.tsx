@@ -46,7 +46,7 @@ describe('title and subtitle', () => {
     expect(layoutContent).not.toHaveBeenCalled();
   });
 
-  it('gives the room of the export buttons to the fields while the keyboard is open', async () => {
+  it('hides the export buttons while the keyboard is open', async () => {
     await renderComposer(squad);
 
     setKeyboardVisible(true);

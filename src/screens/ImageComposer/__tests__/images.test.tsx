@@ -54,7 +54,7 @@ describe('the transfer image', () => {
     expect(getImageTexts()).toContain('€24M');
   });
 
-  it('drops every amount with the fees', async () => {
+  it('hides the fee when Fees is off', async () => {
     await renderComposer(buildSquad({ starters: [signing] }));
     await pressControl('Transfers', 'radio');
 
@@ -94,7 +94,7 @@ describe('the foreign players image', () => {
     expect(getImageTexts()).not.toContain('foreign-1');
   });
 
-  it('has one counter under a rule with no young capacity', async () => {
+  it('has one counter when youngForeignMax is 0', async () => {
     const foreignRule = buildRule({ youngForeignMax: 0, youngThreshold: null });
     await renderForeignImage({ foreignCount: 2, youngForeignCount: 1, foreignRule });
 
@@ -117,8 +117,8 @@ describe('the foreign players image', () => {
 });
 
 describe('the ins and outs image', () => {
-  const leavingPlayer = buildPlayer({ id: 'Quiroga' });
-  const arrivingPlayer = buildPlayer({
+  const outgoingPlayer = buildPlayer({ id: 'Quiroga' });
+  const incomingPlayer = buildPlayer({
     id: 'Tavares',
     nationalityCode: 'BRA',
     birthDate: '2003-06-15',
@@ -127,11 +127,11 @@ describe('the ins and outs image', () => {
 
   beforeEach(async () => {
     const squads = [
-      buildSquad({ starters: [leavingPlayer], foreignRule: buildRule() }),
+      buildSquad({ starters: [outgoingPlayer], foreignRule: buildRule() }),
       buildSquad({
         id: 'squad-2',
         name: 'Transfer plan',
-        starters: [arrivingPlayer],
+        starters: [incomingPlayer],
         foreignRule: buildRule({ id: 'squad-2' }),
       }),
     ];
@@ -140,7 +140,7 @@ describe('the ins and outs image', () => {
     await pressControl('Share ins and outs');
   });
 
-  it('puts each player under their direction', () => {
+  it('lists each player under IN or OUT', () => {
     expect(getImageTexts().filter((text) => /^(IN|OUT|Tavares|Quiroga)$/.test(text))).toEqual([
       'IN',
       'Tavares',
@@ -155,7 +155,7 @@ describe('the ins and outs image', () => {
     );
   });
 
-  it('drops the average age with the ages', async () => {
+  it('hides the average age when Ages is off', async () => {
     await pressControl('Ages', 'checkbox');
 
     expect(getImageTexts()).not.toContain('AVERAGE AGE');

@@ -29,7 +29,7 @@ describe('the short name', () => {
     expect(screen.getByLabelText('Short name')).toHaveDisplayValue(expectedShortName);
   });
 
-  it('stops following the name once it has been edited', async () => {
+  it('is not derived from the name once it has been edited', async () => {
     await openForm();
     await typeText('Name', 'Virgil van');
     await typeText('Short name', 'VVD');
@@ -107,7 +107,7 @@ it('returns to the editor with the player in the slot', async () => {
   expect(await screen.findByTestId('slot-LB')).toHaveAccessibleName(/Fabinho/);
 });
 
-it('can take the date on which the picker opens', async () => {
+it('accepts the initial date of the date picker', async () => {
   await openForm();
   await pressControl(/^Birth date,/);
 
@@ -202,17 +202,32 @@ it('keeps the typed text when the user declines to discard it', async () => {
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Fabinho');
 });
 
-it('shows a failed save and stores the same input on the next try', async () => {
-  const { fakes, loadSquad } = await openForm();
-  await typeText('Name', 'Fabinho');
-  await act(async () => fakes.device.setState({ isStorageFull: true }));
-  await pressControl('Save');
-  await screen.findByText("The player couldn't be saved. Try again.");
-  await act(async () => fakes.device.setState({ isStorageFull: false }));
+describe('a failed save', () => {
+  const ERROR_MESSAGE = "The player couldn't be saved. Try again.";
 
-  await pressControl('Save');
+  async function saveOnFullDisk() {
+    const app = await openForm();
+    await typeText('Name', 'Fabinho');
+    await act(async () => app.fakes.device.setState({ isStorageFull: true }));
+    await pressControl('Save');
+    return app;
+  }
 
-  expect(getMembers(await loadSquad())).toMatchObject([{ player: { name: 'Fabinho' } }]);
+  it('shows an error', async () => {
+    await saveOnFullDisk();
+
+    expect(await screen.findByText(ERROR_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('stores the same input on a retry', async () => {
+    const { fakes, loadSquad } = await saveOnFullDisk();
+    await screen.findByText(ERROR_MESSAGE);
+    await act(async () => fakes.device.setState({ isStorageFull: false }));
+
+    await pressControl('Save');
+
+    expect(getMembers(await loadSquad())).toMatchObject([{ player: { name: 'Fabinho' } }]);
+  });
 });
 
 it('stays in the picker when a save finishes after the form has been left', async () => {

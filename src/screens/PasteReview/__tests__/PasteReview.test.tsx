@@ -59,7 +59,7 @@ it('names a new squad after the club of its players', async () => {
   expect(await app.loadStoredSquads()).toMatchObject([{ name: 'Galatasaray' }]);
 });
 
-it('asks about an ambiguous name before it uses the list', async () => {
+it('requires a choice for an ambiguous name before the list is applied', async () => {
   const app = await renderApp();
   await pasteList('Silva, Osimhen, Haaland, Bellingham');
 
@@ -80,7 +80,7 @@ it('makes every player new with one switch', async () => {
   expect(screen.getByText('11 names: 0 found, 11 new')).toBeOnTheScreen();
 });
 
-it('says that a name was listed twice', async () => {
+it('marks a name that is listed twice', async () => {
   await renderApp();
 
   await pasteList('Al Moss\nAl Moss');
@@ -98,7 +98,7 @@ it('shows a line that it cannot read', async () => {
   ).toBeOnTheScreen();
 });
 
-it('refuses a long text and names the limit', async () => {
+it('rejects a text over MAX_TEXT_LENGTH and shows the limit', async () => {
   await renderApp();
 
   await pasteList('Al Moss\n'.repeat(3000));
@@ -106,7 +106,7 @@ it('refuses a long text and names the limit', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/20,000 characters/);
 });
 
-it('says who leaves when replacing', async () => {
+it('lists the members that a replacement removes', async () => {
   await renderApp({ squads: [ROVERS] });
   await pasteList('Al Moss\nCy Day');
   await chooseTarget('Rovers');
@@ -164,7 +164,7 @@ it('adds no fourth squad for a free user', async () => {
   expect(await app.loadStoredSquads()).toHaveLength(3);
 });
 
-it("takes several lines from the picker's search", async () => {
+it('opens Paste for a multi-line text in the search field of the picker', async () => {
   await renderApp({ squads: [ROVERS] });
   await openBenchPicker('Rovers');
 

@@ -109,7 +109,7 @@ describe('from an empty slot', () => {
     expect(await getRowLabels()).toEqual([expect.stringMatching(/^Tenzin Dorji,/)]);
   });
 
-  it('takes only the first of two quick taps', async () => {
+  it('applies only the first of two simultaneous presses', async () => {
     const app = await openSlotPicker(buildSquad(), 'ST');
     const [firstRow, secondRow] = await screen.findAllByLabelText(PLAYER_ROW_LABEL);
 
@@ -276,12 +276,19 @@ describe('without a database', () => {
     return app;
   }
 
-  it('says so and still adds a custom player from another squad', async () => {
+  it('shows the missing-database banner', async () => {
+    await openPickerOffline();
+
+    await screen.findByLabelText(/^Sam Custom,/);
+
+    expect(screen.getByText('Database not downloaded')).toBeVisible();
+  });
+
+  it('adds a custom player from another squad', async () => {
     const app = await openPickerOffline();
 
     await pressControl(/^Sam Custom,/);
 
-    expect(screen.getByText('Database not downloaded')).toBeVisible();
     expect(getMemberNames((await app.loadStoredSquads())[0])).toEqual(['Sam Custom']);
   });
 

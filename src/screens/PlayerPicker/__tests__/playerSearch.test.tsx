@@ -105,7 +105,7 @@ describe('a slow search', () => {
     return { searchPlayers, finishSlowSearch };
   }
 
-  it('leaves the previous results on show', async () => {
+  it('keeps the previous results visible while it is pending', async () => {
     const { searchPlayers } = await openPickerWithSlowSearch('haaland');
     await searchPlayers('saka');
 

@@ -67,7 +67,7 @@ describe('preferences', () => {
     expect(getStoredSettings().currency).toBe('TRY');
   });
 
-  it('says when no currency matches', async () => {
+  it('shows the empty state when no currency matches', async () => {
     await openSettings();
 
     await searchCurrencies('qqq');
@@ -138,7 +138,7 @@ describe('subscription', () => {
     expect(manage).toHaveBeenCalledTimes(1);
   });
 
-  it('says when the subscription page cannot be opened', async () => {
+  it('shows an error when the subscription page cannot be opened', async () => {
     const { fakes } = await openSettings({ isPro: true });
     fakes.billing.switches.setState({ isReachable: false });
 

@@ -13,10 +13,15 @@ import { pressControl } from '../../../../test/renderApp';
 const HIDDEN = { includeHiddenElements: true };
 const starters = buildPlayers(11);
 
-it('offers a real club beside the eleven slots of an empty squad', async () => {
+it('offers auto-fill for an empty squad', async () => {
   await launchEditor(buildSquad());
 
   expect(screen.getByRole('button', { name: 'Start from a real club' })).toBeOnTheScreen();
+});
+
+it('shows the eleven slots of an empty squad', async () => {
+  await launchEditor(buildSquad());
+
   expect(screen.getAllByRole('button', { name: /, Empty$/ })).toHaveLength(11);
 });
 

@@ -16,7 +16,7 @@ const starters = buildPlayers(11);
 const bench = buildPlayers(3, 'substitute');
 const squad = buildSquad({ starters, bench });
 
-function listLitHighlights() {
+function listVisibleHighlights() {
   return screen
     .getAllByTestId('drop-highlight')
     .filter((highlight) => highlight.props.jestAnimatedStyle.value.opacity === 1);
@@ -101,7 +101,7 @@ it('highlights the slot under the pointer', async () => {
 
   await gestureController.moveTo('RB');
 
-  await waitFor(() => expect(listLitHighlights()).toHaveLength(1));
+  await waitFor(() => expect(listVisibleHighlights()).toHaveLength(1));
 });
 
 it('plays haptic feedback over a target and on the swap', async () => {
@@ -121,7 +121,7 @@ it('changes nothing when the Start or Backup prompt is closed', async () => {
   expect((await loadSquad()).slots).toEqual(squad.slots);
 });
 
-it('takes a backup of LB and RB out of both lists when they start at LB', async () => {
+it('unlinks a backup of LB and RB from both slots when they start at LB', async () => {
   const { loadSquad } = await launchEditor(
     buildSquad({
       starters,

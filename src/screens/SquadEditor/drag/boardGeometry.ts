@@ -53,7 +53,7 @@ function findPitchTarget(
   if (slotIndex !== null) {
     return { type: 'slot', slotIndex };
   }
-  // The pointer is at the center of the shirt, and a slot's position at that of shirt and name.
+  // The pointer is at the center of the shirt. A slot's position is the center of shirt and label.
   const markerCenter = { x, y: y + (layout.fontSize * LABEL_RATIOS.nameHeight) / 2 };
   return isStarter ? { type: 'grass', position: unprojectPoint(layout, markerCenter) } : null;
 }

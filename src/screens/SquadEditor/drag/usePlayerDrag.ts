@@ -29,22 +29,33 @@ interface PointerPosition {
 }
 
 const ACTIVATION_DISTANCE = 6;
-/** Larger than the list's own threshold, so that one event of a fast diagonal drag stays within it. */
+/**
+ * Exceeds the list's scroll threshold, so that one event of a fast diagonal drag does not fail the
+ * gesture.
+ */
 const SCROLL_DISTANCE = 40;
 const LONG_PRESS_DURATION_MS = 300;
 
 /**
- * A substitute is lifted by an upward drag, since a sideways one scrolls the bench, or by a long
- * press. Attach the gesture to a view whose top edge is that of the player's slot or the bench list.
+ * A substitute's drag starts on an upward pan or a long press, since a horizontal pan scrolls the
+ * bench. Attach the gesture to a view whose top edge is that of the player's slot or the bench
+ * list.
  */
 export function usePlayerDrag({
   playerId,
   slotIndex,
   onPitchDrop,
 }: PlayerDragOptions): ComposedGesture {
-  const { geometry, benchScrollOffset, draggedPlayerId, pointerPosition, target, ...callbacks } =
-    useDragState();
-  const { onTouch, playFeedback, onDrop } = callbacks;
+  const {
+    geometry,
+    benchScrollOffset,
+    draggedPlayerId,
+    pointerPosition,
+    target,
+    onTouch,
+    playFeedback,
+    onDrop,
+  } = useDragState();
   const boardLeft = useContentColumn().margin;
   const isSubstitute = slotIndex === null;
 
@@ -71,7 +82,7 @@ export function usePlayerDrag({
 
   const startDrag = (event: PointerPosition): void => {
     'worklet';
-    // A second pointer on another player must not take over the drag.
+    // A second pointer on another player must not replace draggedPlayerId.
     if (draggedPlayerId.get() === null) {
       draggedPlayerId.set(playerId);
       trackPointer(event);

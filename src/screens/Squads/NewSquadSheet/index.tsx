@@ -45,6 +45,7 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
   const isNameValid = validateSquadName(typedName ?? suggestedName) === null;
 
   const openPage = (nextPage: Page): void => setPages([...pages, nextPage]);
+  const closePage = (): void => setPages(pages.slice(0, -1));
   const openTeam = (teamKey: TeamKey): void => openPage({ kind: 'team', teamKey });
 
   function resetPages(): void {
@@ -133,7 +134,7 @@ export function NewSquadSheet({ isVisible, onCreate, onClose }: NewSquadSheetPro
       isVisible={isVisible}
       isFullHeight
       title={t('squads.new')}
-      onBack={page && (() => setPages(pages.slice(0, -1)))}
+      onBack={page ? closePage : undefined}
       onClose={onClose}
       footer={renderFooter()}
     >

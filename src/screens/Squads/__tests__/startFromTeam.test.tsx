@@ -21,12 +21,21 @@ async function openSheet(options: RenderOptions = {}) {
   return app;
 }
 
-it("creates one squad with a suggested club's name, kit, line-up and rule on a double tap", async () => {
+it('creates one squad on a double tap', async () => {
+  const app = await openSheet();
+  await pressControl(/^Galatasaray, Süper Lig/);
+
+  await doublePressControl('Create squad');
+
+  expect(await app.loadStoredSquads()).toHaveLength(1);
+});
+
+it("creates a squad with a suggested club's name, kit, line-up and rule", async () => {
   const { slots, benchPlayerIds, badge } = buildClubSquad('galatasaray');
   const app = await openSheet();
 
   await pressControl(/^Galatasaray, Süper Lig/);
-  await doublePressControl('Create squad');
+  await pressControl('Create squad');
 
   expect(await app.loadStoredSquads()).toMatchObject([
     {
@@ -111,7 +120,7 @@ describe('without a database', () => {
     expect(await app.loadStoredSquads()).toMatchObject([{ name: 'Current team' }]);
   });
 
-  it('answers a typed search once the download has finished', async () => {
+  it('shows the results of a typed search once the download has finished', async () => {
     const app = await openSheet(options);
     await typeText('Club or national team', 'arsenal');
     await act(async () => app.fakes.device.setState({ isOffline: false }));

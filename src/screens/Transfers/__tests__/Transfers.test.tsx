@@ -117,7 +117,7 @@ describe('the Transfers screen', () => {
     expect(await screen.findByText(/from Galatasaray/)).toBeOnTheScreen();
   });
 
-  it('says how many unknown fees the total leaves out', async () => {
+  it('shows the count of unknown fees that the total excludes', async () => {
     const departure = buildMember({ player: SUBSTITUTE, status: 'outgoing' });
 
     await launchTransfers(buildSquad({ starters: [SIGNING], bench: [departure] }));

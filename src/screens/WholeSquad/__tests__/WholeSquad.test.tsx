@@ -46,7 +46,7 @@ it('groups starters and substitutes by position, with the uncounted players last
   ]);
 });
 
-it('leaves an outgoing player out of the counts', async () => {
+it('excludes an outgoing player from the counts', async () => {
   await launchWholeSquad();
 
   expect(screen.getByText('4 PLAYERS')).toBeOnTheScreen();
@@ -82,7 +82,7 @@ it('removes a substitute through their sheet', async () => {
   expect((await loadSquad()).membersById).not.toHaveProperty('substitute-1');
 });
 
-it("names a captain through a row's screen-reader action", async () => {
+it("sets captainId through a row's screen-reader action", async () => {
   const { loadSquad } = await launchWholeSquad();
 
   await runAccessibilityAction('member-keeper', 'captain');
@@ -143,7 +143,7 @@ describe('selection', () => {
 });
 
 describe('depth view', () => {
-  it('shows the status of an injured backup, who is no cover', async () => {
+  it('marks a slot whose only backup is injured as uncovered', async () => {
     const injuredKeeper = buildMember({ player: secondKeeper, status: 'injured' });
     await launchDepthView(
       buildSquad({ bench: [injuredKeeper], backupIdsBySlotIndex: { 0: ['second-keeper'] } }),

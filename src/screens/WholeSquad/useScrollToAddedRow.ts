@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 
-/** Returns the list's ref. Scrolls to a member's row that joins out of view, as after Undo. */
-export function useRevealAddedRow<Item extends { type: string; key: string }>(
+/** Returns the list's ref. Scrolls to a member row that is inserted outside the viewport. */
+export function useScrollToAddedRow<Item extends { type: string; key: string }>(
   items: readonly Item[],
 ): RefObject<FlashListRef<Item> | null> {
   const listRef = useRef<FlashListRef<Item>>(null);

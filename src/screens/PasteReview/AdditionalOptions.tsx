@@ -7,7 +7,7 @@ import { SectionHeader, SegmentedControl, SPACING } from '../../design-system';
 import { filterRows } from '../../engine/import/reviewRows';
 import type { ListReview } from './useListReview';
 
-export function FurtherOptions({ review }: { review: ListReview }): ReactElement {
+export function AdditionalOptions({ review }: { review: ListReview }): ReactElement {
   const { t } = useTranslation();
   const { rows, options, changeOptions } = review;
   return (
