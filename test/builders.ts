@@ -75,9 +75,9 @@ export interface SquadOptions extends Partial<Squad> {
   starters?: readonly (Player | SquadMember | null)[];
   bench?: readonly (Player | SquadMember)[];
   backupIdsBySlotIndex?: Readonly<Record<number, readonly string[]>>;
-  /** Adds foreign-1, foreign-2… to the bench and switches buildRule() on. */
+  /** Adds foreign-1, foreign-2… to the bench and sets foreignRule to buildRule(). */
   foreignCount?: number;
-  /** Adds young-1, young-2… to the bench and switches buildRule() on. */
+  /** Adds young-1, young-2… to the bench and sets foreignRule to buildRule(). */
   youngForeignCount?: number;
 }
 
@@ -123,7 +123,7 @@ export function buildSquad({
   };
 }
 
-/** The rule of the preset with presetId, switched on. */
+/** The rule of the preset with presetId, enabled. */
 export function buildPresetRule(presetId: string): ForeignRule {
   const preset = RULE_PRESETS.find(({ id }) => id === presetId);
   if (!preset) {

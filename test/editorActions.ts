@@ -18,7 +18,7 @@ import { flushPendingWork, pressControl, renderApp } from './renderApp';
 const BOARD_SIZE = { width: 390, height: 600 };
 const BENCH_LIST_TOP = BOARD_SIZE.height - BENCH_LIST_HEIGHT;
 
-/** Open grass on the left flank of a 4-3-3, in the wing-back's zone. */
+/** An empty point on the left flank of a 4-3-3, in the wing-back's zone. */
 export const LEFT_FLANK: Point = { x: 45, y: 255 };
 
 /** A slot, the bench player at an index of the unscrolled bench, the bench's header, or a point. */

@@ -23,6 +23,8 @@ const INPUT_DIRECTORIES = [
   'test/fixtures',
 ];
 
+const INPUT_FILES = ['package-lock.json', 'server/snapshotJson.ts'];
+
 let inputHash: string | undefined;
 
 function listInputFiles(directory: string): string[] {
@@ -36,7 +38,7 @@ function listInputFiles(directory: string): string[] {
 
 function hashInputFiles(): string {
   const hash = createHash('sha1');
-  for (const filePath of ['package-lock.json', ...INPUT_DIRECTORIES.flatMap(listInputFiles)]) {
+  for (const filePath of [...INPUT_FILES, ...INPUT_DIRECTORIES.flatMap(listInputFiles)]) {
     hash.update(filePath).update(readFileSync(path.join(ROOT_DIRECTORY, filePath)));
   }
   return hash.digest('hex');
@@ -47,7 +49,7 @@ function getCachePath(fileName: string): string {
   return path.join(CACHE_DIRECTORY, `${inputHash}-${fileName}`);
 }
 
-/** Undefined when fileName was not written since a file in INPUT_DIRECTORIES last changed. */
+/** Undefined when fileName was not written since an input file last changed. */
 export function readCachedFile(fileName: string): Buffer | undefined {
   const cachePath = getCachePath(fileName);
   return existsSync(cachePath) ? readFileSync(cachePath) : undefined;

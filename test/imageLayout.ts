@@ -174,17 +174,18 @@ function findGeometryFaults(elements: readonly ImageElement[], bounds: Rect): st
   const foreground = elements.filter(({ type }) => type !== 'fill');
   return foreground.flatMap((element, index) => {
     const { rect } = element;
-    const inside = getOverlap(rect, bounds);
+    const boundsOverlap = getOverlap(rect, bounds);
     const isInside =
-      inside.width > rect.width - TOLERANCE && inside.height > rect.height - TOLERANCE;
-    const overlapped = foreground.slice(index + 1).filter((other) => {
+      boundsOverlap.width > rect.width - TOLERANCE &&
+      boundsOverlap.height > rect.height - TOLERANCE;
+    const overlappingElements = foreground.slice(index + 1).filter((other) => {
       const { width, height } = getOverlap(rect, other.rect);
       return width > TOLERANCE && height > TOLERANCE;
     });
     return [
       ...(isInside ? [] : [`outside its parent: ${getLabel(element)}`]),
       ...(isOverflowing(element) ? [`overflows its line: ${getLabel(element)}`] : []),
-      ...overlapped.map((other) => `overlap: ${getLabel(element)} and ${getLabel(other)}`),
+      ...overlappingElements.map((other) => `overlap: ${getLabel(element)} and ${getLabel(other)}`),
       ...('children' in element
         ? findGeometryFaults(element.children, { x: 0, y: 0, ...getInnerSize(rect) })
         : []),

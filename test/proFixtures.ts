@@ -11,7 +11,7 @@ export function buildNumberedSquads(squadCount: number) {
   );
 }
 
-/** The snapshot of server/data under NEXT_VERSION, without removedPlayerId and his national team. */
+/** The snapshot of server/data under NEXT_VERSION, without removedPlayerId and their national team. */
 export function buildNextSnapshot(removedPlayerId?: string): Snapshot {
   const snapshot = getRealSnapshot();
   return {

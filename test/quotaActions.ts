@@ -37,7 +37,8 @@ export function getListedGroups() {
   for (const cell of cells) {
     const heading = within(cell).queryByRole('heading');
     if (heading) {
-      playerNames = groups[heading.props.children] = [];
+      playerNames = [];
+      groups[heading.props.children] = playerNames;
     } else {
       playerNames.push(
         within(cell).getAllByRole('button')[0].props.accessibilityLabel.split(',')[0],

@@ -16,7 +16,7 @@ import { installSnapshot } from './fixtures/installSnapshot';
 export interface SeedOptions {
   /** A member who is not in the installed snapshot is stored as a custom player. */
   squads?: readonly Squad[];
-  /** False leaves the first download to the app. */
+  /** When false, no snapshot is installed, so the app downloads one at launch. */
   hasDatabase?: boolean;
   /** Installed instead of the snapshot of server/data. */
   snapshot?: Snapshot;

@@ -4,12 +4,12 @@ import { FORMATIONS } from '../src/data/formations';
 import { moveSlot } from '../src/engine/formation/moveSlot';
 import { buildSquad } from './builders';
 
-/** Reaches past the lines, as a drop on the pitch's margin does. */
+/** From -0.1 to 1.1: a drop on the pitch's margin is outside the range 0 to 1. */
 const coordinate = fc.integer({ min: -100, max: 1100 }).map((value) => value / 1000);
 
 export const positionArbitrary = fc.record({ x: coordinate, y: coordinate });
 
-/** A squad of any formation after up to 30 drops on open grass. */
+/** A squad of any formation after up to 30 calls of moveSlot. */
 export const movedSquadArbitrary = fc
   .tuple(
     fc.constantFrom(...FORMATIONS),

@@ -7,7 +7,7 @@ import type { Player } from '../src/types/player';
 import type { Squad } from '../src/types/squad';
 import { buildSquad } from './builders';
 
-/** The squad as an installation without any player opens it. */
+/** Decodes text into the squad that an installation with no stored players would create. */
 export function receiveCode(text: string): Squad {
   const squadDocument = parseSquadCode(text);
   const { players } = matchSentPlayers(squadDocument.players, []);

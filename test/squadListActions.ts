@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from './renderApp';
 
-/** Confirms the dialog, and waits until the squad's card is gone. */
+/** Confirms the dialog, and waits until the squad's card has unmounted. */
 export async function deleteSquad(name: string) {
   await pressControl(`Options for ${name}`);
   await pressControl('Delete');

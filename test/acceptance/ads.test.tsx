@@ -66,7 +66,7 @@ it('shows the interstitial after the third export, across a restart', async () =
   expect(queryInterstitial()).toBeOnTheScreen();
 });
 
-it('lets the user close the interstitial at once', async () => {
+it('closes the interstitial without a delay', async () => {
   await showInterstitial();
 
   await pressControl('Not now');

@@ -3,7 +3,7 @@ import { getUncoveredSlotCount, suggestBackups } from '../../src/engine/squad/de
 import { buildSquad } from '../builders';
 import { getRealSnapshot } from '../seedDatabase';
 
-it('suggests cover for every position of every national team', () => {
+it('suggests a backup for every slot of every national team', () => {
   const { nationalTeams, players } = getRealSnapshot();
 
   const coveredTeams = nationalTeams.filter((team) => {

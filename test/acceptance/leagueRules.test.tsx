@@ -8,24 +8,34 @@ import { closeSheet, getListedGroups, openForeignPlayers } from '../quotaActions
 import { flushPendingWork, pressControl, renderApp } from '../renderApp';
 import { buildClubSquad } from '../seedDatabase';
 
-const HIDDEN = { includeHiddenElements: true };
+const INCLUDE_HIDDEN_ELEMENTS = { includeHiddenElements: true };
 
 const buildBrazilians = (count: number, idPrefix = 'brazilian') =>
   buildPlayers(count, idPrefix, { nationalityCode: 'BRA' });
 
 describe('Galatasaray', () => {
-  it('is within 12+2, with Yusuf Demir young and Gündoğan domestic', async () => {
+  it('is within the 2025-26 rule', async () => {
     await openForeignPlayers(buildClubSquad('galatasaray'));
 
     expect(screen.getByText('Within the quota')).toBeVisible();
     expect(screen.getByText('Home nation: Türkiye · Süper Lig 2025-26')).toBeVisible();
+  });
+
+  it('lists Yusuf Demir as young foreign', async () => {
+    await openForeignPlayers(buildClubSquad('galatasaray'));
+
     expect(getListedGroups()['YOUNG FOREIGN · 1']).toEqual(['Yusuf Demir']);
+  });
+
+  it('lists Gündoğan as registered as domestic', async () => {
+    await openForeignPlayers(buildClubSquad('galatasaray'));
+
     expect(
       screen.getByRole('button', { name: /^İlkay Gündoğan,.*Registered as domestic$/ }),
     ).toBeVisible();
   });
 
-  it('has 10/10 + 1/4 one tap away, under the newer season', async () => {
+  it('shows 10/10 + 1/4 after a switch to the 2026-27 rule', async () => {
     await launchEditor(buildClubSquad('galatasaray'));
     await pressControl('Foreign rule');
 
@@ -37,10 +47,15 @@ describe('Galatasaray', () => {
 });
 
 describe('Barcelona', () => {
-  it('has only Rashford in a non-EU place, and names the passports of the others', async () => {
+  it('counts only Rashford as non-EU', async () => {
     await openForeignPlayers(buildClubSquad('barcelona'));
 
     expect(getListedGroups()['NON-EU · 1']).toEqual(['Marcus Rashford']);
+  });
+
+  it('names the second passports that exempt players', async () => {
+    await openForeignPlayers(buildClubSquad('barcelona'));
+
     expect(screen.getByText('Uruguay · Spanish passport')).toBeVisible();
     expect(screen.getByText('Brazil · Italian passport')).toBeVisible();
   });
@@ -95,17 +110,20 @@ it('says without a warning that one J1 player must sit out', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('marks on the pitch only the starters who take a foreign place', async () => {
+it('marks only the starters who count as foreign', async () => {
   await launchEditor(buildClubSquad('galatasaray'));
 
-  const findMark = (name: RegExp) =>
-    within(screen.getByRole('button', { name })).queryByTestId('quota-mark-foreign', HIDDEN);
+  const queryForeignMark = (name: RegExp) =>
+    within(screen.getByRole('button', { name })).queryByTestId(
+      'quota-mark-foreign',
+      INCLUDE_HIDDEN_ELEMENTS,
+    );
 
-  expect(findMark(/Victor Osimhen.*Foreign$/)).not.toBeNull();
-  expect(findMark(/İlkay Gündoğan/)).toBeNull();
+  expect(queryForeignMark(/Victor Osimhen.*Foreign$/)).not.toBeNull();
+  expect(queryForeignMark(/İlkay Gündoğan/)).toBeNull();
 });
 
-it('warns in the picker only about a player who would break a limit', async () => {
+it('warns in the picker only about a player who would exceed a limit', async () => {
   await launchEditor(buildSquad({ foreignCount: 10 }));
 
   await pressControl('Add to bench');

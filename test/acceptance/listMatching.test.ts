@@ -21,7 +21,7 @@ function matchText(text: string, squad: Squad | null = null) {
   return matchTeamList(repositories, parseTeamList(text).entries, squad);
 }
 
-async function resolveFirstName(text: string, squad?: Squad) {
+async function resolveFirstEntry(text: string, squad?: Squad) {
   return resolveEntries(await matchText(text, squad)).resolutions[0];
 }
 
@@ -30,33 +30,33 @@ beforeAll(async () => {
   await createPlayerRepository(database).saveCustomPlayer(CUSTOM_PLAYER);
 });
 
-it('finds eleven Galatasaray players with no question', async () => {
+it('resolves eleven Galatasaray players without user input', async () => {
   const { resolutions } = resolveEntries(await matchText(GALATASARAY_LIST));
 
   expect(resolutions.map(({ player }) => player?.clubId)).toEqual(Array(11).fill('galatasaray'));
 });
 
-it('forgives a typing error within the shared club', async () => {
-  const { player } = await resolveFirstName('Torriera, Osimhen, Lemina, Sallai');
+it('matches a misspelt name within the club of the other entries', async () => {
+  const { player } = await resolveFirstEntry('Torriera, Osimhen, Lemina, Sallai');
 
   expect(player?.name).toBe('Lucas Torreira');
 });
 
 it("prefers the squad's club", async () => {
-  const { player } = await resolveFirstName('Sanchez', buildClubSquad('galatasaray'));
+  const { player } = await resolveFirstEntry('Sanchez', buildClubSquad('galatasaray'));
 
   expect(player?.clubId).toBe('galatasaray');
 });
 
-it('asks between namesakes', async () => {
-  const resolution = await resolveFirstName('Silva, Osimhen, Haaland, Mbappe');
+it('leaves an ambiguous name unresolved, with its candidates', async () => {
+  const resolution = await resolveFirstEntry('Silva, Osimhen, Haaland, Mbappe');
 
   expect(resolution.player).toBeNull();
   expect(resolution.candidates.length).toBeGreaterThan(1);
 });
 
-it('does not match a namesake with another birth date', async () => {
-  const { player } = await resolveFirstName('Name\tBorn\nBukayo Saka\t01.01.1980');
+it('does not match a player with the same name and another birth date', async () => {
+  const { player } = await resolveFirstEntry('Name\tBorn\nBukayo Saka\t01.01.1980');
 
   expect(player).toBeNull();
 });

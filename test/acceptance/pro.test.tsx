@@ -25,6 +25,12 @@ async function renderLapsedApp(squadCount: number) {
   return app;
 }
 
+async function deleteSquads(names: readonly string[]) {
+  for (const name of names) {
+    await deleteSquad(name);
+  }
+}
+
 it('acceptance check 1: a free user with 3 squads who taps New squad sees the Paywall', async () => {
   await renderApp({ squads: buildNumberedSquads(3) });
 
@@ -68,16 +74,12 @@ it('acceptance check 10: a purchase removes ads and allows a fourth squad', asyn
 });
 
 describe('after Pro lapses with five squads', () => {
-  it('opens each of them', async () => {
+  it.each(buildNumberedSquads(5))('opens $name', async ({ name }) => {
     await renderLapsedApp(5);
 
-    for (const { name } of buildNumberedSquads(5)) {
-      await openEditor(name);
-      expect(
-        await screen.findByRole('button', { name: /^Goalkeeper, player-1/ }),
-      ).toBeOnTheScreen();
-      await pressControl('Back');
-    }
+    await openEditor(name);
+
+    expect(await screen.findByRole('button', { name: /^Goalkeeper, player-1/ })).toBeOnTheScreen();
   });
 
   it('stores an edit of the fifth', async () => {
@@ -90,15 +92,23 @@ describe('after Pro lapses with five squads', () => {
     expect((await loadStoredSquads())[4].membersById['player-1'].status).toBe('injured');
   });
 
-  it('blocks a new squad until two remain', async () => {
+  it.each([
+    ['five', []],
+    ['four', ['Plan 5']],
+    ['three', ['Plan 5', 'Plan 4']],
+  ])('blocks a new squad while %s remain', async (_, deletedNames) => {
     await renderLapsedApp(5);
+    await deleteSquads(deletedNames);
 
-    for (const name of ['Plan 5', 'Plan 4', 'Plan 3']) {
-      await pressControl('New squad');
-      expect(await screen.findByText(SQUAD_LIMIT_REASON)).toBeOnTheScreen();
-      await pressControl('Close');
-      await deleteSquad(name);
-    }
+    await pressControl('New squad');
+
+    expect(await screen.findByText(SQUAD_LIMIT_REASON)).toBeOnTheScreen();
+  });
+
+  it('allows a new squad when two remain', async () => {
+    await renderLapsedApp(5);
+    await deleteSquads(['Plan 5', 'Plan 4', 'Plan 3']);
+
     await pressControl('New squad');
 
     expect(await screen.findByRole('button', { name: 'Create squad' })).toBeOnTheScreen();

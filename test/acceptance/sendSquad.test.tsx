@@ -16,7 +16,7 @@ type App = Awaited<ReturnType<typeof renderApp>>;
 const WITHOUT_DATABASE = { hasDatabase: false, device: { isOffline: true } };
 const DAVE = buildPlayer({ id: 'dave', source: 'custom', name: 'Dave Smith' });
 const ROVERS = buildSquad({ name: 'Rovers', starters: [DAVE], bench: [SAKA], captainId: DAVE.id });
-const OWN_SQUADS = ['First', 'Second', 'Third'].map((name) => buildSquad({ id: name, name }));
+const STORED_SQUADS = ['First', 'Second', 'Third'].map((name) => buildSquad({ id: name, name }));
 
 async function sendFromCard(squadName: string) {
   await pressControl(`Options for ${squadName}`);
@@ -164,7 +164,7 @@ describe('receiving', () => {
 
   describe('at the free limit', () => {
     async function chooseReplacedSquad() {
-      const app = await renderApp({ squads: OWN_SQUADS });
+      const app = await renderApp({ squads: STORED_SQUADS });
       await openMessage(code);
       await pressControl('Replace one of my squads');
       await pressControl('Second');
@@ -177,7 +177,7 @@ describe('receiving', () => {
       await pressControl('Replace');
 
       const [first, second, third] = await app.loadStoredSquads();
-      expect([first, third]).toEqual([OWN_SQUADS[0], OWN_SQUADS[2]]);
+      expect([first, third]).toEqual([STORED_SQUADS[0], STORED_SQUADS[2]]);
       expect(normalizeSquad(second)).toEqual(normalizeSquad(ROVERS));
     });
 
@@ -186,7 +186,7 @@ describe('receiving', () => {
 
       await pressControl('Cancel');
 
-      expect(await app.loadStoredSquads()).toEqual(OWN_SQUADS);
+      expect(await app.loadStoredSquads()).toEqual(STORED_SQUADS);
     });
   });
 });

@@ -6,7 +6,7 @@ const STATUS_BAR_HEIGHT = 20;
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-test('the preview, a field, its error and Save stay in view above the keyboard', async ({
+test('the preview, a field, its error and Save stay visible above the keyboard', async ({
   app,
 }) => {
   const squad = buildSquad();

@@ -2,7 +2,7 @@ import type { ImageFormat, ImageKind } from '../../src/types/image';
 import type { Squad } from '../../src/types/squad';
 import type { OpenOptions, PreviewApp } from './previewApp';
 
-/** Launches the app as a subscriber, whose exports no interstitial follows. */
+/** Launches the app with isPro, so that no interstitial follows an export. */
 export async function openComposer(app: PreviewApp, squad: Squad, options: OpenOptions = {}) {
   await app.open({ squads: [squad], isPro: true, ...options });
   await app.tapControl(squad.name);

@@ -10,8 +10,8 @@ const TAP_INTERVAL_MS = 300;
 const PAUSE_OFFSET_MS = 60_000;
 
 /**
- * The second tap is aimed at openedControl, as on a phone whose size puts it at the tap point. The
- * page's clock is paused, so the interval between the taps does not depend on CPU load.
+ * The second tap targets openedControl, as on a screen size that puts it at the first tap's point.
+ * The page's clock is paused, so the interval between the taps does not depend on CPU load.
  */
 async function doubleTap({ page }: PreviewApp, control: Locator, openedControl: Locator) {
   await control.tap({ trial: true });

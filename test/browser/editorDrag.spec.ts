@@ -14,8 +14,8 @@ function getSlot(app: PreviewApp, role: string) {
   return app.page.getByTestId(`slot-${role}`);
 }
 
-function getSubstitute(app: PreviewApp, number: number) {
-  return app.page.getByTestId(`bench-substitute-${number}`);
+function getSubstitute(app: PreviewApp, substituteNumber: number) {
+  return app.page.getByTestId(`bench-substitute-${substituteNumber}`);
 }
 
 /** Swipes the bench with touch input until its scroll offset is at the maximum. */
@@ -92,17 +92,17 @@ test('the last of 20 substitutes is dragged to ST with the shirt under the point
   await expect(app.getControl('substitute-20 at ST', 'heading')).toBeVisible();
 });
 
-test('a long press lifts a substitute for a flat drag to the far full-back', async ({ app }) => {
+test('a long press starts a drag of a substitute to RB at a shallow angle', async ({ app }) => {
   await openEditor(app);
-  const waitUntilLifted = () =>
+  const waitForDragActivation = () =>
     expect(app.page.getByTestId('dragged-shirt')).toHaveCSS('opacity', '1');
 
-  await app.dragTo(getSubstitute(app, 1), getSlot(app, 'RB'), undefined, waitUntilLifted);
+  await app.dragTo(getSubstitute(app, 1), getSlot(app, 'RB'), undefined, waitForDragActivation);
 
   await expect(app.getControl('substitute-1 at RB', 'heading')).toBeVisible();
 });
 
-test('a starter dropped on open grass stays under the pointer', async ({ app }) => {
+test('a starter dropped on an empty area of the pitch stays under the pointer', async ({ app }) => {
   await openEditor(app);
   const start = await getCenter(getSlot(app, 'LB'));
 

@@ -2,7 +2,7 @@ import { setMemberStatus } from '../../src/engine/squad/memberEdits';
 import { buildClubSquad } from '../seedDatabase';
 import { expect, test } from './previewApp';
 
-/** One row of 44 pt controls with its padding, and room for a chip of two lines. */
+/** One row of 44 pt controls with its padding, and the height of a two-line chip. */
 const MAX_BAR_HEIGHT = 56;
 
 test.use({ viewport: { width: 320, height: 568 } });

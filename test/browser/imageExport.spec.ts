@@ -31,13 +31,19 @@ function countDifferentBlocks(first: PNG, second: PNG) {
     for (let left = 0; left < first.width; left += BLOCK_SIZE_PX) {
       const difference =
         getBlockBrightness(first, left, top) - getBlockBrightness(second, left, top);
-      blockCount += Number(Math.abs(difference) > MAX_BLOCK_DIFFERENCE);
+      if (Math.abs(difference) > MAX_BLOCK_DIFFERENCE) {
+        blockCount++;
+      }
     }
   }
   return blockCount;
 }
 
-async function exportSquadBornOn(app, birthDate: string, showAges: boolean) {
+async function exportSquadWithBirthDate(
+  app,
+  birthDate: string,
+  { showAges }: { showAges: boolean },
+) {
   const starters = buildPlayers(11, 'starter', { birthDate });
   await openComposer(app, buildSquad({ starters, bench: buildPlayers(5, 'sub', { birthDate }) }));
   if (!showAges) {
@@ -46,27 +52,37 @@ async function exportSquadBornOn(app, birthDate: string, showAges: boolean) {
   return (await saveImage(app)).png;
 }
 
-for (const showAges of [true, false]) {
-  const title = showAges
-    ? 'with ages on, birth dates change the exported pixels'
-    : 'with ages off, birth dates leave no trace in the exported pixels';
+test('acceptance check 7: with ages on, birth dates change the exported pixels', async ({
+  app,
+}) => {
+  const olderImage = await exportSquadWithBirthDate(app, '1988-01-01', { showAges: true });
+  const youngerImage = await exportSquadWithBirthDate(app, '2006-01-01', { showAges: true });
 
-  test(`acceptance check 7: ${title}`, async ({ app }) => {
-    const olderImage = await exportSquadBornOn(app, '1988-01-01', showAges);
-    const youngerImage = await exportSquadBornOn(app, '2006-01-01', showAges);
+  expect(olderImage.data.equals(youngerImage.data)).toBe(false);
+});
 
-    expect(olderImage.data.equals(youngerImage.data)).toBe(!showAges);
-  });
-}
+test('acceptance check 7: with ages off, birth dates change no exported pixel', async ({ app }) => {
+  const olderImage = await exportSquadWithBirthDate(app, '1988-01-01', { showAges: false });
+  const youngerImage = await exportSquadWithBirthDate(app, '2006-01-01', { showAges: false });
 
-for (const buildLargeSquad of [buildLongNameSquad, buildFortyPlayerSquad]) {
-  test(`clips no text in the images of ${buildLargeSquad.name}`, async ({ app }) => {
+  expect(olderImage.data.equals(youngerImage.data)).toBe(true);
+});
+
+for (const [description, buildLargeSquad] of [
+  ['long names', buildLongNameSquad],
+  ['40 players', buildFortyPlayerSquad],
+] as const) {
+  test(`clips no text in the images of a squad with ${description}`, async ({ app }) => {
     await openComposer(app, buildLargeSquad());
 
+    const faults: string[] = [];
     for (const kind of ['squad', 'depthChart', 'squadList', 'foreign'] as const) {
       await selectImageKind(app, kind);
-      expect(await app.page.locator('body').evaluate(findTextFaults)).toEqual([]);
+      const kindFaults = await app.page.locator('body').evaluate(findTextFaults);
+      faults.push(...kindFaults.map((fault) => `${kind}: ${fault}`));
     }
+
+    expect(faults).toEqual([]);
   });
 }
 

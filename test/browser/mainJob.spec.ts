@@ -1,9 +1,6 @@
 import { expect, test } from './previewApp';
 
-test('a real club is edited, counted, saved as an image and still there after a reload', async ({
-  app,
-  page,
-}) => {
+test('a real club is edited, exported and restored after a reload', async ({ app, page }) => {
   await page.goto('/app.html');
   await app.tapControl('New squad');
   await app.tapControl('All competitions');
@@ -29,7 +26,7 @@ test('a real club is edited, counted, saved as an image and still there after a 
   await expect(page.getByTestId('quota-chip')).toHaveText('10/10 + 1/4');
 });
 
-test("a switch in the preview's panel reaches the app in the phone frame", async ({ page }) => {
+test("a switch in the preview's panel updates the app in the phone frame", async ({ page }) => {
   await page.setViewportSize({ width: 1200, height: 900 });
   await page.goto('/');
   const advertisement = page.frameLocator('iframe').getByText('Advertisement');

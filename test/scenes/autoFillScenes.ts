@@ -57,7 +57,7 @@ export const autoFillScenes: Record<string, Scene> = {
     await openAutoFill(app, squad.name);
     await visitState('auto-fill-not-downloaded');
 
-    // The request is never answered, so the download stays in progress.
+    // The request gets no response, so the download stays in progress.
     await app.page.route('**/db/version', () => undefined);
     await app.setDeviceSwitches({ isOffline: false });
     await app.tapControl(app.t('common.retry'));

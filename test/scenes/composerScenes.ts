@@ -64,7 +64,7 @@ const SQUAD_BUILDERS: Record<string, () => Squad> = {
   ),
 };
 
-const LATER_SQUAD_BUILDERS: Record<string, () => Squad> = {
+const COMPARED_SQUAD_BUILDERS: Record<string, () => Squad> = {
   few: () => buildSampleSquads()[1],
   many: () => buildSampleSquads()[2],
   starters: () => applyImagePrefs(buildSampleSquads()[2], { showSubs: false, themeId: 'navy' }),
@@ -234,10 +234,10 @@ export const composerScenes: Record<string, Scene> = {
   ),
 
   ...Object.fromEntries(
-    Object.entries(LATER_SQUAD_BUILDERS).map(([name, buildLaterSquad]) => [
+    Object.entries(COMPARED_SQUAD_BUILDERS).map(([name, buildComparedSquad]) => [
       `exports of the ${name} comparison`,
       async (context: SceneContext) => {
-        await openComparisonComposer(context.app, buildSampleSquads()[0], buildLaterSquad());
+        await openComparisonComposer(context.app, buildSampleSquads()[0], buildComparedSquad());
         await visitImage(context, `comparison-${name}`);
       },
     ]),

@@ -80,10 +80,10 @@ export const editorScenes: Record<string, Scene> = {
     await app.open({ squads: [buildPlannedSquad()] });
     await app.tapControl(SQUAD_NAME);
     const playmaker = page.getByTestId('slot-AM');
-    const striker = await getCenter(page.getByTestId('slot-ST'));
-    const winger = await getCenter(page.getByTestId('slot-RW'));
-    const grass = { x: (striker.x + winger.x) / 2, y: striker.y };
-    await app.dragTo(playmaker, grass, () => visitState('editor-shape-dragging'));
+    const strikerCenter = await getCenter(page.getByTestId('slot-ST'));
+    const wingerCenter = await getCenter(page.getByTestId('slot-RW'));
+    const emptyPitchPoint = { x: (strikerCenter.x + wingerCenter.x) / 2, y: strikerCenter.y };
+    await app.dragTo(playmaker, emptyPitchPoint, () => visitState('editor-shape-dragging'));
     await visitState('editor-shape');
     await page.getByTestId('slot-RB').tap();
     await app.tapControl(t('editor.member.move'));

@@ -20,6 +20,7 @@ import { IMAGE_KINDS, type ImagePrefs } from '../../src/types/image';
 import type { Squad, SquadMember } from '../../src/types/squad';
 import { buildPlayer, buildRule, buildSquad } from '../builders';
 import { buildClubSquad, getRealSnapshot } from '../seedDatabase';
+import { EUROS } from '../transferFixtures';
 
 const LONG_NAMES = [
   'Vanja Milinković-Savić',
@@ -49,11 +50,14 @@ export function buildSquadWithRule(clubId: string, name: string, homeNation: str
 
 /** Has backups, an injury and both kinds of uncounted player. */
 export function buildPlannedSquad() {
-  const squad = buildSquadWithRule('galatasaray', 'Transfer plan', 'TUR');
-  const [first, second, third, fourth, fifth] = squad.benchPlayerIds;
-  const withBackups = linkBackup(linkBackup(linkBackup(squad, first, 0), second, 1), third, 1);
-  const withInjury = setMemberStatus(withBackups, getStarters(squad)[4].player.id, 'injured');
-  return setMemberStatus(setMemberStatus(withInjury, fourth, 'outgoing'), fifth, 'outOfSquad');
+  let squad = buildSquadWithRule('galatasaray', 'Transfer plan', 'TUR');
+  const [firstId, secondId, thirdId, outgoingId, outOfSquadId] = squad.benchPlayerIds;
+  squad = linkBackup(squad, firstId, 0);
+  squad = linkBackup(squad, secondId, 1);
+  squad = linkBackup(squad, thirdId, 1);
+  squad = setMemberStatus(squad, getStarters(squad)[4].player.id, 'injured');
+  squad = setMemberStatus(squad, outgoingId, 'outgoing');
+  return setMemberStatus(squad, outOfSquadId, 'outOfSquad');
 }
 
 export function buildFortyPlayerSquad() {
@@ -106,9 +110,7 @@ export function buildBlackKitSquad(): Squad {
   };
 }
 
-const EURO = { currencyCode: 'EUR', rates: [] };
-
-/** Links each bench player to the slot that fits him best. */
+/** Links each bench player to the slot with the lowest getRoleFitCost. */
 export function linkAllBackups(squad: Squad) {
   return getBenchMembers(squad).reduce((result, { player }) => {
     const costs = squad.slots.map(({ role }) => getRoleFitCost(player, role));
@@ -138,7 +140,7 @@ export function addTransfers(squad: Squad, sellingSquad: Squad, inCount: number,
     .slice(0, inCount)
     .reduce((result, member, index) => {
       const { id, clubName } = member.player;
-      const signedSquad = markAsSigning(addPlayerToBench(result, member.player), id, EURO);
+      const signedSquad = markAsSigning(addPlayerToBench(result, member.player), id, EUROS);
       return setTransferTerms(signedSquad, id, 'in', { ...createTerms(member, index), clubName });
     }, reducedSquad);
 }

@@ -13,7 +13,7 @@ async function scrollToText(app: PreviewApp, text: string) {
 }
 
 /** Matches the label of a row, which continues with the row's current value. */
-function matchRow(title: string) {
+function createRowLabelPattern(title: string) {
   return new RegExp(`^${title},`);
 }
 
@@ -22,10 +22,10 @@ export const settingsScenes: Record<string, Scene> = {
     await app.open();
     await app.tapControl(app.t('squads.settings'));
     await visitState('settings-free');
-    await app.tapControl(matchRow(app.t('settings.language')));
+    await app.tapControl(createRowLabelPattern(app.t('settings.language')));
     await visitState('settings-language');
     await app.tapControl(app.t('common.close'));
-    await app.tapControl(matchRow(app.t('settings.currency.title')));
+    await app.tapControl(createRowLabelPattern(app.t('settings.currency.title')));
     const searchField = app.getControl(app.t('settings.currency.search'), 'searchbox');
     await searchField.waitFor();
     await visitState('settings-currency');
@@ -70,7 +70,7 @@ export const settingsScenes: Record<string, Scene> = {
     await visitState('settings-refresh-up-to-date');
 
     version = 'next';
-    // The request is never answered, so the download stays in progress.
+    // The request gets no response, so the download stays in progress.
     await app.page.route('**/db/snapshot?*', () => undefined);
     await app.tapControl(refreshLabel);
     await visitState('settings-refresh-downloading');

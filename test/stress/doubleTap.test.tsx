@@ -13,16 +13,16 @@ import {
   openDeleteDialog,
   openEditPlayerForm,
   openNewPlayerForm,
-  pressRepeatedly,
+  triplePressControl,
   SQUAD,
 } from './stressActions';
 
 describe('repeated taps', () => {
   it('create one squad', async () => {
     const app = await renderApp();
-    await pressRepeatedly('New squad');
+    await triplePressControl('New squad');
 
-    await pressRepeatedly('Create squad');
+    await triplePressControl('Create squad');
 
     expect(await app.loadStoredSquads()).toHaveLength(1);
   });
@@ -31,7 +31,7 @@ describe('repeated taps', () => {
     await renderApp({ squads: buildNumberedSquads(2) });
     await pressControl('New squad');
 
-    await pressRepeatedly('Create squad');
+    await triplePressControl('Create squad');
 
     expect(getRouteNames()).toEqual(['Squads', 'SquadEditor']);
   });
@@ -40,7 +40,7 @@ describe('repeated taps', () => {
     const app = await renderApp({ squads: [SQUAD] });
     await pressControl('Options for Current team');
 
-    await pressRepeatedly('Duplicate');
+    await triplePressControl('Duplicate');
 
     expect(await app.loadStoredSquads()).toHaveLength(2);
   });
@@ -62,7 +62,7 @@ describe('repeated taps', () => {
     const app = await renderApp({ squads: [SQUAD, buildSquad({ id: 'other', name: 'Other' })] });
     await openDeleteDialog();
 
-    await pressRepeatedly('Delete');
+    await triplePressControl('Delete');
 
     expect(await app.loadStoredSquads()).toMatchObject([{ name: 'Other' }]);
   });
@@ -72,7 +72,7 @@ describe('repeated taps', () => {
     await openEditor(SQUAD.name);
     await pressSlot('GK');
 
-    await pressRepeatedly('Remove');
+    await triplePressControl('Remove');
     await pressControl('Undo');
 
     expect(await app.loadStoredSquads()).toMatchObject([{ slots: SQUAD.slots }]);
@@ -83,7 +83,7 @@ describe('repeated taps', () => {
     await openNewPlayerForm();
     await typeText('Name', 'Alex New');
 
-    await pressRepeatedly('Save and add another');
+    await triplePressControl('Save and add another');
 
     expect((await app.loadStoredSquads())[0].benchPlayerIds).toHaveLength(1);
   });
@@ -93,7 +93,7 @@ describe('repeated taps', () => {
     await openEditPlayerForm();
     await pressControl('Delete player');
 
-    await pressRepeatedly('Delete');
+    await triplePressControl('Delete');
 
     expect(getRouteNames()).toEqual(['Squads', 'SquadEditor', 'PlayerPicker']);
   });
@@ -102,9 +102,9 @@ describe('repeated taps', () => {
     await renderApp({ squads: [SQUAD] });
     await openBadgeEditor();
     await typeText('Initials', 'ABC');
-    await pressRepeatedly('Close');
+    await triplePressControl('Close');
 
-    await pressRepeatedly('Discard');
+    await triplePressControl('Discard');
 
     expect(getRouteNames()).toEqual(['Squads', 'SquadEditor']);
   });
@@ -114,7 +114,7 @@ describe('repeated taps', () => {
     fakes.pickPhoto.mockReturnValue(new Promise(() => undefined));
     await openBadgeEditor();
 
-    await pressRepeatedly(/Add a photo/);
+    await triplePressControl(/Add a photo/);
 
     expect(fakes.pickPhoto).toHaveBeenCalledTimes(1);
   });
@@ -125,7 +125,7 @@ describe('repeated taps', () => {
     await openBadgeEditor();
     await pressControl(/Add a photo/);
 
-    await pressRepeatedly('Save badge');
+    await triplePressControl('Save badge');
 
     expect(importPhoto).toHaveBeenCalledTimes(1);
   });
@@ -134,7 +134,7 @@ describe('repeated taps', () => {
     const { fakes } = await renderApp({ squads: [SQUAD] });
     await navigateToComposer(SQUAD.name);
 
-    await pressRepeatedly('Share');
+    await triplePressControl('Share');
 
     await waitFor(() => expect(fakes.storedValues.get('exportCount')).toBe('1'));
     expect(fakes.shareImage).toHaveBeenCalledTimes(1);
@@ -148,19 +148,19 @@ describe('repeated taps', () => {
     const method = jest.spyOn(fakes.billing, methodName).mockReturnValue(new Promise(jest.fn()));
     await pressControl('Settings');
 
-    await pressRepeatedly(buttonName);
+    await triplePressControl(buttonName);
 
     expect(method).toHaveBeenCalledTimes(1);
   });
 
   it('retry a failed first launch once', async () => {
     const faults = createStorageFaults();
-    const stopFailing = faults.failCalls(/^executeBatch|^selectRows/);
+    const clearFaults = faults.failCalls(/^executeBatch|^selectRows/);
     const { services } = await renderAppWithFaults({}, faults);
-    stopFailing();
+    clearFaults();
     const getItem = jest.spyOn(services.keyValueStorage, 'getItem');
 
-    await pressRepeatedly('Try again');
+    await triplePressControl('Try again');
 
     expect(getItem.mock.calls.filter(([key]) => key === 'settings')).toHaveLength(1);
   });

@@ -23,17 +23,20 @@ describe('leaving during pending work', () => {
   it.each([
     ['Auto-fill', 'Back'],
     ['Add to bench', 'Done'],
-  ])('stays in the editor when the read of %s fails late', async (buttonName, exitName) => {
-    const { faults } = await renderAppWithFaults({ squads: [SQUAD] });
-    await openEditor(SQUAD.name);
-    const read = faults.suspendCalls(/^selectRows/);
-    await pressControl(buttonName);
+  ])(
+    'stays in the editor when the read of %s fails after its screen has closed',
+    async (buttonName, exitName) => {
+      const { faults } = await renderAppWithFaults({ squads: [SQUAD] });
+      await openEditor(SQUAD.name);
+      const read = faults.suspendCalls(/^selectRows/);
+      await pressControl(buttonName);
 
-    await pressControl(exitName);
-    await read.fail();
+      await pressControl(exitName);
+      await read.fail();
 
-    expect(getRouteNames()).toEqual(['Squads', 'SquadEditor']);
-  });
+      expect(getRouteNames()).toEqual(['Squads', 'SquadEditor']);
+    },
+  );
 
   it('stores the badge and stays in the editor', async () => {
     const app = await renderAppWithFaults({ squads: [SQUAD] });
@@ -100,7 +103,7 @@ describe('leaving during pending work', () => {
   });
 });
 
-describe('closing the app right after an edit', () => {
+describe('closing the app immediately after an edit', () => {
   beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
   it('keeps a status', async () => {
@@ -115,11 +118,11 @@ describe('closing the app right after an edit', () => {
     expect(screen.getByTestId('slot-GK')).toHaveAccessibleName(/Injured/);
   });
 
-  it('stores a failed edit on the way to the background', async () => {
+  it('retries a failed write when the app state changes to background', async () => {
     const app = await renderAppWithFaults({ squads: [SQUAD] });
-    const stopFailing = app.faults.failCalls(/^executeBatch/);
+    const clearFaults = app.faults.failCalls(/^executeBatch/);
     await openSquadAction('Duplicate');
-    stopFailing();
+    clearFaults();
 
     await changeAppState('background');
 

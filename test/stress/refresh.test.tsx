@@ -11,21 +11,23 @@ import { createSyntheticSnapshot } from '../syntheticSnapshot';
 import { buildMoney } from '../transferFixtures';
 import { renderAppWithFaults } from './storageFaults';
 
-const [REMOVED, RENAMED, UNUSED] = getRealSnapshot().players.map((player): Player => ({
-  ...player,
-  source: 'db',
-  clubName: null,
-  originalPlayerId: null,
-}));
-const COPY_ID = `copy:${REMOVED.id}`;
+const [REMOVED_PLAYER, RENAMED_PLAYER, NON_MEMBER_PLAYER] = getRealSnapshot().players.map(
+  (player): Player => ({
+    ...player,
+    source: 'db',
+    clubName: null,
+    originalPlayerId: null,
+  }),
+);
+const COPY_ID = `copy:${REMOVED_PLAYER.id}`;
 const NEW_NAME = 'Renamed';
-const SQUAD = buildSquad({ starters: [REMOVED, RENAMED], foreignRule: buildRule() });
+const SQUAD = buildSquad({ starters: [REMOVED_PLAYER, RENAMED_PLAYER], foreignRule: buildRule() });
 
-/** Of the installed players it keeps only RENAMED, under NEW_NAME. */
+/** Of the installed players it keeps only RENAMED_PLAYER, under NEW_NAME. */
 function buildNextSnapshot() {
   const snapshot = createSyntheticSnapshot(25, 1);
   const { players } = snapshot;
-  const renamed = { ...players[24], id: RENAMED.id, name: NEW_NAME, shortName: NEW_NAME };
+  const renamed = { ...players[24], id: RENAMED_PLAYER.id, name: NEW_NAME, shortName: NEW_NAME };
   return { ...snapshot, players: [...players.slice(0, 24), renamed] };
 }
 
@@ -70,7 +72,7 @@ describe('a refresh that finishes', () => {
 
     await pressControl('Settings');
 
-    expect(screen.getByText(new RegExp(`^${REMOVED.name} is no longer`))).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^${REMOVED_PLAYER.name} is no longer`))).toBeOnTheScreen();
   });
 
   it('updates the open editor', async () => {
@@ -94,14 +96,14 @@ describe('a refresh that finishes', () => {
   it('updates the open picker', async () => {
     const { finishRefresh } = await startRefresh();
     await openBenchPicker(SQUAD.name);
-    await typeText('Name, club or nation', UNUSED.name);
+    await typeText('Name, club or nation', NON_MEMBER_PLAYER.name);
 
     await finishRefresh();
 
     expect(screen.getByText(/No player found/i)).toBeOnTheScreen();
   });
 
-  it('says that the previewed club is gone', async () => {
+  it('reports that the previewed club was removed', async () => {
     const { finishRefresh } = await startRefresh();
     await openClubPreview(SQUAD.name, 'Galatasaray');
 
@@ -124,13 +126,13 @@ describe('a refresh that finishes', () => {
   it("during a removed player's drag allows the next drag", async () => {
     const { finishRefresh, loadSquad } = await startRefresh();
     await openEditor(SQUAD.name);
-    const gestureController = await touchPlayer(REMOVED.id);
+    const gestureController = await touchPlayer(REMOVED_PLAYER.id);
     await gestureController.moveTo('bench');
 
     await finishRefresh();
-    await dragPlayer(RENAMED.id, 'bench');
+    await dragPlayer(RENAMED_PLAYER.id, 'bench');
 
-    expect((await loadSquad()).benchPlayerIds).toEqual([RENAMED.id]);
+    expect((await loadSquad()).benchPlayerIds).toEqual([RENAMED_PLAYER.id]);
   });
 
   it('lets the open picker replace the copy of a removed player', async () => {
@@ -140,10 +142,10 @@ describe('a refresh that finishes', () => {
     await pressControl('Replace');
 
     await finishRefresh();
-    const [newcomer] = buildNextSnapshot().players;
-    await pressControl(new RegExp(`^${newcomer.name},`));
+    const [newPlayer] = buildNextSnapshot().players;
+    await pressControl(new RegExp(`^${newPlayer.name},`));
 
-    expect((await loadSquad()).slots[0].playerId).toBe(newcomer.id);
+    expect((await loadSquad()).slots[0].playerId).toBe(newPlayer.id);
   });
 });
 
@@ -155,21 +157,21 @@ describe.each([
     const { finishRefresh, loadSquad } = await startRefresh(pattern);
     await openEditor(SQUAD.name);
 
-    await dragPlayer(REMOVED.id, 'LB');
+    await dragPlayer(REMOVED_PLAYER.id, 'LB');
     await finishRefresh();
 
     const { slots } = await loadSquad();
-    expect([slots[0].playerId, slots[1].playerId]).toEqual([RENAMED.id, COPY_ID]);
+    expect([slots[0].playerId, slots[1].playerId]).toEqual([RENAMED_PLAYER.id, COPY_ID]);
   });
 
   it('a picked player who is being removed is stored as a copy', async () => {
     const { finishRefresh, loadSquad } = await startRefresh(pattern);
     await openBenchPicker(SQUAD.name);
 
-    await pressControl(new RegExp(`^${UNUSED.name},`));
+    await pressControl(new RegExp(`^${NON_MEMBER_PLAYER.name},`));
     await finishRefresh();
 
-    expect((await loadSquad()).benchPlayerIds).toEqual([`copy:${UNUSED.id}`]);
+    expect((await loadSquad()).benchPlayerIds).toEqual([`copy:${NON_MEMBER_PLAYER.id}`]);
   });
 });
 
@@ -177,10 +179,10 @@ describe('when the open squads cannot be reloaded after the activation', () => {
   async function failReload() {
     const app = await startRefresh();
     await openEditor(SQUAD.name);
-    const finished = app.finishRefresh();
-    const stopFailing = app.faults.failCalls(/^selectRows .*players\.id IN \(\?/s);
-    await finished;
-    stopFailing();
+    const refreshPromise = app.finishRefresh();
+    const clearFaults = app.faults.failCalls(/^selectRows .*players\.id IN \(\?/s);
+    await refreshPromise;
+    clearFaults();
   }
 
   it('shows the new players after a retry', async () => {

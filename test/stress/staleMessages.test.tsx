@@ -8,10 +8,10 @@ import { openBenchPicker, typeText } from '../pickerActions';
 import { flushPendingWork, pressControl, renderApp } from '../renderApp';
 import { changeAppState, expirePro, openNewPlayerForm, SQUAD } from './stressActions';
 
-const SAVE_FAILED = 'Changes not saved yet';
-const PHOTOS_DENIED = "Can't save to Photos";
+const SAVE_FAILED_TEXT = 'Changes not saved yet';
+const PHOTOS_DENIED_TEXT = "Can't save to Photos";
 
-function queryAnyText(text) {
+function queryTextIncludingHidden(text) {
   return screen.queryByText(text, { includeHiddenElements: true });
 }
 
@@ -24,7 +24,7 @@ describe('the confirmation of an edit', () => {
 
     await pressControl('Undo');
 
-    expect(queryAnyText(/left the squad/)).toBeNull();
+    expect(queryTextIncludingHidden(/left the squad/)).toBeNull();
   });
 
   it('is not shown for a removal that could not be saved', async () => {
@@ -34,8 +34,8 @@ describe('the confirmation of an edit', () => {
 
     await pressControl('Remove');
 
-    await screen.findByText(SAVE_FAILED);
-    expect(queryAnyText(/left the squad/)).toBeNull();
+    await screen.findByText(SAVE_FAILED_TEXT);
+    expect(queryTextIncludingHidden(/left the squad/)).toBeNull();
   });
 
   it('is not shown in the picker for an addition that could not be saved', async () => {
@@ -45,8 +45,8 @@ describe('the confirmation of an edit', () => {
 
     await pressControl(/^Erling Haaland,/);
 
-    await screen.findByText(SAVE_FAILED);
-    expect(queryAnyText(/added/i)).toBeNull();
+    await screen.findByText(SAVE_FAILED_TEXT);
+    expect(queryTextIncludingHidden(/added/i)).toBeNull();
   });
 
   it('stays after a new custom player has been saved', async () => {
@@ -57,12 +57,12 @@ describe('the confirmation of an edit', () => {
     await pressControl('Save and add another');
     await flushPendingWork();
 
-    expect(queryAnyText(/added/i)).toBeOnTheScreen();
+    expect(queryTextIncludingHidden(/added/i)).toBeOnTheScreen();
   });
 });
 
 describe('the outcome of a restore', () => {
-  it('stops denying a subscription once there is one', async () => {
+  it('hides "Nothing to restore" once the entitlement is Pro', async () => {
     const { fakes } = await renderApp();
     await pressControl('Settings');
     await pressControl('Restore purchases');
@@ -70,10 +70,10 @@ describe('the outcome of a restore', () => {
 
     await act(async () => fakes.billing.switches.setState({ entitlement: PRO_ENTITLEMENT }));
 
-    expect(queryAnyText('Nothing to restore')).toBeNull();
+    expect(queryTextIncludingHidden('Nothing to restore')).toBeNull();
   });
 
-  it('stops confirming Pro after a lapse', async () => {
+  it('hides "Purchases restored" once Pro has expired', async () => {
     const app = await renderApp({ isPro: true });
     await pressControl('Settings');
     await pressControl('Restore purchases');
@@ -81,7 +81,7 @@ describe('the outcome of a restore', () => {
 
     await expirePro(app);
 
-    expect(queryAnyText('Purchases restored')).toBeNull();
+    expect(queryTextIncludingHidden('Purchases restored')).toBeNull();
   });
 });
 
@@ -90,26 +90,26 @@ describe('denied photo access', () => {
     jest.mocked(AppState.addEventListener).mockClear();
     await renderComposer(SQUAD, { device: { isPhotoAccessDenied: true } });
     await pressControl('Save to Photos');
-    await screen.findByText(PHOTOS_DENIED);
+    await screen.findByText(PHOTOS_DENIED_TEXT);
   });
 
   it('can be dismissed', async () => {
     await pressControl('Dismiss');
 
-    expect(queryAnyText(PHOTOS_DENIED)).toBeNull();
+    expect(queryTextIncludingHidden(PHOTOS_DENIED_TEXT)).toBeNull();
   });
 
   it('is no longer reported after a visit to the system settings', async () => {
     await changeAppState('background');
     await changeAppState('active');
 
-    expect(queryAnyText(PHOTOS_DENIED)).toBeNull();
+    expect(queryTextIncludingHidden(PHOTOS_DENIED_TEXT)).toBeNull();
   });
 
   it('is still reported after the permission prompt has closed', async () => {
     await changeAppState('active');
 
-    expect(queryAnyText(PHOTOS_DENIED)).toBeOnTheScreen();
+    expect(queryTextIncludingHidden(PHOTOS_DENIED_TEXT)).toBeOnTheScreen();
   });
 });
 

@@ -4,23 +4,26 @@ import { addDeparture } from '../../src/engine/transfer/transferEdits';
 import { openEditor, pressSlot } from '../editorActions';
 import { typeText } from '../pickerActions';
 import { buildNumberedSquads } from '../proFixtures';
-import { pressControl } from '../renderApp';
+import { flushPendingWork, pressControl } from '../renderApp';
 import { buildClubSquad } from '../seedDatabase';
 import { createSyntheticSnapshot } from '../syntheticSnapshot';
 import { buildMoney, buildTerms } from '../transferFixtures';
+import { failEachCallOnce } from './failEachCallOnce';
 import { createStorageFaults, renderAppWithFaults } from './storageFaults';
 import {
   CUSTOM_PLAYER,
   openBadgeEditor,
   openDeleteDialog,
   openEditPlayerForm,
+  openNewPlayerForm,
+  pressControls,
   SQUAD,
 } from './stressActions';
 
-const SAVE_FAILED = 'Changes not saved yet';
-const LOAD_FAILED = "Your phone's storage didn't answer. Nothing has been lost.";
+const SAVE_FAILED_TEXT = 'Changes not saved yet';
+const LOAD_FAILED_TEXT = "Your phone's storage didn't answer. Nothing has been lost.";
 const PLAYER_SAVE_FAILURE_PATTERN = new RegExp(
-  `The player couldn't be saved|${SAVE_FAILED}|${LOAD_FAILED}`,
+  `The player couldn't be saved|${SAVE_FAILED_TEXT}|${LOAD_FAILED_TEXT}`,
 );
 
 /** The form retries with Save. Once it has closed, a banner or the picker offers the retry. */
@@ -28,15 +31,15 @@ function retryPlayerSave() {
   return pressControl(screen.queryByText(/^Try again$/i) ? 'Try again' : 'Save');
 }
 
-describe('with each storage call failing in turn, the user is told and can still', () => {
+describe('when each storage call fails once, the app reports it and a retry can', () => {
   it('launch', async () => {
     const faults = createStorageFaults();
 
-    await faults.failEachCallInTurn({
-      start: () => renderAppWithFaults({ squads: [SQUAD] }, faults),
-      explanation: /Your squads couldn't be opened/i,
+    await failEachCallOnce(faults, {
+      runAction: () => renderAppWithFaults({ squads: [SQUAD] }, faults),
+      expectedMessage: /Your squads couldn't be opened/i,
       // Key-value reads fall back to defaults, and the damage check runs after launch.
-      cleanUpPattern: /^getItem|staged_|FROM competitions|needs_reinstall/,
+      backgroundCallPattern: /^getItem|staged_|FROM competitions|needs_reinstall/,
     });
 
     expect(screen.getByRole('button', { name: SQUAD.name })).toBeOnTheScreen();
@@ -46,27 +49,67 @@ describe('with each storage call failing in turn, the user is told and can still
     const app = await renderAppWithFaults();
     await pressControl('New squad');
 
-    await app.faults.failEachCallInTurn({
-      start: () => pressControl('Create squad'),
-      explanation: SAVE_FAILED,
+    await failEachCallOnce(app.faults, {
+      runAction: () => pressControl('Create squad'),
+      expectedMessage: SAVE_FAILED_TEXT,
     });
 
     expect(await app.loadStoredSquads()).toHaveLength(1);
   });
 
+  it.each([
+    {
+      screenName: 'the competitions',
+      previousButtonNames: [],
+      buttonName: 'Auto-fill',
+      expectedButtonName: /^Süper Lig,/,
+    },
+    {
+      screenName: 'the clubs of a competition',
+      previousButtonNames: ['Auto-fill'],
+      buttonName: /^Süper Lig,/,
+      expectedButtonName: /^Galatasaray,/,
+    },
+    {
+      screenName: 'the preview of a club',
+      previousButtonNames: ['Auto-fill', /^Süper Lig,/],
+      buttonName: /^Galatasaray,/,
+      expectedButtonName: 'Replace current',
+    },
+    {
+      screenName: 'the picker',
+      previousButtonNames: [],
+      buttonName: 'Add to bench',
+      expectedButtonName: 'Add custom player',
+    },
+    {
+      screenName: 'the custom player form',
+      previousButtonNames: ['Add to bench'],
+      buttonName: 'Add custom player',
+      expectedButtonName: 'Save and add another',
+    },
+  ])('open $screenName', async ({ previousButtonNames, buttonName, expectedButtonName }) => {
+    const { faults } = await renderAppWithFaults({ squads: [SQUAD] });
+    await openEditor(SQUAD.name);
+    await pressControls(...previousButtonNames);
+    await flushPendingWork();
+
+    await failEachCallOnce(faults, {
+      runAction: () => pressControl(buttonName),
+      expectedMessage: LOAD_FAILED_TEXT,
+    });
+
+    expect(await screen.findByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
+  });
+
   it('auto-fill a club', async () => {
     const app = await renderAppWithFaults({ squads: [SQUAD] });
-    await pressControl(SQUAD.name);
+    await pressControls(SQUAD.name, 'Auto-fill', /^Süper Lig,/, /^Galatasaray,/);
+    await screen.findByRole('button', { name: 'Replace current' });
 
-    for (const buttonName of ['Auto-fill', /^Süper Lig,/, /^Galatasaray,/]) {
-      await app.faults.failEachCallInTurn({
-        start: () => pressControl(buttonName),
-        explanation: LOAD_FAILED,
-      });
-    }
-    await app.faults.failEachCallInTurn({
-      start: () => pressControl('Replace current'),
-      explanation: SAVE_FAILED,
+    await failEachCallOnce(app.faults, {
+      runAction: () => pressControl('Replace current'),
+      expectedMessage: SAVE_FAILED_TEXT,
     });
 
     expect(await app.loadStoredSquads()).toMatchObject([
@@ -79,12 +122,12 @@ describe('with each storage call failing in turn, the user is told and can still
     await openEditor(SQUAD.name);
     await pressSlot('GK');
 
-    await app.faults.failEachCallInTurn({
-      start: async () => {
+    await failEachCallOnce(app.faults, {
+      runAction: async () => {
         await pressControl('Injured', 'radio');
         await pressControl('Close');
       },
-      explanation: SAVE_FAILED,
+      expectedMessage: SAVE_FAILED_TEXT,
     });
 
     const [squad] = await app.loadStoredSquads();
@@ -98,9 +141,9 @@ describe('with each storage call failing in turn, the user is told and can still
     await pressControl('Sell');
     await typeText('Fee (EUR)', '12.5m');
 
-    await app.faults.failEachCallInTurn({
-      start: () => pressControl('Save'),
-      explanation: SAVE_FAILED,
+    await failEachCallOnce(app.faults, {
+      runAction: () => pressControl('Save'),
+      expectedMessage: SAVE_FAILED_TEXT,
     });
 
     const [squad] = await app.loadStoredSquads();
@@ -114,9 +157,9 @@ describe('with each storage call failing in turn, the user is told and can still
     await pressControl(/^Transfers/);
     await pressControl('Complete transfers');
 
-    await app.faults.failEachCallInTurn({
-      start: () => pressControl('Complete'),
-      explanation: SAVE_FAILED,
+    await failEachCallOnce(app.faults, {
+      runAction: () => pressControl('Complete'),
+      expectedMessage: SAVE_FAILED_TEXT,
     });
 
     expect((await app.loadStoredSquads())[0].membersById).toEqual({});
@@ -124,19 +167,13 @@ describe('with each storage call failing in turn, the user is told and can still
 
   it('add a custom player', async () => {
     const { faults, loadStoredSquads } = await renderAppWithFaults({ squads: [SQUAD] });
-    await openEditor(SQUAD.name);
-    for (const buttonName of ['Add to bench', 'Add custom player']) {
-      await faults.failEachCallInTurn({
-        start: () => pressControl(buttonName),
-        explanation: LOAD_FAILED,
-      });
-    }
+    await openNewPlayerForm();
     await typeText('Name', 'Alex New');
 
-    await faults.failEachCallInTurn({
-      start: () => pressControl('Save'),
-      explanation: PLAYER_SAVE_FAILURE_PATTERN,
-      retry: retryPlayerSave,
+    await failEachCallOnce(faults, {
+      runAction: () => pressControl('Save'),
+      expectedMessage: PLAYER_SAVE_FAILURE_PATTERN,
+      retryAction: retryPlayerSave,
     });
 
     expect((await loadStoredSquads())[0].benchPlayerIds).toHaveLength(1);
@@ -147,10 +184,10 @@ describe('with each storage call failing in turn, the user is told and can still
     await openBadgeEditor();
     await pressControl(/Add a photo/);
 
-    await faults.failEachCallInTurn({
-      start: () => pressControl('Save badge'),
-      explanation: new RegExp(`The photo couldn't be saved|${SAVE_FAILED}`),
-      retry: () => pressControl(/^(Save badge|Try again)$/),
+    await failEachCallOnce(faults, {
+      runAction: () => pressControl('Save badge'),
+      expectedMessage: new RegExp(`The photo couldn't be saved|${SAVE_FAILED_TEXT}`),
+      retryAction: () => pressControl(/^(Save badge|Try again)$/),
     });
 
     const [{ badge }] = await loadStoredSquads();
@@ -161,9 +198,9 @@ describe('with each storage call failing in turn, the user is told and can still
     const { faults, fakes } = await renderAppWithFaults();
     await pressControl('Settings');
 
-    await faults.failEachCallInTurn({
-      start: () => pressControl('Imperial', 'radio'),
-      explanation: "This setting wasn't saved",
+    await failEachCallOnce(faults, {
+      runAction: () => pressControl('Imperial', 'radio'),
+      expectedMessage: "This setting wasn't saved",
     });
 
     expect(JSON.parse(fakes.storedValues.get('settings'))).toMatchObject({ units: 'imperial' });
@@ -175,10 +212,10 @@ describe('with each storage call failing in turn, the user is told and can still
     app.fakes.backend.snapshot = createSyntheticSnapshot(25, 1);
     await pressControl('Settings');
 
-    await app.faults.failEachCallInTurn({
-      start: () => pressControl('Refresh'),
-      explanation: 'Database not refreshed',
-      retry: () => pressControl('Refresh'),
+    await failEachCallOnce(app.faults, {
+      runAction: () => pressControl('Refresh'),
+      expectedMessage: 'Database not refreshed',
+      retryAction: () => pressControl('Refresh'),
       isFinished: () => screen.queryAllByText(/Downloading players/i).length === 0,
     });
 
@@ -195,10 +232,10 @@ describe('with each storage call failing in turn, the user is told and can still
       await pressControl('Delete');
     }
 
-    await app.faults.failEachCallInTurn({
-      start: deleteSquad,
-      explanation: "The squad couldn't be deleted. Try again.",
-      retry: deleteSquad,
+    await failEachCallOnce(app.faults, {
+      runAction: deleteSquad,
+      expectedMessage: "The squad couldn't be deleted. Try again.",
+      retryAction: deleteSquad,
     });
 
     expect(await app.loadStoredSquads()).toEqual([]);
@@ -223,10 +260,10 @@ it("stores a custom player's new number in their squad on a retry", async () => 
   await openEditPlayerForm();
   await typeText('Number', '10');
 
-  await app.faults.failEachCallInTurn({
-    start: () => pressControl('Save'),
-    explanation: PLAYER_SAVE_FAILURE_PATTERN,
-    retry: retryPlayerSave,
+  await failEachCallOnce(app.faults, {
+    runAction: () => pressControl('Save'),
+    expectedMessage: PLAYER_SAVE_FAILURE_PATTERN,
+    retryAction: retryPlayerSave,
   });
 
   const [squad] = await app.loadStoredSquads();

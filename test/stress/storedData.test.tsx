@@ -15,7 +15,7 @@ const SQUAD_NAME = `الزعيم's "XI" 🏆`;
 const AD_TEXT = 'Advertisement';
 
 /** The store is unreachable, so only the stored entitlement can grant Pro. */
-function launchOnFixtures(changedValues: Record<string, string> = {}) {
+function launchWithReleasedData(changedValues: Record<string, string> = {}) {
   return renderApp({
     hasDatabase: false,
     async beforeLaunch({ services, fakes }) {
@@ -32,7 +32,7 @@ function launchOnFixtures(changedValues: Record<string, string> = {}) {
 
 describe('a launch on the data of version 1', () => {
   it('shows a stored player in the stored language, units and currency', async () => {
-    await launchOnFixtures();
+    await launchWithReleasedData();
     await pressControl(SQUAD_NAME);
     await fireBoardLayout();
 
@@ -44,25 +44,28 @@ describe('a launch on the data of version 1', () => {
   });
 
   it('applies the appearance', async () => {
-    const { services } = await launchOnFixtures();
+    const { services } = await launchWithReleasedData();
 
     expect(services.applyAppearance).toHaveBeenLastCalledWith('dark');
   });
 
   it('keeps Pro', async () => {
-    await launchOnFixtures();
+    await launchWithReleasedData();
 
     expect(screen.queryByText(AD_TEXT)).toBeNull();
   });
 
   it('keeps the badge photo', async () => {
-    const { fakes } = await launchOnFixtures();
+    const { fakes } = await launchWithReleasedData();
 
     expect([...fakes.photoUrisByFileName.keys()]).toEqual(['photo-1.jpg']);
   });
 
   it('continues the export count', async () => {
-    const { fakes } = await launchOnFixtures({ [ENTITLEMENT_KEY]: 'null', [SETTINGS_KEY]: '{}' });
+    const { fakes } = await launchWithReleasedData({
+      [ENTITLEMENT_KEY]: 'null',
+      [SETTINGS_KEY]: '{}',
+    });
     await pressControl('New squad');
     await pressControl('Create squad');
     await pressControl('Share');
@@ -121,13 +124,13 @@ describe('the squads open after the corruption of', () => {
   it.each(['locale', 'units', 'currency', 'appearance'])('the setting %s', async (name) => {
     const settings = { ...JSON.parse(releasedValues.settings), [name]: '__proto__' };
 
-    await launchOnFixtures({ [SETTINGS_KEY]: JSON.stringify(settings) });
+    await launchWithReleasedData({ [SETTINGS_KEY]: JSON.stringify(settings) });
 
     expect(screen.getByRole('button', { name: SQUAD_NAME })).toBeOnTheScreen();
   });
 
   it.each(Object.entries(releasedValues))('the value %s', async (key, value) => {
-    await launchOnFixtures({ [key]: `${value.slice(0, 20)}\u0000` });
+    await launchWithReleasedData({ [key]: `${value.slice(0, 20)}\u0000` });
 
     expect(screen.getByRole('button', { name: SQUAD_NAME })).toBeOnTheScreen();
   });

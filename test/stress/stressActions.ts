@@ -39,8 +39,14 @@ export async function openEditPlayerForm() {
   await screen.findByLabelText('Name');
 }
 
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
+
 /** Presses a button twice before the app can render, and once more after it has rendered. */
-export async function pressRepeatedly(name: string | RegExp) {
+export async function triplePressControl(name: string | RegExp) {
   const control = await screen.findByRole('button', { name, disabled: false });
   await act(async () => {
     fireEvent.press(control);

@@ -4,7 +4,13 @@ import { getMembers } from '../../src/engine/squad/selectors';
 import { getImageTexts, navigateToComposer, typeComposerText } from '../composerActions';
 import { openBenchPicker, typeText } from '../pickerActions';
 import { pressControl, renderApp } from '../renderApp';
-import { openBadgeEditor, openNewPlayerForm, openSquadAction, SQUAD } from './stressActions';
+import {
+  openBadgeEditor,
+  openNewPlayerForm,
+  openSquadAction,
+  pressControls,
+  SQUAD,
+} from './stressActions';
 
 const MIXED_TEXT = `🦁 علي "O'Neil" %;--`;
 const TEMPLATE_TEXT = '{{name}} $t(x) $& <b>';
@@ -118,9 +124,3 @@ it.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   }
 });
-
-async function pressControls(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await pressControl(name);
-  }
-}
