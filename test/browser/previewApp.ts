@@ -76,6 +76,7 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
 
   return {
     page,
+    language,
     /** Translates into the app's language, so that one test can run in all of them. */
     t: createI18n(language).t,
     /** The control with this label on the top screen or sheet. */

@@ -1,12 +1,19 @@
+import { getLocalName } from '../../src/engine/formatting/localNames';
 import type { PreviewApp } from '../browser/previewApp';
 import { buildRule, buildSquad } from '../builders';
 import { buildSnapshotWithoutLineup } from '../fixtures/snapshotWithoutLineup';
-import { buildClubSquad } from '../seedDatabase';
+import { buildClubSquad, getRealSnapshot } from '../seedDatabase';
 import type { Scene } from './scene';
 
 async function openAutoFill(app: PreviewApp, squadName: string) {
   await app.tapControl(squadName);
   await app.tapControl(app.t('editor.toolbar.autoFill'));
+}
+
+async function tapCatalogRow(app: PreviewApp, clubOrCompetitionId: string) {
+  const { competitions, clubs } = getRealSnapshot();
+  const entry = [...competitions, ...clubs].find(({ id }) => id === clubOrCompetitionId);
+  await app.tapControl(new RegExp(`^${getLocalName(entry, app.language)}`));
 }
 
 export const autoFillScenes: Record<string, Scene> = {
@@ -16,9 +23,9 @@ export const autoFillScenes: Record<string, Scene> = {
     await openAutoFill(app, squad.name);
     await visitState('auto-fill-competitions');
 
-    await app.tapControl(/^Süper Lig,/);
+    await tapCatalogRow(app, 'super-lig');
     await visitState('auto-fill-clubs');
-    await app.tapControl(/^Galatasaray,/);
+    await tapCatalogRow(app, 'galatasaray');
     await app.tapControl(app.t('autoFill.preview.replace'));
     await visitState('auto-fill-rule-question');
     await app.page.keyboard.press('Escape');
@@ -31,7 +38,7 @@ export const autoFillScenes: Record<string, Scene> = {
     await searchField.fill('al');
     await visitState('auto-fill-search');
     await searchField.fill('liverpool');
-    await app.tapControl(/^Liverpool,/);
+    await tapCatalogRow(app, 'liverpool');
     await visitState('auto-fill-preview');
   },
 
