@@ -35,6 +35,10 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
+      // Gesture Handler imports from Reanimated's src, which would load a second copy of it.
+      moduleNameMapper: {
+        '^react-native-reanimated/src/(.*)$': 'react-native-reanimated/lib/module/$1',
+      },
       testRegex: '\\.test\\.tsx?$',
       testPathIgnorePatterns: [
         '/node_modules/',

@@ -12,6 +12,14 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// Jest draws nothing, and the library's class components would take a fifth of each render.
+jest.mock('react-native-svg', () => {
+  const elementNames =
+    'Circle ClipPath Defs Ellipse G Line LinearGradient Path Polygon Polyline RadialGradient Rect Stop Svg SvgXml';
+  const hostElements = Object.fromEntries(elementNames.split(' ').map((name) => [name, name]));
+  return { __esModule: true, default: hostElements.Svg, ...hostElements };
+});
+
 // React Native's own mock never calls onShow or onDismiss, as iOS does.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useRef } = jest.requireActual('react');
