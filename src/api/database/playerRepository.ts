@@ -86,8 +86,10 @@ export function createPlayerRepository(database: SqlDatabase): PlayerRepository 
       await database.executeBatch([
         {
           sql: `UPDATE squad_members SET kit_number = ?
-            WHERE player_id = ? AND kit_number IS (SELECT kit_number FROM players WHERE id = ?)`,
-          parameters: [player.kitNumber, player.id, player.id],
+            WHERE player_id = ? AND kit_number IS (SELECT kit_number FROM players WHERE id = ?)
+              AND NOT EXISTS (SELECT 1 FROM squad_members AS holders
+                WHERE holders.squad_id = squad_members.squad_id AND holders.kit_number = ?)`,
+          parameters: [player.kitNumber, player.id, player.id, player.kitNumber],
         },
         ...buildCustomPlayerStatements(player),
       ]);

@@ -77,6 +77,20 @@ describe('saveCustomPlayer', () => {
     );
   });
 
+  it("keeps a stored kit number when another member has the player's new one", async () => {
+    const { players, squads } = await openSampleStorage();
+    const player = { ...CUSTOM_PLAYER, kitNumber: 45 };
+    await players.saveCustomPlayer(player);
+    await squads.saveSquad(
+      buildSquad({ bench: [player, buildMember({ player: SAKA, kitNumber: 9 })] }),
+    );
+
+    await players.saveCustomPlayer({ ...player, kitNumber: 9 });
+
+    const [squad] = await squads.loadSquads(['squad-1']);
+    expect(squad?.membersById[player.id]?.kitNumber).toBe(45);
+  });
+
   it('replaces the old name in the search index', async () => {
     const { players, searchIds } = await openSampleStorage();
 
