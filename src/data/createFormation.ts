@@ -1,11 +1,11 @@
 import type { Formation, FormationSlot } from '../types/formation';
-import { LINES, type FormationLine } from './formationLines';
+import { FORMATION_LINES, type FormationLine } from './formationLines';
 
 /** The y coordinate of each line, from the defense to the attack. */
-type LineCoordinates = Partial<Record<keyof typeof LINES, number>>;
+type LineCoordinates = Partial<Record<keyof typeof FORMATION_LINES, number>>;
 
 const GOALKEEPER_Y = 0.92;
-const LINES_BY_NAME: Readonly<Record<string, FormationLine>> = LINES;
+const LINES_BY_NAME: Readonly<Record<string, FormationLine>> = FORMATION_LINES;
 
 export function createFormation(id: string, lineCoordinates: LineCoordinates): Formation {
   const slots = Object.entries({ goalkeeper: GOALKEEPER_Y, ...lineCoordinates }).flatMap(

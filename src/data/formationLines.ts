@@ -6,7 +6,7 @@ type LineSlot = readonly [role: SlotRole, x: number, yOffset?: number];
 /** One horizontal line of a formation, from left to right. */
 export type FormationLine = readonly LineSlot[];
 
-export const LINES = {
+export const FORMATION_LINES = {
   goalkeeper: [['GK', 0.5]],
   sweeper: [['SW', 0.5]],
   centerBack: [['CB', 0.5]],

@@ -3,6 +3,7 @@ import { ELEVEN_A_SIDE_FORMATIONS } from './elevenASideFormations';
 import { getRolePosition } from './roles';
 import { SMALL_SIDED_FORMATIONS } from './smallSidedFormations';
 
+export const MIN_TEAM_SIZE = 5;
 export const FULL_TEAM_SIZE = 11;
 /** Wing-backs with a smaller y belong to the midfield line. */
 export const BACK_LINE_MIN_Y = 0.56;

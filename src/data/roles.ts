@@ -80,3 +80,8 @@ export function getSlotRoles(label: RoleLabel): SlotRole[] {
 export function getRolePosition(role: SlotRole): Position {
   return POSITIONS_BY_LABEL[getRoleLabel(role)];
 }
+
+/** The position GK allows only the role GK, and an outfield position allows every other role. */
+export function isRoleAllowed(position: Position, role: SlotRole): boolean {
+  return position === 'GK' ? role === 'GK' : role !== 'GK';
+}

@@ -1,8 +1,8 @@
 import type { RoleLabel } from '../types/formation';
 import type { Position } from '../types/player';
 
-// Each value lists terms in the app's 20 languages, separated by commas. Case, accents,
-// punctuation and digits are ignored, so "ilk" also stands for "İlk 11".
+// Each value lists terms in the app's 20 languages, separated by commas. Case, accents, punctuation
+// and digits are ignored, so "ilk" also matches "İlk 11".
 
 export const SECTION_TERMS = {
   starters: `starters, starting, starting xi, starting eleven, starting lineup, starting line up,

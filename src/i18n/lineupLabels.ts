@@ -60,7 +60,7 @@ function describeMember(
   ];
 }
 
-/** What a screen reader announces for a slot: role, name, number, status, category and backups. */
+/** The accessibility label of a slot: role, name, number, status, category and backups. */
 export function getSlotLabel(
   squad: Squad,
   slotIndex: number,
@@ -81,7 +81,7 @@ export function getSlotLabel(
   ].join(', ');
 }
 
-/** What a screen reader announces for a bench player. */
+/** The accessibility label of a bench player. */
 export function getSubstituteLabel(
   lineup: Lineup,
   member: SquadMember,

@@ -152,10 +152,10 @@ export function listFixes({ limits, rule }: QuotaSummary, t: TFunction): string[
 
 /** Returns the sentences that explain a surplus which is not an excess. */
 export function listNotes(summary: QuotaSummary, t: TFunction): string[] {
-  const { youngOverflowCount, tradedCount, sitOutCount } = summary;
+  const { youngOverflowCount, tradedCount, matchSheetSurplusCount } = summary;
   return [
     youngOverflowCount > 0 && t('quota.verdict.overflow', { count: youngOverflowCount }),
     tradedCount > 0 && t('quota.verdict.traded', { count: tradedCount }),
-    sitOutCount > 0 && t('quota.verdict.sitOut', { count: sitOutCount }),
+    matchSheetSurplusCount > 0 && t('quota.verdict.sitOut', { count: matchSheetSurplusCount }),
   ].filter((note) => note !== false);
 }

@@ -64,7 +64,7 @@ export function describeBudget(
     : t('transfers.budget.left', values);
 }
 
-/** What a screen reader announces for the plan's chip. */
+/** The accessibility label of the plan's chip. */
 export function describePlan(plan: TransferPlan, t: TFunction, formatters: Formatters): string {
   const { ins, outs, netSpend, unknownFeeCount, isNetSpendKnown } = plan;
   if (ins.length + outs.length === 0) {

@@ -15,7 +15,7 @@ import type { ShareSheet } from './shareSheet';
 import type { SqlDatabase } from './sqlDatabase';
 import type { ViewCapture } from './viewCapture';
 
-/** Everything that touches the device. Each entry point passes its own implementations. */
+/** The platform-dependent services. Each entry point passes its own implementations. */
 export interface AppServices {
   sqlDatabase: SqlDatabase;
   keyValueStorage: KeyValueStorage;

@@ -13,17 +13,17 @@ export function createAdSlot(
   Banner: ComponentType<AdProps>,
   Interstitial: ComponentType<InterstitialProps>,
 ): AdSlot {
-  const presentation = createStore<{ resolveClosed: (() => void) | null }>(() => ({
+  const interstitialStore = createStore<{ resolveClosed: (() => void) | null }>(() => ({
     resolveClosed: null,
   }));
 
   function closeInterstitial(): void {
-    presentation.getState().resolveClosed?.();
-    presentation.setState({ resolveClosed: null });
+    interstitialStore.getState().resolveClosed?.();
+    interstitialStore.setState({ resolveClosed: null });
   }
 
   function InterstitialHost({ onUpgradePress }: AdProps): ReactElement {
-    const isVisible = useStore(presentation, (state) => state.resolveClosed !== null);
+    const isVisible = useStore(interstitialStore, (state) => state.resolveClosed !== null);
     return (
       <Interstitial
         isVisible={isVisible}
@@ -40,6 +40,6 @@ export function createAdSlot(
     Banner,
     InterstitialHost,
     showInterstitial: () =>
-      new Promise((resolveClosed) => presentation.setState({ resolveClosed })),
+      new Promise((resolveClosed) => interstitialStore.setState({ resolveClosed })),
   };
 }

@@ -32,7 +32,8 @@ export function StoreProvider({
       () => void refreshEntitlement(),
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      // On the way to the background this is the last chance to repeat a failed write.
+      // Retries for every appState, because the system may terminate the process after
+      // 'background'.
       void stores.playerActions.retryFailedSaves();
       void retryFailedCacheWrite();
       if (appState === 'active') {

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import { isDamageError } from '../api/database/isDamageError';
+import { isCorruptionError } from '../api/database/isCorruptionError';
 import {
   isSearchIndexComplete,
   rebuildSearchIndex,
@@ -14,7 +14,7 @@ import type { PlayerDatabaseState } from './playerDatabaseStore';
 export interface DatabaseRepair {
   /** Checks the catalog and the index, then starts any download that is due. Never rejects. */
   checkDatabase: () => Promise<void>;
-  /** Repairs, once in a launch, when a read failed because stored data is damaged. */
+  /** Repairs, once in a launch, when a read failed because stored data is corrupt. */
   handleReadError: (error: unknown) => void;
 }
 
@@ -34,13 +34,13 @@ export function createDatabaseRepair({
   let hasHandledReadError = false;
 
   async function repairDatabase(shouldRebuildIndex: boolean): Promise<void> {
-    const damagedTables = await repairCatalog(sqlDatabase);
+    const corruptTables = await repairCatalog(sqlDatabase);
     if (shouldRebuildIndex || !(await isSearchIndexComplete(sqlDatabase))) {
       await rebuildSearchIndex(sqlDatabase);
-      damagedTables.push('player_search');
+      corruptTables.push('player_search');
     }
-    if (damagedTables.length > 0) {
-      logger.logError('checkDatabase', `Recreated the tables ${damagedTables.join(', ')}`);
+    if (corruptTables.length > 0) {
+      logger.logError('checkDatabase', `Recreated the tables ${corruptTables.join(', ')}`);
       await playerDatabaseStore.getState().loadInstalledDatabase();
       onRepaired();
     }
@@ -60,7 +60,7 @@ export function createDatabaseRepair({
     checkDatabase,
 
     handleReadError(error) {
-      if (isDamageError(error) && !hasHandledReadError) {
+      if (isCorruptionError(error) && !hasHandledReadError) {
         hasHandledReadError = true;
         void checkDatabase(true);
       }

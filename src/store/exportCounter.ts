@@ -9,7 +9,10 @@ const EXPORTS_PER_INTERSTITIAL = 3;
 const exportCountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 export interface ExportCounter {
-  /** Call it after an export has finished. Shows a free user every third an interstitial. Never rejects. */
+  /**
+   * Counts a finished export of a free user, and shows an interstitial after every
+   * EXPORTS_PER_INTERSTITIAL exports. Never rejects.
+   */
   recordExport: () => Promise<void>;
 }
 

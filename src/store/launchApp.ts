@@ -1,4 +1,4 @@
-import { isDamageError } from '../api/database/isDamageError';
+import { isCorruptionError } from '../api/database/isCorruptionError';
 import { migrateDatabase, NewerDatabaseError } from '../api/database/migrateDatabase';
 import { repairCatalog } from '../api/database/repairDatabase';
 import { clearStagedSnapshot } from '../api/database/snapshotInstaller';
@@ -40,7 +40,7 @@ export async function launchApp(stores: AppStores): Promise<void> {
   try {
     await openDatabase(stores);
   } catch (error) {
-    if (!isDamageError(error)) {
+    if (!isCorruptionError(error)) {
       throw error;
     }
     logger.logError('openDatabase', error);

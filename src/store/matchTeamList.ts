@@ -15,7 +15,7 @@ import type { TeamListEntry } from '../types/teamList';
 
 /** The number of database matches read for each name. */
 export const MAX_MATCH_COUNT = 12;
-const NAMES_PER_TASK = 10;
+const NAMES_PER_BATCH = 10;
 
 interface Repositories {
   playerRepository: PlayerRepository;
@@ -25,17 +25,17 @@ interface Repositories {
 /** A club's id, or a national team. */
 type Team = string | NationalTeam;
 
-/** Maps NAMES_PER_TASK items at a time, and yields to the event loop between the batches. */
-async function mapInTasks<Item, Result>(
+/** Maps NAMES_PER_BATCH items at a time, and yields to the event loop between the batches. */
+async function mapInBatches<Item, Result>(
   items: readonly Item[],
   mapBatch: (batch: Item[]) => Result[] | Promise<Result[]>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let index = 0; index < items.length; index += NAMES_PER_TASK) {
+  for (let index = 0; index < items.length; index += NAMES_PER_BATCH) {
     if (index > 0) {
       await yieldToEventLoop();
     }
-    results.push(...(await mapBatch(items.slice(index, index + NAMES_PER_TASK))));
+    results.push(...(await mapBatch(items.slice(index, index + NAMES_PER_BATCH))));
   }
   return results;
 }
@@ -93,7 +93,7 @@ export async function matchTeamList(
   }
 
   const matchSquad = createMatcher(await listSquadPlayers());
-  const searches = await mapInTasks(entries, async (batch): Promise<EntryMatches[]> => {
+  const searches = await mapInBatches(entries, async (batch): Promise<EntryMatches[]> => {
     const names = batch.map(({ name }) => name);
     const matchLists = await playerRepository.searchPlayerNames(names, MAX_MATCH_COUNT);
     return batch.map((entry, index) => ({
@@ -111,7 +111,7 @@ export async function matchTeamList(
     return searches;
   }
   const matchTeam = createMatcher(await listTeamPlayers(sharedTeam));
-  return mapInTasks(searches, (batch) =>
+  return mapInBatches(searches, (batch) =>
     batch.map((search) => ({ ...search, teamMatches: matchTeam(search.entry.name) })),
   );
 }

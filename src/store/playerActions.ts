@@ -52,7 +52,10 @@ export function createPlayerActions({
     }));
   }
 
-  /** A member whom no stored squad held during a refresh has no custom copy yet, and gets one. */
+  /**
+   * Also creates the custom copy of a removed player who was only in unsaved squads during a
+   * refresh.
+   */
   async function reloadMemberPlayers(): Promise<void> {
     const members = Object.values(squadsStore.getState().squadsById).flatMap(getMembers);
     const playersByOldId = await playerRepository.resolvePlayers([

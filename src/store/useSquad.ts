@@ -21,9 +21,9 @@ export function useEditSquad(squadId: string, groupId?: string): (edit: SquadEdi
 /** Returns a groupId for useEditSquad that changes whenever a sheet opens or closes. */
 export function useUndoGroupId(isVisible: boolean): string {
   const componentId = useId();
-  const [visit, setVisit] = useState({ isVisible, index: 0 });
-  if (visit.isVisible !== isVisible) {
-    setVisit({ isVisible, index: visit.index + 1 });
+  const [group, setGroup] = useState({ isVisible, index: 0 });
+  if (group.isVisible !== isVisible) {
+    setGroup({ isVisible, index: group.index + 1 });
   }
-  return `${componentId}-${visit.index}`;
+  return `${componentId}-${group.index}`;
 }

@@ -14,7 +14,7 @@ export const QUOTA_TERMINOLOGIES = [
 /** Selects the names of the categories. It never changes a count. */
 export type QuotaTerminology = (typeof QUOTA_TERMINOLOGIES)[number];
 
-/** What a preset fills. A null maximum means no limit. */
+/** The values that a preset sets. A null maximum means no limit. */
 export interface RuleValues {
   homeNation: NationCode;
   foreignMax: number | null;
@@ -29,7 +29,7 @@ export interface RuleValues {
   isMatchSheetLimit: boolean;
   /** Counted members, without the young ones while youngForeignMax is null. */
   squadMax: number | null;
-  /** True when clubs trade foreign places, so that exceeding foreignMax is not an excess. */
+  /** True when clubs trade foreign capacity, so that exceeding foreignMax is not an excess. */
   isForeignMaxTradable: boolean;
   terminology: QuotaTerminology;
 }
@@ -61,7 +61,7 @@ export interface QuotaSummary {
   /** Players beyond a tradable foreignMax. */
   tradedCount: number;
   /** Foreign players beyond a match-sheet limit. */
-  sitOutCount: number;
+  matchSheetSurplusCount: number;
   /** The fewest players to release or bench. The squad is over the quota when this is above 0. */
   excessCount: number;
 }

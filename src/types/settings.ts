@@ -22,7 +22,7 @@ export const LANGUAGE_CODES = [
 ] as const;
 export type LanguageCode = (typeof LANGUAGE_CODES)[number];
 
-/** A name in each language whose fans write it differently. */
+/** A name in each language that spells it differently. */
 export type LocalNames = Readonly<Partial<Record<LanguageCode, string>>>;
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;

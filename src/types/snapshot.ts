@@ -16,7 +16,7 @@ interface LineupEntry {
   playerId: string;
 }
 
-/** What clubs and national teams share. */
+/** The fields common to Club and NationalTeam. */
 export interface Team {
   id: string;
   countryCode: NationCode;

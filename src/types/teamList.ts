@@ -1,7 +1,7 @@
 import type { RoleLabel } from './formation';
 import type { CalendarDate, NationCode, Position } from './player';
 
-/** What a pasted list says about a player besides the name. */
+/** The fields of a pasted list's entry other than its name. */
 export interface EntryDetails {
   kitNumber: number | null;
   isCaptain: boolean;

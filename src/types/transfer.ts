@@ -28,7 +28,7 @@ export interface Departure extends TransferTerms {
   direction: 'out';
   /** The status that cancelling the departure restores. */
   previousStatus: 'none' | 'injured' | 'outOfSquad';
-  /** Present when a signing leaves again. The plan lists both transfers. */
+  /** Present when the departing member is also a signing. The plan lists both transfers. */
   signing?: Signing;
 }
 

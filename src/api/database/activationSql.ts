@@ -52,7 +52,10 @@ const COPY_STAGED_ROWS = [
   `INSERT INTO players SELECT * FROM staged_players WHERE NOT ${IS_SQUAD_MEMBER}`,
 ];
 
-/** Makes the staged rows live. Squad members that the snapshot lacks keep their rows for now. */
+/**
+ * Makes the staged rows live. Squad members that the snapshot lacks keep their rows until
+ * DELETE_DROPPED_PLAYERS_SQL.
+ */
 export const REPLACE_ROWS_SQL: readonly string[] = [...DELETE_OLD_ROWS, ...COPY_STAGED_ROWS];
 
 /** Follows the statements that turn those members into custom copies, in the same transaction. */

@@ -5,7 +5,7 @@ import { formatJsonColumn, parseJsonColumn, type Stored } from './jsonColumns';
 import type { TableRow } from './statements';
 import { dateSchema } from './storedValueSchemas';
 
-/** Stands for null in the two maximum columns of schema 1, which are NOT NULL. */
+/** Encodes null in the two maximum columns of schema 1, which are NOT NULL. */
 const UNLIMITED = -1;
 
 const terminologySchema = v.fallback(v.picklist(QUOTA_TERMINOLOGIES), 'foreign');

@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '../../services/sqlDatabase';
-import { isDamageError } from './isDamageError';
+import { isCorruptionError } from './isCorruptionError';
 import { MIGRATIONS, selectSchemaVersion } from './migrateDatabase';
 
 /** Returns the statements with which the migrations up to schemaVersion define the table. */
@@ -13,8 +13,10 @@ function listDefinitionSql(table: string, schemaVersion: number): string[] {
     ? statements.filter((sql) => !sql.startsWith('ALTER'))
     : statements;
   // A migration may have dropped the table and created it again.
-  const isCreateTable = ownStatements.map((sql) => /^CREATE (VIRTUAL )?TABLE/.test(sql));
-  return ownStatements.slice(isCreateTable.lastIndexOf(true));
+  const createIndexes = ownStatements.flatMap((sql, index) =>
+    /^CREATE (VIRTUAL )?TABLE/.test(sql) ? index : [],
+  );
+  return ownStatements.slice(createIndexes.pop());
 }
 
 /** While foreign keys are off, neither DROP nor RENAME changes the tables that refer to a table. */
@@ -47,7 +49,7 @@ async function renameAndRecreateTable(
   ];
   // Keeps RENAME from rewriting the views that use the table.
   await database.selectRows('PRAGMA legacy_alter_table = ON');
-  // The damaged rows would block every deletion from a parent table, so it is renamed with them.
+  // The corrupt rows would block every deletion from a parent table, so it is renamed with them.
   const parents = await database.selectRows<{ table: string }>(`PRAGMA foreign_key_list(${table})`);
   for (const parent of parents) {
     await database.executeBatch(buildSql(parent.table).map((sql) => ({ sql })));
@@ -64,7 +66,7 @@ export async function recreateTable(database: SqlDatabase, table: string): Promi
       ...listDefinitionSql(table, schemaVersion),
     ]);
   } catch (error) {
-    if (!isDamageError(error)) {
+    if (!isCorruptionError(error)) {
       throw error;
     }
     await renameAndRecreateTable(database, table, schemaVersion);

@@ -2,17 +2,17 @@ import * as v from 'valibot';
 import { competitionSchema, clubSchema } from '../../engine/snapshot/snapshotSchema';
 import type { SqlDatabase } from '../../services/sqlDatabase';
 import { createCatalogRepository } from './catalogRepository';
-import { isDamageError } from './isDamageError';
+import { isCorruptionError } from './isCorruptionError';
 import { recreateTable } from './recreateTable';
 import { REBUILD_INDEX_STATEMENTS } from './search/searchIndex';
 import { STAGING_TABLES } from './snapshotInstaller';
 
-/** Resolves to false when runCheck finds damage, and rejects on any other failure. */
+/** Resolves to false when runCheck finds corruption, and rejects on any other failure. */
 async function isIntact(runCheck: () => Promise<unknown>): Promise<boolean> {
   try {
     return (await runCheck()) !== false;
   } catch (error) {
-    if (isDamageError(error)) {
+    if (isCorruptionError(error)) {
       return false;
     }
     throw error;
@@ -20,8 +20,8 @@ async function isIntact(runCheck: () => Promise<unknown>): Promise<boolean> {
 }
 
 /**
- * Empties each damaged table that a download can fill again, and with it db_meta, which makes the
- * next download a first one. Resolves to the damaged tables.
+ * Empties each corrupt table that a download can fill again, and with it db_meta, so that the next
+ * download counts as the initial one. Resolves to the corrupt tables.
  */
 export async function repairCatalog(database: SqlDatabase): Promise<string[]> {
   const catalog = createCatalogRepository(database);
@@ -32,22 +32,24 @@ export async function repairCatalog(database: SqlDatabase): Promise<string[]> {
     clubs: async () => v.parse(v.array(clubSchema), await catalog.listAllClubs()),
     national_teams: () => catalog.listNationalTeams(),
   };
-  const damagedTables: string[] = [];
+  const corruptTables: string[] = [];
   for (const [table, runCheck] of Object.entries(checksByTable)) {
     if (!(await isIntact(runCheck))) {
-      damagedTables.push(table);
+      corruptTables.push(table);
     }
   }
-  // db_meta is first, so that an interrupted repair still leads to a download.
-  for (const table of damagedTables.length > 0 ? new Set(['db_meta', ...damagedTables]) : []) {
-    await recreateTable(database, table);
+  if (corruptTables.length > 0) {
+    // db_meta is first, so that an interrupted repair still leads to a download.
+    for (const table of new Set(['db_meta', ...corruptTables])) {
+      await recreateTable(database, table);
+    }
   }
   for (const table of STAGING_TABLES) {
     if (!(await isIntact(() => database.selectRows(`SELECT * FROM ${table} LIMIT 1`)))) {
       await recreateTable(database, table);
     }
   }
-  return damagedTables;
+  return corruptTables;
 }
 
 /** A quick check that the index can be read, holds every player's nation token and has words. */

@@ -1,15 +1,19 @@
 import * as v from 'valibot';
+import { FULL_TEAM_SIZE, MIN_TEAM_SIZE } from '../../data/formations';
 import { isNationCode } from '../../data/nations';
 import { isSlotRole } from '../../data/roles';
 import { isCalendarDate } from '../../engine/formatting/calendarDate';
-import { memberSchema, moneySchema } from '../../engine/share/fieldSchemas';
+import {
+  colorSchema,
+  coordinateSchema,
+  memberSchema,
+  moneySchema,
+} from '../../engine/share/fieldSchemas';
 import { BADGE_LAYOUTS, KIT_PATTERNS, type Badge } from '../../types/badge';
 import type { SlotRole } from '../../types/formation';
 import { COUNT_AS_VALUES, MEMBER_STATUSES } from '../../types/squad';
 
 // Each schema replaces a value that this app does not know, in memory only.
-
-const coordinateSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
 /** Null selects the slots of the squad's formation. */
 export const slotShapesSchema = v.fallback(
@@ -25,8 +29,8 @@ export const slotShapesSchema = v.fallback(
           y: coordinateSchema,
         }),
       ),
-      v.minLength(5),
-      v.maxLength(11),
+      v.minLength(MIN_TEAM_SIZE),
+      v.maxLength(FULL_TEAM_SIZE),
     ),
   ),
   null,
@@ -40,7 +44,6 @@ export const dateSchema = v.fallback(v.nullable(v.pipe(v.string(), v.check(isCal
 
 /** Also accepts undefined, for a missing row. */
 export function parseBadge(row: object | undefined, defaults: Badge): Badge {
-  const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i));
   const schema = v.object({
     id: v.string(),
     layout: v.fallback(v.picklist(BADGE_LAYOUTS), defaults.layout),

@@ -5,8 +5,11 @@ const MIN_GAP_X = 0.19;
 const MIN_GAP_Y = 0.16;
 const TOLERANCE = 1e-9;
 
-it('offers at least 40 formations with distinct labels', () => {
+it('offers at least 40 formations', () => {
   expect(FORMATIONS.length).toBeGreaterThanOrEqual(40);
+});
+
+it('gives every formation a distinct label', () => {
   expect(new Set(FORMATIONS.map(({ label }) => label)).size).toBe(FORMATIONS.length);
 });
 
@@ -14,15 +17,20 @@ it.each([5, 6, 7, 8, 9])('offers at least three formations for %i a side', (size
   expect(FORMATIONS.filter(({ slots }) => slots.length === size).length).toBeGreaterThanOrEqual(3);
 });
 
-it('has as many outfield slots as the label adds up to', () => {
+it('has as many outfield slots as the sum of the label', () => {
   for (const { label, slots } of FORMATIONS) {
     expect(slots).toHaveLength(label.split('-').reduce((sum, count) => sum + Number(count), 1));
   }
 });
 
-it('gives every formation distinct roles, the goalkeeper first', () => {
+it('gives every formation distinct roles', () => {
   for (const { slots } of FORMATIONS) {
     expect(new Set(slots.map(({ role }) => role)).size).toBe(slots.length);
+  }
+});
+
+it('has the goalkeeper at index 0 of every formation', () => {
+  for (const { slots } of FORMATIONS) {
     expect(slots[0]?.role).toBe('GK');
   }
 });
@@ -33,7 +41,7 @@ it('keeps every slot inside the pitch margins', () => {
   expect(slots.filter(({ x, y }) => x < 0.1 || x > 0.9 || y < 0.08 || y > 0.92)).toEqual([]);
 });
 
-it('leaves room for a marker between any two slots', () => {
+it('keeps MIN_GAP_X or MIN_GAP_Y between any two slots', () => {
   const overlaps = FORMATIONS.flatMap(({ id, slots }) =>
     slots.flatMap((first, index) =>
       slots

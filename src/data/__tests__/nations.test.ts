@@ -1,10 +1,13 @@
 import { hasFlag } from 'country-flag-icons';
 import { getFlagCode, getNationForRegion, isNationCode, NATION_CODES } from '../nations';
 
-it('has a different flag for every nation', () => {
-  const flagCodes = NATION_CODES.map((code) => getFlagCode(code) ?? '');
+const flagCodes = NATION_CODES.map((code) => getFlagCode(code) ?? '');
 
+it('has a flag for every nation', () => {
   expect(flagCodes.filter((flagCode) => !hasFlag(flagCode))).toEqual([]);
+});
+
+it('gives no two nations the same flag', () => {
   expect(new Set(flagCodes).size).toBe(NATION_CODES.length);
 });
 

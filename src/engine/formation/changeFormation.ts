@@ -27,8 +27,8 @@ function arrangeSlots(
 }
 
 /**
- * Each slot moves whole, with its starter and its backups. When the formation has fewer slots,
- * the starters of the dropped ones go to the bench.
+ * Each slot keeps its starter and its backups. When the formation has fewer slots, the starters of
+ * the dropped ones go to the bench.
  */
 export function changeFormation(squad: Squad, formationId: string): Squad {
   if (formationId === squad.formationId) {

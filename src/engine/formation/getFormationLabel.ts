@@ -4,11 +4,11 @@ import type { FormationSlot, RoleLabel } from '../../types/formation';
 import type { Lineup } from '../../types/squad';
 import { getTemplate } from './getTemplate';
 
-const LINES = ['defense', 'holding', 'midfield', 'support', 'attack'] as const;
-type Line = (typeof LINES)[number];
+const LINE_NAMES = ['defense', 'holding', 'midfield', 'support', 'attack'] as const;
+type LineName = (typeof LINE_NAMES)[number];
 
 /** A role with several lines joins that of the nearest central slot, or else the first. */
-const LINES_BY_LABEL: Readonly<Record<RoleLabel, readonly Line[]>> = {
+const LINES_BY_LABEL: Readonly<Record<RoleLabel, readonly LineName[]>> = {
   GK: [],
   LB: ['defense'],
   CB: ['defense'],
@@ -26,12 +26,12 @@ const LINES_BY_LABEL: Readonly<Record<RoleLabel, readonly Line[]>> = {
   ST: ['attack'],
 };
 
-function listPossibleLines({ role, y }: FormationSlot): readonly Line[] {
+function listPossibleLines({ role, y }: FormationSlot): readonly LineName[] {
   const isInBackLine = (role === 'LWB' || role === 'RWB') && y >= BACK_LINE_MIN_Y;
   return isInBackLine ? ['defense'] : LINES_BY_LABEL[getRoleLabel(role)];
 }
 
-function findLine(slot: FormationSlot, slots: readonly FormationSlot[]): Line | undefined {
+function findLine(slot: FormationSlot, slots: readonly FormationSlot[]): LineName | undefined {
   const possibleLines = listPossibleLines(slot);
   const [nearestSlot = slot] = slots
     .filter((other) => {
@@ -45,7 +45,7 @@ function findLine(slot: FormationSlot, slots: readonly FormationSlot[]): Line | 
 /** Joins the sizes of the occupied lines, from the defense to the attack. */
 function formatLineSizes(slots: readonly FormationSlot[]): string {
   const slotLines = slots.map((slot) => findLine(slot, slots));
-  return LINES.map((line) => slotLines.filter((slotLine) => slotLine === line).length)
+  return LINE_NAMES.map((line) => slotLines.filter((slotLine) => slotLine === line).length)
     .filter((size) => size > 0)
     .join('-');
 }

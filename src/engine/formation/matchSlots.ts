@@ -13,14 +13,17 @@ import { solveAssignment } from './solveAssignment';
 /** Exceeds the cost of any move, so that an empty slot is dropped before an occupied one. */
 const BENCH_COST = 1_000_000;
 const SIDE_CHANGE_COST = 500;
-/** Exceeds MAX_MISFIT_COST, so that a player's roles never undo the user's own choice. */
+/**
+ * Exceeds MAX_ROLE_MISMATCH_COST, so that player.roles never overrides the role that the user
+ * assigned.
+ */
 const LABEL_CHANGE_COST = 0.5;
-const MAX_MISFIT_COST = 0.45;
+const MAX_ROLE_MISMATCH_COST = 0.45;
 /** Also applies within a label, as from LCB to CB. */
 const ROLE_CHANGE_COST = 0.05;
-/** An empty slot makes way for the players. */
+/** Scales the move cost of an empty slot, so that occupied slots take precedence. */
 const EMPTY_SLOT_WEIGHT = 0.01;
-/** Between mirror images, the right side is the one that advances. */
+/** Of two mirrored assignments, selects the one that gives the right-hand slot the smaller y. */
 const TIE_BREAK_WEIGHT = 0.001;
 
 /** Grows faster than the distance, so that two short moves cost less than one long move. */
@@ -29,9 +32,9 @@ function getDistanceCost(sourceLabel: RoleLabel, targetLabel: RoleLabel): number
   return squaredDistance * (1 + squaredDistance / 2);
 }
 
-/** Rises from 0, for the player's best role, to MAX_MISFIT_COST. */
-function getMisfitCost(player: Player, role: SlotRole): number {
-  return MAX_MISFIT_COST * (1 - 1 / (1 + getRoleFitCost(player, role)));
+/** Rises from 0, for the player's best role, to MAX_ROLE_MISMATCH_COST. */
+function getRoleMismatchCost(player: Player, role: SlotRole): number {
+  return MAX_ROLE_MISMATCH_COST * (1 - 1 / (1 + getRoleFitCost(player, role)));
 }
 
 function getMoveCost(lineup: Lineup, source: SquadSlot, target: FormationSlot): number {
@@ -47,7 +50,7 @@ function getMoveCost(lineup: Lineup, source: SquadSlot, target: FormationSlot): 
     TIE_BREAK_WEIGHT * (source.x - 0.5) * target.y;
   const member = findMember(lineup, source.playerId);
   return member
-    ? shapeCost + getMisfitCost(member.player, target.role)
+    ? shapeCost + getRoleMismatchCost(member.player, target.role)
     : shapeCost * EMPTY_SLOT_WEIGHT;
 }
 

@@ -17,12 +17,15 @@ function listLabelsByDistance(position: FieldPosition): RoleLabel[] {
     .map(({ label }) => label);
 }
 
-/** The sweeper is left out, since his role has no side. */
+/** Excludes SW, which has no left or right variant. */
 function filterByLabel(slots: readonly SquadSlot[], label: RoleLabel): SquadSlot[] {
   return slots.filter(({ role }) => role !== 'SW' && getRoleLabel(role) === label);
 }
 
-/** A slot that stays in its zone keeps its role. A zone with no unused role yields to the next. */
+/**
+ * A slot that stays in its zone keeps its role. Otherwise it gets the label of the nearest zone
+ * that has an unused role.
+ */
 function chooseRole(
   slot: SquadSlot,
   position: FieldPosition,
@@ -38,12 +41,19 @@ function chooseRole(
   return unusedLabel ?? slot.role;
 }
 
-/** Renames the slots with label from left to right, as CM, LCM RCM or LCM CM RCM. */
+/** Returns CM for one slot, LCM RCM for two and LCM CM RCM for three. */
+function listRowRoles(label: RoleLabel, slotCount: number): SlotRole[] {
+  if (slotCount === 1) {
+    return [label];
+  }
+  const roles = getSlotRoles(label);
+  return slotCount === 2 ? roles.filter((role) => role !== label) : roles;
+}
+
+/** Gives the slots with label the roles of listRowRoles, from left to right. */
 function assignSides(slots: readonly SquadSlot[], label: RoleLabel): readonly SquadSlot[] {
   const row = filterByLabel(slots, label).sort((first, second) => first.x - second.x);
-  const roles = getSlotRoles(label).filter((role) =>
-    role === label ? row.length !== 2 : row.length !== 1,
-  );
+  const roles = listRowRoles(label, row.length);
   return mapItems(slots, (slot) => {
     const role = roles[row.indexOf(slot)] ?? slot.role;
     return role === slot.role ? slot : { ...slot, role };
@@ -64,5 +74,6 @@ export function moveSlot(squad: Squad, slotIndex: number, target: FieldPosition)
   }
   const role = chooseRole(slot, position, otherSlots);
   const { slots } = updateSlot(squad, slotIndex, { ...position, role });
-  return { ...squad, slots: [slot.role, role].map(getRoleLabel).reduce(assignSides, slots) };
+  const slotsWithSourceRow = assignSides(slots, getRoleLabel(slot.role));
+  return { ...squad, slots: assignSides(slotsWithSourceRow, getRoleLabel(role)) };
 }

@@ -1,11 +1,11 @@
-import { getRoleLabel, getRolePosition } from '../../data/roles';
+import { getRoleLabel, getRolePosition, isRoleAllowed } from '../../data/roles';
 import { ROLE_LABELS, type RoleLabel, type SlotRole } from '../../types/formation';
 import type { Player } from '../../types/player';
 import { areOppositeFlanks, getRoleDistance } from './roleDistance';
 
-/** Added for each step down a player's list of roles. */
+/** Multiplied by the role's index in player.roles. */
 const ROLE_INDEX_COST = 0.2;
-/** Stands for ROLE_INDEX_COST when only the player's position is known. */
+/** Replaces ROLE_INDEX_COST when player.roles is empty. */
 const UNKNOWN_ROLES_COST = 0.4;
 const OPPOSITE_FLANK_COST = 0.9;
 
@@ -26,7 +26,7 @@ export function getRoleFitCost(
   role: SlotRole,
 ): number {
   const label = getRoleLabel(role);
-  if ((position === 'GK') !== (label === 'GK')) {
+  if (!isRoleAllowed(position, role)) {
     return Infinity;
   }
   const costs =

@@ -24,7 +24,10 @@ function findUnit(amount: number, units: readonly MoneyUnit[]): MoneyUnit {
   return unit;
 }
 
-/** 9.5M, 14.5M and 184M, but 1.04B: with one digit, a signing would not change a squad's total. */
+/**
+ * 9.5M, 14.5M and 184M, but 1.04B: with one fraction digit, a change below 100M may not show in a
+ * total.
+ */
 function getMaxFractionDigitCount(amount: number, divisor: number): number {
   if (divisor >= BILLION && amount < 10 * divisor) {
     return 2;

@@ -3,7 +3,10 @@ import { toLatinDigits } from './digits';
 import { CENTS_PER_UNIT, formatExactMoney, type MoneyUnit } from './money';
 import { formatNumber, type NumberSymbols } from './number';
 
-/** 'noUnit' is an amount such as 12.5, which may or may not stand for millions. */
+/**
+ * 'noUnit' is an amount such as 12.5, which lacks a unit suffix and is below
+ * MIN_AMOUNT_WITHOUT_UNIT.
+ */
 export type MoneyInputError = 'invalid' | 'ambiguous' | 'noUnit' | 'tooLarge';
 
 /** Blank text has neither money nor an error. */
@@ -12,7 +15,7 @@ export interface ParsedMoney {
   error: MoneyInputError | null;
 }
 
-/** In major units. Holds a record fee in dong, and keeps cents a safe integer. */
+/** In major units. Exceeds the highest fee in VND, and keeps cents a safe integer. */
 const MAX_AMOUNT = 1e13;
 const MIN_AMOUNT_WITHOUT_UNIT = 1000;
 
@@ -38,7 +41,10 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-/** Has two results where a language disagrees with English: Turkish B is a thousand. */
+/**
+ * Returns two multipliers when suffix is in both ENGLISH_UNITS and units with different divisors:
+ * Turkish B is a thousand.
+ */
 function findMultipliers(suffix: string, units: readonly MoneyUnit[]): number[] {
   const localUnits = units.map(({ pattern, divisor }) => ({
     suffix: normalizeText(pattern).replace(/[¤#.]/g, ''),
@@ -65,7 +71,9 @@ function parseAmount(
   if (!isDecimal && !isGrouped) {
     return 'invalid';
   }
-  if (isDecimal && isGrouped && digits.includes(symbols.decimal) !== hasUnit) {
+  const hasDecimalSeparator = digits.includes(symbols.decimal);
+  const hasExpectedSeparator = hasUnit ? hasDecimalSeparator : !hasDecimalSeparator;
+  if (isDecimal && isGrouped && !hasExpectedSeparator) {
     return 'ambiguous';
   }
   const [integerDigits = '', fractionDigits = ''] =

@@ -1,9 +1,11 @@
-import { getRolePosition } from '../../data/roles';
+import { getRolePosition, isRoleAllowed } from '../../data/roles';
+import type { SlotRole } from '../../types/formation';
 import type { Player } from '../../types/player';
 import type { Squad, SquadMember } from '../../types/squad';
 import { fillEmptySlots } from '../squad/fillEmptySlots';
 import { upsertMember } from '../squad/lineupUpdates';
-import { addMemberToBench, createMember, removeMember } from '../squad/memberEdits';
+import { addMemberToBench, createMember, setCaptain } from '../squad/memberEdits';
+import { removeMembers } from '../squad/selectionEdits';
 import {
   findSlotIndex,
   getBackupSlotIndexes,
@@ -13,6 +15,7 @@ import {
   getPersonId,
   getSlotRole,
   hasPlayer,
+  isAvailableMember,
   isOnBench,
 } from '../squad/selectors';
 import { startPlayer } from '../squad/slotEdits';
@@ -41,7 +44,7 @@ interface ListOptions {
   currency: DisplayCurrency;
 }
 
-export function listLeavingMembers(squad: Squad, players: readonly Player[]): SquadMember[] {
+export function listUnlistedMembers(squad: Squad, players: readonly Player[]): SquadMember[] {
   const personIds = new Set(players.map(getPersonId));
   return getMembers(squad).filter(({ player }) => !personIds.has(getPersonId(player)));
 }
@@ -58,7 +61,7 @@ function canStart(squad: Squad, { player: { id }, isSubstitute }: ListedPlayer):
   return (
     !isSubstitute &&
     isOnBench(squad, id) &&
-    getMember(squad, id).status === 'none' &&
+    isAvailableMember(getMember(squad, id)) &&
     getBackupSlotIndexes(squad, id).length === 0
   );
 }
@@ -74,7 +77,11 @@ function fillByRole(squad: Squad, starters: readonly ListedPlayer[]): Squad {
   );
 }
 
-/** A known goalkeeper takes only the goal, and a known outfield player never does. */
+function canFillRole({ player, hasPosition }: ListedPlayer, role: SlotRole): boolean {
+  return !hasPosition || isRoleAllowed(player.position, role);
+}
+
+/** Assigns each starter, goalkeepers first, to the first empty slot that canFillRole accepts. */
 function fillInOrder(squad: Squad, starters: readonly ListedPlayer[]): Squad {
   const isGoalkeeper = ({ player }: ListedPlayer): boolean => player.position === 'GK';
   const sortedStarters = [
@@ -83,14 +90,23 @@ function fillInOrder(squad: Squad, starters: readonly ListedPlayer[]): Squad {
   ];
   return sortedStarters.reduce((filledSquad, starter) => {
     const slotIndex = filledSquad.slots.findIndex(
-      ({ playerId, role }) =>
-        playerId === null && (!starter.hasPosition || isGoalkeeper(starter) === (role === 'GK')),
+      ({ playerId, role }) => playerId === null && canFillRole(starter, role),
     );
     return slotIndex === -1 ? filledSquad : startPlayer(filledSquad, starter.player.id, slotIndex);
   }, squad);
 }
 
-function takeSlotPosition(squad: Squad, { player }: ListedPlayer): Squad {
+/** Starters without a position have no role fit, so they fill the remaining slots in order. */
+function fillSlots(squad: Squad, starters: readonly ListedPlayer[], fillOrder: FillOrder): Squad {
+  if (fillOrder === 'list') {
+    return fillInOrder(squad, starters);
+  }
+  const startersWithPosition = starters.filter(({ hasPosition }) => hasPosition);
+  const startersWithoutPosition = starters.filter(({ hasPosition }) => !hasPosition);
+  return fillInOrder(fillByRole(squad, startersWithPosition), startersWithoutPosition);
+}
+
+function applySlotPosition(squad: Squad, { player }: ListedPlayer): Squad {
   const slotIndex = findSlotIndex(squad, player.id);
   if (slotIndex === null) {
     return squad;
@@ -115,46 +131,30 @@ function listSigningIds(
 
 /**
  * Adds the listed players, and in replace mode removes every other member without marking a
- * transfer. A member who stays keeps slot, backups, status and number. Only empty slots are filled.
+ * transfer. A retained member keeps slot, backups, status and number. Only empty slots are filled.
  */
 export function applyTeamList(
   squad: Squad,
   listedPlayers: readonly ListedPlayer[],
   { mode, fillOrder, currency }: ListOptions,
 ): Squad {
-  const leavingMembers =
-    mode === 'replace'
-      ? listLeavingMembers(
-          squad,
-          listedPlayers.map(({ player }) => player),
-        )
-      : [];
-  const remainingSquad = leavingMembers.map(({ player }) => player.id).reduce(removeMember, squad);
-  const joinedSquad = listSigningIds(squad, listedPlayers, mode).reduce(
-    (signedSquad, playerId) => markAsSigning(signedSquad, playerId, currency),
-    listedPlayers.reduce(addListedPlayer, remainingSquad),
+  const players = listedPlayers.map(({ player }) => player);
+  const removedIds =
+    mode === 'replace' ? listUnlistedMembers(squad, players).map(({ player }) => player.id) : [];
+  const mergedSquad = listedPlayers.reduce(addListedPlayer, removeMembers(squad, removedIds));
+  const signedSquad = listSigningIds(squad, listedPlayers, mode).reduce(
+    (updatedSquad, playerId) => markAsSigning(updatedSquad, playerId, currency),
+    mergedSquad,
   );
 
-  const starters = listedPlayers.filter((listedPlayer) => canStart(joinedSquad, listedPlayer));
-  const filledSquad =
-    fillOrder === 'list'
-      ? fillInOrder(joinedSquad, starters)
-      : fillInOrder(
-          fillByRole(
-            joinedSquad,
-            starters.filter(({ hasPosition }) => hasPosition),
-          ),
-          starters.filter(({ hasPosition }) => !hasPosition),
-        );
+  const starters = listedPlayers.filter((listedPlayer) => canStart(signedSquad, listedPlayer));
+  const filledSquad = fillSlots(signedSquad, starters, fillOrder);
+  const positionedSquad = listedPlayers
+    .filter(({ hasPosition }) => !hasPosition)
+    .reduce(applySlotPosition, filledSquad);
 
   const captain = listedPlayers.find(
-    ({ isCaptain, player }) => isCaptain && player.id in filledSquad.membersById,
+    ({ isCaptain, player }) => isCaptain && player.id in positionedSquad.membersById,
   );
-  const captainId = captain?.player.id ?? filledSquad.captainId;
-  return listedPlayers
-    .filter(({ hasPosition }) => !hasPosition)
-    .reduce(
-      takeSlotPosition,
-      captainId === filledSquad.captainId ? filledSquad : { ...filledSquad, captainId },
-    );
+  return captain ? setCaptain(positionedSquad, captain.player.id) : positionedSquad;
 }

@@ -12,8 +12,8 @@ export function isWholeWordMatch({ quality }: PlayerMatch): boolean {
 }
 
 /**
- * Returns the team that most names share, or null when too few do to rule out chance.
- * listTeams returns the teams of a player, and must return the same value for the same team.
+ * Returns the team that most names share, or null when its score is below minScore. listTeams
+ * returns the teams of a player, and must return the same value for the same team.
  */
 export function findSharedTeam<Team>(
   matchLists: readonly (readonly PlayerMatch[])[],
@@ -27,7 +27,11 @@ export function findSharedTeam<Team>(
       scoresByTeam.set(team, (scoresByTeam.get(team) ?? 0) + weight);
     }
   }
-  const [best] = [...scoresByTeam].sort(([, first], [, second]) => second - first);
+  const [bestEntry] = [...scoresByTeam].sort(([, first], [, second]) => second - first);
   const minScore = Math.max(MIN_SCORE, MIN_SCORE_PER_NAME * matchLists.length);
-  return best && best[1] >= minScore ? best[0] : null;
+  if (!bestEntry) {
+    return null;
+  }
+  const [team, score] = bestEntry;
+  return score >= minScore ? team : null;
 }

@@ -4,11 +4,14 @@ import { toLatinDigits } from '../formatting/digits';
 /** Circled numbers, full-width ASCII and the styled letters of social media. */
 const COMPATIBILITY_CHARACTERS = /[\u2460-\u2473\uff01-\uff5e\u{1d400}-\u{1d7ff}]/gu;
 const INVISIBLE_CHARACTERS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
-/** Stretches an Arabic word, and stands for a dash after a number. */
+/** The Arabic elongation character, also typed as a dash after a number. */
 const TATWEEL = /\u0640/g;
 /** Italian line-ups end in "All. Conte", for the coach. */
 const ITALIAN_COACH_LABEL = /\bAll\.:? (?=[A-Z])/;
-/** "[10/01/2027, 18:02] Sam: " and "10/01/2027, 18:02 - Sam: ", which chat apps put on a copy. */
+/**
+ * "[10/01/2027, 18:02] Sam: " and "10/01/2027, 18:02 - Sam: ", which chat apps prepend to a copied
+ * message.
+ */
 const CHAT_PREFIX =
   /^(?:\[[^\]]{0,24}\d:\d\d[^\]]{0,24}\]|[\d/.]{6,10},? \d\d?:\d\d.{0,3} -)[^:]{1,40}:/;
 const QUOTE_OR_HEADING_PREFIX = createLetterPattern(String.raw`^(?:> ?)+|^#{1,6} (?=\p{L})`);

@@ -1,6 +1,6 @@
 import type { EntryDetails } from '../../types/teamList';
 
-/** True when the numbers run 1, 2, 3, so that they probably count the lines and are no kit numbers. */
+/** True when the numbers run 1, 2, 3, which makes them list ordinals rather than kit numbers. */
 export function isNumberedInSequence(entries: readonly EntryDetails[]): boolean {
   const numbers = entries
     .filter(({ isSubstitute }) => !isSubstitute)

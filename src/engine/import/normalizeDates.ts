@@ -20,15 +20,15 @@ const MONTH_NAME_THEN_DAY = createLetterPattern(
   'g',
 );
 
-/** A list is month-first only when one of its dates, such as 04/23/2004, proves it. */
+/** A list is 'monthFirst' only when the second number of a date exceeds 12, as in 04/23/2004. */
 export function detectDateOrder(lines: readonly string[]): DateOrder {
   return [...lines.join('\n').matchAll(YEAR_LAST)].some(([, , second]) => Number(second) > 12)
     ? 'monthFirst'
     : 'dayFirst';
 }
 
-/** Returns 0 for a word that names no month. */
-function findMonth(word = ''): string {
+/** Returns the month number as text, or '0' for a word that names no month. */
+function findMonthNumber(word = ''): string {
   const normalizedWord = normalizeSearchText(word);
   const monthIndex = MONTH_PREFIXES.findIndex((prefixes) =>
     prefixes.split(',').some((prefix) => normalizedWord.startsWith(normalizeSearchText(prefix))),
@@ -59,9 +59,9 @@ export function normalizeDates(line: string, order: DateOrder): string {
     order === 'dayFirst' ? formatDate(year, second, first) : formatDate(year, first, second),
   );
   text = replaceDate(text, DAY_THEN_MONTH_NAME, ([day, month, year]) =>
-    formatDate(year, findMonth(month), day),
+    formatDate(year, findMonthNumber(month), day),
   );
   return replaceDate(text, MONTH_NAME_THEN_DAY, ([month, day, year]) =>
-    formatDate(year, findMonth(month), day),
+    formatDate(year, findMonthNumber(month), day),
   );
 }

@@ -22,7 +22,7 @@ export const MAX_NAME_COUNT = 200;
 
 /** Fewer lines of "Rice, Saka" are more likely pairs of players than inverted names. */
 const MIN_INVERTED_LINE_COUNT = 4;
-const FORMATION = /\(?\b[1-5](?:-[1-6]){1,4}\b\)?/;
+const FORMATION_PATTERN = /\(?\b[1-5](?:-[1-6]){1,4}\b\)?/;
 
 export const UNKNOWN_ENTRY_DETAILS: EntryDetails = {
   kitNumber: null,
@@ -81,7 +81,7 @@ function readLines(
   return { groups, unreadLines };
 }
 
-/** Namesakes with different birth dates are different players. */
+/** Entries with one name and different birth dates are different players. */
 function mergeRepeatedNames(items: readonly SourcedItem[]): TeamListEntry[] {
   const entriesByKey = new Map<string, TeamListEntry>();
   for (const { name, details, sourceText } of items) {
@@ -115,32 +115,34 @@ function getSmallSidedFormationId(entries: readonly TeamListEntry[]): string | u
     : undefined;
 }
 
-/** A quick estimate, with a margin for headings, so that a huge list is refused unread. */
-function hasFarTooManyNames(text: string): boolean {
+/** Counts lines and separators, to reject text before parsing. maxCount allows for headings. */
+function isNameEstimateOverLimit(text: string): boolean {
   const lines = text.split('\n').filter((line) => /\p{L}/u.test(line));
   const maxCount = 2 * MAX_NAME_COUNT;
   return lines.length > maxCount || lines.some((line) => line.split(/[,;،、]/).length > maxCount);
 }
 
-function refuseList(error: TeamList['error']): TeamList {
+function createRejectedList(error: TeamList['error']): TeamList {
   return { entries: [], unreadLines: [], formationId: null, error };
 }
 
 /** Reads the players of a line-up, a squad list or a table. findNation applies to headerless rows. */
 export function parseTeamList(text: string, findNation: NationFinder = () => undefined): TeamList {
   if (text.length > MAX_TEXT_LENGTH) {
-    return refuseList('tooLong');
+    return createRejectedList('tooLong');
   }
-  if (hasFarTooManyNames(text)) {
-    return refuseList('tooManyNames');
+  if (isNameEstimateOverLimit(text)) {
+    return createRejectedList('tooManyNames');
   }
   const cleanLines = getCleanLines(text);
   const dateOrder = detectDateOrder(cleanLines);
   const datedLines = cleanLines.map((line) => normalizeDates(line, dateOrder));
   const namedFormation = findFormation(
-    FORMATION.exec(datedLines.join('\n'))?.[0].replace(/[()]/g, '') ?? '',
+    FORMATION_PATTERN.exec(datedLines.join('\n'))?.[0].replace(/[()]/g, '') ?? '',
   );
-  const lines = datedLines.map((line) => (namedFormation ? line.replace(FORMATION, ' ') : line));
+  const lines = datedLines.map((line) =>
+    namedFormation ? line.replace(FORMATION_PATTERN, ' ') : line,
+  );
   const { groups, unreadLines } = readLines(
     hasInvertedNames(lines)
       ? lines.map(putGivenNameFirst)
@@ -149,7 +151,7 @@ export function parseTeamList(text: string, findNation: NationFinder = () => und
   );
   const entries = mergeRepeatedNames(groups.flat());
   if (entries.length > MAX_NAME_COUNT) {
-    return refuseList('tooManyNames');
+    return createRejectedList('tooManyNames');
   }
   const formationId =
     namedFormation?.id ??

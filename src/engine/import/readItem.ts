@@ -15,11 +15,11 @@ export interface ListItem {
 }
 
 const MAX_NAME_WORD_COUNT = 7;
-/** "Edwin van der Sar" has two. More make a capitalized text a sentence. */
+/** "Edwin van der Sar" has two. Mixed-case text with more is classified as a sentence. */
 const MAX_LOWER_CASE_WORD_COUNT = 2;
 
-const BRACKETS = /[([【]([^()[\]【】]*)[)\]】]/g;
-const DATE = /\d{4}-\d\d-\d\d/;
+const BRACKETED_NOTE = /[([【]([^()[\]【】]*)[)\]】]/g;
+const DATE_PATTERN = /\d{4}-\d\d-\d\d/;
 const COUNTRY_FLAG = /[\u{1f1e6}-\u{1f1ff}]{2}/u;
 const SUBDIVISION_FLAG = /\u{1f3f4}([\u{e0061}-\u{e007a}]{5})/u;
 const NON_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N}'’ʼ.·・=-]+/gu;
@@ -63,7 +63,7 @@ function findFlagNation(text: string): NationCode | undefined {
 }
 
 /** "DEL PIERO" keeps DEL: in a name written in capitals, only LWB, RWB and codes of two letters count. */
-function takeAbbreviation({ name, details }: ListItem): ListItem {
+function extractAbbreviation({ name, details }: ListItem): ListItem {
   for (const pattern of [LEADING_CODE, TRAILING_CODE]) {
     const code = pattern.exec(name)?.[1] ?? '';
     const remainingName = name.replace(pattern, '');
@@ -77,7 +77,7 @@ function takeAbbreviation({ name, details }: ListItem): ListItem {
   return { name, details };
 }
 
-function takeKitNumber({ name, details }: ListItem): ListItem {
+function extractKitNumber({ name, details }: ListItem): ListItem {
   const leadingMatch = LEADING_NUMBER.exec(name);
   const digits = leadingMatch?.[1] ?? TRAILING_NUMBER.exec(name)?.[2];
   if (digits === undefined) {
@@ -114,9 +114,9 @@ export function readItem(text: string): ListItem | null {
   if (NON_NAME_TEXT.test(text)) {
     return null;
   }
-  const birthDate = DATE.exec(text)?.[0] ?? '';
+  const birthDate = DATE_PATTERN.exec(text)?.[0] ?? '';
   const nationalityCode = findFlagNation(text);
-  const notes = [...text.matchAll(BRACKETS)].flatMap(([, note = '']) => note.split(/[,/&]/));
+  const notes = [...text.matchAll(BRACKETED_NOTE)].flatMap(([, note = '']) => note.split(/[,/&]/));
   const details = notes.reduce<Partial<EntryDetails>>(
     (noteDetails, note) => ({ ...noteDetails, ...readNote(note) }),
     {
@@ -124,9 +124,12 @@ export function readItem(text: string): ListItem | null {
       ...(nationalityCode !== undefined && { nationalityCode }),
     },
   );
-  const name = text.replace(BRACKETS, ' ').replace(DATE, ' ').replace(NON_NAME_CHARACTERS, ' ');
-  const item = [takeAbbreviation, takeKitNumber, takeAbbreviation].reduce(
-    (previousItem, takeDetail) => trimPunctuation(takeDetail(previousItem)),
+  const name = text
+    .replace(BRACKETED_NOTE, ' ')
+    .replace(DATE_PATTERN, ' ')
+    .replace(NON_NAME_CHARACTERS, ' ');
+  const item = [extractAbbreviation, extractKitNumber, extractAbbreviation].reduce(
+    (previousItem, extractDetail) => trimPunctuation(extractDetail(previousItem)),
     trimPunctuation({ name, details }),
   );
   const labelDetails = isShortName(item.name) ? null : readLabel(item.name);

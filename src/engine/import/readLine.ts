@@ -9,10 +9,10 @@ export interface SourcedItem extends ListItem {
   sourceText: string;
 }
 
-/** What a heading says about the lines below it. */
+/** The state that a heading sets for the following lines. */
 export interface Section {
   details: Partial<EntryDetails>;
-  /** What names no players: the one line below "Coach", or every line below "Out". */
+  /** The lines that contain no players: the one line below "Coach", or every line below "Out". */
   excludedScope: 'line' | 'section' | null;
 }
 
@@ -45,7 +45,7 @@ const PART_SEPARATOR = matchOutsideBrackets(
 );
 /** A position before the first name applies to the whole line, as in "DF Itakura, Ito". */
 const LEADING_POSITION = /^\s*(?:DF|MF|FW)(?![A-Za-z])/;
-const LINK = /https?:|www\./;
+const URL_PATTERN = /https?:|www\./;
 const DASH_LABEL_PREFIX = /^([^:,;]+?) [-–—] (.*)$/;
 const LABEL_PREFIX = /^([^:,;]+):(?!\d\d|\/)(.*)$/;
 const LABEL_SEPARATOR = createLetterPattern(String.raw`[.;。] *(?=\p{L}[^.,;:\d]{1,24}:)`);
@@ -75,7 +75,7 @@ function readHeading(text: string, section: Section): Section | null {
   return details && { details: { isSubstitute, ...details }, excludedScope: null };
 }
 
-/** An item without a name gives its details to the name before it, or else to the one after. */
+/** Merges each item with an empty name into the previous item, or else into the next. */
 function attachDetails(items: readonly SourcedItem[]): SourcedItem[] {
   const mergedItems: SourcedItem[] = [];
   for (const item of items) {
@@ -134,7 +134,7 @@ function readLabeledLine(label: string, text: string, section: Section): LineCon
     return { groups: [], unreadTexts: [collapseWhitespace(`${label}:${text}`)], section };
   }
   if (heading) {
-    // A position applies to its own line, and the bench to all that follow.
+    // A position applies to its own line, and a section label to all following lines.
     const isPosition = readLabel(label) !== null;
     return { ...readNames(text, heading.details), section: isPosition ? section : heading };
   }
@@ -148,7 +148,7 @@ function readLabeledLine(label: string, text: string, section: Section): LineCon
 
 /** Reads a line that is not a row of a table. */
 export function readLine(line: string, section: Section): LineContent {
-  if (LINK.test(line)) {
+  if (URL_PATTERN.test(line)) {
     return { groups: [], unreadTexts: [collapseWhitespace(line)], section };
   }
   const heading = isShortName(line) && !findSection(line) ? null : readHeading(line, section);

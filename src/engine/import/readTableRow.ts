@@ -30,8 +30,9 @@ function findColumn(cell: string): Column | undefined {
 
 /** A delimiter between double quotes belongs to the cell. */
 function splitCells(line: string, delimiter: string): string[] {
-  const pattern = new RegExp(`(?:^|[${delimiter}])("[^"]*"|[^${delimiter}]*)`, 'g');
-  return [...` ${line}`.replace(/^ "/, '"').matchAll(pattern)].map(([, cell = '']) =>
+  const pattern = new RegExp(`[${delimiter}]("[^"]*"|[^${delimiter}]*)`, 'g');
+  // Each match starts at a delimiter, so the first cell needs one too.
+  return [...`${delimiter}${line}`.matchAll(pattern)].map(([, cell = '']) =>
     cell.replace(/"/g, '').trim(),
   );
 }
@@ -101,10 +102,13 @@ function readNationNames(items: ListItem[], findNation: NationFinder): ListItem[
   return readItems.some(({ name }) => name !== '') ? readItems : items;
 }
 
-/** Returns null unless a cell holds only a detail, which tells a table's row from a row of names. */
+/**
+ * Returns null unless a cell holds only a detail, which distinguishes a table row from a list of
+ * names.
+ */
 export function readHeaderlessRow(line: string, findNation: NationFinder): ListItem | null {
   const cells = splitCells(line, '\t').filter((cell) => cell !== '');
-  // POR, CAM and ANG are also positions, which they stay in a row that has no other position.
+  // POR, CAM and ANG are both nation codes and positions. They are positions unless hasPosition.
   const hasPosition = cells.some((cell) => !findNationCode(cell) && readLabel(cell)?.position);
   const cellItems = cells.flatMap((cell) =>
     findNationCode(cell) !== undefined && (hasPosition || !readLabel(cell))

@@ -17,7 +17,9 @@ export interface EntryMatches {
 }
 
 export interface EntryResolution {
-  /** null when no match is sure. The user must then choose, unless there are no candidates. */
+  /**
+   * Null when no match is conclusive. The user must then choose, unless there are no candidates.
+   */
   player: Player | null;
   /** The best matches, best first. */
   candidates: readonly Player[];
@@ -27,25 +29,29 @@ export interface EntryResolution {
 
 export interface ListResolution {
   resolutions: readonly EntryResolution[];
-  /** False when so few matches are sure that the list is probably an amateur team. */
+  /** False when so few matches are conclusive that the list is probably an amateur team. */
   isProfessional: boolean;
 }
 
-/** Euro cents. Fans call a player of this value by one name in any context. */
-const FAMOUS_PLAYER_VALUE = 1_500_000_000;
-/** An amateur often shares a single name with one little-known professional. */
+/**
+ * From this marketValue, a one-word exact match or a multi-word near match needs no confirmation.
+ */
+const HIGH_MARKET_VALUE_CENTS = 1_500_000_000;
+/**
+ * For a one-word match below HIGH_MARKET_VALUE_CENTS, which an amateur's name often has by chance.
+ */
 const SINGLE_NAME_EVIDENCE = 0.25;
 const MIN_TOTAL_EVIDENCE = 2;
-/** A shorter text is one typing error from too many names. */
+/** A shorter entry.name is within one edit of too many names. */
 const MIN_CORRECTED_LENGTH = 4;
 
 const NO_MATCH: EntryResolution = { player: null, candidates: [], evidence: 0 };
 
-function getValue({ player }: PlayerMatch): number {
+function getMarketValue({ player }: PlayerMatch): number {
   return player.marketValue ?? 0;
 }
 
-/** Ignores a test that no match passes. */
+/** Returns matches unchanged when none satisfies isPreferred. */
 function narrowMatches(
   matches: readonly PlayerMatch[],
   isPreferred: (match: PlayerMatch) => boolean,
@@ -53,40 +59,43 @@ function narrowMatches(
   return matches.some(isPreferred) ? matches.filter(isPreferred) : matches;
 }
 
-/** Between namesakes, only the details of the entry or a better-known exact match decide. */
+/**
+ * Returns the only match that fits the details of entry, or else the match with the highest
+ * marketValue if no other is exact.
+ */
 function pickMatch(
   entry: TeamListEntry,
   matches: readonly PlayerMatch[],
-  isTaken: (player: Player) => boolean,
+  isAssigned: (player: Player) => boolean,
 ): PlayerMatch | undefined {
   const name = normalizeSearchText(entry.name);
-  const tests: ((match: PlayerMatch) => boolean)[] = [
-    ({ player }) => !isTaken(player),
+  const predicates: ((match: PlayerMatch) => boolean)[] = [
+    ({ player }) => !isAssigned(player),
     ({ player }) => normalizeSearchText(player.name) === name,
     ({ player }) => player.birthDate !== null && player.birthDate === entry.birthDate,
     ({ player }) => player.nationalityCode === entry.nationalityCode,
     ({ player }) => player.position === entry.position,
     ({ player }) => player.kitNumber !== null && player.kitNumber === entry.kitNumber,
   ];
-  const [best, ...others] = [...tests.reduce(narrowMatches, matches)].sort(
-    (first, second) => getValue(second) - getValue(first),
+  const [bestMatch, ...otherMatches] = [...predicates.reduce(narrowMatches, matches)].sort(
+    (first, second) => getMarketValue(second) - getMarketValue(first),
   );
-  const isBestKnown =
-    best?.quality === 'exact' && others.every(({ quality }) => quality !== 'exact');
-  return others.length === 0 || isBestKnown ? best : undefined;
+  const isOnlyExactMatch =
+    bestMatch?.quality === 'exact' && otherMatches.every(({ quality }) => quality !== 'exact');
+  return otherMatches.length === 0 || isOnlyExactMatch ? bestMatch : undefined;
 }
 
 function resolveEntry(
   { entry, squadMatches, teamMatches, databaseMatches }: EntryMatches,
-  isTaken: (player: Player) => boolean,
+  isAssigned: (player: Player) => boolean,
 ): EntryResolution {
   const hasSeveralWords = getSearchWords(entry.name).filter((word) => word.length > 1).length > 1;
 
-  function resolveAmong(
+  function resolveFromMatches(
     matches: readonly PlayerMatch[],
     getEvidence: (match: PlayerMatch) => number | null,
   ): EntryResolution {
-    const match = pickMatch(entry, matches, isTaken);
+    const match = pickMatch(entry, matches, isAssigned);
     const evidence = match ? getEvidence(match) : null;
     const candidates = matches.map(({ player }) => player);
     return match && evidence !== null
@@ -95,9 +104,9 @@ function resolveEntry(
   }
 
   /** For a player outside the preferred teams. null when the user must confirm the match. */
-  function getOutsiderEvidence(match: PlayerMatch): number | null {
+  function getOtherTeamEvidence(match: PlayerMatch): number | null {
     const isExact = match.quality === 'exact';
-    if (hasSeveralWords || (isExact && getValue(match) >= FAMOUS_PLAYER_VALUE)) {
+    if (hasSeveralWords || (isExact && getMarketValue(match) >= HIGH_MARKET_VALUE_CENTS)) {
       return 1;
     }
     return isExact && teamMatches === null ? SINGLE_NAME_EVIDENCE : null;
@@ -108,23 +117,27 @@ function resolveEntry(
     .map((matches) => matches.filter(isWholeWordMatch))
     .find((matches) => matches.length > 0);
   if (preferredMatches) {
-    return resolveAmong(preferredMatches, () => 1);
+    return resolveFromMatches(preferredMatches, () => 1);
   }
 
-  const outsiderMatches = databaseMatches.filter(isWholeWordMatch);
+  const otherTeamMatches = databaseMatches.filter(isWholeWordMatch);
   const similarMatches = preferredLists
-    .map((matches) => matches.filter(({ player }) => !isTaken(player)))
+    .map((matches) => matches.filter(({ player }) => !isAssigned(player)))
     .find((matches) => matches.length > 0);
   if (similarMatches) {
-    // The name is either misspelt or that of a newcomer from another team.
-    return outsiderMatches.length > 0
-      ? resolveAmong([...similarMatches, ...outsiderMatches], () => null)
-      : resolveAmong(similarMatches, () => (entry.name.length >= MIN_CORRECTED_LENGTH ? 1 : null));
+    // The name is either misspelt or that of a player of another team.
+    return otherTeamMatches.length > 0
+      ? resolveFromMatches([...similarMatches, ...otherTeamMatches], () => null)
+      : resolveFromMatches(similarMatches, () =>
+          entry.name.length >= MIN_CORRECTED_LENGTH ? 1 : null,
+        );
   }
-  return outsiderMatches.length > 0
-    ? resolveAmong(outsiderMatches, getOutsiderEvidence)
-    : resolveAmong(databaseMatches, (match) =>
-        hasSeveralWords && match.quality === 'near' && getValue(match) >= FAMOUS_PLAYER_VALUE
+  return otherTeamMatches.length > 0
+    ? resolveFromMatches(otherTeamMatches, getOtherTeamEvidence)
+    : resolveFromMatches(databaseMatches, (match) =>
+        hasSeveralWords &&
+        match.quality === 'near' &&
+        getMarketValue(match) >= HIGH_MARKET_VALUE_CENTS
           ? 1
           : null,
       );
@@ -158,13 +171,13 @@ function findCustomNamesake({
   )?.player;
 }
 
-function resolveAll(
+function resolveInTwoPasses(
   allMatches: readonly EntryMatches[],
   resolve: typeof resolveEntry,
 ): EntryResolution[] {
   const hasKitNumbers = !isNumberedInSequence(allMatches.map(({ entry }) => entry));
   const resolvePass = (
-    isTaken: (player: Player, entryIndex: number) => boolean,
+    isAssigned: (player: Player, entryIndex: number) => boolean,
   ): EntryResolution[] =>
     allMatches.map((entryMatches, entryIndex) => {
       const entry = { ...entryMatches.entry, ...(!hasKitNumbers && { kitNumber: null }) };
@@ -175,9 +188,10 @@ function resolveAll(
       const namesake = findCustomNamesake(matches);
       return namesake
         ? { player: namesake, candidates: [namesake], evidence: 0 }
-        : resolve(matches, (player) => isTaken(player, entryIndex));
+        : resolve(matches, (player) => isAssigned(player, entryIndex));
     });
-  // The second pass leaves out the players of other entries: "Jesus" settles who "Gabriel" is.
+  // The second pass excludes the players that the first assigned to other entries: once "Jesus" has
+  // matched Gabriel Jesus, "Gabriel" has one candidate fewer.
   const personIds = resolvePass(() => false).map(({ player }) => player && getPersonId(player));
   return resolvePass((player, entryIndex) =>
     personIds.some((id, index) => index !== entryIndex && id === getPersonId(player)),
@@ -185,28 +199,31 @@ function resolveAll(
 }
 
 export function resolveEntries(allMatches: readonly EntryMatches[]): ListResolution {
-  const resolutions = resolveAll(allMatches, resolveEntry);
+  const resolutions = resolveInTwoPasses(allMatches, resolveEntry);
   const databaseResolutions = resolutions.filter(({ player }) => player?.source !== 'custom');
   const evidence = databaseResolutions.reduce((sum, resolution) => sum + resolution.evidence, 0);
-  const isAllInSquadTeam = allMatches.every(({ squadMatches }) =>
+  const areAllInSquadTeam = allMatches.every(({ squadMatches }) =>
     squadMatches.some(({ quality, player }) => quality === 'exact' && player.source === 'db'),
   );
   return {
     resolutions,
     isProfessional:
-      isAllInSquadTeam ||
+      areAllInSquadTeam ||
       (evidence >= MIN_TOTAL_EVIDENCE && evidence > databaseResolutions.length / 2),
   };
 }
 
 /** Matches only custom players: one of the same name, or a member whose name has every word. */
 export function resolveAsCustomPlayers(allMatches: readonly EntryMatches[]): EntryResolution[] {
-  return resolveAll(allMatches, (matches, isTaken) => {
+  return resolveInTwoPasses(allMatches, (matches, isAssigned) => {
     const { entry, squadMatches } = filterMatches(
       matches,
       (match) =>
-        match.player.source === 'custom' && isWholeWordMatch(match) && !isTaken(match.player),
+        match.player.source === 'custom' && isWholeWordMatch(match) && !isAssigned(match.player),
     );
-    return resolveEntry({ entry, squadMatches, teamMatches: null, databaseMatches: [] }, isTaken);
+    return resolveEntry(
+      { entry, squadMatches, teamMatches: null, databaseMatches: [] },
+      isAssigned,
+    );
   });
 }

@@ -5,7 +5,7 @@ import { getPersonId } from '../squad/selectors';
 import { UNKNOWN_ENTRY_DETAILS } from './parseTeamList';
 import type { EntryResolution } from './resolveEntries';
 
-/** What the user can make of a row. */
+/** The outcomes that the user can select for a row. */
 export type RowChoice =
   { kind: 'found'; player: Player } | { kind: 'new'; name: string } | { kind: 'skipped' };
 

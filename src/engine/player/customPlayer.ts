@@ -1,4 +1,5 @@
 import { isNationCode } from '../../data/nations';
+import { isRoleAllowed } from '../../data/roles';
 import type { RoleLabel } from '../../types/formation';
 import type { CalendarDate, NationCode, Player, Position } from '../../types/player';
 import { isCalendarDate } from '../formatting/calendarDate';
@@ -81,8 +82,8 @@ function parseFields(fields: CustomPlayerFields): Pick<Player, keyof CustomPlaye
     secondNationalityCode: fields.secondNationalityCode,
     domesticNationCodes: fields.domesticNationCodes,
     position: fields.position,
-    // A change of position may leave roles of the other kind in the form.
-    roles: fields.roles.filter((role) => (role === 'GK') === (fields.position === 'GK')),
+    // After a change of position, fields.roles may hold roles that it does not allow.
+    roles: fields.roles.filter((role) => isRoleAllowed(fields.position, role)),
     marketValue: fields.marketValue,
     kitNumber: parseKitNumber(fields.kitNumber),
   };
@@ -93,7 +94,7 @@ export function createCustomPlayer(id: string, fields: CustomPlayerFields): Play
   return { ...UNKNOWN_PLAYER_DETAILS, id, source: 'custom', ...parseFields(fields) };
 }
 
-/** Keeps what the form does not show. A renamed copy becomes a custom player of its own. */
+/** Keeps what the form does not show. A renamed copy loses its originalPlayerId. */
 export function updateCustomPlayer(player: Player, fields: CustomPlayerFields): Player {
   const values = parseFields(fields);
   const hasSameNames = values.name === player.name && values.shortName === player.shortName;

@@ -9,11 +9,11 @@ export interface StoredCopy {
 
 export interface CopyChanges {
   newCopies: Player[];
-  /** Renamed copies, which stop standing for their originals. */
+  /** Renamed copies, whose originalPlayerId is cleared. */
   detachedCopyIds: string[];
-  /** Unedited copies whose originals have returned. */
+  /** Unedited copies whose originals are in the new snapshot. */
   deletedCopyIds: string[];
-  /** Every squad member with a key as its id takes the value as its id. */
+  /** The player id replacements to apply to every squad. */
   newIdsByOldId: Map<string, string>;
 }
 
@@ -41,7 +41,10 @@ export function planCopyChanges(
     newIdsByOldId: new Map(),
   };
 
-  /** Returns the copy that stands for original, after detaching one that has been renamed. */
+  /**
+   * Returns the copy whose originalPlayerId is original.id, after detaching one that has been
+   * renamed.
+   */
   function findLinkedCopy(original: Player): StoredCopy | undefined {
     const copy = storedCopies.find(({ player }) => player.originalPlayerId === original.id);
     if (copy?.isEdited === null && copy.player.name !== original.name) {

@@ -69,7 +69,10 @@ function getFamilyName(name: string): readonly string[] {
   return isOrderUnknown ? words : getTrailingFamilyName(words);
 }
 
-/** Returns the family name with its particles and suffix. When in doubt, it keeps more words. */
+/**
+ * Returns the family name with its particles and suffix. Returns every word when the name order is
+ * unknown.
+ */
 export function getDefaultShortName(name: string): string {
   const shortName = getFamilyName(name).join(' ') || collapseWhitespace(name);
   return truncateCodePoints(shortName, SHORT_NAME_MAX_LENGTH).trimEnd();

@@ -1,6 +1,6 @@
 import type { Player } from '../../types/player';
 
-/** The optional fields of a player about whom nothing more is known. */
+/** The default values of the optional fields of Player. */
 export const UNKNOWN_PLAYER_DETAILS = {
   localNames: {},
   localShortNames: {},

@@ -64,7 +64,7 @@ export function hasRuleConflict(squad: Squad): boolean {
   );
 }
 
-/** The rule follows the team, unless the user has set it. */
+/** Also applies the preset of sourceTeam, unless the user has set the rule. */
 export function setSourceTeam(squad: Squad, sourceTeam: SourceTeam): Squad {
   const updatedSquad = { ...squad, sourceTeam };
   return hasUserRule(squad) ? updatedSquad : applyLeagueRule(updatedSquad);

@@ -42,7 +42,7 @@ function getSurplus(count: number, max: number | null): number {
 }
 
 /** Returns no result when max is null. */
-function checkLimit(
+function createLimitResults(
   kind: LimitKind,
   count: number,
   max: number | null,
@@ -82,20 +82,20 @@ export function getQuotaSummary(squad: Squad): QuotaSummary | null {
   return {
     rule,
     limits: [
-      ...checkLimit('foreign', foreignCount, foreignMax, foreignExcess),
-      ...checkLimit('youngForeign', youngForeignCount, youngMax, youngExcess),
-      ...checkLimit('starters', starterCount, startingForeignMax),
-      ...checkLimit('squad', squadCount, squadMax),
+      ...createLimitResults('foreign', foreignCount, foreignMax, foreignExcess),
+      ...createLimitResults('youngForeign', youngForeignCount, youngMax, youngExcess),
+      ...createLimitResults('starters', starterCount, startingForeignMax),
+      ...createLimitResults('squad', squadCount, squadMax),
     ],
     domesticCount: groups.domestic.length,
     foreignCount,
     youngForeignCount,
     youngOverflowCount,
     tradedCount: isForeignMaxTradable ? foreignSurplus + youngSurplus : 0,
-    sitOutCount: rule.isMatchSheetLimit
+    matchSheetSurplusCount: rule.isMatchSheetLimit
       ? getSurplus(foreignCount + youngForeignCount, startingForeignMax)
       : 0,
-    // Releasing one foreign starter lowers all three.
+    // Removing one foreign starter reduces all three counts, so they are not summed.
     excessCount: Math.max(
       foreignExcess + youngExcess,
       getSurplus(starterCount, startingForeignMax),
@@ -109,7 +109,7 @@ export function findLimit(summary: QuotaSummary | null, kind: LimitKind): LimitR
 }
 
 /** Returns the first limit of editedSquad whose excess is larger than in squad. */
-export function findBrokenLimit(squad: Squad, editedSquad: Squad): LimitResult | undefined {
+export function findExceededLimit(squad: Squad, editedSquad: Squad): LimitResult | undefined {
   const summary = getQuotaSummary(squad);
   return getQuotaSummary(editedSquad)?.limits.find(
     ({ kind, excessCount }) => excessCount > (findLimit(summary, kind)?.excessCount ?? 0),

@@ -44,8 +44,8 @@ function listTranspositions(word: string): string[] {
 }
 
 /**
- * A name has few misspellings by an omitted, doubled or transposed character, and dozens by a wrong
- * one, so each of the former is more likely to be what was typed.
+ * True when word is correction with a character omitted, doubled or transposed. A name has far
+ * fewer of these variants than substitutions, so each is more probable.
  */
 export function isLikelyError(word: string, correction: string): boolean {
   const collapseRepeats = (text: string): string => text.replace(/(.)\1/g, '$1');

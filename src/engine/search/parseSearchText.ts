@@ -13,7 +13,7 @@ export interface NationPhrase {
   remainingWords: readonly string[];
 }
 
-/** Fans add and omit these freely: "Arsenal FC". Text that has no other word keeps them. */
+/** Makes "Arsenal FC" equal to "Arsenal". Returns words unchanged when all are CLUB_DESIGNATORS. */
 export function omitClubDesignators(words: string[]): string[] {
   const otherWords = words.filter((word) => !CLUB_DESIGNATORS.has(word));
   return otherWords.length > 0 ? otherWords : words;

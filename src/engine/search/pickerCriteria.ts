@@ -4,7 +4,10 @@ import { getYoungThreshold } from '../quota/classifyMember';
 import type { PlanConstraints } from '../transfer/planConstraints';
 import type { AgeRange, PlayerFilters, PlayerSort } from './playerQuery';
 
-/** What the user has switched on. toPlayerFilters adds what each filter needs from the squad. */
+/**
+ * The filters that the user has enabled. toPlayerFilters adds what each filter needs from the
+ * squad.
+ */
 export interface PickerFilters {
   position?: Position;
   isCustomOnly?: boolean;
@@ -36,7 +39,7 @@ export function listFilterCategories(rule: ForeignRule | null): QuotaCategory[] 
   return getYoungThreshold(rule) === null ? ['domestic'] : ['domestic', 'youngForeign'];
 }
 
-/** Filters outlast a change of the rule or the budget, which may make them unavailable. */
+/** filters persist through a change of the rule or the budget, which may make some unavailable. */
 export function omitUnavailableFilters(
   filters: PickerFilters,
   rule: ForeignRule | null,

@@ -39,7 +39,7 @@ export interface PlayerQuery {
   /** As typed. Blank text matches every player. */
   text: string;
   findNationCodes: NationMatcher;
-  /** Excludes nobody. */
+  /** Affects only the order of the results. */
   preferredRole?: RoleLabel;
   filters?: PlayerFilters;
   /** Defaults to highestValue, which lists custom players first. */

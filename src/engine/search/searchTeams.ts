@@ -46,17 +46,17 @@ export function searchTeams(teamIndex: readonly IndexedTeam[], text: string): Te
 }
 
 /**
- * Within each quality, puts first the teams whose shown name starts with text, so that "ar" lists
+ * Within each quality, puts first the teams whose display name starts with text, so that "ar" lists
  * Arsenal before a team that matches only by an alias or by its name in another language.
  */
-export function rankByShownName(
+export function rankByDisplayName(
   matches: readonly TeamMatch[],
   text: string,
-  getShownName: (team: Club | NationalTeam) => string,
+  getDisplayName: (team: Club | NationalTeam) => string,
 ): TeamMatch[] {
   const prefix = normalizeSearchText(text);
   const hasPrefix = ({ team }: TeamMatch): boolean =>
-    normalizeSearchText(getShownName(team)).startsWith(prefix);
+    normalizeSearchText(getDisplayName(team)).startsWith(prefix);
   return orderByQuality([
     ...matches.filter(hasPrefix),
     ...matches.filter((match) => !hasPrefix(match)),

@@ -11,7 +11,7 @@ const DIGRAPHS: Readonly<Record<string, string>> = { ä: 'ae', ö: 'oe', ü: 'ue
 const APOSTROPHES = /['’]/g;
 const ARABIC_ARTICLE = /(^|\s)ال(?=\S{3})/g;
 
-/** The token that stands for a whole name, however it is split into words. */
+/** Returns one token for the whole name, independent of its word boundaries. */
 export function getNameKey(words: readonly string[]): string {
   return NAME_KEY_PREFIX + words.join('');
 }

@@ -11,8 +11,8 @@ export interface SuggestedTeam {
 const SUGGESTION_COUNT = 4;
 
 /**
- * Returns the leading clubs of nationCode and its national team, completed with the leading clubs
- * of other nations. rankedTeams lists the clubs from the most valuable.
+ * Returns the first clubs of nationCode and its national team, padded to SUGGESTION_COUNT with
+ * clubs of other nations. rankedTeams is in descending order of market value.
  */
 export function suggestTeams(
   rankedTeams: readonly SuggestedTeam[],

@@ -8,6 +8,7 @@ const CODE_VERSION = 1;
 export const MAX_DOCUMENT_BYTES = 200_000;
 const MAX_PAYLOAD_LENGTH = 40_000;
 const CHECKSUM_BYTES = 4;
+const GZIP_TRAILER_BYTES = 8;
 /** The number of leading payload characters that encode the checksum, and so identify a code. */
 const CHECKSUM_LENGTH = 6;
 
@@ -19,7 +20,8 @@ export type SquadCodeError = 'truncated' | 'altered' | 'newer' | 'tooLarge' | 'i
 
 /** Returns the CRC-32. fflate exposes it only in a gzip trailer, and never verifies it. */
 function getChecksum(bytes: Uint8Array): Uint8Array {
-  return gzipSync(bytes, { level: 0, mtime: 0 }).slice(-8, -8 + CHECKSUM_BYTES);
+  const trailer = gzipSync(bytes, { level: 0, mtime: 0 }).slice(-GZIP_TRAILER_BYTES);
+  return trailer.slice(0, CHECKSUM_BYTES);
 }
 
 /** A code is alphanumeric, so this removes line breaks, quoting and chat formatting from it. */
@@ -27,7 +29,7 @@ function removeFormatting(text: string): string {
   return text.replace(/[^A-Za-z0-9]/g, '');
 }
 
-/** Also true for a code that has lost its start or its end. */
+/** Also true for a code that lacks its start marker or END_MARKER. */
 export function hasSquadCode(text: string): boolean {
   const characters = removeFormatting(text);
   return characters.search(START_PATTERN) !== -1 || characters.includes(END_MARKER);

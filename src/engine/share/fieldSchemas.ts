@@ -54,8 +54,8 @@ const nationCodeSchema = v.pipe(v.string(), v.check(isNationCode));
 const nationCodesSchema = v.pipe(v.array(nationCodeSchema), v.readonly());
 const dateSchema = v.nullable(v.pipe(v.string(), v.check(isCalendarDate)));
 const kitNumberSchema = v.nullable(v.pipe(v.number(), v.check(isKitNumber)));
-const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i));
-const coordinateSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+export const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i));
+export const coordinateSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 const limitSchema = v.nullable(v.pipe(naturalNumberSchema, v.maxValue(MAX_RULE_LIMIT)));
 const localNamesSchema = v.record(v.picklist(LANGUAGE_CODES), createNameSchema());
 
@@ -64,11 +64,11 @@ export const moneySchema = v.object({
   currencyCode: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)),
 });
 
-/** databaseId stands for the ids and the source. The other fields need the player database. */
+/** databaseId replaces the ids and the source. The other fields need the player database. */
 type UnsentPlayerField =
   'id' | 'source' | 'originalPlayerId' | 'clubId' | 'clubLocalNames' | 'searchAliases';
 
-const playerFactSchemas = {
+const playerFieldSchemas = {
   name: createNameSchema(),
   shortName: createNameSchema(),
   localNames: localNamesSchema,
@@ -89,7 +89,7 @@ const playerFactSchemas = {
 export const playerSchema = v.object({
   /** Null for a custom player, and empty when it is the slug of the name. */
   databaseId: v.nullable(v.pipe(v.string(), v.regex(/^[a-z0-9-]{0,64}$/))),
-  ...playerFactSchemas,
+  ...playerFieldSchemas,
 });
 
 const termSchemas = {

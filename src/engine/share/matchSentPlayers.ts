@@ -12,15 +12,15 @@ export interface MatchedPlayers {
   newPlayerIds: string[];
 }
 
-type PlayerFacts = Omit<SentPlayer, 'databaseId'>;
+type SentPlayerFields = Omit<SentPlayer, 'databaseId'>;
 
 /** Custom players with the same key are the same person, on any installation. */
-function getPersonKey({ name, birthDate, nationalityCode }: PlayerFacts): string {
+function getPersonKey({ name, birthDate, nationalityCode }: SentPlayerFields): string {
   return ['received', name, birthDate, nationalityCode].join(':');
 }
 
-function createPlayer(id: string, facts: PlayerFacts): Player {
-  return { ...UNKNOWN_PLAYER_DETAILS, ...facts, id, source: 'custom' };
+function createPlayer(id: string, fields: SentPlayerFields): Player {
+  return { ...UNKNOWN_PLAYER_DETAILS, ...fields, id, source: 'custom' };
 }
 
 /**
@@ -38,17 +38,17 @@ export function matchSentPlayers(
   );
 
   /** A later download replaces an unedited copy with its original. */
-  function matchDatabasePlayer(databaseId: string, facts: PlayerFacts): Player {
+  function matchDatabasePlayer(databaseId: string, fields: SentPlayerFields): Player {
     return (
       storedPlayers.find(
         (player) => getPersonId(player) === databaseId && !ownPlayers.includes(player),
-      ) ?? createCustomCopy(createPlayer(databaseId, facts), [...storedIds])
+      ) ?? createCustomCopy(createPlayer(databaseId, fields), [...storedIds])
     );
   }
 
   /** A new id contains the key, so the player is found again after the receiver has edited it. */
-  function matchCustomPlayer(facts: PlayerFacts): Player {
-    const key = getPersonKey(facts);
+  function matchCustomPlayer(fields: SentPlayerFields): Player {
+    const key = getPersonKey(fields);
     const ownPlayer = ownPlayers.find(
       (player) =>
         (player.id.startsWith(`${key}:`) || getPersonKey(player) === key) &&
@@ -58,13 +58,13 @@ export function matchSentPlayers(
     while (usedIds.has(`${key}:${ordinal}`)) {
       ordinal += 1;
     }
-    return ownPlayer ?? createPlayer(`${key}:${ordinal}`, facts);
+    return ownPlayer ?? createPlayer(`${key}:${ordinal}`, fields);
   }
 
-  const players = sentPlayers.map(({ databaseId: sentId, ...facts }) => {
-    const databaseId = expandDatabaseId({ databaseId: sentId, name: facts.name });
+  const players = sentPlayers.map(({ databaseId: sentId, ...fields }) => {
+    const databaseId = expandDatabaseId({ databaseId: sentId, name: fields.name });
     const player =
-      databaseId === null ? matchCustomPlayer(facts) : matchDatabasePlayer(databaseId, facts);
+      databaseId === null ? matchCustomPlayer(fields) : matchDatabasePlayer(databaseId, fields);
     usedIds.add(player.id);
     return player;
   });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { FULL_TEAM_SIZE } from '../../data/formations';
+import { FULL_TEAM_SIZE, MIN_TEAM_SIZE } from '../../data/formations';
 import { IMAGE_KINDS } from '../../types/image';
 import type { Lineup, Squad } from '../../types/squad';
 import { getMember, getStarters } from '../squad/selectors';
@@ -23,7 +23,6 @@ import {
 } from './fieldSchemas';
 
 export const MAX_MEMBER_COUNT = 200;
-const MIN_SLOT_COUNT = 5;
 
 /** The receiver supplies the id and the timestamps. Member indexes replace the player ids. */
 type UnsentSquadField = 'id' | 'createdAt' | 'updatedAt' | Exclude<keyof Lineup, 'formationId'>;
@@ -44,7 +43,7 @@ const documentSchema = v.object({
   settings: settingsSchema,
   captainIndex: v.nullable(naturalNumberSchema),
   slots: createColumnsSchema(slotSchema, FULL_TEAM_SIZE),
-  /** Those who start in no slot form the bench, in this order. */
+  /** The members that no starterIndex refers to form the bench, in this order. */
   members: createColumnsSchema(memberSchema, MAX_MEMBER_COUNT),
   /** One for each member, at the same index. */
   players: createColumnsSchema(playerSchema, MAX_MEMBER_COUNT),
@@ -60,7 +59,7 @@ function isUnique(values: readonly unknown[]): boolean {
 
 function hasValidSlots({ slots }: SquadDocument): boolean {
   return (
-    slots.length >= MIN_SLOT_COUNT &&
+    slots.length >= MIN_TEAM_SIZE &&
     slots[0]?.role === 'GK' &&
     isUnique(slots.map(({ id }) => id)) &&
     isUnique(slots.map(({ role }) => role))
@@ -83,8 +82,8 @@ function hasValidMembers({ members, players }: SquadDocument): boolean {
     members.length === players.length &&
     isUnique(databaseIds) &&
     !databaseIds.includes('') &&
-    members.every(
-      ({ status, transfer }) => (status === 'outgoing') === (transfer?.direction === 'out'),
+    members.every(({ status, transfer }) =>
+      transfer?.direction === 'out' ? status === 'outgoing' : status !== 'outgoing',
     )
   );
 }

@@ -15,8 +15,8 @@ function isSupportedPlayer(
 }
 
 /**
- * Removes the players and national teams whose nation or position this app does not know.
- * A removed starter leaves his slot of the line-up empty.
+ * Removes the players and national teams whose nation or position this app does not know. A removed
+ * starter's entry is also removed from lastLineup.
  */
 export function dropUnsupportedRows(snapshot: DownloadedSnapshot): Snapshot {
   const droppedIds = new Set(

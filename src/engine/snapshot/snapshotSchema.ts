@@ -6,6 +6,7 @@ import { ROLE_LABELS } from '../../types/formation';
 import { POSITIONS } from '../../types/player';
 import { LANGUAGE_CODES } from '../../types/settings';
 import { isCalendarDate } from '../formatting/calendarDate';
+import { KIT_NUMBER_MAX } from '../player/kitNumber';
 
 /** Increment when an installed app could not read the new snapshots. New fields need no increment. */
 export const SCHEMA_VERSION = 1;
@@ -56,7 +57,7 @@ const seasonSchema = createPatternSchema(
 );
 const kitPatternSchema = v.picklist(KIT_PATTERNS, `must be one of ${KIT_PATTERNS.join(', ')}`);
 
-const kitNumberSchema = v.nullable(createIntegerSchema(0, 99));
+const kitNumberSchema = v.nullable(createIntegerSchema(0, KIT_NUMBER_MAX));
 const localNamesSchema = v.optional(
   v.record(
     v.picklist(LANGUAGE_CODES, `must use the languages ${LANGUAGE_CODES.join(' ')}`),

@@ -5,12 +5,15 @@ import { setMemberKitNumber } from './memberEdits';
 import { replacePlayers } from './replacePlayers';
 import { findMember } from './selectors';
 
-/** The member's number follows the player's, unless it differed or the new number is taken. */
+/**
+ * Also sets member.kitNumber to player.kitNumber, unless the two differed before the edit or
+ * another member has the new number.
+ */
 export function applyPlayerEdit(squad: Squad, player: Player): Squad {
   const member = findMember(squad, player.id);
   const updatedSquad = replacePlayers(squad, new Map([[player.id, player]]));
-  const followsPlayer = member !== undefined && member.kitNumber === member.player.kitNumber;
-  return followsPlayer && !findKitNumberHolder(squad, player.kitNumber)
+  const hasPlayerKitNumber = member !== undefined && member.kitNumber === member.player.kitNumber;
+  return hasPlayerKitNumber && !findKitNumberHolder(squad, player.kitNumber)
     ? setMemberKitNumber(updatedSquad, player.id, player.kitNumber)
     : updatedSquad;
 }

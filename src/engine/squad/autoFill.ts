@@ -70,7 +70,7 @@ export function applyTeamIdentity(squad: Squad, { team, competition }: TeamRoste
 
 /**
  * Replaces every member with the team's line-up and a bench ordered by position. A team without a
- * line-up gets a suggested one in the squad's formation. The league's rule comes too, unless the
+ * line-up gets a suggested one in the squad's formation. Also applies the league's rule, unless the
  * user has set one: see hasRuleConflict.
  */
 export function autoFill(squad: Squad, roster: TeamRoster): Squad {
@@ -83,7 +83,7 @@ export function autoFill(squad: Squad, roster: TeamRoster): Squad {
   return JSON.stringify(filledSquad) === JSON.stringify(squad) ? squad : filledSquad;
 }
 
-/** Keeps the current members. Only an empty squad takes the team's identity. */
+/** Keeps the current members. Calls applyTeamIdentity only for an empty squad. */
 export function addRosterToBench(squad: Squad, roster: TeamRoster): Squad {
   return createRosterMembers(roster).reduce(
     addMemberToBench,

@@ -7,6 +7,7 @@ import {
   getBenchMembers,
   getSlot,
   getSlotRole,
+  isAvailableMember,
 } from './selectors';
 
 /** Added for each slot that a substitute already backs up, so that slots seldom share one. */
@@ -22,13 +23,9 @@ interface BackupCandidate {
   fitCost: number;
 }
 
-function isAvailable(member: SquadMember): boolean {
-  return member.status === 'none';
-}
-
-/** An injured, outgoing or out-of-squad backup is no cover. */
+/** True when a backup of the slot has the status 'none'. */
 export function hasCover(lineup: Lineup, slotIndex: number): boolean {
-  return getBackupMembers(lineup, slotIndex).some(isAvailable);
+  return getBackupMembers(lineup, slotIndex).some(isAvailableMember);
 }
 
 export function getUncoveredSlotCount(lineup: Lineup): number {
@@ -42,19 +39,18 @@ export function getBackupLinkCount(lineup: Lineup): number {
 /** Returns the bench ordered by fit for the slot, then by value. */
 export function rankSubstitutes(lineup: Lineup, slotIndex: number): SquadMember[] {
   const role = getSlotRole(lineup, slotIndex);
-  // Two infinite costs give NaN, which falls through to the next comparison.
-  return getBenchMembers(lineup).sort(
-    (first, second) =>
-      getRoleFitCost(first.player, role) - getRoleFitCost(second.player, role) ||
-      compareValues(first, second),
-  );
+  return getBenchMembers(lineup).sort((first, second) => {
+    const firstCost = getRoleFitCost(first.player, role);
+    const secondCost = getRoleFitCost(second.player, role);
+    return firstCost === secondCost ? compareMarketValues(first, second) : firstCost - secondCost;
+  });
 }
 
-function compareValues(first: SquadMember, second: SquadMember): number {
+function compareMarketValues(first: SquadMember, second: SquadMember): number {
   return (second.player.marketValue ?? 0) - (first.player.marketValue ?? 0);
 }
 
-/** Of equal costs, the first candidate wins. Returns undefined when no cost is finite. */
+/** Returns the first candidate with the lowest cost. Returns undefined when no cost is finite. */
 function findBestCandidate(
   candidates: readonly BackupCandidate[],
   getCost: (candidate: BackupCandidate) => number,
@@ -72,23 +68,25 @@ function listCandidates(lineup: Lineup, { player }: SquadMember): BackupCandidat
   }));
 }
 
-/** Links the best fit of all, and repeats for the slots that still have no cover. */
+/** Links the candidate with the lowest cost, and repeats for the slots that still have no cover. */
 function coverSlots(squad: Squad, candidates: readonly BackupCandidate[]): Squad {
-  const best = findBestCandidate(
+  const bestCandidate = findBestCandidate(
     candidates.filter(({ slotIndex }) => !hasCover(squad, slotIndex)),
     ({ playerId, fitCost }) =>
       fitCost + SHARED_BACKUP_COST * getBackupSlotIndexes(squad, playerId).length,
   );
-  return best ? coverSlots(linkBackup(squad, best.playerId, best.slotIndex), candidates) : squad;
+  return bestCandidate
+    ? coverSlots(linkBackup(squad, bestCandidate.playerId, bestCandidate.slotIndex), candidates)
+    : squad;
 }
 
 function linkToBestSlot(squad: Squad, member: SquadMember): Squad {
-  const best = findBestCandidate(
+  const bestCandidate = findBestCandidate(
     listCandidates(squad, member),
     ({ slotIndex, fitCost }) =>
       fitCost + SLOT_DEPTH_COST * getSlot(squad, slotIndex).backupPlayerIds.length,
   );
-  return best ? linkBackup(squad, best.playerId, best.slotIndex) : squad;
+  return bestCandidate ? linkBackup(squad, bestCandidate.playerId, bestCandidate.slotIndex) : squad;
 }
 
 /**
@@ -97,7 +95,7 @@ function linkToBestSlot(squad: Squad, member: SquadMember): Squad {
  * a substitute of an adjacent role. Value decides between equal fits, and existing links stay.
  */
 export function suggestBackups(squad: Squad): Squad {
-  const substitutes = getBenchMembers(squad).filter(isAvailable).sort(compareValues);
+  const substitutes = getBenchMembers(squad).filter(isAvailableMember).sort(compareMarketValues);
   const candidates = substitutes.flatMap((member) => listCandidates(squad, member));
   const naturalCandidates = candidates.filter(({ fitCost }) => fitCost <= MAX_NATURAL_FIT_COST);
   const adjacentCandidates = candidates.filter(({ fitCost }) => fitCost <= MAX_ADJACENT_FIT_COST);

@@ -4,7 +4,7 @@ import { getRoleFitCost } from '../formation/roleFit';
 import { solveAssignment } from '../formation/solveAssignment';
 import { classifyMember } from '../quota/classifyMember';
 import { findLimit, getQuotaSummary } from '../quota/quotaSummary';
-import { getBenchMembers } from './selectors';
+import { getBenchMembers, isAvailableMember } from './selectors';
 import { startPlayer } from './slotEdits';
 
 interface Selection {
@@ -12,9 +12,9 @@ interface Selection {
   member: SquadMember;
 }
 
-/** The role-fit cost that a tenfold market value makes up for. */
+/** The role-fit cost that a tenfold marketValue offsets. */
 const VALUE_WEIGHT = 0.8;
-/** Euro cents. Also stands for an unknown value. */
+/** Euro cents. Also used when marketValue is null. */
 const MIN_RANKED_VALUE = 1_000_000;
 
 function getValueScore({ marketValue }: Player): number {
@@ -22,11 +22,11 @@ function getValueScore({ marketValue }: Player): number {
 }
 
 /**
- * Returns every possible pair of an empty slot and an available bench player, best first. The goal
- * leads, because no other player can fill it once the limit on starters is reached.
+ * Returns every possible pair of an empty slot and an available bench player, best first. The GK
+ * slot is first, so that startingForeignMax cannot exclude the only goalkeeper.
  */
 function rankSelections(squad: Squad): Selection[] {
-  const members = getBenchMembers(squad).filter(({ status }) => status === 'none');
+  const members = getBenchMembers(squad).filter(isAvailableMember);
   const selections = squad.slots
     .filter(({ playerId }) => playerId === null)
     .flatMap((slot) =>
@@ -52,8 +52,8 @@ function selectStarters(squad: Squad): Selection[] {
   const selections: Selection[] = [];
   for (const { slot, member } of rankSelections(squad)) {
     const isForeign = summary !== null && classifyMember(member, summary.rule) !== 'domestic';
-    const isTaken = selections.some((other) => other.slot === slot || other.member === member);
-    if (!isTaken && (!isForeign || foreignCapacity > 0)) {
+    const isSelected = selections.some((other) => other.slot === slot || other.member === member);
+    if (!isSelected && (!isForeign || foreignCapacity > 0)) {
       selections.push({ slot, member });
       foreignCapacity -= isForeign ? 1 : 0;
     }
@@ -67,7 +67,7 @@ function selectStarters(squad: Squad): Selection[] {
  */
 export function fillEmptySlots(squad: Squad): Squad {
   const selections = selectStarters(squad);
-  // Squared, so that two players each shift one step sooner than one crosses the pitch.
+  // Squared, so that two small role-fit costs are preferred to one large cost.
   const slotColumns = solveAssignment(
     selections.map(({ member }) =>
       selections.map(({ slot }) => getRoleFitCost(member.player, slot.role) ** 2),

@@ -17,7 +17,7 @@ export interface HistoryStep {
 
 export const EMPTY_HISTORY: SquadHistory = { past: [], future: [] };
 
-/** Returns recordedSquad with the values that undo leaves alone taken from squad. */
+/** Returns recordedSquad with the fields that undo does not revert copied from squad. */
 function restoreSquad(squad: Squad, recordedSquad: Squad): Squad {
   return {
     ...recordedSquad,

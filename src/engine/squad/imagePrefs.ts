@@ -1,3 +1,4 @@
+import { SQUAD_THEME_ID } from '../../data/imageThemes';
 import type { ImageKind, ImagePrefs } from '../../types/image';
 import type { Squad } from '../../types/squad';
 
@@ -14,7 +15,7 @@ const DEFAULT_IMAGE_PREFS: ImagePrefs = {
   showFlags: true,
   showSubs: true,
   showFees: true,
-  themeId: 'squad',
+  themeId: SQUAD_THEME_ID,
   format: 'post',
 };
 

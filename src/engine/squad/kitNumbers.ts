@@ -29,14 +29,14 @@ export function findFreeKitNumber(
   lineup: Lineup,
   { kitNumber, position }: Pick<Player, 'kitNumber' | 'position'>,
 ): number | null {
-  const takenNumbers = new Set(Object.values(lineup.membersById).map((member) => member.kitNumber));
-  if (kitNumber === null || !takenNumbers.has(kitNumber)) {
+  const usedNumbers = new Set(Object.values(lineup.membersById).map((member) => member.kitNumber));
+  if (kitNumber === null || !usedNumbers.has(kitNumber)) {
     return kitNumber;
   }
   const minNumber = position === 'GK' ? GOALKEEPER_KIT_NUMBER : GOALKEEPER_KIT_NUMBER + 1;
   for (let distance = 1; distance <= KIT_NUMBER_MAX; distance += 1) {
     const freeNumber = [kitNumber + distance, kitNumber - distance].find(
-      (number) => number >= minNumber && number <= KIT_NUMBER_MAX && !takenNumbers.has(number),
+      (number) => number >= minNumber && number <= KIT_NUMBER_MAX && !usedNumbers.has(number),
     );
     if (freeNumber !== undefined) {
       return freeNumber;
@@ -46,8 +46,8 @@ export function findFreeKitNumber(
 }
 
 /**
- * Returns null when member can take kitNumber without a swap. When member has no number to give,
- * the holder gets the nearest free one.
+ * Returns null when member can take kitNumber without a swap. When member.kitNumber is null, the
+ * holder gets the nearest free one.
  */
 export function findKitNumberSwap(
   lineup: Lineup,

@@ -21,8 +21,8 @@ export function createMember(player: Player): SquadMember {
 }
 
 /**
- * Every newcomer joins through this function, and gets the nearest free number if theirs is taken.
- * A player who is already in the squad is not added again.
+ * A kitNumber that is in use is replaced by the nearest free one. A player who is already in the
+ * squad is not added again.
  */
 export function addMemberToBench(squad: Squad, member: SquadMember): Squad {
   const { id, position } = member.player;
@@ -58,7 +58,7 @@ export function removeMember(squad: Squad, playerId: string): Squad {
   };
 }
 
-/** Returns the squad that a replacement joins. A member who leaves it frees their kit number. */
+/** Removes playerId if it is a counted member, which frees its kitNumber for the replacement. */
 export function removeReplacedMember(squad: Squad, playerId: string): Squad {
   const member = findMember(squad, playerId);
   return member && isCountedMember(member) ? removeMember(squad, playerId) : squad;
@@ -66,7 +66,7 @@ export function removeReplacedMember(squad: Squad, playerId: string): Squad {
 
 /**
  * Gives newPlayer the member's slot, or bench index and backup links. An outgoing or out-of-squad
- * member stays on the bench, so that a transfer plan keeps its departures; any other leaves.
+ * member stays on the bench, so that a transfer plan keeps its departures; any other is removed.
  */
 export function replaceMember(squad: Squad, playerId: string, newPlayer: Player): Squad {
   const member = findMember(squad, playerId);
@@ -94,8 +94,8 @@ function setMemberField<Key extends keyof SquadMember>(
 }
 
 /**
- * The outgoing status comes with a departure that has no fee, and any other status ends it. A
- * signing is kept through both changes.
+ * The status 'outgoing' adds a departure without a fee, and any other status removes it. A signing
+ * is kept through both changes.
  */
 export function setMemberStatus(squad: Squad, playerId: string, status: MemberStatus): Squad {
   const member = findMember(squad, playerId);

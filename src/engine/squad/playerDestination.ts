@@ -61,8 +61,8 @@ export function findDestinationRole(
 }
 
 /**
- * A substitute swaps with the starter to replace. When the member to replace has left the squad in
- * the meantime, the player goes to the bench.
+ * A substitute swaps with the starter to replace. When destination.playerId is no longer a member,
+ * player is added to the bench.
  */
 export function addPlayerToDestination(
   squad: Squad,

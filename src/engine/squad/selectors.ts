@@ -36,10 +36,10 @@ export function getBenchOrder({
   benchPlayerIds,
   membersById,
 }: Pick<Lineup, 'benchPlayerIds' | 'membersById'>): readonly string[] {
-  const isLeaving = (playerId: string): boolean => membersById[playerId]?.status === 'outgoing';
+  const isOutgoing = (playerId: string): boolean => membersById[playerId]?.status === 'outgoing';
   const orderedIds = [
-    ...benchPlayerIds.filter((id) => !isLeaving(id)),
-    ...benchPlayerIds.filter(isLeaving),
+    ...benchPlayerIds.filter((id) => !isOutgoing(id)),
+    ...benchPlayerIds.filter(isOutgoing),
   ];
   return orderedIds.every((id, index) => id === benchPlayerIds[index])
     ? benchPlayerIds
@@ -61,6 +61,10 @@ export function getMembers(lineup: Lineup): SquadMember[] {
 
 export function getMemberCount(lineup: Lineup): number {
   return Object.keys(lineup.membersById).length;
+}
+
+export function isAvailableMember(member: SquadMember): boolean {
+  return member.status === 'none';
 }
 
 /** Injured players count. Outgoing and out-of-squad players do not. */

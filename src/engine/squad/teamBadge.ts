@@ -15,7 +15,7 @@ function hashText(text: string): number {
   );
 }
 
-/** The database holds no crests, so the layout follows from the team's id. */
+/** The database holds no crests, so a hash of team.id selects the layout. */
 export function applyTeamDesign(badge: Badge, team: Club | NationalTeam): Badge {
   const layouts = isClub(team) ? BADGE_LAYOUTS : NATIONAL_LAYOUTS;
   return {

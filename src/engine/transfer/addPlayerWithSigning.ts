@@ -2,7 +2,7 @@ import { getRoleLabel, getRolePosition } from '../../data/roles';
 import type { PlayerDestination } from '../../types/navigation';
 import type { Player } from '../../types/player';
 import type { Squad } from '../../types/squad';
-import { findBrokenLimit } from '../quota/quotaSummary';
+import { findExceededLimit } from '../quota/quotaSummary';
 import { addPlayerToDestination } from '../squad/playerDestination';
 import { hasPlayer } from '../squad/selectors';
 import { startPlayer } from '../squad/slotEdits';
@@ -24,9 +24,9 @@ function findFittingSlotIndex({ slots }: Squad, player: Player): number | undefi
 }
 
 /**
- * Adds a player as the picker and the custom player form do. A newcomer from another club is a
- * signing. So is anyone for a destination with isSigning, who also takes an empty slot that fits,
- * unless that would break the limit on foreign starters.
+ * Adds a player as the picker and the custom player form do. A player from another club is marked
+ * as a signing. With destination.isSigning, any player is, and also fills an empty slot that fits,
+ * unless that would exceed startingForeignMax.
  */
 export function addPlayerWithSigning(
   squad: Squad,
@@ -45,5 +45,5 @@ export function addPlayerWithSigning(
     return signedSquad;
   }
   const startedSquad = startPlayer(signedSquad, player.id, slotIndex);
-  return findBrokenLimit(signedSquad, startedSquad) ? signedSquad : startedSquad;
+  return findExceededLimit(signedSquad, startedSquad) ? signedSquad : startedSquad;
 }

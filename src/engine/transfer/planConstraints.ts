@@ -3,7 +3,7 @@ import type { Player } from '../../types/player';
 import { QUOTA_CATEGORIES, type QuotaCategory } from '../../types/quota';
 import type { Squad } from '../../types/squad';
 import { UNKNOWN_PLAYER_DETAILS } from '../player/unknownPlayerDetails';
-import { findBrokenLimit, getActiveRule } from '../quota/quotaSummary';
+import { findExceededLimit, getActiveRule } from '../quota/quotaSummary';
 import { setMemberCountAs } from '../squad/memberEdits';
 import { addPlayerToDestination } from '../squad/playerDestination';
 import { toEuroCents, type DisplayCurrency } from './convertMoney';
@@ -13,7 +13,7 @@ import { getTransferPlan } from './transferPlan';
 export interface PlanConstraints {
   /** Euro cents left of the budget, at least 0. Null without a budget. */
   maxValue: number | null;
-  /** The categories of which one more player breaks no limit. Null while the rule is off. */
+  /** The categories in which one more player exceeds no limit. Null while the rule is off. */
   categories: readonly QuotaCategory[] | null;
 }
 
@@ -36,7 +36,7 @@ function listFittingCategories(squad: Squad, destination: PlayerDestination): Qu
   const enlargedSquad = addPlayerToDestination(squad, PROBE_PLAYER, destination);
   return QUOTA_CATEGORIES.filter(
     (category) =>
-      !findBrokenLimit(squad, setMemberCountAs(enlargedSquad, PROBE_PLAYER.id, category)),
+      !findExceededLimit(squad, setMemberCountAs(enlargedSquad, PROBE_PLAYER.id, category)),
   );
 }
 

@@ -3,7 +3,7 @@ import type { Lineup, SquadMember } from '../../types/squad';
 import type { Departure, Signing, Transfer, TransferDirection } from '../../types/transfer';
 import { getMember, getMembers } from '../squad/selectors';
 
-/** Also returns the signing of a member who leaves again. */
+/** Also returns the signing of a member who also has a departure. */
 export function findSigning({ transfer }: SquadMember): Signing | null {
   return transfer?.direction === 'out' ? (transfer.signing ?? null) : transfer;
 }
@@ -16,7 +16,7 @@ export function findTransfer(member: SquadMember, direction: TransferDirection):
   return direction === 'in' ? findSigning(member) : findDeparture(member);
 }
 
-/** True for a signing who stays, and so is marked "New". */
+/** True for a signing without a departure, who is marked "New". */
 export function isNewSigning(member: SquadMember): boolean {
   return member.transfer?.direction === 'in';
 }
@@ -26,13 +26,13 @@ export function hasTransfers(lineup: Lineup): boolean {
 }
 
 /** The members without a departure, by position, starters first. */
-export function getStayingMembers(lineup: Lineup): SquadMember[] {
+export function getRetainedMembers(lineup: Lineup): SquadMember[] {
   const members = getMembers(lineup).filter((member) => findDeparture(member) === null);
   return POSITIONS.flatMap((position) =>
     members.filter(({ player }) => player.position === position),
   );
 }
 
-export function getStayingBenchIds(lineup: Lineup): string[] {
+export function getRetainedBenchIds(lineup: Lineup): string[] {
   return lineup.benchPlayerIds.filter((playerId) => !findDeparture(getMember(lineup, playerId)));
 }

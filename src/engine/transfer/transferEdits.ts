@@ -32,7 +32,7 @@ function isSameTerms(first: TransferTerms, second: TransferTerms): boolean {
   );
 }
 
-function withSigning(member: SquadMember, signing: Signing | null): SquadMember {
+function replaceSigning(member: SquadMember, signing: Signing | null): SquadMember {
   const departure = findDeparture(member);
   return {
     ...member,
@@ -52,7 +52,7 @@ export function markAsSigning(squad: Squad, playerId: string, currency: DisplayC
     fee: getPlayerValue(member.player, currency),
     clubName: member.player.clubName,
   };
-  return upsertMember(squad, withSigning(member, signing));
+  return upsertMember(squad, replaceSigning(member, signing));
 }
 
 /** True when the squad was started from a club that the player does not play for. */
@@ -63,7 +63,7 @@ export function isFromAnotherClub({ sourceTeam }: Squad, player: Player): boolea
 /** "Already at the club": the signing becomes an ordinary member. */
 export function unmarkSigning(squad: Squad, playerId: string): Squad {
   const member = findMember(squad, playerId);
-  return member && findSigning(member) ? upsertMember(squad, withSigning(member, null)) : squad;
+  return member && findSigning(member) ? upsertMember(squad, replaceSigning(member, null)) : squad;
 }
 
 /** Changes an existing transfer. A free transfer drops its fee. */
@@ -82,7 +82,7 @@ export function setTransferTerms(
   return upsertMember(
     squad,
     transfer.direction === 'in'
-      ? withSigning(member, { ...transfer, ...terms })
+      ? replaceSigning(member, { ...transfer, ...terms })
       : { ...member, transfer: { ...transfer, ...terms } },
   );
 }

@@ -28,7 +28,9 @@ export interface TransferPlan {
   remainingBudget: Money | null;
   /** The fees that the totals omit, because they are unknown or have no rate. */
   unknownFeeCount: number;
-  /** False when the totals omit fees and include none, so that their zeros mean nothing. */
+  /**
+   * False when the totals omit fees and include none, so that a total of 0 is not a known value.
+   */
   isNetSpendKnown: boolean;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/QueryContent';
 import { Button, EmptyState } from '../../design-system';
-import { rankByShownName } from '../../engine/search/searchTeams';
+import { rankByDisplayName } from '../../engine/search/searchTeams';
 import { listNationNames } from '../../i18n/nationNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTeamSearch } from '../../store/queries/useTeamSearch';
@@ -29,7 +29,7 @@ export function TeamSearchResults({
       {(matches) =>
         matches.length > 0 ? (
           <TeamList
-            teams={rankByShownName(matches, searchText, getTeamName).map(({ team }) => team)}
+            teams={rankByDisplayName(matches, searchText, getTeamName).map(({ team }) => team)}
             searchText={searchText}
             onSelect={onSelect}
           />

@@ -70,7 +70,7 @@ it.each([
   expect(createEuroFormatters('en').formatExactMoney(toEuros(amount))).toBe(expected);
 });
 
-it.each(LANGUAGE_CODES)('in %s reads back the text that a field starts with', (language) => {
+it.each(LANGUAGE_CODES)('in %s parses the output of formatMoneyInput', (language) => {
   const { formatMoneyInput, parseMoneyInput } = createEuroFormatters(language);
 
   fc.assert(

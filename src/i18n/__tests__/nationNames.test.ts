@@ -3,10 +3,15 @@ import { LANGUAGE_CODES } from '../../types/settings';
 import { getLocaleData } from '../localeData/getLocaleData';
 import { findNationCodes, getNationName, listNationCodes } from '../nationNames';
 
-it.each(LANGUAGE_CODES)('has a different name for every nation in %s', (language) => {
+it.each(LANGUAGE_CODES)('has a name for every nation in %s', (language) => {
   const { nationNames } = getLocaleData(language);
 
   expect(Object.keys(nationNames)).toEqual(NATION_CODES);
+});
+
+it.each(LANGUAGE_CODES)('gives no two nations the same name in %s', (language) => {
+  const { nationNames } = getLocaleData(language);
+
   expect(new Set(Object.values(nationNames)).size).toBe(NATION_CODES.length);
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, SegmentedControl } from '../../design-system';
 import { joinDetails } from '../../engine/formatting/details';
-import { listLeavingMembers } from '../../engine/import/applyTeamList';
+import { listUnlistedMembers } from '../../engine/import/applyTeamList';
 import { getMemberCount } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSquad } from '../../store/useSquad';
@@ -23,7 +23,7 @@ export function ModeControl({ squadId, review }: ModeControlProps): ReactElement
     return null;
   }
   const { rows, options, changeOptions } = review;
-  const leavingNames = listLeavingMembers(
+  const leavingNames = listUnlistedMembers(
     squad,
     rows.flatMap(({ outcome }) => (outcome.kind === 'found' ? outcome.player : [])),
   ).map(({ player }) => getShortName(player));

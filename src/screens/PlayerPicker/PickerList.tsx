@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchResultList, SectionHeader, SPACING } from '../../design-system';
 import { classifyMember, classifyPlayer } from '../../engine/quota/classifyMember';
-import { findBrokenLimit, getActiveRule } from '../../engine/quota/quotaSummary';
+import { findExceededLimit, getActiveRule } from '../../engine/quota/quotaSummary';
 import type { PlayerMatch } from '../../engine/search/playerQuery';
 import { addPlayerToDestination } from '../../engine/squad/playerDestination';
 import { getMember, hasPlayer } from '../../engine/squad/selectors';
@@ -73,7 +73,7 @@ export function PickerList({
 
   function getWarning(player: Player): string | null {
     const limit =
-      rule && findBrokenLimit(squad, addPlayerToDestination(squad, player, destination));
+      rule && findExceededLimit(squad, addPlayerToDestination(squad, player, destination));
     return limit ? t(WARNING_KEYS[limit.kind]) : null;
   }
 

@@ -6,7 +6,7 @@ import { Button, LoadingState, Screen, SPACING, useIsKeyboardVisible } from '../
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { omitUnavailableFilters, type PickerFilters } from '../../engine/search/pickerCriteria';
 import { findMember } from '../../engine/squad/selectors';
-import { getStayingBenchIds } from '../../engine/transfer/selectors';
+import { getRetainedBenchIds } from '../../engine/transfer/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectCriteria } from '../../store/pickerStore';
 import { usePickerStore, usePlayerDatabaseStore, useSquadsStore } from '../../store/StoreProvider';
@@ -60,7 +60,7 @@ export function PlayerPickerScreen({
     preferredRole,
   };
   const offeredBenchIds =
-    findDestinationSlotIndex(squad, destination) === null ? [] : getStayingBenchIds(squad);
+    findDestinationSlotIndex(squad, destination) === null ? [] : getRetainedBenchIds(squad);
   const results = usePlayerSearch(search, offeredBenchIds);
   const isEmpty =
     results.status === 'success' && results.benchMatches.length + results.otherMatches.length === 0;

@@ -8,7 +8,7 @@ import { TransferChip } from '../../components/TransferChip';
 import { BottomSheet, Button, Divider, EmptyState, SPACING } from '../../design-system';
 import { joinSpokenDetails } from '../../engine/formatting/details';
 import { getQuotaSummary } from '../../engine/quota/quotaSummary';
-import { getStayingMembers } from '../../engine/transfer/selectors';
+import { getRetainedMembers } from '../../engine/transfer/selectors';
 import { addDepartures, type DepartureKinds } from '../../engine/transfer/transferEdits';
 import { getTransferPlan } from '../../engine/transfer/transferPlan';
 import { useSheetDiscardGuard } from '../../features/Transfers/useSheetDiscardGuard';
@@ -53,7 +53,7 @@ function DeparturesForm({ squad, onDirtyChange, onClose }: DeparturesFormProps):
   const getQuotaChipLabel = useQuotaChipLabel();
   const editSquad = useEditSquad(squad.id);
   const [kindsByPlayerId, setKindsByPlayerId] = useState<DepartureKinds>({});
-  const members = getStayingMembers(squad);
+  const members = getRetainedMembers(squad);
   const previewSquad = addDepartures(squad, kindsByPlayerId, formatters.displayCurrency);
   const plan = getTransferPlan(previewSquad, formatters.displayCurrency);
   const quotaSummary = getQuotaSummary(previewSquad);

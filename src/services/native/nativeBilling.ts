@@ -81,7 +81,7 @@ async function runPurchaseFlow(planId: PlanId): Promise<PurchaseResult> {
   const outcome = await NativeBilling.purchase(productId, basePlanId);
   switch (outcome) {
     case 'purchased': {
-      // The store has confirmed the payment, so a failed or lagging query cannot withhold Pro.
+      // The store has confirmed the payment, so a failed or stale query cannot withhold Pro.
       const entitlement = await getEntitlement().catch((error: unknown) => {
         consoleLogger.logError('getEntitlement', error);
         return null;

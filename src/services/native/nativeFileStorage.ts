@@ -24,7 +24,9 @@ async function downloadFile(
     throw new Error(`The download of ${url} was aborted before it started`);
   }
   let rejectDownload: (error: Error) => void;
-  const interruption = new Promise<never>((_resolve, reject) => (rejectDownload = reject));
+  const interruption = new Promise<never>((_resolve, reject) => {
+    rejectDownload = reject;
+  });
   const { jobId, promise } = RNFS.downloadFile({
     fromUrl: url,
     toFile: path,

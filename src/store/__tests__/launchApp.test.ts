@@ -12,10 +12,10 @@ import { launchApp } from '../launchApp';
 const SEARCH_QUERY = { text: 'saka', findNationCodes: () => [], limit: 5 };
 
 /** The server holds the version that the fixtures have installed. */
-async function createStores(bytes: Uint8Array, damageSql?: string) {
+async function createStores(bytes: Uint8Array, corruptionSql?: string) {
   const { sqlDatabase } = await createTestDatabase(bytes);
-  if (damageSql) {
-    await sqlDatabase.executeBatch([{ sql: damageSql }]);
+  if (corruptionSql) {
+    await sqlDatabase.executeBatch([{ sql: corruptionSql }]);
   }
   const snapshot = { ...buildSampleSnapshot([SAKA, ODEGAARD], 'version-2') };
   snapshot.clubs = snapshot.clubs.map((club) => ({ ...club, formationId: null, lastLineup: [] }));
@@ -26,7 +26,7 @@ function readFixture(version: number) {
   return readFileSync(`test/fixtures/database-v${version}.sqlite`);
 }
 
-async function expectWholeDatabase(stores) {
+async function expectCompleteDatabase(stores) {
   expect(stores.squadsStore.getState().squadsById['squad-1'].benchPlayerIds).toHaveLength(3);
   await waitFor(async () => {
     expect(stores.playerDatabaseStore.getState().dbMeta).toMatchObject({ playerCount: 2 });
@@ -39,7 +39,7 @@ async function expectWholeDatabase(stores) {
   });
 }
 
-describe.each([1, 2])('a free user with a damaged database of version %i', (version) => {
+describe.each([1, 2])('a free user with a corrupt database of version %i', (version) => {
   it.each([
     'DROP TABLE exchange_rates',
     'DROP TABLE db_meta',
@@ -50,22 +50,22 @@ describe.each([1, 2])('a free user with a damaged database of version %i', (vers
     "UPDATE exchange_rates SET units_per_euro = 'x'",
     "UPDATE db_meta SET downloaded_at = 'x'",
     "UPDATE clubs SET last_lineup_json = '{'",
-  ])('gets squads and players back after %s', async (damageSql) => {
-    const stores = await createStores(readFixture(version), damageSql);
+  ])('restores squads and players after %s', async (corruptionSql) => {
+    const stores = await createStores(readFixture(version), corruptionSql);
 
     await launchApp(stores);
 
-    await expectWholeDatabase(stores);
+    await expectCompleteDatabase(stores);
   });
 
   it.each(['exchange_rates', 'db_meta', 'competitions', 'clubs', 'player_search_segdir'])(
-    'gets squads and players back after a page of %s is overwritten',
+    'restores squads and players after a page of %s is overwritten',
     async (table) => {
       const stores = await createStores(await corruptTable(readFixture(version), table));
 
       await launchApp(stores);
 
-      await expectWholeDatabase(stores);
+      await expectCompleteDatabase(stores);
     },
   );
 });
@@ -86,7 +86,7 @@ it('opens the squads when key-value storage cannot be read', async () => {
 
   await launchApp(stores);
 
-  await expectWholeDatabase(stores);
+  await expectCompleteDatabase(stores);
 });
 
 it.each([
@@ -95,17 +95,17 @@ it.each([
   "UPDATE squads SET formation_id = '9-9-9', slots_json = NULL",
   "UPDATE squads SET slots_json = '[]'",
   "UPDATE badges SET layout = 'hexagon'",
-])('opens a squad with defaults after %s', async (damageSql) => {
-  const stores = await createStores(readFixture(2), damageSql);
+])('opens a squad with defaults after %s', async (corruptionSql) => {
+  const stores = await createStores(readFixture(2), corruptionSql);
 
   await launchApp(stores);
 
-  await expectWholeDatabase(stores);
+  await expectCompleteDatabase(stores);
 });
 
 it('reads a transfer of an unknown kind as no transfer', async () => {
-  const damageSql = `UPDATE squad_members SET transfer_json = '{"kind":"swap","fee":5}'`;
-  const stores = await createStores(readFixture(2), damageSql);
+  const corruptionSql = `UPDATE squad_members SET transfer_json = '{"kind":"swap","fee":5}'`;
+  const stores = await createStores(readFixture(2), corruptionSql);
 
   await launchApp(stores);
 

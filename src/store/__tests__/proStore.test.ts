@@ -92,7 +92,7 @@ it('discards a read that finishes after a later one', async () => {
   expect(getIsPro()).toBe(false);
 });
 
-it("prefers the store's answer to a cache that loads later", async () => {
+it("prefers the store's response to a cache that loads later", async () => {
   const cachedText = JSON.stringify({ ...PRO_ENTITLEMENT, checkedAt: NOW });
   const { refreshEntitlement, loadCachedEntitlement, getIsPro } = setUpStore({
     getItem: async () => cachedText,
@@ -124,7 +124,7 @@ it('unlocks Pro when the cache cannot be written', async () => {
   expect(getIsPro()).toBe(true);
 });
 
-it('caches a purchase on a retry once storage has room', async () => {
+it('caches a purchase on a retry once the write succeeds', async () => {
   const { keyValueStorage, purchasePlan, retryFailedCacheWrite } = setUpStore();
   jest.spyOn(keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
   await purchasePlan('annual');

@@ -141,7 +141,7 @@ it('stores a failed edit with the next successful one', async () => {
   expect(stores.squadsStore.getState().unsavedSquadIds).toEqual([]);
 });
 
-it('saves a member whose player row has gone as a custom copy on a retry', async () => {
+it('saves a member whose player row was deleted as a custom copy on a retry', async () => {
   const { stores } = await setUpStores();
   stores.editSquad(SQUAD_ID, (squad) => addPlayerToBench(squad, buildPlayer({ id: 'removed' })));
   await stores.loadSquads([]);
@@ -164,7 +164,7 @@ it('does not restore the old name of an edited custom player on undo', async () 
   expect(stores.getSquad().membersById['player-1'].player.name).toBe('Renamed');
 });
 
-it('does not bring a deleted custom player back on undo', async () => {
+it('does not restore a deleted custom player on undo', async () => {
   const { stores } = await setUpStores();
   stores.editSquad(SQUAD_ID, swapDefenders);
   await stores.playerActions.deleteCustomPlayer('player-1');

@@ -7,7 +7,7 @@ interface LoadedSquad {
   /** Undefined until it has been read from storage. */
   squad: Squad | undefined;
   hasFailed: boolean;
-  /** True when storage answered, but the squad's rows are invalid. */
+  /** True when the read succeeded, but the squad's rows are invalid. */
   isUnreadable: boolean;
   retry: () => void;
 }

@@ -35,8 +35,8 @@ function joinPages({ pages }: InfiniteData<PinnedPage>): PlayerMatches {
 }
 
 /**
- * The data stays until a changed search has its own. language is that of findNationCodes, which
- * it represents in the query key.
+ * Keeps the previous data until the changed search has loaded. language is that of findNationCodes,
+ * which it represents in the query key.
  */
 export function usePlayerPages(
   { findNationCodes, ...search }: Omit<PlayerQuery, 'limit' | 'cursor'>,

@@ -3,7 +3,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { SuggestedTeam } from '../../engine/search/suggestTeams';
 import { useAppStores } from '../StoreProvider';
 
-/** The clubs that have players, from the most valuable, and then the national teams. */
+/**
+ * The clubs that have players, in descending order of market value, and then the national teams.
+ */
 export function useRankedTeams(): UseQueryResult<SuggestedTeam[]> {
   const { catalogRepository } = useAppStores();
   return useQuery({

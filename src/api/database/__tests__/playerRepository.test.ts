@@ -132,7 +132,7 @@ describe('deleteCustomPlayer', () => {
     ]);
   });
 
-  it('does not pass the deleted name on to the next custom player', async () => {
+  it('does not index the next custom player under the deleted name', async () => {
     const { players, searchIds } = await openSampleStorage();
 
     await players.deleteCustomPlayer(CUSTOM_PLAYER.id);

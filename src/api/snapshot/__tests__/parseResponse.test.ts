@@ -53,7 +53,7 @@ describe('parseSnapshot', () => {
         );
       });
 
-      it('keeps the rest of his teams', async () => {
+      it('keeps the other entries of lastLineup and members', async () => {
         const { clubs, nationalTeams } = await parseChangedSnapshot({ players });
 
         expect(clubs[0]?.lastLineup).toEqual(snapshot.clubs[0]?.lastLineup.slice(1));

@@ -24,12 +24,12 @@ function setUpClient(downloadTextImplementation?: FileStorage['downloadText']) {
     fileStorage: { downloadText, getFreeBytes },
     networkMonitor: { isOffline },
   });
-  const download = (changes = {}) =>
+  const downloadSnapshot = (changes = {}) =>
     client.downloadSnapshot({ ...version, ...changes }, onProgress);
   const getSignal = () => downloadText.mock.calls[0]?.[1].signal;
   return {
     client,
-    download,
+    downloadSnapshot,
     getSignal,
     downloadText,
     getFreeBytes,
@@ -48,19 +48,19 @@ describe('before a request', () => {
   });
 
   it('downloads nothing when the announced size is above the limit', async () => {
-    const { download, downloadText } = setUpClient();
+    const { downloadSnapshot, downloadText } = setUpClient();
 
-    await expect(download({ sizeBytes: MAX_SNAPSHOT_BYTES + 1 })).rejects.toMatchObject({
+    await expect(downloadSnapshot({ sizeBytes: MAX_SNAPSHOT_BYTES + 1 })).rejects.toMatchObject({
       reason: 'tooLarge',
     });
     expect(downloadText).not.toHaveBeenCalled();
   });
 
   it('downloads nothing when the install would not fit on the disk', async () => {
-    const { download, downloadText, getFreeBytes } = setUpClient();
+    const { downloadSnapshot, downloadText, getFreeBytes } = setUpClient();
     getFreeBytes.mockResolvedValue(version.sizeBytes * 2);
 
-    await expect(download()).rejects.toMatchObject({ reason: 'storageFull' });
+    await expect(downloadSnapshot()).rejects.toMatchObject({ reason: 'storageFull' });
     expect(downloadText).not.toHaveBeenCalled();
   });
 });
@@ -86,9 +86,9 @@ describe('version request', () => {
 
 describe('download', () => {
   it('requests the given version', async () => {
-    const { download, downloadText } = setUpClient();
+    const { downloadSnapshot, downloadText } = setUpClient();
 
-    await download();
+    await downloadSnapshot();
 
     expect(downloadText.mock.calls[0]?.[0]).toBe(
       `https://backend.test/db/snapshot?version=${version.version}`,
@@ -96,57 +96,62 @@ describe('download', () => {
   });
 
   it('reports progress as a fraction of sizeBytes, at most 1', async () => {
-    const { download, onProgress } = setUpClient((_url, options) => {
+    const { downloadSnapshot, onProgress } = setUpClient((_url, options) => {
       [250, 1500].forEach((receivedBytes) => options.onProgress(receivedBytes));
       return Promise.resolve(snapshotResponse);
     });
 
-    await download();
+    await downloadSnapshot();
 
     expect(onProgress.mock.calls).toEqual([[0.25], [1], [1]]);
   });
 
   it('aborts once the received bytes pass the limit', async () => {
-    const { download, getSignal } = setUpClient((_url, options) => {
+    const { downloadSnapshot, getSignal } = setUpClient((_url, options) => {
       options.onProgress(MAX_SNAPSHOT_BYTES + 1);
       return createPendingPromise();
     });
 
-    await expect(download()).rejects.toMatchObject({ reason: 'tooLarge' });
+    await expect(downloadSnapshot()).rejects.toMatchObject({ reason: 'tooLarge' });
     expect(getSignal()?.aborted).toBe(true);
   });
 
   it('rejects a body above the limit that arrived without a progress event', async () => {
     const text = ' '.repeat(MAX_SNAPSHOT_BYTES + 1);
-    const { download } = setUpClient(() => Promise.resolve({ statusCode: 200, text }));
+    const { downloadSnapshot } = setUpClient(() => Promise.resolve({ statusCode: 200, text }));
 
-    await expect(download()).rejects.toMatchObject({ reason: 'tooLarge' });
+    await expect(downloadSnapshot()).rejects.toMatchObject({ reason: 'tooLarge' });
   });
 
   it('rejects a body of another version', async () => {
-    await expect(setUpClient().download({ version: 'other' })).rejects.toMatchObject({
+    await expect(setUpClient().downloadSnapshot({ version: 'other' })).rejects.toMatchObject({
       reason: 'invalidResponse',
     });
   });
 
   it('reports a disk that fills up during the download', async () => {
-    const { download } = setUpClient(() => Promise.reject(new Error('write failed: ENOSPC')));
+    const { downloadSnapshot } = setUpClient(() =>
+      Promise.reject(new Error('write failed: ENOSPC')),
+    );
 
-    await expect(download()).rejects.toMatchObject({ reason: 'storageFull' });
+    await expect(downloadSnapshot()).rejects.toMatchObject({ reason: 'storageFull' });
   });
 
   it.each([
     [false, 'invalidResponse'],
     [true, 'offline'],
-  ])('reports a connection lost in the body with isOffline %p as %s', async (isLost, reason) => {
-    const { download, isOffline } = setUpClient((_url, options) => {
-      options.onProgress(500);
-      return Promise.reject(new Error('unexpected end of stream'));
-    });
-    isOffline.mockResolvedValueOnce(false).mockResolvedValue(isLost);
+  ])(
+    'reports a connection lost in the body with isOffline %p as %s',
+    async (isOfflineAfterError, reason) => {
+      const { downloadSnapshot, isOffline } = setUpClient((_url, options) => {
+        options.onProgress(500);
+        return Promise.reject(new Error('unexpected end of stream'));
+      });
+      isOffline.mockResolvedValueOnce(false).mockResolvedValue(isOfflineAfterError);
 
-    await expect(download()).rejects.toMatchObject({ reason });
-  });
+      await expect(downloadSnapshot()).rejects.toMatchObject({ reason });
+    },
+  );
 });
 
 describe('timeout', () => {
@@ -169,8 +174,8 @@ describe('timeout', () => {
   });
 
   it('keeps waiting for a download until 30 s have passed', async () => {
-    const { download, getSignal } = setUpClient(createPendingPromise);
-    download().catch(() => undefined);
+    const { downloadSnapshot, getSignal } = setUpClient(createPendingPromise);
+    downloadSnapshot().catch(() => undefined);
 
     await jest.advanceTimersByTimeAsync(29_999);
 
@@ -178,8 +183,8 @@ describe('timeout', () => {
   });
 
   it('aborts a download that has not settled after 30 s', async () => {
-    const { download, getSignal } = setUpClient(createPendingPromise);
-    const failure = download().catch((error: unknown) => error);
+    const { downloadSnapshot, getSignal } = setUpClient(createPendingPromise);
+    const failure = downloadSnapshot().catch((error: unknown) => error);
 
     await jest.advanceTimersByTimeAsync(30_000);
 
@@ -188,11 +193,11 @@ describe('timeout', () => {
   });
 
   it('ignores progress that arrives after it', async () => {
-    const { download, onProgress } = setUpClient((_url, options) => {
+    const { downloadSnapshot, onProgress } = setUpClient((_url, options) => {
       setTimeout(() => options.onProgress(500), 31_000);
       return createPendingPromise();
     });
-    const failure = download().catch((error: unknown) => error);
+    const failure = downloadSnapshot().catch((error: unknown) => error);
 
     await jest.advanceTimersByTimeAsync(31_000);
     await failure;

@@ -40,15 +40,15 @@ describe('between every pair of formations', () => {
     return changes.filter(isViolation).map(({ name }) => name);
   }
 
-  it('keeps all eleven on the pitch', () => {
+  it('assigns every starter to a slot', () => {
     expect(findViolations(({ moves }) => moves.some(({ targetSlot }) => !targetSlot))).toEqual([]);
   });
 
-  it('keeps the goalkeeper in goal', () => {
+  it('keeps the goalkeeper in slot 0', () => {
     expect(findViolations(({ squad }) => squad.slots[0]?.playerId !== 'GK')).toEqual([]);
   });
 
-  it('moves nobody to the opposite side', () => {
+  it('moves no player to the opposite side', () => {
     const violations = findViolations(({ moves }) =>
       moves.some(
         ({ sourceSlot, targetSlot = sourceSlot }) =>
@@ -61,40 +61,40 @@ describe('between every pair of formations', () => {
 });
 
 describe('from a 4-4-2', () => {
-  function getRolesIn(formationId: string, rolesById?: Record<string, RoleLabel[]>) {
+  function getRolesAfterChange(formationId: string, rolesById?: Record<string, RoleLabel[]>) {
     return getRolesByPlayerId(changeFormation(buildFullSquad('4-4-2', rolesById), formationId));
   }
 
   it('puts a central midfielder at DM in a 3-5-2', () => {
-    const { LCM, RCM } = getRolesIn('3-5-2');
+    const { LCM, RCM } = getRolesAfterChange('3-5-2');
 
     expect([LCM, RCM]).toContain('DM');
   });
 
-  it('drops a central midfielder and moves a striker into his role in a 4-1-4-1', () => {
-    expect(getRolesIn('4-1-4-1')).toMatchObject({ LCM: 'DM', LST: 'LCM' });
+  it('moves LCM to DM and LST to LCM in a 4-1-4-1', () => {
+    expect(getRolesAfterChange('4-1-4-1')).toMatchObject({ LCM: 'DM', LST: 'LCM' });
   });
 
-  it('moves nobody more than one line in a 5-4-1', () => {
+  it('moves no player more than one line in a 5-4-1', () => {
     const getLineIndex = (role: string) => POSITIONS.indexOf(getRolePosition(role as SlotRole));
 
-    const lineCounts = Object.entries(getRolesIn('5-4-1')).map(([sourceRole, targetRole]) =>
-      Math.abs(getLineIndex(sourceRole) - getLineIndex(targetRole)),
+    const lineDistances = Object.entries(getRolesAfterChange('5-4-1')).map(
+      ([sourceRole, targetRole]) => Math.abs(getLineIndex(sourceRole) - getLineIndex(targetRole)),
     );
 
-    expect(Math.max(...lineCounts)).toBe(1);
+    expect(Math.max(...lineDistances)).toBe(1);
   });
 
   it('moves the right-back to RM and the right midfielder to RW in a 3-4-3', () => {
-    expect(getRolesIn('3-4-3')).toMatchObject({ RB: 'RM', RM: 'RW' });
+    expect(getRolesAfterChange('3-4-3')).toMatchObject({ RB: 'RM', RM: 'RW' });
   });
 
   it.each(['LCM', 'RCM'])('puts the %s at DM in a 4-1-4-1 when that is his role', (playerId) => {
-    expect(getRolesIn('4-1-4-1', { [playerId]: ['DM'] })[playerId]).toBe('DM');
+    expect(getRolesAfterChange('4-1-4-1', { [playerId]: ['DM'] })[playerId]).toBe('DM');
   });
 
-  it('leaves two players whom the user has put in each other’s roles', () => {
-    const roles = getRolesIn('4-4-1-1', { LM: ['LB'], LB: ['LM'] });
+  it('keeps the assigned roles of two players whose own roles are swapped', () => {
+    const roles = getRolesAfterChange('4-4-1-1', { LM: ['LB'], LB: ['LM'] });
 
     expect(roles).toMatchObject({ LM: 'LM', LB: 'LB' });
   });
@@ -117,7 +117,7 @@ it('turns the full-backs of a 4-2-3-1 into the wing-backs of a 5-3-2', () => {
   expect(getRolesByPlayerId(squad)).toMatchObject({ LB: 'LWB', RB: 'RWB' });
 });
 
-it('keeps the striker of a 4-2-3-1 up front in a 5-3-2', () => {
+it('keeps the striker of a 4-2-3-1 at LST or RST in a 5-3-2', () => {
   const squad = changeFormation(buildFullSquad('4-2-3-1'), '5-3-2');
 
   expect(getRolesByPlayerId(squad).ST).toMatch(/^[LR]ST$/);

@@ -6,7 +6,7 @@ import { matchSlots } from '../matchSlots';
 const slotCount = fc.integer({ min: 5, max: 11 });
 const targetSlots = getFormation('3-5-2').slots;
 
-it('fills as many distinct slots as the smaller side has', () => {
+it('fills as many distinct slots as the shorter slot list has', () => {
   const squad = buildSquad({ starters: buildPlayers(11) });
 
   fc.assert(

@@ -6,7 +6,7 @@ import { getFormationLabel } from '../getFormationLabel';
 import { listOpenPositions } from '../listOpenPositions';
 import { moveSlot } from '../moveSlot';
 
-const PARAMETERS = { seed: 1, numRuns: 100 };
+const RUN_OPTIONS = { seed: 1, numRuns: 100 };
 const [GK, LB, LCB, DM, LCM, ST] = [0, 1, 2, 5, 6, 9];
 const squad = buildSquad({
   formationId: '4-3-3',
@@ -68,11 +68,11 @@ describe('moveSlot', () => {
       fc.property(movedSquadArbitrary, ({ slots }) => {
         expect(new Set(slots.map(({ role }) => role)).size).toBe(slots.length);
       }),
-      PARAMETERS,
+      RUN_OPTIONS,
     );
   });
 
-  it('keeps the slots apart through any sequence of drops', () => {
+  it('keeps MIN_SLOT_GAP between slots through any sequence of drops', () => {
     fc.assert(
       fc.property(movedSquadArbitrary, ({ slots }) => {
         const gapRatios = slots.flatMap((first, index) =>
@@ -88,7 +88,7 @@ describe('moveSlot', () => {
 
         expect(Math.min(...gapRatios)).toBeGreaterThan(0.999);
       }),
-      PARAMETERS,
+      RUN_OPTIONS,
     );
   });
 });
@@ -109,7 +109,7 @@ describe('getFormationLabel', () => {
 
         expect(lineSizes.reduce((sum, size) => sum + size, 1)).toBe(movedSquad.slots.length);
       }),
-      PARAMETERS,
+      RUN_OPTIONS,
     );
   });
 });

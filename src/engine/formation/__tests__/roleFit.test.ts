@@ -2,7 +2,7 @@ import { getRoleFitCost, MAX_NATURAL_FIT_COST } from '../roleFit';
 
 const leftBack = { position: 'DF', roles: ['LB', 'CB'] } as const;
 
-it("costs nothing in the player's best role", () => {
+it("returns 0 for the player's first role", () => {
   expect(getRoleFitCost(leftBack, 'LB')).toBe(0);
 });
 
@@ -19,10 +19,10 @@ it('falls back to the position of a player without roles', () => {
   expect(getRoleFitCost(forward, 'CB')).toBeGreaterThan(MAX_NATURAL_FIT_COST);
 });
 
-it('rules out an outfield player in goal', () => {
+it('returns Infinity for an outfield player at GK', () => {
   expect(getRoleFitCost(leftBack, 'GK')).toBe(Infinity);
 });
 
-it('rules out a goalkeeper outside the goal', () => {
+it('returns Infinity for a goalkeeper in an outfield role', () => {
   expect(getRoleFitCost({ position: 'GK', roles: ['GK'] }, 'CB')).toBe(Infinity);
 });

@@ -9,7 +9,7 @@ function listPermutations(items: number[]): number[][] {
       );
 }
 
-it('finds an assignment as cheap as an exhaustive search does', () => {
+it('finds the same minimum cost as an exhaustive search', () => {
   const permutations = listPermutations([0, 1, 2, 3, 4]);
   const size = { minLength: 5, maxLength: 5 };
 

@@ -4,7 +4,7 @@ it.each([0, 23])('reads the local date at %i:30', (hour) => {
   expect(toCalendarDate(new Date(2003, 0, 1, hour, 30))).toBe('2003-01-01');
 });
 
-it('opens a date at noon in the local time zone', () => {
+it('converts a date to noon in the local time zone', () => {
   expect(toLocalNoon('2003-01-01')).toEqual(new Date(2003, 0, 1, 12));
 });
 

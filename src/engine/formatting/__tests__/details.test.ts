@@ -1,6 +1,6 @@
 import { joinDetails } from '../details';
 
-it('leaves out absent details', () => {
+it('omits absent details', () => {
   expect(joinDetails(['Arsenal', null, false, undefined, '', 24])).toBe('Arsenal · 24');
 });
 

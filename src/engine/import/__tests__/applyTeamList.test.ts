@@ -14,7 +14,7 @@ const KEEPER = buildPlayer({ id: 'keeper', position: 'GK', kitNumber: 1 });
 const STRIKER = buildPlayer({ id: 'striker', position: 'FW', roles: ['ST'], kitNumber: 9 });
 const RESERVE = buildPlayer({ id: 'reserve', position: 'GK', kitNumber: 13 });
 
-function listPlayer(player: Player, overrides: Partial<ListedPlayer> = {}): ListedPlayer {
+function buildListedPlayer(player: Player, overrides: Partial<ListedPlayer> = {}): ListedPlayer {
   return {
     player,
     isNew: false,
@@ -27,14 +27,14 @@ function listPlayer(player: Player, overrides: Partial<ListedPlayer> = {}): List
 }
 
 it('fills a slot by role', () => {
-  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER)], ADD_BY_ROLE);
+  const squad = applyTeamList(buildSquad(), [buildListedPlayer(STRIKER)], ADD_BY_ROLE);
 
   expect(getSlotRole(squad, findSlotIndex(squad, 'striker') ?? 0)).toBe('ST');
 });
 
 it("fills the slots in the list's order, with the goalkeeper in goal", () => {
   const players = [...buildPlayers(2, 'outfield'), KEEPER].map((player) =>
-    listPlayer(player, { hasPosition: player === KEEPER }),
+    buildListedPlayer(player, { hasPosition: player === KEEPER }),
   );
 
   const { slots } = applyTeamList(buildSquad(), players, ADD_IN_ORDER);
@@ -49,7 +49,7 @@ it("fills the slots in the list's order, with the goalkeeper in goal", () => {
 it('gives a player without a position that of the slot', () => {
   const squad = applyTeamList(
     buildSquad(),
-    [listPlayer(buildPlayer(), { hasPosition: false })],
+    [buildListedPlayer(buildPlayer(), { hasPosition: false })],
     ADD_BY_ROLE,
   );
 
@@ -59,15 +59,19 @@ it('gives a player without a position that of the slot', () => {
 it('leaves a substitute on the bench although slots are empty', () => {
   const squad = applyTeamList(
     buildSquad(),
-    [listPlayer(STRIKER, { isSubstitute: true })],
+    [buildListedPlayer(STRIKER, { isSubstitute: true })],
     ADD_BY_ROLE,
   );
 
   expect(squad.benchPlayerIds).toEqual(['striker']);
 });
 
-it('gives a newcomer the listed number', () => {
-  const squad = applyTeamList(buildSquad(), [listPlayer(STRIKER, { kitNumber: 45 })], ADD_BY_ROLE);
+it('gives a new member the listed number', () => {
+  const squad = applyTeamList(
+    buildSquad(),
+    [buildListedPlayer(STRIKER, { kitNumber: 45 })],
+    ADD_BY_ROLE,
+  );
 
   expect(squad.membersById.striker.kitNumber).toBe(45);
 });
@@ -75,7 +79,7 @@ it('gives a newcomer the listed number', () => {
 it('sets the captain', () => {
   const squad = applyTeamList(
     buildSquad(),
-    [listPlayer(STRIKER, { isCaptain: true })],
+    [buildListedPlayer(STRIKER, { isCaptain: true })],
     ADD_BY_ROLE,
   );
 
@@ -85,7 +89,7 @@ it('sets the captain', () => {
 it('moves no starter when adding', () => {
   const squad = applyTeamList(
     buildSquad({ starters: [KEEPER] }),
-    [listPlayer(RESERVE)],
+    [buildListedPlayer(RESERVE)],
     ADD_IN_ORDER,
   );
 
@@ -95,7 +99,7 @@ it('moves no starter when adding', () => {
 it('returns the same squad when the list changes nothing', () => {
   const squad = buildSquad({ starters: [KEEPER] });
 
-  expect(applyTeamList(squad, [listPlayer(KEEPER)], REPLACE)).toBe(squad);
+  expect(applyTeamList(squad, [buildListedPlayer(KEEPER)], REPLACE)).toBe(squad);
 });
 
 describe('replacing', () => {
@@ -108,24 +112,24 @@ describe('replacing', () => {
     'keeper',
     'injured',
   );
-  const stayingPlayers = [
-    listPlayer(RESERVE),
-    listPlayer(KEEPER, { kitNumber: 30, isSubstitute: true }),
+  const retainedPlayers = [
+    buildListedPlayer(RESERVE),
+    buildListedPlayer(KEEPER, { kitNumber: 30, isSubstitute: true }),
   ];
 
-  it('keeps the slot and backups of those who stay', () => {
-    expect(applyTeamList(squad, stayingPlayers, REPLACE).slots[0]).toEqual(squad.slots[0]);
+  it('keeps the slot and backups of a retained member', () => {
+    expect(applyTeamList(squad, retainedPlayers, REPLACE).slots[0]).toEqual(squad.slots[0]);
   });
 
-  it('keeps the status and number of those who stay', () => {
-    expect(applyTeamList(squad, stayingPlayers, REPLACE).membersById.keeper).toMatchObject({
+  it('keeps the status and number of a retained member', () => {
+    expect(applyTeamList(squad, retainedPlayers, REPLACE).membersById.keeper).toMatchObject({
       status: 'injured',
       kitNumber: 1,
     });
   });
 
-  it('removes the others without marking a transfer', () => {
-    const members = getMembers(applyTeamList(squad, stayingPlayers, REPLACE));
+  it('removes unlisted members without marking a transfer', () => {
+    const members = getMembers(applyTeamList(squad, retainedPlayers, REPLACE));
 
     expect(members.map(({ player, transfer }) => [player.id, transfer])).toEqual([
       ['keeper', null],
@@ -138,7 +142,7 @@ describe('a squad started from a club', () => {
   const squad = buildSquad({ sourceTeam: SOURCE_CLUB, starters: [KEEPER] });
 
   it('marks a player added from another club as a signing', () => {
-    const { membersById } = applyTeamList(squad, [listPlayer(STRIKER)], ADD_BY_ROLE);
+    const { membersById } = applyTeamList(squad, [buildListedPlayer(STRIKER)], ADD_BY_ROLE);
 
     expect(membersById.striker.transfer).toMatchObject({ direction: 'in', fee: buildMoney(1) });
   });
@@ -149,7 +153,7 @@ describe('a squad started from a club', () => {
     ['a replacing list', squad, STRIKER, REPLACE],
     ['an empty squad', buildSquad({ sourceTeam: SOURCE_CLUB }), STRIKER, ADD_BY_ROLE],
   ])('marks no signing for %s', (_, initialSquad, player, options) => {
-    const { membersById } = applyTeamList(initialSquad, [listPlayer(player)], options);
+    const { membersById } = applyTeamList(initialSquad, [buildListedPlayer(player)], options);
 
     expect(membersById[player.id].transfer).toBeNull();
   });

@@ -178,7 +178,7 @@ describe('headings', () => {
     ]);
   });
 
-  it('leaves out only the line below a staff heading', () => {
+  it('excludes only the line below a staff heading', () => {
     expect(parseNames('Manager\nJo Day\nAl Moss')).toEqual(['Al Moss']);
   });
 
@@ -226,7 +226,7 @@ describe('tables', () => {
     });
   });
 
-  it('keeps the columns apart when the first cell is empty', () => {
+  it('keeps the column indexes when the first cell is empty', () => {
     expect(parseTeamList('No\tName\tNation\n\tAl Moss\tWales').entries).toMatchObject([
       { name: 'Al Moss', kitNumber: null, nationName: 'Wales' },
     ]);
@@ -263,18 +263,18 @@ describe('limits', () => {
     expect(parseNames(createNames(MAX_NAME_COUNT).join('\n'))).toHaveLength(MAX_NAME_COUNT);
   });
 
-  it('refuses one name more', () => {
+  it('rejects MAX_NAME_COUNT + 1 names', () => {
     expect(parseTeamList(createNames(MAX_NAME_COUNT + 1).join('\n'))).toMatchObject({
       entries: [],
       error: 'tooManyNames',
     });
   });
 
-  it('refuses hundreds of names on one line', () => {
+  it('rejects hundreds of names on one line', () => {
     expect(parseTeamList(createNames(3 * MAX_NAME_COUNT).join(', ')).error).toBe('tooManyNames');
   });
 
-  it('refuses a text over the maximum length', () => {
+  it('rejects a text longer than MAX_TEXT_LENGTH', () => {
     expect(parseTeamList('a'.repeat(MAX_TEXT_LENGTH + 1)).error).toBe('tooLong');
   });
 });

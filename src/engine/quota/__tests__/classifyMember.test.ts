@@ -31,7 +31,7 @@ it.each([
   },
 );
 
-it('lets an override win for any player', () => {
+it('returns the countAs override for any player', () => {
   fc.assert(
     fc.property(player, fc.constantFrom(...QUOTA_CATEGORIES), (anyPlayer, countAs) => {
       expect(classifyMember(buildMember({ player: anyPlayer, countAs }), rule)).toBe(countAs);
@@ -65,18 +65,23 @@ it('counts a young override as foreign under a rule without young capacity', () 
 describe('under a rule with the home nation ESP that exempts ITA', () => {
   const exemptRule = buildRule({ homeNation: 'ESP', exemptNationCodes: ['ESP', 'ITA'] });
 
-  it.each([
+  describe.each([
     [{ nationalityCode: 'ESP', birthDate: null }, 'homeNation', 'domestic'],
     [{ nationalityCode: 'ITA', domesticNationCodes: ['ESP'] }, 'registered', 'domestic'],
     [{ nationalityCode: 'ITA' }, 'exemptNation', 'domestic'],
     [{ nationalityCode: 'BRA', secondNationalityCode: 'ITA' }, 'secondPassport', 'domestic'],
     [{ nationalityCode: 'BRA', domesticNationCodes: ['ITA'] }, 'foreignNation', 'foreign'],
     [{ nationalityCode: 'BRA', birthDate: null }, 'birthDateUnknown', 'foreign'],
-  ])('explains %j by %s and counts him as %s', (fields, expectedReason, expectedCategory) => {
+  ])('a player with %j', (fields, expectedReason, expectedCategory) => {
     const member = buildMember({ player: buildPlayer(fields) });
 
-    expect(getClassificationReason(member, exemptRule)).toBe(expectedReason);
-    expect(classifyMember(member, exemptRule)).toBe(expectedCategory);
+    it(`has the reason ${expectedReason}`, () => {
+      expect(getClassificationReason(member, exemptRule)).toBe(expectedReason);
+    });
+
+    it(`has the category ${expectedCategory}`, () => {
+      expect(classifyMember(member, exemptRule)).toBe(expectedCategory);
+    });
   });
 });
 

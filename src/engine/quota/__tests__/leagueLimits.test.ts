@@ -8,7 +8,7 @@ import {
 } from '../../../../test/builders';
 import { addPlayerToBench, addPlayerToSlot, setMemberStatus } from '../../squad/memberEdits';
 import { benchPlayer } from '../../squad/slotEdits';
-import { findBrokenLimit, findLimit, getQuotaSummary } from '../quotaSummary';
+import { findExceededLimit, findLimit, getQuotaSummary } from '../quotaSummary';
 
 const buildBrazilians = (count: number, idPrefix = 'brazilian') =>
   buildPlayers(count, idPrefix, { nationalityCode: 'BRA' });
@@ -55,14 +55,14 @@ describe('Russia, with 13 foreign players of whom 9 start, and a Belarusian', ()
     foreignRule: buildPresetRule('russian-premier-league-2025-26'),
   });
 
-  it('meets the squad limit and is one over on the pitch', () => {
+  it('meets the squad limit and exceeds startingForeignMax by 1', () => {
     expect(getQuotaSummary(squad)?.limits).toEqual([
       { kind: 'foreign', count: 13, max: 13, excessCount: 0 },
       { kind: 'starters', count: 9, max: 8, excessCount: 1 },
     ]);
   });
 
-  it('is within once a foreign starter is benched', () => {
+  it('has no excess once a foreign starter is benched', () => {
     expect(getQuotaSummary(benchPlayer(squad, 'brazilian-1'))?.excessCount).toBe(0);
   });
 
@@ -79,16 +79,16 @@ describe('J1, with five Brazilians and a Thai starting and a Brazilian on the be
   });
   const signing = buildPlayer({ id: 'signing', nationalityCode: 'ESP' });
 
-  it('is within, and one must sit out', () => {
-    expect(getQuotaSummary(squad)).toMatchObject({ excessCount: 0, sitOutCount: 1 });
+  it('reports a match-sheet surplus of 1, not an excess', () => {
+    expect(getQuotaSummary(squad)).toMatchObject({ excessCount: 0, matchSheetSurplusCount: 1 });
   });
 
-  it('breaks the limit on starters with a foreign signing in an empty slot', () => {
-    expect(findBrokenLimit(squad, addPlayerToSlot(squad, signing, 10))?.kind).toBe('starters');
+  it('exceeds the limit on starters with a foreign signing in an empty slot', () => {
+    expect(findExceededLimit(squad, addPlayerToSlot(squad, signing, 10))?.kind).toBe('starters');
   });
 
-  it('breaks no limit with a foreign signing on the bench', () => {
-    expect(findBrokenLimit(squad, addPlayerToBench(squad, signing))).toBeUndefined();
+  it('exceeds no limit with a foreign signing on the bench', () => {
+    expect(findExceededLimit(squad, addPlayerToBench(squad, signing))).toBeUndefined();
   });
 });
 

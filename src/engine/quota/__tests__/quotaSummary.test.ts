@@ -36,7 +36,7 @@ describe('getQuotaSummary', () => {
     expect(getQuotaSummary(squad)?.foreignCount).toBe(expectedCount);
   });
 
-  it('lets young players use unused foreign capacity', () => {
+  it('counts surplus young players against unused foreign capacity', () => {
     expect(buildSummary({ foreignCount: 8, youngForeignCount: 6 })).toMatchObject({
       youngOverflowCount: 2,
       excessCount: 0,

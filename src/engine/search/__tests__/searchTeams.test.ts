@@ -1,5 +1,5 @@
 import { buildSampleSnapshot } from '../../../../test/fixtures/sampleData';
-import { createTeamIndex, rankByShownName, searchTeams } from '../searchTeams';
+import { createTeamIndex, rankByDisplayName, searchTeams } from '../searchTeams';
 
 const { clubs } = buildSampleSnapshot();
 const NATIONAL_TEAM = {
@@ -54,13 +54,13 @@ it('lists a better match before an earlier team', () => {
   expect(matches.map(({ team }) => team.id)).toEqual(['Inter', 'Inter Miami']);
 });
 
-describe('rankByShownName', () => {
+describe('rankByDisplayName', () => {
   const aliasedClub = { ...clubs[0], id: 'Scotland', name: 'Scotland', searchAliases: ['Army'] };
   const namedClub = { ...clubs[0], id: 'Armyville', name: 'Armyville', searchAliases: [] };
   const teamIndex = createTeamIndex([aliasedClub, namedClub], () => []);
 
   function getRankedIds(text: string) {
-    const matches = rankByShownName(searchTeams(teamIndex, text), text, (team) => team.id);
+    const matches = rankByDisplayName(searchTeams(teamIndex, text), text, (team) => team.id);
     return matches.map(({ team }) => team.id);
   }
 

@@ -19,7 +19,7 @@ describe('a database player', () => {
     expect(matchPlayers([SAKA], [newerSaka])).toEqual({ players: [newerSaka], newPlayerIds: [] });
   });
 
-  it('becomes a custom copy with the sent facts when the receiver has no record', () => {
+  it('becomes a custom copy with the sent fields when the receiver has no record', () => {
     expect(matchPlayers([SAKA])).toEqual({
       players: [createCustomCopy(SAKA)],
       newPlayerIds: ['copy:saka'],
@@ -69,7 +69,7 @@ describe('a custom player', () => {
     });
   });
 
-  it('stays distinct from a teammate with the same facts', () => {
+  it('stays distinct from a teammate with the same fields', () => {
     expect(matchPlayers([DAVE, { ...DAVE, id: 'id-2' }]).newPlayerIds).toHaveLength(2);
   });
 

@@ -3,7 +3,7 @@ import version1 from '../../../../test/fixtures/squad-code-v1.json';
 import { normalizeSquad, receiveCode } from '../../../../test/squadCodes';
 import { COMPRESSION_DICTIONARY } from '../compressionDictionary';
 
-it('opens a code of version 1', () => {
+it('decodes a code of version 1', () => {
   expect(normalizeSquad(receiveCode(version1.code))).toMatchObject(version1.squad);
 });
 

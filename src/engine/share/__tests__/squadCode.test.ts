@@ -98,7 +98,7 @@ describe('the size of a code', () => {
 });
 
 describe('a code in a chat', () => {
-  it('survives line breaks, quoting and formatting at any position', () => {
+  it('is decoded despite line breaks, quoting and formatting at any position', () => {
     const separator = fc.constantFrom('\n', '\r\n> ', ' ', '*', '_', '~', '```', '\u200b', '-\n');
     fc.assert(
       fc.property(
@@ -117,11 +117,11 @@ describe('a code in a chat', () => {
     );
   });
 
-  it('opens when a truncated quotation of it follows', () => {
+  it('is decoded when a truncated quotation of it follows', () => {
     expect(decodeSquad(`${code}\n> ${code.slice(0, 40)}…\nNice team`)).toEqual(decodedSquad);
   });
 
-  it('does not open in place of another truncated code that follows', () => {
+  it('is not decoded in place of another truncated code that follows', () => {
     const otherCode = encodeSquad(buildSquad());
 
     expect(decodeSquad(`${code}\n${otherCode.slice(0, 40)}`)).toEqual({ error: 'truncated' });
@@ -136,11 +136,19 @@ describe('a code in a chat', () => {
   });
 });
 
-describe('a damaged code', () => {
-  it('is truncated when either end is missing', () => {
+describe('a corrupt code', () => {
+  it('is truncated when its end is missing', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: code.length - 1 }), (index) => {
         expect(decodeSquad(code.slice(0, index))).toEqual({ error: 'truncated' });
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
+  it('is truncated when its start is missing', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: code.length - 1 }), (index) => {
         expect(decodeSquad(code.slice(index))).toEqual({ error: 'truncated' });
       }),
       RUN_OPTIONS,
@@ -177,13 +185,13 @@ describe('a code with a valid checksum', () => {
     });
   });
 
-  it('opens with the most members allowed', () => {
+  it('is decoded with MAX_MEMBER_COUNT members', () => {
     const largeSquad = buildSquad({ bench: buildPlayers(MAX_MEMBER_COUNT) });
 
     expect(getMemberCount(receiveCode(encodeSquad(largeSquad)))).toBe(MAX_MEMBER_COUNT);
   });
 
-  it('is too large with one member more', () => {
+  it('is too large with MAX_MEMBER_COUNT + 1 members', () => {
     const largeSquad = buildSquad({ bench: buildPlayers(MAX_MEMBER_COUNT + 1) });
 
     expect(decodeSquad(encodeSquad(largeSquad))).toEqual({ error: 'tooLarge' });

@@ -68,7 +68,7 @@ describe('suggestBackups', () => {
     expect(getBackupIds(suggestBackups(buildSquad({ bench })), 'LW')).toEqual(['winger']);
   });
 
-  it('leaves a slot that nobody fits without cover', () => {
+  it('links no backup to a slot that no substitute fits', () => {
     const squad = suggestBackups(buildSquad({ bench: [buildSubstitute('striker', 'ST')] }));
 
     expect(getBackupIds(squad, 'LB')).toEqual([]);

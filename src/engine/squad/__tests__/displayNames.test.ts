@@ -28,7 +28,7 @@ it("does not give a player another player's short name", () => {
   });
 });
 
-it('tells apart players who share a short name only in the language', () => {
+it('distinguishes players who share a short name only in the language', () => {
   const bench = [
     buildPlayer({
       id: 'a',

@@ -50,7 +50,7 @@ it('keeps the current starters', () => {
   expect(fillEmptySlots(squad)).toBe(squad);
 });
 
-it('gives the last foreign start to the only goalkeeper', () => {
+it('starts the only goalkeeper when startingForeignMax allows one player', () => {
   const squad = buildSquad({
     bench: [
       buildRolePlayer('striker', 'ST', { nationalityCode: 'BRA', marketValue: 9_000_000_000 }),
@@ -77,26 +77,26 @@ describe('for any bench', () => {
     }),
   );
 
-  function checkSquads(check: (squad: Squad) => void) {
-    fc.assert(fc.property(squadArbitrary, check), { seed: 1, numRuns: 50 });
+  function assertForAllSquads(assertSquad: (squad: Squad) => void) {
+    fc.assert(fc.property(squadArbitrary, assertSquad), { seed: 1, numRuns: 50 });
   }
 
   it('respects the limit on starters', () => {
-    checkSquads((squad) => {
+    assertForAllSquads((squad) => {
       expect(findLimit(getQuotaSummary(fillEmptySlots(squad)), 'starters')?.excessCount).toBe(0);
     });
   });
 
   it('keeps each member exactly once', () => {
-    checkSquads((squad) => {
+    assertForAllSquads((squad) => {
       const playerIds = getMembers(fillEmptySlots(squad)).map(({ player }) => player.id);
 
       expect(playerIds.sort()).toEqual([...squad.benchPlayerIds].sort());
     });
   });
 
-  it('leaves nothing for a second call to fill', () => {
-    checkSquads((squad) => {
+  it('changes nothing when repeated', () => {
+    assertForAllSquads((squad) => {
       const filledSquad = fillEmptySlots(squad);
 
       expect(fillEmptySlots(filledSquad)).toBe(filledSquad);

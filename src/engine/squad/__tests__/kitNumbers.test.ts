@@ -15,7 +15,7 @@ function getKitNumbers(squad: Squad) {
   return getMembers(squad).map((member) => member.kitNumber);
 }
 
-describe('a newcomer', () => {
+describe('a new member', () => {
   it.each([
     ['keeps a free number', [8, 10], 9, 9],
     ['gets the nearest free number', [9, 10, 11], 9, 8],
@@ -23,18 +23,18 @@ describe('a newcomer', () => {
     ['gets no number above 99', [98, 99], 99, 97],
     ['does not get 1 as an outfield player', [2, 3], 2, 4],
     ['stays without a number', [null], null, null],
-    ['gets no number when all are taken', [...Array(100).keys()], 9, null],
-  ])('%s', (_, takenNumbers, kitNumber, expectedNumber) => {
+    ['gets no number when all are in use', [...Array(100).keys()], 9, null],
+  ])('%s', (_, usedNumbers, kitNumber, expectedNumber) => {
     const player = buildPlayer({ id: 'newcomer', kitNumber });
 
-    const squad = addPlayerToBench(buildNumberedSquad(takenNumbers), player);
+    const squad = addPlayerToBench(buildNumberedSquad(usedNumbers), player);
 
     expect(getMember(squad, 'newcomer').kitNumber).toBe(expectedNumber);
   });
 
   it.each([
-    ['takes the number of a replaced member who leaves', 'none', 9],
-    ['leaves a replaced outgoing member their number', 'outgoing', 10],
+    ['reuses the number of a replaced member who is removed', 'none', 9],
+    ['does not reuse the number of a replaced outgoing member', 'outgoing', 10],
   ] as const)('%s', (_, status, expectedNumber) => {
     const starter = buildMember({ player: buildPlayer({ id: 'starter', kitNumber: 9 }), status });
     const player = buildPlayer({ id: 'newcomer', kitNumber: 9 });
@@ -45,7 +45,7 @@ describe('a newcomer', () => {
   });
 });
 
-describe('setting a taken number', () => {
+describe('setting a number that is in use', () => {
   it('swaps the two numbers', () => {
     const squad = setMemberKitNumber(buildNumberedSquad([9, 45]), 'number-45', 9);
 
@@ -59,7 +59,7 @@ describe('setting a taken number', () => {
   });
 });
 
-it("keeps a member's number when the edited player's new one is taken", () => {
+it("keeps a member's number when the edited player's new one is in use", () => {
   const player = buildPlayer({ id: 'number-45', kitNumber: 9 });
 
   const squad = applyPlayerEdit(buildNumberedSquad([9, 45]), player);

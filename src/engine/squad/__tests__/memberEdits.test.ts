@@ -60,17 +60,17 @@ describe('removeMember', () => {
     expect(getBackupSlotIndexes(removeMember(squad, 'bench-1'), 'bench-1')).toEqual([]);
   });
 
-  it('ignores a player who has already left', () => {
+  it('ignores an id that is not a member', () => {
     expect(removeMember(squad, 'unknown')).toBe(squad);
   });
 });
 
 describe('replaceMember', () => {
-  it("gives the newcomer the starter's slot", () => {
+  it("gives the new member the starter's slot", () => {
     expect(replaceMember(squad, 'starter-2', newPlayer).slots[1]?.playerId).toBe('new');
   });
 
-  it('gives the newcomer the bench index and backup links', () => {
+  it('gives the new member the bench index and backup links', () => {
     const updatedSquad = replaceMember(squad, 'bench-1', newPlayer);
 
     expect(updatedSquad.benchPlayerIds).toEqual(['new', 'bench-2']);

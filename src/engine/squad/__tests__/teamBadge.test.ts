@@ -6,7 +6,7 @@ import { applyTeamDesign } from '../teamBadge';
 const { badge } = buildSquad();
 const { clubs, nationalTeams } = getRealSnapshot();
 
-it('spreads the real clubs over every layout', () => {
+it('uses every layout for at least one real club', () => {
   const layouts = clubs.map((club) => applyTeamDesign(badge, club).layout);
 
   expect(new Set(layouts)).toEqual(new Set(BADGE_LAYOUTS));

@@ -4,7 +4,7 @@ import { getMember } from '../../squad/selectors';
 import { isNamesake, replaceCustomPlayer } from '../replaceCustomPlayer';
 
 const DATABASE_PLAYER = buildPlayer({ id: 'arda', name: 'Arda Güler', shortName: 'Güler' });
-const RUMOURED_MEMBER = buildMember({
+const CUSTOM_MEMBER = buildMember({
   player: buildPlayer({ id: 'rumour', source: 'custom', name: 'arda guler' }),
   kitNumber: 24,
   transfer: { ...buildTerms({ fee: buildMoney(40) }), direction: 'in' },
@@ -20,22 +20,22 @@ it.each([
 
 it('keeps the number and the transfer', () => {
   const squad = replaceCustomPlayer(
-    buildSquad({ bench: [RUMOURED_MEMBER] }),
+    buildSquad({ bench: [CUSTOM_MEMBER] }),
     'rumour',
     DATABASE_PLAYER,
   );
 
-  expect(getMember(squad, 'arda')).toEqual({ ...RUMOURED_MEMBER, player: DATABASE_PLAYER });
+  expect(getMember(squad, 'arda')).toEqual({ ...CUSTOM_MEMBER, player: DATABASE_PLAYER });
 });
 
 it('keeps the slot', () => {
-  const squad = buildSquad({ starters: [null, RUMOURED_MEMBER] });
+  const squad = buildSquad({ starters: [null, CUSTOM_MEMBER] });
 
   expect(replaceCustomPlayer(squad, 'rumour', DATABASE_PLAYER).slots[1].playerId).toBe('arda');
 });
 
 it('keeps the backup links', () => {
-  const squad = buildSquad({ bench: [RUMOURED_MEMBER], backupIdsBySlotIndex: { 2: ['rumour'] } });
+  const squad = buildSquad({ bench: [CUSTOM_MEMBER], backupIdsBySlotIndex: { 2: ['rumour'] } });
 
   const { slots } = replaceCustomPlayer(squad, 'rumour', DATABASE_PLAYER);
 
@@ -43,7 +43,7 @@ it('keeps the backup links', () => {
 });
 
 it('changes nothing when the database player is already a member', () => {
-  const squad = buildSquad({ bench: [RUMOURED_MEMBER, DATABASE_PLAYER] });
+  const squad = buildSquad({ bench: [CUSTOM_MEMBER, DATABASE_PLAYER] });
 
   expect(replaceCustomPlayer(squad, 'rumour', DATABASE_PLAYER)).toBe(squad);
 });

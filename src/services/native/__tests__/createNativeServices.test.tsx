@@ -62,11 +62,12 @@ describe('createNativeServices', () => {
     });
   });
 
-  it('creates distinct ids that are safe in file names', () => {
-    const ids = [services.createId(), services.createId()];
+  it('creates distinct ids', () => {
+    expect(services.createId()).not.toBe(services.createId());
+  });
 
-    expect(new Set(ids).size).toBe(2);
-    expect(ids.join('')).toMatch(/^[\w-]{42}$/);
+  it('creates ids that are safe in file names', () => {
+    expect(services.createId()).toMatch(/^[\w-]{21}$/);
   });
 
   it("opens the app's system settings", async () => {

@@ -13,7 +13,7 @@ function getDirectory(path: string) {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
-function rejectAsMissing(path: string) {
+function rejectWithEnoent(path: string) {
   return Promise.reject(new Error(`ENOENT: no such file or directory, open '${path}'`));
 }
 
@@ -26,17 +26,17 @@ export const fakeFileSystem = {
   getFSInfo: () => Promise.resolve({ totalSpace: 64e9, freeSpace: 5e9 }),
   exists: (path: string) => Promise.resolve(files.has(path)),
   mkdir: (path: string) => Promise.resolve(directories.add(path)),
-  unlink: (path: string) => (files.delete(path) ? Promise.resolve() : rejectAsMissing(path)),
+  unlink: (path: string) => (files.delete(path) ? Promise.resolve() : rejectWithEnoent(path)),
   readDir(directory: string) {
     const entries = [...files.keys()]
       .filter((path) => getDirectory(path) === directory)
       .map((path) => ({ name: path.slice(directory.length + 1) }));
-    return directories.has(directory) ? Promise.resolve(entries) : rejectAsMissing(directory);
+    return directories.has(directory) ? Promise.resolve(entries) : rejectWithEnoent(directory);
   },
   copyFile(source: string, destination: string) {
     const content = files.get(source.replace('file://', ''));
     if (content === undefined || !directories.has(getDirectory(destination))) {
-      return rejectAsMissing(source);
+      return rejectWithEnoent(source);
     }
     if (Platform.OS === 'ios' && files.has(destination)) {
       return Promise.reject(new Error('An item with the same name already exists.'));

@@ -12,21 +12,21 @@ interface NativeStatement {
 const { SQLitePlugin } = jest.requireActual('react-native-sqlite-storage/lib/sqlite.core');
 
 /** SQLitePlugin.java binds types only for these statements. Others get strings, and '' for null. */
-function bindLikeAndroid({ sql, params }: NativeStatement): NativeStatement {
+function coerceAndroidParameters({ sql, params }: NativeStatement): NativeStatement {
   const keepsTypes = /^\s*(insert|update|delete)\s/i.test(sql);
   return { sql, params: keepsTypes ? params : params.map((value) => String(value ?? '')) };
 }
 
 /** SQLite.m binds every JavaScript number as a double. sql.js would bind 7 as an integer. */
-function bindLikeIos({ sql, params }: NativeStatement): NativeStatement {
+function coerceIosParameters({ sql, params }: NativeStatement): NativeStatement {
   let parameterIndex = 0;
   const getPlaceholder = () => (typeof params[parameterIndex++] === 'number' ? '(? + 0.0)' : '?');
   return { sql: sql.replaceAll('?', getPlaceholder), params };
 }
 
 const PLATFORM_BEHAVIORS = {
-  android: { bindParameters: bindLikeAndroid, errorCode: undefined },
-  ios: { bindParameters: bindLikeIos, errorCode: 6 },
+  android: { coerceParameters: coerceAndroidParameters, errorCode: undefined },
+  ios: { coerceParameters: coerceIosParameters, errorCode: 6 },
 };
 
 function selectRows(database: Database, { sql, params }: NativeStatement) {
@@ -43,9 +43,11 @@ function selectRows(database: Database, { sql, params }: NativeStatement) {
   }
 }
 
-/** Replaces the native half of react-native-sqlite-storage, so that its JavaScript runs on sql.js. */
+/**
+ * Replaces the native module of react-native-sqlite-storage, so that its JavaScript runs on sql.js.
+ */
 export function installFakeSqliteModule(platform: 'android' | 'ios', database: Database) {
-  const { bindParameters, errorCode } = PLATFORM_BEHAVIORS[platform];
+  const { coerceParameters, errorCode } = PLATFORM_BEHAVIORS[platform];
   const open = jest.fn((_options: object, onSuccess: Callback) => onSuccess());
   SQLitePlugin.prototype.openDBs = {};
   NativeModules.SQLite = {
@@ -53,7 +55,7 @@ export function installFakeSqliteModule(platform: 'android' | 'ios', database: D
     backgroundExecuteSqlBatch({ executes }: { executes: NativeStatement[] }, onSuccess: Callback) {
       // The patched native modules skip the statements after a failure.
       let failure: object | null = null;
-      const results = executes.map(bindParameters).map((statement) => {
+      const results = executes.map(coerceParameters).map((statement) => {
         try {
           return failure ?? { type: 'success', result: { rows: selectRows(database, statement) } };
         } catch (error) {

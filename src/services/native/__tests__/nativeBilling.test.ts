@@ -60,7 +60,7 @@ describe.each(PLATFORMS)('nativeBilling on %s', (platform) => {
       ]);
     });
 
-    it('rejects when the store knows none of the products', async () => {
+    it('rejects when the store lists none of the products', async () => {
       store.getOffers.mockResolvedValue([]);
 
       await expect(nativeBilling.getPlans()).rejects.toThrow(monthly.productId);
@@ -258,7 +258,7 @@ describe('Play Billing results', () => {
     expect(await nativeBilling.purchase('annual')).toEqual({ outcome });
   });
 
-  it('logs the error behind a failed purchase', async () => {
+  it('logs the error of a failed purchase', async () => {
     const error = new Error('Play Billing responseCode 6');
     store.purchase.mockRejectedValue(error);
 
