@@ -35,15 +35,17 @@ export async function readCurrentVersion(directory: string): Promise<SnapshotVer
   return v.parse(snapshotVersionSchema, JSON.parse(await readFile(filePath, 'utf8')));
 }
 
-/** Rejects when a client would not receive the whole snapshot of `current`. */
+/** Rejects when a client would not receive the whole snapshot of `currentVersion`. */
 export async function assertSnapshotIsServable(
   directory: string,
-  current: SnapshotVersion,
+  currentVersion: SnapshotVersion,
 ): Promise<void> {
-  const filePath = path.join(directory, getSnapshotFileName(current.version));
+  const filePath = path.join(directory, getSnapshotFileName(currentVersion.version));
   const body = await readFile(filePath);
-  if (body.length !== current.sizeBytes) {
-    throw new Error(`${filePath} must have ${current.sizeBytes} bytes, found ${body.length}`);
+  if (body.length !== currentVersion.sizeBytes) {
+    throw new Error(
+      `${filePath} must have ${currentVersion.sizeBytes} bytes, found ${body.length}`,
+    );
   }
   // Without the gzip copy, the server sends the uncompressed file.
   const gzipPath = `${filePath}.gz`;
@@ -68,8 +70,8 @@ function readSnapshotFile(filePath: string): Snapshot | null {
  * corrupt, so that a repair is still checked for removals. Null when there is none.
  */
 export async function readLastSnapshot(directory: string): Promise<Snapshot | null> {
-  const current = await readCurrentVersion(directory).catch(() => null);
-  const currentFileName = current && getSnapshotFileName(current.version);
+  const currentVersion = await readCurrentVersion(directory).catch(() => null);
+  const currentFileName = currentVersion && getSnapshotFileName(currentVersion.version);
   const getModifiedMs = (fileName: string): number =>
     statSync(path.join(directory, fileName)).mtimeMs;
   const fileNames = [
@@ -95,12 +97,15 @@ export function listOutdatedFiles(directory: string, snapshot: Snapshot): Output
       `The snapshot has ${body.length} bytes, and the app accepts at most ${MAX_SNAPSHOT_BYTES}`,
     );
   }
-  const current: SnapshotVersion = { version: snapshot.dbMeta.version, sizeBytes: body.length };
-  const snapshotFileName = getSnapshotFileName(current.version);
+  const currentVersion: SnapshotVersion = {
+    version: snapshot.dbMeta.version,
+    sizeBytes: body.length,
+  };
+  const snapshotFileName = getSnapshotFileName(currentVersion.version);
   return [
     { fileName: `${snapshotFileName}.gz`, content: gzipSync(body, { level: 9 }) },
     { fileName: snapshotFileName, content: body },
-    { fileName: CURRENT_VERSION_FILE_NAME, content: Buffer.from(JSON.stringify(current)) },
+    { fileName: CURRENT_VERSION_FILE_NAME, content: Buffer.from(JSON.stringify(currentVersion)) },
   ].filter(({ fileName, content }) => !hasContent(path.join(directory, fileName), content));
 }
 

@@ -30,7 +30,7 @@ async function startServer(): Promise<void> {
   }
 
   const { snapshotDirectory } = options;
-  // A corrupt current.json must not stop the start: the next publish repairs it.
+  // A corrupt current.json must not prevent start-up: the next publish repairs it.
   if ((await readCurrentVersion(snapshotDirectory).catch(() => null)) === null) {
     server.log.warn({ snapshotDirectory }, 'No snapshot is current; run "npm run data:publish"');
   }

@@ -12,7 +12,7 @@ function listReserves(club: Club, players: readonly SnapshotPlayer[]): SnapshotP
   );
 }
 
-/** A national team that loses a starter has no line-up any more. */
+/** Also clears formationId and lastLineup when a starter is removed. */
 function removeMembers(team: NationalTeam, isRemoved: (playerId: string) => boolean): NationalTeam {
   const members = team.members.filter(({ playerId }) => !isRemoved(playerId));
   return team.lastLineup.some(({ playerId }) => isRemoved(playerId))

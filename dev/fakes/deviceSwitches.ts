@@ -25,16 +25,16 @@ export function createDeviceSwitches(): StoreApi<DeviceSwitches> {
   }));
 }
 
-type WorkingServices = Omit<AppServices, 'networkMonitor' | 'useTextScale'>;
+type BaseServices = Omit<AppServices, 'networkMonitor' | 'useTextScale'>;
 
 /** Wraps services so that they reject with the native errors while a switch is on. */
 export function applyDeviceSwitches(
-  services: WorkingServices,
+  services: BaseServices,
   switches: StoreApi<DeviceSwitches>,
 ): AppServices {
   const { sqlDatabase, keyValueStorage, fileStorage, viewCapture, photoLibrary } = services;
 
-  function failWhile<Parameters extends unknown[], Result>(
+  function wrapWithFailureSwitch<Parameters extends unknown[], Result>(
     switchName: keyof DeviceSwitches,
     message: string,
     operation: (...parameters: Parameters) => Promise<Result>,
@@ -47,12 +47,12 @@ export function applyDeviceSwitches(
 
   const diskFullMessage = 'ENOSPC: no space left on device';
   const offlineMessage = 'Network request failed';
-  const saveImage = failWhile('isStorageFull', diskFullMessage, photoLibrary.saveImage);
+  const saveImage = wrapWithFailureSwitch('isStorageFull', diskFullMessage, photoLibrary.saveImage);
   return {
     ...services,
     sqlDatabase: {
       ...sqlDatabase,
-      executeBatch: failWhile(
+      executeBatch: wrapWithFailureSwitch(
         'isStorageFull',
         'database or disk is full',
         sqlDatabase.executeBatch,
@@ -60,18 +60,18 @@ export function applyDeviceSwitches(
     },
     keyValueStorage: {
       ...keyValueStorage,
-      setItem: failWhile('isStorageFull', diskFullMessage, keyValueStorage.setItem),
+      setItem: wrapWithFailureSwitch('isStorageFull', diskFullMessage, keyValueStorage.setItem),
     },
     fileStorage: {
       ...fileStorage,
-      downloadText: failWhile('isOffline', offlineMessage, fileStorage.downloadText),
-      importPhoto: failWhile('isStorageFull', diskFullMessage, fileStorage.importPhoto),
+      downloadText: wrapWithFailureSwitch('isOffline', offlineMessage, fileStorage.downloadText),
+      importPhoto: wrapWithFailureSwitch('isStorageFull', diskFullMessage, fileStorage.importPhoto),
       getFreeBytes: async () =>
         switches.getState().isStorageFull ? 0 : fileStorage.getFreeBytes(),
     },
     networkMonitor: { isOffline: () => Promise.resolve(switches.getState().isOffline) },
     viewCapture: {
-      capturePng: failWhile(
+      capturePng: wrapWithFailureSwitch(
         'isCaptureFailing',
         'Failed to capture view snapshot',
         viewCapture.capturePng,

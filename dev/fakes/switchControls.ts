@@ -17,7 +17,7 @@ export interface SwitchControl {
   selectOption: (name: string) => void;
 }
 
-const OFF_ON = { off: false, on: true };
+const BOOLEAN_OPTIONS = { off: false, on: true };
 const DELAYS_MS = { none: 0, '3 s': 3000, '35 s': 35_000 };
 
 function createControl<State, Key extends keyof State>(
@@ -69,24 +69,24 @@ export function createBillingControls(store: StoreApi<FakeBillingSwitches>): Swi
         'unreachable',
       ] as const),
     ),
-    createControl('Store reachable', store, 'isReachable', OFF_ON),
+    createControl('Store reachable', store, 'isReachable', BOOLEAN_OPTIONS),
     createControl('Store delay', store, 'delayMs', DELAYS_MS),
   ];
 }
 
 export function createAdControl(store: StoreApi<DeviceSwitches>): SwitchControl {
-  return createControl('Ads fail', store, 'isAdFailing', OFF_ON);
+  return createControl('Ads fail', store, 'isAdFailing', BOOLEAN_OPTIONS);
 }
 
 export function createDeviceControls(store: StoreApi<DeviceSwitches>): SwitchControl[] {
   return [
-    createControl('Offline', store, 'isOffline', OFF_ON),
-    createControl('Photo access denied', store, 'isPhotoAccessDenied', OFF_ON),
-    createControl('Capture fails', store, 'isCaptureFailing', OFF_ON),
-    createControl('Storage full', store, 'isStorageFull', OFF_ON),
+    createControl('Offline', store, 'isOffline', BOOLEAN_OPTIONS),
+    createControl('Photo access denied', store, 'isPhotoAccessDenied', BOOLEAN_OPTIONS),
+    createControl('Capture fails', store, 'isCaptureFailing', BOOLEAN_OPTIONS),
+    createControl('Storage full', store, 'isStorageFull', BOOLEAN_OPTIONS),
     createControl('Text size', store, 'textScale', { '100%': 1, '130%': 1.3, '200%': 2 }),
     createAdControl(store),
-    createControl('Release ads', store, 'isHouseAd', OFF_ON),
+    createControl('Release ads', store, 'isHouseAd', BOOLEAN_OPTIONS),
   ];
 }
 
@@ -105,6 +105,6 @@ export async function createServerControls(backendUrl: string): Promise<SwitchCo
   return [
     createControl('Server failure', store, 'failure', toOptions(FAKE_SERVER_FAILURES)),
     createControl('Server delay', store, 'delayMs', DELAYS_MS),
-    createControl('Second version', store, 'isSecondVersion', OFF_ON),
+    createControl('Second version', store, 'isSecondVersion', BOOLEAN_OPTIONS),
   ];
 }

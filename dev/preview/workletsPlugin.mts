@@ -54,7 +54,7 @@ async function transformWithCache(code: string, filename: string): Promise<Trans
   return result;
 }
 
-/** Runs the worklets Babel plugin on the files that can hold a worklet. */
+/** Runs the worklets Babel plugin on the files that can contain a worklet. */
 export const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'pre',

@@ -48,7 +48,7 @@ function checkManifest(): void {
   assert.equal(
     manifest.application.activity.launchMode,
     'singleTop',
-    'launchMode must be singleTop, or a return from a bank app destroys the Play payment',
+    'launchMode must be singleTop, or a return from a bank app cancels the Play payment',
   );
   assert.ok(
     manifest.application.dataExtractionRules && manifest.application.fullBackupContent,

@@ -6,7 +6,7 @@ import type { LanguageCode } from '../../src/types/settings';
 import { NATION_NAME_OVERRIDES } from './nationNameOverrides';
 import { readCldrValue, STRING_TABLE_SCHEMA } from './readCldrValue';
 
-/** The United Kingdom plays as four nations, and the other regions have no permanent population. */
+/** GB is replaced by ENG, SCO, WAL and NIR, and the other regions have no permanent population. */
 const EXCLUDED_REGIONS = ['GB', 'AQ', 'BV', 'GS', 'HM', 'IO', 'TF', 'UM'];
 const NON_ISO_FLAG_CODES = {
   ENG: 'GB-ENG',

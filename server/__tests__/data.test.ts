@@ -17,7 +17,7 @@ const ALIAS_SCRIPT_PATTERNS = [
 
 const snapshot = buildSnapshot(DEFAULT_INPUT_DIRECTORY);
 
-function hasEleven({ lastLineup }: Team) {
+function hasFullLineup({ lastLineup }: Team) {
   return lastLineup.length === 11;
 }
 
@@ -25,8 +25,8 @@ it('has at least 200 clubs', () => {
   expect(snapshot.clubs.length).toBeGreaterThanOrEqual(200);
 });
 
-it('has at least 180 clubs with an eleven', () => {
-  expect(snapshot.clubs.filter(hasEleven).length).toBeGreaterThanOrEqual(180);
+it('has at least 180 clubs with a full line-up', () => {
+  expect(snapshot.clubs.filter(hasFullLineup).length).toBeGreaterThanOrEqual(180);
 });
 
 it.each([
@@ -36,12 +36,12 @@ it.each([
   ['serie-a', 20],
   ['bundesliga', 18],
   ['ligue-1', 18],
-])('has an eleven for every club of %s', (expectedCompetitionId, expectedClubCount) => {
+])('has a full line-up for every club of %s', (expectedCompetitionId, expectedClubCount) => {
   const clubs = snapshot.clubs.filter(
     ({ competitionId }) => competitionId === expectedCompetitionId,
   );
 
-  expect(clubs.filter(hasEleven)).toHaveLength(expectedClubCount);
+  expect(clubs.filter(hasFullLineup)).toHaveLength(expectedClubCount);
 });
 
 it('has at least 5,000 players', () => {
@@ -61,8 +61,8 @@ it('has aliases in five scripts for at least 300 players', () => {
 });
 
 describe('national teams', () => {
-  it('number at least 32 with an eleven', () => {
-    expect(snapshot.nationalTeams.filter(hasEleven).length).toBeGreaterThanOrEqual(32);
+  it('number at least 32 with a full line-up', () => {
+    expect(snapshot.nationalTeams.filter(hasFullLineup).length).toBeGreaterThanOrEqual(32);
   });
 
   it('include Türkiye', () => {

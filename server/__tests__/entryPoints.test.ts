@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn, spawnSync, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -34,21 +34,43 @@ it('exits with 1 and lists the problems when the publisher gets invalid input', 
   expect(stderr).toContain('rates.csv, row 6, column currency');
 });
 
-it('serves what the publisher wrote and exits with 0 on SIGTERM', async () => {
-  const snapshotDirectory = createTemporaryDirectory();
-  const { stdout: report } = runPublisher(FIXTURE_DIRECTORY, snapshotDirectory);
-  const serverProcess = spawn(process.execPath, getNodeArguments('startServer.ts'), {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', SNAPSHOT_DIRECTORY: snapshotDirectory },
-  });
-  const exit = once(serverProcess, 'exit');
+describe('the server process', () => {
+  let serverProcess: ChildProcessWithoutNullStreams;
 
-  try {
-    const response = await fetch(`${await readListeningUrl(serverProcess.stdout)}/db/version`);
-    const { version } = (await response.json()) as { version: string };
-    expect(report).toContain(`Published version ${version}`);
-  } finally {
-    serverProcess.kill('SIGTERM');
+  /** Resolves with the server's URL. */
+  function startServerProcess(snapshotDirectory: string) {
+    serverProcess = spawn(process.execPath, getNodeArguments('startServer.ts'), {
+      env: { ...process.env, HOST: '127.0.0.1', PORT: '0', SNAPSHOT_DIRECTORY: snapshotDirectory },
+    });
+    return readListeningUrl(serverProcess.stdout);
   }
 
-  expect(await exit).toEqual([0, null]);
+  async function stopServerProcess() {
+    if (serverProcess.exitCode === null && serverProcess.signalCode === null) {
+      serverProcess.kill('SIGTERM');
+      await once(serverProcess, 'exit');
+    }
+  }
+
+  afterEach(stopServerProcess);
+
+  it('serves the version that the publisher wrote', async () => {
+    const snapshotDirectory = createTemporaryDirectory();
+    const { stdout: report } = runPublisher(FIXTURE_DIRECTORY, snapshotDirectory);
+    const serverUrl = await startServerProcess(snapshotDirectory);
+
+    const response = await fetch(`${serverUrl}/db/version`);
+
+    const { version } = (await response.json()) as { version: string };
+    expect(report).toContain(`Published version ${version}`);
+  });
+
+  it('exits with 0 on SIGTERM, although a client keeps its connection alive', async () => {
+    const serverUrl = await startServerProcess(createTemporaryDirectory());
+    await (await fetch(`${serverUrl}/health`)).text();
+
+    await stopServerProcess();
+
+    expect([serverProcess.exitCode, serverProcess.signalCode]).toEqual([0, null]);
+  });
 });

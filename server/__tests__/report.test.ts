@@ -15,9 +15,9 @@ describe('server/data', () => {
 
   it('has at least 85% of the clubs with a preset within it', () => {
     const checkedVerdicts = verdicts.filter(({ presetId }) => presetId !== null);
-    const withinCount = checkedVerdicts.filter(({ excessCount }) => excessCount === 0).length;
+    const withinQuotaCount = checkedVerdicts.filter(({ excessCount }) => excessCount === 0).length;
 
-    expect(withinCount / checkedVerdicts.length).toBeGreaterThanOrEqual(0.85);
+    expect(withinQuotaCount / checkedVerdicts.length).toBeGreaterThanOrEqual(0.85);
   });
 });
 

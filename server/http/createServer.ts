@@ -61,16 +61,16 @@ export function createServer({
   });
 
   server.get('/health', { logLevel: 'warn' }, async () => {
-    const current = await readCurrentVersion(snapshotDirectory);
-    if (current) {
-      await assertSnapshotIsServable(snapshotDirectory, current);
+    const currentVersion = await readCurrentVersion(snapshotDirectory);
+    if (currentVersion) {
+      await assertSnapshotIsServable(snapshotDirectory, currentVersion);
     }
-    return { status: 'ok', version: current?.version ?? null };
+    return { status: 'ok', version: currentVersion?.version ?? null };
   });
 
   server.get('/db/version', async (_request, reply) => {
-    const current = await readCurrentVersion(snapshotDirectory);
-    return current ?? reply.code(503).send({ message: 'No snapshot has been published' });
+    const currentVersion = await readCurrentVersion(snapshotDirectory);
+    return currentVersion ?? reply.code(503).send({ message: 'No snapshot has been published' });
   });
 
   server.get('/db/snapshot', (request, reply) => {

@@ -9,32 +9,37 @@ import { findRemovalProblems } from './findRemovalProblems';
 import { InvalidInputError } from './inputProblem';
 import { type InputTables, listMemberRows, readInputTables } from './readInputTables';
 
-interface Candidate {
+interface LineupCandidate {
   playerId: string;
   slotRole: string | null;
 }
 
 /**
  * Reads and validates the CSV files, and throws an InvalidInputError that lists the problems.
- * With `previous`, losing many of its rows is a problem too.
+ * With `previousSnapshot`, it also throws when findRemovalProblems reports a problem.
  */
-export function buildSnapshot(inputDirectory: string, previous: Snapshot | null = null): Snapshot {
+export function buildSnapshot(
+  inputDirectory: string,
+  previousSnapshot: Snapshot | null = null,
+): Snapshot {
   const tables = readInputTables(inputDirectory);
-  const draft = createDraft(tables);
+  const draftTables = createDraftTables(tables);
   const problems = [
-    ...findInputProblems(tables, draft),
-    ...(previous && hasEveryTable(tables) ? findRemovalProblems(previous, tables) : []),
+    ...findInputProblems(tables, draftTables),
+    ...(previousSnapshot && hasEveryTable(tables)
+      ? findRemovalProblems(previousSnapshot, tables)
+      : []),
   ];
   if (problems.length > 0) {
     throw new InvalidInputError(problems);
   }
-  return createSnapshot(v.parse(snapshotTablesSchema, draft));
+  return createSnapshot(v.parse(snapshotTablesSchema, draftTables));
 }
 
 /** Joins the rows of the files into the snapshot's tables, with values that may be invalid. */
-function createDraft(tables: InputTables): ReferenceTables {
+function createDraftTables(tables: InputTables): ReferenceTables {
   const players = tables.players.rows.map(({ fields }) => fields);
-  const candidatesByClubId = new Map<string | null, Candidate[]>(
+  const candidatesByClubId = new Map<string | null, LineupCandidate[]>(
     tables.clubs.rows.map(({ fields }) => [fields.id, []]),
   );
   for (const { id, clubId, slotRole } of players) {
@@ -57,7 +62,7 @@ function createDraft(tables: InputTables): ReferenceTables {
 
 /** Slot order keeps the version independent of the order of the player rows. */
 function createLineup(
-  candidates: readonly Candidate[],
+  candidates: readonly LineupCandidate[],
   formationId: string | null,
 ): { slotRole: string; playerId: string }[] {
   const slots =

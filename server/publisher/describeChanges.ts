@@ -47,18 +47,28 @@ function describeTable<Row extends object>(
   ];
 }
 
-/** Returns the lines that the publisher prints. previous is null on the first publish. */
-export function describeChanges(previous: Snapshot | null, snapshot: Snapshot): string[] {
+/** Returns the lines that the publisher prints. previousSnapshot is null on the first publish. */
+export function describeChanges(previousSnapshot: Snapshot | null, snapshot: Snapshot): string[] {
   return [
-    ...describeTable('competitions', previous?.competitions, snapshot.competitions, ({ id }) => id),
-    ...describeTable('clubs', previous?.clubs, snapshot.clubs, ({ id }) => id),
+    ...describeTable(
+      'competitions',
+      previousSnapshot?.competitions,
+      snapshot.competitions,
+      ({ id }) => id,
+    ),
+    ...describeTable('clubs', previousSnapshot?.clubs, snapshot.clubs, ({ id }) => id),
     ...describeTable(
       'national teams',
-      previous?.nationalTeams,
+      previousSnapshot?.nationalTeams,
       snapshot.nationalTeams,
       ({ id }) => id,
     ),
-    ...describeTable('players', previous?.players, snapshot.players, ({ id }) => id),
-    ...describeTable('rates', previous?.rates, snapshot.rates, ({ currencyCode }) => currencyCode),
+    ...describeTable('players', previousSnapshot?.players, snapshot.players, ({ id }) => id),
+    ...describeTable(
+      'rates',
+      previousSnapshot?.rates,
+      snapshot.rates,
+      ({ currencyCode }) => currencyCode,
+    ),
   ];
 }

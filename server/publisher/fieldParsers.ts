@@ -37,10 +37,7 @@ export function parseKitPattern(cell: string): string {
 }
 
 export function parseAliases(cell: string): string[] {
-  return cell
-    .split(/ ?\| ?/)
-    .filter(Boolean)
-    .map(parseName);
+  return splitList(cell).map(parseName);
 }
 
 export function createBirthDateParser(

@@ -47,7 +47,10 @@ export function hasEveryTable(tables: InputTables): boolean {
 }
 
 /** Lists the problems of all files, at most one for each cell. */
-export function findInputProblems(tables: InputTables, draft: ReferenceTables): InputProblem[] {
+export function findInputProblems(
+  tables: InputTables,
+  draftTables: ReferenceTables,
+): InputProblem[] {
   return keepFirstProblemPerCell([
     ...ROW_SCHEMAS.flatMap(([tableName]) => tables[tableName].problems),
     ...findEmptyTableProblems(tables),
@@ -57,7 +60,7 @@ export function findInputProblems(tables: InputTables, draft: ReferenceTables): 
     ...(hasEveryTable(tables)
       ? [
           ...findUnknownTeamProblems(tables),
-          ...findReferenceProblems(draft).map((problem) => locateProblem(tables, problem)),
+          ...findReferenceProblems(draftTables).map((problem) => locateProblem(tables, problem)),
           ...findEmptyTeamProblems(tables),
         ]
       : []),
@@ -131,7 +134,7 @@ function locateProblem(tables: InputTables, problem: RowProblem): InputProblem {
   return createCellProblem(row, getColumnName(table, field), message + suffix);
 }
 
-/** A problem of a whole row, such as shifted cells, stands for every cell of that row. */
+/** A problem of a whole row, such as shifted cells, suppresses the problems of its cells. */
 function keepFirstProblemPerCell(problems: readonly InputProblem[]): InputProblem[] {
   const problemsByLocation = new Map<string, InputProblem>();
   for (const problem of problems) {

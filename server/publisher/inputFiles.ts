@@ -11,12 +11,12 @@ export const RATES_FILE = 'rates.csv';
 export const PLAYERS_DIRECTORY = 'players';
 export const PLAYER_FILES_GLOB = `${PLAYERS_DIRECTORY}/*.csv`;
 
-/** A row is longer in JSON than in CSV, so more input would give a snapshot that the app refuses. */
+/** A row is longer in JSON than in CSV, so more input would exceed MAX_SNAPSHOT_BYTES. */
 const MAX_INPUT_BYTES = MAX_SNAPSHOT_BYTES;
 /** The lock and metadata files that spreadsheets and operating systems leave. */
 const METADATA_FILE_PATTERN = /^[.~]|^(thumbs\.db|desktop\.ini)$/i;
 
-/** Throws for any other entry in the directory, because its players would be left out. */
+/** Throws for any other entry in the directory, because its players would be omitted. */
 export function listPlayerFilePaths(inputDirectory: string): string[] {
   const directory = path.join(inputDirectory, PLAYERS_DIRECTORY);
   const filePaths = (existsSync(directory) ? readdirSync(directory) : [])

@@ -3,7 +3,7 @@ import { buildSnapshot } from './buildSnapshot';
 import { describeChanges } from './describeChanges';
 
 interface PublishOptions {
-  /** Skips the check that refuses a large loss of rows since the last snapshot. */
+  /** Skips findRemovalProblems, which rejects the removal of many rows of the last snapshot. */
   allowsRemovals?: boolean;
   /** Validates and reports, but writes nothing. */
   isDryRun?: boolean;
@@ -15,8 +15,8 @@ export async function publishDirectory(
   outputDirectory: string,
   { allowsRemovals = false, isDryRun = false }: PublishOptions = {},
 ): Promise<string> {
-  const previous = await readLastSnapshot(outputDirectory);
-  const snapshot = buildSnapshot(inputDirectory, allowsRemovals ? null : previous);
+  const previousSnapshot = await readLastSnapshot(outputDirectory);
+  const snapshot = buildSnapshot(inputDirectory, allowsRemovals ? null : previousSnapshot);
   const { version } = snapshot.dbMeta;
   const files = listOutdatedFiles(outputDirectory, snapshot);
   if (files.length === 0) {
@@ -26,13 +26,15 @@ export async function publishDirectory(
     await writeOutputFiles(outputDirectory, files);
   }
 
-  if (previous?.dbMeta.version === version) {
+  if (previousSnapshot?.dbMeta.version === version) {
     const fileNames = files.map(({ fileName }) => fileName).join(', ');
     return `${isDryRun ? 'Dry run: would repair' : 'Repaired'} ${fileNames} in ${outputDirectory}`;
   }
   return [
     `${isDryRun ? 'Dry run: would publish' : 'Published'} version ${version} to ${outputDirectory}`,
-    ...describeChanges(previous, snapshot),
-    ...(previous ? [] : ['Removals were not checked: the directory had no earlier snapshot']),
+    ...describeChanges(previousSnapshot, snapshot),
+    ...(previousSnapshot
+      ? []
+      : ['Removals were not checked: the directory had no earlier snapshot']),
   ].join('\n');
 }

@@ -22,14 +22,14 @@ export function formatTextReport(verdicts: readonly ClubVerdict[]): string {
       .trimEnd(),
   );
   const checkedCount = verdicts.filter(({ presetId }) => presetId !== null).length;
-  const overClubIds = verdicts
+  const overQuotaClubIds = verdicts
     .filter(({ excessCount }) => excessCount > 0)
     .map(({ clubId }) => clubId);
   return [
     ...lines,
     '',
-    `${checkedCount - overClubIds.length} of ${checkedCount} clubs with a preset are within it.`,
-    ...(overClubIds.length > 0 ? [`Over: ${overClubIds.join(', ')}`] : []),
+    `${checkedCount - overQuotaClubIds.length} of ${checkedCount} clubs with a preset are within it.`,
+    ...(overQuotaClubIds.length > 0 ? [`Over: ${overQuotaClubIds.join(', ')}`] : []),
   ].join('\n');
 }
 

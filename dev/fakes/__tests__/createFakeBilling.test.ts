@@ -9,14 +9,24 @@ describe('createFakeBilling', () => {
     expect((await billing.getEntitlement()).isPro).toBe(true);
   });
 
-  it.each(['pending', 'cancelled', 'failed', 'timedOut'] as const)(
-    'stays free after a purchase that ends as %s',
-    async (purchaseOutcome) => {
-      const billing = createFakeBilling();
-      billing.switches.setState({ purchaseOutcome });
+  describe.each(['pending', 'cancelled', 'failed', 'timedOut'] as const)(
+    'when purchaseOutcome is %s',
+    (purchaseOutcome) => {
+      it('resolves a purchase with that outcome', async () => {
+        const billing = createFakeBilling();
+        billing.switches.setState({ purchaseOutcome });
 
-      expect(await billing.purchase('monthly')).toEqual({ outcome: purchaseOutcome });
-      expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
+        expect(await billing.purchase('monthly')).toEqual({ outcome: purchaseOutcome });
+      });
+
+      it('stays free after a purchase', async () => {
+        const billing = createFakeBilling();
+        billing.switches.setState({ purchaseOutcome });
+
+        await billing.purchase('monthly');
+
+        expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
+      });
     },
   );
 

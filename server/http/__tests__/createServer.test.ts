@@ -27,7 +27,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 describe('before the first publish', () => {
-  it('answers /db/version with 503', async () => {
+  it('responds to /db/version with 503', async () => {
     expect((await server.inject('/db/version')).statusCode).toBe(503);
   });
 
@@ -68,7 +68,7 @@ describe('after a publish', () => {
     expect(gunzipSync(response.rawPayload).toString()).toBe(serializeSnapshot(snapshot));
   });
 
-  it('answers a matching ETag with 304', async () => {
+  it('responds to a matching ETag with 304', async () => {
     const headers = { 'if-none-match': (await server.inject(snapshotUrl)).headers.etag };
 
     expect((await server.inject({ url: snapshotUrl, headers })).statusCode).toBe(304);
@@ -79,7 +79,7 @@ describe('after a publish', () => {
   });
 
   it.each(['0123456789ab', 'current'])(
-    'answers the unknown version %s with 404',
+    'responds to the unknown version %s with 404',
     async (version) => {
       expect((await server.inject(`/db/snapshot?version=${version}`)).statusCode).toBe(404);
     },
@@ -94,7 +94,7 @@ describe('after a publish', () => {
     'version=a%00',
     'version=a%0A',
     `version=${'a'.repeat(65)}`,
-  ])('answers the query "%s" with 400', async (query) => {
+  ])('responds to the query "%s" with 400', async (query) => {
     expect((await server.inject(`/db/snapshot?${query}`)).statusCode).toBe(400);
   });
 
@@ -140,7 +140,7 @@ describe('after a publish', () => {
     expect((await server.inject('/health')).statusCode).toBe(500);
   });
 
-  it('drops a download that the client has stopped reading', async () => {
+  it('closes the connection when the client stops reading a download', async () => {
     // The file must exceed the socket buffers of both sides.
     truncateSync(path.join(snapshotDirectory, snapshotFileName), 200_000_000);
     await server.close();
@@ -166,7 +166,7 @@ describe('after a publish', () => {
     expect([response.statusCode, response.json()]).toEqual([500, { message: 'Internal error' }]);
   });
 
-  it('gives 100 concurrent clients whole snapshots during a publish', async () => {
+  it('sends complete snapshots to 100 concurrent clients during a publish', async () => {
     const baseUrl = await server.listen({ host: '127.0.0.1', port: 0 });
     async function downloadCurrentSnapshot() {
       const current = (await (await fetch(`${baseUrl}/db/version`)).json()) as { version: string };

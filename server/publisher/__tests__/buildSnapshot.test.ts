@@ -121,7 +121,7 @@ describe('files saved by a spreadsheet', () => {
     ['decomposed accents', (text) => text.normalize('NFD')],
     ['typographic apostrophes', (text) => text.replaceAll("'", '’')],
     ['day-first dates', (text) => text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3.$2.$1')],
-    ['a formation taken for a date', (text) => text.replace('4-3-3', '04/03/2003')],
+    ['a formation converted to a date', (text) => text.replace('4-3-3', '04/03/2003')],
     ['other letter case in codes', (text) => text.replace('TUR', 'tur').replace('north', 'North')],
   ])('give the same snapshot with %s', (_description, editText) => {
     const snapshot = buildEditedSnapshot({
@@ -145,7 +145,7 @@ describe('files saved by a spreadsheet', () => {
     expect(buildEditedSnapshot({ [PLAYERS_FILE]: reverseRows })).toEqual(expectedSnapshot);
   });
 
-  it('may have a lock file beside them', () => {
+  it('may be in a directory with a lock file', () => {
     const inputDirectory = createInputDirectory();
     writeFileSync(path.join(inputDirectory, 'players', '~$test-league.csv'), 'locked');
 
@@ -259,7 +259,7 @@ describe('invalid input', () => {
     expect(() => buildEditedSnapshot(edits)).toThrow('Found 1 problem(s)');
   });
 
-  it('names only the odd row in a column of day-first dates', () => {
+  it('names only the month-first row in a column of day-first dates', () => {
     function editDates(text: string) {
       return text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3/$2/$1').replace('22/03', '03/22');
     }

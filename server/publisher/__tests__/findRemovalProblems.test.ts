@@ -2,7 +2,7 @@ import { createInputDirectory, type FileEdits, PLAYERS_FILE } from '../../__test
 import { buildSnapshot } from '../buildSnapshot';
 
 /** Builds the fixture with `edits`, after a snapshot of the fixture with `previousEdits`. */
-function buildAfter(previousEdits: FileEdits, edits: FileEdits) {
+function buildUpdatedSnapshot(previousEdits: FileEdits, edits: FileEdits) {
   const previous = buildSnapshot(createInputDirectory(previousEdits));
   return buildSnapshot(createInputDirectory(edits), previous);
 }
@@ -22,11 +22,13 @@ describe('of 100 players', () => {
   const previousEdits = appendPlayers(createRows('', 87));
 
   it('accepts the removal of 2', () => {
-    expect(buildAfter(previousEdits, appendPlayers(createRows('', 85))).players).toHaveLength(98);
+    expect(
+      buildUpdatedSnapshot(previousEdits, appendPlayers(createRows('', 85))).players,
+    ).toHaveLength(98);
   });
 
   it('refuses the removal of 3', () => {
-    expect(() => buildAfter(previousEdits, appendPlayers(createRows('', 84)))).toThrow(
+    expect(() => buildUpdatedSnapshot(previousEdits, appendPlayers(createRows('', 84)))).toThrow(
       'players/*.csv: 3 of the 100 players would be removed (free-84, free-85, free-86)',
     );
   });
@@ -40,11 +42,11 @@ describe('of a club of 16 players', () => {
   it('accepts the removal of 3', () => {
     const edits = appendPlayers(freeAgentRows + createRows('north', 1));
 
-    expect(buildAfter(previousEdits, edits).players).toHaveLength(314);
+    expect(buildUpdatedSnapshot(previousEdits, edits).players).toHaveLength(314);
   });
 
   it("refuses the removal of 4, at the club's last row", () => {
-    expect(() => buildAfter(previousEdits, appendPlayers(freeAgentRows))).toThrow(
+    expect(() => buildUpdatedSnapshot(previousEdits, appendPlayers(freeAgentRows))).toThrow(
       `${PLAYERS_FILE}, row 13: 4 of the 16 players of north would be removed`,
     );
   });
@@ -52,26 +54,30 @@ describe('of a club of 16 players', () => {
   it('refuses an emptied club_id in 4 rows', () => {
     const edits = appendPlayers(freeAgentRows + clubRows.replaceAll(',north,', ',,'));
 
-    expect(() => buildAfter(previousEdits, edits)).toThrow('4 of the 16 players of north');
+    expect(() => buildUpdatedSnapshot(previousEdits, edits)).toThrow(
+      '4 of the 16 players of north',
+    );
   });
 
   it('accepts 4 transfers', () => {
     const edits = appendPlayers(freeAgentRows + clubRows.replaceAll(',north,', ',south,'));
 
-    expect(buildAfter(previousEdits, edits).players).toHaveLength(317);
+    expect(buildUpdatedSnapshot(previousEdits, edits).players).toHaveLength(317);
   });
 });
 
 it('names the row in clubs.csv of a club that has no player left', () => {
   const edits = { [PLAYERS_FILE]: (text: string) => text.replace(/south-striker.*/, '') };
 
-  expect(() => buildAfter({}, edits)).toThrow('clubs.csv, row 3: 1 of the 1 players of south');
+  expect(() => buildUpdatedSnapshot({}, edits)).toThrow(
+    'clubs.csv, row 3: 1 of the 1 players of south',
+  );
 });
 
 it('refuses a truncated rates.csv', () => {
   const edits = { 'rates.csv': (text: string) => text.replace(/IDR.*/, '') };
 
-  expect(() => buildAfter({}, edits)).toThrow(
+  expect(() => buildUpdatedSnapshot({}, edits)).toThrow(
     'rates.csv, row 4: 1 of the 4 rates would be removed',
   );
 });
@@ -82,18 +88,18 @@ describe('of a national team', () => {
   it('refuses the removal of a quarter', () => {
     const edits = { [TEAM_PLAYERS_FILE]: (text: string) => text.replace(/(.*\n){3}$/, '') };
 
-    expect(() => buildAfter({}, edits)).toThrow(
+    expect(() => buildUpdatedSnapshot({}, edits)).toThrow(
       `${TEAM_PLAYERS_FILE}, row 10: 3 of the 12 players of turkiye would be removed`,
     );
   });
 
-  it('accepts other call-ups', () => {
+  it('accepts the replacement of a quarter', () => {
     const edits = {
       ...appendPlayers(createRows('', 3)),
       [TEAM_PLAYERS_FILE]: (text: string) =>
         text.replace('keeper', 'free-0').replace('striker', 'free-1').replace('reserve', 'free-2'),
     };
 
-    expect(buildAfter({}, edits).nationalTeams[0]?.members).toHaveLength(12);
+    expect(buildUpdatedSnapshot({}, edits).nationalTeams[0]?.members).toHaveLength(12);
   });
 });

@@ -72,7 +72,7 @@ function parseUnambiguousDate(cell: string): CalendarDate {
   return date;
 }
 
-/** Returns the order in which nearly all cells are valid, and more cells than in the other. */
+/** Returns the order with more valid cells, if they are at least MIN_ORDER_FRACTION of all. */
 function findColumnOrder(columnCells: readonly string[]): DateOrder | null {
   const countValidCells = ({ pattern }: DateOrder): number =>
     columnCells.filter((cell) => parseWithPattern(cell, pattern) !== null).length;
@@ -88,7 +88,7 @@ function findColumnOrder(columnCells: readonly string[]): DateOrder | null {
 
 /**
  * Accepts every format with one interpretation. A value such as 01/02/2003 has two, so its whole
- * column must be valid in exactly one order. If a few cells break that order, those are the errors.
+ * column must be valid in exactly one order. A cell that is invalid in that order throws.
  */
 export function createDateParser(columnCells: readonly string[]): (cell: string) => CalendarDate {
   const order = findColumnOrder(columnCells);

@@ -5,7 +5,7 @@ import type { InputProblem } from '../inputProblem';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW_NUMBER = 20;
-/** What the decoder substitutes for bytes that are not UTF-8. */
+/** TextDecoder substitutes this character for bytes that are not UTF-8. */
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 export const ENCODING_MESSAGE = 'is not UTF-8 text; save the file as "CSV UTF-8"';
 
@@ -101,7 +101,7 @@ function describeCellCountProblem(cells: readonly string[], header: Header): str
   return unlabeledCell ? `has ${JSON.stringify(unlabeledCell)} after the last heading` : null;
 }
 
-/** The header is the row, and the delimiter the one, that yields most of the expected columns. */
+/** Returns the row and delimiter that match the most names in `columns`. */
 function findHeader(text: string, columns: readonly CsvColumn[]): Header | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data.map(

@@ -31,7 +31,7 @@ it('reads a date whose day equals its month', () => {
   expect(parseInColumn('07/07/2000')).toBe('2000-07-07');
 });
 
-it('names both readings of an ambiguous date', () => {
+it('names both interpretations of an ambiguous date', () => {
   expect(() => parseInColumn('01/02/2003')).toThrow('write 2003-02-01 or 2003-01-02');
 });
 
@@ -44,7 +44,7 @@ it.each([
 
 it.each([
   ['both orders', ['29/12/1998', '12/29/1998']],
-  ['several spellings', ['29/12/1998', '1998-12-29']],
+  ['several formats', ['29/12/1998', '1998-12-29']],
 ])('rejects an ambiguous date in a column with %s', (_description, otherCells) => {
   expect(() => parseInColumn('01/02/2003', otherCells)).toThrow('is ambiguous');
 });

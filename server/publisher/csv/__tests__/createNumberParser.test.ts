@@ -27,7 +27,7 @@ it.each(['about 191', '#DIV/0!', '1,2,3', '75m', '0x10', '€', '.'])('rejects %
   expect(() => parseInColumn(cell)).toThrow('must be a number');
 });
 
-it('rejects a value with two readings when no other cell settles it', () => {
+it('rejects a value that is ambiguous when no other cell determines the separator', () => {
   expect(() => parseInColumn('1,173', ['1', '20'])).toThrow('is ambiguous (1173 or 1.173)');
 });
 
@@ -43,7 +43,7 @@ it('rejects 1,173 in a column with decimal points and no digit grouping', () => 
   expect(() => parseInColumn('1,173', ['48.5', '19300'])).toThrow('is ambiguous');
 });
 
-it('rejects a value with two readings in a column with both separators', () => {
+it('rejects an ambiguous value in a column with both separators', () => {
   expect(() => parseInColumn('1,173', ['48.5', '4,26'])).toThrow('is ambiguous');
 });
 
