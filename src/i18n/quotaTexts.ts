@@ -115,15 +115,18 @@ export function describeLimit(limit: LimitResult, rule: Terminology, t: TFunctio
   return t('quota.limit.spoken', { name: getLimitName(kind, rule, t), used: count, max });
 }
 
-/** Returns the maximums in a line, such as "Foreign 8+2 · On the pitch 8". */
+/** Returns the maximums in a line, such as "Foreign 13 · On the pitch 8". */
 export function describeRule(rule: RuleValues, t: TFunction, direction: TextDirection): string {
-  const describeMaximum = (kind: LimitKind, max: string | number | null): string | null =>
-    max === null ? null : formatNamedValue(getLimitName(kind, rule, t), String(max), direction);
+  const describeMaximum = (name: string, max: string | number | null): string | null =>
+    max === null ? null : formatNamedValue(name, String(max), direction);
+  const startersName = rule.isMatchSheetLimit
+    ? t('quota.limit.matchSheet')
+    : getLimitName('starters', rule, t);
   return (
     joinDetails([
-      describeMaximum('foreign', formatLimits(rule)),
-      describeMaximum('starters', rule.startingForeignMax),
-      describeMaximum('squad', rule.squadMax),
+      describeMaximum(getLimitName('foreign', rule, t), formatLimits(rule)),
+      describeMaximum(startersName, rule.startingForeignMax),
+      describeMaximum(getLimitName('squad', rule, t), rule.squadMax),
     ]) || t('quota.limit.none')
   );
 }
