@@ -85,6 +85,8 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     /** Needed only before raw mouse or touch input, since a locator's tap() waits by itself. */
     waitForTapShield,
 
+    waitForStableDom: () => page.evaluate(waitForStableDom),
+
     /** Resolves once sheets, screens and markers have stopped moving. */
     async waitForTransitions() {
       await page.evaluate(waitForStableDom);
@@ -92,14 +94,15 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
       await page.evaluate(waitForStableDom);
     },
 
-    /** Changes the language of the current screen, and waits for its new layout. */
-    async switchLanguage(locale: LanguageCode) {
-      await page.evaluate((languageCode) => {
-        if (!window.switchLanguage) {
-          throw new Error('window.switchLanguage is undefined: LanguageSwitch is not mounted');
-        }
-        window.switchLanguage(languageCode);
-      }, locale);
+    /** Changes the language and the system's text scale of the current screen, and waits for its layout. */
+    async switchText(locale: LanguageCode, nextTextScale: number) {
+      await page.evaluate(
+        (settings) => {
+          window.switchLanguage(settings.locale);
+          window.previewSwitches.device.setState({ textScale: settings.textScale });
+        },
+        { locale, textScale: nextTextScale },
+      );
       await page.evaluate(waitForStableDom);
     },
 
