@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { OverlayProvider, TapShield, ToastHost } from './src/design-system';
+import { OverlayProvider, TapBlocker, ToastHost } from './src/design-system';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
 import { LaunchGate } from './src/app/LaunchGate';
@@ -24,7 +24,7 @@ export function App({
           <StoreProvider services={services}>
             <PreferencesProvider>
               <OverlayProvider>
-                <TapShield>
+                <TapBlocker>
                   <LaunchGate>
                     <AppFrame>
                       <ErrorBoundary logger={services.logger}>
@@ -33,7 +33,7 @@ export function App({
                       <ToastHost />
                     </AppFrame>
                   </LaunchGate>
-                </TapShield>
+                </TapBlocker>
               </OverlayProvider>
             </PreferencesProvider>
             {children}

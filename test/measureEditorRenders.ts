@@ -17,7 +17,7 @@ function listRenderedElements(previousProps: ReturnType<typeof capturePropsByEle
 export async function measureEditorRenders() {
   const squad = buildSquad({ starters: buildPlayers(11), bench: buildPlayers(5, 'substitute') });
   await launchEditor(squad);
-  await waitFor(() => expect(screen.queryByTestId('tap-shield')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByTestId('tap-blocker')).not.toBeOnTheScreen());
 
   const gestureController = await touchPlayer('player-2');
   const propsBeforeDrag = capturePropsByElement();

@@ -47,8 +47,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 64, height: 64 }),
 }));
 
-// Lists and TapShield update from timers of their own, which no test can wrap in act().
-const TIMER_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder|TapShield/;
+// Lists and TapBlocker update from timers of their own, which no test can wrap in act().
+const TIMER_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder|TapBlocker/;
 const logError = console.error;
 console.error = (message, ...details) => {
   const isTimerWarning =

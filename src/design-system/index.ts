@@ -29,7 +29,7 @@ export { TextButton } from './components/TextButton';
 export { ModalLayer } from './components/Overlay/ModalLayer';
 export { OverlayProvider, useBlockTaps, useShowToast } from './components/Overlay/overlayStore';
 export { ScreenKeyboardAvoidingView } from './components/Overlay/ScreenKeyboardAvoidingView';
-export { TapShield } from './components/Overlay/TapShield';
+export { TapBlocker } from './components/Overlay/TapBlocker';
 export { ToastHost } from './components/Overlay/ToastHost';
 export { useIsKeyboardVisible } from './components/Overlay/useIsKeyboardVisible';
 export { DirectionView } from './primitives/DirectionView';

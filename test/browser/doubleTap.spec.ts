@@ -30,7 +30,7 @@ async function openEditor(app: PreviewApp) {
 }
 
 async function expectNoEdit(app: PreviewApp) {
-  await app.waitForTapShield();
+  await app.waitForTapBlocker();
   await expect(app.page.getByRole('dialog')).toHaveCount(1);
   await app.tapControl('Close');
   await expect(app.getControl('Undo')).toBeDisabled();
@@ -101,6 +101,6 @@ test('a double tap on New squad at the free limit starts no purchase', async ({ 
 
   await doubleTap(app, app.getControl('New squad'), app.getControl('Purchase'));
 
-  await app.waitForTapShield();
+  await app.waitForTapBlocker();
   await expect(app.getControl('Purchase')).toBeEnabled();
 });

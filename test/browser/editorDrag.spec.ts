@@ -7,7 +7,7 @@ async function openEditor(app: PreviewApp) {
   await app.open({ squads: [squad] });
   await app.tapControl(squad.name);
   await app.page.getByTestId('slot-GK').waitFor();
-  await app.waitForTapShield();
+  await app.waitForTapBlocker();
 }
 
 function getSlot(app: PreviewApp, role: string) {

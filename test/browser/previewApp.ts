@@ -65,12 +65,12 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
   }
 
   /** Resolves once the app accepts touches again after a sheet or screen has opened or closed. */
-  async function waitForTapShield() {
-    await page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
+  async function waitForTapBlocker() {
+    await page.waitForFunction(() => !document.querySelector('[data-testid="tap-blocker"]'));
   }
 
   async function tapControl(...query: Parameters<typeof getControl>) {
-    await waitForTapShield();
+    await waitForTapBlocker();
     await getControl(...query).tap();
   }
 
@@ -83,14 +83,14 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     getControl,
     tapControl,
     /** Needed only before raw mouse or touch input, since a locator's tap() waits by itself. */
-    waitForTapShield,
+    waitForTapBlocker,
 
     waitForStableDom: () => page.evaluate(waitForStableDom),
 
     /** Resolves once sheets, screens and markers have stopped moving. */
     async waitForTransitions() {
       await page.evaluate(waitForStableDom);
-      await waitForTapShield();
+      await waitForTapBlocker();
       await page.evaluate(waitForStableDom);
     },
 
@@ -147,7 +147,7 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
       beforeMove?: () => Promise<void>,
     ) {
       await source.waitFor();
-      await waitForTapShield();
+      await waitForTapBlocker();
       const start = await getCenter(source);
       const end = 'x' in target ? target : await getCenter(target);
       const session = await page.context().newCDPSession(page);

@@ -40,7 +40,7 @@ export function usePickPlayer(squadId: string, destination: PlayerDestination): 
 
   const pickPlayer = useCallback(
     (player: Player) => {
-      // A press on another row can arrive before TapShield has rendered.
+      // A press on another row can arrive before TapBlocker has rendered.
       if (!navigation.isFocused() || filledDestinationRef.current === destination) {
         return;
       }

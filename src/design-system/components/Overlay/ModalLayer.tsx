@@ -18,7 +18,7 @@ import { useContentColumn } from '../../primitives/useContentColumn';
 import { useTheme } from '../../themes/ThemeProvider';
 import { DURATIONS_MS } from '../../tokens/motion';
 import { useBlockTaps, useOverlayStore, useWindowInsets } from './overlayStore';
-import { TapShield } from './TapShield';
+import { TapBlocker } from './TapBlocker';
 import { ToastHost } from './ToastHost';
 
 const PRESENTATION_TIMEOUT_MS = 1500;
@@ -110,7 +110,7 @@ function QueuedModal({
     >
       <SafeAreaInsetsContext value={windowInsets}>
         <GestureHandlerRootView style={styles.fill}>
-          <TapShield>
+          <TapBlocker>
             <DirectionView
               direction={direction}
               // A flattened view would not receive the escape gesture.
@@ -143,7 +143,7 @@ function QueuedModal({
                 <ToastHost modalId={modalId} />
               </View>
             </DirectionView>
-          </TapShield>
+          </TapBlocker>
         </GestureHandlerRootView>
       </SafeAreaInsetsContext>
     </Modal>

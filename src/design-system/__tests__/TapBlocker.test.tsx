@@ -1,12 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { Dialog, OverlayProvider, TapShield } from '..';
+import { Dialog, OverlayProvider, TapBlocker } from '..';
 import { TAP_BLOCK_DURATION_MS } from '../components/Overlay/overlayStore';
 
 function ShieldedDialog({ isVisible }) {
   return (
     <OverlayProvider>
-      <TapShield>
+      <TapBlocker>
         <Dialog
           isVisible={isVisible}
           title="Delete?"
@@ -16,7 +16,7 @@ function ShieldedDialog({ isVisible }) {
           onConfirm={jest.fn()}
           onCancel={jest.fn()}
         />
-      </TapShield>
+      </TapBlocker>
     </OverlayProvider>
   );
 }
@@ -47,7 +47,7 @@ it('does not capture a touch after TAP_BLOCK_DURATION_MS', () => {
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS));
 
   expect(isTouchCaptured()).toBe(false);
-  expect(screen.queryByTestId('tap-shield')).toBeNull();
+  expect(screen.queryByTestId('tap-blocker')).toBeNull();
 });
 
 it('covers the screen behind a dialog that has just closed', () => {
@@ -57,5 +57,5 @@ it('covers the screen behind a dialog that has just closed', () => {
   screen.rerender(<ShieldedDialog isVisible={false} />);
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS - 1));
 
-  expect(screen.getByTestId('tap-shield')).toBeOnTheScreen();
+  expect(screen.getByTestId('tap-blocker')).toBeOnTheScreen();
 });
