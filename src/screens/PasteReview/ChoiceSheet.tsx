@@ -13,6 +13,7 @@ import {
   SearchResultList,
   SPACING,
   useTheme,
+  type IconName,
 } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
@@ -24,6 +25,16 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { usePlayerPages } from '../../store/queries/usePlayerPages';
 import { useToday } from '../../store/useToday';
 import type { Player } from '../../types/player';
+import { FLAG_WIDTH } from './EntryRow';
+
+/** As wide as a flag, so that an action's title is aligned with the players' names. */
+function ActionIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <View style={styles.actionIcon}>
+      <Icon name={name} />
+    </View>
+  );
+}
 
 interface ChoiceListProps {
   row: ReviewRow;
@@ -92,13 +103,13 @@ function ChoiceList({
           <>
             {validatePlayerName(name) === null && (
               <ListRow
-                icon="addPlayer"
+                leading={<ActionIcon name="addPlayer" />}
                 title={t('paste.choice.addNew', { name })}
                 onPress={() => onChoose({ kind: 'new', name })}
               />
             )}
             <ListRow
-              icon="removePlayer"
+              leading={<ActionIcon name="removePlayer" />}
               title={t('paste.choice.skip')}
               onPress={() => onChoose({ kind: 'skipped' })}
             />
@@ -135,5 +146,6 @@ export function ChoiceSheet({ row, onChoose, onClose }: ChoiceSheetProps): React
 }
 
 const styles = StyleSheet.create({
+  actionIcon: { width: FLAG_WIDTH, alignItems: 'center' },
   search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
 import { Chip, Icon, Pressable, RADII, SPACING, Text, useTheme } from '../../design-system';
-import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
+import { joinDetailsInDirection, joinSpokenDetails } from '../../engine/formatting/details';
 import type { ReviewRow } from '../../engine/import/reviewRows';
 import { useFormatters } from '../../i18n/useFormatters';
 import { MAX_MATCH_COUNT } from '../../store/matchTeamList';
 
-const FLAG_WIDTH = 30;
+export const FLAG_WIDTH = 30;
 /** Below this text width, the status tag wraps below the text. */
 const MIN_TEXT_WIDTH = 120;
 const ICONS = {
@@ -33,7 +33,7 @@ interface EntryRowProps {
 
 export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, textScale } = useTheme();
+  const { colors, direction, textScale } = useTheme();
   const { getName, getClubName } = useFormatters();
   const { entry, outcome, candidates, isDuplicate } = row;
   const isExcluded = outcome.kind === 'skipped' || outcome.kind === 'unread';
@@ -63,7 +63,7 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
     !isExcluded && entry.isSubstitute && t('paste.review.substitute'),
     !isExcluded && (entry.isRepeated || isDuplicate) && t('paste.review.repeated'),
   ];
-  const subtitle = joinDetails(details);
+  const subtitle = joinDetailsInDirection(details, direction);
 
   function renderState(): ReactElement {
     if (outcome.kind === 'found') {
