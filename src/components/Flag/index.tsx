@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { isNationCode } from '../../data/nations';
-import { INK, LIGHT_COLORS } from '../../design-system';
+import { Icon, INK, LIGHT_COLORS } from '../../design-system';
 import type { NationCode } from '../../types/player';
 import { Graphic } from '../Graphic';
 import flagXmlTable from './flags.generated.json';
@@ -19,7 +19,7 @@ interface FlagProps {
   width: number;
 }
 
-/** A 3:2 flag. A null or unknown nationCode draws a blank one. */
+/** A 3:2 flag. A null or unknown nationCode draws a question mark. */
 export const Flag = memo(function Flag({ nationCode, width }: FlagProps): ReactElement {
   const xml = nationCode === null ? undefined : findFlagXml(nationCode);
   const height = (width * 2) / 3;
@@ -31,7 +31,9 @@ export const Flag = memo(function Flag({ nationCode, width }: FlagProps): ReactE
       testID={`flag-${nationCode}`}
       style={[styles.frame, { borderWidth, borderRadius: width / 10 }]}
     >
-      {xml !== undefined && (
+      {xml === undefined ? (
+        <Icon name="question" size={height * 0.7} tint={LIGHT_COLORS.textSubtle} />
+      ) : (
         <SvgXml
           xml={xml}
           width={width - 2 * borderWidth}
@@ -44,5 +46,11 @@ export const Flag = memo(function Flag({ nationCode, width }: FlagProps): ReactE
 });
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderColor: INK, backgroundColor: LIGHT_COLORS.panelMuted },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderColor: INK,
+    backgroundColor: LIGHT_COLORS.panelMuted,
+  },
 });

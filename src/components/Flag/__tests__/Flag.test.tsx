@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Flag, findFlagXml } from '..';
 import { NATION_CODES } from '../../../data/nations';
+import { Icon } from '../../../design-system';
 
 describe('Flag', () => {
   it('has a drawing for every nation', () => {
@@ -11,9 +12,9 @@ describe('Flag', () => {
     expect(new Set(['ENG', 'SCO', 'WAL', 'NIR'].map(findFlagXml)).size).toBe(4);
   });
 
-  it('draws a blank flag for an unknown nation', () => {
+  it('draws a question mark for an unknown nation', () => {
     render(<Flag nationCode="???" width={30} />);
 
-    expect(screen.getByTestId('flag-???', { includeHiddenElements: true })).toBeEmptyElement();
+    expect(screen.UNSAFE_getByType(Icon).props.name).toBe('question');
   });
 });
