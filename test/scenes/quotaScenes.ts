@@ -129,7 +129,8 @@ export const quotaScenes: Record<string, Scene> = {
   },
 
   async 'quota page with surplus young players'({ app, visitState }) {
-    const squad = buildSquad({ foreignCount: 7, youngForeignCount: 6 });
+    const foreignRule = buildRule({ foreignMax: 12, youngForeignMax: 6 });
+    const squad = buildClubSquad('chelsea', { foreignRule });
     await app.open({ squads: [squad] });
     await app.tapControl(squad.name);
     await app.page.getByTestId('quota-chip').tap();

@@ -77,13 +77,7 @@ export function QuotaCounter({ limit, summary }: QuotaCounterProps): ReactElemen
 
 const styles = StyleSheet.create({
   counter: { flexGrow: 1, width: '45%', justifyContent: 'space-between', gap: SPACING.xxs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.tight },
   name: { flexShrink: 1 },
   fraction: { flexDirection: 'row', alignItems: 'baseline' },
   meter: { height: CELL_HEIGHT },

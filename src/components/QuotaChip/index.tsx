@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, COMPACT_MAX_TEXT_SCALE, useTheme } from '../../design-system';
-import { isolateLeftToRight, type TextDirection } from '../../engine/formatting/bidi';
+import {
+  isolateLeftToRight,
+  RIGHT_TO_LEFT_MARK,
+  type TextDirection,
+} from '../../engine/formatting/bidi';
 import { joinDetails } from '../../engine/formatting/details';
 import { findLimit } from '../../engine/quota/quotaSummary';
 import {
@@ -61,8 +65,10 @@ function formatCompactLabel(summary: QuotaSummary, t: TFunction, direction: Text
   const foreignCounters = [findCounter(summary, 'foreign'), youngCounter]
     .filter(Boolean)
     .join(' + ');
+  // A label without letters would be laid out from left to right, with its last counter first.
+  const prefix = direction === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
   return joinDetails([
-    isolateLeftToRight(foreignCounters, direction),
+    prefix + isolateLeftToRight(foreignCounters, direction),
     starterCounter && formatNamedValue(t('quota.limit.startersShort'), starterCounter, direction),
     squadCounter && isolateLeftToRight(squadCounter, direction),
   ]);

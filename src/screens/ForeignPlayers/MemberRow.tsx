@@ -19,9 +19,9 @@ import type { MemberAction } from './listItems';
 
 const MARK_SIZE = 20;
 const ACTION_BUTTONS = {
-  bench: { icon: 'bench', labelKey: 'quota.page.bench', color: 'text' },
-  release: { icon: 'removePlayer', labelKey: 'quota.page.release', color: 'onErrorTint' },
-  keep: { icon: 'undo', labelKey: 'quota.page.keep', color: 'text' },
+  bench: { icon: 'bench', labelKey: 'quota.page.bench' },
+  release: { icon: 'removePlayer', labelKey: 'quota.page.release' },
+  keep: { icon: 'undo', labelKey: 'quota.page.keep' },
 } as const;
 
 interface MemberRowProps {
@@ -63,7 +63,7 @@ export const MemberRow = memo(function MemberRow({
     age !== null && t('quota.page.age', { age }),
     ...details,
   ];
-  const { icon, labelKey, color } = ACTION_BUTTONS[action];
+  const { icon, labelKey } = ACTION_BUTTONS[action];
 
   return (
     <>
@@ -91,7 +91,7 @@ export const MemberRow = memo(function MemberRow({
         </View>
         <IconButton
           icon={icon}
-          color={color}
+          color="textSubtle"
           label={t(labelKey, { name })}
           onPress={() => onAction(action, member)}
         />

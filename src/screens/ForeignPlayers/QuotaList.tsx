@@ -87,7 +87,7 @@ export function QuotaList({ squad, summary, onMemberPress }: QuotaListProps): Re
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  header: { gap: SPACING.sm, paddingTop: SPACING.md },
+  header: { gap: SPACING.md, paddingTop: SPACING.md },
   ruleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   ruleText: { flex: 1 },
   footer: { paddingTop: SPACING.md },
