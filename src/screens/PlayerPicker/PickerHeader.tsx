@@ -57,5 +57,5 @@ export function PickerHeader({ squad, destination }: PickerHeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   replacedName: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  doneButton: { paddingHorizontal: SPACING.xs },
+  doneButton: { paddingHorizontal: SPACING.tight },
 });

@@ -54,7 +54,20 @@ export function PickerList({
   const { t } = useTranslation();
   const rule = getActiveRule(squad);
 
-  const hasValues = results.otherMatches.some(({ player }) => player.marketValue !== null);
+  const items = [
+    ...createSectionItems('bench', results.benchMatches),
+    ...createSectionItems(
+      'other',
+      results.otherMatches.filter(({ quality }) => quality !== 'near'),
+    ),
+    ...createSectionItems(
+      'near',
+      results.otherMatches.filter(({ quality }) => quality === 'near'),
+    ),
+  ];
+  const firstSectionWithValues = items.find(
+    ({ player }) => player && player.marketValue !== null,
+  )?.section;
 
   function getBenchNote(player: Player): string | null {
     const member = getMember(squad, player.id);
@@ -84,7 +97,7 @@ export function PickerList({
           <SectionHeader
             title={t(`players.picker.section.${section}`)}
             detail={
-              section !== 'bench' && hasValues ? t('players.picker.estimatedValues') : undefined
+              section === firstSectionWithValues ? t('players.picker.estimatedValues') : undefined
             }
           />
         </View>
@@ -107,17 +120,7 @@ export function PickerList({
   return (
     <SearchResultList
       searchKey={searchKey}
-      data={[
-        ...createSectionItems('bench', results.benchMatches),
-        ...createSectionItems(
-          'other',
-          results.otherMatches.filter(({ quality }) => quality !== 'near'),
-        ),
-        ...createSectionItems(
-          'near',
-          results.otherMatches.filter(({ quality }) => quality === 'near'),
-        ),
-      ]}
+      data={items}
       keyExtractor={({ section, player }) => `${section}/${player?.id ?? ''}`}
       getItemType={({ player }) => (player ? 'player' : 'heading')}
       renderItem={renderItem}

@@ -55,7 +55,7 @@ export const PickerRow = memo(function PickerRow({
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCustom && styles.editableRow]}>
       <View style={styles.player}>
         <PlayerRow
           player={player}
@@ -103,6 +103,7 @@ export const PickerRow = memo(function PickerRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  editableRow: { marginEnd: -SPACING.sm },
   player: { flex: 1 },
   warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
   warningText: { flexShrink: 1 },

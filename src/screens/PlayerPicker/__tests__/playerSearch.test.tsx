@@ -71,6 +71,15 @@ it.each(['"', '%', '*', '-', 'saka OR haaland'])('treats %s as text', async (tex
   expect(await screen.findByText(/no player found/i)).toBeVisible();
 });
 
+it('says once that values are estimates, however many sections are listed', async () => {
+  const searchPlayers = await openPicker();
+
+  await searchPlayers('kane');
+
+  await screen.findByText(/similar names/i);
+  expect(screen.getAllByText('Values are estimates')).toHaveLength(1);
+});
+
 it('loads another page at the end of the list', async () => {
   await openPicker();
   await screen.findByText('Values are estimates');
