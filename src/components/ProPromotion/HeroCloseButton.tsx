@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, PAPER, RADII, SPACING } from '../../design-system';
-import { PRO_BACKGROUND_COLOR } from './PitchBackdrop';
+import { IconButton, LIGHT_COLORS, PAPER, RADII, SPACING } from '../../design-system';
 
 /** Absolutely positioned in its parent's top corner, with a fill for contrast on any background. */
 export function HeroCloseButton({ onPress }: { onPress: () => void }): ReactElement {
@@ -22,6 +21,6 @@ const styles = StyleSheet.create({
     top: SPACING.xs,
     start: SPACING.xs,
     borderRadius: RADII.pill,
-    backgroundColor: PRO_BACKGROUND_COLOR,
+    backgroundColor: LIGHT_COLORS.scrim,
   },
 });

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRolePosition } from '../../data/roles';
 import { SelectableChip, SPACING, Text } from '../../design-system';
 import { joinDetails } from '../../engine/formatting/details';
 import { ROLE_LABELS, type RoleLabel } from '../../types/formation';
 
-const OUTFIELD_ROLES = ROLE_LABELS.filter((role) => role !== 'GK');
+const OUTFIELD_POSITIONS = ['DF', 'MF', 'FW'] as const;
 
 interface RolesFieldProps {
   /** In the order in which they were selected. */
@@ -26,17 +27,19 @@ export function RolesField({ value, onChange }: RolesFieldProps): ReactElement {
       <Text variant="caption" color="textSubtle">
         {joinDetails([t('players.form.roles'), ...value.map((role) => t(`common.role.${role}`))])}
       </Text>
-      <View style={styles.chips}>
-        {OUTFIELD_ROLES.map((role) => (
-          <SelectableChip
-            key={role}
-            label={t(`common.role.${role}`)}
-            accessibilityLabel={t(`common.roleName.${role}`)}
-            isSelected={value.includes(role)}
-            onPress={() => toggleRole(role)}
-          />
-        ))}
-      </View>
+      {OUTFIELD_POSITIONS.map((position) => (
+        <View key={position} style={styles.chips}>
+          {ROLE_LABELS.filter((role) => getRolePosition(role) === position).map((role) => (
+            <SelectableChip
+              key={role}
+              label={t(`common.role.${role}`)}
+              accessibilityLabel={t(`common.roleName.${role}`)}
+              isSelected={value.includes(role)}
+              onPress={() => toggleRole(role)}
+            />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../components/ProPromotion';
-import { Card, Screen, SectionHeader, SPACING, Text } from '../../design-system';
+import { Card, Screen, SPACING, Text } from '../../design-system';
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
@@ -33,7 +33,9 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
       </Card>
       {SECTION_KEYS[document].map((sectionKey) => (
         <View key={sectionKey} style={styles.section}>
-          <SectionHeader title={t(`pro.${sectionKey}.title`)} />
+          <Text role="heading" variant="heading">
+            {t(`pro.${sectionKey}.title`)}
+          </Text>
           <Text color="textSubtle">{t(`pro.${sectionKey}.text`, { limit: FREE_SQUAD_LIMIT })}</Text>
         </View>
       ))}

@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
 import { TransferFee } from '../../components/TransferFee';
-import { SectionHeader, SPACING } from '../../design-system';
+import { Divider, SectionHeader, SPACING } from '../../design-system';
+import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { getBenchMembers } from '../../engine/squad/selectors';
 import { getTransferPlan, type PlanEntry } from '../../engine/transfer/transferPlan';
 import { PreviewPitch } from '../../features/TeamBrowser/PreviewPitch';
+import { describeNationality } from '../../i18n/describeNationality';
 import { describeFee, describeOtherClub } from '../../i18n/transferTexts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useToday } from '../../store/useToday';
 import type { Squad, SquadMember } from '../../types/squad';
 
 const PITCH_HEIGHT = 440;
@@ -19,6 +22,7 @@ const PITCH_HEIGHT = 440;
 export function SquadContents({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const today = useToday();
   const { ins, outs } = getTransferPlan(squad, formatters.displayCurrency);
   const bench = getBenchMembers(squad).filter(({ status }) => status !== 'outgoing');
 
@@ -41,13 +45,17 @@ export function SquadContents({ squad }: { squad: Squad }): ReactElement {
   }
 
   function renderSubstitute({ player, status }: SquadMember): ReactElement {
-    const statusText = status === 'none' ? null : t(`common.status.${status}`);
+    const details = [
+      describeNationality(player.nationalityCode, t, formatters),
+      player.birthDate !== null && t('players.row.age', { age: getAge(player.birthDate, today) }),
+      status !== 'none' && t(`common.status.${status}`),
+    ];
     return (
       <PlayerRow
         key={player.id}
         player={player}
-        subtitle={statusText ?? undefined}
-        label={joinSpokenDetails([formatters.getName(player), statusText])}
+        subtitle={joinDetails(details)}
+        label={joinSpokenDetails([formatters.getName(player), ...details])}
       />
     );
   }
@@ -66,7 +74,12 @@ export function SquadContents({ squad }: { squad: Squad }): ReactElement {
       {sections.map(({ title, rows }) => (
         <View key={title} style={styles.section}>
           <SectionHeader title={joinDetails([title, rows.length])} />
-          {rows}
+          {rows.map((row) => (
+            <Fragment key={row.key}>
+              {row}
+              <Divider />
+            </Fragment>
+          ))}
         </View>
       ))}
     </>
