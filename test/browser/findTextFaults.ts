@@ -1,12 +1,35 @@
 /**
- * Runs in the page. Lists each text in root that is truncated, broken inside a word, or drawn
- * outside the screen or the box around it.
+ * Runs in the page. Lists each text in root that is drawn below 10 px, truncated, broken inside a
+ * word, or drawn outside the screen or the box around it.
  */
 export function findTextFaults(root: Element): string[] {
   const TOLERANCE_PX = 1.5;
+  // 10 px, less the rounding error of a computed style.
+  const MIN_FONT_SIZE_PX = 9.99;
   // Scripts without spaces may wrap between any two characters.
   const WORD_PATTERN = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Arabic}]{2,}/gu;
   const faults = new Set<string>();
+  const scalesByElement = new Map<Element, number>();
+
+  /** The product of the scale transforms of element and its ancestors. */
+  function getScale(element: Element | null): number {
+    if (element === null) {
+      return 1;
+    }
+    if (!scalesByElement.has(element)) {
+      const { transform } = getComputedStyle(element);
+      const matrix = transform === 'none' ? null : new DOMMatrix(transform);
+      const ownScale = matrix ? Math.hypot(matrix.c, matrix.d) : 1;
+      scalesByElement.set(element, ownScale * getScale(element.parentElement));
+    }
+    return scalesByElement.get(element);
+  }
+
+  function isTooSmall(element: HTMLElement) {
+    const fontSize = parseFloat(getComputedStyle(element).fontSize) * getScale(element);
+    // The preview of an exported image is a picture, whose text scales with it.
+    return fontSize < MIN_FONT_SIZE_PX && !element.closest('[data-testid="scaled-image"]');
+  }
 
   function getTextRects(node: Node, match: RegExpMatchArray) {
     const range = document.createRange();
@@ -83,7 +106,9 @@ export function findTextFaults(root: Element): string[] {
     ) {
       continue;
     }
-    if (isTruncated(node.parentElement)) {
+    if (isTooSmall(node.parentElement)) {
+      faults.add(`below 10 px: ${node.textContent}`);
+    } else if (isTruncated(node.parentElement)) {
       faults.add(`truncated: ${node.textContent}`);
     } else if (hasBrokenWord(node)) {
       faults.add(`broken word: ${node.textContent}`);

@@ -13,7 +13,7 @@ export const compareScenes: Record<string, Scene> = {
     await app.open({ squads });
     await app.tapControl(app.t('squads.compare'));
     await visitState('compare-transfers');
-    await app.page.getByText(squads[1].name).last().scrollIntoViewIfNeeded();
+    await app.page.getByTestId('lineup-pitch').last().scrollIntoViewIfNeeded();
     await visitState('compare-pitches');
     await app.tapControl(`${app.t('compare.to')}, ${squads[1].name}`);
     await visitState('compare-pick');

@@ -3,6 +3,7 @@ import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, type FontRole } from '../../design-system';
 import { needsSystemFont } from '../../graphics/text/needsSystemFont';
 import { getTextBleed } from '../../graphics/text/getTextBleed';
+import { MIN_FONT_SIZE } from '../../graphics/text/minFontSize';
 
 interface GraphicTextProps {
   font: FontRole;
@@ -13,12 +14,20 @@ interface GraphicTextProps {
   children: string | number;
 }
 
-/** Android rounds a font size up to a whole pixel, which would widen text that was fitted. */
+/**
+ * Android rounds a font size up to a whole pixel, which would widen text that was fitted. It is
+ * rounded down instead, but not below MIN_FONT_SIZE.
+ */
 function getRenderedFontSize(fontSize: number): number {
+  if (Platform.OS !== 'android') {
+    return fontSize;
+  }
   const pixelRatio = PixelRatio.get();
-  return Platform.OS === 'android'
-    ? (Math.floor(fontSize * pixelRatio) - 0.01) / pixelRatio
-    : fontSize;
+  const pixelCount = Math.max(
+    Math.floor(fontSize * pixelRatio),
+    Math.ceil(MIN_FONT_SIZE * pixelRatio),
+  );
+  return (pixelCount - 0.01) / pixelRatio;
 }
 
 /** Text inside a drawing. The caller fits it, so it ignores the system's text scale. */

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { INK, LIGHT_COLORS } from '../../design-system';
-import { MIN_FONT_SIZE } from '../../graphics/pitch/markerMetrics';
+import { MIN_FONT_SIZE } from '../../graphics/text/minFontSize';
 import { useFormatters } from '../../i18n/useFormatters';
 import { GraphicText } from '../Graphic/GraphicText';
 
 const FONT_TO_HEIGHT_RATIO = 0.66;
 
-/** "New" on a yellow plate, which ignores the theme like the shirt that wears it. */
+/** "New" on a yellow plate, which ignores the theme like the shirt under it. */
 export function SigningTag({ minHeight }: { minHeight: number }): ReactElement {
   const { t } = useTranslation();
   const { toUpperCase } = useFormatters();
-  const height = Math.max(minHeight, MIN_FONT_SIZE / FONT_TO_HEIGHT_RATIO);
+  const fontSize = Math.max(MIN_FONT_SIZE, minHeight * FONT_TO_HEIGHT_RATIO);
+  const height = fontSize / FONT_TO_HEIGHT_RATIO;
   return (
     <View
       testID="signing-tag"
@@ -27,7 +28,7 @@ export function SigningTag({ minHeight }: { minHeight: number }): ReactElement {
         },
       ]}
     >
-      <GraphicText font="display" fontSize={height * FONT_TO_HEIGHT_RATIO} color={INK}>
+      <GraphicText font="display" fontSize={fontSize} color={INK}>
         {toUpperCase(t('transfers.new'))}
       </GraphicText>
     </View>

@@ -1,9 +1,13 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView, OPACITIES } from '../../design-system';
-import { fitBackupLabel } from '../../graphics/pitch/fitBackupLabel';
+import { fitBackupLabel, type BackupContent } from '../../graphics/pitch/fitBackupLabel';
 import { fitNameLabel } from '../../graphics/pitch/fitNameLabel';
+import { fitPlayerMarker } from '../../graphics/pitch/fitPlayerMarker';
+import { fitShirtText } from '../../graphics/pitch/fitShirtText';
 import type { Kit } from '../../types/badge';
+import { ROLE_LABELS } from '../../types/formation';
 import type { ForeignCategory } from '../../types/quota';
 import type { MemberStatus } from '../../types/squad';
 import { CaptainIcon } from '../CaptainIcon';
@@ -38,8 +42,13 @@ interface PlayerMarkerProps extends MarkerProps {
   foreignCategory?: ForeignCategory | null;
 }
 
-/** The part of the shirt below its number, which a label that needs an extra line may cover. */
-const HEM_RATIO = 0.2;
+function getBackupContent(
+  name: string | null,
+  status: MemberStatus,
+  backupCount: number,
+): BackupContent | null {
+  return name === null ? null : { name, hasStatusIcon: status !== 'none', backupCount };
+}
 
 /** A shirt above its labels, labelWidth wide and at most getMarkerHeight() tall. */
 export const PlayerMarker = memo(function PlayerMarker({
@@ -60,21 +69,18 @@ export const PlayerMarker = memo(function PlayerMarker({
   backupCount = 1,
   testID,
 }: PlayerMarkerProps): ReactElement {
-  const label = fitNameLabel({ name, maxWidth: labelWidth, fontSize });
-  const backupLabel =
-    backupName === null
-      ? null
-      : fitBackupLabel({
-          name: backupName,
-          hasStatusIcon: backupStatus !== 'none',
-          backupCount,
-          maxWidth: labelWidth,
-          fontSize,
-          // The shirt can yield the height of one extra line only.
-          canWrap: label.lines.length === 1,
-        });
-  const visibleShirtHeight = shirtSize - label.excessHeight - (backupLabel?.excessHeight ?? 0);
-  const size = Math.min(shirtSize, visibleShirtHeight / (1 - HEM_RATIO));
+  const {
+    nameLabel,
+    backupLabel,
+    shirtSize: size,
+    visibleShirtHeight,
+  } = fitPlayerMarker({
+    name,
+    backup: getBackupContent(backupName, backupStatus, backupCount),
+    maxShirtSize: shirtSize,
+    maxWidth: labelWidth,
+    fontSize,
+  });
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
   const iconSize = Math.max(size * 0.38, Math.min(fontSize * 1.3, size * 0.55));
   return (
@@ -100,7 +106,7 @@ export const PlayerMarker = memo(function PlayerMarker({
           </View>
         )}
       </View>
-      <NameLabel label={label} maxWidth={labelWidth} fontSize={fontSize} />
+      <NameLabel label={nameLabel} maxWidth={labelWidth} fontSize={fontSize} />
       {backupLabel && (
         <BackupLabel label={backupLabel} status={backupStatus} maxWidth={labelWidth} />
       )}
@@ -125,21 +131,25 @@ export const EmptySlotMarker = memo(function EmptySlotMarker({
   backupCount = 1,
   testID,
 }: EmptySlotMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  // Every role is checked, so that all empty slots of a pitch place their roles alike.
+  const isRoleOnShirt = ROLE_LABELS.every(
+    (role) => fitShirtText(t(`common.role.${role}`), 'role', shirtSize) !== null,
+  );
+  const backup = getBackupContent(backupName, backupStatus, backupCount);
+  // An extra line and a role below the shirt both need the height of the name label.
   const backupLabel =
-    backupName === null
-      ? null
-      : fitBackupLabel({
-          name: backupName,
-          hasStatusIcon: backupStatus !== 'none',
-          backupCount,
-          maxWidth: labelWidth,
-          fontSize,
-          // The extra line takes the height that is reserved for the name label.
-          canWrap: true,
-        });
+    backup && fitBackupLabel({ ...backup, maxWidth: labelWidth, fontSize, canWrap: isRoleOnShirt });
   return (
     <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
-      <EmptyShirt size={shirtSize} color={color} label={roleLabel} />
+      <EmptyShirt size={shirtSize} color={color} label={isRoleOnShirt ? roleLabel : undefined} />
+      {!isRoleOnShirt && (
+        <NameLabel
+          label={fitNameLabel({ name: roleLabel, maxWidth: labelWidth, fontSize })}
+          maxWidth={labelWidth}
+          fontSize={fontSize}
+        />
+      )}
       {backupLabel && (
         <BackupLabel label={backupLabel} status={backupStatus} maxWidth={labelWidth} />
       )}

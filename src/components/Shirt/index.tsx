@@ -5,7 +5,7 @@ import { INK, PAPER, useSvgId } from '../../design-system';
 import { getRelativeLuminance } from '../../graphics/color/contrast';
 import { getGoalkeeperKit } from '../../graphics/color/goalkeeperKit';
 import { getKitNumberColors } from '../../graphics/color/kitNumberColors';
-import { fitFontSize } from '../../graphics/text/fitText';
+import { fitShirtText, SHIRT_FONT_RATIOS } from '../../graphics/pitch/fitShirtText';
 import type { Kit } from '../../types/badge';
 import { Graphic } from '../Graphic';
 import { GraphicText } from '../Graphic/GraphicText';
@@ -23,6 +23,15 @@ const COLLAR_PATH = 'M36 6Q50 18 64 6L69 8Q50 28 31 8Z';
  * background.
  */
 const MAX_DARK_LUMINANCE = 0.05;
+
+/** In the shirt's 100 × 100 box. */
+const NUMBER_PANEL = {
+  centerY: 58.5,
+  height: 37,
+  singleDigitWidth: 34,
+  doubleDigitWidth: 44,
+  maxWidth: 50,
+};
 
 interface ShirtProps {
   kit: Kit;
@@ -42,7 +51,11 @@ export const Shirt = memo(function Shirt({
   const { primary, secondary, kitPattern } = kit;
   const { textColor, panelColor } = getKitNumberColors(kit);
   const hasPlainBody = kitPattern === 'solid' || kitPattern === 'sleeves';
-  const panelWidth = String(kitNumber).length > 1 ? 44 : 34;
+  const numberText = String(kitNumber);
+  const fontSize =
+    kitNumber === null
+      ? null
+      : fitShirtText(numberText, panelColor === null ? 'number' : 'numberOnPanel', size);
 
   return (
     <Graphic width={size} height={size}>
@@ -73,29 +86,44 @@ export const Shirt = memo(function Shirt({
           d={(kitPattern === 'sleeves' ? SLEEVES_PATH : CUFFS_PATH) + COLLAR_PATH}
           fill={secondary}
         />
-        {kitNumber !== null && panelColor !== null && (
-          <Rect
-            x={50 - panelWidth / 2}
-            y={40}
-            width={panelWidth}
-            height={37}
-            rx={5}
-            fill={panelColor}
+        {fontSize !== null && panelColor !== null && (
+          <NumberPanel
+            digitCount={numberText.length}
+            scale={Math.max(1, fontSize / (size * SHIRT_FONT_RATIOS.numberOnPanel))}
+            color={panelColor}
           />
         )}
         <Path d={OUTLINE_PATH} fill="none" stroke={INK} strokeWidth={3.6} strokeLinejoin="round" />
       </Svg>
-      {kitNumber !== null && (
-        <ShirtText
-          size={size}
-          text={String(kitNumber)}
-          color={textColor}
-          maxFontSize={size * (panelColor === null ? 0.41 : 0.37)}
-        />
+      {fontSize !== null && (
+        <ShirtText size={size} text={numberText} color={textColor} fontSize={fontSize} />
       )}
     </Graphic>
   );
 });
+
+interface NumberPanelProps {
+  digitCount: number;
+  /** Above 1 on a small shirt, whose number does not shrink with it. */
+  scale: number;
+  color: string;
+}
+
+function NumberPanel({ digitCount, scale, color }: NumberPanelProps): ReactElement {
+  const { centerY, singleDigitWidth, doubleDigitWidth, maxWidth } = NUMBER_PANEL;
+  const width = Math.min(maxWidth, (digitCount > 1 ? doubleDigitWidth : singleDigitWidth) * scale);
+  const height = NUMBER_PANEL.height * scale;
+  return (
+    <Rect
+      x={50 - width / 2}
+      y={centerY - height / 2}
+      width={width}
+      height={height}
+      rx={5}
+      fill={color}
+    />
+  );
+}
 
 interface EmptyShirtProps {
   size: number;
@@ -108,6 +136,7 @@ export const EmptyShirt = memo(function EmptyShirt({
   color,
   label,
 }: EmptyShirtProps): ReactElement {
+  const fontSize = label === undefined ? null : fitShirtText(label, 'role', size);
   return (
     <Graphic width={size} height={size}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -121,8 +150,8 @@ export const EmptyShirt = memo(function EmptyShirt({
           strokeLinejoin="round"
         />
       </Svg>
-      {label !== undefined && (
-        <ShirtText size={size} text={label} color={color} maxFontSize={size * 0.32} />
+      {label !== undefined && fontSize !== null && (
+        <ShirtText size={size} text={label} color={color} fontSize={fontSize} />
       )}
     </Graphic>
   );
@@ -132,11 +161,10 @@ interface ShirtTextProps {
   size: number;
   text: string;
   color: string;
-  maxFontSize: number;
+  fontSize: number;
 }
 
-function ShirtText({ size, text, color, maxFontSize }: ShirtTextProps): ReactElement {
-  const fontSize = fitFontSize({ text, font: 'display', maxWidth: size * 0.46, maxFontSize });
+function ShirtText({ size, text, color, fontSize }: ShirtTextProps): ReactElement {
   return (
     <View style={[styles.textArea, { paddingTop: size * 0.13 }]}>
       <GraphicText font="display" fontSize={fontSize} color={color}>

@@ -1,3 +1,4 @@
+import { fitLegibleFontSize } from '../../graphics/text/fitText';
 import type { Badge } from '../../types/badge';
 import { BADGE_SHAPES, type PlateKind } from './badgeShapes';
 
@@ -7,13 +8,27 @@ export interface BadgeElement {
   height: number;
 }
 
-interface BadgeArrangement {
-  band: BadgeElement | null;
-  flag: BadgeElement | null;
-  roundel: BadgeElement | null;
+export interface BadgeTextElement extends BadgeElement {
+  text: string;
+  /** In points. */
+  fontSize: number;
 }
 
-type BadgePositions = Record<keyof BadgeArrangement, BadgeElement>;
+interface BadgeArrangement {
+  band: BadgeTextElement | null;
+  isBandDisc: boolean;
+  flag: BadgeElement | null;
+  roundel: BadgeTextElement | null;
+}
+
+type BadgePositions = Record<'band' | 'flag' | 'roundel', BadgeElement>;
+
+/** Multiples of the element's height. The limits apply only to text at the minimum font size. */
+const TEXT_RATIOS = {
+  band: { width: 2.1, fontSize: 0.9, widthLimit: 2.3, fontSizeLimit: 1.15 },
+  disc: { width: 1.9, fontSize: 0.9, widthLimit: 2.1, fontSizeLimit: 1.25 },
+  roundel: { width: 0.7, fontSize: 0.72, widthLimit: 0.8, fontSizeLimit: 0.9 },
+};
 
 const WITH_INITIALS: BadgePositions = {
   flag: { centerY: 24.5, height: 14 },
@@ -70,11 +85,35 @@ function selectPositions(badge: Badge, hasPhoto: boolean): BadgePositions {
   return badge.flagCode !== null && badge.kitNumber !== null ? FLAG_AND_NUMBER : SINGLE_ELEMENT;
 }
 
-export function arrangeBadge(badge: Badge, hasPhoto: boolean): BadgeArrangement {
+function fitElementText(
+  element: BadgeElement,
+  text: string,
+  kind: keyof typeof TEXT_RATIOS,
+  badgeSize: number,
+): BadgeTextElement | null {
+  const ratios = TEXT_RATIOS[kind];
+  const height = (element.height * badgeSize) / 100;
+  const fontSize = fitLegibleFontSize({
+    text,
+    font: 'display',
+    maxWidth: height * ratios.width,
+    maxFontSize: height * ratios.fontSize,
+    limits: { width: height * ratios.widthLimit, fontSize: height * ratios.fontSizeLimit },
+  });
+  return fontSize === null ? null : { ...element, text, fontSize };
+}
+
+/** Omits the band or the roundel when size, in points, is too small for its text. */
+export function arrangeBadge(badge: Badge, hasPhoto: boolean, size: number): BadgeArrangement {
+  const { initials, flagCode, kitNumber, layout } = badge;
   const { band, flag, roundel } = selectPositions(badge, hasPhoto);
+  const isBandDisc = BADGE_SHAPES[layout].plate === 'disc' && !hasPhoto;
   return {
-    band: badge.initials === '' ? null : band,
-    flag: badge.flagCode === null ? null : flag,
-    roundel: badge.kitNumber === null ? null : roundel,
+    band:
+      initials === '' ? null : fitElementText(band, initials, isBandDisc ? 'disc' : 'band', size),
+    isBandDisc,
+    flag: flagCode === null ? null : flag,
+    roundel:
+      kitNumber === null ? null : fitElementText(roundel, String(kitNumber), 'roundel', size),
   };
 }

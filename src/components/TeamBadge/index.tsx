@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { INK, PAPER, useSvgId } from '../../design-system';
 import { getPlateColors } from '../../graphics/color/plateColors';
-import { fitFontSize } from '../../graphics/text/fitText';
 import type { Badge, KitPattern } from '../../types/badge';
 import { Flag } from '../Flag';
 import { Graphic } from '../Graphic';
 import { GraphicText } from '../Graphic/GraphicText';
 import { PATTERN_PATHS } from '../Graphic/patternPaths';
-import { arrangeBadge, type BadgeElement } from './arrangeBadge';
+import { arrangeBadge, type BadgeElement, type BadgeTextElement } from './arrangeBadge';
 import { BadgePhoto } from './BadgePhoto';
 import { BADGE_SHAPES } from './badgeShapes';
 
@@ -41,8 +40,7 @@ export const TeamBadge = memo(function TeamBadge({
   const bandClipId = useSvgId();
   const unit = size / 100;
   const { outerPath, fieldPath, photoClips, plate } = BADGE_SHAPES[badge.layout];
-  const { band, flag, roundel } = arrangeBadge(badge, photoUri !== null);
-  const isDisc = plate === 'disc' && photoUri === null;
+  const { band, isBandDisc, flag, roundel } = arrangeBadge(badge, photoUri !== null, size);
   const { fillColor, textColor } =
     plate === 'inkBand' ? { fillColor: INK, textColor: PAPER } : getPlateColors(badge);
 
@@ -73,10 +71,10 @@ export const TeamBadge = memo(function TeamBadge({
               <Path d={fieldPath} />
             </ClipPath>
           </Defs>
-          {band && isDisc && (
+          {band && isBandDisc && (
             <Circle cx={50} cy={50} r={DISC_RADIUS} fill={fillColor} stroke={INK} strokeWidth={2} />
           )}
-          {band && !isDisc && (
+          {band && !isBandDisc && (
             <Rect
               y={band.centerY - band.height / 2}
               width={100}
@@ -104,22 +102,12 @@ export const TeamBadge = memo(function TeamBadge({
       </View>
       {band && (
         <BadgeRow element={band} unit={unit}>
-          <BadgeText
-            text={badge.initials}
-            color={textColor}
-            maxWidth={band.height * (isDisc ? 1.9 : 2.1) * unit}
-            maxFontSize={band.height * 0.9 * unit}
-          />
+          <BadgeText element={band} color={textColor} />
         </BadgeRow>
       )}
       {roundel && (
         <BadgeRow element={roundel} unit={unit}>
-          <BadgeText
-            text={String(badge.kitNumber)}
-            color={INK}
-            maxWidth={roundel.height * 0.7 * unit}
-            maxFontSize={roundel.height * 0.72 * unit}
-          />
+          <BadgeText element={roundel} color={INK} />
         </BadgeRow>
       )}
       {flag && badge.flagCode !== null && (
@@ -146,14 +134,11 @@ function BadgeRow({ element: { centerY, height }, unit, children }: BadgeRowProp
 }
 
 interface BadgeTextProps {
-  text: string;
+  element: BadgeTextElement;
   color: string;
-  maxWidth: number;
-  maxFontSize: number;
 }
 
-function BadgeText({ text, color, maxWidth, maxFontSize }: BadgeTextProps): ReactElement {
-  const fontSize = fitFontSize({ text, font: 'display', maxWidth, maxFontSize });
+function BadgeText({ element: { text, fontSize }, color }: BadgeTextProps): ReactElement {
   return (
     // Barlow's capitals are offset 0.05 em below the center of the line.
     <View style={{ marginTop: -0.1 * fontSize }}>

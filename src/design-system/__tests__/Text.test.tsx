@@ -25,6 +25,10 @@ it('limits the system scale to maxScale', () => {
   expect(renderText({}, { maxScale: 1.25 })).toHaveProp('maxFontSizeMultiplier', 1.25);
 });
 
+it('keeps text at 10 pt when the system scale is below 1', () => {
+  expect(renderText({ textScale: 0.8 }, { variant: 'micro' })).toHaveStyle({ fontSize: 10 / 0.8 });
+});
+
 it('uses the system font without letter spacing in Arabic', () => {
   expect(renderText({ language: 'ar' }, { variant: 'heading' })).toHaveStyle({
     fontFamily: undefined,

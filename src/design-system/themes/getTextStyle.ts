@@ -1,5 +1,6 @@
 import type { TextStyle } from 'react-native';
 
+import { MIN_FONT_SIZE } from '../../graphics/text/minFontSize';
 import { needsSystemFont } from '../../graphics/text/needsSystemFont';
 import {
   BARLOW_FONTS,
@@ -36,7 +37,9 @@ export function getBarlowLineHeightRatio(font: FontRole, text: string): number {
 export function getTextStyle(theme: Theme, variant: TextVariant, text: string): TextStyle {
   const spec: TextVariantSpec = TEXT_VARIANTS[variant];
   const usesSystemFont = (theme.usesSystemFont && !spec.isNumeric) || needsSystemFont(text);
-  const fontSize = usesSystemFont ? (spec.systemFontSize ?? spec.fontSize) : spec.fontSize;
+  const variantFontSize = usesSystemFont ? (spec.systemFontSize ?? spec.fontSize) : spec.fontSize;
+  // The system multiplies fontSize by textScale, which is below 1 at its smallest settings.
+  const fontSize = Math.max(variantFontSize, MIN_FONT_SIZE / theme.textScale);
   const lineHeightRatio = usesSystemFont
     ? SYSTEM_LINE_HEIGHT_RATIO
     : getBarlowLineHeightRatio(spec.font, text);

@@ -14,10 +14,7 @@ import {
 import { listDifferingStarters } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
-
-const PITCH_ASPECT_RATIO = 0.62;
-/** Each pitch is laid out at this width and scaled down, so that markers keep their proportions. */
-const PITCH_LAYOUT_WIDTH = 190;
+import { getPairLayout, PITCH_GAP } from './getPairLayout';
 
 interface LineupPairProps {
   beforeSquad: Squad;
@@ -26,6 +23,7 @@ interface LineupPairProps {
 
 export function LineupPair({ beforeSquad, afterSquad }: LineupPairProps): ReactElement {
   const { t } = useTranslation();
+  const { isStacked, pitchSize } = getPairLayout(useContentColumn().width);
   const beforeStarters = listDifferingStarters(beforeSquad, afterSquad);
   const afterStarters = listDifferingStarters(afterSquad, beforeSquad);
   const hasDifferences = beforeStarters.length + afterStarters.length > 0;
@@ -35,26 +33,45 @@ export function LineupPair({ beforeSquad, afterSquad }: LineupPairProps): ReactE
         title={t('compare.lineups')}
         detail={t(hasDifferences ? 'compare.differencesHighlighted' : 'compare.sameLineups')}
       />
-      <View style={styles.pitches}>
-        <HalfWidthPitch squad={beforeSquad} differingStarters={beforeStarters} />
-        <HalfWidthPitch squad={afterSquad} differingStarters={afterStarters} />
+      <View style={[styles.pitches, !isStacked && styles.row]}>
+        <ComparedPitch
+          side="from"
+          squad={beforeSquad}
+          differingStarters={beforeStarters}
+          size={pitchSize}
+        />
+        <ComparedPitch
+          side="to"
+          squad={afterSquad}
+          differingStarters={afterStarters}
+          size={pitchSize}
+        />
       </View>
     </View>
   );
 }
 
-interface HalfWidthPitchProps {
+interface ComparedPitchProps {
+  side: 'from' | 'to';
   squad: Squad;
   differingStarters: readonly SquadMember[];
+  size: { width: number; height: number };
 }
 
-function HalfWidthPitch({ squad, differingStarters }: HalfWidthPitchProps): ReactElement {
+function ComparedPitch({ side, squad, differingStarters, size }: ComparedPitchProps): ReactElement {
   const { t } = useTranslation();
   const { getName } = useFormatters();
-  const width = (useContentColumn().width - 2 * SPACING.lg - SPACING.sm) / 2 - 2 * OUTLINE_WIDTH;
   const names = differingStarters.map(({ player }) => getName(player)).join(', ');
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { width: size.width + 2 * OUTLINE_WIDTH }]}>
+      <View aria-hidden style={styles.caption}>
+        <Text variant="caption" color="textSubtle">
+          {t(`compare.${side}`)}
+        </Text>
+        <Text variant="label" style={styles.name}>
+          {squad.name}
+        </Text>
+      </View>
       <Card isRaised={false}>
         <View
           accessible
@@ -63,29 +80,25 @@ function HalfWidthPitch({ squad, differingStarters }: HalfWidthPitchProps): Reac
             name: squad.name,
             names,
           })}
-          style={[styles.pitch, { width, height: width / PITCH_ASPECT_RATIO }]}
         >
-          <View style={{ transform: [{ scale: width / PITCH_LAYOUT_WIDTH }] }}>
-            <LineupPitch
-              squad={squad}
-              width={PITCH_LAYOUT_WIDTH}
-              height={PITCH_LAYOUT_WIDTH / PITCH_ASPECT_RATIO}
-              showBackups={false}
-              highlightedPlayerIds={differingStarters.map(({ player }) => player.id)}
-            />
-          </View>
+          <LineupPitch
+            squad={squad}
+            width={size.width}
+            height={size.height}
+            showBackups={false}
+            highlightedPlayerIds={differingStarters.map(({ player }) => player.id)}
+          />
         </View>
       </Card>
-      <Text aria-hidden variant="caption" color="textSubtle" align="center">
-        {squad.name}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, marginTop: SPACING.sm },
-  pitches: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flex: 1, gap: SPACING.xs },
-  pitch: { alignItems: 'center', justifyContent: 'center' },
+  pitches: { gap: PITCH_GAP },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  column: { gap: SPACING.xs },
+  caption: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  name: { flexShrink: 1 },
 });

@@ -1,13 +1,17 @@
 import { estimateTextWidth } from '../text/estimateTextWidth';
 import { fitTextLines } from '../text/fitText';
-import { LABEL_RATIOS, MIN_FONT_SIZE } from './markerMetrics';
+import { MIN_FONT_SIZE } from '../text/minFontSize';
+import { LABEL_RATIOS } from './markerMetrics';
 
-interface BackupLabelOptions {
+export interface BackupContent {
   /** The first backup's name. */
   name: string;
   hasStatusIcon: boolean;
   /** All backups of the slot, the named one included. */
   backupCount: number;
+}
+
+interface BackupLabelOptions extends BackupContent {
   maxWidth: number;
   /** The font size of the marker's name label. */
   fontSize: number;

@@ -1,6 +1,7 @@
 import { estimateTextWidth } from '../text/estimateTextWidth';
 import { findWidestLine, fitTextLines } from '../text/fitText';
-import { LABEL_RATIOS, MIN_FONT_SIZE } from './markerMetrics';
+import { MIN_FONT_SIZE } from '../text/minFontSize';
+import { LABEL_RATIOS } from './markerMetrics';
 
 interface NameLabelOptions {
   name: string;

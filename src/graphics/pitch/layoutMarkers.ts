@@ -1,8 +1,9 @@
 import type { PitchStyle } from '../../data/pitchStyles';
 import type { FieldPosition } from '../../types/formation';
 import { clampNumber } from '../../engine/math/arithmetic';
+import { MIN_FONT_SIZE } from '../text/minFontSize';
 import { arrangeCells, getAvailableWidth, type Cell } from './arrangeCells';
-import { getMarkerHeight, MIN_FONT_SIZE } from './markerMetrics';
+import { getMarkerHeight } from './markerMetrics';
 import { createProjection } from './projection';
 
 interface MarkerLayoutOptions {

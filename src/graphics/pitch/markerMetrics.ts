@@ -1,6 +1,3 @@
-/** Names wrap or are truncated rather than shrink below this size. */
-export const MIN_FONT_SIZE = 10;
-
 /** Heights and font sizes of a marker's labels, as multiples of the name's font size. */
 export const LABEL_RATIOS = {
   nameHeight: 1.36,

@@ -1,6 +1,8 @@
 import { clampNumber } from '../../engine/math/arithmetic';
 import type { FontRole } from './advanceWidths';
 import { estimateTextWidth } from './estimateTextWidth';
+import { listWordBreaks } from './listWordBreaks';
+import { MIN_FONT_SIZE } from './minFontSize';
 
 export interface TextFitOptions {
   text: string;
@@ -19,6 +21,11 @@ interface LineFitOptions extends Required<TextFitOptions> {
   canWrap?: boolean;
 }
 
+interface LegibleFitOptions extends Omit<TextFitOptions, 'minFontSize'> {
+  /** The capacity of the shape behind the text, which exceeds maxWidth and maxFontSize. */
+  limits: { width: number; fontSize: number };
+}
+
 const ELLIPSIS = '…';
 
 /** Returns the largest font size at which text fits on one line, but not below minFontSize. */
@@ -34,6 +41,15 @@ export function fitFontSize({
     return maxFontSize;
   }
   return clampNumber(maxWidth / widthPerPoint, minFontSize, maxFontSize);
+}
+
+/** Like fitFontSize, but at least MIN_FONT_SIZE. Returns null when that size exceeds limits. */
+export function fitLegibleFontSize({ limits, ...options }: LegibleFitOptions): number | null {
+  const minWidth = estimateTextWidth(options.text, options.font, MIN_FONT_SIZE);
+  if (limits.fontSize < MIN_FONT_SIZE || limits.width < minWidth) {
+    return null;
+  }
+  return Math.max(MIN_FONT_SIZE, fitFontSize(options));
 }
 
 export function findWidestLine(lines: readonly string[], font: FontRole): string {
@@ -56,13 +72,20 @@ export function findNarrowestSplit(
   );
 }
 
-/** Splits after the space or hyphen that gives the narrowest result, if there is one. */
-function splitIntoLines(text: string, font: FontRole): string[] {
-  const candidates = Array.from(text.matchAll(/[ -]/g)).map(({ index }) => [
+/** Splits text between words, or inside a word when only that makes both lines fit in maxWidth. */
+function splitIntoLines({ text, font, maxWidth, minFontSize }: LineFitOptions): string[] {
+  const separatorBreaks = Array.from(text.matchAll(/[ \-・]/g)).map(({ index }) => [
     text.slice(0, index + 1).trim(),
     text.slice(index + 1).trim(),
   ]);
-  return findNarrowestSplit(text, candidates, font);
+  const doLinesFit = (lines: string[]): boolean =>
+    lines.every((line) => estimateTextWidth(line, font, minFontSize) <= maxWidth);
+  const wordLines = findNarrowestSplit(text, separatorBreaks, font);
+  if (doLinesFit(wordLines)) {
+    return wordLines;
+  }
+  const brokenLines = findNarrowestSplit(text, listWordBreaks(text), font);
+  return doLinesFit(brokenLines) ? brokenLines : wordLines;
 }
 
 /** Returns text, or its longest prefix that fits in maxWidth with an ellipsis. */
@@ -82,7 +105,7 @@ export function fitTextLines(options: LineFitOptions): FittedText {
   if (estimateTextWidth(text, font, minFontSize) <= maxWidth) {
     return { lines: [text], fontSize: Math.max(minFontSize, fitFontSize(options)) };
   }
-  const lines = canWrap ? splitIntoLines(text, font) : [text];
+  const lines = canWrap ? splitIntoLines(options) : [text];
   return {
     lines: lines.map((line) => truncateLine({ ...options, text: line })),
     fontSize: minFontSize,

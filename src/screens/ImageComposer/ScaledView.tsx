@@ -20,7 +20,10 @@ export function ScaledView({
   children,
 }: PropsWithChildren<ScaledViewProps>): ReactElement {
   return (
-    <View style={[styles.viewport, { width: width * scale, height: height * scale }]}>
+    <View
+      testID="scaled-image"
+      style={[styles.viewport, { width: width * scale, height: height * scale }]}
+    >
       <View style={[styles.content, { width, height, transform: [{ scale }] }]}>{children}</View>
     </View>
   );

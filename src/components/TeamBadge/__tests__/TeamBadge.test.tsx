@@ -12,6 +12,18 @@ describe('TeamBadge', () => {
     expect(screen.getByText('0', HIDDEN)).toBeOnTheScreen();
   });
 
+  it('keeps the initials of a small badge at 10 pt', () => {
+    render(<TeamBadge badge={{ ...badge, initials: 'BJK' }} size={34} />);
+
+    expect(screen.getByText('BJK', HIDDEN)).toHaveStyle({ fontSize: 10 });
+  });
+
+  it('omits a number whose roundel is too small for 10 pt', () => {
+    render(<TeamBadge badge={{ ...badge, initials: 'BJK', kitNumber: 10 }} size={34} />);
+
+    expect(screen.queryByText('10', HIDDEN)).toBeNull();
+  });
+
   it.each(['load', 'error'])("calls onPhotoSettled on the photo's %s event", (eventName) => {
     const onPhotoSettled = jest.fn();
     render(

@@ -24,7 +24,9 @@ describe('fitBackupLabel', () => {
   });
 
   it('truncates the name rather than the count of the other backups', () => {
-    expect(fitBackupLabel({ ...OPTIONS, name: 'Szczepanski', backupCount: 3 })).toMatchObject({
+    expect(
+      fitBackupLabel({ ...OPTIONS, name: 'Szczepanski', backupCount: 3, canWrap: false }),
+    ).toMatchObject({
       lines: [expect.stringMatching(/^Szcz.*…$/)],
       suffix: '+2',
     });

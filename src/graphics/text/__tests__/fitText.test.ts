@@ -59,16 +59,38 @@ describe('fitTextLines', () => {
     ]);
   });
 
-  it('truncates a name that cannot wrap, at minFontSize', () => {
-    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Papastathopoulos' })).toEqual({
+  it.each([
+    ['Mamardashvili', ['Mamar-', 'dashvili']],
+    ['Van Wermeskerken', ['Van Wer-', 'meskerken']],
+    ['Κουρμπέλης', ['Κουρμ-', 'πέλης']],
+  ])('hyphenates %s, which has a word wider than maxWidth', (text, expectedLines) => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text }).lines).toEqual(expectedLines);
+  });
+
+  it('wraps a katakana name after its middle dot', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'キム・テヒョン' }).lines).toEqual([
+      'キム・',
+      'テヒョン',
+    ]);
+  });
+
+  it('breaks a katakana word without a hyphen', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'ペトコヴィッチ' }).lines).toEqual([
+      'ペトコ',
+      'ヴィッチ',
+    ]);
+  });
+
+  it('truncates a name at minFontSize when canWrap is false', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Papastathopoulos', canWrap: false })).toEqual({
       lines: ['Papastatho…'],
       fontSize: 10,
     });
   });
 
-  it('truncates only the line that is too wide', () => {
-    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'S. Papastathopoulos' }).lines).toEqual([
-      'S.',
+  it('truncates only the line that is too wide, when no hyphenation fits', () => {
+    expect(fitTextLines({ ...BACK_FIVE_LABEL, text: 'Sokratis Papastathopoulos' }).lines).toEqual([
+      'Sokratis',
       'Papastatho…',
     ]);
   });
