@@ -37,9 +37,10 @@ export const sendScenes: Record<string, Scene> = {
   },
 
   async 'send a squad to a user at the free limit'({ app, visitState }) {
-    const squads = ['galatasaray', 'arsenal', 'al-hilal'].map((id) =>
-      buildClubSquad(id, { id, name: id }),
-    );
+    const squads = ['Galatasaray', 'Arsenal', 'Al-Hilal'].map((name) => {
+      const id = name.toLowerCase();
+      return buildClubSquad(id, { id, name });
+    });
     await app.open({ squads });
     await app.tapControl(app.t('paste.open'));
     await openCode(app, encodeSquad(buildPlanSquad()));

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  BottomSheet,
   Button,
   EmptyState,
   IconButton,
-  ListRow,
   LoadingState,
   Screen,
   SelectField,
@@ -18,6 +16,7 @@ import type { SquadSummary } from '../../types/squad';
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import { useAppNavigation, useGoBack } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
+import { SquadChoiceSheet } from '../../features/SquadChoiceSheet';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLoadedSquad } from '../../store/queries/useLoadedSquad';
 import { Comparison } from '../../features/Comparison';
@@ -55,6 +54,7 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
   const summaries = useSquadsStore((state) => state.summaries);
   const [pair, setPair] = useState(initialPair);
   const [editedSide, setEditedSide] = useState<Side | null>(null);
+  const sheetSide = editedSide ?? 'from';
   const before = useLoadedSquad(pair.from.id);
   const after = useLoadedSquad(pair.to.id);
   const swappedPair = { from: pair.to, to: pair.from };
@@ -129,24 +129,14 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
         ))}
       </View>
       {renderComparison()}
-      <BottomSheet
+      <SquadChoiceSheet
         isVisible={editedSide !== null}
-        title={t(`compare.${editedSide ?? 'from'}`)}
+        title={t(`compare.${sheetSide}`)}
+        summaries={summaries}
+        selectedId={pair[sheetSide].id}
+        onChoose={(summary) => selectSquad(sheetSide, summary)}
         onClose={() => setEditedSide(null)}
-      >
-        {editedSide && (
-          <View role="radiogroup">
-            {summaries.map((summary) => (
-              <ListRow
-                key={summary.id}
-                title={summary.name}
-                isSelected={summary.id === pair[editedSide].id}
-                onPress={() => selectSquad(editedSide, summary)}
-              />
-            ))}
-          </View>
-        )}
-      </BottomSheet>
+      />
     </Screen>
   );
 }

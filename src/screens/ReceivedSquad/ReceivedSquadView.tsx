@@ -6,10 +6,10 @@ import { canCreateSquad } from '../../engine/entitlement/squadLimit';
 import { createReceivedSquad } from '../../engine/share/createReceivedSquad';
 import type { MatchedPlayers } from '../../engine/share/matchSentPlayers';
 import type { SquadDocument } from '../../engine/share/squadDocument';
+import { SquadChoiceSheet } from '../../features/SquadChoiceSheet';
 import { useIsPro, useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
 import { OwnSquadComparison } from './OwnSquadComparison';
-import { SquadChoiceSheet } from './SquadChoiceSheet';
 import { SquadContents } from './SquadContents';
 import { SquadHeading } from './SquadHeading';
 import { useImportSquad } from './useImportSquad';
@@ -98,13 +98,14 @@ export function ReceivedSquadView({
         summaries={summaries}
         selectedId={comparedSummary?.id ?? null}
         onChoose={compareWith}
+        onClear={() => compareWith(null)}
         onClose={closeOverlay}
       />
       <SquadChoiceSheet
         isVisible={overlay?.kind === 'replace'}
         title={t('receive.replaceTitle')}
         summaries={summaries}
-        onChoose={(summary) => setOverlay(summary && { kind: 'confirm', summary })}
+        onChoose={(summary) => setOverlay({ kind: 'confirm', summary })}
         onClose={closeOverlay}
       />
       <Dialog

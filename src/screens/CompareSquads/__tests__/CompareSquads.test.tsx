@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlayer, buildSquad } from '../../../../test/builders';
 import { pressControl, renderApp } from '../../../../test/renderApp';
@@ -63,6 +63,9 @@ it('loads a squad that launch did not load', async () => {
   await openComparison([...emptySquads, after]);
 
   await pressControl('To, Empty 1');
+  fireEvent.scroll(screen.getByTestId('squad-choices'), {
+    nativeEvent: { contentOffset: { x: 0, y: 1500 } },
+  });
   await pressControl('After', 'radio');
 
   expect(await screen.findByText('IN · 3')).toBeVisible();
