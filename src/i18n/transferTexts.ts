@@ -59,8 +59,12 @@ export function describeBudget(
     amount: formatExactMoney({ ...remainingBudget, cents: Math.abs(remainingBudget.cents) }),
     budget: formatExactMoney(budget),
   };
-  return isOverBudget(plan)
-    ? t('transfers.budget.over', values)
+  if (isOverBudget(plan)) {
+    return t('transfers.budget.over', values);
+  }
+  // A profit leaves more than the budget, which "left of" cannot express.
+  return remainingBudget.cents > budget.cents
+    ? t('transfers.budget.available', values)
     : t('transfers.budget.left', values);
 }
 

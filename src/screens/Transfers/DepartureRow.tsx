@@ -48,6 +48,7 @@ export function DepartureRow({ squad, member, kind, onChange }: DepartureRowProp
         <View style={[styles.player, { flexBasis: MIN_PLAYER_WIDTH * textScale }]}>
           <PlayerRow
             player={player}
+            showsRoles
             subtitle={joinDetails(details)}
             label={joinSpokenDetails([name, ...details])}
           />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
 import { TransferFee } from '../../components/TransferFee';
-import { Divider, Icon, MIN_TOUCH_SIZE, Pressable, SPACING, Text } from '../../design-system';
+import { Card, Divider, Icon, MIN_TOUCH_SIZE, Pressable, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import type { PlanEntry } from '../../engine/transfer/transferPlan';
@@ -19,12 +19,14 @@ const SECTIONS = {
     titleKey: 'transfers.in',
     addKey: 'transfers.sign',
     emptyKey: 'transfers.noIns',
+    icon: 'incoming',
     color: 'onPrimaryTint',
   },
   out: {
     titleKey: 'transfers.out',
     addKey: 'transfers.sellOrLoan',
     emptyKey: 'transfers.noOuts',
+    icon: 'outgoing',
     color: 'onErrorTint',
   },
 } as const;
@@ -46,7 +48,7 @@ export function TransferList({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
-  const { titleKey, addKey, emptyKey, color } = SECTIONS[direction];
+  const { titleKey, addKey, emptyKey, icon, color } = SECTIONS[direction];
 
   function renderEntry(entry: PlanEntry): ReactElement {
     const { player } = entry.member;
@@ -79,13 +81,18 @@ export function TransferList({
         </Text>
         <Pressable label={t(addKey)} onPress={onAdd} style={styles.addButton}>
           <Icon name="add" size={16} strokeWidth={3} />
-          <Text variant="label" style={styles.addLabel}>
+          <Text variant="label" style={styles.shrink}>
             {t(addKey)}
           </Text>
         </Pressable>
       </View>
       {entries.length === 0 ? (
-        <Text color="textSubtle">{t(emptyKey)}</Text>
+        <Card isRaised={false} contentStyle={styles.emptyCard}>
+          <Icon name={icon} size={28} color={color} />
+          <Text color="textSubtle" style={styles.shrink}>
+            {t(emptyKey)}
+          </Text>
+        </Card>
       ) : (
         entries.map(renderEntry)
       )}
@@ -109,5 +116,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
   },
-  addLabel: { flexShrink: 1 },
+  emptyCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  shrink: { flexShrink: 1 },
 });

@@ -125,6 +125,16 @@ describe('the Transfers screen', () => {
     expect(screen.getByText('Leaves out 1 unknown fee')).toBeOnTheScreen();
   });
 
+  it('shows the amount to spend when a profit raises it above the budget', async () => {
+    await launchTransfers(
+      buildSquad({ starters: [KEEPER], bench: [SUBSTITUTE], budget: buildMoney(20) }),
+    );
+
+    await sellAndLoanPlayers();
+
+    expect(screen.getByText('€21M to spend')).toBeOnTheScreen();
+  });
+
   it('warns about a plan that is over budget', async () => {
     await launchTransfers();
 
