@@ -15,20 +15,19 @@ export function DatabaseSection(): ReactElement {
   const { t } = useTranslation();
   const dbMeta = usePlayerDatabaseStore((state) => state.dbMeta);
   return (
-    <SettingsSection title={t('settings.database.title')}>
-      <View style={styles.content}>
-        {dbMeta ? (
-          <>
-            <DatabaseMetadata dbMeta={dbMeta} />
-            <Text variant="caption" color="textSubtle">
-              {t('settings.database.estimates')}
-            </Text>
-            <RefreshControls />
-          </>
-        ) : (
-          <MissingDatabase layout="banner" />
-        )}
-      </View>
+    <SettingsSection
+      title={t('settings.database.title')}
+      banner={<MissingDatabase layout="banner" />}
+    >
+      {dbMeta && (
+        <View style={styles.content}>
+          <DatabaseMetadata dbMeta={dbMeta} />
+          <Text variant="caption" color="textSubtle">
+            {t('settings.database.estimates')}
+          </Text>
+          <RefreshControls />
+        </View>
+      )}
     </SettingsSection>
   );
 }

@@ -1,18 +1,29 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, SectionHeader, SPACING } from '../../design-system';
 
+interface SettingsSectionProps {
+  title: string;
+  /** Shown between the heading and the card. */
+  banner?: ReactNode;
+}
+
+/** Without children, the section has no card. */
 export function SettingsSection({
   title,
+  banner,
   children,
-}: PropsWithChildren<{ title: string }>): ReactElement {
+}: PropsWithChildren<SettingsSectionProps>): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeader title={title} />
-      <Card isRaised={false} contentStyle={styles.card}>
-        {children}
-      </Card>
+      {banner}
+      {children ? (
+        <Card isRaised={false} contentStyle={styles.card}>
+          {children}
+        </Card>
+      ) : null}
     </View>
   );
 }

@@ -13,27 +13,30 @@ export function SubscriptionSection(): ReactElement {
   const manageSubscription = useProStore((state) => state.manageSubscription);
   const { isBusy, outcome } = useBillingStatus();
 
-  return (
+  // Above the rows, so that it is in view when they are at the bottom of the screen.
+  const banner = (
     <>
-      {/* Above the rows, so that it is in view when they are at the bottom of the screen. */}
       {isBusy && <Banner tone="info" icon="pending" title={t('pro.waitingForStore')} />}
       <BillingNotice outcome={outcome} />
-      <SettingsSection title={t('settings.subscription.title')}>
-        <ListRow
-          icon="restore"
-          title={t('settings.subscription.restore')}
-          isDisabled={isBusy}
-          onPress={() => void restorePurchases()}
-        />
-        <Divider />
-        <ListRow
-          icon="subscription"
-          title={t('settings.subscription.manage')}
-          trailing={<Icon name="external" size={18} color="textSubtle" />}
-          isDisabled={isBusy}
-          onPress={() => void manageSubscription()}
-        />
-      </SettingsSection>
     </>
+  );
+
+  return (
+    <SettingsSection title={t('settings.subscription.title')} banner={banner}>
+      <ListRow
+        icon="restore"
+        title={t('settings.subscription.restore')}
+        isDisabled={isBusy}
+        onPress={() => void restorePurchases()}
+      />
+      <Divider />
+      <ListRow
+        icon="subscription"
+        title={t('settings.subscription.manage')}
+        trailing={<Icon name="external" size={18} color="textSubtle" />}
+        isDisabled={isBusy}
+        onPress={() => void manageSubscription()}
+      />
+    </SettingsSection>
   );
 }
