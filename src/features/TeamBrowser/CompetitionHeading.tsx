@@ -1,32 +1,41 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { Card, SPACING, Text } from '../../design-system';
+import { Card, Icon, SPACING, Text } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Competition } from '../../types/snapshot';
 import { useDescribeCompetition } from './useDescribeCompetition';
 
 interface CompetitionHeadingProps {
-  competition: Competition;
-  clubCount: number;
+  /** Null for the national teams. */
+  competition: Competition | null;
+  teamCount: number;
 }
 
 export function CompetitionHeading({
   competition,
-  clubCount,
+  teamCount,
 }: CompetitionHeadingProps): ReactElement {
+  const { t } = useTranslation();
   const { getName } = useFormatters();
   const describeCompetition = useDescribeCompetition();
   return (
     <Card isRaised={false} style={styles.card} contentStyle={styles.content}>
-      <Flag nationCode={competition.countryCode} width={48} />
+      {competition ? (
+        <Flag nationCode={competition.countryCode} width={48} />
+      ) : (
+        <Icon name="flag" size={30} />
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="title" keepsCase>
-          {getName(competition)}
+          {competition ? getName(competition) : t('autoFill.nationalTeams')}
         </Text>
         <Text variant="caption" color="textSubtle">
-          {describeCompetition(competition.season, clubCount)}
+          {competition
+            ? describeCompetition(competition.season, teamCount)
+            : t('autoFill.teamCount', { count: teamCount })}
         </Text>
       </View>
     </Card>

@@ -41,11 +41,7 @@ export function CompetitionTeams({
         teams.length > 0 ? (
           <TeamList
             teams={[...teams].sort(compareTeams)}
-            header={
-              competition && (
-                <CompetitionHeading competition={competition} clubCount={teams.length} />
-              )
-            }
+            header={<CompetitionHeading competition={competition} teamCount={teams.length} />}
             onSelect={onSelect}
           />
         ) : (

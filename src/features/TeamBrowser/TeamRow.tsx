@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CatalogBadge } from '../../components/CatalogBadge';
 import { Flag } from '../../components/Flag';
@@ -29,14 +29,21 @@ export function TeamRow({ team, subtitle, onSelect }: TeamRowProps): ReactElemen
       title={getTeamName(team)}
       subtitle={subtitle}
       leading={
-        isClub(team) ? (
-          <CatalogBadge team={team} size={GRAPHIC_WIDTH} />
-        ) : (
-          <Flag nationCode={team.countryCode} width={GRAPHIC_WIDTH} />
-        )
+        <View style={styles.graphic}>
+          {isClub(team) ? (
+            <CatalogBadge team={team} size={GRAPHIC_WIDTH} />
+          ) : (
+            <Flag nationCode={team.countryCode} width={GRAPHIC_WIDTH} />
+          )}
+        </View>
       }
       hasChevron
       onPress={selectTeam}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A badge extends into the row's padding, so that club and nation rows have the same height.
+  graphic: { height: 40, justifyContent: 'center' },
+});

@@ -6,7 +6,7 @@ import { FormationGrid } from '../../../components/FormationGrid';
 import { CommonFormationGrid } from '../../../components/FormationGrid/CommonFormationGrid';
 import { COMMON_FORMATION_IDS } from '../../../data/formations';
 import { DEFAULT_PITCH_STYLE_ID } from '../../../data/pitchStyles';
-import { SectionHeader, SPACING } from '../../../design-system';
+import { MIN_TOUCH_SIZE, SectionHeader, SPACING } from '../../../design-system';
 import { getDefaultKit } from '../../../engine/squad/defaultBadge';
 import { useSquadsStore } from '../../../store/StoreProvider';
 import { SquadNameField } from '../SquadNameField';
@@ -19,14 +19,16 @@ export function EmptySquadFields({ draft }: { draft: NewSquadDraft }): ReactElem
   const Grid = isExpanded ? FormationGrid : CommonFormationGrid;
   return (
     <View style={styles.fields}>
-      <SectionHeader
-        title={t('squads.start.empty')}
-        action={
-          isExpanded
-            ? undefined
-            : { label: t('squads.start.allFormations'), onPress: () => setIsExpanded(true) }
-        }
-      />
+      <View style={styles.heading}>
+        <SectionHeader
+          title={t('squads.start.empty')}
+          action={
+            isExpanded
+              ? undefined
+              : { label: t('squads.start.allFormations'), onPress: () => setIsExpanded(true) }
+          }
+        />
+      </View>
       <SquadNameField
         value={draft.typedName ?? draft.suggestedName}
         onChangeText={draft.setTypedName}
@@ -42,5 +44,7 @@ export function EmptySquadFields({ draft }: { draft: NewSquadDraft }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.md },
+  fields: { gap: SPACING.md, marginTop: -SPACING.sm },
+  // Keeps its height when the button is removed, so that the name field does not move.
+  heading: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACING.md },
 });

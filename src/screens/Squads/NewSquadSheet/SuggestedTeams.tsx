@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../../components/QueryContent';
 import { findNationForRegion } from '../../../data/nations';
-import { Divider, SectionHeader } from '../../../design-system';
+import { Divider, SectionHeader, SPACING } from '../../../design-system';
 import { joinDetails } from '../../../engine/formatting/details';
 import { suggestTeams } from '../../../engine/search/suggestTeams';
 import { TeamRow } from '../../../features/TeamBrowser/TeamRow';
@@ -28,7 +28,7 @@ export function SuggestedTeams({ onSelect, onBrowse }: SuggestedTeamsProps): Rea
   return (
     <QueryContent query={teamsQuery}>
       {() => (
-        <View>
+        <View style={styles.section}>
           <SectionHeader
             title={t(areAllLocal ? 'squads.start.fromYourCountry' : 'squads.start.suggestedTeams')}
             action={{ label: t('squads.start.allCompetitions'), onPress: onBrowse }}
@@ -51,3 +51,8 @@ export function SuggestedTeams({ onSelect, onBrowse }: SuggestedTeamsProps): Rea
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target of the heading's button already separates it from the search field.
+  section: { marginTop: -SPACING.md },
+});
