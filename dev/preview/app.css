@@ -23,11 +23,19 @@ textarea {
 }
 
 /* On a phone, textAlign 'left' and 'right' follow the layout direction. */
-[dir='rtl'] [style*='text-align: left']:not([dir='rtl'] [dir='ltr'] *, input) {
-  text-align: right !important;
+[dir='ltr'] {
+  --text-start: left;
+  --text-end: right;
 }
-[dir='rtl'] [style*='text-align: right']:not([dir='rtl'] [dir='ltr'] *, input) {
-  text-align: left !important;
+[dir='rtl'] {
+  --text-start: right;
+  --text-end: left;
+}
+[style*='text-align: left']:not(input) {
+  text-align: var(--text-start, left) !important;
+}
+[style*='text-align: right']:not(input) {
+  text-align: var(--text-end, right) !important;
 }
 
 /* On a phone, a list still scrolls from a touch that starts on a pan gesture's view. */

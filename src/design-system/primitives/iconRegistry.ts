@@ -153,4 +153,5 @@ export const DIRECTIONAL_ICON_NAMES: readonly IconName[] = [
   'undo',
   'redo',
   'external',
+  'send',
 ];

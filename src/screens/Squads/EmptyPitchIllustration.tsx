@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PitchThumbnail } from '../../components/PitchThumbnail';
 import { getFormation } from '../../data/formations';
-import { ARTWORK_COLORS, Card, INK, SPACING } from '../../design-system';
+import { ARTWORK_COLORS, Card, DirectionView, INK, SPACING } from '../../design-system';
 import type { Kit } from '../../types/badge';
 
 const ROTATED_PITCHES: readonly {
@@ -32,9 +32,10 @@ const ROTATED_PITCHES: readonly {
   },
 ];
 
+/** Never mirrored, because the rotations do not follow the layout direction. */
 export function EmptyPitchIllustration(): ReactElement {
   return (
-    <View aria-hidden style={styles.cardRow}>
+    <DirectionView direction="ltr" aria-hidden style={styles.cardRow}>
       {ROTATED_PITCHES.map(({ rotation, formationId, ...pitchProps }, index) => (
         <Card
           key={pitchProps.pitchStyleId}
@@ -51,7 +52,7 @@ export function EmptyPitchIllustration(): ReactElement {
           />
         </Card>
       ))}
-    </View>
+    </DirectionView>
   );
 }
 
