@@ -5,7 +5,7 @@ import {
   setMemberStatus,
 } from '../../src/engine/squad/memberEdits';
 import { getBackupMembers } from '../../src/engine/squad/selectors';
-import { buildPlayers, buildSquad } from '../builders';
+import { buildPlayer, buildSquad } from '../builders';
 import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
@@ -76,7 +76,7 @@ export const wholeSquadScenes: Record<string, Scene> = {
     const startersOnly = buildSquad({
       id: 'starters',
       name: 'Starters',
-      starters: buildPlayers(1),
+      starters: [buildPlayer({ name: 'Rémi Valcourt', shortName: 'Valcourt', position: 'GK' })],
     });
     await app.open({ squads: [buildSquad({ name: SQUAD_NAME }), startersOnly] });
     await app.tapControl(SQUAD_NAME);

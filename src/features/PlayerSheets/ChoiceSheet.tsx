@@ -45,6 +45,7 @@ export function ChoiceSheet({
 }: ChoiceSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isEmpty = content?.choices.length === 0;
 
   function renderGraphic({ member, roleLabel }: Choice): ReactElement {
     if (member) {
@@ -61,39 +62,42 @@ export function ChoiceSheet({
 
   return (
     <BottomSheet
-      isFullHeight
+      isFullHeight={!isEmpty}
       title={content?.title ?? ''}
       keepsTitleCase
       isVisible={content !== null}
-      footer={isMultiSelect && <Button label={t('common.done')} onPress={onClose} />}
+      footer={isMultiSelect && !isEmpty && <Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <FlashList
-        testID="choice-list"
-        keyboardShouldPersistTaps="handled"
-        data={content?.choices}
-        keyExtractor={(choice) => choice.key}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={content && emptyState}
-        renderItem={({ item: choice, index }) => (
-          <>
-            {choice.section !== content?.choices[index - 1]?.section && (
-              <View style={styles.section}>
-                <SectionHeader title={choice.section} />
-              </View>
-            )}
-            <ListRow
-              title={choice.title}
-              subtitle={choice.subtitle}
-              leading={renderGraphic(choice)}
-              isSelected={choice.isChecked}
-              selectionRole={isMultiSelect ? 'checkbox' : undefined}
-              onPress={choice.onPress}
-            />
-            <Divider />
-          </>
-        )}
-      />
+      {isEmpty ? (
+        emptyState
+      ) : (
+        <FlashList
+          testID="choice-list"
+          keyboardShouldPersistTaps="handled"
+          data={content?.choices}
+          keyExtractor={(choice) => choice.key}
+          contentContainerStyle={styles.list}
+          renderItem={({ item: choice, index }) => (
+            <>
+              {choice.section !== content?.choices[index - 1]?.section && (
+                <View style={styles.section}>
+                  <SectionHeader title={choice.section} />
+                </View>
+              )}
+              <ListRow
+                title={choice.title}
+                subtitle={choice.subtitle}
+                leading={renderGraphic(choice)}
+                isSelected={choice.isChecked}
+                selectionRole={isMultiSelect ? 'checkbox' : undefined}
+                onPress={choice.onPress}
+              />
+              <Divider />
+            </>
+          )}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -97,6 +97,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   text: { flexShrink: 1 },
   table: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.hairline },
-  cell: { flexGrow: 1, alignItems: 'center', maxWidth: '100%', padding: SPACING.tight },
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    maxWidth: '100%',
+    padding: SPACING.tight,
+  },
   kitNumber: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

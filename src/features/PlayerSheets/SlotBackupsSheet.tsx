@@ -66,12 +66,7 @@ export function SlotBackupsSheet({
           title={t('editor.bench.emptyTitle')}
           message={t('editor.backups.emptyMessage')}
         >
-          <Button
-            label={t('editor.bench.add')}
-            icon="addPlayer"
-            variant="secondary"
-            onPress={openPicker}
-          />
+          <Button label={t('editor.bench.add')} icon="addPlayer" onPress={openPicker} />
         </EmptyState>
       }
       onClose={onClose}
