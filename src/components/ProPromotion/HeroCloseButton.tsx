@@ -18,8 +18,8 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     zIndex: 1,
-    top: SPACING.xs,
-    start: SPACING.xs,
+    top: SPACING.sm,
+    start: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: LIGHT_COLORS.scrim,
   },

@@ -3,12 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, COMPACT_MAX_TEXT_SCALE, useTheme } from '../../design-system';
-import {
-  isolateLeftToRight,
-  RIGHT_TO_LEFT_MARK,
-  type TextDirection,
-} from '../../engine/formatting/bidi';
-import { joinDetails } from '../../engine/formatting/details';
+import type { TextDirection } from '../../engine/formatting/bidi';
+import { joinDetails, joinDetailsInDirection } from '../../engine/formatting/details';
 import { findLimit } from '../../engine/quota/quotaSummary';
 import {
   describeLimit,
@@ -65,13 +61,14 @@ function formatCompactLabel(summary: QuotaSummary, t: TFunction, direction: Text
   const foreignCounters = [findCounter(summary, 'foreign'), youngCounter]
     .filter(Boolean)
     .join(' + ');
-  // A label without letters would be laid out from left to right, with its last counter first.
-  const prefix = direction === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
-  return joinDetails([
-    prefix + isolateLeftToRight(foreignCounters, direction),
-    starterCounter && formatNamedValue(t('quota.limit.startersShort'), starterCounter, direction),
-    squadCounter && isolateLeftToRight(squadCounter, direction),
-  ]);
+  return joinDetailsInDirection(
+    [
+      foreignCounters,
+      starterCounter && formatNamedValue(t('quota.limit.startersShort'), starterCounter, direction),
+      squadCounter,
+    ],
+    direction,
+  );
 }
 
 function formatFullLabel(summary: QuotaSummary, t: TFunction, direction: TextDirection): string {
