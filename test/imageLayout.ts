@@ -52,7 +52,7 @@ export function layoutImage({
   const options = getImagePrefs(squad, kind);
   const context = { squad, baseSquad, options, today: TODAY, t, formatters };
   const { content, tag = null, verdict = null } = describeImage(kind, context);
-  const { title, subtitle } = getDefaultTexts(kind, squad, baseSquad, t);
+  const { title, subtitle } = getDefaultTexts(kind, squad, baseSquad, t, formatters);
   const canvas = getCanvas(format);
   const { elements, contentArea } = layoutFrame(
     {

@@ -18,8 +18,9 @@ interface LineViewProps {
 export function LineView({ line, context }: LineViewProps): ReactElement {
   const { spans, align, plateColor } = line;
   const rowStyle = [styles.row, context.isMirrored && styles.mirrored];
+  const name = spans.filter((span) => span.type === 'text').find(({ playerId }) => playerId);
   const spanViews = spans.map((span, index) => (
-    <SpanView key={index} span={span} context={context} />
+    <SpanView key={index} span={span} baselineFontSize={name?.fontSize} context={context} />
   ));
   return (
     <View style={[StyleSheet.absoluteFill, rowStyle, { justifyContent: JUSTIFICATIONS[align] }]}>

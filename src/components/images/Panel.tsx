@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { INK, SHADOW_OFFSET } from '../../design-system';
-import { BORDER_WIDTH } from '../../graphics/image/imageMetrics';
+import { INK } from '../../design-system';
+import { BORDER_WIDTH, PANEL_SHADOW_OFFSET } from '../../graphics/image/imageMetrics';
 
 const RADIUS = 6;
 
@@ -19,10 +19,10 @@ export function Panel({ color, children }: PropsWithChildren<{ color: string }>)
 const styles = StyleSheet.create({
   shadow: {
     position: 'absolute',
-    top: SHADOW_OFFSET,
-    bottom: -SHADOW_OFFSET,
-    start: SHADOW_OFFSET,
-    end: -SHADOW_OFFSET,
+    top: PANEL_SHADOW_OFFSET,
+    bottom: -PANEL_SHADOW_OFFSET,
+    start: PANEL_SHADOW_OFFSET,
+    end: -PANEL_SHADOW_OFFSET,
     borderRadius: RADIUS,
     backgroundColor: INK,
   },

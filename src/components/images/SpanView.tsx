@@ -22,18 +22,37 @@ const METER_COLORS: QuotaMeterColors = {
 const SHADOW_RATIO = 0.045;
 /** The system font stacks marks above and below its letters. */
 const SYSTEM_LINE_HEIGHT_RATIO = 1.4;
+/** The distance from the center of a line of Barlow down to its baseline, in ems. */
+const BASELINE_OFFSET_RATIO = 0.4;
 
-function TextView({ span, palette }: { span: TextSpan; palette: Palette }): ReactElement {
+interface TextViewProps {
+  span: TextSpan;
+  /** Moves the text to the baseline that centered text of this size has. */
+  baselineFontSize?: number;
+  palette: Palette;
+}
+
+interface SpanViewProps extends Pick<TextViewProps, 'baselineFontSize'> {
+  span: Span;
+  context: DrawingContext;
+}
+
+function TextView({
+  span,
+  baselineFontSize = span.fontSize,
+  palette,
+}: TextViewProps): ReactElement {
   const { text, font, fontSize, color, shadowColor, hasFixedWidth, width } = span;
   const lineHeight = needsSystemFont(text) ? fontSize * SYSTEM_LINE_HEIGHT_RATIO : undefined;
   const shadowOffset = fontSize * SHADOW_RATIO;
+  const top = (baselineFontSize - fontSize) * BASELINE_OFFSET_RATIO;
   const renderText = (textColor: string): ReactElement => (
     <GraphicText font={font} fontSize={fontSize} lineHeight={lineHeight} color={textColor}>
       {text}
     </GraphicText>
   );
   return (
-    <View style={hasFixedWidth && { width }}>
+    <View style={[{ top }, hasFixedWidth && { width }]}>
       {shadowColor && (
         <View
           style={[styles.shadow, { top: shadowOffset, start: shadowOffset, end: -shadowOffset }]}
@@ -46,11 +65,11 @@ function TextView({ span, palette }: { span: TextSpan; palette: Palette }): Reac
   );
 }
 
-export function SpanView({ span, context }: { span: Span; context: DrawingContext }): ReactElement {
+export function SpanView({ span, baselineFontSize, context }: SpanViewProps): ReactElement {
   const { palette, isMirrored } = context;
   switch (span.type) {
     case 'text':
-      return <TextView span={span} palette={palette} />;
+      return <TextView span={span} baselineFontSize={baselineFontSize} palette={palette} />;
     case 'tag':
       return (
         <View

@@ -1,12 +1,12 @@
-/** Measures the options in order and returns the first result that fits, or else the last one. */
+/** Measures the options in order and returns the first result within limits, or else the last. */
 export function findFirstFit<Option, Result>(
   options: readonly Option[],
-  measure: (option: Option) => Result,
-  fits: (result: Result) => boolean,
+  measureOption: (option: Option) => Result,
+  isWithinLimits: (result: Result) => boolean,
 ): Result {
   for (const [index, option] of options.entries()) {
-    const result = measure(option);
-    if (fits(result) || index === options.length - 1) {
+    const result = measureOption(option);
+    if (isWithinLimits(result) || index === options.length - 1) {
       return result;
     }
   }

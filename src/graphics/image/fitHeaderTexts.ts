@@ -12,6 +12,9 @@ import {
 const MIN_WORD_BREAK_SIZE_RATIO = 1.35;
 /** Vietnamese letters with a dot below or two marks above, which would touch the next line. */
 const STACKED_MARK_PATTERN = /[\u1ea0-\u1ef9]/;
+/** Capitals with a cedilla, a comma or an ogonek below, which would touch the subtitle. */
+const DESCENDER_PATTERN = /[ÇŞȘŢȚĄĘ]/;
+const TITLE_LINE_HEIGHT_RATIOS = { regular: 1.04, withDescenders: 1.18, tall: 1.35 };
 
 export interface HeaderText extends FittedText {
   lineHeight: number;
@@ -40,18 +43,26 @@ function fitHeaderText(options: TextFitOptions, wrappedFontSize: number): Fitted
     return { lines: [options.text], fontSize: singleLineFontSize };
   }
   const wrappedOptions = { ...options, maxFontSize: wrappedFontSize };
-  const atSpace = fitTwoLines(wrappedOptions, (character) => character === ' ');
-  if (atSpace.fontSize * MIN_WORD_BREAK_SIZE_RATIO >= wrappedFontSize) {
-    return atSpace;
+  const spaceSplit = fitTwoLines(wrappedOptions, (character) => character === ' ');
+  if (spaceSplit.fontSize * MIN_WORD_BREAK_SIZE_RATIO >= wrappedFontSize) {
+    return spaceSplit;
   }
   // A combining mark has no width and stays with its base character.
-  const atCharacter = fitTwoLines(
+  const characterSplit = fitTwoLines(
     wrappedOptions,
     (character) => estimateTextWidth(character, options.font, 1) > 0,
   );
-  return atCharacter.fontSize > atSpace.fontSize * MIN_WORD_BREAK_SIZE_RATIO
-    ? atCharacter
-    : atSpace;
+  return characterSplit.fontSize > spaceSplit.fontSize * MIN_WORD_BREAK_SIZE_RATIO
+    ? characterSplit
+    : spaceSplit;
+}
+
+function getTitleLineHeightRatio(text: string): number {
+  const { regular, withDescenders, tall } = TITLE_LINE_HEIGHT_RATIOS;
+  if (needsSystemFont(text) || STACKED_MARK_PATTERN.test(text)) {
+    return tall;
+  }
+  return DESCENDER_PATTERN.test(text) ? withDescenders : regular;
 }
 
 export function fitTitle(text: string, maxWidth: number): HeaderText {
@@ -60,8 +71,7 @@ export function fitTitle(text: string, maxWidth: number): HeaderText {
     { text, font: 'display', maxWidth, maxFontSize: isSystemFont ? 36 : 46 },
     isSystemFont ? 23 : 29,
   );
-  const hasTallLines = isSystemFont || STACKED_MARK_PATTERN.test(text);
-  return { ...fittedText, lineHeight: fittedText.fontSize * (hasTallLines ? 1.35 : 1.04) };
+  return { ...fittedText, lineHeight: fittedText.fontSize * getTitleLineHeightRatio(text) };
 }
 
 export function fitSubtitle(text: string, maxWidth: number, maxFontSize: number): HeaderText {

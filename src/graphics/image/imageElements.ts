@@ -99,6 +99,6 @@ export type ImageElement =
 
 /** Content that has been measured, but not yet positioned. */
 export interface Block extends Size {
-  /** rect is at least as large as the block. */
-  place: (rect: Rect) => ImageElement[];
+  /** Positions the content in rect, which is at least as large as the block. */
+  createElements: (rect: Rect) => ImageElement[];
 }

@@ -8,6 +8,7 @@ export const MIN_NAME_FONT_SIZE = 22 / PIXELS_PER_POINT;
 export const MIN_PITCH_NAME_FONT_SIZE = 26 / PIXELS_PER_POINT;
 export const SECTION_GAP = 12;
 export const BORDER_WIDTH = 2;
+export const PANEL_SHADOW_OFFSET = 3;
 
 const MARGIN = { horizontal: 22, top: 14, bottom: 6 };
 const FOOTER = { height: 20, gap: 8 };

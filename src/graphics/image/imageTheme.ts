@@ -57,8 +57,8 @@ export function getThemeSource(themeId: string, kit: Kit): ThemeSource {
 
 function createDarkGradient(color: HexColor): ImageTheme['gradientColors'] {
   const isNearBlack = getRelativeLuminance(color) < LUMINANCE.nearBlack;
-  const liftedColor = isNearBlack ? mixColors(color, WHITE, 0.14) : color;
-  const topColor = ensureContrast(liftedColor, WHITE, BACKGROUND_CONTRAST.dark);
+  const lightenedColor = isNearBlack ? mixColors(color, WHITE, 0.14) : color;
+  const topColor = ensureContrast(lightenedColor, WHITE, BACKGROUND_CONTRAST.dark);
   return [topColor, mixColors(topColor, BLACK, 0.55)];
 }
 
@@ -73,10 +73,10 @@ export function createImageTheme({ primary, secondary }: ThemeSource): ImageThem
   const isLight = getRelativeLuminance(primary) >= LUMINANCE.light;
   const gradientColors = isLight ? createLightGradient(primary) : createDarkGradient(primary);
   const lowestContrastColor = gradientColors[isLight ? 1 : 0];
-  const toReadableColor = (color: HexColor): HexColor =>
+  const getReadableColor = (color: HexColor): HexColor =>
     ensureContrast(color, lowestContrastColor, MIN_TEXT_CONTRAST);
 
-  const textColor = toReadableColor(isLight ? mixColors(primary, BLACK, 0.9) : WHITE);
+  const textColor = getReadableColor(isLight ? mixColors(primary, BLACK, 0.9) : WHITE);
   const isSecondaryDarker =
     getRelativeLuminance(secondary) < getRelativeLuminance(lowestContrastColor);
   // Text is darker than a light background, and lighter than a dark one.
@@ -90,8 +90,8 @@ export function createImageTheme({ primary, secondary }: ThemeSource): ImageThem
     gradientColors,
     stripeColor: isLight ? WHITE : BLACK,
     textColor,
-    subtleTextColor: toReadableColor(mixColors(textColor, lowestContrastColor, 0.28)),
-    accentColor: toReadableColor(isSecondaryUsable ? secondary : fallbackAccentColor),
+    subtleTextColor: getReadableColor(mixColors(textColor, lowestContrastColor, 0.28)),
+    accentColor: getReadableColor(isSecondaryUsable ? secondary : fallbackAccentColor),
     titleShadowColor: isLight ? lightShadowColor : mixColors(primary, BLACK, 0.9),
     tagColor,
     tagTextColor: pickReadableColor(tagColor, [WHITE, BLACK]),

@@ -2,7 +2,7 @@ import { sumNumbers } from '../../engine/math/arithmetic';
 import type { ImageElement, Rect } from './imageElements';
 import { getInnerSize, removeBottom, removeTop, SECTION_GAP } from './imageMetrics';
 import { layoutPanels, type PanelContent } from './layoutPanels';
-import { LIST_BODIES, SHIRT_BODIES } from './panelBodies';
+import { LIST_BODIES, MARKER_BODIES } from './panelBodies';
 import {
   createLabel,
   createLine,
@@ -20,7 +20,7 @@ export interface Statistic {
   difference: string | null;
   /** The earlier value. */
   note: string;
-  /** Judges value, and stands beside it. */
+  /** The quota's verdict on value. It is drawn on the same line. */
   verdict?: Verdict;
 }
 
@@ -30,7 +30,7 @@ export interface ComparisonContent {
   statistics: readonly Statistic[];
 }
 
-const STATISTIC = { height: 78, padding: 9, verdictWeight: 1.55 };
+const STATISTIC = { height: 82, padding: 9, verdictWeight: 1.55 };
 const MIN_NOTE_FONT_SIZE = 10;
 
 function layoutStatistic(statistic: Statistic, rect: Rect): ImageElement {
@@ -52,18 +52,18 @@ function layoutStatistic(statistic: Statistic, rect: Rect): ImageElement {
       : [createTag(difference, { fontSize: 12, color: 'paper', fill: 'ink', maxWidth: width })];
   const noteWidth = width - getSpansWidth(tags) - SPAN_GAP;
   const noteSpan = createLabel(note, { fontSize: 13, color: 'subtleInk', maxWidth: noteWidth });
-  // A long difference, such as "−48,5 Mio. €", takes the note's line.
+  // A long difference, such as "−48,5 Mio. €", replaces the note.
   const noteSpans = tags.length > 0 && noteSpan.fontSize < MIN_NOTE_FONT_SIZE ? [] : [noteSpan];
   return {
     type: 'panel',
     rect,
     fill: 'paper',
     children: [
-      createLine(getRect(4, 16), [
+      createLine(getRect(5, 16), [
         createLabel(label, { font: 'display', fontSize: 13, color: 'subtleInk', maxWidth: width }),
       ]),
-      createLine(getRect(20, 33), [valueSpan, ...verdictSpans]),
-      createLine(getRect(53, 17), [...tags, ...noteSpans]),
+      createLine(getRect(21, 33), [valueSpan, ...verdictSpans]),
+      createLine(getRect(55, 18), [...tags, ...noteSpans]),
     ],
   };
 }
@@ -78,7 +78,7 @@ export function layoutComparison(
   const unitWidth = (row.width + SECTION_GAP) / sumWeights(statistics);
   return [
     ...layoutPanels(panels, removeBottom(area, STATISTIC.height + SECTION_GAP), [
-      ...SHIRT_BODIES,
+      ...MARKER_BODIES,
       ...LIST_BODIES,
     ]),
     ...statistics.map((statistic, index) =>

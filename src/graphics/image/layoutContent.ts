@@ -5,11 +5,13 @@ import { layoutForeignPlayers, type ForeignPlayersContent } from './layoutForeig
 import { layoutLineup, type LineupContent } from './layoutLineup';
 import { layoutPanels, type PanelContent } from './layoutPanels';
 import { layoutTransfers, type TransfersContent } from './layoutTransfers';
-import { LIST_BODIES, TWO_COLUMN_BODIES } from './panelBodies';
+import { LIST_BODIES, SHIRT_ROW_BODIES } from './panelBodies';
 
 export interface SquadListContent {
   kind: 'squadList';
   panels: readonly PanelContent[];
+  /** True when the details include a club's name, which takes a line of its own if it can. */
+  hasClubs: boolean;
 }
 
 /** What an image shows between its header and its footer, in the user's language. */
@@ -33,7 +35,11 @@ export function layoutContent(
     case 'depthChart':
       return layoutDepthChart(content, area);
     case 'squadList':
-      return layoutPanels(content.panels, area, [...TWO_COLUMN_BODIES, ...LIST_BODIES]);
+      return layoutPanels(
+        content.panels,
+        area,
+        content.hasClubs ? [...SHIRT_ROW_BODIES, ...LIST_BODIES] : LIST_BODIES,
+      );
     case 'foreign':
       return layoutForeignPlayers(content, area);
     case 'transfers':

@@ -29,14 +29,14 @@ interface CardSize extends Pick<DepthCardStyle, 'fontSize' | 'hasDetails'> {
 
 const LIST_STYLES = getListStyles(REGULAR_FONT_SIZE);
 const MIN_PITCH_HEIGHT = 350;
-/** Above the goal line, which leaves only a stadium's stands uncovered. */
+/** Cards may cover the far goal line, but not a stadium's stands. */
 const MIN_CARD_Y = -0.02;
 const MIN_CARD_WIDTH_EMS = 5.6;
 /** The most backups on a card, once a card cannot hold all of them. */
 const MAX_LIMITED_BACKUP_COUNT = 6;
 
 const SMALLEST_CARD = { fontSize: MIN_PITCH_NAME_FONT_SIZE, hasDetails: false };
-/** The order in which the cards give way. */
+/** In order of preference. */
 const CARD_SIZES: readonly CardSize[] = [
   ...[20, 18, 17, 16, 15, 14].map((fontSize) => ({ fontSize, hasDetails: true, columnCount: 3 })),
   { ...SMALLEST_CARD, hasDetails: true, columnCount: 3 },
@@ -66,19 +66,21 @@ function layoutLists(
 
 export function layoutDepthChart(content: DepthChartContent, area: Rect): ImageElement[] {
   const { pitch, texts } = content;
-  const createOptions = (rect: Rect, size: CardSize, maxBackupCount: number): ArrangeOptions => {
+  const createOptions = (rect: Rect, size: CardSize, backupCount: number): ArrangeOptions => {
     const maxWidth = getMaxBlockWidth(rect, size.columnCount);
     const minWidth = Math.min(maxWidth, size.fontSize * MIN_CARD_WIDTH_EMS);
-    const style = { ...size, minWidth, maxWidth, maxBackupCount };
+    const style = { ...size, minWidth, maxWidth, maxBackupCount: backupCount };
     return { rect, minY: MIN_CARD_Y, measureSlot: (slot) => measureDepthCard(slot, style, texts) };
   };
 
-  const longestCount = Math.max(...pitch.slots.map(({ backups }) => backups.length));
-  const limitedCounts = createRange(Math.min(longestCount, MAX_LIMITED_BACKUP_COUNT + 1)).reverse();
-  for (const backupCount of [longestCount, ...limitedCounts]) {
+  const maxBackupCount = Math.max(...pitch.slots.map(({ backups }) => backups.length));
+  const limitedCounts = createRange(
+    Math.min(maxBackupCount, MAX_LIMITED_BACKUP_COUNT + 1),
+  ).reverse();
+  for (const backupCount of [maxBackupCount, ...limitedCounts]) {
     const { elements, remainingArea } = layoutLists(content, area, backupCount);
     const sizes = CARD_SIZES.filter(
-      ({ hasDetails }) => backupCount === longestCount || !hasDetails,
+      ({ hasDetails }) => backupCount === maxBackupCount || !hasDetails,
     );
     for (const size of sizes) {
       const element = arrangeOnPitch(pitch, createOptions(remainingArea, size, backupCount));

@@ -4,7 +4,7 @@ import { getInnerSize, removeTop, SECTION_GAP } from './imageMetrics';
 import { layoutPanels, type PanelContent } from './layoutPanels';
 import { layoutSectionsBelow } from './layoutSectionsBelow';
 import { createListStyles, REGULAR_FONT_SIZE } from './measureList';
-import { LIST_BODIES, SHIRT_BODIES } from './panelBodies';
+import { LIST_BODIES, MARKER_BODIES } from './panelBodies';
 import { createLabel, createLine, createVerdictSpans, type Verdict } from './spans';
 
 export interface ForeignPlayersContent {
@@ -16,16 +16,16 @@ export interface ForeignPlayersContent {
   domestic: EntrySection;
 }
 
-const BANNER = { minHeight: 36, padding: 10, noteHeight: 15, verdictShare: 0.42 };
+const BANNER = { minHeight: 36, padding: 10, noteHeight: 15, verdictWidthRatio: 0.42 };
 const DOMESTIC_STYLES = createListStyles('names', REGULAR_FONT_SIZE + 1);
-const MAX_DOMESTIC_SHARE = 0.4;
+const MAX_DOMESTIC_HEIGHT_RATIO = 0.4;
 
 function layoutBanner({ verdict, notes }: ForeignPlayersContent, area: Rect): ImageElement {
   const notesHeight = notes.length * BANNER.noteHeight;
   const rect = { ...area, height: Math.max(BANNER.minHeight, notesHeight + BANNER.padding) };
-  const inner = getInnerSize(rect);
-  const textWidth = inner.width - 2 * BANNER.padding;
-  const verdictWidth = textWidth * BANNER.verdictShare;
+  const innerSize = getInnerSize(rect);
+  const textWidth = innerSize.width - 2 * BANNER.padding;
+  const verdictWidth = textWidth * BANNER.verdictWidthRatio;
   const noteWidth = textWidth - verdictWidth;
   return {
     type: 'panel',
@@ -33,14 +33,14 @@ function layoutBanner({ verdict, notes }: ForeignPlayersContent, area: Rect): Im
     fill: verdict.isWarning ? 'error' : 'success',
     children: [
       createLine(
-        { x: BANNER.padding, y: 0, width: verdictWidth, height: inner.height },
+        { x: BANNER.padding, y: 0, width: verdictWidth, height: innerSize.height },
         createVerdictSpans(verdict, { fontSize: 21, color: 'paper', maxWidth: verdictWidth }),
       ),
       ...notes.map((note, index) =>
         createLine(
           {
             x: BANNER.padding + verdictWidth,
-            y: (inner.height - notesHeight) / 2 + index * BANNER.noteHeight,
+            y: (innerSize.height - notesHeight) / 2 + index * BANNER.noteHeight,
             width: noteWidth,
             height: BANNER.noteHeight,
           },
@@ -57,12 +57,12 @@ export function layoutForeignPlayers(content: ForeignPlayersContent, area: Rect)
   const { elements, remainingArea } = layoutSectionsBelow(
     [content.domestic],
     removeTop(area, banner.rect.height + SECTION_GAP),
-    area.height * MAX_DOMESTIC_SHARE,
+    area.height * MAX_DOMESTIC_HEIGHT_RATIO,
     DOMESTIC_STYLES,
   );
   return [
     banner,
-    ...layoutPanels(content.panels, remainingArea, [...SHIRT_BODIES, ...LIST_BODIES]),
+    ...layoutPanels(content.panels, remainingArea, [...MARKER_BODIES, ...LIST_BODIES]),
     ...elements,
   ];
 }

@@ -1,12 +1,12 @@
 import { sumNumbers } from '../../engine/math/arithmetic';
-import type { PitchContent } from './arrangeOnPitch';
+import { MAX_BLOCKS_PER_ROW, type PitchContent } from './arrangeOnPitch';
 import { findFirstFit } from './findFirstFit';
 import type { ImageElement, Rect } from './imageElements';
 import type { EntrySection, ImageEntry } from './imageEntry';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
 import { layoutBench } from './layoutBench';
 import { layoutLineupPitch } from './layoutLineupPitch';
-import { BACKGROUND_COLORS, getListStyles, measureList } from './measureList';
+import { BACKGROUND_COLORS, getListStyles, measureLists } from './measureList';
 import { createName, PLATE_INSET } from './spans';
 
 export interface LineupContent {
@@ -22,34 +22,38 @@ const TEAM_SHEET_STYLES = getListStyles(22).filter(({ content }) => content !== 
 const MIN_PITCH = { width: 350, height: 380 };
 const TEAM_SHEET = { minWidth: 262, minRowHeight: 19, rowHeight: 26, maxStretchRatio: 1.3 };
 
-/** A back four must fit side by side on one line each. */
+/** The MAX_BLOCKS_PER_ROW longest names must fit side by side, on one line each. */
 function getMinPitchWidth({ slots }: PitchContent): number {
   const labelWidths = slots
     .flatMap(({ starter }) => starter ?? [])
     .map((starter) => createName(starter, MIN_PITCH_NAME_FONT_SIZE, 'ink').width + 2 * PLATE_INSET)
     .sort((first, second) => second - first);
-  return Math.max(MIN_PITCH.width, sumNumbers(labelWidths.slice(0, 4)));
+  return Math.max(MIN_PITCH.width, sumNumbers(labelWidths.slice(0, MAX_BLOCKS_PER_ROW)));
 }
 
-function layoutTeamSheet({ teamSheet, sections }: LineupContent, area: Rect): ImageElement[] {
-  const { elements, remainingArea } = layoutBench(sections, area, {
+function layoutTeamSheet(
+  { teamSheet, sections, pitch }: LineupContent,
+  area: Rect,
+): ImageElement[] {
+  const { elements, remainingArea } = layoutBench({ sections, kit: pitch.kit }, area, {
     preferredHeight: teamSheet.length * TEAM_SHEET.rowHeight,
     minHeight: teamSheet.length * TEAM_SHEET.minRowHeight,
     minWidth: TEAM_SHEET.minWidth,
   });
-  const list = findFirstFit(
+  const { width, height } = remainingArea;
+  const lists = findFirstFit(
     TEAM_SHEET_STYLES,
     (style) =>
-      measureList(teamSheet, {
-        width: remainingArea.width,
-        style,
-        colors: BACKGROUND_COLORS,
-        maxColumnCount: 1,
-      }),
-    ({ width, height }) => width <= remainingArea.width && height <= remainingArea.height,
+      measureLists([teamSheet], { width, style, colors: BACKGROUND_COLORS, maxColumnCount: 1 }),
+    (candidates) => candidates.every((list) => list.width <= width && list.height <= height),
   );
-  const height = Math.min(remainingArea.height, list.height * TEAM_SHEET.maxStretchRatio);
-  return [...list.place({ ...remainingArea, height }), ...elements];
+  const teamSheetElements = lists.flatMap((list) =>
+    list.createElements({
+      ...remainingArea,
+      height: Math.min(height, list.height * TEAM_SHEET.maxStretchRatio),
+    }),
+  );
+  return [...teamSheetElements, ...elements];
 }
 
 /** With an aside, the pitch fills it and area holds a team sheet. */
@@ -58,14 +62,15 @@ export function layoutLineup(
   area: Rect,
   aside: Rect | null,
 ): ImageElement[] {
+  const { pitch, sections } = content;
   if (aside) {
-    return [...layoutTeamSheet(content, area), layoutLineupPitch(content.pitch, aside)];
+    return [...layoutTeamSheet(content, area), layoutLineupPitch(pitch, aside)];
   }
-  const { elements, remainingArea } = layoutBench(content.sections, area, {
+  const { elements, remainingArea } = layoutBench({ sections, kit: pitch.kit }, area, {
     // The pitch stays taller than wide.
     preferredHeight: area.width,
     minHeight: MIN_PITCH.height,
-    minWidth: getMinPitchWidth(content.pitch),
+    minWidth: getMinPitchWidth(pitch),
   });
-  return [layoutLineupPitch(content.pitch, remainingArea), ...elements];
+  return [layoutLineupPitch(pitch, remainingArea), ...elements];
 }

@@ -21,12 +21,12 @@ interface LabelStyle {
   columnCount?: number;
 }
 
-/** Below the goal area, so that no striker stands in the goal. */
+/** Keeps the strikers' markers out of the opponent's goal area. */
 const MIN_MARKER_Y = 0.062;
 const SHIRT = { heightRatio: 0.118, widthRatio: 0.16, step: 4, minSize: 24 };
 const FONT = { shirtRatio: 0.26, maxSize: 19 };
 
-/** The order in which the labels give way. */
+/** In order of preference. */
 const LABEL_STYLES: readonly LabelStyle[] = [
   { detailPosition: 'inline', hasBackup: true, minShirtSize: 46 },
   { detailPosition: 'inline', hasBackup: false, minShirtSize: 44 },
@@ -40,7 +40,7 @@ function measureEmptySlot(label: string, size: number, color: string): Block {
   return {
     width: size,
     height: size,
-    place: (rect) => [{ type: 'emptyShirt', rect, color, label }],
+    createElements: (rect) => [{ type: 'emptyShirt', rect, color, label }],
   };
 }
 

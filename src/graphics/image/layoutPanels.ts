@@ -3,7 +3,7 @@ import type { Kit } from '../../types/badge';
 import { findFirstFit } from './findFirstFit';
 import type { Block, ImageColor, ImageElement, Meter, Rect } from './imageElements';
 import type { EntrySection } from './imageEntry';
-import { BORDER_WIDTH, getInnerSize, SECTION_GAP } from './imageMetrics';
+import { BORDER_WIDTH, getInnerSize, removeTop, SECTION_GAP } from './imageMetrics';
 import { createLabel, createLine, createMeter, createSplitLine, getSpansWidth } from './spans';
 
 export interface PanelContent extends EntrySection {
@@ -17,18 +17,19 @@ export interface PanelContent extends EntrySection {
 }
 
 export interface BodyStyle<Panel extends PanelContent = PanelContent> {
-  /** A lower bound of the height per entry, which rules a style out before it is measured. */
+  /** A lower bound of the height per entry, by which a style is skipped without measuring. */
   minEntryHeight: number;
-  /** Measures the body of a panel that has entries. */
-  measure: (panel: Panel, width: number) => Block;
+  /** Returns one body for each of panels, none of which is empty. */
+  measureBodies: (panels: readonly Panel[], width: number) => Block[];
 }
 
 const HEADER_HEIGHT = 28;
 const PADDING = { horizontal: 10, vertical: 3 };
-const CHROME_HEIGHT = HEADER_HEIGHT + 2 * (BORDER_WIDTH + PADDING.vertical);
+/** A panel's height without its body. */
+const FRAME_HEIGHT = HEADER_HEIGHT + 2 * (BORDER_WIDTH + PADDING.vertical);
 const EMPTY_BODY_HEIGHT = 34;
 const METER = { height: 15, maxWidth: 150 };
-const HEADING_SHARE = 0.5;
+const HEADING_WIDTH_RATIO = 0.5;
 
 function layoutHeader(panel: PanelContent, width: number): ImageElement[] {
   const { heading, caption, headerColor, summary } = panel;
@@ -48,7 +49,7 @@ function layoutHeader(panel: PanelContent, width: number): ImageElement[] {
     font: 'display',
     fontSize: 19,
     color,
-    maxWidth: caption ? maxWidth * HEADING_SHARE : maxWidth,
+    maxWidth: caption ? maxWidth * HEADING_WIDTH_RATIO : maxWidth,
   });
   const captionSpan = createLabel(caption, {
     fontSize: 13,
@@ -66,69 +67,80 @@ function measureEmptyBody(text: string, width: number): Block {
   return {
     width,
     height: EMPTY_BODY_HEIGHT,
-    place: (rect) => [createLine(rect, [label], 'center')],
+    createElements: (rect) => [createLine(rect, [label], 'center')],
   };
 }
 
-/**
- * Stacks panels in area with the first of bodyStyles that fits all of them. The bodies share the
- * spare height, growing by at most maxStretchRatio.
- */
+interface MeasuredPanel {
+  panel: PanelContent;
+  body: Block;
+}
+
+function measurePanels<Panel extends PanelContent>(
+  panels: readonly Panel[],
+  style: BodyStyle<Panel>,
+  width: number,
+): MeasuredPanel[] {
+  const filledPanels = panels.filter(({ entries }) => entries.length > 0);
+  const bodies = style.measureBodies(filledPanels, width);
+  const bodiesByPanel = new Map(filledPanels.map((panel, index) => [panel, bodies[index]]));
+  return panels.map((panel) => ({
+    panel,
+    body: bodiesByPanel.get(panel) ?? measureEmptyBody(panel.emptyText, width),
+  }));
+}
+
+function sumBodyHeights(measuredPanels: readonly MeasuredPanel[]): number {
+  return sumNumbers(measuredPanels.map(({ body }) => body.height));
+}
+
+function layoutPanel({ panel, body }: MeasuredPanel, rect: Rect): ImageElement {
+  const { width, height } = getInnerSize(rect);
+  const paperRect = removeTop({ x: 0, y: 0, width, height }, HEADER_HEIGHT);
+  const bodyRect = {
+    x: PADDING.horizontal,
+    y: HEADER_HEIGHT + PADDING.vertical,
+    width: width - 2 * PADDING.horizontal,
+    height: rect.height - FRAME_HEIGHT,
+  };
+  return {
+    type: 'panel',
+    rect,
+    fill: panel.headerColor,
+    children: [
+      { type: 'fill', rect: paperRect, color: 'paper' },
+      ...layoutHeader(panel, width),
+      ...body.createElements(bodyRect),
+    ],
+  };
+}
+
+/** Stacks panels in the first of bodyStyles that fits all of them, and stretches them to fill area. */
 export function layoutPanels<Panel extends PanelContent>(
   panels: readonly Panel[],
   area: Rect,
   bodyStyles: readonly BodyStyle<Panel>[],
-  maxStretchRatio = Infinity,
 ): ImageElement[] {
-  const innerWidth = getInnerSize(area).width;
-  const bodyWidth = innerWidth - 2 * PADDING.horizontal;
-  const bodiesHeight = area.height + SECTION_GAP - panels.length * (CHROME_HEIGHT + SECTION_GAP);
-  const sumHeights = (parts: readonly { body: Block }[]): number =>
-    sumNumbers(parts.map(({ body }) => body.height));
+  const bodyWidth = getInnerSize(area).width - 2 * PADDING.horizontal;
+  const bodiesHeight = area.height + SECTION_GAP - panels.length * (FRAME_HEIGHT + SECTION_GAP);
   const entryCount = sumNumbers(panels.map(({ entries }) => entries.length));
-  const parts = findFirstFit(
+  const measuredPanels = findFirstFit(
     bodyStyles.filter(
       ({ minEntryHeight }, index) =>
         minEntryHeight * entryCount <= bodiesHeight || index === bodyStyles.length - 1,
     ),
-    (style) =>
-      panels.map((panel) => ({
-        panel,
-        body:
-          panel.entries.length === 0
-            ? measureEmptyBody(panel.emptyText, bodyWidth)
-            : style.measure(panel, bodyWidth),
-      })),
+    (style) => measurePanels(panels, style, bodyWidth),
     (candidates) =>
-      sumHeights(candidates) <= bodiesHeight &&
+      sumBodyHeights(candidates) <= bodiesHeight &&
       candidates.every(({ body }) => body.width <= bodyWidth),
   );
-  const stretchRatio = Math.min(maxStretchRatio, bodiesHeight / sumHeights(parts));
-  return parts.map(({ panel, body }, index) => {
-    const height = body.height * stretchRatio;
-    const offset =
-      sumHeights(parts.slice(0, index)) * stretchRatio + index * (CHROME_HEIGHT + SECTION_GAP);
-    const bodyRect = {
-      x: PADDING.horizontal,
-      y: HEADER_HEIGHT + PADDING.vertical,
-      width: bodyWidth,
-      height,
-    };
-    const paperRect = {
-      x: 0,
-      y: HEADER_HEIGHT,
-      width: innerWidth,
-      height: height + 2 * PADDING.vertical,
-    };
-    return {
-      type: 'panel',
-      rect: { ...area, y: area.y + offset, height: CHROME_HEIGHT + height },
-      fill: panel.headerColor,
-      children: [
-        { type: 'fill', rect: paperRect, color: 'paper' },
-        ...layoutHeader(panel, innerWidth),
-        ...body.place(bodyRect),
-      ],
-    };
-  });
+  const stretchRatio = bodiesHeight / sumBodyHeights(measuredPanels);
+  const elements: ImageElement[] = [];
+  let { y } = area;
+  for (const measuredPanel of measuredPanels) {
+    const height = FRAME_HEIGHT + measuredPanel.body.height * stretchRatio;
+    elements.push(layoutPanel(measuredPanel, { ...area, y, height }));
+    y += height + SECTION_GAP;
+  }
+  return elements;
 }

@@ -1,13 +1,21 @@
 import { findFirstFit } from './findFirstFit';
-import type { ImageElement, Rect } from './imageElements';
+import type { Block, ImageElement, Rect } from './imageElements';
 import type { EntrySection } from './imageEntry';
 import { removeBottom, removeTop, SECTION_GAP } from './imageMetrics';
-import { measureSections, type ListStyle } from './measureList';
+import type { ListStyle } from './measureList';
+import { measureSections } from './measureSections';
 
 export interface SectionsLayout {
   elements: ImageElement[];
   /** The part of the area that the sections leave free. */
   remainingArea: Rect;
+}
+
+export function positionBelow(block: Block, area: Rect): SectionsLayout {
+  return {
+    elements: block.createElements(removeTop(area, area.height - block.height)),
+    remainingArea: removeBottom(area, block.height + SECTION_GAP),
+  };
 }
 
 /** Puts sections at the bottom of area, in the first of styles that stays within maxHeight. */
@@ -25,8 +33,5 @@ export function layoutSectionsBelow(
     (style) => measureSections(sections, { width: area.width, style }),
     ({ width, height }) => width <= area.width && height + SECTION_GAP <= maxHeight,
   );
-  return {
-    elements: block.place(removeTop(area, area.height - block.height)),
-    remainingArea: removeBottom(area, block.height + SECTION_GAP),
-  };
+  return positionBelow(block, area);
 }

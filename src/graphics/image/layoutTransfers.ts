@@ -1,7 +1,8 @@
+import { sumNumbers } from '../../engine/math/arithmetic';
 import type { ImageElement, Meter, Rect } from './imageElements';
 import { getInnerSize, removeTop, SECTION_GAP } from './imageMetrics';
 import { layoutPanels } from './layoutPanels';
-import { MOVE_BODIES, type MovesPanel } from './measureMoves';
+import { MOVE_CARD_BODIES, MOVE_ROW_BODIES, type MovesPanel } from './measureMoves';
 import { LIST_BODIES } from './panelBodies';
 import {
   createLabel,
@@ -33,8 +34,15 @@ export interface TransfersContent {
   panels: readonly MovesPanel[];
 }
 
-const SUMMARY = { height: 90, padding: 10, titleHeight: 20, lineHeight: 15, netSpendShare: 0.4 };
-const MAX_STRETCH_RATIO = 1.35;
+const SUMMARY = {
+  height: 90,
+  padding: 10,
+  titleHeight: 20,
+  lineHeight: 15,
+  netSpendWidthRatio: 0.4,
+};
+/** Rows would leave the panels mostly empty up to this count. */
+const MAX_CARD_COUNT = 3;
 
 function getTextRect(panelRect: Rect): Rect {
   const { width, height } = getInnerSize(panelRect);
@@ -95,7 +103,7 @@ function layoutQuota({ verdict, limits }: QuotaPanel, rect: Rect): ImageElement 
 
 function layoutSummary({ netSpend, quota }: TransfersContent, rect: Rect): ImageElement[] {
   if (netSpend && quota) {
-    const width = rect.width * SUMMARY.netSpendShare;
+    const width = rect.width * SUMMARY.netSpendWidthRatio;
     const offset = width + SECTION_GAP;
     return [
       layoutNetSpend(netSpend, { ...rect, width }),
@@ -112,13 +120,11 @@ function layoutSummary({ netSpend, quota }: TransfersContent, rect: Rect): Image
 export function layoutTransfers(content: TransfersContent, area: Rect): ImageElement[] {
   const summary = layoutSummary(content, { ...area, height: SUMMARY.height });
   const panelsArea = summary.length === 0 ? area : removeTop(area, SUMMARY.height + SECTION_GAP);
-  return [
-    ...summary,
-    ...layoutPanels(
-      content.panels,
-      panelsArea,
-      [...MOVE_BODIES, ...LIST_BODIES],
-      MAX_STRETCH_RATIO,
-    ),
+  const moveCount = sumNumbers(content.panels.map(({ entries }) => entries.length));
+  const bodyStyles = [
+    ...(moveCount <= MAX_CARD_COUNT ? MOVE_CARD_BODIES : []),
+    ...MOVE_ROW_BODIES,
+    ...LIST_BODIES,
   ];
+  return [...summary, ...layoutPanels(content.panels, panelsArea, bodyStyles)];
 }

@@ -1,21 +1,27 @@
-import { joinDetails } from '../../engine/formatting/details';
 import { sumNumbers } from '../../engine/math/arithmetic';
 import type { PitchSlot } from './arrangeOnPitch';
 import type { Block, ImageColor, ImageElement, Span } from './imageElements';
 import type { ImageEntry } from './imageEntry';
-import { BORDER_WIDTH, getInnerSize, MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
 import {
+  BORDER_WIDTH,
+  getInnerSize,
+  MIN_PITCH_NAME_FONT_SIZE,
+  PANEL_SHADOW_OFFSET,
+} from './imageMetrics';
+import {
+  createDetails,
   createFlag,
   createLabel,
   createLine,
   createMarks,
   createName,
+  getNameHeight,
   getSpansWidth,
 } from './spans';
 import { wrapName } from './wrapName';
 
 export interface DepthCardStyle {
-  /** The starter's. Backups are set smaller. */
+  /** The starter's. A backup's is smaller. */
   fontSize: number;
   hasDetails: boolean;
   minWidth: number;
@@ -26,7 +32,7 @@ export interface DepthCardStyle {
 
 export interface DepthCardTexts {
   noStarter: string;
-  noBackup: string;
+  noCover: string;
 }
 
 interface Row {
@@ -35,10 +41,13 @@ interface Row {
   fill: ImageColor;
 }
 
-const INSET = BORDER_WIDTH + 3;
+const PADDING = 3;
+/** The width of a card's block that is not available to its lines. */
+const FRAME_WIDTH = 2 * (BORDER_WIDTH + PADDING) + PANEL_SHADOW_OFFSET;
 const LINE_HEIGHT_RATIO = 1.3;
 const BACKUP_FONT_RATIO = 0.86;
 const ROLE_FONT_RATIO = 0.72;
+const MARK_SIZE_RATIO = 0.9;
 const DIVIDER_HEIGHT = 0.5;
 
 function createEntryRow(
@@ -47,22 +56,21 @@ function createEntryRow(
   fill: ImageColor,
   { hasDetails, maxWidth }: DepthCardStyle,
 ): Row {
-  const maxLineWidth = maxWidth - 2 * INSET;
+  const maxLineWidth = maxWidth - FRAME_WIDTH;
   const names = wrapName(entry.name, fontSize, maxLineWidth).map((name) =>
     createName({ id: entry.id, name }, fontSize, 'ink'),
   );
-  const detail = hasDetails ? joinDetails(entry.details) : '';
   const suffixes = [
-    ...(hasDetails ? createFlag(entry, fontSize * 0.9) : []),
-    ...createMarks(entry, fontSize * 0.9),
-    ...(detail ? [createLabel(detail, { fontSize: fontSize * 0.8, color: 'subtleInk' })] : []),
+    ...(hasDetails ? createFlag(entry, fontSize * MARK_SIZE_RATIO) : []),
+    ...createMarks(entry, fontSize * MARK_SIZE_RATIO),
+    ...(hasDetails ? createDetails(entry, fontSize, 'subtleInk') : []),
   ];
   const isOneLine = names.length === 1 && getSpansWidth([...names, ...suffixes]) <= maxLineWidth;
   return {
     lines: isOneLine
       ? [[...names, ...suffixes]]
       : [...names.map((name) => [name]), suffixes].filter((spans) => spans.length > 0),
-    lineHeight: fontSize * LINE_HEIGHT_RATIO,
+    lineHeight: getNameHeight(entry.name, fontSize, LINE_HEIGHT_RATIO),
     fill: entry.signingLabel === null ? fill : 'highlight',
   };
 }
@@ -71,7 +79,7 @@ function createRows(slot: PitchSlot, style: DepthCardStyle, texts: DepthCardText
   const { fontSize, minWidth, maxBackupCount } = style;
   const backupFontSize = Math.max(MIN_PITCH_NAME_FONT_SIZE, fontSize * BACKUP_FONT_RATIO);
   const createTextRow = (text: string, size: number, color: ImageColor, fill: ImageColor): Row => ({
-    lines: [[createLabel(text, { fontSize: size, color, maxWidth: minWidth - 2 * INSET })]],
+    lines: [[createLabel(text, { fontSize: size, color, maxWidth: minWidth - FRAME_WIDTH })]],
     lineHeight: size * LINE_HEIGHT_RATIO,
     fill,
   });
@@ -86,13 +94,13 @@ function createRows(slot: PitchSlot, style: DepthCardStyle, texts: DepthCardText
   if (slot.roleLabel !== '') {
     rows.unshift(createTextRow(slot.roleLabel, fontSize * ROLE_FONT_RATIO, 'highlight', 'ink'));
   }
-  if (slot.backups.length === 0) {
-    rows.push(createTextRow(texts.noBackup, backupFontSize * 0.92, 'errorText', 'errorTint'));
+  if (!slot.hasCover) {
+    rows.push(createTextRow(texts.noCover, backupFontSize * 0.92, 'errorText', 'errorTint'));
   }
   return rows;
 }
 
-/** A slot's role, starter and backups, one above the other. */
+/** A slot's role, starter and backups, one above the other. The block includes the shadow. */
 export function measureDepthCard(
   slot: PitchSlot,
   style: DepthCardStyle,
@@ -102,9 +110,14 @@ export function measureDepthCard(
   const getRowHeight = ({ lines, lineHeight }: Row): number => lines.length * lineHeight;
   const linesWidth = Math.max(...rows.flatMap(({ lines }) => lines.map(getSpansWidth)));
   return {
-    width: Math.max(style.minWidth, linesWidth + 2 * INSET),
-    height: sumNumbers(rows.map(getRowHeight)) + 2 * BORDER_WIDTH,
-    place(rect) {
+    width: Math.max(style.minWidth, linesWidth + FRAME_WIDTH),
+    height: sumNumbers(rows.map(getRowHeight)) + 2 * BORDER_WIDTH + PANEL_SHADOW_OFFSET,
+    createElements(blockRect) {
+      const rect = {
+        ...blockRect,
+        width: blockRect.width - PANEL_SHADOW_OFFSET,
+        height: blockRect.height - PANEL_SHADOW_OFFSET,
+      };
       const { width } = getInnerSize(rect);
       const children = rows.flatMap((row, rowIndex): ImageElement[] => {
         const y = sumNumbers(rows.slice(0, rowIndex).map(getRowHeight));

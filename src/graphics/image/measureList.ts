@@ -1,10 +1,11 @@
-import { joinDetails } from '../../engine/formatting/details';
-import { sumNumbers } from '../../engine/math/arithmetic';
 import { createRange } from '../pitch/groundPaths';
-import type { Block, ImageColor, ImageElement, Span } from './imageElements';
-import type { EntrySection, ImageEntry } from './imageEntry';
+import { findFirstFit } from './findFirstFit';
+import type { Block, ImageColor, Span } from './imageElements';
+import type { ImageEntry } from './imageEntry';
 import { MIN_NAME_FONT_SIZE } from './imageMetrics';
+import { measureGrids } from './measureGrids';
 import {
+  createDetails,
   createFlag,
   createLabel,
   createLine,
@@ -15,7 +16,7 @@ import {
 
 export interface ListStyle {
   fontSize: number;
-  /** Each value omits a part of the one before. 'names' also runs on as text, without columns. */
+  /** Each value omits a part of the one before. 'names' is running text, without columns. */
   content: 'details' | 'flags' | 'numbers' | 'names';
 }
 
@@ -25,7 +26,7 @@ export interface ListColors {
   number: ImageColor;
 }
 
-interface ListOptions {
+export interface ListOptions {
   width: number;
   style: ListStyle;
   colors: ListColors;
@@ -42,9 +43,7 @@ export const REGULAR_FONT_SIZE = 13;
 /** Only a squad of more than 40 players, or of very long names, goes below MIN_NAME_FONT_SIZE. */
 const SMALLEST_FONT_SIZE = 3;
 export const ROW_HEIGHT_RATIO = 1.32;
-const COLUMN_GAP = 8;
 const MAX_COLUMN_COUNT = 5;
-const HEADING = { height: 18, fontSize: 13, gap: 4 };
 
 /** Returns one style for each whole font size from maxFontSize down to minFontSize. */
 export function createListStyles(
@@ -58,7 +57,7 @@ export function createListStyles(
   }));
 }
 
-/** The order in which a list gives way. Type above the regular size only uses spare room. */
+/** In order of preference. The type shrinks to REGULAR_FONT_SIZE before any content is omitted. */
 export function getListStyles(maxFontSize: number): ListStyle[] {
   return [
     ...createListStyles('details', maxFontSize, REGULAR_FONT_SIZE),
@@ -79,111 +78,63 @@ export function createEntrySpans(
     return [name, ...marks];
   }
   const number = createLabel(String(entry.kitNumber ?? '–'), { fontSize, color: colors.number });
-  const detail = content === 'details' ? joinDetails(entry.details) : '';
   return [
     { ...number, width: Math.max(number.width, fontSize * 1.05), hasFixedWidth: true },
     ...(content === 'numbers' ? [] : createFlag(entry, fontSize)),
     name,
     ...marks,
-    ...(detail ? [createLabel(detail, { fontSize: fontSize * 0.8, color: colors.detail })] : []),
+    ...(content === 'details' ? createDetails(entry, fontSize, colors.detail) : []),
   ];
 }
 
-function measureColumns(cells: readonly Span[][], columnCount: number, rowHeight: number): Block {
-  const columnWidths = new Array<number>(columnCount).fill(0);
-  cells.forEach((spans, index) => {
-    const column = index % columnCount;
-    columnWidths[column] = Math.max(columnWidths[column] ?? 0, getSpansWidth(spans));
-  });
-  const width = sumNumbers(columnWidths) + (columnCount - 1) * COLUMN_GAP;
-  const rowCount = Math.ceil(cells.length / columnCount);
+function measureRow(spans: readonly Span[], { fontSize }: ListStyle): Block {
   return {
-    width,
-    height: rowCount * rowHeight,
-    place(rect) {
-      const equalWidth = (rect.width + COLUMN_GAP) / columnCount - COLUMN_GAP;
-      const areEqual = Math.max(...columnWidths) <= equalWidth;
-      const widths = columnWidths.map((columnWidth) =>
-        areEqual ? equalWidth : columnWidth + (rect.width - width) / columnCount,
-      );
-      const height = rect.height / rowCount;
-      return cells.map((spans, index) => {
-        const column = index % columnCount;
-        const x = rect.x + sumNumbers(widths.slice(0, column)) + column * COLUMN_GAP;
-        const y = rect.y + Math.floor(index / columnCount) * height;
-        return createLine({ x, y, width: widths[column] ?? 0, height }, spans);
-      });
-    },
+    width: getSpansWidth(spans),
+    height: fontSize * ROW_HEIGHT_RATIO,
+    createElements: (rect) => [createLine(rect, spans)],
   };
 }
 
-function measureRunningText(
-  cells: readonly Span[][],
+/** Joins the entries with dots, on lines of at most options.width. */
+function wrapEntries(
+  entries: readonly ImageEntry[],
   { width, style, colors }: ListOptions,
-): Block {
+): Block[] {
   const separator = createLabel('·', { fontSize: style.fontSize, color: colors.number });
-  const rows: Span[][] = [];
-  for (const spans of cells) {
-    const lastRow = rows[rows.length - 1];
-    if (lastRow && getSpansWidth([...lastRow, separator, ...spans]) <= width) {
-      lastRow.push(separator, ...spans);
+  const lines: Span[][] = [];
+  for (const entry of entries) {
+    const spans = createEntrySpans(entry, style, colors);
+    const lastLine = lines[lines.length - 1];
+    if (lastLine && getSpansWidth([...lastLine, separator, ...spans]) <= width) {
+      lastLine.push(separator, ...spans);
     } else {
-      rows.push([...spans]);
+      lines.push(spans);
     }
   }
-  return measureColumns(rows, 1, style.fontSize * ROW_HEIGHT_RATIO);
+  return lines.map((spans) => measureRow(spans, style));
 }
 
-/** Uses the most columns that fit. The block exceeds options.width when a single entry does. */
-export function measureList(entries: readonly ImageEntry[], options: ListOptions): Block {
+/**
+ * Returns one list for each of entryGroups, all in the most columns that fit. The lists exceed
+ * options.width when a single entry does.
+ */
+export function measureLists(
+  entryGroups: readonly (readonly ImageEntry[])[],
+  options: ListOptions,
+): Block[] {
   const { width, style, colors, maxColumnCount = MAX_COLUMN_COUNT } = options;
-  const cells = entries.map((entry) => createEntrySpans(entry, style, colors));
   if (style.content === 'names') {
-    return measureRunningText(cells, options);
+    return measureGrids(
+      entryGroups.map((entries) => wrapEntries(entries, options)),
+      1,
+    );
   }
-  const rowHeight = style.fontSize * ROW_HEIGHT_RATIO;
-  for (let columnCount = maxColumnCount; columnCount > 1; columnCount -= 1) {
-    const block = measureColumns(cells, columnCount, rowHeight);
-    if (block.width <= width) {
-      return block;
-    }
-  }
-  return measureColumns(cells, 1, rowHeight);
-}
-
-/** Stacks lists under their headings, on the image's background. */
-export function measureSections(
-  sections: readonly EntrySection[],
-  options: Omit<ListOptions, 'colors'>,
-): Block {
-  const parts = sections.map(({ heading, entries }) => ({
-    heading,
-    list: measureList(entries, { ...options, colors: BACKGROUND_COLORS }),
-  }));
-  const listsHeight = sumNumbers(parts.map(({ list }) => list.height));
-  const headingsHeight = Math.max(0, parts.length * (HEADING.height + HEADING.gap) - HEADING.gap);
-  return {
-    width: Math.max(0, ...parts.map(({ list }) => list.width)),
-    height: headingsHeight + listsHeight,
-    place(rect) {
-      const stretchRatio = (rect.height - headingsHeight) / Math.max(listsHeight, 1);
-      const elements: ImageElement[] = [];
-      let { y } = rect;
-      for (const { heading, list } of parts) {
-        const label = createLabel(heading, {
-          font: 'display',
-          fontSize: HEADING.fontSize,
-          color: 'accent',
-          maxWidth: rect.width,
-        });
-        const height = list.height * stretchRatio;
-        elements.push(
-          createLine({ ...rect, y, height: HEADING.height }, [label]),
-          ...list.place({ ...rect, y: y + HEADING.height, height }),
-        );
-        y += HEADING.height + height + HEADING.gap;
-      }
-      return elements;
-    },
-  };
+  const cellGroups = entryGroups.map((entries) =>
+    entries.map((entry) => measureRow(createEntrySpans(entry, style, colors), style)),
+  );
+  return findFirstFit(
+    createRange(maxColumnCount, 1).reverse(),
+    (columnCount) => measureGrids(cellGroups, columnCount),
+    (lists) => lists.every((list) => list.width <= width),
+  );
 }

@@ -1,10 +1,17 @@
-import { joinDetails } from '../../engine/formatting/details';
 import { sumNumbers } from '../../engine/math/arithmetic';
 import type { Kit } from '../../types/badge';
-import type { Block, ImageColor, ImageElement, Rect, Span } from './imageElements';
+import type { Block, ImageColor, ImageElement, Span } from './imageElements';
 import type { ImageEntry } from './imageEntry';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
-import { createLabel, createLine, createName, getSpansWidth, PLATE_INSET } from './spans';
+import {
+  createDetails,
+  createLine,
+  createName,
+  createStatusMark,
+  getNameHeight,
+  getSpansWidth,
+  PLATE_INSET,
+} from './spans';
 import { wrapName } from './wrapName';
 
 export interface MarkerStyle {
@@ -18,7 +25,7 @@ export interface MarkerStyle {
   maxWidth?: number;
 }
 
-interface Label {
+export interface ShirtLabel {
   spans: Span[];
   height: number;
   plateColor?: ImageColor;
@@ -26,45 +33,49 @@ interface Label {
 
 /** Reserves width for the flag and the marks beside the shirt. */
 const SHIRT_WIDTH_RATIO = 1.4;
-const NAME_HEIGHT_RATIO = 1.38;
-const DETAIL_RATIOS = { fontSize: 0.8, height: 1.08 };
+/** As multiples of the font size of the line's name. */
+const HEIGHT_RATIOS = { name: 1.38, details: 1.08, backup: 1.25 };
+const BACKUP_MARK_SIZE = 11;
 
-function createLabels(entry: ImageEntry, style: MarkerStyle, backup?: ImageEntry): Label[] {
+function createLabels(entry: ImageEntry, style: MarkerStyle): ShirtLabel[] {
   const { fontSize, detailPosition, hasPlates, maxWidth = Infinity } = style;
-  const detailText = detailPosition === 'none' ? '' : joinDetails(entry.details);
-  const detailFontSize = fontSize * DETAIL_RATIOS.fontSize;
-  const detail = createLabel(detailText, { fontSize: detailFontSize, color: 'subtleInk' });
-  const isHighlighted = !hasPlates && entry.signingLabel !== null;
-  const plateColor = hasPlates ? 'paper' : undefined;
-  const labels = wrapName(entry.name, fontSize, maxWidth - 2 * PLATE_INSET).map((name): Label => ({
-    spans: [
-      createName({ id: entry.id, name }, fontSize, 'ink'),
-      ...(detailText && detailPosition === 'inline' ? [detail] : []),
-    ],
-    height: fontSize * NAME_HEIGHT_RATIO,
-    plateColor: isHighlighted ? 'highlight' : plateColor,
-  }));
-  if (detailText && detailPosition === 'below') {
+  const detailSpans = createDetails(entry, fontSize, 'subtleInk');
+  const signingPlateColor = entry.signingLabel === null ? undefined : 'highlight';
+  const labels = wrapName(entry.name, fontSize, maxWidth - 2 * PLATE_INSET).map(
+    (name): ShirtLabel => ({
+      spans: [
+        createName({ id: entry.id, name }, fontSize, 'ink'),
+        ...(detailPosition === 'inline' ? detailSpans : []),
+      ],
+      height: getNameHeight(name, fontSize, HEIGHT_RATIOS.name),
+      plateColor: hasPlates ? 'paper' : signingPlateColor,
+    }),
+  );
+  if (detailPosition === 'below' && detailSpans.length > 0) {
     labels.push({
-      spans: [detail],
-      height: fontSize * DETAIL_RATIOS.height,
+      spans: detailSpans,
+      height: fontSize * HEIGHT_RATIOS.details,
       plateColor: hasPlates ? 'mutedPaper' : undefined,
-    });
-  }
-  if (backup) {
-    labels.push({
-      spans: [createName(backup, MIN_PITCH_NAME_FONT_SIZE, 'paper')],
-      height: MIN_PITCH_NAME_FONT_SIZE * 1.25,
-      plateColor: 'ink',
     });
   }
   return labels;
 }
 
-/** A shirt above its name, and above the name of backup when that is given. */
-export function measureMarker(entry: ImageEntry, style: MarkerStyle, backup?: ImageEntry): Block {
-  const { kit, shirtSize } = style;
-  const labels = createLabels(entry, style, backup);
+function createBackupLabel(backup: ImageEntry): ShirtLabel {
+  const fontSize = MIN_PITCH_NAME_FONT_SIZE;
+  return {
+    spans: [createName(backup, fontSize, 'paper'), ...createStatusMark(backup, BACKUP_MARK_SIZE)],
+    height: getNameHeight(backup.name, fontSize, HEIGHT_RATIOS.backup),
+    plateColor: 'ink',
+  };
+}
+
+/** A shirt with labels centered under it. */
+export function measureLabeledShirt(
+  entry: ImageEntry,
+  { kit, shirtSize }: Pick<MarkerStyle, 'kit' | 'shirtSize'>,
+  labels: readonly ShirtLabel[],
+): Block {
   const shirtWidth = shirtSize * SHIRT_WIDTH_RATIO;
   return {
     width: Math.max(
@@ -74,9 +85,9 @@ export function measureMarker(entry: ImageEntry, style: MarkerStyle, backup?: Im
       ),
     ),
     height: shirtSize + sumNumbers(labels.map(({ height }) => height)),
-    place(rect) {
+    createElements(rect) {
       const x = rect.x + (rect.width - shirtWidth) / 2;
-      const shirtRect: Rect = { x, y: rect.y, width: shirtWidth, height: shirtSize };
+      const shirtRect = { x, y: rect.y, width: shirtWidth, height: shirtSize };
       const elements: ImageElement[] = [{ type: 'shirt', rect: shirtRect, kit, entry }];
       let y = rect.y + shirtSize;
       for (const { spans, height, plateColor } of labels) {
@@ -86,4 +97,14 @@ export function measureMarker(entry: ImageEntry, style: MarkerStyle, backup?: Im
       return elements;
     },
   };
+}
+
+/** A shirt above its name, and above the name of backup when that is given. */
+export function measureMarker(entry: ImageEntry, style: MarkerStyle, backup?: ImageEntry): Block {
+  const labels = createLabels(entry, style);
+  return measureLabeledShirt(
+    entry,
+    style,
+    backup ? [...labels, createBackupLabel(backup)] : labels,
+  );
 }

@@ -4,12 +4,15 @@ import type { Block, ImageElement, Span } from './imageElements';
 import type { ImageEntry } from './imageEntry';
 import { MIN_NAME_FONT_SIZE } from './imageMetrics';
 import type { BodyStyle, PanelContent } from './layoutPanels';
+import { COLUMN_GAP, measureCenteredGrid } from './measureGrids';
 import {
   createListStyles,
   createEntrySpans,
   REGULAR_FONT_SIZE,
   type ListStyle,
 } from './measureList';
+import { measureLabeledShirt } from './measureMarker';
+import { measureShirtRow, SHIRT_ROW_HEIGHT_RATIO } from './measureShirtRow';
 import { PANEL_COLORS } from './panelBodies';
 import {
   createFlag,
@@ -35,14 +38,16 @@ export interface MovesPanel extends PanelContent {
   entries: readonly MoveEntry[];
 }
 
-const TWO_LINE_FONT_SIZES = [28, 25, 22, 20, 18, 17, 16, 15, 14];
-const TWO_LINE_RATIOS = { height: 2.35, shirt: 1.95, name: 1.2, detail: 0.92, detailFont: 0.72 };
+const CARD = { shirtSizes: [132, 112, 96, 80], columnCounts: [1, 2, 3], fontRatio: 0.23 };
+/** As multiples of the name's font size. */
+const CARD_HEIGHT_RATIOS = { name: 1.3, details: 1, fee: 1.6 };
+const TWO_LINE_FONT_SIZES = [32, 28, 25, 22, 20, 18, 17, 16, 15, 14];
+const FONT_RATIOS = { details: 0.72, flag: 0.85, fee: 1.1 };
 const ONE_LINE_STYLES = [
   ...createListStyles('details', 17, REGULAR_FONT_SIZE),
   ...createListStyles('flags', REGULAR_FONT_SIZE, MIN_NAME_FONT_SIZE),
 ];
 const ONE_LINE_HEIGHT_RATIO = 1.28;
-const COLUMN_GAP = 8;
 /** The other club's text shrinks to fit, but reserves this fraction of its width. */
 const MIN_CLUB_WIDTH_RATIO = 0.8;
 
@@ -55,49 +60,46 @@ function createFeeSpans({ feeText, termsText }: MoveEntry, fontSize: number): Sp
   ];
 }
 
-/** A shirt, the name above the details, and the fee. */
-function measureTwoLineMove(move: MoveEntry, kit: Kit, fontSize: number): Block {
-  const shirtSize = fontSize * TWO_LINE_RATIOS.shirt;
-  const nameHeight = fontSize * TWO_LINE_RATIOS.name;
-  const nameSpans = [createName(move, fontSize, 'ink'), ...createFlag(move, fontSize * 0.85)];
-  const detail = createLabel(joinDetails([...move.details, move.clubText]), {
-    font: 'text',
-    fontSize: fontSize * TWO_LINE_RATIOS.detailFont,
-    color: 'subtleInk',
-  });
-  const detailHeight = detail.text ? fontSize * TWO_LINE_RATIOS.detail : 0;
-  const feeSpans = createFeeSpans(move, fontSize * 1.1);
-  const feeWidth = getSpansWidth(feeSpans);
-  const textWidth = Math.max(getSpansWidth(nameSpans), detail.width);
-  return {
-    width: shirtSize + textWidth + feeWidth + 2 * COLUMN_GAP,
-    height: fontSize * TWO_LINE_RATIOS.height,
-    place(rect) {
-      const centerY = rect.y + rect.height / 2;
-      const shirtRect = {
-        x: rect.x,
-        y: centerY - shirtSize / 2,
-        width: shirtSize,
-        height: shirtSize,
-      };
-      const nameRect = {
-        x: rect.x + shirtSize + COLUMN_GAP,
-        y: centerY - (nameHeight + detailHeight) / 2,
-        width: textWidth,
-        height: nameHeight,
-      };
-      const detailRect = { ...nameRect, y: nameRect.y + nameHeight, height: detailHeight };
-      return [
-        { type: 'shirt', rect: shirtRect, kit, entry: { ...move, flagCode: null } },
-        createLine(nameRect, nameSpans),
-        ...(detail.text ? [createLine(detailRect, [detail])] : []),
-        createLine(
-          { ...rect, x: rect.x + rect.width - feeWidth, width: feeWidth },
-          feeSpans,
-          'end',
-        ),
-      ];
+/** The details and the other club, under a name of fontSize. */
+function createDetailSpans({ details, clubText }: MoveEntry, fontSize: number): Span[] {
+  const text = joinDetails([...details, clubText]);
+  const detailFontSize = fontSize * FONT_RATIOS.details;
+  return text
+    ? [createLabel(text, { font: 'text', fontSize: detailFontSize, color: 'subtleInk' })]
+    : [];
+}
+
+/** A large shirt above the name, the details and the fee. */
+function measureMoveCard(move: MoveEntry, kit: Kit, shirtSize: number): Block {
+  const fontSize = shirtSize * CARD.fontRatio;
+  const labels = [
+    { spans: [createName(move, fontSize, 'ink')], height: fontSize * CARD_HEIGHT_RATIOS.name },
+    { spans: createDetailSpans(move, fontSize), height: fontSize * CARD_HEIGHT_RATIOS.details },
+    {
+      spans: createFeeSpans(move, fontSize * FONT_RATIOS.fee),
+      height: fontSize * CARD_HEIGHT_RATIOS.fee,
     },
+  ].filter(({ spans }) => spans.length > 0);
+  return measureLabeledShirt(move, { kit, shirtSize }, labels);
+}
+
+/** A shirt row that ends with the fee. */
+function measureTwoLineMove(move: MoveEntry, kit: Kit, fontSize: number): Block {
+  const nameSpans = [
+    createName(move, fontSize, 'ink'),
+    ...createFlag(move, fontSize * FONT_RATIOS.flag),
+  ];
+  const detailSpans = createDetailSpans(move, fontSize);
+  const row = measureShirtRow(move, { kit, fontSize }, { nameSpans, detailSpans });
+  const feeSpans = createFeeSpans(move, fontSize * FONT_RATIOS.fee);
+  const feeWidth = getSpansWidth(feeSpans);
+  return {
+    width: row.width + COLUMN_GAP + feeWidth,
+    height: row.height,
+    createElements: (rect) => [
+      ...row.createElements(rect),
+      createLine({ ...rect, x: rect.x + rect.width - feeWidth, width: feeWidth }, feeSpans, 'end'),
+    ],
   };
 }
 
@@ -116,7 +118,7 @@ function measureOneLineMove(move: MoveEntry, style: ListStyle): Block {
   return {
     width: fixedWidth + createClub().width * MIN_CLUB_WIDTH_RATIO,
     height: fontSize * ONE_LINE_HEIGHT_RATIO,
-    place: (rect) =>
+    createElements: (rect) =>
       createSplitLine(rect, [...spans, createClub(rect.width - fixedWidth)], feeSpans),
   };
 }
@@ -125,11 +127,11 @@ function stackMoves(moves: readonly Block[]): Block {
   return {
     width: Math.max(...moves.map(({ width }) => width)),
     height: moves.length * Math.max(...moves.map(({ height }) => height)),
-    place(rect) {
+    createElements(rect) {
       const height = rect.height / moves.length;
       return moves.flatMap((move, index): ImageElement[] => {
         const y = rect.y + index * height;
-        const elements = move.place({ ...rect, y, height });
+        const elements = move.createElements({ ...rect, y, height });
         return index === 0
           ? elements
           : [{ type: 'fill', rect: { ...rect, y, height: 0.5 }, color: 'divider' }, ...elements];
@@ -138,16 +140,35 @@ function stackMoves(moves: readonly Block[]): Block {
   };
 }
 
-/** One move a row, from the largest. */
-export const MOVE_BODIES: readonly BodyStyle<MovesPanel>[] = [
-  ...TWO_LINE_FONT_SIZES.map((fontSize) => ({
-    minEntryHeight: fontSize * TWO_LINE_RATIOS.height,
-    measure: ({ entries, kit }: MovesPanel) =>
-      stackMoves(entries.map((move) => measureTwoLineMove(move, kit, fontSize))),
+/** One card a move, from the largest. */
+export const MOVE_CARD_BODIES: readonly BodyStyle<MovesPanel>[] = CARD.shirtSizes.flatMap(
+  (shirtSize) =>
+    CARD.columnCounts.map((columnCount): BodyStyle<MovesPanel> => ({
+      minEntryHeight: shirtSize / columnCount,
+      measureBodies: (panels) =>
+        panels.map(({ entries, kit }) =>
+          measureCenteredGrid(
+            entries.map((move) => measureMoveCard(move, kit, shirtSize)),
+            columnCount,
+          ),
+        ),
+    })),
+);
+
+/** One row a move, from the largest. */
+export const MOVE_ROW_BODIES: readonly BodyStyle<MovesPanel>[] = [
+  ...TWO_LINE_FONT_SIZES.map((fontSize): BodyStyle<MovesPanel> => ({
+    minEntryHeight: fontSize * SHIRT_ROW_HEIGHT_RATIO,
+    measureBodies: (panels) =>
+      panels.map(({ entries, kit }) =>
+        stackMoves(entries.map((move) => measureTwoLineMove(move, kit, fontSize))),
+      ),
   })),
-  ...ONE_LINE_STYLES.map((style) => ({
+  ...ONE_LINE_STYLES.map((style): BodyStyle<MovesPanel> => ({
     minEntryHeight: style.fontSize * ONE_LINE_HEIGHT_RATIO,
-    measure: ({ entries }: MovesPanel) =>
-      stackMoves(entries.map((move) => measureOneLineMove(move, style))),
+    measureBodies: (panels) =>
+      panels.map(({ entries }) =>
+        stackMoves(entries.map((move) => measureOneLineMove(move, style))),
+      ),
   })),
 ];

@@ -1,90 +1,71 @@
 import { clampNumber } from '../../engine/math/arithmetic';
-import { createRange } from '../pitch/groundPaths';
-import type { Block } from './imageElements';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
-import type { BodyStyle, PanelContent } from './layoutPanels';
+import type { BodyStyle } from './layoutPanels';
+import { measureCenteredGrid, measureGrids } from './measureGrids';
 import {
-  createListStyles,
   getListStyles,
-  measureList,
+  measureLists,
   REGULAR_FONT_SIZE,
   ROW_HEIGHT_RATIO,
   type ListColors,
-  type ListStyle,
 } from './measureList';
 import { measureMarker } from './measureMarker';
+import { measureEntryRow, SHIRT_ROW_HEIGHT_RATIO } from './measureShirtRow';
 
 export const PANEL_COLORS: ListColors = { name: 'ink', detail: 'subtleInk', number: 'errorText' };
 
-const SHIRT_SIZES = [96, 80, 68, 60, 54, 48, 44, 40, 36];
-const SHIRT_COLUMN_COUNTS = createRange(4, 3);
-const MAX_LIST_FONT_SIZE = 22;
-const MARKER_GAP = 5;
-
-/** Balances the rows: six entries in five columns become two rows of three. */
-function measureShirtGrid(
-  { entries, kit }: PanelContent,
-  shirtSize: number,
-  maxColumnCount: number,
-): Block {
-  const fontSize = clampNumber(shirtSize * 0.28, MIN_PITCH_NAME_FONT_SIZE, 22);
-  const markers = entries.map((entry) =>
-    measureMarker(entry, { kit, shirtSize, fontSize, detailPosition: 'below', hasPlates: false }),
-  );
-  const rowCount = Math.ceil(markers.length / maxColumnCount);
-  const columnCount = Math.ceil(markers.length / rowCount);
-  const markerHeight = Math.max(...markers.map(({ height }) => height));
-  return {
-    width: columnCount * (Math.max(...markers.map(({ width }) => width)) + MARKER_GAP),
-    height: rowCount * (markerHeight + MARKER_GAP),
-    place(rect) {
-      const width = rect.width / columnCount;
-      const gap = (rect.height - rowCount * markerHeight) / (rowCount + 1);
-      return markers.flatMap((marker, index) => {
-        const row = Math.floor(index / columnCount);
-        const emptyCount = Math.max(0, (row + 1) * columnCount - markers.length);
-        return marker.place({
-          x: rect.x + ((index % columnCount) + emptyCount / 2) * width,
-          y: rect.y + gap + row * (markerHeight + gap),
-          width,
-          height: markerHeight,
-        });
-      });
-    },
-  };
-}
+const MAX_FONT_SIZE = 22;
+const MARKER = {
+  shirtSizes: [96, 80, 68, 60, 54, 48, 44, 40, 36],
+  columnCounts: [3, 4, 5, 6],
+  fontRatio: 0.28,
+};
+const SHIRT_ROW = { fontSizes: [20, 18, 17, 16, 15, 14, REGULAR_FONT_SIZE], columnCounts: [2, 3] };
+const LIST_COLUMN_COUNTS = [1, 2, 3, 5];
 
 /** Shirts above names, from the largest. */
-export const SHIRT_BODIES: readonly BodyStyle[] = SHIRT_SIZES.flatMap((shirtSize) =>
-  SHIRT_COLUMN_COUNTS.map((columnCount) => ({
-    minEntryHeight: (shirtSize + MIN_PITCH_NAME_FONT_SIZE + MARKER_GAP) / columnCount,
-    measure: (panel) => measureShirtGrid(panel, shirtSize, columnCount),
+export const MARKER_BODIES: readonly BodyStyle[] = MARKER.shirtSizes.flatMap((shirtSize) => {
+  const fontSize = clampNumber(
+    shirtSize * MARKER.fontRatio,
+    MIN_PITCH_NAME_FONT_SIZE,
+    MAX_FONT_SIZE,
+  );
+  const style = { shirtSize, fontSize, detailPosition: 'below', hasPlates: false } as const;
+  return MARKER.columnCounts.map((columnCount): BodyStyle => ({
+    minEntryHeight: (shirtSize + fontSize) / columnCount,
+    measureBodies: (panels) =>
+      panels.map(({ entries, kit }) =>
+        measureCenteredGrid(
+          entries.map((entry) => measureMarker(entry, { ...style, kit })),
+          columnCount,
+        ),
+      ),
+  }));
+});
+
+/** Shirts beside names, with the details on a second line, from the largest. */
+export const SHIRT_ROW_BODIES: readonly BodyStyle[] = SHIRT_ROW.fontSizes.flatMap((fontSize) =>
+  SHIRT_ROW.columnCounts.map((columnCount): BodyStyle => ({
+    minEntryHeight: (fontSize * SHIRT_ROW_HEIGHT_RATIO) / columnCount,
+    measureBodies: (panels) =>
+      measureGrids(
+        panels.map(({ entries, kit }) =>
+          entries.map((entry) => measureEntryRow(entry, { kit, fontSize }, PANEL_COLORS)),
+        ),
+        columnCount,
+      ),
   })),
 );
 
-/** Each style takes the fewest of columnCounts that fits the height. */
-function createListBodies(
-  styles: readonly ListStyle[],
-  columnCounts: readonly number[],
-): BodyStyle[] {
-  return styles.flatMap((style) =>
-    columnCounts.map((maxColumnCount) => ({
-      minEntryHeight:
-        style.content === 'names' ? 0 : (style.fontSize * ROW_HEIGHT_RATIO) / maxColumnCount,
-      measure: ({ entries }, width) =>
-        measureList(entries, { width, style, colors: PANEL_COLORS, maxColumnCount }),
-    })),
-  );
-}
-
-/** Lists, from the largest. */
-export const LIST_BODIES: readonly BodyStyle[] = createListBodies(
-  getListStyles(MAX_LIST_FONT_SIZE),
-  [1, 2, 3, 5],
-);
-
-/** Full names line up across panels in two columns, which more columns of uneven width do not. */
-export const TWO_COLUMN_BODIES: readonly BodyStyle[] = createListBodies(
-  createListStyles('details', MAX_LIST_FONT_SIZE, REGULAR_FONT_SIZE),
-  [2],
+/** One line an entry, from the largest type. Each size is tried with the fewest columns first. */
+export const LIST_BODIES: readonly BodyStyle[] = getListStyles(MAX_FONT_SIZE).flatMap((style) =>
+  LIST_COLUMN_COUNTS.map((maxColumnCount): BodyStyle => ({
+    minEntryHeight:
+      style.content === 'names' ? 0 : (style.fontSize * ROW_HEIGHT_RATIO) / maxColumnCount,
+    measureBodies: (panels, width) =>
+      measureLists(
+        panels.map(({ entries }) => entries),
+        { width, style, colors: PANEL_COLORS, maxColumnCount },
+      ),
+  })),
 );

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../engine/formatting/details';
 import type { FontRole } from '../text/advanceWidths';
 import { estimateTextWidth } from '../text/estimateTextWidth';
 import { fitFontSize } from '../text/fitText';
@@ -13,6 +14,9 @@ export const PLATE_INSET = 5;
 const SYSTEM_FONT_RATIO = 0.85;
 export const TAG_PADDING_RATIO = 0.35;
 const SIGNING_TAG_RATIO = 0.72;
+export const DETAIL_FONT_RATIO = 0.8;
+/** Holds the descenders of Arabic and the stacked marks of Thai. */
+const SYSTEM_FONT_NAME_HEIGHT_RATIO = 1.55;
 
 interface LabelOptions {
   font?: FontRole;
@@ -41,6 +45,21 @@ export function createName(
   return { type: 'text', text: name, font: 'heading', fontSize, color, width, playerId: id };
 }
 
+/** The height of an outlined line that holds name. heightRatio applies to a name in Barlow. */
+export function getNameHeight(name: string, fontSize: number, heightRatio: number): number {
+  return fontSize * (needsSystemFont(name) ? SYSTEM_FONT_NAME_HEIGHT_RATIO : heightRatio);
+}
+
+/** The details that follow a name of fontSize, or no span when the entry has none. */
+export function createDetails(
+  { details }: ImageEntry,
+  fontSize: number,
+  color: ImageColor,
+): Span[] {
+  const text = joinDetails(details);
+  return text ? [createLabel(text, { fontSize: fontSize * DETAIL_FONT_RATIO, color })] : [];
+}
+
 export function createTag(
   text: string,
   { fill, maxWidth = Infinity, ...options }: LabelOptions & { fill: ImageColor },
@@ -58,6 +77,10 @@ export function createFlag({ flagCode }: ImageEntry, fontSize: number): Span[] {
   return flagCode === null ? [] : [{ type: 'flag', nationCode: flagCode, width: fontSize * 1.15 }];
 }
 
+export function createStatusMark({ status }: ImageEntry, fontSize: number): Span[] {
+  return status === 'none' ? [] : [{ type: 'status', status, width: fontSize }];
+}
+
 /** The captain, signing and status marks that follow a name of fontSize. */
 export function createMarks(entry: ImageEntry, fontSize: number): Span[] {
   const marks: Span[] = [];
@@ -67,10 +90,7 @@ export function createMarks(entry: ImageEntry, fontSize: number): Span[] {
   if (entry.signingLabel !== null) {
     marks.push(createSigningTag(entry.signingLabel, fontSize * SIGNING_TAG_RATIO));
   }
-  if (entry.status !== 'none') {
-    marks.push({ type: 'status', status: entry.status, width: fontSize });
-  }
-  return marks;
+  return [...marks, ...createStatusMark(entry, fontSize)];
 }
 
 export function createMeter(meter: Meter, height: number, maxWidth: number): Span {
@@ -79,10 +99,8 @@ export function createMeter(meter: Meter, height: number, maxWidth: number): Spa
 }
 
 export function getSpansWidth(spans: readonly Span[]): number {
-  return Math.max(
-    0,
-    spans.reduce((sum, { width }) => sum + width + SPAN_GAP, -SPAN_GAP),
-  );
+  const gapCount = Math.max(0, spans.length - 1);
+  return spans.reduce((sum, { width }) => sum + width, gapCount * SPAN_GAP);
 }
 
 export function createLine(

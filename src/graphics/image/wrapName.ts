@@ -5,18 +5,18 @@ const WORD_PATTERN = /[^ \-・＝=·]*[ \-・＝=·]*/g;
 
 /** Breaks name between words, and inside a word only when that word exceeds maxWidth. */
 export function wrapName(name: string, fontSize: number, maxWidth: number): string[] {
-  const fitsLine = (text: string): boolean =>
+  const isWithinWidth = (text: string): boolean =>
     estimateTextWidth(text.trim(), 'heading', fontSize) <= maxWidth;
-  if (fitsLine(name)) {
+  if (isWithinWidth(name)) {
     return [name];
   }
   const segments = (name.match(WORD_PATTERN) ?? []).flatMap((word) =>
-    fitsLine(word) ? word : Array.from(word),
+    isWithinWidth(word) ? word : Array.from(word),
   );
   const lines: string[] = [];
   let line = '';
   for (const segment of segments) {
-    if (line !== '' && !fitsLine(line + segment)) {
+    if (line !== '' && !isWithinWidth(line + segment)) {
       lines.push(line);
       line = '';
     }

@@ -18,6 +18,7 @@ import { PitchStyleSheet } from '../../features/PitchStyleSheet';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import { SendSheet } from '../../features/SendSheet';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useSquad } from '../../store/useSquad';
 import { ComposedImage } from './ComposedImage';
 import { ExportBar } from './ExportBar';
@@ -37,6 +38,7 @@ const PREVIEW_FLEX = { regular: 1.9, withKeyboard: 0.9 };
 export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): ReactElement {
   const { squadId, baseSquadId, kind: initialKind } = route.params;
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { colors, textScale } = useTheme();
   const squad = useSquad(squadId);
   const baseSquad = useSquad(baseSquadId ?? squadId);
@@ -48,7 +50,7 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
   const isKeyboardVisible = useIsKeyboardVisible();
 
   const { prefs } = prefsControls;
-  const defaultTexts = getDefaultTexts(kind, squad, baseSquad, t);
+  const defaultTexts = getDefaultTexts(kind, squad, baseSquad, t, formatters);
   const texts = {
     title: prefs.title ?? defaultTexts.title,
     subtitle: prefs.subtitle ?? defaultTexts.subtitle,

@@ -14,14 +14,18 @@ interface PanelOptions<Entry> extends Pick<
   createEntry: (member: SquadMember) => Entry;
 }
 
-/** A panel of members that counts those whom the substitutes toggle hides. */
+/** Counts the members that the substitutes toggle hides. It is empty when there are none. */
+export function getHiddenText(members: readonly SquadMember[], context: ContentContext): string {
+  const count = members.filter((member) => !isShown(member, context)).length;
+  return count > 0 ? context.t('images.benchCount', { count }) : '';
+}
+
 export function createPanel<Entry extends ImageEntry>(
   { heading, caption, emptyText, members, createEntry, ...header }: PanelOptions<Entry>,
   context: ContentContext,
 ): PanelContent & { entries: Entry[] } {
   const entries = members.filter((member) => isShown(member, context)).map(createEntry);
-  const count = members.length - entries.length;
-  const hiddenText = count > 0 && context.t('images.benchCount', { count });
+  const hiddenText = getHiddenText(members, context);
   return {
     ...header,
     heading: context.formatters.toUpperCase(heading),

@@ -46,16 +46,17 @@ function createQuotaStatistic(
     summary.rule.youngForeignMax === 0
       ? String(summary.foreignCount)
       : `${summary.foreignCount}+${summary.youngForeignCount}`;
-  const hasChanged = before !== null && formatCounts(before) !== formatCounts(after);
+  const createNote = (previousCounts: string): string =>
+    previousCounts === formatCounts(after)
+      ? t('images.comparison.unchanged')
+      : t('images.comparison.previousValue', {
+          value: isolateLeftToRight(previousCounts, getTextDirection(language)),
+        });
   return {
     label: t('images.comparison.foreignCount'),
     value: formatCounts(after),
     difference: formatDifference(before && getTotal(after) - getTotal(before), String),
-    note: hasChanged
-      ? t('images.comparison.previousValue', {
-          value: isolateLeftToRight(formatCounts(before), getTextDirection(language)),
-        })
-      : '',
+    note: before ? createNote(formatCounts(before)) : '',
     verdict: createVerdict(after, t),
   };
 }

@@ -19,7 +19,7 @@ import {
 import type { ForeignCategory, QuotaSummary } from '../../../types/quota';
 import type { ContentContext, ImageDescription } from './contentContext';
 import { createEntryFactory, isShown } from './createEntries';
-import { createPanel } from './createPanel';
+import { createPanel, getHiddenText } from './createPanel';
 import { createLimitMeter, createVerdict, formatLimit } from './quotaContent';
 
 /** The home nation and the preset, the limits that have no panel, and each fix and explanation. */
@@ -94,7 +94,11 @@ export function describeForeignPlayers(context: ContentContext): ImageDescriptio
           ? [createGroup('foreign')]
           : [createGroup('foreign'), createGroup('youngForeign')],
       domestic: {
-        heading: joinDetails([domesticName, summary.domesticCount]),
+        heading: joinDetails([
+          domesticName,
+          summary.domesticCount,
+          getHiddenText(members.domestic, context),
+        ]),
         entries: members.domestic.filter((member) => isShown(member, context)).map(createEntry),
       },
     },

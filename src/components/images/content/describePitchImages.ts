@@ -1,6 +1,7 @@
 import { isSmallSided } from '../../../data/formations';
 import { getRoleLabel } from '../../../data/roles';
 import { getFormationLabel } from '../../../engine/formation/getFormationLabel';
+import { hasCover } from '../../../engine/squad/depth';
 import {
   findMember,
   getBackupMembers,
@@ -24,6 +25,7 @@ function createSlots(context: ContentContext): PitchSlot[] {
       roleLabel: t(`common.role.${getRoleLabel(role)}`),
       starter: starter ? createEntry(starter) : null,
       backups: getBackupMembers(squad, slotIndex).map(createEntry),
+      hasCover: hasCover(squad, slotIndex),
     };
   });
 }
@@ -66,7 +68,7 @@ export function describeDepthChart(context: ContentContext): ImageDescription {
       pitch: createPitch(context, slots),
       texts: {
         noStarter: t('images.depthChart.noStarter'),
-        noBackup: t('wholeSquad.depth.noCover'),
+        noCover: t('wholeSquad.depth.noCover'),
         moreBackups: formatters.toUpperCase(t('images.depthChart.moreBackups')),
       },
       sections: createBenchSections(otherMembers, t('images.depthChart.others'), context),

@@ -54,5 +54,8 @@ export function describeSquadList(context: ContentContext): ImageDescription {
   if (uncountedMembers.length > 0) {
     panels.push(createGroup(getUncountedHeading(uncountedMembers, context), uncountedMembers));
   }
-  return { verdict: createQuotaLine(context), content: { kind: 'squadList', panels } };
+  return {
+    verdict: createQuotaLine(context),
+    content: { kind: 'squadList', panels, hasClubs: nationCode !== null },
+  };
 }

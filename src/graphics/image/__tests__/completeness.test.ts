@@ -8,6 +8,7 @@ import {
   buildFortyPlayerSquad,
   buildLongNameSquad,
   buildMergedSquad,
+  buildNationalSquad,
   linkAllBackups,
 } from '../../../../test/scenes/exportSquads';
 import { buildClubSquad, getRealSnapshot } from '../../../../test/seedDatabase';
@@ -18,7 +19,7 @@ import { changeFormation } from '../../../engine/formation/changeFormation';
 import { moveSlot } from '../../../engine/formation/moveSlot';
 import { linkBackup } from '../../../engine/squad/backupEdits';
 import { getMemberCount } from '../../../engine/squad/selectors';
-import { IMAGE_KINDS } from '../../../types/image';
+import { IMAGE_KINDS, type ImageKind } from '../../../types/image';
 import { LANGUAGE_CODES, type LanguageCode } from '../../../types/settings';
 import type { Squad } from '../../../types/squad';
 
@@ -30,13 +31,15 @@ const RUN_OPTIONS = { seed: 1, numRuns: IS_EXHAUSTIVE ? 1000 : 30 };
 
 const { clubs } = getRealSnapshot();
 
-function findFaultsOfAllKinds(imageCase: ImageCase) {
-  return IMAGE_KINDS.flatMap((kind) =>
-    getImageFormats(kind).flatMap((format) => findImageFaults({ ...imageCase, kind, format })),
-  );
+function findFaultsInAllFormats(kind: ImageKind, imageCase: ImageCase) {
+  return getImageFormats(kind).flatMap((format) => findImageFaults({ ...imageCase, kind, format }));
 }
 
-function buildRuledSquad(clubIndex: number): Squad {
+function findFaultsInAllImages(imageCase: ImageCase) {
+  return IMAGE_KINDS.flatMap((kind) => findFaultsInAllFormats(kind, imageCase));
+}
+
+function buildClubSquadWithRule(clubIndex: number): Squad {
   const { id, name, countryCode } = clubs[clubIndex % clubs.length];
   const squad = buildClubSquad(id, { name });
   return { ...squad, foreignRule: squad.foreignRule ?? buildRule({ homeNation: countryCode }) };
@@ -44,8 +47,8 @@ function buildRuledSquad(clubIndex: number): Squad {
 
 /** The club with backups, five departures and up to five signings, compared with the next club. */
 function buildClubCase(clubIndex: number): ImageCase {
-  const clubSquad = buildRuledSquad(clubIndex);
-  const baseSquad = buildRuledSquad(clubIndex + 1);
+  const clubSquad = buildClubSquadWithRule(clubIndex);
+  const baseSquad = buildClubSquadWithRule(clubIndex + 1);
   const inCount = Math.min(5, 40 - getMemberCount(clubSquad));
   return { squad: addTransfers(linkAllBackups(clubSquad), baseSquad, inCount, 5), baseSquad };
 }
@@ -64,7 +67,7 @@ describe('every image names everyone, legibly and without overlap', () => {
     const imageCase = buildClubCase(clubIndex);
 
     const faults = languages.flatMap((language) =>
-      findFaultsOfAllKinds({ ...imageCase, language }),
+      findFaultsInAllImages({ ...imageCase, language }),
     );
 
     expect(faults).toEqual([]);
@@ -78,11 +81,34 @@ describe('every image names everyone, legibly and without overlap', () => {
         showFlags: true,
       });
 
-      expect(findFaultsOfAllKinds({ squad, language })).toEqual([]);
+      expect(findFaultsInAllImages({ squad, language })).toEqual([]);
     });
 
     it('for long names in a back five', () => {
-      expect(findFaultsOfAllKinds({ squad: buildLongNameSquad(), language })).toEqual([]);
+      expect(findFaultsInAllImages({ squad: buildLongNameSquad(), language })).toEqual([]);
+    });
+
+    it.each(['fenerbahce', 'al-ittihad'])('for %s with five moves each way', (clubId) => {
+      const squad = addTransfers(buildClubSquad(clubId), buildClubSquad('arsenal'), 5, 5);
+
+      expect(findFaultsInAllImages({ squad, language })).toEqual([]);
+    });
+
+    it('for a national team', () => {
+      const squad = buildNationalSquad();
+
+      expect(findFaultsInAllFormats('squadList', { squad, language })).toEqual([]);
+    });
+
+    it.each([1, 2, 3, 4])('for %i moves', (count) => {
+      const squad = addTransfers(
+        buildClubSquad('liverpool'),
+        buildClubSquad('al-ittihad'),
+        count,
+        0,
+      );
+
+      expect(findFaultsInAllFormats('transfers', { squad, language })).toEqual([]);
     });
 
     it('for 24 moves', () => {
@@ -93,7 +119,7 @@ describe('every image names everyone, legibly and without overlap', () => {
         12,
       );
 
-      expect(findFaultsOfAllKinds({ squad, language })).toEqual([]);
+      expect(findFaultsInAllImages({ squad, language })).toEqual([]);
     });
 
     it('for 30 players against 30', () => {
@@ -130,11 +156,11 @@ describe('every image names everyone, legibly and without overlap', () => {
         const movedSquad = moves.reduce(
           (result, { slotIndex, ...position }) =>
             moveSlot(result, slotIndex % result.slots.length, position),
-          changeFormation(buildRuledSquad(clubIndex), formation.id),
+          changeFormation(buildClubSquadWithRule(clubIndex), formation.id),
         );
         const squad = { ...linkAllBackups(movedSquad), pitchStyleId: pitchStyle.id };
 
-        expect(findFaultsOfAllKinds({ squad, language })).toEqual([]);
+        expect(findFaultsInAllImages({ squad, language })).toEqual([]);
       }),
       RUN_OPTIONS,
     );

@@ -20,7 +20,7 @@ function layoutPostFrame(overrides: Partial<FrameContent> = {}) {
 
 describe('layoutFrame', () => {
   it('fits any title of 40 characters between the badge and the tag', () => {
-    const anyTitle = fc.string({
+    const titleArbitrary = fc.string({
       unit: fc.constantFrom(...'WIAЖ最تก้ -'),
       minLength: 1,
       maxLength: 40,
@@ -28,7 +28,7 @@ describe('layoutFrame', () => {
     });
 
     fc.assert(
-      fc.property(anyTitle, (title) => {
+      fc.property(titleArbitrary, (title) => {
         const lines = layoutPostFrame({ title }).elements.filter(
           (element) => element.type === 'line',
         );
@@ -56,10 +56,13 @@ describe('layoutFrame', () => {
     expect(getLineTexts(elements).slice(0, 2)).toEqual(['最'.repeat(20), '最'.repeat(20)]);
   });
 
-  it('gives a title with a dot below a taller line', () => {
+  it.each([
+    ['HẠ LONG', 'HA LONG'],
+    ['BEŞİKTAŞ', 'BESIKTAS'],
+  ])('gives %s a taller line than %s', (markedTitle, plainTitle) => {
     const getTitleHeight = (title: string) => layoutPostFrame({ title }).elements[1].rect.height;
 
-    expect(getTitleHeight('HẠ LONG')).toBeGreaterThan(getTitleHeight('HA LONG'));
+    expect(getTitleHeight(markedTitle)).toBeGreaterThan(getTitleHeight(plainTitle));
   });
 
   it.each(['title', 'subtitle'])('gives the space of a blank %s to the content', (name) => {
