@@ -12,6 +12,7 @@ import {
   selectImageKind,
 } from '../browser/composerActions';
 import { buildRule, buildSquad } from '../builders';
+import { buildClubSquad } from '../seedDatabase';
 import {
   addTransfers,
   applyImagePrefs,
@@ -47,6 +48,7 @@ const SQUAD_BUILDERS: Record<string, () => Squad> = {
   empty: () => buildSquad({ foreignRule: buildRule() }),
   'forty-players': buildFortyPlayerSquad,
   'long-names': buildLongNameSquad,
+  'arabic-names': () => buildClubSquad('al-ittihad', { name: 'Al-Ittihad' }),
   'five-a-side': () =>
     changeFormation(buildElevenPlayerSquad('liverpool', 'Tuesday night'), '1-2-1'),
   'toggles-off': () => applyImagePrefs(buildPlannedSquad(), ALL_TOGGLES_OFF),
@@ -150,6 +152,12 @@ export const composerScenes: Record<string, Scene> = {
       ),
     );
     await visitKinds(context, 'full', ['squad', 'depthChart', 'squadList', 'transfers']);
+  },
+
+  async 'exports of a single signing'(context) {
+    const squad = buildClubSquad('arsenal', { name: 'Arsenal' });
+    await openComposer(context.app, addTransfers(squad, buildClubSquad('napoli'), 1, 1));
+    await visitKinds(context, 'single', ['transfers']);
   },
 
   async 'exports of a national team'(context) {

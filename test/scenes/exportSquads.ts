@@ -1,6 +1,7 @@
 import { changeFormation } from '../../src/engine/formation/changeFormation';
 import { getRoleFitCost } from '../../src/engine/formation/roleFit';
 import { autoFill } from '../../src/engine/squad/autoFill';
+import { suggestBackups } from '../../src/engine/squad/depth';
 import { updateImagePrefs } from '../../src/engine/squad/imagePrefs';
 import { linkBackup } from '../../src/engine/squad/backupEdits';
 import { addPlayerToBench, setCaptain, setMemberStatus } from '../../src/engine/squad/memberEdits';
@@ -120,7 +121,7 @@ export function linkAllBackups(squad: Squad) {
 
 /** Signs the first members of sellingSquad, and sells the last of squad. Every third is a loan. */
 export function addTransfers(squad: Squad, sellingSquad: Squad, inCount: number, outCount: number) {
-  const { clubs } = getRealSnapshot();
+  const clubs = getRealSnapshot().clubs.filter(({ id }) => id !== squad.sourceTeam?.id);
   const createTerms = ({ player }: SquadMember, index: number) =>
     index % 3 === 2
       ? { kind: 'loan' as const, fee: null, clubName: clubs[index].name }
@@ -158,13 +159,14 @@ export function buildTransferWindowSquad(): Squad {
     signings[2].player.id,
     10,
   );
-  return linkAllBackups(setCaptain(startedSquad, squad.slots[2].playerId));
+  return suggestBackups(setCaptain(startedSquad, squad.slots[2].playerId));
 }
 
 /** Has count members, from the squads of clubIds in order. */
 export function buildMergedSquad(clubIds: readonly string[], count: number) {
   const [firstId, ...otherIds] = clubIds;
-  const squad = buildClubSquad(firstId, { id: firstId, name: firstId });
+  const { name } = getRealSnapshot().clubs.find(({ id }) => id === firstId);
+  const squad = buildClubSquad(firstId, { id: firstId, name });
   return otherIds
     .flatMap((clubId) => getMembers(buildClubSquad(clubId)))
     .slice(0, count - getMemberCount(squad))
@@ -179,7 +181,7 @@ export function buildNationalSquad() {
     const clubName = snapshot.clubs.find(({ id }) => id === player.clubId)?.name ?? null;
     return buildPlayer({ ...player, kitNumber, clubName });
   });
-  return linkAllBackups(
+  return suggestBackups(
     autoFill(buildSquad({ id: 'national', name: 'Norway' }), { team, competition: null, players }),
   );
 }
