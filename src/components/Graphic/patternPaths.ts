@@ -1,3 +1,4 @@
+import { createRange } from '../../engine/math/arithmetic';
 import type { KitPattern } from '../../types/badge';
 
 function drawRect(x: number, y: number, width: number, height: number): string {
@@ -13,7 +14,7 @@ function drawRows(centers: readonly number[], height: number): string {
 }
 
 function drawChecks(cellSize: number): string {
-  const indexes = Array.from({ length: 100 / cellSize }, (_, index) => index);
+  const indexes = createRange(100 / cellSize);
   return indexes
     .flatMap((row) =>
       indexes

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { StadiumStyle } from '../../data/pitchStyles';
 import { ARTWORK_COLORS, INK, LIGHT_COLORS, PAPER, useSvgId } from '../../design-system';
+import { createRange } from '../../engine/math/arithmetic';
 import { ensureContrast } from '../../graphics/color/contrast';
-import { createRange, getNoise, joinPoints } from '../../graphics/pitch/groundPaths';
+import { getNoise, joinPoints } from '../../graphics/pitch/groundPaths';
 import type { Point, Projection } from '../../graphics/pitch/projection';
 import type { Kit } from '../../types/badge';
 

@@ -31,7 +31,7 @@ interface SquadImageProps
   GradientBackground: ComponentType<GradientBackgroundProps>;
 }
 
-/** From the canvas's right edge, at its top. */
+/** The x of each stripe's top, relative to the canvas's right edge. */
 const STRIPE_OFFSETS = [-70, -10, 50, 110, 170];
 const STRIPE = { width: 30, slope: 1 / 3 };
 

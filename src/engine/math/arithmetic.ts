@@ -6,3 +6,8 @@ export function sumNumbers(values: readonly number[]): number {
 export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
+
+/** Returns length consecutive integers from start. */
+export function createRange(length: number, start = 0): number[] {
+  return Array.from({ length }, (_, index) => start + index);
+}

@@ -1,4 +1,4 @@
-import { createRange } from '../pitch/groundPaths';
+import { createRange } from '../../engine/math/arithmetic';
 import {
   arrangeInRows,
   arrangeOnPitch,

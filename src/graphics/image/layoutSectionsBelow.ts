@@ -7,7 +7,7 @@ import { measureSections } from './measureSections';
 
 export interface SectionsLayout {
   elements: ImageElement[];
-  /** The part of the area that the sections leave free. */
+  /** The area without the sections and the gap before them. */
   remainingArea: Rect;
 }
 

@@ -16,7 +16,7 @@ import {
 interface NetSpend {
   label: string;
   value: string;
-  /** Says how many unknown fees value leaves out. It may be empty. */
+  /** Counts the unknown fees that value excludes. It may be empty. */
   note: string;
 }
 

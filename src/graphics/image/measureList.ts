@@ -1,4 +1,4 @@
-import { createRange } from '../pitch/groundPaths';
+import { createRange } from '../../engine/math/arithmetic';
 import { findFirstFit } from './findFirstFit';
 import type { Block, ImageColor, Span } from './imageElements';
 import type { ImageEntry } from './imageEntry';

@@ -1,5 +1,5 @@
 import { sumNumbers } from '../../engine/math/arithmetic';
-import type { Block, ImageElement } from './imageElements';
+import type { Block, ImageElement, LineElement } from './imageElements';
 import type { EntrySection } from './imageEntry';
 import { BACKGROUND_COLORS, measureLists, type ListOptions } from './measureList';
 import { createLabel, createLine } from './spans';
@@ -7,7 +7,11 @@ import { createLabel, createLine } from './spans';
 const HEADING = { height: 18, fontSize: 13, gap: 4 };
 
 /** Stacks each section's heading and the body at the same index, on the image's background. */
-export function stackSections(sections: readonly EntrySection[], bodies: readonly Block[]): Block {
+export function stackSections(
+  sections: readonly EntrySection[],
+  bodies: readonly Block[],
+  headingAlign: LineElement['align'] = 'start',
+): Block {
   const bodiesHeight = sumNumbers(bodies.map(({ height }) => height));
   const headingsHeight = sections.length * (HEADING.height + HEADING.gap) - HEADING.gap;
   return {
@@ -26,7 +30,7 @@ export function stackSections(sections: readonly EntrySection[], bodies: readonl
         });
         const height = body.height * stretchRatio;
         elements.push(
-          createLine({ ...rect, y, height: HEADING.height }, [label]),
+          createLine({ ...rect, y, height: HEADING.height }, [label], headingAlign),
           ...body.createElements({ ...rect, y: y + HEADING.height, height }),
         );
         y += HEADING.height + height + HEADING.gap;

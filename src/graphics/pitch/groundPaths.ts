@@ -1,12 +1,9 @@
+import { createRange } from '../../engine/math/arithmetic';
 import type { Point, Projection } from './projection';
 
 export type FieldPoint = readonly [x: number, y: number];
 
 const SEGMENTS_PER_TURN = 56;
-
-export function createRange(length: number, start = 0): number[] {
-  return Array.from({ length }, (_, index) => start + index);
-}
 
 /**
  * A deterministic, uniformly distributed value from 0 to 1. Each channel gives an independent

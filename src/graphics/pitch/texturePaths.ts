@@ -1,5 +1,6 @@
 import type { PitchTexture } from '../../data/pitchStyles';
-import { createRange, drawCircle, drawPolyline, drawRectangle, getNoise } from './groundPaths';
+import { createRange } from '../../engine/math/arithmetic';
+import { drawCircle, drawPolyline, drawRectangle, getNoise } from './groundPaths';
 import type { Projection } from './projection';
 
 /** One path, filled with the even-odd rule, or stroked when strokeWidth is set. */

@@ -13,7 +13,7 @@ function compareKitNumbers(first: SquadMember, second: SquadMember): number {
   return (first.kitNumber ?? Number.MAX_VALUE) - (second.kitNumber ?? Number.MAX_VALUE);
 }
 
-/** A national team's list names each player's club, and leaves out the flag that all of them share. */
+/** A national team's list names each player's club, and omits the flag that all of them share. */
 export function describeSquadList(context: ContentContext): ImageDescription {
   const { squad, t, formatters } = context;
   const createFullEntry = createEntryFactory(context, 'full');

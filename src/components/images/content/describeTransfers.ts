@@ -44,7 +44,7 @@ function createMovesPanel(
     headerColor: direction === 'ins' ? 'success' : 'ink',
     caption: '',
     summary: { text: hasTotal ? formatters.formatExactMoney(total) : '' },
-    // The panel already says that each player arrives or leaves.
+    // The panel's heading gives the direction, so the entries have no marks.
     entries: moves.map((move) => ({
       ...createEntry(move.member),
       ...describeTerms(move, context),
