@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getRoleLabel } from '../data/roles';
 import { getFormationLabel } from '../engine/formation/getFormationLabel';
-import { getTextDirection, isolateLeftToRight } from '../engine/formatting/bidi';
+import { getTextDirection, isolateLeftToRight, isolateText } from '../engine/formatting/bidi';
 import { joinDetails } from '../engine/formatting/details';
 import { getDisplayNames } from '../engine/squad/displayNames';
 import { getBenchMembers, isCountedMember } from '../engine/squad/selectors';
@@ -15,17 +15,24 @@ import type { Formatters } from './createFormatters';
 export function formatSquadMessage(squad: Squad, t: TFunction, formatters: Formatters): string {
   const { language, displayCurrency } = formatters;
   const namesById = getDisplayNames(squad, language);
+  const direction = getTextDirection(language);
+
+  /** Isolated in a right-to-left message, where the period of "Arda G." would precede the name. */
+  function getName(playerId: string): string {
+    const name = namesById[playerId] ?? '';
+    return direction === 'rtl' && name.endsWith('.') ? isolateText(name) : name;
+  }
 
   function formatName(playerId: string): string {
-    const name = namesById[playerId] ?? '';
+    const name = getName(playerId);
     return playerId === squad.captainId ? t('send.message.captain', { name }) : name;
   }
 
   const formatMember = ({ player }: SquadMember): string => formatName(player.id);
   const formatTransfer = (entry: PlanEntry): string =>
-    `${namesById[entry.member.player.id]} (${describeFee(entry, t, formatters)})`;
+    `${getName(entry.member.player.id)} (${describeFee(entry, t, formatters)})`;
 
-  const formationLabel = isolateLeftToRight(getFormationLabel(squad), getTextDirection(language));
+  const formationLabel = isolateLeftToRight(getFormationLabel(squad), direction);
   const starterLines = squad.slots.flatMap(({ role, playerId }) =>
     playerId === null ? [] : `${t(`common.role.${getRoleLabel(role)}`)}: ${formatName(playerId)}`,
   );

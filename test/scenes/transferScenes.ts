@@ -57,6 +57,7 @@ export const transferScenes: Record<string, Scene> = {
     await app.tapControl(app.t('common.close'));
     await visitState('transfers-discard');
     await app.tapControl(app.t('common.discard.cancel'));
+    await app.getControl(app.t('transfers.form.fromClub'), 'textbox').fill('Bayern');
     await app.tapControl(app.t('common.save'));
     await visitState('transfers-over-budget');
     await app.tapControl(app.t('transfers.complete.action'));

@@ -46,6 +46,7 @@ export function DateField(props: DateFieldProps): ReactElement {
         <SelectField
           label={label}
           value={value === null ? t('players.date.notSet') : formatDate(value)}
+          isPlaceholder={value === null}
           error={error}
           icon="calendar"
           onPress={togglePicker}

@@ -6,7 +6,7 @@ import { Flag } from '../../components/Flag';
 import { Checkbox, Pressable, SPACING, Text, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { getAge } from '../../engine/formatting/calendarDate';
-import { joinDetails } from '../../engine/formatting/details';
+import { joinDetailsInDirection } from '../../engine/formatting/details';
 import { findSlotIndex, getBackupSlotIndexes } from '../../engine/squad/selectors';
 import { isNewSigning } from '../../engine/transfer/selectors';
 import { getMemberActionProps } from '../../features/PlayerSheets/memberActions';
@@ -53,7 +53,7 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
       ? t('editor.bench.backupFor', {
           roles: isolateLeftToRight([...backupRoles].join(', '), direction),
         })
-      : isolateLeftToRight(formatPlayerRoles(player, t), direction),
+      : formatPlayerRoles(player, t),
     player.birthDate && getAge(player.birthDate, today),
   ];
   const togglePlayer = (): void => selection.togglePlayers([player.id]);
@@ -87,7 +87,7 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
         <View style={styles.details}>
           <Flag nationCode={player.nationalityCode} width={FLAG_WIDTH} />
           <Text variant="caption" color="textSubtle" style={styles.text}>
-            {joinDetails(details)}
+            {joinDetailsInDirection(details, direction)}
           </Text>
         </View>
       </View>

@@ -10,6 +10,8 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface SelectFieldProps extends FieldFrameProps {
   value: string;
+  /** True when value only says that nothing is selected. */
+  isPlaceholder?: boolean;
   onPress: () => void;
   leading?: ReactNode;
   icon?: IconName;
@@ -19,6 +21,7 @@ interface SelectFieldProps extends FieldFrameProps {
 export function SelectField({
   label,
   value,
+  isPlaceholder,
   error,
   onPress,
   leading,
@@ -35,7 +38,9 @@ export function SelectField({
       <FieldFrame label={label} error={error}>
         <View style={styles.row}>
           {leading}
-          <Text style={styles.value}>{value}</Text>
+          <Text color={isPlaceholder ? 'textSubtle' : 'text'} style={styles.value}>
+            {value}
+          </Text>
           <Icon name={icon} size={18} color="textSubtle" />
         </View>
       </FieldFrame>
