@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Lists each text in root that is drawn below 10 px, truncated, broken inside a
- * word, or drawn outside the screen or the box around it.
+ * word, or drawn outside the screen or the box around it, and each clipped search placeholder.
  */
 export function findTextFaults(root: Element): string[] {
   const TOLERANCE_PX = 1.5;
@@ -95,6 +95,19 @@ export function findTextFaults(root: Element): string[] {
       }
     }
     return false;
+  }
+
+  function isPlaceholderClipped(input: HTMLInputElement) {
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    const { fontWeight, fontSize, fontFamily } = getComputedStyle(input);
+    context.font = `${fontWeight} ${fontSize} ${fontFamily}`;
+    return input.value === '' && context.measureText(input.placeholder).width > input.clientWidth;
+  }
+
+  for (const input of root.querySelectorAll<HTMLInputElement>('[role="searchbox"]')) {
+    if (input.checkVisibility() && isPlaceholderClipped(input)) {
+      faults.add(`clipped placeholder: ${input.placeholder}`);
+    }
   }
 
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
