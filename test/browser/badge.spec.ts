@@ -28,3 +28,16 @@ test('the preview, a field, its error and Save stay visible above the keyboard',
     await expect(locator).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('the sliders of a custom color scroll into view', async ({ app }) => {
+  const squad = buildSquad();
+  await app.open({ squads: [squad] });
+  await app.tapControl(squad.name);
+  await app.tapControl('Badge');
+
+  await app.tapControl(app.t('images.colorPicker.anyColor'));
+
+  await expect(app.getControl(app.t('images.colorPicker.hue'), 'slider')).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -124,6 +124,12 @@ export function ImageControls({
 }
 
 const styles = StyleSheet.create({
-  formatRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  formatRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
   formatRowItem: { flexGrow: 1, maxWidth: '100%' },
 });

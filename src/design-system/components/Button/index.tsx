@@ -15,7 +15,7 @@ import { Text } from '../../primitives/Text';
 import { useTapGuard } from '../../primitives/useTapGuard';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
-import { OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 const VARIANT_COLORS = {
   primary: { fill: 'primary', content: 'onPrimary' },
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    minHeight: 50,
+    minHeight: MIN_TOUCH_SIZE + 2 * OUTLINE_WIDTH,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderWidth: OUTLINE_WIDTH,

@@ -1,12 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useScrollToView } from '../FormScrollView';
 import { ScrollRow } from '../ScrollRow';
 import { SectionHeader } from '../SectionHeader';
 import { Icon } from '../../primitives/Icon';
 import { Pressable } from '../../primitives/Pressable';
+import { useContentColumn } from '../../primitives/useContentColumn';
 import { useTheme } from '../../themes/ThemeProvider';
 import { INK, PAPER } from '../../tokens/colors';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
@@ -15,7 +17,10 @@ import type { HexColor } from '../../../types/badge';
 import { CustomColorPanel } from './CustomColorPanel';
 import { convertHsvToHex } from './hsvColor';
 
-const SWATCH_SIZE = 38;
+/** The distance from a swatch to the edge of its touch area. */
+const SWATCH_INSET = 3;
+/** Less than 100, so that a rounding error cannot wrap a row's last swatch. */
+const ROW_WIDTH_PERCENT = 99.9;
 const WEDGE_COUNT = 12;
 /** A fraction of one wedge. It hides the anti-aliasing gaps between adjacent wedges. */
 const WEDGE_OVERLAP = 0.05;
@@ -61,6 +66,22 @@ export function ColorPicker({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
+  const pickerRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
+  const rowWidth = useContentColumn().width - 2 * (SPACING.lg - SWATCH_INSET);
+  const columnCount = Math.floor(rowWidth / MIN_TOUCH_SIZE);
+  const touchAreaStyle: ViewStyle = {
+    width: isCompact ? MIN_TOUCH_SIZE : `${ROW_WIDTH_PERCENT / columnCount}%`,
+    height: isCompact ? MIN_TOUCH_SIZE : rowWidth / columnCount,
+  };
+
+  function toggleCustomPanel(): void {
+    setIsExpanded(!isExpanded);
+    if (!isExpanded) {
+      scrollToView?.(pickerRef.current);
+    }
+  }
+
   const swatchStyle = [styles.swatch, { borderColor: colors.outline }];
   const checkMark = (
     <Icon name="check" size={20} strokeWidth={3} tint={pickReadableColor(value, [PAPER, INK])} />
@@ -74,7 +95,7 @@ export function ColorPicker({
           label={swatch.label}
           aria-checked={index === selectedIndex}
           onPress={() => onChange(swatch.color, index)}
-          style={styles.touchArea}
+          style={touchAreaStyle}
         >
           <View style={[swatchStyle, { backgroundColor: swatch.color }]}>
             {swatch.accentColor !== undefined && (
@@ -88,8 +109,8 @@ export function ColorPicker({
         label={t('images.colorPicker.anyColor')}
         aria-expanded={isExpanded}
         aria-selected={selectedIndex === -1}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.touchArea}
+        onPress={toggleCustomPanel}
+        style={touchAreaStyle}
       >
         <View style={swatchStyle}>
           <View style={StyleSheet.absoluteFill}>
@@ -108,13 +129,21 @@ export function ColorPicker({
   );
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.picker}>
+    <View
+      ref={pickerRef}
+      collapsable={false}
+      role="radiogroup"
+      aria-label={label}
+      style={styles.picker}
+    >
       {isCompact ? (
-        <ScrollRow>{swatchButtons}</ScrollRow>
+        <ScrollRow>
+          <View style={styles.row}>{swatchButtons}</View>
+        </ScrollRow>
       ) : (
         <>
           <SectionHeader title={label} />
-          <View style={styles.row}>{swatchButtons}</View>
+          <View style={[styles.row, styles.wrappingRow]}>{swatchButtons}</View>
         </>
       )}
       {isExpanded && <CustomColorPanel value={value} onChange={onChange} />}
@@ -124,20 +153,11 @@ export function ColorPicker({
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: (SWATCH_SIZE - MIN_TOUCH_SIZE) / 2,
-  },
-  touchArea: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  row: { flexDirection: 'row', marginHorizontal: -SWATCH_INSET },
+  wrappingRow: { flexWrap: 'wrap' },
   swatch: {
-    width: SWATCH_SIZE,
-    height: SWATCH_SIZE,
+    flex: 1,
+    margin: SWATCH_INSET,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: OUTLINE_WIDTH,

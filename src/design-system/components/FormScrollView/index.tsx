@@ -1,4 +1,10 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -6,8 +12,19 @@ import {
   type FocusEvent,
   type LayoutChangeEvent,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../tokens/dimensions';
+
+type MeasurableView = Pick<View, 'measureLayout'>;
+type ScrollToView = (view: MeasurableView | null) => void;
+
+const ScrollToViewContext = createContext<ScrollToView | null>(null);
+
+/** Returns a function that scrolls view to the top of its form, or null outside a FormScrollView. */
+export function useScrollToView(): ScrollToView | null {
+  return useContext(ScrollToViewContext);
+}
 
 /** Scrolls the focused field to the top when the keyboard reduces the viewport. */
 export function FormScrollView({ children }: PropsWithChildren): ReactElement {
@@ -15,12 +32,19 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<FocusEvent['target'] | null>(null);
   const viewportHeightRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
+
+  function scrollToView(view: MeasurableView | null, animated = !isMotionReduced): void {
+    if (contentRef.current) {
+      view?.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated }),
+      );
+    }
+  }
 
   function scrollToFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height < viewportHeightRef.current && contentRef.current) {
-      focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) =>
-        scrollViewRef.current?.scrollTo({ y: y - SPACING.md, animated: false }),
-      );
+    if (layout.height < viewportHeightRef.current) {
+      scrollToView(focusedFieldRef.current, false);
     }
     viewportHeightRef.current = layout.height;
   }
@@ -38,7 +62,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
         onBlur={() => (focusedFieldRef.current = null)}
         style={styles.content}
       >
-        {children}
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
   );
