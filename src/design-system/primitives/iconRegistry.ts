@@ -2,6 +2,7 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
@@ -74,6 +75,7 @@ export const ICONS = {
   add: Plus,
   addPlayer: UserPlus,
   appearance: SunMoon,
+  arrowForward: ArrowRight,
   autoFill: WandSparkles,
   back: ChevronLeft,
   backup: Link,
@@ -148,6 +150,7 @@ export type IconName = keyof typeof ICONS;
 
 /** Icons that are mirrored in a right-to-left layout. */
 export const DIRECTIONAL_ICON_NAMES: readonly IconName[] = [
+  'arrowForward',
   'back',
   'forward',
   'undo',

@@ -44,7 +44,7 @@ export function ChangeTable({ comparison }: { comparison: SquadComparison }): Re
           <Divider />
           <Row label={t('compare.quota')}>
             <QuotaCell summary={quota.before} />
-            <Icon name="forward" size={16} color="textSubtle" />
+            <Icon name="arrowForward" size={16} color="textSubtle" />
             <QuotaCell summary={quota.after} />
           </Row>
         </>
@@ -81,10 +81,12 @@ function ValueRow({
       <Text variant="numeral" color="textSubtle">
         {before === null ? UNKNOWN_VALUE : formatValue(before)}
       </Text>
-      <Icon name="forward" size={16} color="textSubtle" />
+      <Icon name="arrowForward" size={16} color="textSubtle" />
       <Text variant="numeral">{after === null ? UNKNOWN_VALUE : formatValue(after)}</Text>
       {differenceText !== null && (
-        <Chip tone="highlight" maxScale={COMPACT_MAX_TEXT_SCALE} label={differenceText} />
+        <View style={styles.difference}>
+          <Chip tone="highlight" maxScale={COMPACT_MAX_TEXT_SCALE} label={differenceText} />
+        </View>
       )}
     </Row>
   );
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1 },
+  difference: { marginStart: SPACING.xs },
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
-import { Icon, SectionHeader, SPACING, Text } from '../../design-system';
+import { Divider, Icon, SectionHeader, SPACING, Text } from '../../design-system';
 import { compareSquads } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
@@ -50,18 +50,20 @@ function TransferList({
         <SectionHeader title={t(`compare.${kind}`, { total: members.length })} />
       </View>
       {members.length === 0 && <Text color="textSubtle">{t(emptyKey)}</Text>}
-      {members.map(({ player }) => (
-        <PlayerRow
-          key={player.id}
-          player={player}
-          label={getName(player)}
-          subtitle={getClubName(player) ?? undefined}
-          trailing={
-            player.marketValue !== null && (
-              <Text variant="numeral">{formatMoney(player.marketValue)}</Text>
-            )
-          }
-        />
+      {members.map(({ player }, index) => (
+        <Fragment key={player.id}>
+          {index > 0 && <Divider />}
+          <PlayerRow
+            player={player}
+            label={getName(player)}
+            subtitle={getClubName(player) ?? undefined}
+            trailing={
+              player.marketValue !== null && (
+                <Text variant="numeral">{formatMoney(player.marketValue)}</Text>
+              )
+            }
+          />
+        </Fragment>
       ))}
     </View>
   );
