@@ -4,9 +4,9 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { getFormation } from '../src/data/formations';
 import {
   BENCH_HEADER_HEIGHT,
-  BENCH_ITEM_WIDTH,
   BENCH_LIST_HEIGHT,
   BENCH_LIST_INSET,
+  getBenchItemWidth,
   PITCH_ORIGIN,
   type Point,
 } from '../src/screens/SquadEditor/drag/boardGeometry';
@@ -64,7 +64,7 @@ function getBoardPoint(destination: DragDestination): Point {
   }
   return 'benchIndex' in destination
     ? {
-        x: BENCH_LIST_INSET + (destination.benchIndex + 0.5) * BENCH_ITEM_WIDTH,
+        x: BENCH_LIST_INSET + (destination.benchIndex + 0.5) * getBenchItemWidth(BOARD_SIZE.width),
         y: BENCH_LIST_TOP + BENCH_LIST_HEIGHT / 2,
       }
     : destination;

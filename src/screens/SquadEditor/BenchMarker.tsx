@@ -7,7 +7,7 @@ import { isNewSigning } from '../../engine/transfer/selectors';
 import type { Kit } from '../../types/badge';
 import type { SquadMember } from '../../types/squad';
 import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerSheets';
-import { BENCH_ITEM_WIDTH, BENCH_LIST_HEIGHT } from './drag/boardGeometry';
+import { BENCH_LIST_HEIGHT } from './drag/boardGeometry';
 import { DropHighlight } from './drag/DropHighlight';
 import { DraggablePlayer } from './DraggablePlayer';
 
@@ -17,6 +17,7 @@ interface BenchMarkerProps {
   name: string;
   label: string;
   kit: Kit;
+  width: number;
   onAction: (name: PlayerActionName, playerId: string) => void;
 }
 
@@ -29,6 +30,7 @@ export const BenchMarker = memo(function BenchMarker({
   name,
   label,
   kit,
+  width,
   onAction,
 }: BenchMarkerProps): ReactElement {
   const { textScale } = useTheme();
@@ -45,7 +47,7 @@ export const BenchMarker = memo(function BenchMarker({
         label={label}
         isCaptain={isCaptain}
         testID={`bench-${player.id}`}
-        style={styles.control}
+        style={[styles.control, { width }]}
         onAction={onAction}
       >
         <PlayerMarker
@@ -59,7 +61,7 @@ export const BenchMarker = memo(function BenchMarker({
           isGoalkeeper={player.position === 'GK'}
           shirtSize={SHIRT_SIZE}
           fontSize={FONT_SIZE * Math.min(textScale, COMPACT_MAX_TEXT_SCALE)}
-          labelWidth={BENCH_ITEM_WIDTH - SPACING.xs}
+          labelWidth={width - SPACING.xs}
         />
       </DraggablePlayer>
     </View>
@@ -67,5 +69,5 @@ export const BenchMarker = memo(function BenchMarker({
 });
 
 const styles = StyleSheet.create({
-  control: { alignItems: 'center', width: BENCH_ITEM_WIDTH, height: BENCH_LIST_HEIGHT },
+  control: { alignItems: 'center', height: BENCH_LIST_HEIGHT },
 });

@@ -23,9 +23,9 @@ import type { PlayerActionName } from '../../features/PlayerSheets/usePlayerShee
 import { BenchMarker } from './BenchMarker';
 import {
   BENCH_HEADER_HEIGHT,
-  BENCH_ITEM_WIDTH,
   BENCH_LIST_HEIGHT,
   BENCH_LIST_INSET,
+  getBenchItemWidth,
   PITCH_MARGIN,
 } from './drag/boardGeometry';
 import { useDragState } from './drag/dragState';
@@ -33,6 +33,7 @@ import { DropHighlight } from './drag/DropHighlight';
 
 interface BenchStripProps {
   squad: Squad;
+  width: number;
   displayNames: Readonly<Record<string, string>>;
   onPlayerAction: (name: PlayerActionName, playerId: string) => void;
   onAddPress: () => void;
@@ -44,6 +45,7 @@ const LIST_WINDOW_SIZE = 5;
 
 export function BenchStrip({
   squad,
+  width,
   displayNames,
   onPlayerAction,
   onAddPress,
@@ -54,6 +56,7 @@ export function BenchStrip({
   const { colors, direction } = useTheme();
   const { benchScrollOffset } = useDragState();
   const members = getBenchMembers(squad);
+  const itemWidth = getBenchItemWidth(width);
   const handleScroll = useAnimatedScrollHandler((event) => {
     benchScrollOffset.set(event.contentOffset.x);
   });
@@ -97,8 +100,8 @@ export function BenchStrip({
             keyExtractor={({ player }) => player.id}
             getItemLayout={(_, index) => ({
               index,
-              length: BENCH_ITEM_WIDTH,
-              offset: index * BENCH_ITEM_WIDTH,
+              length: itemWidth,
+              offset: index * itemWidth,
             })}
             onScroll={handleScroll}
             renderItem={({ item: member }) => (
@@ -108,6 +111,7 @@ export function BenchStrip({
                 name={displayNames[member.player.id] ?? member.player.shortName}
                 label={getSubstituteLabel(squad, member, t, language)}
                 kit={squad.badge}
+                width={itemWidth}
                 onAction={onPlayerAction}
               />
             )}

@@ -84,6 +84,7 @@ function MeasuredBoard({
       <FillSlotsButton squad={squad} />
       <BenchStrip
         squad={squad}
+        width={width}
         displayNames={displayNames}
         onPlayerAction={onPlayerAction}
         onAddPress={() => openPicker({ kind: 'bench' })}

@@ -29,15 +29,21 @@ export type ToolName = (typeof TOOLS)[number]['name'] | 'share';
 /** On a narrower window, six enlarged labels do not fit in one row. */
 const MIN_WIDTH_FOR_LARGE_TEXT = 375;
 
-export const Toolbar = memo(function Toolbar({
-  onPress,
-}: {
+interface ToolbarProps {
+  /** False while the screen shows another primary button. */
+  isSharePrimary: boolean;
   onPress: (name: ToolName) => void;
-}): ReactElement {
+}
+
+export const Toolbar = memo(function Toolbar({
+  isSharePrimary,
+  onPress,
+}: ToolbarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useContentColumn();
   const maxScale = width >= MIN_WIDTH_FOR_LARGE_TEXT ? COMPACT_MAX_TEXT_SCALE : 1;
+  const shareColor = isSharePrimary ? 'onPrimary' : 'text';
   return (
     <View style={[styles.toolbar, { backgroundColor: colors.panel, borderColor: colors.outline }]}>
       {TOOLS.map(({ name, icon }) => {
@@ -62,9 +68,9 @@ export const Toolbar = memo(function Toolbar({
         onPress={() => onPress('share')}
         style={styles.share}
       >
-        <Card fill="primary" contentStyle={styles.shareContent}>
-          <Icon name="share" size={20} color="onPrimary" />
-          <Text variant="micro" color="onPrimary" align="center" maxScale={maxScale}>
+        <Card fill={isSharePrimary ? 'primary' : 'panel'} contentStyle={styles.shareContent}>
+          <Icon name="share" size={18} color={shareColor} />
+          <Text variant="micro" color={shareColor} align="center" maxScale={maxScale}>
             {t('editor.toolbar.share')}
           </Text>
         </Card>
@@ -94,5 +100,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.tight,
   },
-  shareContent: { alignItems: 'center', padding: SPACING.xxs },
+  shareContent: { alignItems: 'center', padding: SPACING.xxs, paddingTop: SPACING.xs },
 });

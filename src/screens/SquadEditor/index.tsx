@@ -24,6 +24,7 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
   const { squadId } = route.params;
   const { t } = useTranslation();
   const squad = useSquad(squadId);
+  const isEmpty = getMemberCount(squad) === 0;
   const { mustKeepCase } = useFormatters();
   const playerSheets = usePlayerSheets(squadId);
   const [sheetName, setSheetName] = useState<ToolName | null>(null);
@@ -66,7 +67,7 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
         onPlayerAction={playerSheets.runAction}
         onDrop={playerSheets.dropPlayer}
       />
-      {getMemberCount(squad) === 0 && (
+      {isEmpty && (
         <PasteButtonRow squadId={squadId} style={styles.startButtons}>
           <Button
             label={t('editor.startFromClub')}
@@ -75,7 +76,7 @@ export function SquadEditorScreen({ navigation, route }: ScreenProps<'SquadEdito
           />
         </PasteButtonRow>
       )}
-      <Toolbar onPress={openTool} />
+      <Toolbar isSharePrimary={!isEmpty} onPress={openTool} />
       <PlayerSheets squad={squad} controller={playerSheets} />
       <FormationSheet squad={squad} isVisible={sheetName === 'formation'} onClose={closeSheet} />
       <PitchStyleSheet squad={squad} isVisible={sheetName === 'pitchStyle'} onClose={closeSheet} />

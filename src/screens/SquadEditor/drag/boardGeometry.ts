@@ -24,9 +24,17 @@ export const PITCH_ORIGIN: Point = { x: PITCH_MARGIN + OUTLINE_WIDTH, y: OUTLINE
 
 export const BENCH_HEADER_HEIGHT = 32;
 export const BENCH_LIST_HEIGHT = 66;
-export const BENCH_ITEM_WIDTH = 66;
+const MIN_BENCH_ITEM_WIDTH = 64;
 /** The add button occupies this width before the list, on the start side. */
 export const BENCH_LIST_INSET = PITCH_MARGIN + 48;
+
+/** Returns a width at which the board's edge halves an item, which shows that the bench scrolls. */
+export function getBenchItemWidth(boardWidth: number): number {
+  'worklet';
+  const listWidth = boardWidth - BENCH_LIST_INSET;
+  const wholeItemCount = Math.floor(listWidth / MIN_BENCH_ITEM_WIDTH - 0.5);
+  return Math.floor(listWidth / (wholeItemCount + 0.5));
+}
 
 /** Returns the size of the area inside the pitch's outline. */
 export function getPitchSize(
@@ -75,10 +83,8 @@ export function findDropTarget(
     return null;
   }
   const listX = (geometry.isBenchMirrored ? geometry.width - x : x) - BENCH_LIST_INSET;
-  const playerId =
-    y >= listTop && listX >= 0
-      ? geometry.benchPlayerIds[Math.floor((listX + benchScrollOffset) / BENCH_ITEM_WIDTH)]
-      : undefined;
+  const benchIndex = Math.floor((listX + benchScrollOffset) / getBenchItemWidth(geometry.width));
+  const playerId = y >= listTop && listX >= 0 ? geometry.benchPlayerIds[benchIndex] : undefined;
   return playerId === undefined ? { type: 'bench' } : { type: 'benchPlayer', playerId };
 }
 

@@ -3,9 +3,9 @@ import { getFormation } from '../../../../data/formations';
 import { getPitchStyle } from '../../../../data/pitchStyles';
 import { layoutMarkers } from '../../../../graphics/pitch/layoutMarkers';
 import {
-  BENCH_ITEM_WIDTH,
   BENCH_LIST_INSET,
   findDropTarget,
+  getBenchItemWidth,
   getPitchSize,
   PITCH_ORIGIN,
 } from '../boardGeometry';
@@ -23,6 +23,7 @@ const geometry = {
   isBenchMirrored: false,
 };
 const mirroredGeometry = { ...geometry, isBenchMirrored: true };
+const BENCH_ITEM_WIDTH = getBenchItemWidth(geometry.width);
 const FIRST_ITEM = { x: BENCH_LIST_INSET + 10, y: 570 };
 
 it.each([geometry, mirroredGeometry])(
@@ -34,6 +35,12 @@ it.each([geometry, mirroredGeometry])(
     expect(findDropTarget(boardGeometry, 0, point, true)).toEqual({ type: 'slot', slotIndex: 1 });
   },
 );
+
+it.each([320, 360, 375, 390, 412, 430])('shows half of a bench item at a width of %i', (width) => {
+  const visibleItemCount = (width - BENCH_LIST_INSET) / getBenchItemWidth(width);
+
+  expect(Math.abs((visibleItemCount % 1) - 0.5)).toBeLessThan(0.1);
+});
 
 it('adds the scroll offset when it finds a bench player', () => {
   expect(findDropTarget(geometry, 7 * BENCH_ITEM_WIDTH, FIRST_ITEM, true)).toEqual({
