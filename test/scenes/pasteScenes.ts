@@ -53,6 +53,9 @@ export const pasteScenes: Record<string, Scene> = {
     await visitState('paste-review-amateurs');
     await app.tapControl(useLabel);
     await visitState('paste-applied');
+    await app.page
+      .getByText(app.t('paste.review.done', { count: 16 }))
+      .waitFor({ state: 'hidden' });
     await app.page.getByTestId('quota-chip').tap();
     await visitState('paste-unknown-nationality');
     await app.tapControl(app.t('quota.unknown.action'));
