@@ -33,7 +33,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   return (
     <ScreenKeyboardAvoidingView style={[styles.fill, { marginHorizontal: margin }]}>
       {hasFailure && (
-        <View style={{ paddingHorizontal: SPACING.sm, paddingTop: insets.top + SPACING.xs }}>
+        <View style={{ paddingHorizontal: SPACING.lg, paddingTop: insets.top + SPACING.sm }}>
           <Banner
             tone="error"
             title={title}

@@ -10,9 +10,16 @@ interface ProgressBarProps {
   fraction: number;
   label: string;
   fill?: ColorToken;
+  /** Shows the start of the fill even when fraction is 0. */
+  isRunning?: boolean;
 }
 
-export function ProgressBar({ fraction, label, fill = 'primary' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  fraction,
+  label,
+  fill = 'primary',
+  isRunning = false,
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(fraction * 100);
   return (
@@ -25,7 +32,7 @@ export function ProgressBar({ fraction, label, fill = 'primary' }: ProgressBarPr
       aria-valuenow={percent}
       style={[styles.track, { borderColor: colors.outline, backgroundColor: colors.panel }]}
     >
-      {fraction > 0 && (
+      {(isRunning || fraction > 0) && (
         <View
           style={{ width: `${percent}%`, minWidth: SPACING.sm, backgroundColor: colors[fill] }}
         />

@@ -36,7 +36,11 @@ export function MissingDatabase({ layout }: MissingDatabaseProps): ReactElement 
 
   const title = t('database.downloading');
   const progressBar = (
-    <ProgressBar fraction={status.phase === 'downloading' ? status.fraction : 0} label={title} />
+    <ProgressBar
+      isRunning
+      fraction={status.phase === 'downloading' ? status.fraction : 0}
+      label={title}
+    />
   );
   return layout === 'banner' ? (
     <Banner tone="info" icon="database" title={title}>

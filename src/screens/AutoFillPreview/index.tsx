@@ -19,21 +19,23 @@ export function AutoFillPreviewScreen({
   const { t } = useTranslation();
   const rosterQuery = useTeamRoster(teamKey);
   const [isSuggested, setIsSuggested] = useState(false);
-  const header = (
-    <ScreenHeader
-      title={t(isSuggested ? 'autoFill.preview.suggestedTitle' : 'autoFill.preview.title')}
-    />
-  );
 
   if (
     rosterQuery.isSuccess &&
     rosterQuery.data &&
     (isSuggested || hasTeamLineup(rosterQuery.data.team))
   ) {
-    return <LineupPreview header={header} squadId={squadId} roster={rosterQuery.data} />;
+    const title = t(isSuggested ? 'autoFill.preview.suggestedTitle' : 'autoFill.preview.title');
+    return (
+      <LineupPreview
+        header={<ScreenHeader title={title} />}
+        squadId={squadId}
+        roster={rosterQuery.data}
+      />
+    );
   }
   return (
-    <Screen header={header}>
+    <Screen header={<ScreenHeader title={t('autoFill.title')} />}>
       <QueryContent query={rosterQuery}>
         {(roster) =>
           roster ? (

@@ -42,5 +42,6 @@ export function ToastHost({ modalId }: { modalId?: string }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  // Wider than any screen's content, so that no part of a covered control shows beside it.
+  toast: { position: 'absolute', left: SPACING.sm, right: SPACING.sm },
 });

@@ -123,6 +123,13 @@ describe('with a rule that the user set', () => {
 describe('a club without a line-up', () => {
   const snapshot = buildSnapshotWithoutLineup();
 
+  it('is not titled as a known line-up', async () => {
+    await openPreview(CLUB_WITHOUT_LINEUP.name, null, snapshot);
+    await screen.findByRole('button', { name: 'Suggest a line-up' });
+
+    expect(screen.queryByText(/last known line-up/i)).toBeNull();
+  });
+
   it('fills every slot with the suggested line-up', async () => {
     const loadSquad = await openPreview(CLUB_WITHOUT_LINEUP.name, null, snapshot);
 
