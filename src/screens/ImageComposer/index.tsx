@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  OUTLINE_WIDTH,
   Screen,
   SPACING,
   useIsKeyboardVisible,
@@ -90,7 +91,16 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
       }
       footer={!isRuleMissing && !isKeyboardVisible && <ExportBar {...imageExport} />}
     >
-      <View style={{ flex: isRuleMissing ? 1 : previewFlex, backgroundColor: colors.panelMuted }}>
+      <View
+        style={[
+          styles.preview,
+          {
+            flex: isRuleMissing ? 1 : previewFlex,
+            backgroundColor: colors.panelMuted,
+            borderColor: colors.outline,
+          },
+        ]}
+      >
         {isRuleMissing ? (
           <EmptyState
             icon="quota"
@@ -163,6 +173,7 @@ export function ImageComposerScreen({ route }: ScreenProps<'ImageComposer'>): Re
 }
 
 const styles = StyleSheet.create({
+  preview: { borderBottomWidth: OUTLINE_WIDTH },
   scrollView: { flex: 1 },
   compactScrollView: { flexGrow: 0 },
   controls: {

@@ -63,7 +63,7 @@ function RefreshControls(): ReactElement {
   return (
     <>
       {status.phase === 'downloading' && (
-        <ProgressBar fraction={status.fraction} label={t('database.downloading')} />
+        <ProgressBar isRunning fraction={status.fraction} label={t('database.downloading')} />
       )}
       {status.phase === 'failed' && (
         <AnnouncedBanner
