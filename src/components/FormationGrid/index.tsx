@@ -19,7 +19,10 @@ const TEAM_SIZES = [...new Set(FORMATIONS.map(({ slots }) => slots.length))].sor
   (first, second) => first - second,
 );
 
-function listGroups(teamSize: number, t: TFunction): { title: string; formations: Formation[] }[] {
+function listFormationGroups(
+  teamSize: number,
+  t: TFunction,
+): { title: string; formations: Formation[] }[] {
   const formations = FORMATIONS.filter(({ slots }) => slots.length === teamSize);
   if (teamSize < FULL_TEAM_SIZE) {
     return [{ title: t('editor.formation.aSide', { size: teamSize }), formations }];
@@ -55,7 +58,7 @@ export const FormationGrid = memo(function FormationGrid({
           onChange={(value) => setTeamSize(Number(value))}
         />
       </View>
-      {listGroups(teamSize, t).map(({ title, formations }) => (
+      {listFormationGroups(teamSize, t).map(({ title, formations }) => (
         <View key={title} style={styles.group}>
           <SectionHeader title={title} />
           <FormationTiles

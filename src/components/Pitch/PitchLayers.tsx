@@ -36,7 +36,7 @@ export const PitchLayers = memo(function PitchLayers({
   const projection = createProjection(style, width, height);
   const shortSide = Math.min(width, height);
   const lineWidth = Math.max(0.8, shortSide * 0.0052);
-  const markings = { d: drawMarkings(projection), fill: 'none', stroke: style.lineColor };
+  const markingProps = { d: drawMarkings(projection), fill: 'none', stroke: style.lineColor };
 
   return (
     <G>
@@ -69,14 +69,14 @@ export const PitchLayers = memo(function PitchLayers({
         [6, 3].map((scale) => (
           <Path
             key={scale}
-            {...markings}
+            {...markingProps}
             strokeWidth={lineWidth * scale}
             strokeOpacity={0.13}
             strokeLinejoin="round"
           />
         ))}
       <Path
-        {...markings}
+        {...markingProps}
         strokeWidth={lineWidth}
         strokeOpacity={style.lineOpacity}
         strokeLinecap="round"

@@ -9,14 +9,26 @@ import type { Point, Projection } from '../../graphics/pitch/projection';
 import type { Kit } from '../../types/badge';
 
 const CROWD_ROW_COUNT = 16;
+const CROWD_DASH_COUNT = 9;
 const FLOODLIGHT_POSITIONS = [0.09, 0.91];
 /** Dash and gap lengths that simulate text on the boards. */
-const BOARD_LETTERING = [3, 0.6, 1.5, 0.6, 2.2, 4];
+const BOARD_TEXT_DASHES = [3, 0.6, 1.5, 0.6, 2.2, 4];
 
 interface StadiumProps {
   projection: Projection;
   stadium: StadiumStyle;
   kit?: Kit;
+}
+
+/** A dash pattern of dots with irregular gaps, which widen with colorIndex. */
+function createCrowdDashes(dotSize: number, colorIndex: number): number[] {
+  const dashLength = dotSize / 10;
+  const dotStride = dotSize * 1.15;
+  const maxStrideCount = 3 + colorIndex * 2;
+  return createRange(CROWD_DASH_COUNT).flatMap((index) => {
+    const strideCount = Math.ceil(getNoise(index, colorIndex + 1) * maxStrideCount);
+    return [dashLength, strideCount * dotStride - dashLength];
+  });
 }
 
 /** The stands, boards, far goal and floodlights around a pitch in perspective. */
@@ -31,18 +43,18 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
   const farLeft = projectPoint(-0.05, -0.045);
   const farRight = projectPoint(1.05, -0.045);
   const perimeter = [projectPoint(-0.05, 1), farLeft, farRight, projectPoint(1.05, 1)];
-  const raisePerimeter = (distance: number): Point[] =>
+  const offsetPerimeter = (distance: number): Point[] =>
     perimeter.map(({ x, y }) => ({
       x: x + Math.sign(x - width / 2) * distance * 0.75,
       y: y - distance,
     }));
-  const boardPath = joinPoints(raisePerimeter(unit * 0.9));
+  const boardPath = joinPoints(offsetPerimeter(unit * 0.9));
   const standPath = `${joinPoints([...perimeter, { x: 2 * width, y: 0 }, { x: -width, y: 0 }])}Z`;
   const roofY = farLeft.y - unit * 11.2;
   const roofPath = `M0 ${roofY + unit * 2.6}Q${width / 2} ${roofY - unit * 2} ${width} ${roofY + unit * 2.6}`;
   const dotSize = unit * 0.95;
   const crowdRows = createRange(CROWD_ROW_COUNT).map((row) =>
-    joinPoints(raisePerimeter(unit * (2.9 + row * 1.25 + (row > 2 ? 0.9 : 0)))),
+    joinPoints(offsetPerimeter(unit * (2.9 + row * 1.25 + (row > 2 ? 0.9 : 0)))),
   );
   const crowdColors = [primary, PAPER, secondary, ARTWORK_COLORS.crowd];
 
@@ -69,16 +81,12 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
             stroke={color}
             strokeWidth={dotSize}
             strokeLinecap="round"
-            strokeDasharray={createRange(9).flatMap((index) => [
-              dotSize / 10,
-              dotSize *
-                (1.15 * Math.ceil(getNoise(index, colorIndex + 1) * (3 + colorIndex * 2)) - 0.1),
-            ])}
+            strokeDasharray={createCrowdDashes(dotSize, colorIndex)}
           />
         ))}
       </G>
       <Path
-        d={joinPoints(raisePerimeter(unit * 6.5))}
+        d={joinPoints(offsetPerimeter(unit * 6.5))}
         fill="none"
         stroke={INK}
         strokeWidth={unit * 0.8}
@@ -100,7 +108,7 @@ export function Stadium({ projection, stadium, kit }: StadiumProps): ReactElemen
         stroke={ensureContrast(secondary, boardColor, 4.5)}
         strokeOpacity={0.8}
         strokeWidth={unit * 0.6}
-        strokeDasharray={BOARD_LETTERING.map((length) => length * unit)}
+        strokeDasharray={BOARD_TEXT_DASHES.map((length) => length * unit)}
       />
       <Path d={goalPath} fill={PAPER} fillOpacity={0.35} stroke={PAPER} strokeWidth={unit * 0.45} />
       {FLOODLIGHT_POSITIONS.map((position) => {

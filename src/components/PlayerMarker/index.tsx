@@ -72,7 +72,7 @@ export const PlayerMarker = memo(function PlayerMarker({
   const {
     nameLabel,
     backupLabel,
-    shirtSize: size,
+    shirtSize: fittedShirtSize,
     visibleShirtHeight,
   } = fitPlayerMarker({
     name,
@@ -82,16 +82,24 @@ export const PlayerMarker = memo(function PlayerMarker({
     fontSize,
   });
   const overhang = Math.min(shirtSize * 0.2, Math.max(0, (labelWidth - shirtSize) / 2));
-  const iconSize = Math.max(size * 0.38, Math.min(fontSize * 1.3, size * 0.55));
+  const iconSize = Math.max(
+    fittedShirtSize * 0.38,
+    Math.min(fontSize * 1.3, fittedShirtSize * 0.55),
+  );
   return (
     <DirectionView direction="ltr" testID={testID} style={[styles.marker, { width: labelWidth }]}>
       <View style={{ height: visibleShirtHeight }}>
         <View style={isDimmed && styles.dimmed}>
-          <Shirt kit={kit} size={size} kitNumber={kitNumber} isGoalkeeper={isGoalkeeper} />
+          <Shirt
+            kit={kit}
+            size={fittedShirtSize}
+            kitNumber={kitNumber}
+            isGoalkeeper={isGoalkeeper}
+          />
         </View>
         {foreignCategory !== null && (
-          <View style={[styles.accessory, { end: -overhang * 0.3, top: size * 0.52 }]}>
-            <QuotaMark category={foreignCategory} size={size * 0.36} />
+          <View style={[styles.accessory, { end: -overhang * 0.3, top: fittedShirtSize * 0.52 }]}>
+            <QuotaMark category={foreignCategory} size={fittedShirtSize * 0.36} />
           </View>
         )}
         {isCaptain && (

@@ -7,8 +7,12 @@ import { getVerdictTitle, listFixes, listNotes } from '../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../types/quota';
 import { QuotaCounter } from './QuotaCounter';
 
-const WITHIN_STYLE = { icon: 'radioOn', fill: 'primaryTint', accent: 'onPrimaryTint' } as const;
-const OVER_STYLE = { icon: 'warning', fill: 'errorTint', accent: 'onErrorTint' } as const;
+const WITHIN_QUOTA_STYLE = {
+  icon: 'radioOn',
+  fill: 'primaryTint',
+  accent: 'onPrimaryTint',
+} as const;
+const OVER_QUOTA_STYLE = { icon: 'warning', fill: 'errorTint', accent: 'onErrorTint' } as const;
 
 interface QuotaCardProps {
   summary: QuotaSummary;
@@ -21,7 +25,7 @@ export function QuotaCard({ summary, isCompact = false }: QuotaCardProps): React
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOverQuota = summary.excessCount > 0;
-  const { icon, fill, accent } = isOverQuota ? OVER_STYLE : WITHIN_STYLE;
+  const { icon, fill, accent } = isOverQuota ? OVER_QUOTA_STYLE : WITHIN_QUOTA_STYLE;
   const sentences = isCompact ? [] : [...listFixes(summary, t), ...listNotes(summary, t)];
   return (
     <Card isRaised={!isCompact}>

@@ -28,7 +28,7 @@ const MAX_STRIDE_RATIO = 1.02;
 const SLANT_RATIO = 0.2;
 const GAP_RATIO = 0.22;
 
-/** A row of slanted cells. Excess cells are crossed and young players in foreign cells are barred. */
+/** A row of slanted cells. An `excess` cell has a cross, and a `youngOverflow` cell a dash. */
 export const QuotaMeter = memo(function QuotaMeter({
   cells,
   category = 'foreign',

@@ -4,7 +4,7 @@ import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { INK, PAPER, useSvgId } from '../../design-system';
 import { getRelativeLuminance } from '../../graphics/color/contrast';
 import { getGoalkeeperKit } from '../../graphics/color/goalkeeperKit';
-import { getKitNumberColors } from '../../graphics/color/kitNumberColors';
+import { getKitNumberColors, hasPlainBody } from '../../graphics/color/kitNumberColors';
 import { fitShirtText, SHIRT_FONT_RATIOS } from '../../graphics/pitch/fitShirtText';
 import type { Kit } from '../../types/badge';
 import { Graphic } from '../Graphic';
@@ -50,7 +50,6 @@ export const Shirt = memo(function Shirt({
   const kit = isGoalkeeper ? getGoalkeeperKit(outfieldKit) : outfieldKit;
   const { primary, secondary, kitPattern } = kit;
   const { textColor, panelColor } = getKitNumberColors(kit);
-  const hasPlainBody = kitPattern === 'solid' || kitPattern === 'sleeves';
   const numberText = String(kitNumber);
   const fontSize =
     kitNumber === null
@@ -72,7 +71,7 @@ export const Shirt = memo(function Shirt({
           />
         )}
         <Path d={OUTLINE_PATH} fill={primary} />
-        {!hasPlainBody && (
+        {!hasPlainBody(kitPattern) && (
           <>
             <Defs>
               <ClipPath id={clipId}>

@@ -6,12 +6,17 @@ interface BadgePhotoProps {
   uri: string;
   clips: readonly ClipBox[];
   /** Points per unit of the badge's 100 × 100 box. */
-  unit: number;
+  pointsPerUnit: number;
   onSettled?: () => void;
 }
 
 /** Clips with nested views, because an image inside an SVG reports no load error and is not captured. */
-export function BadgePhoto({ uri, clips, unit, onSettled }: BadgePhotoProps): ReactElement {
+export function BadgePhoto({
+  uri,
+  clips,
+  pointsPerUnit,
+  onSettled,
+}: BadgePhotoProps): ReactElement {
   const photo = (
     <Image
       testID="badge-photo"
@@ -28,14 +33,14 @@ export function BadgePhoto({ uri, clips, unit, onSettled }: BadgePhotoProps): Re
       <View
         style={[
           styles.clip,
-          index === 0 && { start: clip.left * unit, top: clip.top * unit },
+          index === 0 && { start: clip.left * pointsPerUnit, top: clip.top * pointsPerUnit },
           {
-            width: clip.width * unit,
-            height: clip.height * unit,
-            borderTopLeftRadius: clip.topRadius * unit,
-            borderTopRightRadius: clip.topRadius * unit,
-            borderBottomLeftRadius: clip.bottomLeftRadius * unit,
-            borderBottomRightRadius: clip.bottomRightRadius * unit,
+            width: clip.width * pointsPerUnit,
+            height: clip.height * pointsPerUnit,
+            borderTopLeftRadius: clip.topRadius * pointsPerUnit,
+            borderTopRightRadius: clip.topRadius * pointsPerUnit,
+            borderBottomLeftRadius: clip.bottomLeftRadius * pointsPerUnit,
+            borderBottomRightRadius: clip.bottomRightRadius * pointsPerUnit,
           },
         ]}
       >

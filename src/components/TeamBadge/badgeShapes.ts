@@ -11,7 +11,7 @@ export interface ClipBox {
   bottomRightRadius: number;
 }
 
-/** What carries the initials: a black band, or a band or disc in the kit's colors. */
+/** The shape behind the initials: a black band, or a band or disc in the kit's colors. */
 export type PlateKind = 'inkBand' | 'topBand' | 'middleBand' | 'bottomBand' | 'disc';
 
 interface BadgeShape {

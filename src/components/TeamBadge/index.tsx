@@ -38,7 +38,7 @@ export const TeamBadge = memo(function TeamBadge({
 }: TeamBadgeProps): ReactElement {
   const fieldClipId = useSvgId();
   const bandClipId = useSvgId();
-  const unit = size / 100;
+  const pointsPerUnit = size / 100;
   const { outerPath, fieldPath, photoClips, plate } = BADGE_SHAPES[badge.layout];
   const { band, isBandDisc, flag, roundel } = arrangeBadge(badge, photoUri !== null, size);
   const { fillColor, textColor } =
@@ -62,7 +62,12 @@ export const TeamBadge = memo(function TeamBadge({
         </G>
       </Svg>
       {photoUri !== null && (
-        <BadgePhoto uri={photoUri} clips={photoClips} unit={unit} onSettled={onPhotoSettled} />
+        <BadgePhoto
+          uri={photoUri}
+          clips={photoClips}
+          pointsPerUnit={pointsPerUnit}
+          onSettled={onPhotoSettled}
+        />
       )}
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -101,18 +106,18 @@ export const TeamBadge = memo(function TeamBadge({
         </Svg>
       </View>
       {band && (
-        <BadgeRow element={band} unit={unit}>
+        <BadgeRow element={band} pointsPerUnit={pointsPerUnit}>
           <BadgeText element={band} color={textColor} />
         </BadgeRow>
       )}
       {roundel && (
-        <BadgeRow element={roundel} unit={unit}>
+        <BadgeRow element={roundel} pointsPerUnit={pointsPerUnit}>
           <BadgeText element={roundel} color={INK} />
         </BadgeRow>
       )}
       {flag && badge.flagCode !== null && (
-        <BadgeRow element={flag} unit={unit}>
-          <Flag nationCode={badge.flagCode} width={flag.height * 1.5 * unit} />
+        <BadgeRow element={flag} pointsPerUnit={pointsPerUnit}>
+          <Flag nationCode={badge.flagCode} width={flag.height * 1.5 * pointsPerUnit} />
         </BadgeRow>
       )}
     </Graphic>
@@ -121,13 +126,22 @@ export const TeamBadge = memo(function TeamBadge({
 
 interface BadgeRowProps {
   element: BadgeElement;
-  unit: number;
+  pointsPerUnit: number;
   children: ReactNode;
 }
 
-function BadgeRow({ element: { centerY, height }, unit, children }: BadgeRowProps): ReactElement {
+function BadgeRow({
+  element: { centerY, height },
+  pointsPerUnit,
+  children,
+}: BadgeRowProps): ReactElement {
   return (
-    <View style={[styles.row, { top: (centerY - height / 2) * unit, height: height * unit }]}>
+    <View
+      style={[
+        styles.row,
+        { top: (centerY - height / 2) * pointsPerUnit, height: height * pointsPerUnit },
+      ]}
+    >
       {children}
     </View>
   );

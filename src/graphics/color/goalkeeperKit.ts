@@ -14,8 +14,8 @@ const GOALKEEPER_KITS: readonly Kit[] = [
 export const MIN_KIT_COLOR_DISTANCE = 130;
 
 export function getGoalkeeperKit({ primary, secondary }: Kit): Kit {
-  const differsFrom = (kit: Kit, color: HexColor): boolean =>
+  const isDistinctFrom = (kit: Kit, color: HexColor): boolean =>
     getColorDistance(kit.primary, color) >= MIN_KIT_COLOR_DISTANCE;
-  const candidates = GOALKEEPER_KITS.filter((kit) => differsFrom(kit, primary));
-  return candidates.find((kit) => differsFrom(kit, secondary)) ?? candidates[0] ?? NAVY_KIT;
+  const candidates = GOALKEEPER_KITS.filter((kit) => isDistinctFrom(kit, primary));
+  return candidates.find((kit) => isDistinctFrom(kit, secondary)) ?? candidates[0] ?? NAVY_KIT;
 }

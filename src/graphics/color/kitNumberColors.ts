@@ -1,4 +1,4 @@
-import type { HexColor, Kit } from '../../types/badge';
+import type { HexColor, Kit, KitPattern } from '../../types/badge';
 import { BLACK, WHITE, pickReadableColor } from './contrast';
 
 interface KitNumberColors {
@@ -7,10 +7,13 @@ interface KitNumberColors {
   panelColor: HexColor | null;
 }
 
+export function hasPlainBody(kitPattern: KitPattern): boolean {
+  return kitPattern === 'solid' || kitPattern === 'sleeves';
+}
+
 export function getKitNumberColors({ primary, kitPattern }: Kit): KitNumberColors {
-  const isBodyPlain = kitPattern === 'solid' || kitPattern === 'sleeves';
   return {
     textColor: pickReadableColor(primary, [WHITE, BLACK]),
-    panelColor: isBodyPlain ? null : primary,
+    panelColor: hasPlainBody(kitPattern) ? null : primary,
   };
 }

@@ -33,6 +33,7 @@ export interface MarkerLayout {
   height: number;
   hasPerspective: boolean;
   shirtSize: number;
+  /** Sizes the labels. Their text is fitted separately, and is never below MIN_FONT_SIZE. */
   fontSize: number;
   /** In the order of the formation's slots. */
   slots: readonly MarkerBox[];

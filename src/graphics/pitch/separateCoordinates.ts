@@ -45,16 +45,18 @@ export function separateCoordinates<Item>(
   constraints: AxisConstraints<Item>,
 ): number[] | null {
   const { getTarget, getMinDistance, getMin, getMax } = constraints;
-  const raised = raiseCoordinates(items, constraints);
-  if ([...raised].some(([item, coordinate]) => coordinate < getMin(item) - TOLERANCE)) {
+  const raisedCoordinates = raiseCoordinates(items, constraints);
+  if ([...raisedCoordinates].some(([item, coordinate]) => coordinate < getMin(item) - TOLERANCE)) {
     return null;
   }
-  const mirrored = raiseCoordinates(items, {
+  const mirroredCoordinates = raiseCoordinates(items, {
     getTarget: (item) => -getTarget(item),
     getMinDistance: (lower, upper) => getMinDistance(upper, lower),
     getMin: (item) => -getMax(item),
     getMax: (item) => -getMin(item),
   });
-  // The constraints are linear, so the mean of two solutions is one too, and it has no bias.
-  return items.map((item) => ((raised.get(item) ?? 0) - (mirrored.get(item) ?? 0)) / 2);
+  // The constraints are linear, so the mean of two solutions is a solution, biased to neither end.
+  return items.map(
+    (item) => ((raisedCoordinates.get(item) ?? 0) - (mirroredCoordinates.get(item) ?? 0)) / 2,
+  );
 }

@@ -11,24 +11,27 @@ interface TextureLayer {
 }
 
 /** Textures extend past the lines, in field coordinates, to cover the whole view. */
-const MIN = -0.3;
-const MAX = 1.3;
+const MIN_COORDINATE = -0.3;
+const MAX_COORDINATE = 1.3;
+const DOTS_PER_EDGE = 24;
 
 /** The start of every step-th band of bandSize, with one band starting at 0.5. */
 function getBandStarts(bandSize: number, step: number): number[] {
-  const halfCount = Math.ceil((MAX - 0.5) / (bandSize * step));
+  const halfCount = Math.ceil((MAX_COORDINATE - 0.5) / (bandSize * step));
   return createRange(2 * halfCount + 1, -halfCount).map((index) => 0.5 + index * bandSize * step);
 }
 
 function drawRows(projection: Projection, size: number): string {
   return getBandStarts(size, 2)
-    .map((y) => drawRectangle(projection, [MIN, y], [MAX, y + size]))
+    .map((y) => drawRectangle(projection, [MIN_COORDINATE, y], [MAX_COORDINATE, y + size]))
     .join('');
 }
 
 function drawColumns(projection: Projection, size: number): string {
   return getBandStarts(size, 2)
-    .map((x) => drawRectangle(projection, [x - size / 2, MIN], [x + size / 2, MAX]))
+    .map((x) =>
+      drawRectangle(projection, [x - size / 2, MIN_COORDINATE], [x + size / 2, MAX_COORDINATE]),
+    )
     .join('');
 }
 
@@ -38,12 +41,12 @@ function drawDiagonal(
   size: number,
   slope: number,
 ): string {
-  const shift = ((MAX - 0.5) * slope) / projection.aspectRatio;
+  const shift = ((MAX_COORDINATE - 0.5) * slope) / projection.aspectRatio;
   return `${drawPolyline(projection, [
-    [centerX - size / 2 - shift, MIN],
-    [centerX + size / 2 - shift, MIN],
-    [centerX + size / 2 + shift, MAX],
-    [centerX - size / 2 + shift, MAX],
+    [centerX - size / 2 - shift, MIN_COORDINATE],
+    [centerX + size / 2 - shift, MIN_COORDINATE],
+    [centerX + size / 2 + shift, MAX_COORDINATE],
+    [centerX - size / 2 + shift, MAX_COORDINATE],
   ])}Z`;
 }
 
@@ -57,21 +60,21 @@ function drawGrid(projection: Projection, size: number): string {
   return [
     ...getBandStarts(size, 1).map((x) =>
       drawPolyline(projection, [
-        [x, MIN],
-        [x, MAX],
+        [x, MIN_COORDINATE],
+        [x, MAX_COORDINATE],
       ]),
     ),
     ...getBandStarts(size * projection.aspectRatio, 1).map((y) =>
       drawPolyline(projection, [
-        [MIN, y],
-        [MAX, y],
+        [MIN_COORDINATE, y],
+        [MAX_COORDINATE, y],
       ]),
     ),
   ].join('');
 }
 
 /** Short strokes at scattered positions. length is a fraction of the view's width. */
-function drawSpecks(
+function drawScatteredStrokes(
   { width, height }: Projection,
   count: number,
   length: number,
@@ -87,7 +90,7 @@ function drawSpecks(
 }
 
 /** Wide curved strokes across the view, which simulate brush or eraser marks. */
-function drawSweeps({ width, height }: Projection, count: number, channel: number): string {
+function drawBrushStrokes({ width, height }: Projection, count: number, channel: number): string {
   return createRange(count)
     .map((index) => {
       const x = (getNoise(index, channel) - 0.4) * width;
@@ -97,11 +100,11 @@ function drawSweeps({ width, height }: Projection, count: number, channel: numbe
     .join('');
 }
 
-/** Overlapping mounds pathFraction the four edges of the view, as one stroked outline. */
-function drawSnowBanks({ width, height }: Projection): string {
-  return createRange(24)
+/** Overlapping dots along the four edges of the view, as one path to stroke with round caps. */
+function drawEdgeDots({ width, height }: Projection): string {
+  return createRange(DOTS_PER_EDGE)
     .map((index) => {
-      const pathFraction = (index + 0.5) / 24;
+      const pathFraction = (index + 0.5) / DOTS_PER_EDGE;
       const getInset = (channel: number): number => (getNoise(index, channel) - 0.7) * width * 0.05;
       return [
         [pathFraction * width, getInset(1)],
@@ -141,26 +144,43 @@ const TEXTURES: Readonly<Record<PitchTexture, (projection: Projection) => Textur
     { path: [0.22, 0.78].map((x) => drawDiagonal(projection, x, 0.05, -0.5)).join('') },
   ],
   smudges: (projection) => [
-    { path: drawSweeps(projection, 5, 1), strokeWidth: projection.width * 0.17, opacity: 0.35 },
-    { path: drawSweeps(projection, 8, 2), strokeWidth: projection.width * 0.07, opacity: 0.35 },
-    { path: drawSpecks(projection, 90, 0.004, 3), strokeWidth: projection.width * 0.004 },
+    {
+      path: drawBrushStrokes(projection, 5, 1),
+      strokeWidth: projection.width * 0.17,
+      opacity: 0.35,
+    },
+    {
+      path: drawBrushStrokes(projection, 8, 2),
+      strokeWidth: projection.width * 0.07,
+      opacity: 0.35,
+    },
+    { path: drawScatteredStrokes(projection, 90, 0.004, 3), strokeWidth: projection.width * 0.004 },
   ],
   grid: (projection) => [
     { path: drawGrid(projection, 1 / 14), strokeWidth: projection.width * 0.003 },
   ],
   drifts: (projection) => [
     { path: drawRows(projection, 0.1), opacity: 0.35 },
-    { path: drawSnowBanks(projection), strokeWidth: projection.width * 0.1 },
-    { path: drawSpecks(projection, 70, 0.001, 1), strokeWidth: projection.width * 0.014 },
-    { path: drawSpecks(projection, 140, 0.001, 5), strokeWidth: projection.width * 0.007 },
+    { path: drawEdgeDots(projection), strokeWidth: projection.width * 0.1 },
+    { path: drawScatteredStrokes(projection, 70, 0.001, 1), strokeWidth: projection.width * 0.014 },
+    {
+      path: drawScatteredStrokes(projection, 140, 0.001, 5),
+      strokeWidth: projection.width * 0.007,
+    },
   ],
   paving: (projection) => [
     { path: drawGrid(projection, 0.2), strokeWidth: projection.width * 0.005 },
-    { path: drawSpecks(projection, 320, 0.005, 1), strokeWidth: projection.width * 0.005 },
+    {
+      path: drawScatteredStrokes(projection, 320, 0.005, 1),
+      strokeWidth: projection.width * 0.005,
+    },
   ],
   gravel: (projection) => [
     { path: drawRows(projection, 0.1), opacity: 0.3 },
-    { path: drawSpecks(projection, 260, 0.012, 1), strokeWidth: projection.width * 0.005 },
+    {
+      path: drawScatteredStrokes(projection, 260, 0.012, 1),
+      strokeWidth: projection.width * 0.005,
+    },
   ],
 };
 

@@ -19,7 +19,7 @@ const squad = buildSquad({
   starters: [
     buildMember({
       player: buildPlayer({
-        id: 'keeper',
+        id: 'goalkeeper',
         name: 'Valcourt',
       }),
       status: 'injured',
@@ -40,7 +40,7 @@ function renderPitch(props: Partial<ComponentProps<typeof LineupPitch>> = {}) {
 }
 
 describe('LineupPitch', () => {
-  it('names a starter', () => {
+  it('shows the name of a starter', () => {
     renderPitch();
 
     expect(screen.getByTestId('marker-name')).toHaveTextContent('Valcourt');

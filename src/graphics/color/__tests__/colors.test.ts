@@ -8,12 +8,12 @@ import { getPlateColors } from '../plateColors';
 import { mixColors } from '../mixColors';
 
 const PARAMETERS = { seed: 1, numRuns: 300 };
-const hexColor = fc
+const hexColorArbitrary = fc
   .integer({ min: 0, max: 0xffffff })
   .map((value) => `#${value.toString(16).padStart(6, '0').toUpperCase()}`);
-const kits = fc.record({
-  primary: hexColor,
-  secondary: hexColor,
+const kitArbitrary = fc.record({
+  primary: hexColorArbitrary,
+  secondary: hexColorArbitrary,
   kitPattern: fc.constantFrom(...KIT_PATTERNS),
 });
 
@@ -32,7 +32,7 @@ describe('ensureContrast', () => {
 
   it('reaches 4.5 on any background', () => {
     fc.assert(
-      fc.property(hexColor, hexColor, (color, background) => {
+      fc.property(hexColorArbitrary, hexColorArbitrary, (color, background) => {
         expect(
           getContrastRatio(ensureContrast(color, background, 4.5), background),
         ).toBeGreaterThanOrEqual(4.5);
@@ -42,9 +42,9 @@ describe('ensureContrast', () => {
   });
 });
 
-it('dresses the goalkeeper in a color far from any outfield kit', () => {
+it('returns a goalkeeper kit at least MIN_KIT_COLOR_DISTANCE from any outfield kit', () => {
   fc.assert(
-    fc.property(kits, (kit) => {
+    fc.property(kitArbitrary, (kit) => {
       expect(getColorDistance(getGoalkeeperKit(kit).primary, kit.primary)).toBeGreaterThanOrEqual(
         MIN_KIT_COLOR_DISTANCE,
       );
@@ -56,7 +56,7 @@ it('dresses the goalkeeper in a color far from any outfield kit', () => {
 describe('getKitNumberColors', () => {
   it('contrasts the number with any primary color', () => {
     fc.assert(
-      fc.property(kits, (kit) => {
+      fc.property(kitArbitrary, (kit) => {
         expect(
           getContrastRatio(getKitNumberColors(kit).textColor, kit.primary),
         ).toBeGreaterThanOrEqual(4.5);
@@ -71,7 +71,7 @@ describe('getKitNumberColors', () => {
     );
   });
 
-  it('adds a panel on stripes of similar darkness', () => {
+  it('adds a panel on stripes of similar luminance', () => {
     expect(
       getKitNumberColors({ primary: '#1B2A6B', secondary: '#A50044', kitPattern: 'stripes' })
         .panelColor,
@@ -79,9 +79,9 @@ describe('getKitNumberColors', () => {
   });
 });
 
-it("keeps a badge's initials legible on their plate", () => {
+it("gives a badge's initials a contrast of 4.5 with their plate", () => {
   fc.assert(
-    fc.property(kits, (kit) => {
+    fc.property(kitArbitrary, (kit) => {
       const { fillColor, textColor } = getPlateColors(kit);
 
       expect(getContrastRatio(textColor, fillColor)).toBeGreaterThanOrEqual(4.5);

@@ -33,7 +33,7 @@ describe('fitBackupLabel', () => {
   });
 
   it('never draws a name below 10 pt', () => {
-    const options = fc.record({
+    const optionsArbitrary = fc.record({
       name: fc.string({ unit: 'grapheme', maxLength: 40 }),
       hasStatusIcon: fc.boolean(),
       backupCount: fc.integer({ min: 1, max: 12 }),
@@ -43,7 +43,7 @@ describe('fitBackupLabel', () => {
     });
 
     fc.assert(
-      fc.property(options, (labelOptions) => {
+      fc.property(optionsArbitrary, (labelOptions) => {
         expect(fitBackupLabel(labelOptions).nameFontSize).toBeGreaterThanOrEqual(10);
       }),
       { seed: 1 },

@@ -16,14 +16,14 @@ describe('fitNameLabel', () => {
   });
 
   it('never draws a name below 10 pt', () => {
-    const options = fc.record({
+    const optionsArbitrary = fc.record({
       name: fc.string({ unit: 'grapheme', maxLength: 40 }),
       maxWidth: fc.integer({ min: 30, max: 140 }),
       fontSize: fc.integer({ min: 9, max: 20 }),
     });
 
     fc.assert(
-      fc.property(options, (labelOptions) => {
+      fc.property(optionsArbitrary, (labelOptions) => {
         expect(fitNameLabel(labelOptions).nameFontSize).toBeGreaterThanOrEqual(10);
       }),
       { seed: 1 },

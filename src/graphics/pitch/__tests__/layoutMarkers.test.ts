@@ -7,7 +7,7 @@ import { layoutMarkers, type MarkerBox, type MarkerLayout } from '../layoutMarke
 
 const PARAMETERS = { seed: 1, numRuns: 150 };
 
-const layoutOptions = fc.record({
+const layoutOptionsArbitrary = fc.record({
   formation: fc.oneof(fc.constantFrom(...FORMATIONS), movedSquadArbitrary),
   pitchStyle: fc.constantFrom(...PITCH_STYLES),
   hasBackupLine: fc.oneof(fc.boolean(), fc.array(fc.boolean(), { minLength: 11, maxLength: 11 })),
@@ -59,7 +59,7 @@ function layoutEveryFormation(options: { width: number; height: number }) {
 describe('layoutMarkers', () => {
   it('never overlaps two markers', () => {
     fc.assert(
-      fc.property(layoutOptions, (options) => {
+      fc.property(layoutOptionsArbitrary, (options) => {
         expect(findOverlappingBoxes(layoutMarkers(options))).toEqual([]);
       }),
       PARAMETERS,
@@ -68,7 +68,7 @@ describe('layoutMarkers', () => {
 
   it('keeps every marker inside the view', () => {
     fc.assert(
-      fc.property(layoutOptions, (options) => {
+      fc.property(layoutOptionsArbitrary, (options) => {
         expect(findClippedBoxes(layoutMarkers(options), options)).toEqual([]);
       }),
       PARAMETERS,
@@ -77,7 +77,7 @@ describe('layoutMarkers', () => {
 
   it('keeps a slot that is further forward higher on the screen', () => {
     fc.assert(
-      fc.property(layoutOptions, (options) => {
+      fc.property(layoutOptionsArbitrary, (options) => {
         const { slots } = layoutMarkers(options);
         const yPositions = options.formation.slots.map(({ y }, index) => ({
           fieldY: y,
@@ -110,7 +110,7 @@ describe('layoutMarkers', () => {
     });
   });
 
-  it('keeps names at 10 pt or more on the smallest phone', () => {
+  it('sizes labels for 10 pt or more on the smallest phone', () => {
     const fontSizes = layoutEveryFormation({ width: 296, height: 300 }).map(
       ({ fontSize }) => fontSize,
     );
@@ -118,7 +118,7 @@ describe('layoutMarkers', () => {
     expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(10);
   });
 
-  it('keeps names at 9 pt or more on the smallest phone after any sequence of drops', () => {
+  it('sizes labels for 9 pt or more on the smallest phone after any sequence of drops', () => {
     fc.assert(
       fc.property(movedSquadArbitrary, (formation) => {
         const layout = layoutMarkers({ ...DEFAULT_OPTIONS, formation, width: 296, height: 300 });
@@ -151,7 +151,7 @@ describe('findSlotAtPoint', () => {
 
   it('finds each slot at the center of its shirt', () => {
     fc.assert(
-      fc.property(layoutOptions, (options) => {
+      fc.property(layoutOptionsArbitrary, (options) => {
         const randomLayout = layoutMarkers(options);
         const slotIndexes = randomLayout.slots.map(({ centerX, centerY }) =>
           findSlotAtPoint(randomLayout, centerX, centerY),
@@ -162,7 +162,7 @@ describe('findSlotAtPoint', () => {
     );
   });
 
-  it('returns null on open ground', () => {
+  it('returns null for a point more than half a shirt from every slot', () => {
     expect(findSlotAtPoint(layout, 5, 475)).toBeNull();
   });
 

@@ -4,12 +4,12 @@ import { buildPlayer, buildSquad } from '../../../../test/builders';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 
 const retainedPlayer = buildPlayer({ id: 'retained' });
-const before = buildSquad({
+const beforeSquad = buildSquad({
   id: 'a',
   name: 'Before',
   bench: [retainedPlayer, buildPlayer({ id: 'removed' })],
 });
-const after = buildSquad({
+const afterSquad = buildSquad({
   id: 'b',
   name: 'After',
   bench: [
@@ -19,12 +19,12 @@ const after = buildSquad({
   ],
 });
 
-async function openComparison(squads = [before, after]) {
+async function openComparison(squads = [beforeSquad, afterSquad]) {
   await renderApp({ squads, isPro: true });
   await pressControl('Compare squads');
 }
 
-it('counts who comes in and who goes out', async () => {
+it('counts the added and removed players', async () => {
   await openComparison();
 
   expect(screen.getByText('IN · 2')).toBeVisible();
@@ -60,7 +60,7 @@ it('loads a squad that launch did not load', async () => {
   const emptySquads = Array.from({ length: 30 }, (_, index) =>
     buildSquad({ id: `empty-${index}`, name: `Empty ${index}` }),
   );
-  await openComparison([...emptySquads, after]);
+  await openComparison([...emptySquads, afterSquad]);
 
   await pressControl('To, Empty 1');
   fireEvent.scroll(screen.getByTestId('squad-choices'), {
@@ -71,8 +71,8 @@ it('loads a squad that launch did not load', async () => {
   expect(await screen.findByText('IN · 3')).toBeVisible();
 });
 
-it('explains that one squad is not enough', async () => {
-  await openComparison([before]);
+it('shows the empty state when only one squad exists', async () => {
+  await openComparison([beforeSquad]);
 
   expect(screen.getByText(/it takes two squads/i)).toBeVisible();
 });
