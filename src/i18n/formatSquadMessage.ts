@@ -4,6 +4,7 @@ import { getRoleLabel } from '../data/roles';
 import { getFormationLabel } from '../engine/formation/getFormationLabel';
 import { getTextDirection, isolateLeftToRight, isolateText } from '../engine/formatting/bidi';
 import { joinDetails } from '../engine/formatting/details';
+import { formatList } from '../engine/formatting/list';
 import { getDisplayNames } from '../engine/squad/displayNames';
 import { getBenchMembers, isCountedMember } from '../engine/squad/selectors';
 import { getTransferPlan, type PlanEntry } from '../engine/transfer/transferPlan';
@@ -50,7 +51,9 @@ export function formatSquadMessage(squad: Squad, t: TFunction, formatters: Forma
   const paragraphs = [
     joinDetails([squad.name, formationLabel]),
     starterLines.join('\n'),
-    ...lists.map(([key, names]) => (names.length > 0 ? t(key, { names: names.join(', ') }) : '')),
+    ...lists.map(([key, names]) =>
+      names.length > 0 ? t(key, { names: formatList(names, language) }) : '',
+    ),
     t('send.message.howToOpen'),
   ];
   return paragraphs.filter((paragraph) => paragraph !== '').join('\n\n');

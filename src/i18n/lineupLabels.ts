@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { getRoleLabel } from '../data/roles';
+import { joinSpokenDetails } from '../engine/formatting/details';
 import { getLocalName } from '../engine/formatting/localNames';
+import { formatList } from '../engine/formatting/list';
 import { findForeignCategory } from '../engine/quota/quotaSummary';
 import {
   findMember,
@@ -38,10 +40,17 @@ export function getSlotAbbreviation(lineup: Lineup, slotIndex: number, t: TFunct
 }
 
 /** The player's roles, as "CB, RB", or the position's name when none is known. */
-export function formatPlayerRoles({ roles, position }: Player, t: TFunction): string {
+export function formatPlayerRoles(
+  { roles, position }: Player,
+  t: TFunction,
+  language: LanguageCode,
+): string {
   return roles.length === 0
     ? t(`common.positionName.${position}`)
-    : roles.map((role) => t(`common.role.${role}`)).join(', ');
+    : formatList(
+        roles.map((role) => t(`common.role.${role}`)),
+        language,
+      );
 }
 
 function describeMember(
@@ -73,12 +82,14 @@ export function getSlotLabel(
     const name = getLocalName(player, language);
     return status === 'none' ? name : `${name} (${t(`common.status.${status}`)})`;
   });
-  return [
+  return joinSpokenDetails([
     getSlotName(squad, slotIndex, t),
     ...(member ? describeMember(squad, member, t, language) : [t('editor.marker.empty')]),
     ...(category && squad.foreignRule ? [getCategoryName(category, squad.foreignRule, t)] : []),
-    ...(names.length === 0 ? [] : [t('editor.marker.backups', { names: names.join(', ') })]),
-  ].join(', ');
+    ...(names.length === 0
+      ? []
+      : [t('editor.marker.backups', { names: formatList(names, language) })]),
+  ]);
 }
 
 /** The accessibility label of a bench player. */
@@ -91,9 +102,11 @@ export function getSubstituteLabel(
   const roles = getBackupSlotIndexes(lineup, member.player.id).map((slotIndex) =>
     getSlotName(lineup, slotIndex, t),
   );
-  return [
+  return joinSpokenDetails([
     t('editor.bench.substitute'),
     ...describeMember(lineup, member, t, language),
-    ...(roles.length === 0 ? [] : [t('editor.bench.backupFor', { roles: roles.join(', ') })]),
-  ].join(', ');
+    ...(roles.length === 0
+      ? []
+      : [t('editor.bench.backupFor', { roles: formatList(roles, language) })]),
+  ]);
 }

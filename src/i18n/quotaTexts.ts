@@ -1,8 +1,13 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
 import type { LeagueId, RulePreset } from '../data/rulePresets';
-import { isolateLeftToRight, type TextDirection } from '../engine/formatting/bidi';
+import {
+  getTextDirection,
+  isolateLeftToRight,
+  type TextDirection,
+} from '../engine/formatting/bidi';
 import { joinDetails } from '../engine/formatting/details';
+import { formatList } from '../engine/formatting/list';
 import { formatLimits } from '../engine/quota/formatLimits';
 import type {
   LimitKind,
@@ -12,6 +17,7 @@ import type {
   QuotaTerminology,
   RuleValues,
 } from '../types/quota';
+import type { LanguageCode } from '../types/settings';
 
 const LEAGUE_KEYS = {
   'super-lig': 'quota.league.superLig',
@@ -68,15 +74,19 @@ export function getLeagueName({ leagueId }: RulePreset, t: TFunction): string {
   return t(LEAGUE_KEYS[leagueId]);
 }
 
-export function formatSeasons({ seasons }: RulePreset, direction: TextDirection): string {
-  return isolateLeftToRight(seasons.join(', '), direction);
+export function formatSeasons({ seasons }: RulePreset, language: LanguageCode): string {
+  const direction = getTextDirection(language);
+  return formatList(
+    seasons.map((season) => isolateLeftToRight(season, direction)),
+    language,
+  );
 }
 
 /** Returns a name such as "Süper Lig 2025-26". */
-export function getPresetName(preset: RulePreset, t: TFunction, direction: TextDirection): string {
+export function getPresetName(preset: RulePreset, t: TFunction, language: LanguageCode): string {
   return t('quota.rule.leagueSeason', {
     league: getLeagueName(preset, t),
-    season: formatSeasons(preset, direction),
+    season: formatSeasons(preset, language),
   });
 }
 

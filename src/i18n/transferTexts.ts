@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { joinSpokenDetails } from '../engine/formatting/details';
 import { CENTS_PER_UNIT } from '../engine/formatting/money';
 import type { MoneyInputError } from '../engine/formatting/moneyInput';
+import { formatList } from '../engine/formatting/list';
 import { isOverBudget, type PlanEntry, type TransferPlan } from '../engine/transfer/transferPlan';
 import type { Formatters } from './createFormatters';
 
@@ -35,14 +36,13 @@ export function describeOtherClub(
 export function describeFee(
   { transfer: { kind }, fee }: PlanEntry,
   t: TFunction,
-  { formatExactMoney }: Formatters,
+  { formatExactMoney, language }: Formatters,
 ): string {
-  return (
-    joinSpokenDetails([
-      kind !== 'permanent' && t(`transfers.kind.${kind}`),
-      fee && formatExactMoney(fee),
-    ]) || t('transfers.unknownFee')
-  );
+  const parts = [
+    ...(kind === 'permanent' ? [] : [t(`transfers.kind.${kind}`)]),
+    ...(fee === null ? [] : [formatExactMoney(fee)]),
+  ];
+  return parts.length === 0 ? t('transfers.unknownFee') : formatList(parts, language);
 }
 
 /** Returns what is left of the budget or by how much it is exceeded, or null without a budget. */

@@ -11,6 +11,7 @@ import {
   Text,
   useContentColumn,
 } from '../../design-system';
+import { formatList } from '../../engine/formatting/list';
 import { listDifferingStarters } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
@@ -60,8 +61,11 @@ interface ComparedPitchProps {
 
 function ComparedPitch({ side, squad, differingStarters, size }: ComparedPitchProps): ReactElement {
   const { t } = useTranslation();
-  const { getName } = useFormatters();
-  const names = differingStarters.map(({ player }) => getName(player)).join(', ');
+  const { getName, language } = useFormatters();
+  const names = formatList(
+    differingStarters.map(({ player }) => getName(player)),
+    language,
+  );
   return (
     <View style={[styles.column, { width: size.width + 2 * OUTLINE_WIDTH }]}>
       <View aria-hidden style={styles.caption}>

@@ -21,12 +21,12 @@ interface PresetListProps {
 /** Fills a full-height sheet. The search matches a league, its nation, its season or its limits. */
 export function PresetList({ rule, sourceTeam, onSelect }: PresetListProps): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useTheme();
+  const { direction, language } = useTheme();
   const { getNationName } = useFormatters();
   const selectedPreset = findMatchingPreset(rule);
   const options = listPresets(sourceTeam, rule.homeNation).map((preset) => ({
     preset,
-    title: getPresetName(preset, t, direction),
+    title: getPresetName(preset, t, language),
     subtitle: joinDetails([
       getNationName(preset.values.homeNation),
       describeRule(preset.values, t, direction),

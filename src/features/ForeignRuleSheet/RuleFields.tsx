@@ -49,7 +49,7 @@ export function RuleFields({
   onDatePickerExpanded,
 }: RuleFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useTheme();
+  const { language } = useTheme();
   const { getNationName } = useFormatters();
   const today = useToday();
   const blockTaps = useBlockTaps();
@@ -70,12 +70,12 @@ export function RuleFields({
     <>
       <SelectField
         label={t('quota.rule.presets')}
-        value={preset ? getPresetName(preset, t, direction) : t('quota.rule.custom')}
+        value={preset ? getPresetName(preset, t, language) : t('quota.rule.custom')}
         onPress={onPresetPress}
       />
       {newerPreset && (
         <Button
-          label={t('quota.rule.useSeason', { season: formatSeasons(newerPreset, direction) })}
+          label={t('quota.rule.useSeason', { season: formatSeasons(newerPreset, language) })}
           icon="calendar"
           variant="secondary"
           onPress={() => {

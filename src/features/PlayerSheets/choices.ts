@@ -52,7 +52,7 @@ export function createSubstituteChoice(
     title: getLocalName(member.player, language),
     subtitle: joinDetails([
       member.status !== 'none' && t(`common.status.${member.status}`),
-      formatPlayerRoles(member.player, t),
+      formatPlayerRoles(member.player, t, language),
     ]),
     member,
     onPress,

@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { LineupPitch } from '../../components/LineupPitch';
 import { Card } from '../../design-system';
+import { formatList } from '../../engine/formatting/list';
 import { getStarters } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad } from '../../types/squad';
@@ -11,7 +12,7 @@ import type { Squad } from '../../types/squad';
 /** Fills the remaining height of the screen. */
 export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
   const { t } = useTranslation();
-  const { getName } = useFormatters();
+  const { getName, language } = useFormatters();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const names = getStarters(squad).map(({ player }) => getName(player));
   return (
@@ -19,7 +20,7 @@ export function PreviewPitch({ squad }: { squad: Squad }): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={t('autoFill.preview.starters', { names: names.join(', ') })}
+        aria-label={t('autoFill.preview.starters', { names: formatList(names, language) })}
         onLayout={(event) => setLayout(event.nativeEvent.layout)}
         style={StyleSheet.absoluteFill}
       >

@@ -29,7 +29,7 @@ export function useConfirmFill(
   team: Club | NationalTeam,
 ): FillConfirmation {
   const { t } = useTranslation();
-  const { direction } = useTheme();
+  const { language } = useTheme();
   const { getTeamName } = useFormatters();
   const applyTeamName = useApplyTeamName();
   const returnToEditor = useReturnToEditor(filledSquad.id);
@@ -45,7 +45,7 @@ export function useConfirmFill(
   function getMessage(): string {
     const club = getTeamName(team);
     if (preset) {
-      return t('autoFill.rule.message', { club, preset: getPresetName(preset, t, direction) });
+      return t('autoFill.rule.message', { club, preset: getPresetName(preset, t, language) });
     }
     return isClub(team)
       ? t('autoFill.rule.messageWithoutPreset', { club })

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Dialog } from '../../design-system';
+import { formatList } from '../../engine/formatting/list';
+import { useFormatters } from '../../i18n/useFormatters';
 import {
   getCustomPlayerFields,
   updateCustomPlayer,
@@ -26,6 +28,7 @@ interface EditPlayerFormProps {
 
 export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormatters();
   const { playerActions, squadsStore } = useAppStores();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId);
@@ -81,7 +84,10 @@ export function EditPlayerForm({ header, squadId, player }: EditPlayerFormProps)
     return t('players.delete.leavesSquads', {
       name: player.name,
       count: playerSquads.length,
-      squadNames: playerSquads.map(({ name }) => name).join(', '),
+      squadNames: formatList(
+        playerSquads.map(({ name }) => name),
+        language,
+      ),
     });
   }
 

@@ -31,7 +31,7 @@ interface QuotaListProps {
 
 export function QuotaList({ squad, summary, onMemberPress }: QuotaListProps): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useTheme();
+  const { direction, language } = useTheme();
   const season = usePlayerDatabaseStore((state) => state.dbMeta?.season);
   const { getNationName } = useFormatters();
   const handleMemberAction = useMemberAction(squad.id);
@@ -54,7 +54,7 @@ export function QuotaList({ squad, summary, onMemberPress }: QuotaListProps): Re
             <Text variant="caption" color="textSubtle" style={styles.ruleText}>
               {joinDetails([
                 t('quota.limit.homeNation', { nation: getNationName(rule.homeNation) }),
-                preset ? getPresetName(preset, t, direction) : t('quota.rule.custom'),
+                preset ? getPresetName(preset, t, language) : t('quota.rule.custom'),
               ])}
             </Text>
           </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AnnouncedBanner, Button, ProgressBar, SPACING, Text } from '../../design-system';
+import { formatList } from '../../engine/formatting/list';
 import { useIsPro, usePlayerDatabaseStore } from '../../store/StoreProvider';
 import { MissingDatabase } from '../../features/MissingDatabase';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
@@ -34,7 +35,7 @@ export function DatabaseSection(): ReactElement {
 
 function RefreshControls(): ReactElement {
   const { t } = useTranslation();
-  const { getName } = useFormatters();
+  const { getName, language } = useFormatters();
   const isPro = useIsPro();
   const openPaywall = useOpenPaywall();
   const status = usePlayerDatabaseStore((state) => state.downloadStatus);
@@ -50,7 +51,7 @@ function RefreshControls(): ReactElement {
   }, [clearUpdatedStatus]);
 
   function describeDroppedPlayers(players: readonly Player[]): string | undefined {
-    const names = players.map(getName).join(', ');
+    const names = formatList(players.map(getName), language);
     return players.length > 0
       ? t('settings.database.dropped', { count: players.length, names })
       : undefined;

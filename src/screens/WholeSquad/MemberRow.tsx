@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
 import { Checkbox, Pressable, SPACING, Text, useTheme } from '../../design-system';
-import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetailsInDirection } from '../../engine/formatting/details';
+import { formatList } from '../../engine/formatting/list';
 import { findSlotIndex, getBackupSlotIndexes } from '../../engine/squad/selectors';
 import { isNewSigning } from '../../engine/transfer/selectors';
 import { getMemberActionProps } from '../../features/PlayerSheets/memberActions';
@@ -51,9 +51,9 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
     status !== 'none' && t(`common.status.${status}`),
     backupRoles.size > 0
       ? t('editor.bench.backupFor', {
-          roles: isolateLeftToRight([...backupRoles].join(', '), direction),
+          roles: formatList([...backupRoles], language),
         })
-      : formatPlayerRoles(player, t),
+      : formatPlayerRoles(player, t, language),
     player.birthDate && getAge(player.birthDate, today),
   ];
   const togglePlayer = (): void => selection.togglePlayers([player.id]);

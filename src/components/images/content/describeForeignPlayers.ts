@@ -1,4 +1,3 @@
-import { getTextDirection } from '../../../engine/formatting/bidi';
 import { joinDetails } from '../../../engine/formatting/details';
 import { getYoungThreshold } from '../../../engine/quota/classifyMember';
 import { formatLimits } from '../../../engine/quota/formatLimits';
@@ -30,7 +29,7 @@ function listBannerNotes(summary: QuotaSummary, context: ContentContext): string
   return [
     joinDetails([
       formatters.getNationName(summary.rule.homeNation),
-      preset && getPresetName(preset, t, getTextDirection(formatters.language)),
+      preset && getPresetName(preset, t, formatters.language),
     ]),
     joinDetails(
       summary.limits
