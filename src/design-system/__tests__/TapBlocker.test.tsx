@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Dialog, OverlayProvider, TapBlocker } from '..';
 import { TAP_BLOCK_DURATION_MS } from '../components/Overlay/overlayStore';
 
-function ShieldedDialog({ isVisible }) {
+function DialogInTapBlocker({ isVisible }) {
   return (
     <OverlayProvider>
       <TapBlocker>
@@ -34,7 +34,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('captures a touch on a dialog that has just opened', () => {
-  render(<ShieldedDialog isVisible />);
+  render(<DialogInTapBlocker isVisible />);
 
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS - 1));
 
@@ -42,7 +42,7 @@ it('captures a touch on a dialog that has just opened', () => {
 });
 
 it('does not capture a touch after TAP_BLOCK_DURATION_MS', () => {
-  render(<ShieldedDialog isVisible />);
+  render(<DialogInTapBlocker isVisible />);
 
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS));
 
@@ -51,10 +51,10 @@ it('does not capture a touch after TAP_BLOCK_DURATION_MS', () => {
 });
 
 it('covers the screen behind a dialog that has just closed', () => {
-  render(<ShieldedDialog isVisible />);
+  render(<DialogInTapBlocker isVisible />);
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS));
 
-  screen.rerender(<ShieldedDialog isVisible={false} />);
+  screen.rerender(<DialogInTapBlocker isVisible={false} />);
   act(() => jest.advanceTimersByTime(TAP_BLOCK_DURATION_MS - 1));
 
   expect(screen.getByTestId('tap-blocker')).toBeOnTheScreen();
