@@ -98,6 +98,9 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     async switchText(locale: LanguageCode, nextTextScale: number) {
       await page.evaluate(
         (settings) => {
+          if (!window.switchLanguage || !window.previewSwitches) {
+            throw new Error('window.switchLanguage is undefined: the preview is not mounted');
+          }
           window.switchLanguage(settings.locale);
           window.previewSwitches.device.setState({ textScale: settings.textScale });
         },
