@@ -21,6 +21,9 @@ interface Branch {
   orderKeys: string[];
 }
 
+/** Orders the players of one match quality, after those with the best fit, whose penalty is 0. */
+const PENALTIES = { furtherRole: 1, samePosition: 2, otherPosition: 3, customCopy: 4 };
+
 const IS_COPY = 'original_player_id IS NOT NULL';
 
 /** Tests the first role, or the position of a player without roles. */
@@ -31,19 +34,18 @@ function formatBestFitCondition(role: RoleLabel): string {
   return `(${firstRoleTests.join(' OR ')} OR (roles_json = '[]' AND position = '${getRolePosition(role)}'))`;
 }
 
-/**
- * For a player without the best fit: 1 for a further role that fits, 2 for the role's position, 3
- * for the rest and 4 for a custom copy.
- */
+/** For a player who lacks the best fit or is a custom copy. */
 function formatNonzeroPenalty(role: RoleLabel | undefined): string {
   if (role === undefined) {
-    return '4';
+    return String(PENALTIES.customCopy);
   }
   const roleTests = listInterchangeableRoles(role).map(
     (label) => `instr(roles_json, '"${label}"')`,
   );
-  return `CASE WHEN ${IS_COPY} THEN 4 WHEN ${roleTests.join(' OR ')} THEN 1
-    WHEN position = '${getRolePosition(role)}' THEN 2 ELSE 3 END`;
+  return `CASE WHEN ${IS_COPY} THEN ${PENALTIES.customCopy}
+    WHEN ${roleTests.join(' OR ')} THEN ${PENALTIES.furtherRole}
+    WHEN position = '${getRolePosition(role)}' THEN ${PENALTIES.samePosition}
+    ELSE ${PENALTIES.otherPosition} END`;
 }
 
 function getRankColumn({ terms }: Tier): string {

@@ -17,7 +17,7 @@ export const REBUILD_INDEX_STATEMENTS: readonly SqlStatement[] = [
 
 /**
  * Must precede the change to `players`: FTS reads the old row to find the tokens to remove. The
- * player's words stay in search_words until the next rebuild, and match nobody.
+ * player's words stay in search_words until the next rebuild, and match no row.
  */
 export function buildIndexRemoval(id: string): SqlStatement {
   return {

@@ -45,7 +45,7 @@ export async function searchPlayers(
 ): Promise<PlayerPage> {
   const words = getSearchWords(query.text);
   if (words.length === 0) {
-    // Punctuation alone matches nobody.
+    // Punctuation alone matches no row.
     return selectPage(database, query.text.trim() === '' ? [ALL_PLAYERS_TIER] : [], [], query);
   }
 
@@ -92,7 +92,7 @@ export async function searchPlayerNames(
     misspeltSearches.flatMap(({ words }) => words),
   );
   for (const search of misspeltSearches) {
-    // The direct tiers matched nobody, so none has to be excluded.
+    // The direct tiers matched no row, so none has to be excluded.
     search.matches = await selectMatches(search.name, getNearTiers(search.words, corrections));
   }
   return searches.map(({ matches }) => matches);

@@ -88,10 +88,16 @@ function getSingleWordTiers(word: string): Tier[] {
   const isExact = formatTokenCondition(nameKey);
   return [
     {
-      terms: formatLiteral(formatAlternatives([nameKey, `name:${word}`])),
-      rowCondition: `${isExact} OR ${formatTokenCondition(word)}`,
-      quality: `CASE WHEN ${isExact} THEN ${formatQuality('exact')} ELSE ${formatQuality('word')} END`,
+      terms: formatLiteral(nameKey),
+      rowCondition: isExact,
+      quality: formatQuality('exact'),
       isLarge: false,
+    },
+    {
+      terms: formatLiteral(`name:${word}`),
+      rowCondition: formatTokenCondition(word),
+      quality: formatQuality('word'),
+      isLarge: true,
     },
     ...(word.length >= MIN_COMPLETED_LENGTH ? [getCompletionTier(word)] : []),
     {

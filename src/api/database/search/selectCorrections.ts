@@ -49,7 +49,7 @@ function formatCandidateCondition(word: string): string {
     : `(${hasLength} AND (${hasHead} OR ${hasTail}))`;
 }
 
-/** Maps each word of two or more characters to the indexed words that it may stand for. */
+/** Maps each word of two or more characters to the indexed words that it may misspell. */
 export async function selectCorrections(
   database: SqlDatabase,
   words: readonly string[],
