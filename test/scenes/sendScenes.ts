@@ -36,6 +36,18 @@ export const sendScenes: Record<string, Scene> = {
     await visitState('send-composer');
   },
 
+  async 'send a squad to a user with many squads'({ app, visitState }) {
+    const squads = Array.from({ length: 12 }, (_, index) =>
+      buildClubSquad('arsenal', { id: `plan-${index}`, name: `Plan ${index + 1}` }),
+    );
+    await app.open({ squads });
+    await app.tapControl(app.t('paste.open'));
+    await openCode(app, encodeSquad(buildPlanSquad()));
+    await app.tapControl(`${app.t('receive.compare')}, ${app.t('common.none')}`);
+    await app.getControl(squads[0].name, 'radio').waitFor();
+    await visitState('send-compare-choice');
+  },
+
   async 'send a squad to a user at the free limit'({ app, visitState }) {
     const squads = ['Galatasaray', 'Arsenal', 'Al-Hilal'].map((name) => {
       const id = name.toLowerCase();

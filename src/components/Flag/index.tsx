@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { isNationCode } from '../../data/nations';
-import { Icon, INK, LIGHT_COLORS } from '../../design-system';
+import { Icon, INK, LIGHT_COLORS, useTheme } from '../../design-system';
 import type { NationCode } from '../../types/player';
 import { Graphic } from '../Graphic';
 import flagXmlTable from './flags.generated.json';
@@ -17,10 +17,18 @@ export function findFlagXml(nationCode: NationCode): string | undefined {
 interface FlagProps {
   nationCode: NationCode | null;
   width: number;
+  /** For badges and images, which are the same in both themes. */
+  ignoresTheme?: boolean;
 }
 
 /** A 3:2 flag. A null or unknown nationCode draws a question mark. */
-export const Flag = memo(function Flag({ nationCode, width }: FlagProps): ReactElement {
+export const Flag = memo(function Flag({
+  nationCode,
+  width,
+  ignoresTheme,
+}: FlagProps): ReactElement {
+  const { colors } = useTheme();
+  const borderColor = ignoresTheme ? INK : colors.outline;
   const xml = nationCode === null ? undefined : findFlagXml(nationCode);
   const height = (width * 2) / 3;
   const borderWidth = Math.max(1, Math.round(width / 24));
@@ -29,7 +37,7 @@ export const Flag = memo(function Flag({ nationCode, width }: FlagProps): ReactE
       width={width}
       height={height}
       testID={`flag-${nationCode}`}
-      style={[styles.frame, { borderWidth, borderRadius: width / 10 }]}
+      style={[styles.frame, { borderColor, borderWidth, borderRadius: width / 10 }]}
     >
       {xml === undefined ? (
         <Icon name="question" size={height * 0.7} tint={LIGHT_COLORS.textSubtle} />
@@ -50,7 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderColor: INK,
     backgroundColor: LIGHT_COLORS.panelMuted,
   },
 });

@@ -117,7 +117,11 @@ export const TeamBadge = memo(function TeamBadge({
       )}
       {flag && badge.flagCode !== null && (
         <BadgeRow element={flag} pointsPerUnit={pointsPerUnit}>
-          <Flag nationCode={badge.flagCode} width={flag.height * 1.5 * pointsPerUnit} />
+          <Flag
+            ignoresTheme
+            nationCode={badge.flagCode}
+            width={flag.height * 1.5 * pointsPerUnit}
+          />
         </BadgeRow>
       )}
     </Graphic>

@@ -40,7 +40,7 @@ export function ThumbnailGrid<Id extends string>({
   const columnCount = Math.max(1, Math.floor(widthWithGap / (minTileWidth + TILE_GAP)));
   // Rounded down to half a point, so that a full row reaches the margin and never wraps.
   const tileWidth = Math.floor((2 * widthWithGap) / columnCount) / 2 - TILE_GAP;
-  const width = tileWidth - 2 * TILE_INSET;
+  const width = Math.floor(tileWidth) - 2 * TILE_INSET;
   const size = { width, height: Math.round(width / THUMBNAIL_ASPECT_RATIO) };
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>

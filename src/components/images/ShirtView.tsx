@@ -45,7 +45,7 @@ export function ShirtView({ shirt: { rect, kit, entry }, context }: ShirtViewPro
       )}
       {entry.flagCode !== null && (
         <View style={[styles.mark, { start: inset / 2, top }]}>
-          <Flag nationCode={entry.flagCode} width={size * RATIOS.flag} />
+          <Flag ignoresTheme nationCode={entry.flagCode} width={size * RATIOS.flag} />
         </View>
       )}
       {entry.status !== 'none' && (

@@ -86,7 +86,7 @@ export function SpanView({ span, baselineFontSize, context }: SpanViewProps): Re
         </View>
       );
     case 'flag':
-      return <Flag nationCode={span.nationCode} width={span.width} />;
+      return <Flag ignoresTheme nationCode={span.nationCode} width={span.width} />;
     case 'captain':
       return <CaptainIcon size={span.width} />;
     case 'status':

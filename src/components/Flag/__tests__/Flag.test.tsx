@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Flag, findFlagXml } from '..';
 import { NATION_CODES } from '../../../data/nations';
-import { Icon } from '../../../design-system';
+import { Icon, INK, ThemeProvider } from '../../../design-system';
+import { DARK_COLORS } from '../../../design-system/tokens/colors';
 
 describe('Flag', () => {
   it('has a drawing for every nation', () => {
@@ -16,5 +17,20 @@ describe('Flag', () => {
     render(<Flag nationCode="???" width={30} />);
 
     expect(screen.UNSAFE_getByType(Icon).props.name).toBe('question');
+  });
+
+  it.each([
+    [false, DARK_COLORS.outline],
+    [true, INK],
+  ])('in the dark theme with ignoresTheme %s has the outline %s', (ignoresTheme, borderColor) => {
+    render(
+      <ThemeProvider colorScheme="dark" language="en" textScale={1}>
+        <Flag nationCode="DEU" width={30} ignoresTheme={ignoresTheme} />
+      </ThemeProvider>,
+    );
+
+    expect(screen.getByTestId('flag-DEU', { includeHiddenElements: true })).toHaveStyle({
+      borderColor,
+    });
   });
 });
