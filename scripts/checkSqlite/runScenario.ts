@@ -5,7 +5,7 @@ import { recreateTable } from '../../src/api/database/recreateTable';
 import {
   rebuildSearchIndex,
   repairCatalog,
-  isSearchIndexComplete,
+  checkSearchIndex,
 } from '../../src/api/database/repairDatabase';
 import { clearStagedSnapshot } from '../../src/api/database/snapshotInstaller';
 import { createSquadRepository } from '../../src/api/database/squadRepository';
@@ -131,9 +131,10 @@ export async function runUpgradeScenario(database: SqlDatabase): Promise<void> {
   await runEveryQuery(database);
 
   await recreateTable(database, 'clubs');
-  await repairCatalog(database);
+  await repairCatalog(database, 'quick');
   await rebuildSearchIndex(database);
-  await isSearchIndexComplete(database);
+  await checkSearchIndex(database);
   await installSnapshot(database, buildSampleSnapshot());
+  await repairCatalog(database, 'quick');
   await runEveryQuery(database);
 }

@@ -2,9 +2,10 @@ import type { StoreApi } from 'zustand';
 
 import { isCorruptionError } from '../api/database/isCorruptionError';
 import {
-  isSearchIndexComplete,
+  checkSearchIndex,
   rebuildSearchIndex,
   repairCatalog,
+  type CheckDepth,
 } from '../api/database/repairDatabase';
 import type { WriteQueue } from '../api/database/writeQueue';
 import type { AppServices } from '../services/appServices';
@@ -33,22 +34,28 @@ export function createDatabaseRepair({
 }: Dependencies): DatabaseRepair {
   let hasHandledReadError = false;
 
-  async function repairDatabase(shouldRebuildIndex: boolean): Promise<void> {
-    const corruptTables = await repairCatalog(sqlDatabase);
-    if (shouldRebuildIndex || !(await isSearchIndexComplete(sqlDatabase))) {
+  async function repairDatabase(depth: CheckDepth): Promise<void> {
+    const corruptTables = await repairCatalog(sqlDatabase, depth);
+    // checkSearchIndex reads only part of the index, so it cannot rule out the failed read.
+    const indexStatus = depth === 'full' ? 'corrupt' : await checkSearchIndex(sqlDatabase);
+    if (indexStatus !== 'complete') {
       await rebuildSearchIndex(sqlDatabase);
+    }
+    if (indexStatus === 'corrupt') {
       corruptTables.push('player_search');
     }
     if (corruptTables.length > 0) {
       logger.logError('checkDatabase', `Recreated the tables ${corruptTables.join(', ')}`);
       await playerDatabaseStore.getState().loadInstalledDatabase();
+    }
+    if (corruptTables.length > 0 || indexStatus !== 'complete') {
       onRepaired();
     }
   }
 
-  async function checkDatabase(shouldRebuildIndex = false): Promise<void> {
+  async function checkDatabase(depth: CheckDepth): Promise<void> {
     await writeQueue
-      .enqueue(() => repairDatabase(shouldRebuildIndex))
+      .enqueue(() => repairDatabase(depth))
       .catch((error: unknown) => logger.logError('repairDatabase', error));
     const { dbMeta, downloadDatabase, reinstallIfNeeded } = playerDatabaseStore.getState();
     await (dbMeta === null ? downloadDatabase() : reinstallIfNeeded()).catch((error: unknown) =>
@@ -57,12 +64,12 @@ export function createDatabaseRepair({
   }
 
   return {
-    checkDatabase,
+    checkDatabase: () => checkDatabase('quick'),
 
     handleReadError(error) {
       if (isCorruptionError(error) && !hasHandledReadError) {
         hasHandledReadError = true;
-        void checkDatabase(true);
+        void checkDatabase('full');
       }
     },
   };

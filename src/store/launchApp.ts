@@ -44,7 +44,7 @@ export async function launchApp(stores: AppStores): Promise<void> {
       throw error;
     }
     logger.logError('openDatabase', error);
-    await repairCatalog(sqlDatabase);
+    await repairCatalog(sqlDatabase, 'full');
     await openDatabase(stores);
   }
 

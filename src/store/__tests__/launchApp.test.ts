@@ -80,6 +80,51 @@ it('restores the snapshot fields that version 1 discarded', async () => {
   );
 });
 
+it('logs no error at the first launch after an upgrade from version 1', async () => {
+  const stores = await createStores(readFixture(1));
+
+  await launchApp(stores);
+
+  await waitFor(async () => expect(await stores.catalogRepository.needsReinstall()).toBe(false));
+  expect(stores.services.logger.logError).not.toHaveBeenCalled();
+});
+
+it('logs the rebuild of a corrupt index', async () => {
+  const stores = await createStores(readFixture(2), 'DELETE FROM player_search_segdir');
+
+  await stores.databaseRepair.checkDatabase();
+
+  expect(stores.services.logger.logError).toHaveBeenCalledWith(
+    'checkDatabase',
+    'Recreated the tables player_search',
+  );
+});
+
+it('finds a misspelt name after an upgrade from version 1, before the reinstall', async () => {
+  const stores = await createStores(readFixture(1));
+  stores.playerDatabaseStore.setState({ reinstallIfNeeded: () => Promise.resolve() });
+
+  await launchApp(stores);
+
+  await waitFor(async () =>
+    expect(
+      await stores.playerRepository.searchPlayers({ ...SEARCH_QUERY, text: 'odegsard' }),
+    ).toMatchObject({ matches: [{ player: { id: ODEGAARD.id } }] }),
+  );
+});
+
+it('restores the clubs when a read finds invalid JSON between valid delimiters', async () => {
+  const stores = await createStores(readFixture(2), "UPDATE clubs SET last_lineup_json = '[{]'");
+  await launchApp(stores);
+
+  await stores.queryClient.prefetchQuery({
+    queryKey: ['clubs'],
+    queryFn: () => stores.catalogRepository.listAllClubs(),
+  });
+
+  await expectCompleteDatabase(stores);
+});
+
 it('opens the squads when key-value storage cannot be read', async () => {
   const stores = await createStores(readFixture(2));
   stores.services.keyValueStorage.getItem = () => Promise.reject(new Error('read failed'));
