@@ -99,11 +99,16 @@ describe('staging', () => {
   });
 });
 
+it('installs in one batch that clears, six that stage and one that activates', async () => {
+  await installSnapshot(storage.database, LARGE_SNAPSHOT);
+
+  expect(storage.batches).toHaveLength(8);
+});
+
 it('keeps the old database whole after a failure at each batch in turn', async () => {
   const expectedData = await readLiveData(storage);
   const initialBytes = storage.exportBytes();
   await installSnapshot(storage.database, LARGE_SNAPSHOT);
-  expect(storage.batches).toHaveLength(8);
 
   for (const batchIndex of storage.batches.keys()) {
     const { database, exportBytes } = await openStorage(initialBytes);
@@ -211,7 +216,7 @@ describe('a missing member', () => {
     ['Bukayo Saka', { id: SAKA.id }],
     ['My Cousin', { name: 'My Cousin', originalPlayerId: null }],
   ])(
-    'judges a version 1 copy named %s by its fields when the original returns',
+    'classifies a version 1 copy named %s by its fields when the original returns',
     async (name, expectedPlayer) => {
       await storage.players.saveCustomPlayer({ ...SAKA_COPY, name });
       await storage.database.executeBatch([{ sql: 'UPDATE players SET is_edited = NULL' }]);
