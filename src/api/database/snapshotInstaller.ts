@@ -77,7 +77,8 @@ function toNationalTeamRow(team: NationalTeam): TableRow {
 }
 
 function toStagedPlayerRow(player: SnapshotPlayer, index: number): TableRow {
-  return { ...toPlayerRow(player), search_rank: index + 1, source: 'db' };
+  // A spread would copy every column of every player.
+  return Object.assign(toPlayerRow(player), { search_rank: index + 1, source: 'db' });
 }
 
 /** Returns one function for each batch, so that a batch is built only when it is needed. */

@@ -39,7 +39,8 @@ export function buildInsertStatements(table: string, rows: readonly TableRow[]):
     const tuples = valueLists.map((values) => `(${formatPlaceholders(values)})`);
     return {
       sql: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${tuples.join(',')}`,
-      parameters: getBoundValues(valueLists.flat()),
+      // flat() takes several times as long as concat().
+      parameters: getBoundValues(([] as SqlValue[]).concat(...valueLists)),
     };
   });
 }

@@ -1,3 +1,4 @@
+const PLAIN_ASCII_WORDS = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 /** Surrogates are excluded, so that emoji pass through unchanged. */
 const NON_ASCII_CHARACTER = /[\u0080-\ud7ff\ue000-\uffff]/g;
 const DIACRITICS = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u0640|\ufe0f/g;
@@ -45,6 +46,10 @@ function foldCharacter(character: string): string {
  * The result is independent of the locale. An apostrophe is deleted: "N'Golo" becomes "ngolo".
  */
 export function normalizeSearchText(text: string): string {
+  // Most names take this path, which skips three replacements.
+  if (PLAIN_ASCII_WORDS.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .replace(NON_ASCII_CHARACTER, foldCharacter)
     .toLowerCase()

@@ -10,6 +10,10 @@ const VOWELS_WITH_DIGRAPH = /[äöüøå]/gi;
 const DIGRAPHS: Readonly<Record<string, string>> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 const APOSTROPHES = /['’]/g;
 const ARABIC_ARTICLE = /(^|\s)ال(?=\S{3})/g;
+const HAS_OTHER_SPELLING = new RegExp(
+  [VOWELS_WITH_DIGRAPH, APOSTROPHES, ARABIC_ARTICLE].map(({ source }) => source).join('|'),
+  'i',
+);
 
 /** Returns one token for the whole name, independent of its word boundaries. */
 export function getNameKey(words: readonly string[]): string {
@@ -18,6 +22,9 @@ export function getNameKey(words: readonly string[]): string {
 
 /** Adds the spellings "Ruediger" for Rüdiger, "O Reilly" for O'Reilly and هلال for الهلال. */
 export function listSpellings(name: string): string[] {
+  if (!HAS_OTHER_SPELLING.test(name)) {
+    return [name];
+  }
   return [
     ...new Set([
       name,
