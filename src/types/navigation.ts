@@ -1,5 +1,6 @@
 import type { ImageKind } from './image';
 import type { TeamKey } from './snapshot';
+import type { TeamList } from './teamList';
 
 /** Where the player picker or the custom player form puts the chosen player. */
 export type PlayerDestination =
@@ -28,8 +29,8 @@ export type RootStackParamList = {
   AutoFillPreview: { squadId: string; teamKey: TeamKey };
   /** Without squadId, the user chooses between a new squad and an existing one. */
   Paste: { squadId?: string; initialText?: string };
-  /** text must be a list that parseTeamList accepts. */
-  PasteReview: { squadId?: string; text: string };
+  /** list has entries and no error. */
+  PasteReview: { squadId?: string; list: TeamList };
   /** text holds a readable squad code. */
   ReceivedSquad: { text: string };
   ForeignPlayers: { squadId: string };

@@ -9,6 +9,8 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 /** A two-digit year below this is in the 2000s. */
 const CENTURY_PIVOT = 40;
 
+/** Every date pattern needs a four-digit year, or two numbers that one separator joins. */
+const DATE_FRAGMENT = /\d{4}|\d[-./]\d/;
 const YEAR_FIRST = /\b(\d{4}) ?[-./年년] ?(\d\d?) ?[-./月월] ?(\d\d?)(?!\d)[日일]?/g;
 const YEAR_LAST = /\b(\d\d?)[-./](\d\d?)[-./](\d{4}|\d\d)\b/g;
 const DAY_THEN_MONTH_NAME = createLetterPattern(
@@ -54,6 +56,10 @@ export function normalizeDates(line: string, order: DateOrder): string {
     });
   }
 
+  // Most lists have no date, and the patterns with month names are slow to compile and to run.
+  if (!DATE_FRAGMENT.test(line)) {
+    return line;
+  }
   let text = replaceDate(line, YEAR_FIRST, ([year, month, day]) => formatDate(year, month, day));
   text = replaceDate(text, YEAR_LAST, ([first, second, year]) =>
     order === 'dayFirst' ? formatDate(year, second, first) : formatDate(year, first, second),

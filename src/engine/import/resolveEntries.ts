@@ -56,7 +56,7 @@ function narrowMatches(
   matches: readonly PlayerMatch[],
   isPreferred: (match: PlayerMatch) => boolean,
 ): readonly PlayerMatch[] {
-  return matches.some(isPreferred) ? matches.filter(isPreferred) : matches;
+  return matches.length > 1 && matches.some(isPreferred) ? matches.filter(isPreferred) : matches;
 }
 
 /**

@@ -39,7 +39,7 @@ export function PasteScreen({ route, navigation }: ScreenProps<'Paste'>): ReactE
     } else if (list.entries.length === 0) {
       setError(t(text.trim() === '' ? 'paste.error.empty' : 'paste.error.noNames'));
     } else {
-      navigation.navigate('PasteReview', { squadId, text });
+      navigation.navigate('PasteReview', { squadId, list });
     }
   }
 

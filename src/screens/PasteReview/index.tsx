@@ -1,10 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadFailedState } from '../../components/QueryContent/LoadFailedState';
 import {
-  Button,
   LoadingState,
   Screen,
   SearchResultList,
@@ -12,38 +11,31 @@ import {
   Switch,
   useBlockTaps,
 } from '../../design-system';
-import { parseTeamList } from '../../engine/import/parseTeamList';
 import { filterRows, type RowChoice } from '../../engine/import/reviewRows';
 import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
-import { createNationFinder } from '../../i18n/nationNames';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useTeamListMatches } from '../../store/queries/useTeamListMatches';
 import { usePlayerDatabaseStore } from '../../store/StoreProvider';
 import { ChoiceSheet } from './ChoiceSheet';
 import { EntryRow } from './EntryRow';
 import { AdditionalOptions } from './AdditionalOptions';
 import { ModeControl } from './ModeControl';
+import { ReviewFooter } from './ReviewFooter';
 import { ReviewSummary } from './ReviewSummary';
 import { TargetField } from './TargetField';
-import { useApplyList } from './useApplyList';
 import { useListReview } from './useListReview';
 
 export function PasteReviewScreen({ route }: ScreenProps<'PasteReview'>): ReactElement {
-  const { text, squadId: fixedSquadId } = route.params;
+  const { list, squadId: fixedSquadId } = route.params;
   const { t } = useTranslation();
-  const { language } = useFormatters();
   const blockTaps = useBlockTaps();
   const hasDatabase = usePlayerDatabaseStore((state) => state.dbMeta !== null);
-  const list = useMemo(() => parseTeamList(text, createNationFinder(language)), [text, language]);
   const [squadId, setSquadId] = useState(fixedSquadId ?? null);
   const [openRowIndex, setOpenRowIndex] = useState<number | null>(null);
   const query = useTeamListMatches(list.entries, squadId);
   const review = useListReview(list, query.data);
-  const applyList = useApplyList(list, review, squadId);
   const { rows, options } = review;
   const ambiguousIndexes = filterRows(rows, 'ambiguous').map(({ index }) => index);
-  const playerCount = filterRows(rows, 'found').length + filterRows(rows, 'new').length;
   const header = <ScreenHeader title={t('paste.check')} />;
   const targetField = fixedSquadId === undefined && (
     <TargetField squadId={squadId} onChange={setSquadId} />
@@ -75,25 +67,20 @@ export function PasteReviewScreen({ route }: ScreenProps<'PasteReview'>): ReactE
     );
   }
 
-  const footer =
-    ambiguousIndexes.length > 0 ? (
-      <Button
-        label={t('paste.review.chooseNext', { count: ambiguousIndexes.length })}
-        onPress={() => setOpenRowIndex(ambiguousIndexes[0] ?? null)}
-      />
-    ) : (
-      <Button
-        label={t('paste.review.use', { count: playerCount })}
-        isDisabled={playerCount === 0}
-        isBusy={query.isFetching}
-        onPress={applyList}
-      />
-    );
+  const footer = (
+    <ReviewFooter
+      list={list}
+      review={review}
+      squadId={squadId}
+      isBusy={query.isFetching}
+      onOpenRow={setOpenRowIndex}
+    />
+  );
 
   return (
     <Screen header={header} footer={footer}>
       <SearchResultList
-        searchKey={text}
+        searchKey=""
         data={rows}
         keyExtractor={({ index }) => String(index)}
         renderItem={({ item }) => <EntryRow row={item} onPress={setOpenRowIndex} />}
