@@ -41,14 +41,17 @@ function createLabels(entry: ImageEntry, style: MarkerStyle): ShirtLabel[] {
   const { fontSize, detailPosition, hasPlates, maxWidth = Infinity } = style;
   const detailSpans = createDetails(entry, fontSize, 'subtleInk');
   const signingPlateColor = entry.signingLabel === null ? undefined : 'highlight';
+  const plateColor = hasPlates ? 'paper' : signingPlateColor;
   const labels = wrapName(entry.name, fontSize, maxWidth - 2 * PLATE_INSET).map(
     (name): ShirtLabel => ({
       spans: [
         createName({ id: entry.id, name }, fontSize, 'ink'),
         ...(detailPosition === 'inline' ? detailSpans : []),
       ],
-      height: getNameHeight(name, fontSize, HEIGHT_RATIOS.name),
-      plateColor: hasPlates ? 'paper' : signingPlateColor,
+      height: plateColor
+        ? getNameHeight(name, fontSize, HEIGHT_RATIOS.name)
+        : fontSize * HEIGHT_RATIOS.name,
+      plateColor,
     }),
   );
   if (detailPosition === 'below' && detailSpans.length > 0) {

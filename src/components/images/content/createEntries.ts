@@ -13,7 +13,7 @@ import type { EntrySection, ImageEntry } from '../../../graphics/image/imageEntr
 import type { SquadMember } from '../../../types/squad';
 import type { ContentContext } from './contentContext';
 
-const UNCOUNTED_STATUSES = ['outgoing', 'outOfSquad'] as const;
+export const UNCOUNTED_STATUSES = ['outgoing', 'outOfSquad'] as const;
 
 type CreateEntry = (member: SquadMember) => ImageEntry;
 
@@ -61,17 +61,7 @@ export function isShown({ player }: SquadMember, { squad, options }: ContentCont
   return options.showSubs || !isOnBench(squad, player.id);
 }
 
-/** Names the statuses that keep any of members from being counted. */
-export function getUncountedHeading(
-  members: readonly SquadMember[],
-  { t }: ContentContext,
-): string {
-  return UNCOUNTED_STATUSES.filter((status) => members.some((member) => member.status === status))
-    .map((status) => t(`common.status.${status}`))
-    .join(' / ');
-}
-
-/** Lists the counted members under heading, and the others apart. No section is empty. */
+/** Lists the counted members under heading, and the others under their status. No section is empty. */
 export function createBenchSections(
   members: readonly SquadMember[],
   heading: string,
@@ -80,13 +70,15 @@ export function createBenchSections(
   const createEntry = createEntryFactory(context);
   const shownMembers = members.filter((member) => isShown(member, context));
   return [
-    {
-      heading: context.formatters.toUpperCase(heading),
-      entries: shownMembers.filter(isCountedMember).map(createEntry),
-    },
-    {
-      heading: context.formatters.toUpperCase(getUncountedHeading(shownMembers, context)),
-      entries: shownMembers.filter((member) => !isCountedMember(member)).map(createEntry),
-    },
-  ].filter(({ entries }) => entries.length > 0);
+    { heading, members: shownMembers.filter(isCountedMember) },
+    ...UNCOUNTED_STATUSES.map((status) => ({
+      heading: context.t(`common.status.${status}`),
+      members: shownMembers.filter((member) => member.status === status),
+    })),
+  ]
+    .map((section) => ({
+      heading: context.formatters.toUpperCase(section.heading),
+      entries: section.members.map(createEntry),
+    }))
+    .filter(({ entries }) => entries.length > 0);
 }

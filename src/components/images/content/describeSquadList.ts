@@ -4,13 +4,20 @@ import type { PanelContent } from '../../../graphics/image/layoutPanels';
 import { POSITIONS } from '../../../types/player';
 import type { SquadMember } from '../../../types/squad';
 import type { ContentContext, ImageDescription } from './contentContext';
-import { createEntryFactory, getUncountedHeading, isShown } from './createEntries';
+import { createEntryFactory, isShown, UNCOUNTED_STATUSES } from './createEntries';
 import { createPanel } from './createPanel';
 import { createQuotaLine } from './quotaContent';
 
 /** Players without a number come last. */
 function compareKitNumbers(first: SquadMember, second: SquadMember): number {
   return (first.kitNumber ?? Number.MAX_VALUE) - (second.kitNumber ?? Number.MAX_VALUE);
+}
+
+/** Names the statuses that keep any of members from being counted. */
+function getUncountedHeading(members: readonly SquadMember[], { t }: ContentContext): string {
+  return UNCOUNTED_STATUSES.filter((status) => members.some((member) => member.status === status))
+    .map((status) => t(`common.status.${status}`))
+    .join(' / ');
 }
 
 /** A national team's list names each player's club, and omits the flag that all of them share. */

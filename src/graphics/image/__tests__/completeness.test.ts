@@ -18,6 +18,7 @@ import { PITCH_STYLES } from '../../../data/pitchStyles';
 import { changeFormation } from '../../../engine/formation/changeFormation';
 import { moveSlot } from '../../../engine/formation/moveSlot';
 import { linkBackup } from '../../../engine/squad/backupEdits';
+import { setMemberStatus } from '../../../engine/squad/memberEdits';
 import { getMemberCount } from '../../../engine/squad/selectors';
 import { IMAGE_KINDS, type ImageKind } from '../../../types/image';
 import { LANGUAGE_CODES, type LanguageCode } from '../../../types/settings';
@@ -80,6 +81,18 @@ describe('every image names everyone, legibly and without overlap', () => {
         showPositions: true,
         showFlags: true,
       });
+
+      expect(findFaultsInAllImages({ squad, language })).toEqual([]);
+    });
+
+    it('for 40 players with both uncounted statuses', () => {
+      const fullSquad = buildFortyPlayerSquad();
+      const [outgoingId, outOfSquadId] = fullSquad.benchPlayerIds;
+      const squad = setMemberStatus(
+        setMemberStatus(fullSquad, outgoingId, 'outgoing'),
+        outOfSquadId,
+        'outOfSquad',
+      );
 
       expect(findFaultsInAllImages({ squad, language })).toEqual([]);
     });

@@ -41,18 +41,20 @@ function buildSigning(name: string, terms: Partial<Transfer> = {}) {
 }
 
 describe('the line-up', () => {
-  it('lists an outgoing bench player apart from the substitutes', () => {
-    const outgoingMember = buildMember({
-      player: buildPlayer({ id: 'Benali' }),
-      status: 'outgoing',
-    });
-    const squad = buildSquad({ bench: [outgoingMember, buildPlayer({ id: 'Erdem' })] });
+  it('lists the uncounted bench players under their status', () => {
+    const bench = [
+      buildMember({ player: buildPlayer({ id: 'Benali' }), status: 'outgoing' }),
+      buildMember({ player: buildPlayer({ id: 'Soylu' }), status: 'outOfSquad' }),
+      buildPlayer({ id: 'Erdem' }),
+    ];
 
-    expect(getLineTexts(layoutImage({ squad })).slice(-4)).toEqual([
+    expect(getLineTexts(layoutImage({ squad: buildSquad({ bench }) })).slice(-6)).toEqual([
       'SUBSTITUTES',
       '– Erdem 30',
       'OUTGOING',
       '– Benali 30',
+      'OUT OF SQUAD',
+      '– Soylu 30',
     ]);
   });
 
@@ -90,6 +92,16 @@ describe('the line-up', () => {
     const [, backupLine] = getNameLines([findPitch(layoutImage({ squad }))]);
 
     expect(backupLine.spans).toMatchObject([{ text: 'Benali' }, { status: 'outgoing' }]);
+  });
+
+  it('gives an Arabic name a taller plate', () => {
+    const starters = ['صلاح', 'Salah'].map((shirtName) =>
+      buildMember({ player: buildPlayer({ id: shirtName }), shirtName }),
+    );
+
+    const [arabicLine, latinLine] = getNameLines(layoutImage({ squad: buildSquad({ starters }) }));
+
+    expect(arabicLine.rect.height).toBeGreaterThan(latinLine.rect.height);
   });
 
   it('shows the quota while a rule is on', () => {
