@@ -16,17 +16,17 @@ interface GraphicTextProps {
 
 /**
  * Android rounds a font size up to a whole pixel, which would widen text that was fitted. It is
- * rounded down instead, but not below MIN_FONT_SIZE.
+ * rounded down instead, unless that would take it below MIN_FONT_SIZE.
  */
 function getRenderedFontSize(fontSize: number): number {
   if (Platform.OS !== 'android') {
     return fontSize;
   }
   const pixelRatio = PixelRatio.get();
-  const pixelCount = Math.max(
-    Math.floor(fontSize * pixelRatio),
-    Math.ceil(MIN_FONT_SIZE * pixelRatio),
-  );
+  const pixelSize = fontSize * pixelRatio;
+  const wouldCrossMinimum =
+    fontSize >= MIN_FONT_SIZE && Math.floor(pixelSize) < MIN_FONT_SIZE * pixelRatio;
+  const pixelCount = wouldCrossMinimum ? Math.ceil(pixelSize) : Math.floor(pixelSize);
   return (pixelCount - 0.01) / pixelRatio;
 }
 

@@ -128,14 +128,17 @@ interface EmptyShirtProps {
   size: number;
   color: string;
   label?: string;
+  /** Defaults to MIN_FONT_SIZE. An exported image passes 0, so that label is never omitted. */
+  minFontSize?: number;
 }
 
 export const EmptyShirt = memo(function EmptyShirt({
   size,
   color,
   label,
+  minFontSize,
 }: EmptyShirtProps): ReactElement {
-  const fontSize = label === undefined ? null : fitShirtText(label, 'role', size);
+  const fontSize = label === undefined ? null : fitShirtText(label, 'role', size, minFontSize);
   return (
     <Graphic width={size} height={size}>
       <Svg width={size} height={size} viewBox="0 0 100 100">

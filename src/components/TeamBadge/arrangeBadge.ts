@@ -14,6 +14,12 @@ export interface BadgeTextElement extends BadgeElement {
   fontSize: number;
 }
 
+/** In points. */
+interface BadgeSizes {
+  size: number;
+  minFontSize?: number;
+}
+
 interface BadgeArrangement {
   band: BadgeTextElement | null;
   isBandDisc: boolean;
@@ -89,31 +95,32 @@ function fitElementText(
   element: BadgeElement,
   text: string,
   kind: keyof typeof TEXT_RATIOS,
-  badgeSize: number,
+  { size, minFontSize }: BadgeSizes,
 ): BadgeTextElement | null {
   const ratios = TEXT_RATIOS[kind];
-  const height = (element.height * badgeSize) / 100;
+  const height = (element.height * size) / 100;
   const fontSize = fitLegibleFontSize({
     text,
     font: 'display',
     maxWidth: height * ratios.width,
     maxFontSize: height * ratios.fontSize,
+    minFontSize,
     limits: { width: height * ratios.widthLimit, fontSize: height * ratios.fontSizeLimit },
   });
   return fontSize === null ? null : { ...element, text, fontSize };
 }
 
-/** Omits the band or the roundel when size, in points, is too small for its text. */
-export function arrangeBadge(badge: Badge, hasPhoto: boolean, size: number): BadgeArrangement {
+/** Omits the band or the roundel when its text does not fit at sizes.minFontSize. */
+export function arrangeBadge(badge: Badge, hasPhoto: boolean, sizes: BadgeSizes): BadgeArrangement {
   const { initials, flagCode, kitNumber, layout } = badge;
   const { band, flag, roundel } = selectPositions(badge, hasPhoto);
   const isBandDisc = BADGE_SHAPES[layout].plate === 'disc' && !hasPhoto;
   return {
     band:
-      initials === '' ? null : fitElementText(band, initials, isBandDisc ? 'disc' : 'band', size),
+      initials === '' ? null : fitElementText(band, initials, isBandDisc ? 'disc' : 'band', sizes),
     isBandDisc,
     flag: flagCode === null ? null : flag,
     roundel:
-      kitNumber === null ? null : fitElementText(roundel, String(kitNumber), 'roundel', size),
+      kitNumber === null ? null : fitElementText(roundel, String(kitNumber), 'roundel', sizes),
   };
 }

@@ -25,6 +25,8 @@ const DISC_RADIUS = 26;
 interface TeamBadgeProps {
   badge: Badge;
   size: number;
+  /** Defaults to MIN_FONT_SIZE. An exported image passes 0, so that no text is omitted. */
+  minFontSize?: number;
   photoUri?: string | null;
   /** Called when the photo has loaded or has failed to. The pattern shows in place of a failed photo. */
   onPhotoSettled?: () => void;
@@ -33,6 +35,7 @@ interface TeamBadgeProps {
 export const TeamBadge = memo(function TeamBadge({
   badge,
   size,
+  minFontSize,
   photoUri = null,
   onPhotoSettled,
 }: TeamBadgeProps): ReactElement {
@@ -40,7 +43,10 @@ export const TeamBadge = memo(function TeamBadge({
   const bandClipId = useSvgId();
   const pointsPerUnit = size / 100;
   const { outerPath, fieldPath, photoClips, plate } = BADGE_SHAPES[badge.layout];
-  const { band, isBandDisc, flag, roundel } = arrangeBadge(badge, photoUri !== null, size);
+  const { band, isBandDisc, flag, roundel } = arrangeBadge(badge, photoUri !== null, {
+    size,
+    minFontSize,
+  });
   const { fillColor, textColor } =
     plate === 'inkBand' ? { fillColor: INK, textColor: PAPER } : getPlateColors(badge);
 

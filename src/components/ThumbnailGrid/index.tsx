@@ -26,7 +26,7 @@ const THUMBNAIL_ASPECT_RATIO = 0.84;
 const TILE_GAP = SPACING.sm;
 const TILE_INSET = SPACING.xs + OUTLINE_WIDTH;
 
-/** A radio group of thumbnails that spans the window between the screen margins. */
+/** A radio group of thumbnails that spans the content column between the screen margins. */
 export function ThumbnailGrid<Id extends string>({
   label,
   options,

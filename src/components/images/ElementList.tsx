@@ -25,7 +25,14 @@ function renderElement(element: ImageElement, context: DrawingContext): ReactEle
     case 'shirt':
       return <ShirtView shirt={element} context={context} />;
     case 'emptyShirt':
-      return <EmptyShirt size={rect.height} color={element.color} label={element.label} />;
+      return (
+        <EmptyShirt
+          size={rect.height}
+          color={element.color}
+          label={element.label}
+          minFontSize={0}
+        />
+      );
     case 'fill':
       return (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: palette[element.color] }]} />
@@ -33,6 +40,7 @@ function renderElement(element: ImageElement, context: DrawingContext): ReactEle
     case 'badge':
       return (
         <TeamBadge
+          minFontSize={0}
           badge={element.badge}
           size={rect.height}
           photoUri={photoUri}

@@ -11,12 +11,14 @@ export function fitShirtText(
   text: string,
   kind: keyof typeof SHIRT_FONT_RATIOS,
   shirtSize: number,
+  minFontSize?: number,
 ): number | null {
   return fitLegibleFontSize({
     text,
     font: 'display',
     maxWidth: shirtSize * TEXT_WIDTH_RATIO,
     maxFontSize: shirtSize * SHIRT_FONT_RATIOS[kind],
+    minFontSize,
     limits: { width: shirtSize * BODY_WIDTH_RATIO, fontSize: shirtSize * MAX_FONT_SIZE_RATIO },
   });
 }

@@ -21,7 +21,7 @@ interface LineFitOptions extends Required<TextFitOptions> {
   canWrap?: boolean;
 }
 
-interface LegibleFitOptions extends Omit<TextFitOptions, 'minFontSize'> {
+interface LegibleFitOptions extends TextFitOptions {
   /** The capacity of the shape behind the text, which exceeds maxWidth and maxFontSize. */
   limits: { width: number; fontSize: number };
 }
@@ -43,13 +43,17 @@ export function fitFontSize({
   return clampNumber(maxWidth / widthPerPoint, minFontSize, maxFontSize);
 }
 
-/** Like fitFontSize, but at least MIN_FONT_SIZE. Returns null when that size exceeds limits. */
-export function fitLegibleFontSize({ limits, ...options }: LegibleFitOptions): number | null {
-  const minWidth = estimateTextWidth(options.text, options.font, MIN_FONT_SIZE);
-  if (limits.fontSize < MIN_FONT_SIZE || limits.width < minWidth) {
+/** Like fitFontSize, but returns null when the text exceeds limits at minFontSize. */
+export function fitLegibleFontSize({
+  limits,
+  minFontSize = MIN_FONT_SIZE,
+  ...options
+}: LegibleFitOptions): number | null {
+  const minWidth = estimateTextWidth(options.text, options.font, minFontSize);
+  if (limits.fontSize < minFontSize || limits.width < minWidth) {
     return null;
   }
-  return Math.max(MIN_FONT_SIZE, fitFontSize(options));
+  return Math.max(minFontSize, fitFontSize(options));
 }
 
 export function findWidestLine(lines: readonly string[], font: FontRole): string {

@@ -55,10 +55,10 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
   const [pair, setPair] = useState(initialPair);
   const [editedSide, setEditedSide] = useState<Side | null>(null);
   const sheetSide = editedSide ?? 'from';
-  const before = useLoadedSquad(pair.from.id);
-  const after = useLoadedSquad(pair.to.id);
+  const fromSquadState = useLoadedSquad(pair.from.id);
+  const toSquadState = useLoadedSquad(pair.to.id);
   const swappedPair = { from: pair.to, to: pair.from };
-  const failedLoad = [before, after].find(({ hasFailed }) => hasFailed);
+  const failedLoad = [fromSquadState, toSquadState].find(({ hasFailed }) => hasFailed);
 
   function selectSquad(side: Side, summary: SquadSummary): void {
     setPair(summary.id === swappedPair[side].id ? swappedPair : { ...pair, [side]: summary });
@@ -66,11 +66,11 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
   }
 
   function renderComparison(): ReactElement {
-    if (before.squad && after.squad) {
-      return <Comparison beforeSquad={before.squad} afterSquad={after.squad} />;
+    if (fromSquadState.squad && toSquadState.squad) {
+      return <Comparison beforeSquad={fromSquadState.squad} afterSquad={toSquadState.squad} />;
     }
-    if (before.isUnreadable || after.isUnreadable) {
-      const { name } = before.isUnreadable ? pair.from : pair.to;
+    if (fromSquadState.isUnreadable || toSquadState.isUnreadable) {
+      const { name } = fromSquadState.isUnreadable ? pair.from : pair.to;
       return (
         <EmptyState
           icon="database"
@@ -106,7 +106,7 @@ function SquadPairScreen({ initialPair }: { initialPair: SquadPair }): ReactElem
         <Button
           label={t('compare.share')}
           icon="share"
-          isDisabled={!before.squad || !after.squad}
+          isDisabled={!fromSquadState.squad || !toSquadState.squad}
           onPress={() =>
             navigation.navigate('ImageComposer', {
               kind: 'comparison',

@@ -24,6 +24,14 @@ describe('TeamBadge', () => {
     expect(screen.queryByText('10', HIDDEN)).toBeNull();
   });
 
+  it('keeps the number of a small badge when minFontSize is 0', () => {
+    render(
+      <TeamBadge badge={{ ...badge, initials: 'BJK', kitNumber: 10 }} size={34} minFontSize={0} />,
+    );
+
+    expect(screen.getByText('10', HIDDEN)).toBeOnTheScreen();
+  });
+
   it.each(['load', 'error'])("calls onPhotoSettled on the photo's %s event", (eventName) => {
     const onPhotoSettled = jest.fn();
     render(

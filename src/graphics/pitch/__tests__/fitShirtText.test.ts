@@ -15,3 +15,7 @@ it('returns null for a shirt that is too small for a 10 pt number', () => {
 it("returns null for a role that is wider than the shirt's body at 10 pt", () => {
   expect(fitShirtText('ЦАП', 'role', 36)).toBeNull();
 });
+
+it('shrinks a wide role below 10 pt when minFontSize is 0', () => {
+  expect(fitShirtText('ЦАП', 'role', 36, 0)).toBeCloseTo(7.05);
+});
