@@ -18,6 +18,7 @@ export const appScenes: Record<string, Scene> = {
     await app.open({ squads, device: { isStorageFull: true } });
     await app.tapControl(app.t('squads.actionsFor', { name: squads[0].name }));
     await app.tapControl(app.t('squads.duplicate'));
+    await app.page.getByRole('dialog').waitFor({ state: 'detached' });
     await visitState('app-save-failed');
   },
 
