@@ -10,16 +10,14 @@ const SCREEN_SCENES = Object.entries(SCENES).filter(([name]) => !name.startsWith
 /** The longest texts (fr), the longest words (de), wide scripts (el, ru) and right-to-left (ar). */
 const DEFAULT_CHECKED_LANGUAGES: LanguageCode[] = ['de', 'el', 'fr', 'ru', 'ar'];
 
+const LARGE_TEXT_SCALE = 2;
+
 const languages = getRequestedLanguages(DEFAULT_CHECKED_LANGUAGES);
-// Switching these in each state is much faster than running each scene once for each of them.
-const TEXT_SETTINGS = [
-  ...languages.map((language) => ({ language, textScale: 1 })),
-  { language: 'en', textScale: 2 },
-] as const;
 
 test.describe(`text fits in ${languages.join(' ')} at 100% and in en at 200%`, () => {
   test.describe.configure({ timeout: 600_000 });
   test.use({
+    textScale: LARGE_TEXT_SCALE,
     viewport: { width: 360, height: 640 },
     deviceScaleFactor: 1,
     contextOptions: { reducedMotion: 'reduce' },
@@ -32,14 +30,19 @@ test.describe(`text fits in ${languages.join(' ')} at 100% and in en at 200%`, (
       await runScene({
         app,
         async visitState(name, area = page.locator('body')) {
-          await app.waitForStableDom();
-          for (const { language, textScale } of TEXT_SETTINGS) {
-            await app.switchText(language, textScale);
+          async function collectFaults(label: string) {
             const stateFaults = await area.evaluate(findTextFaults);
-            const label = `${name} in ${language} at ${textScale * 100}%`;
-            faults.push(...stateFaults.map((fault) => `${label}: ${fault}`));
+            faults.push(...stateFaults.map((fault) => `${name} ${label}: ${fault}`));
           }
-          await app.switchText('en', 1);
+
+          await app.waitForStableDom();
+          await collectFaults('at 200%');
+          // Switching in each state is much faster than running each scene once per language.
+          for (const language of languages) {
+            await app.switchText(language, 1);
+            await collectFaults(`in ${language}`);
+          }
+          await app.switchText('en', LARGE_TEXT_SCALE);
         },
         visitExport: async () => undefined,
       });
