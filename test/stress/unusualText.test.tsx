@@ -15,8 +15,8 @@ import {
 const MIXED_TEXT = `🦁 علي "O'Neil" %;--`;
 const TEMPLATE_TEXT = '{{name}} $t(x) $& <b>';
 const LONG_TEXT = '🦁علي x'.repeat(2000);
-const SEARCH_TEXTS = [MIXED_TEXT, TEMPLATE_TEXT, '\\ ( [ \u0000', LONG_TEXT.replaceAll(' ', '')];
-const SEARCH_TEXTS_AND_LISTS = [...SEARCH_TEXTS, LONG_TEXT, 'a\nb'];
+const SEARCH_TEXTS = [MIXED_TEXT, TEMPLATE_TEXT, '\\ ( [ \u0000', LONG_TEXT];
+const MULTILINE_SEARCH_TEXTS = [...SEARCH_TEXTS, 'a\nb'];
 
 describe.each([
   ['emoji, Arabic and quotes', MIXED_TEXT, MIXED_TEXT],
@@ -94,25 +94,25 @@ it('shortens a very long image title without splitting an emoji', async () => {
 });
 
 it.each([
-  // A list in the picker's field opens the Paste screen instead.
+  // Several lines in the picker's field open the Paste screen instead.
   ['Name, club or nation', /No player found/i, () => openBenchPicker(SQUAD.name), SEARCH_TEXTS],
   [
     'Club or national team',
     /No team found/i,
     () => pressControls(SQUAD.name, 'Auto-fill'),
-    SEARCH_TEXTS_AND_LISTS,
+    MULTILINE_SEARCH_TEXTS,
   ],
   [
     'Search nations',
     /No nation found/i,
     () => pressControls(SQUAD.name, 'Badge', /^Flag/),
-    SEARCH_TEXTS_AND_LISTS,
+    MULTILINE_SEARCH_TEXTS,
   ],
   [
     'Search currencies',
     /No currency found/i,
     () => pressControls('Settings', /^Currency/),
-    SEARCH_TEXTS_AND_LISTS,
+    MULTILINE_SEARCH_TEXTS,
   ],
 ])('"%s" treats any input as text', async (label, expectedText, openSearch, texts) => {
   await renderApp({ squads: [SQUAD] });

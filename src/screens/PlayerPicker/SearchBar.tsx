@@ -20,11 +20,11 @@ import { countSheetOptions, FilterSheet } from './FilterSheet';
 interface SearchBarProps {
   criteria: PickerCriteria;
   onChange: (changes: Partial<PickerCriteria>) => void;
-  onPasteList: (text: string) => void;
+  onPasteLines: (text: string) => void;
 }
 
 /** The search field, and the button that opens FilterSheet. */
-export function SearchBar({ criteria, onChange, onPasteList }: SearchBarProps): ReactElement {
+export function SearchBar({ criteria, onChange, onPasteLines }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -43,7 +43,7 @@ export function SearchBar({ criteria, onChange, onPasteList }: SearchBarProps): 
           label={t('players.picker.search')}
           value={criteria.text}
           selectTextOnFocus
-          onPasteList={onPasteList}
+          onPasteLines={onPasteLines}
           onChangeText={(text) => onChange({ text })}
         />
       </View>

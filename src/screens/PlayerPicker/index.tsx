@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, LoadingState, Screen, SPACING, useIsKeyboardVisible } from '../../design-system';
-import { hasSquadCode } from '../../engine/share/codeFrame';
 import { getActiveRule } from '../../engine/quota/quotaSummary';
 import { omitUnavailableFilters, type PickerFilters } from '../../engine/search/pickerCriteria';
 import { findMember } from '../../engine/squad/selectors';
@@ -75,12 +74,6 @@ export function PlayerPickerScreen({
     navigation.navigate('NewCustomPlayer', { squadId, destination, initialName });
   }
 
-  function openPaste(text: string): void {
-    // Names that only spaces separate cannot be parsed, so Paste opens empty for a second paste.
-    const isParsable = /[\n,;،、]/.test(text) || hasSquadCode(text);
-    navigation.navigate('Paste', { squadId, initialText: isParsable ? text : '' });
-  }
-
   function renderResults(): ReactElement {
     const banner = hasDatabase ? null : (
       <View style={styles.banner}>
@@ -129,7 +122,7 @@ export function PlayerPickerScreen({
       <SearchBar
         criteria={criteria}
         onChange={(changes) => updateCriteria(squadId, changes)}
-        onPasteList={openPaste}
+        onPasteLines={(initialText) => navigation.navigate('Paste', { squadId, initialText })}
       />
       <FilterChips filters={filters} rule={rule} constraints={constraints} onChange={setFilters} />
       {renderResults()}

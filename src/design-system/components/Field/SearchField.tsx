@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { splitWords, truncateCodePoints } from '../../../engine/formatting/text';
+import { truncateCodePoints } from '../../../engine/formatting/text';
 import { clampNumber } from '../../../engine/math/arithmetic';
 import { Icon } from '../../primitives/Icon';
 import { useTheme } from '../../themes/ThemeProvider';
@@ -11,8 +11,6 @@ import { IconButton } from '../IconButton';
 import { ThemedInput } from './ThemedInput';
 
 const MAX_QUERY_LENGTH = 80;
-/** A text with more words than this is a list, when it is inserted in one change. */
-const MAX_QUERY_WORD_COUNT = 6;
 /** The placeholder is the field's only visible label and cannot wrap, so its scale is limited. */
 const MAX_INPUT_TEXT_SCALE = 1.4;
 /** The width of the longest placeholder of any language, at a text scale of 1. */
@@ -28,17 +26,11 @@ interface SearchFieldProps {
   /** Lets typing replace a value that was restored from an earlier mount. */
   selectTextOnFocus?: boolean;
   onChangeText: (text: string) => void;
-  /** Receives a pasted list in place of onChangeText. Its line breaks may have become spaces. */
-  onPasteList?: (text: string) => void;
+  /** Receives a pasted text of several lines in place of onChangeText. */
+  onPasteLines?: (text: string) => void;
 }
 
-/** On iOS, a single-line input replaces pasted line breaks with spaces, so words are counted too. */
-function isPastedList(text: string, previousText: string): boolean {
-  const isPasted = text.length > previousText.length + 1;
-  return text.trim().includes('\n') || (isPasted && splitWords(text).length > MAX_QUERY_WORD_COUNT);
-}
-
-export function SearchField({ onPasteList, ...props }: SearchFieldProps): ReactElement {
+export function SearchField({ onPasteLines, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, setWidth] = useState(Infinity);
@@ -48,13 +40,23 @@ export function SearchField({ onPasteList, ...props }: SearchFieldProps): ReactE
     MAX_INPUT_TEXT_SCALE,
   );
 
-  function changeText(text: string): void {
-    if (onPasteList && isPastedList(text, props.value)) {
-      onPasteList(text);
+  function changeMultilineText(text: string): void {
+    if (text.trim().includes('\n')) {
+      onPasteLines?.(text);
     } else {
-      props.onChangeText(truncateCodePoints(text.replace(/[\r\n]+/g, ' '), MAX_QUERY_LENGTH));
+      props.onChangeText(truncateCodePoints(text.replace(/[\r\n]/g, ''), MAX_QUERY_LENGTH));
     }
   }
+
+  // A single-line input converts pasted line breaks to spaces, and maxLength truncates the text.
+  const lineProps = onPasteLines
+    ? ({
+        multiline: true,
+        numberOfLines: 1,
+        submitBehavior: 'blurAndSubmit',
+        onChangeText: changeMultilineText,
+      } as const)
+    : { maxLength: MAX_QUERY_LENGTH };
 
   return (
     <View
@@ -62,16 +64,15 @@ export function SearchField({ onPasteList, ...props }: SearchFieldProps): ReactE
       style={[styles.box, { backgroundColor: colors.panel, borderColor: colors.outline }]}
     >
       <Icon name="search" size={ICON_SIZE} />
-      {/* maxLength is not set, because it would truncate a pasted list. */}
       <ThemedInput
         {...props}
+        {...lineProps}
         role="searchbox"
         placeholder={props.label}
         maxFontSizeMultiplier={maxTextScale}
         autoCapitalize="none"
         returnKeyType="search"
-        onChangeText={changeText}
-        style={styles.input}
+        style={[styles.input, onPasteLines && styles.multilineInput]}
       />
       {props.value !== '' && (
         <IconButton
@@ -95,4 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
   },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  // iOS does not center the text of a multi-line input.
+  multilineInput: { paddingVertical: SPACING.md, textAlignVertical: 'center' },
 });
