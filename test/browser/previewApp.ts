@@ -85,8 +85,6 @@ export function createPreviewApp(page: Page, language: LanguageCode, textScale: 
     /** Needed only before raw mouse or touch input, since a locator's tap() waits by itself. */
     waitForTapBlocker,
 
-    waitForStableDom: () => page.evaluate(waitForStableDom),
-
     /** Resolves once sheets, screens and markers have stopped moving. */
     async waitForTransitions() {
       await page.evaluate(waitForStableDom);

@@ -35,7 +35,7 @@ test.describe(`text fits in ${languages.join(' ')} at 100% and in en at 200%`, (
             faults.push(...stateFaults.map((fault) => `${name} ${label}: ${fault}`));
           }
 
-          await app.waitForStableDom();
+          await app.waitForTransitions();
           await collectFaults('at 200%');
           // Switching in each state is much faster than running each scene once per language.
           for (const language of languages) {
