@@ -6,13 +6,15 @@ import { formatLiteral } from '../statements';
 /** Omits nation tokens and name keys, which sort between the ASCII words and the others. */
 const IS_WORD = "(term < '{' OR term >= 'À')";
 
-// No 'optimize' may follow in their transaction: SQLite 3.9 would discard the rebuilt terms.
 export const REBUILD_INDEX_STATEMENTS: readonly SqlStatement[] = [
   { sql: "INSERT INTO player_search (player_search) VALUES ('rebuild')" },
   { sql: 'DELETE FROM search_words' },
   {
     sql: `INSERT INTO search_words SELECT term FROM player_search_terms WHERE col = '*' AND ${IS_WORD}`,
   },
+  // Merges the segments, each of which costs every search a lookup. SQLite 3.9 discards pending
+  // terms here, so this must follow the INSERT above, whose statement journal flushes them.
+  { sql: "INSERT INTO player_search (player_search) VALUES ('optimize')" },
 ];
 
 /**
