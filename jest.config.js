@@ -20,11 +20,25 @@ const NODE_TEST_DIRECTORIES = [
   'src/graphics',
 ];
 
+const PROJECT_DEFAULTS = {
+  transform: {
+    // The profile of the phone's bundles, which leaves classes as they are.
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { caller: { unstable_transformProfile: 'hermes-stable' } },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
+  // Reading a global is slow inside Jest's sandbox, so modules receive these as parameters.
+  sandboxInjectedGlobals: 'Array Boolean JSON Map Math Number Object Set String Symbol'.split(' '),
+};
+
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
   projects: [
     {
+      ...PROJECT_DEFAULTS,
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
@@ -32,6 +46,7 @@ module.exports = {
       transformIgnorePatterns: ['node_modules/(?!(content-disposition|cookie|@scure/base)/)'],
     },
     {
+      ...PROJECT_DEFAULTS,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
@@ -46,7 +61,6 @@ module.exports = {
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
-      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
     },
   ],
