@@ -22,7 +22,7 @@ const NODE_TEST_DIRECTORIES = [
 
 const PROJECT_DEFAULTS = {
   transform: {
-    // The profile of the phone's bundles, which leaves classes as they are.
+    // This profile leaves classes as they are, which compiles and runs faster.
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
       { caller: { unstable_transformProfile: 'hermes-stable' } },
@@ -36,6 +36,7 @@ const PROJECT_DEFAULTS = {
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/TestSequencer.js',
   projects: [
     {
       ...PROJECT_DEFAULTS,

@@ -66,6 +66,8 @@ async function createRealDatabase(): Promise<TestDatabase> {
     return createTestDatabase(cachedBytes);
   }
   const database = await createInstalledDatabase(getRealSnapshot());
+  // Drops the pages of the staging tables, since each test copies the file.
+  await database.sqlDatabase.selectRows('VACUUM');
   writeCachedFile(DATABASE_FILE_NAME, database.exportBytes());
   return database;
 }
