@@ -26,7 +26,7 @@ export interface TeamListEntry extends EntryDetails {
 export interface TeamList {
   entries: TeamListEntry[];
   /** Text that is neither a name, a heading nor a formation. */
-  unreadLines: string[];
+  unparsedLines: string[];
   /** The formation that the list names, or that the grouping or number of its starters implies. */
   formationId: string | null;
   /** When not null, the list is refused and has no entries. */

@@ -4,7 +4,7 @@ import { encodeSquad } from '../../src/engine/share/squadCode';
 import { getMembers } from '../../src/engine/squad/selectors';
 import { buildPlayer, buildSquad } from '../builders';
 import { openEditor } from '../editorActions';
-import { buildPlanSquad } from '../fixtures/planSquad';
+import { buildSquadWithTransfers } from '../fixtures/squadWithTransfers';
 import { SAKA } from '../fixtures/sampleData';
 import { typeText } from '../pickerActions';
 import { pressControl, renderApp } from '../renderApp';
@@ -45,7 +45,7 @@ function listCustomPlayerIds({ services }: App) {
 }
 
 it('opens a transfer plan identically in an installation that has no database', async () => {
-  const sender = await renderApp({ squads: [buildPlanSquad()] });
+  const sender = await renderApp({ squads: [buildSquadWithTransfers()] });
   const [sentSquad] = await sender.loadStoredSquads();
   await sendFromCard(sentSquad.name);
   const message = await getSentMessage(sender);
@@ -153,7 +153,7 @@ describe('receiving', () => {
 
   it("compares with one of the user's squads", async () => {
     await renderApp({ squads: [buildClubSquad('galatasaray', { name: 'Mine' })] });
-    await openMessage(encodeSquad(buildPlanSquad()));
+    await openMessage(encodeSquad(buildSquadWithTransfers()));
 
     await pressControl('Compare with my squad, None');
     await pressControl('Mine', 'radio');

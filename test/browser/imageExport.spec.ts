@@ -4,7 +4,7 @@ import { buildPlayers, buildSquad } from '../builders';
 import {
   buildFortyPlayerSquad,
   buildLongNameSquad,
-  buildPlannedSquad,
+  buildSquadWithUncountedMembers,
 } from '../scenes/exportSquads';
 import { openComposer, saveImage, selectImageFormat, selectImageKind } from './composerActions';
 import { findTextFaults } from './findTextFaults';
@@ -91,7 +91,7 @@ for (const [format, expectedSize] of [
   ['wide', [1920, 1080]],
 ] as const) {
   test(`exports a ${format} image of ${expectedSize.join('×')}`, async ({ app }) => {
-    await openComposer(app, buildPlannedSquad());
+    await openComposer(app, buildSquadWithUncountedMembers());
 
     await selectImageFormat(app, format);
     const { png } = await saveImage(app);
@@ -101,7 +101,7 @@ for (const [format, expectedSize] of [
 }
 
 test('shows the kind, format, pitch style and theme without scrolling', async ({ app }) => {
-  await openComposer(app, buildPlannedSquad());
+  await openComposer(app, buildSquadWithUncountedMembers());
 
   for (const name of ['Depth chart', 'Story', 'Navy']) {
     await expect(app.getControl(name, 'radio')).toBeInViewport({ ratio: 1 });
@@ -121,7 +121,7 @@ const DEVICES = {
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
   test(`exports the same 1080×1350 image with ${deviceName}`, async ({ app, browser }) => {
-    const squad = buildPlannedSquad();
+    const squad = buildSquadWithUncountedMembers();
     await openComposer(app, squad);
     const expectedImage = (await saveImage(app)).png;
     const { textScale, ...contextOptions } = { textScale: 1, ...device };

@@ -22,7 +22,7 @@ import {
   buildLongNameSquad,
   buildMergedSquad,
   buildNationalSquad,
-  buildPlannedSquad,
+  buildSquadWithUncountedMembers,
   buildSquadWithRule,
   buildTransferWindowSquad,
   buildYoungOverflowSquad,
@@ -41,7 +41,7 @@ const ALL_TOGGLES_OFF = {
 };
 
 const SQUAD_BUILDERS: Record<string, () => Squad> = {
-  planned: buildPlannedSquad,
+  planned: buildSquadWithUncountedMembers,
   'young-overflow': buildYoungOverflowSquad,
   'white-kit': () => buildElevenPlayerSquad('real-madrid', 'Dream team'),
   'black-kit': buildBlackKitSquad,
@@ -51,12 +51,12 @@ const SQUAD_BUILDERS: Record<string, () => Squad> = {
   'arabic-names': () => buildClubSquad('al-ittihad', { name: 'Al-Ittihad' }),
   'five-a-side': () =>
     changeFormation(buildElevenPlayerSquad('liverpool', 'Tuesday night'), '1-2-1'),
-  'toggles-off': () => applyImagePrefs(buildPlannedSquad(), ALL_TOGGLES_OFF),
+  'toggles-off': () => applyImagePrefs(buildSquadWithUncountedMembers(), ALL_TOGGLES_OFF),
   ...Object.fromEntries(
     PITCH_STYLES.map(({ id }, index) => [
       `pitch-${id}`,
       () => ({
-        ...applyImagePrefs(buildPlannedSquad(), {
+        ...applyImagePrefs(buildSquadWithUncountedMembers(), {
           themeId: IMAGE_THEMES[index % IMAGE_THEMES.length].id,
         }),
         pitchStyleId: id,
@@ -102,7 +102,7 @@ async function visitKinds(context: SceneContext, name: string, kinds: readonly I
 
 export const composerScenes: Record<string, Scene> = {
   async 'composer controls'({ app, visitState }) {
-    await openComposer(app, buildPlannedSquad());
+    await openComposer(app, buildSquadWithUncountedMembers());
     await visitState('composer-squad');
     await selectImageKind(app, 'foreign');
     await visitState('composer-foreign');

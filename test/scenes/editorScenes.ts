@@ -11,7 +11,7 @@ const LEFT_BACK_ID = 'ismail-jakobs';
 const OUTGOING_ID = 'kazimcan-karatas';
 
 /** A real club with a quota, two statuses and backups for two slots. */
-function buildPlannedSquad(): Squad {
+function buildSquadWithBackups(): Squad {
   const squad = buildClubSquad('galatasaray', {
     name: SQUAD_NAME,
     foreignRule: buildRule({ homeNation: 'TUR' }),
@@ -30,7 +30,7 @@ function buildPlannedSquad(): Squad {
 export const editorScenes: Record<string, Scene> = {
   'editor pitch': async ({ app, visitState }) => {
     const { page, t } = app;
-    const squad = buildPlannedSquad();
+    const squad = buildSquadWithBackups();
     await app.open({ squads: [squad] });
     await app.tapControl(SQUAD_NAME);
     await visitState('editor');
@@ -51,7 +51,7 @@ export const editorScenes: Record<string, Scene> = {
 
   'editor player sheets': async ({ app, visitState }) => {
     const { page, t } = app;
-    const squad = buildPlannedSquad();
+    const squad = buildSquadWithBackups();
     await app.open({ squads: [squad] });
     await app.tapControl(SQUAD_NAME);
     await page.getByTestId('slot-LB').tap();
@@ -79,7 +79,7 @@ export const editorScenes: Record<string, Scene> = {
 
   'editor shapes': async ({ app, visitState }) => {
     const { page, t } = app;
-    await app.open({ squads: [buildPlannedSquad()] });
+    await app.open({ squads: [buildSquadWithBackups()] });
     await app.tapControl(SQUAD_NAME);
     const playmaker = page.getByTestId('slot-AM');
     const strikerCenter = await getCenter(page.getByTestId('slot-ST'));

@@ -50,7 +50,7 @@ export function buildSquadWithRule(clubId: string, name: string, homeNation: str
 }
 
 /** Has backups, an injury and both kinds of uncounted player. */
-export function buildPlannedSquad() {
+export function buildSquadWithUncountedMembers() {
   let squad = buildSquadWithRule('galatasaray', 'Transfer plan', 'TUR');
   const [firstId, secondId, thirdId, outgoingId, outOfSquadId] = squad.benchPlayerIds;
   squad = linkBackup(squad, firstId, 0);

@@ -1,6 +1,6 @@
 import { encodeSquad } from '../../src/engine/share/squadCode';
 import type { PreviewApp } from '../browser/previewApp';
-import { buildPlanSquad } from '../fixtures/planSquad';
+import { buildSquadWithTransfers } from '../fixtures/squadWithTransfers';
 import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
 
@@ -11,7 +11,7 @@ async function openCode(app: PreviewApp, code: string) {
 
 export const sendScenes: Record<string, Scene> = {
   async 'send a squad'({ app, visitState }) {
-    const squad = buildPlanSquad();
+    const squad = buildSquadWithTransfers();
     await app.open({ squads: [squad] });
     await app.tapControl(app.t('squads.actionsFor', { name: squad.name }));
     await app.tapControl(app.t('common.delete'));
@@ -21,7 +21,7 @@ export const sendScenes: Record<string, Scene> = {
   },
 
   async 'send a squad to an installation without a database'({ app, visitState }) {
-    const code = encodeSquad(buildPlanSquad());
+    const code = encodeSquad(buildSquadWithTransfers());
     await app.open({ hasDatabase: false, device: { isOffline: true } });
     await app.tapControl(app.t('paste.open'));
     await openCode(app, code.slice(0, 30));
@@ -42,7 +42,7 @@ export const sendScenes: Record<string, Scene> = {
     );
     await app.open({ squads });
     await app.tapControl(app.t('paste.open'));
-    await openCode(app, encodeSquad(buildPlanSquad()));
+    await openCode(app, encodeSquad(buildSquadWithTransfers()));
     await app.tapControl(`${app.t('receive.compare')}, ${app.t('common.none')}`);
     await app.getControl(squads[0].name, 'radio').waitFor();
     await visitState('send-compare-choice');
@@ -55,7 +55,7 @@ export const sendScenes: Record<string, Scene> = {
     });
     await app.open({ squads });
     await app.tapControl(app.t('paste.open'));
-    await openCode(app, encodeSquad(buildPlanSquad()));
+    await openCode(app, encodeSquad(buildSquadWithTransfers()));
     await app.getControl(app.t('receive.replace')).waitFor();
     await visitState('send-at-limit');
     await app.tapControl(`${app.t('receive.compare')}, ${app.t('common.none')}`);

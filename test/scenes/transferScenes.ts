@@ -1,6 +1,6 @@
 import { setTransferTerms } from '../../src/engine/transfer/transferEdits';
 import type { PreviewApp } from '../browser/previewApp';
-import { buildPlanSquad, RUMOURED_PLAYER } from '../fixtures/planSquad';
+import { buildSquadWithTransfers, RUMOURED_PLAYER } from '../fixtures/squadWithTransfers';
 import { buildClubSquad } from '../seedDatabase';
 import { buildTerms } from '../transferFixtures';
 import type { Scene } from './scene';
@@ -41,7 +41,7 @@ export const transferScenes: Record<string, Scene> = {
   },
 
   async 'transfers of a full plan'({ app, visitState }) {
-    const squad = buildPlanSquad();
+    const squad = buildSquadWithTransfers();
     await app.open({ squads: [squad] });
     await visitState('transfers-card');
     await app.tapControl(squad.name);
@@ -66,7 +66,7 @@ export const transferScenes: Record<string, Scene> = {
 
   async 'transfers in the editor'({ app, visitState }) {
     const squad = setTransferTerms(
-      buildPlanSquad(),
+      buildSquadWithTransfers(),
       RUMOURED_PLAYER.id,
       'in',
       buildTerms({ kind: 'free' }),

@@ -32,7 +32,7 @@ function createNewPlayer(
   });
 }
 
-/** Omits the rows that are skipped, unread, duplicate or still ambiguous. */
+/** Omits the rows that are skipped, unparsed, duplicate or still ambiguous. */
 export function createListedPlayers(
   rows: readonly ReviewRow[],
   options: NewPlayerOptions,

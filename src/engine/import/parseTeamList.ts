@@ -48,9 +48,9 @@ function hasInvertedNames(lines: readonly string[]): boolean {
 function readLines(
   lines: readonly string[],
   findNation: NationFinder,
-): { groups: SourcedItem[][]; unreadLines: string[] } {
+): { groups: SourcedItem[][]; unparsedLines: string[] } {
   const groups: SourcedItem[][] = [];
-  const unreadLines: string[] = [];
+  const unparsedLines: string[] = [];
   let section = FIRST_SECTION;
   let header: TableHeader | null = null;
 
@@ -71,14 +71,14 @@ function readLines(
       const content = readLine(part, section);
       section = content.section;
       if (rowHeader && content.groups.length > 0) {
-        unreadLines.push(collapseWhitespace(part));
+        unparsedLines.push(collapseWhitespace(part));
       } else {
         groups.push(...content.groups);
-        unreadLines.push(...content.unreadTexts);
+        unparsedLines.push(...content.unparsedTexts);
       }
     }
   }
-  return { groups, unreadLines };
+  return { groups, unparsedLines };
 }
 
 /** Entries with one name and different birth dates are different players. */
@@ -123,7 +123,7 @@ function isNameEstimateOverLimit(text: string): boolean {
 }
 
 function createRejectedList(error: TeamList['error']): TeamList {
-  return { entries: [], unreadLines: [], formationId: null, error };
+  return { entries: [], unparsedLines: [], formationId: null, error };
 }
 
 /** Reads the players of a line-up, a squad list or a table. findNation applies to headerless rows. */
@@ -143,7 +143,7 @@ export function parseTeamList(text: string, findNation: NationFinder = () => und
   const lines = datedLines.map((line) =>
     namedFormation ? line.replace(FORMATION_PATTERN, ' ') : line,
   );
-  const { groups, unreadLines } = readLines(
+  const { groups, unparsedLines } = readLines(
     hasInvertedNames(lines)
       ? lines.map(putGivenNameFirst)
       : separateFormationLines(joinStackedRows(lines)),
@@ -158,5 +158,5 @@ export function parseTeamList(text: string, findNation: NationFinder = () => und
     getGroupedFormationId(groups) ??
     getSmallSidedFormationId(entries) ??
     null;
-  return { entries, unreadLines, formationId, error: null };
+  return { entries, unparsedLines, formationId, error: null };
 }

@@ -19,7 +19,7 @@ export interface Section {
 export interface LineContent {
   /** Semicolons separate the groups, which in a line-up are the lines of a formation. */
   groups: SourcedItem[][];
-  unreadTexts: string[];
+  unparsedTexts: string[];
   /** The section of the next line. */
   section: Section;
 }
@@ -94,7 +94,7 @@ function attachDetails(items: readonly SourcedItem[]): SourcedItem[] {
 }
 
 function readNames(text: string, details: Partial<EntryDetails>): Omit<LineContent, 'section'> {
-  const unreadTexts: string[] = [];
+  const unparsedTexts: string[] = [];
 
   function readParts(itemText: string): SourcedItem[] {
     const parts = itemText.split(PART_SEPARATOR);
@@ -103,7 +103,7 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
       return item ? { ...item, sourceText: collapseWhitespace(part) } : [];
     });
     if (items.length < parts.length) {
-      unreadTexts.push(collapseWhitespace(itemText));
+      unparsedTexts.push(collapseWhitespace(itemText));
       return [];
     }
     return attachDetails(items);
@@ -116,13 +116,13 @@ function readNames(text: string, details: Partial<EntryDetails>): Omit<LineConte
       const items = attachDetails(itemTexts.flatMap(readParts));
       const namelessItem = items.find(({ name, sourceText }) => name === '' && sourceText !== '');
       if (namelessItem) {
-        unreadTexts.push(namelessItem.sourceText);
+        unparsedTexts.push(namelessItem.sourceText);
       }
       return items
         .filter(({ name }) => name !== '')
         .map((item) => ({ ...item, details: { ...details, ...item.details } }));
     });
-  return { groups, unreadTexts };
+  return { groups, unparsedTexts };
 }
 
 /** Reads the label of "Subs: Kepa, Lewis-Skelly". It may have other words, as "Arsenal subs" has. */
@@ -131,7 +131,7 @@ function readLabeledLine(label: string, text: string, section: Section): LineCon
     .map((candidate) => readHeading(candidate, section))
     .find(Boolean);
   if (heading?.excludedScope) {
-    return { groups: [], unreadTexts: [collapseWhitespace(`${label}:${text}`)], section };
+    return { groups: [], unparsedTexts: [collapseWhitespace(`${label}:${text}`)], section };
   }
   if (heading) {
     // A position applies to its own line, and a section label to all following lines.
@@ -142,18 +142,18 @@ function readLabeledLine(label: string, text: string, section: Section): LineCon
   if (text.trim() !== '' && readItem(text)?.name === '') {
     return null;
   }
-  const { groups, unreadTexts } = readNames(text, section.details);
-  return { groups, unreadTexts: [collapseWhitespace(label), ...unreadTexts], section };
+  const { groups, unparsedTexts } = readNames(text, section.details);
+  return { groups, unparsedTexts: [collapseWhitespace(label), ...unparsedTexts], section };
 }
 
 /** Reads a line that is not a row of a table. */
 export function readLine(line: string, section: Section): LineContent {
   if (URL_PATTERN.test(line)) {
-    return { groups: [], unreadTexts: [collapseWhitespace(line)], section };
+    return { groups: [], unparsedTexts: [collapseWhitespace(line)], section };
   }
   const heading = isShortName(line) && !findSection(line) ? null : readHeading(line, section);
   if (heading) {
-    return { groups: [], unreadTexts: [], section: heading };
+    return { groups: [], unparsedTexts: [], section: heading };
   }
   const dashMatch = DASH_LABEL_PREFIX.exec(line);
   const hasDashLabel = dashMatch !== null && readHeading(dashMatch[1] ?? '', section) !== null;
@@ -165,7 +165,7 @@ export function readLine(line: string, section: Section): LineContent {
   }
   if (section.excludedScope) {
     const nextSection = section.excludedScope === 'line' ? FIRST_SECTION : section;
-    return { groups: [], unreadTexts: [collapseWhitespace(line)], section: nextSection };
+    return { groups: [], unparsedTexts: [collapseWhitespace(line)], section: nextSection };
   }
   const lineDetails = readLabel(LEADING_POSITION.exec(line)?.[0] ?? '');
   return { ...readNames(line, { ...section.details, ...lineDetails }), section };

@@ -9,7 +9,7 @@ import type { EntryResolution } from './resolveEntries';
 export type RowChoice =
   { kind: 'found'; player: Player } | { kind: 'new'; name: string } | { kind: 'skipped' };
 
-export type RowOutcome = RowChoice | { kind: 'ambiguous' } | { kind: 'unread' };
+export type RowOutcome = RowChoice | { kind: 'ambiguous' } | { kind: 'unparsed' };
 
 export interface ReviewRow {
   index: number;
@@ -37,23 +37,23 @@ function getIdentity({ outcome, entry }: Pick<ReviewRow, 'outcome' | 'entry'>): 
   return outcome.kind === 'found' ? getPersonId(outcome.player) : null;
 }
 
-/** The entries come first, then the unread lines. resolutions has one item for each entry. */
+/** The entries come first, then the unparsed lines. resolutions has one item for each entry. */
 export function createReviewRows(
-  { entries, unreadLines }: TeamList,
+  { entries, unparsedLines }: TeamList,
   resolutions: readonly EntryResolution[],
   choicesByIndex: Readonly<Record<number, RowChoice>>,
 ): ReviewRow[] {
-  const unreadEntries = unreadLines.map((line) => ({
+  const unparsedEntries = unparsedLines.map((line) => ({
     ...UNKNOWN_ENTRY_DETAILS,
     name: line,
     sourceText: line,
     isRepeated: false,
   }));
-  const rows = [...entries, ...unreadEntries].map((entry, index) => {
+  const rows = [...entries, ...unparsedEntries].map((entry, index) => {
     const resolution = resolutions[index];
     const outcome: RowOutcome =
       choicesByIndex[index] ??
-      (resolution ? getDefaultOutcome(entry, resolution) : { kind: 'unread' });
+      (resolution ? getDefaultOutcome(entry, resolution) : { kind: 'unparsed' });
     return { index, entry, outcome, candidates: resolution?.candidates ?? [] };
   });
   const identities = rows.map(getIdentity);

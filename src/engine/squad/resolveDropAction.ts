@@ -10,7 +10,7 @@ export type DragSource =
 
 /** 'bench' is any part of the bench that is not a player. */
 export type DropTarget =
-  DragSource | { type: 'bench' } | { type: 'grass'; position: FieldPosition };
+  DragSource | { type: 'bench' } | { type: 'pitch'; position: FieldPosition };
 
 /** An edit that needs no further input. */
 export type DropEdit =
@@ -39,7 +39,7 @@ function resolveStarterDrop(squad: Squad, slotIndex: number, target: DropTarget)
       return { type: 'start', playerId: target.playerId, slotIndex };
     case 'bench':
       return { type: 'bench', playerId };
-    case 'grass':
+    case 'pitch':
       return { type: 'moveSlot', playerId, slotIndex, position: target.position };
   }
 }

@@ -41,7 +41,7 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
         title: getRoleName(role, t, side),
         subtitle: t('editor.move.changesShape'),
         roleLabel: t(`common.role.${getRoleLabel(role)}`),
-        onPress: () => dropPlayer(playerId, { type: 'grass', position: { x, y } }),
+        onPress: () => dropPlayer(playerId, { type: 'pitch', position: { x, y } }),
       }),
     );
     const substituteChoices = getBenchMembers(squad).map((substitute) =>

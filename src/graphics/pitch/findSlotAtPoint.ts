@@ -19,7 +19,7 @@ export function findSlotAtPoint(layout: MarkerLayout, x: number, y: number): num
 /** The distance from a shirt's center within which a point is on that shirt, in shirt sizes. */
 const SHIRT_RADIUS_RATIO = 0.85;
 
-/** Stricter than findSlotAtPoint, so that open grass remains between the markers. */
+/** Stricter than findSlotAtPoint, so that open space remains between the markers. */
 export function findShirtAtPoint(layout: MarkerLayout, x: number, y: number): number | null {
   'worklet';
   const distances = layout.slots.map(({ centerX, centerY }) =>

@@ -16,14 +16,14 @@ const ICONS = {
   ambiguous: 'question',
   new: 'addPlayer',
   skipped: 'removePlayer',
-  unread: 'warning',
+  unparsed: 'warning',
 } as const;
 const STATE_KEYS = {
   found: 'paste.review.found',
   ambiguous: 'paste.review.choose',
   new: 'paste.review.newPlayer',
   skipped: 'paste.review.skipped',
-  unread: 'paste.review.skipped',
+  unparsed: 'paste.review.skipped',
 } as const;
 
 interface EntryRowProps {
@@ -36,7 +36,7 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
   const { colors, direction, textScale } = useTheme();
   const { getName, getClubName } = useFormatters();
   const { entry, outcome, candidates, isDuplicate } = row;
-  const isExcluded = outcome.kind === 'skipped' || outcome.kind === 'unread';
+  const isExcluded = outcome.kind === 'skipped' || outcome.kind === 'unparsed';
 
   function getTitle(): string {
     if (outcome.kind === 'found') {
@@ -58,7 +58,7 @@ export const EntryRow = memo(function EntryRow({ row, onPress }: EntryRowProps):
   const details = [
     entry.sourceText !== title && entry.sourceText,
     outcome.kind === 'found' && (getClubName(outcome.player) ?? t('players.row.custom')),
-    outcome.kind === 'unread' && t('paste.review.unread'),
+    outcome.kind === 'unparsed' && t('paste.review.unread'),
     !isExcluded && entry.isCaptain && t('paste.review.captain'),
     !isExcluded && entry.isSubstitute && t('paste.review.substitute'),
     !isExcluded && (entry.isRepeated || isDuplicate) && t('paste.review.repeated'),

@@ -23,7 +23,7 @@ export function ModeControl({ squadId, review }: ModeControlProps): ReactElement
     return null;
   }
   const { rows, options, changeOptions } = review;
-  const leavingNames = listUnlistedMembers(
+  const unlistedMemberNames = listUnlistedMembers(
     squad,
     rows.flatMap(({ outcome }) => (outcome.kind === 'found' ? outcome.player : [])),
   ).map(({ player }) => getShortName(player));
@@ -40,14 +40,14 @@ export function ModeControl({ squadId, review }: ModeControlProps): ReactElement
         onChange={(mode) => changeOptions({ mode })}
       />
       {options.mode === 'replace' &&
-        (leavingNames.length === 0 ? (
+        (unlistedMemberNames.length === 0 ? (
           <Banner tone="info" title={t('paste.review.nobodyLeaves')} />
         ) : (
           <Banner
             tone="notice"
             icon="removePlayer"
-            title={t('paste.review.leaving', { count: leavingNames.length })}
-            message={joinDetails(leavingNames)}
+            title={t('paste.review.leaving', { count: unlistedMemberNames.length })}
+            message={joinDetails(unlistedMemberNames)}
           />
         ))}
     </>

@@ -11,10 +11,10 @@ export function ReviewSummary({ rows }: { rows: readonly ReviewRow[] }): ReactEl
   const foundCount = filterRows(rows, 'found').length;
   const newCount = filterRows(rows, 'new').length;
   const ambiguousCount = filterRows(rows, 'ambiguous').length;
-  const unreadCount = filterRows(rows, 'unread').length;
+  const unparsedCount = filterRows(rows, 'unparsed').length;
   const messages = [
     ambiguousCount > 0 && t('paste.review.needsChoice', { count: ambiguousCount }),
-    unreadCount > 0 && t('paste.review.unreadCount', { count: unreadCount }),
+    unparsedCount > 0 && t('paste.review.unreadCount', { count: unparsedCount }),
     !hasDatabase && t('paste.review.noDatabase'),
   ].filter(Boolean);
   return (

@@ -112,8 +112,8 @@ describe('text that names no player', () => {
     ['Hi all\nMoss\nThanks lads', ['Hi all', 'Thanks lads']],
     ['Moss\nTeşekkürler', ['Teşekkürler']],
     ['Moss\n#AFC #ARSCHE', ['#AFC #ARSCHE']],
-  ])('is reported for %j', (text, unreadLines) => {
-    expect(parseTeamList(text)).toMatchObject({ entries: [{ name: 'Moss' }], unreadLines });
+  ])('is reported for %j', (text, unparsedLines) => {
+    expect(parseTeamList(text)).toMatchObject({ entries: [{ name: 'Moss' }], unparsedLines });
   });
 });
 

@@ -222,7 +222,7 @@ describe('tables', () => {
   ])('reads %s', (_, text) => {
     expect(parseTeamList(text)).toMatchObject({
       entries: [{ name: 'Al Moss', kitNumber: 7, birthDate: '2004-04-23' }],
-      unreadLines: [],
+      unparsedLines: [],
     });
   });
 
@@ -239,7 +239,7 @@ describe('tables', () => {
   });
 });
 
-describe('unread lines', () => {
+describe('unparsed lines', () => {
   it.each([
     'Kick-off 14:30',
     'Who has the kit?',
@@ -253,7 +253,7 @@ describe('unread lines', () => {
   ])('reports %s', (line) => {
     expect(parseTeamList(`${line}\nAl Moss`)).toMatchObject({
       entries: [{ name: 'Al Moss' }],
-      unreadLines: [line],
+      unparsedLines: [line],
     });
   });
 });

@@ -8,7 +8,7 @@ import { getPlanConstraints } from '../planConstraints';
 import { addDeparture } from '../transferEdits';
 import { getTransferPlan, isOverBudget, type PlanEntry } from '../transferPlan';
 
-function buildPlanSquad(
+function buildSquadFromTerms(
   ins: Partial<TransferTerms>[],
   outs: Partial<TransferTerms>[] = [],
   budget: Money | null = null,
@@ -29,7 +29,7 @@ function buildPlanSquad(
   return buildSquad({ bench: [...signings, ...departures], budget });
 }
 
-const SQUAD = buildPlanSquad(
+const SQUAD = buildSquadFromTerms(
   [{ fee: buildMoney(9) }, { fee: buildMoney(24) }],
   [{ fee: buildMoney(14) }, { fee: buildMoney(6.5) }],
   buildMoney(20),
@@ -60,19 +60,19 @@ it.each([
 });
 
 it('counts only permanent transfers without a fee as unknown', () => {
-  const squad = buildPlanSquad([{ kind: 'loan' }, { kind: 'free' }], [{ kind: 'permanent' }]);
+  const squad = buildSquadFromTerms([{ kind: 'loan' }, { kind: 'free' }], [{ kind: 'permanent' }]);
 
   expect(getTransferPlan(squad, EUROS).unknownFeeCount).toBe(1);
 });
 
 it('has no net spend when its only fee is unknown', () => {
-  expect(getTransferPlan(buildPlanSquad([{}]), EUROS).isNetSpendKnown).toBe(false);
+  expect(getTransferPlan(buildSquadFromTerms([{}]), EUROS).isNetSpendKnown).toBe(false);
 });
 
 it('shows a fee without a rate as entered, and omits it from the totals', () => {
   const fee = buildMoney(50, 'TRY');
 
-  expect(getTransferPlan(buildPlanSquad([{ fee }]), EUROS)).toMatchObject({
+  expect(getTransferPlan(buildSquadFromTerms([{ fee }]), EUROS)).toMatchObject({
     ins: [{ fee }],
     spent: buildMoney(0),
     unknownFeeCount: 1,
@@ -83,11 +83,11 @@ it('keeps a fee in the display currency when the rates change', () => {
   const fee = buildMoney(12.345, 'GBP');
   const currency = { ...POUNDS, rates: [{ currencyCode: 'GBP', unitsPerEuro: 0.7 }] };
 
-  expect(getTransferPlan(buildPlanSquad([{ fee }]), currency).ins[0].fee).toEqual(fee);
+  expect(getTransferPlan(buildSquadFromTerms([{ fee }]), currency).ins[0].fee).toEqual(fee);
 });
 
 it('lists a signing who is loaned out as an in and an out', () => {
-  const squad = addDeparture(buildPlanSquad([{}]), 'in-0', buildTerms({ kind: 'loan' }));
+  const squad = addDeparture(buildSquadFromTerms([{}]), 'in-0', buildTerms({ kind: 'loan' }));
 
   const { ins, outs } = getTransferPlan(squad, EUROS);
 
@@ -104,7 +104,7 @@ it('has a net spend that equals the listed fees in any mix of currencies', () =>
 
   fc.assert(
     fc.property(transfers, transfers, (ins, outs) => {
-      const plan = getTransferPlan(buildPlanSquad(ins, outs), POUNDS);
+      const plan = getTransferPlan(buildSquadFromTerms(ins, outs), POUNDS);
       expect(plan.netSpend.cents).toBe(sumFees(plan.ins) - sumFees(plan.outs));
     }),
     { seed: 1, numRuns: 50 },

@@ -15,7 +15,7 @@ import { pressControl } from '../../../../test/renderApp';
 const LB = getSlotIndex('4-3-3', 'LB');
 const squad = buildSquad({ starters: buildPlayers(11) });
 
-describe('a starter dropped on open grass', () => {
+describe('a starter dropped on open pitch space', () => {
   async function launchAndDrop() {
     const app = await launchEditor(squad);
     await dragPlayer('player-2', LEFT_FLANK);

@@ -25,7 +25,7 @@ const LIFTED_SCALE = 1.5;
 const RING_TO_SHIRT_RATIO = 2;
 const LIFTED_ROTATION_DEGREES = -6;
 
-/** The dragged shirt, centered on the pointer, in a dashed ring while it is over open grass. */
+/** The dragged shirt, centered on the pointer, in a dashed ring while it is over open pitch space. */
 export function DragOverlay({ squad, playerId, shirtSize }: DragOverlayProps): ReactElement {
   const { draggedPlayerId, pointerPosition, target } = useDragState();
   const member = findMember(squad, playerId);
@@ -45,7 +45,7 @@ export function DragOverlay({ squad, playerId, shirtSize }: DragOverlayProps): R
   }));
   const ringSize = shirtSize * RING_TO_SHIRT_RATIO;
   const ringStyle = useAnimatedStyle(() => ({
-    opacity: target.get()?.type === 'grass' ? 1 : 0,
+    opacity: target.get()?.type === 'pitch' ? 1 : 0,
     transform: [
       { translateX: pointerPosition.get().x - ringSize / 2 },
       { translateY: pointerPosition.get().y - ringSize / 2 },

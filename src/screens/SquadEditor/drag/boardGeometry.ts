@@ -47,7 +47,7 @@ export function getPitchSize(
   };
 }
 
-/** A starter may be dropped on open grass, while a substitute takes the nearest slot. */
+/** A starter may be dropped on open pitch space, while a substitute takes the nearest slot. */
 function findPitchTarget(
   layout: MarkerLayout,
   { x, y }: Point,
@@ -63,7 +63,7 @@ function findPitchTarget(
   }
   // The pointer is at the center of the shirt. A slot's position is the center of shirt and label.
   const markerCenter = { x, y: y + (layout.fontSize * LABEL_RATIOS.nameHeight) / 2 };
-  return isStarter ? { type: 'grass', position: unprojectPoint(layout, markerCenter) } : null;
+  return isStarter ? { type: 'pitch', position: unprojectPoint(layout, markerCenter) } : null;
 }
 
 /** benchScrollOffset is the distance from the start of the list, in either layout direction. */
@@ -88,7 +88,7 @@ export function findDropTarget(
   return playerId === undefined ? { type: 'bench' } : { type: 'benchPlayer', playerId };
 }
 
-/** All open grass is one target. */
+/** All open space on the pitch is one target. */
 export function isSameTarget(first: DropTarget | null, second: DropTarget | null): boolean {
   'worklet';
   if (first?.type === 'slot' && second?.type === 'slot') {

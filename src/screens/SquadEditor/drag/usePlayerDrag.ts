@@ -74,7 +74,7 @@ export function usePlayerDrag({
       hitTarget?.type === 'slot' ? hitTarget.slotIndex !== slotIndex : !isSubstitute;
     const nextTarget = isAccepted ? hitTarget : null;
     pointerPosition.set(position);
-    if (nextTarget && nextTarget.type !== 'grass' && !isSameTarget(nextTarget, target.get())) {
+    if (nextTarget && nextTarget.type !== 'pitch' && !isSameTarget(nextTarget, target.get())) {
       scheduleOnRN(playFeedback);
     }
     target.set(nextTarget);
@@ -97,7 +97,7 @@ export function usePlayerDrag({
     const dropTarget = event.canceled ? null : target.get();
     draggedPlayerId.set(null);
     target.set(null);
-    if (dropTarget?.type === 'slot' || dropTarget?.type === 'grass') {
+    if (dropTarget?.type === 'slot' || dropTarget?.type === 'pitch') {
       onPitchDrop?.(pointerPosition.get());
     }
     if (dropTarget) {

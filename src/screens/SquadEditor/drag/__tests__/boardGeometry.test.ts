@@ -72,12 +72,12 @@ it('finds no target on the toolbar', () => {
   expect(findDropTarget(geometry, 0, { x: 200, y: 620 }, true)).toBeNull();
 });
 
-describe('on open grass', () => {
+describe('on open pitch space', () => {
   const point = { x: 30, y: 290 };
 
   it('finds the position on the field for a starter', () => {
     expect(findDropTarget(geometry, 0, point, true)).toEqual({
-      type: 'grass',
+      type: 'pitch',
       position: { x: expect.closeTo(0, 1), y: expect.closeTo(0.6, 1) },
     });
   });
