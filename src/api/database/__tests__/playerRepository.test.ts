@@ -52,28 +52,45 @@ describe('saveCustomPlayer', () => {
 
   it('changes stored kit numbers as applyPlayerEdit does', async () => {
     const { players, squads } = await openStorage();
-    const kitNumber = fc.constantFrom(null, 0, 7, 9);
+    const teammate = { ...CUSTOM_PLAYER, id: 'custom:teammate' };
+    await players.saveCustomPlayer(teammate);
+    const kitNumber = fc.constantFrom(null, 0, 9);
+    const memberNumbers = fc
+      .tuple(kitNumber, kitNumber)
+      .filter(([first, second]) => first === null || first !== second);
 
     await fc.assert(
       fc.asyncProperty(
         kitNumber,
         kitNumber,
-        kitNumber,
-        async (oldNumber, memberNumber, newNumber) => {
+        fc.tuple(memberNumbers, memberNumbers),
+        async (oldNumber, newNumber, numbersBySquad) => {
           const player = { ...CUSTOM_PLAYER, kitNumber: oldNumber };
-          const squad = buildSquad({ bench: [buildMember({ player, kitNumber: memberNumber })] });
           const editedPlayer = { ...player, kitNumber: newNumber };
+          const storedSquads = numbersBySquad.map(([playerNumber, teammateNumber], index) =>
+            buildSquad({
+              id: `squad-${index}`,
+              bench: [
+                buildMember({ player, kitNumber: playerNumber }),
+                buildMember({ player: teammate, kitNumber: teammateNumber }),
+              ],
+            }),
+          );
           await players.saveCustomPlayer(player);
-          await squads.saveSquad(squad);
+          for (const squad of storedSquads) {
+            await squads.saveSquad(squad);
+          }
 
           await players.saveCustomPlayer(editedPlayer);
 
-          expect(await squads.loadSquads([squad.id])).toEqual([
-            applyPlayerEdit(squad, editedPlayer),
-          ]);
+          for (const squad of storedSquads) {
+            expect(await squads.loadSquads([squad.id])).toEqual([
+              applyPlayerEdit(squad, editedPlayer),
+            ]);
+          }
         },
       ),
-      { seed: 1, numRuns: 40 },
+      { seed: 1, numRuns: 60 },
     );
   });
 
