@@ -14,20 +14,22 @@ interface LineupCandidate {
   slotRole: string | null;
 }
 
+interface RemovalCheck {
+  /** Null for the first publish into a directory. */
+  previousSnapshot: Snapshot | null;
+}
+
 /**
  * Reads and validates the CSV files, and throws an InvalidInputError that lists the problems.
- * With `previousSnapshot`, it also throws when findRemovalProblems reports a problem.
+ * With `removalCheck`, it also throws when findRemovalProblems reports a problem.
  */
-export function buildSnapshot(
-  inputDirectory: string,
-  previousSnapshot: Snapshot | null = null,
-): Snapshot {
+export function buildSnapshot(inputDirectory: string, removalCheck?: RemovalCheck): Snapshot {
   const tables = readInputTables(inputDirectory);
   const draftTables = createDraftTables(tables);
   const problems = [
     ...findInputProblems(tables, draftTables),
-    ...(previousSnapshot && hasEveryTable(tables)
-      ? findRemovalProblems(previousSnapshot, tables)
+    ...(removalCheck && hasEveryTable(tables)
+      ? findRemovalProblems(removalCheck.previousSnapshot, tables)
       : []),
   ];
   if (problems.length > 0) {

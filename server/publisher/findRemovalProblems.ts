@@ -12,11 +12,14 @@ const MAX_REMOVED_PLAYER_PERCENT = 2;
 /** The removal of at least this fraction of a team's players is a problem. */
 const TEAM_REMOVAL_THRESHOLD = 1 / 4;
 const MAX_LISTED_ID_COUNT = 3;
+const OVERRIDE_HINT = 'pass --allow-removals if that is intended';
+
+type MemberRow = InputTables['players' | 'nationalTeamPlayers']['rows'][number];
 
 function describeRemoval(removedIds: readonly string[], previousRowsDescription: string): string {
   const listedIds = removedIds.slice(0, MAX_LISTED_ID_COUNT).join(', ');
   const ellipsis = removedIds.length > MAX_LISTED_ID_COUNT ? ', ...' : '';
-  return `${removedIds.length} of the ${previousRowsDescription} would be removed (${listedIds}${ellipsis}); pass --allow-removals if that is intended`;
+  return `${removedIds.length} of the ${previousRowsDescription} would be removed (${listedIds}${ellipsis}); ${OVERRIDE_HINT}`;
 }
 
 function findDatabaseRemovals(
@@ -94,11 +97,41 @@ function findRateRemovals(previousSnapshot: Snapshot, { rates }: InputTables): I
   return [{ filePath: RATES_FILE, rowNumber: rates.rows.at(-1)?.rowNumber, message }];
 }
 
-/** Finds removals since `previousSnapshot` that suggest a truncated, filtered or missing file. */
+/** teamRows are the rows of the team's players. A filter on lineup_role leaves only the starters. */
+function findMissingSubstitutes(teamId: string, teamRows: readonly MemberRow[]): InputProblem[] {
+  const lastRow = teamRows.at(-1);
+  if (!lastRow || teamRows.some(({ fields }) => fields.slotRole === null)) {
+    return [];
+  }
+  const message = `${teamId} has only starters; ${OVERRIDE_HINT}`;
+  return [{ filePath: lastRow.filePath, rowNumber: lastRow.rowNumber, message }];
+}
+
+function findStarterOnlyTeams(tables: InputTables): InputProblem[] {
+  return [
+    ...tables.clubs.rows.flatMap(({ fields: { id } }) =>
+      findMissingSubstitutes(
+        id,
+        tables.players.rows.filter(({ fields }) => fields.clubId === id),
+      ),
+    ),
+    ...tables.nationalTeams.rows.flatMap(({ fields: { id } }) =>
+      findMissingSubstitutes(id, listMemberRows(tables, id)),
+    ),
+  ];
+}
+
+/**
+ * Finds removals that suggest a truncated, filtered or missing file. When `previousSnapshot` is
+ * null, the only evidence of one is a team without substitutes.
+ */
 export function findRemovalProblems(
-  previousSnapshot: Snapshot,
+  previousSnapshot: Snapshot | null,
   tables: InputTables,
 ): InputProblem[] {
+  if (previousSnapshot === null) {
+    return findStarterOnlyTeams(tables);
+  }
   return [
     ...findDatabaseRemovals(previousSnapshot, tables),
     ...findClubRemovals(previousSnapshot, tables),

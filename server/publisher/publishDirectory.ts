@@ -3,7 +3,7 @@ import { buildSnapshot } from './buildSnapshot';
 import { describeChanges } from './describeChanges';
 
 interface PublishOptions {
-  /** Skips findRemovalProblems, which rejects the removal of many rows of the last snapshot. */
+  /** Skips findRemovalProblems, which rejects input that seems to lack many rows. */
   allowsRemovals?: boolean;
   /** Validates and reports, but writes nothing. */
   isDryRun?: boolean;
@@ -16,7 +16,7 @@ export async function publishDirectory(
   { allowsRemovals = false, isDryRun = false }: PublishOptions = {},
 ): Promise<string> {
   const previousSnapshot = await readLastSnapshot(outputDirectory);
-  const snapshot = buildSnapshot(inputDirectory, allowsRemovals ? null : previousSnapshot);
+  const snapshot = buildSnapshot(inputDirectory, allowsRemovals ? undefined : { previousSnapshot });
   const { version } = snapshot.dbMeta;
   const files = listOutdatedFiles(outputDirectory, snapshot);
   if (files.length === 0) {

@@ -3,8 +3,8 @@ import { buildSnapshot } from '../buildSnapshot';
 
 /** Builds the fixture with `edits`, after a snapshot of the fixture with `previousEdits`. */
 function buildUpdatedSnapshot(previousEdits: FileEdits, edits: FileEdits) {
-  const previous = buildSnapshot(createInputDirectory(previousEdits));
-  return buildSnapshot(createInputDirectory(edits), previous);
+  const previousSnapshot = buildSnapshot(createInputDirectory(previousEdits));
+  return buildSnapshot(createInputDirectory(edits), { previousSnapshot });
 }
 
 function createRows(clubId: string, rowCount: number) {
@@ -101,5 +101,39 @@ describe('of a national team', () => {
     };
 
     expect(buildUpdatedSnapshot({}, edits).nationalTeams[0]?.members).toHaveLength(12);
+  });
+});
+
+describe('without a previous snapshot', () => {
+  function buildFirstSnapshot(edits: FileEdits) {
+    return buildSnapshot(createInputDirectory(edits), { previousSnapshot: null });
+  }
+
+  it('accepts teams that have a substitute', () => {
+    expect(buildFirstSnapshot({}).players).toHaveLength(13);
+  });
+
+  it('refuses a club with only starters', () => {
+    const edits = {
+      [PLAYERS_FILE]: (text: string) => text.replace(/^(reserve,.*),north,/m, '$1,south,'),
+    };
+
+    expect(() => buildFirstSnapshot(edits)).toThrow(
+      `${PLAYERS_FILE}, row 12: north has only starters`,
+    );
+  });
+
+  it('refuses a national team with only starters', () => {
+    const edits = {
+      'national_team_players.csv': (text: string) => text.replace(/turkiye,reserve.*/, ''),
+    };
+
+    expect(() => buildFirstSnapshot(edits)).toThrow('turkiye has only starters');
+  });
+
+  it("refuses a file that ends before a club's last starter", () => {
+    const edits = { [PLAYERS_FILE]: (text: string) => text.replace(/^right-winger,[^]*/m, '') };
+
+    expect(() => buildFirstSnapshot(edits)).toThrow('needs a starter at RW');
   });
 });
