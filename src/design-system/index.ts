@@ -46,6 +46,8 @@ export { useSvgId } from './primitives/useSvgId';
 export { ThemeProvider, useTheme } from './themes/ThemeProvider';
 export { ARTWORK_COLORS, INK, LIGHT_COLORS, PAPER, type ColorToken } from './tokens/colors';
 export {
+  FLAG_WIDTHS,
+  ICON_SIZES,
   MIN_TOUCH_SIZE,
   OPACITIES,
   OUTLINE_WIDTH,

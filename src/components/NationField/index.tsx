@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Flag } from '../Flag';
-import { BottomSheet } from '../../design-system';
+import { BottomSheet, FLAG_WIDTHS } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { NationCode } from '../../types/player';
 import { NationList } from '../NationList';
@@ -34,7 +34,7 @@ export function NationField({
         label={label}
         value={value === null ? t('common.none') : getNationName(value)}
         error={error}
-        leading={value !== null && <Flag nationCode={value} width={27} />}
+        leading={value !== null && <Flag nationCode={value} width={FLAG_WIDTHS.md} />}
         removal={value === null ? undefined : removal}
         onPress={() => {
           Keyboard.dismiss();

@@ -2,7 +2,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Flag } from '../Flag';
-import { EmptyState, ListRow, SearchableCodeList, useTheme } from '../../design-system';
+import {
+  EmptyState,
+  FLAG_WIDTHS,
+  ListRow,
+  SearchableCodeList,
+  useTheme,
+} from '../../design-system';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
 import { findNationCodes, getNationName, listNationCodes } from '../../i18n/nationNames';
 import type { NationCode } from '../../types/player';
@@ -55,7 +61,7 @@ export function NationList({ selection, firstCodes, onSelect }: NationListProps)
       renderRow={(code) => (
         <ListRow
           title={getNationName(code, language)}
-          leading={<Flag nationCode={code} width={30} />}
+          leading={<Flag nationCode={code} width={FLAG_WIDTHS.lg} />}
           isSelected={selectedCodes.includes(code)}
           selectionRole={Array.isArray(selection) ? 'checkbox' : 'radio'}
           onPress={() => onSelect(code)}

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pressable, SPACING, Text, useTheme } from '../../design-system';
+import { FLAG_WIDTHS, Pressable, SPACING, Text, useTheme } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Player } from '../../types/player';
 import { Flag } from '../Flag';
 import { PositionTag } from '../PositionTag';
 
-const FLAG_WIDTH = 30;
+const FLAG_WIDTH = FLAG_WIDTHS.lg;
 /**
  * Above this text scale, `trailing` moves below the name, which would otherwise have too little
  * width.

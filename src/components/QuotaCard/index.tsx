@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, COMPACT_MAX_TEXT_SCALE, Icon, SPACING, Text, useTheme } from '../../design-system';
+import {
+  Card,
+  COMPACT_MAX_TEXT_SCALE,
+  Icon,
+  ICON_SIZES,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
 import { getVerdictTitle, listFixes, listNotes } from '../../i18n/quotaTexts';
 import type { QuotaSummary } from '../../types/quota';
 import { QuotaCounter } from './QuotaCounter';
@@ -39,7 +47,12 @@ export function QuotaCard({ summary, isCompact = false }: QuotaCardProps): React
           { backgroundColor: colors[fill] },
         ]}
       >
-        <Icon name={icon} size={isCompact ? 16 : 22} color={accent} strokeWidth={2.6} />
+        <Icon
+          name={icon}
+          size={isCompact ? ICON_SIZES.sm : ICON_SIZES.standard}
+          color={accent}
+          strokeWidth={2.6}
+        />
         <View style={styles.text}>
           <Text
             variant={isCompact ? 'label' : 'bodyBold'}

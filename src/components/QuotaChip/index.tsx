@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, COMPACT_MAX_TEXT_SCALE, useTheme } from '../../design-system';
+import { Chip, COMPACT_MAX_TEXT_SCALE, FLAG_WIDTHS, useTheme } from '../../design-system';
 import type { TextDirection } from '../../engine/formatting/bidi';
 import { joinDetails, joinDetailsInDirection } from '../../engine/formatting/details';
 import { findLimit } from '../../engine/quota/quotaSummary';
@@ -16,7 +16,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { LimitKind, QuotaSummary } from '../../types/quota';
 import { Flag } from '../Flag';
 
-const FLAG_WIDTH = 18;
+const FLAG_WIDTH = FLAG_WIDTHS.xs;
 
 interface QuotaChipProps {
   summary: QuotaSummary;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../themes/ThemeProvider';
 import type { ColorToken } from '../tokens/colors';
+import { ICON_SIZES } from '../tokens/dimensions';
 import { DIRECTIONAL_ICON_NAMES, ICONS, type IconName } from './iconRegistry';
 
 interface IconProps {
@@ -16,7 +17,7 @@ interface IconProps {
 
 export function Icon({
   name,
-  size = 22,
+  size = ICON_SIZES.standard,
   color = 'text',
   tint,
   strokeWidth = 2.2,

@@ -9,6 +9,7 @@ import {
   COMPACT_MAX_TEXT_SCALE,
   Divider,
   Icon,
+  ICON_SIZES,
   SPACING,
   Text,
 } from '../../design-system';
@@ -44,7 +45,7 @@ export function ChangeTable({ comparison }: { comparison: SquadComparison }): Re
           <Divider />
           <Row label={t('compare.quota')}>
             <QuotaCell summary={quota.before} />
-            <Icon name="arrowForward" size={16} color="textSubtle" />
+            <Icon name="arrowForward" size={ICON_SIZES.sm} color="textSubtle" />
             <QuotaCell summary={quota.after} />
           </Row>
         </>
@@ -81,7 +82,7 @@ function ValueRow({
       <Text variant="numeral" color="textSubtle">
         {before === null ? UNKNOWN_VALUE : formatValue(before)}
       </Text>
-      <Icon name="arrowForward" size={16} color="textSubtle" />
+      <Icon name="arrowForward" size={ICON_SIZES.sm} color="textSubtle" />
       <Text variant="numeral">{after === null ? UNKNOWN_VALUE : formatValue(after)}</Text>
       {differenceText !== null && (
         <View style={styles.difference}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
-import { Divider, Icon, SectionHeader, SPACING, Text } from '../../design-system';
+import { Divider, Icon, ICON_SIZES, SectionHeader, SPACING, Text } from '../../design-system';
 import { compareSquads } from '../../engine/squad/compareSquads';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Squad, SquadMember } from '../../types/squad';
@@ -46,7 +46,7 @@ function TransferList({
   return (
     <View style={styles.list}>
       <View style={styles.listHeader}>
-        <Icon name={icon} color={color} size={18} strokeWidth={3} />
+        <Icon name={icon} color={color} size={ICON_SIZES.md} strokeWidth={3} />
         <SectionHeader title={t(`compare.${kind}`, { total: members.length })} />
       </View>
       {members.length === 0 && <Text color="textSubtle">{t(emptyKey)}</Text>}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Flag } from '../../components/Flag';
 import { PositionTag } from '../../components/PositionTag';
 import { Shirt } from '../../components/Shirt';
-import { Card, SPACING, Text } from '../../design-system';
+import { Card, FLAG_WIDTHS, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { parseKitNumber } from '../../engine/player/kitNumber';
 import { getDefaultShortName } from '../../engine/player/shortName';
@@ -48,7 +48,7 @@ export function PlayerPreview({ control, kit }: PlayerPreviewProps): ReactElemen
             </Text>
           )}
           <View style={styles.details}>
-            <Flag nationCode={nationalityCode} width={27} />
+            <Flag nationCode={nationalityCode} width={FLAG_WIDTHS.md} />
             <PositionTag position={position} />
             {birthDate !== null && (
               <Text variant="caption" color="textSubtle">

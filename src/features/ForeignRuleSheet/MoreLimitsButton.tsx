@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, MIN_TOUCH_SIZE, Pressable, SPACING, Text, useTheme } from '../../design-system';
+import {
+  Icon,
+  ICON_SIZES,
+  MIN_TOUCH_SIZE,
+  Pressable,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { describeRule } from '../../i18n/quotaTexts';
 import type { ForeignRule } from '../../types/quota';
@@ -37,7 +45,7 @@ export function MoreLimitsButton({ rule, onPress }: MoreLimitsButtonProps): Reac
           </Text>
         )}
       </View>
-      <Icon name="forward" size={20} color="textSubtle" />
+      <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />
     </Pressable>
   );
 }

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Flag } from '../../components/Flag';
 import type { RulePreset } from '../../data/rulePresets';
-import { EmptyState, ListRow, SearchableCodeList, useTheme } from '../../design-system';
+import {
+  EmptyState,
+  FLAG_WIDTHS,
+  ListRow,
+  SearchableCodeList,
+  useTheme,
+} from '../../design-system';
 import { joinDetails } from '../../engine/formatting/details';
 import { findMatchingPreset, listPresets } from '../../engine/quota/presets';
 import { normalizeSearchText } from '../../engine/search/normalizeSearchText';
@@ -49,7 +55,7 @@ export function PresetList({ rule, sourceTeam, onSelect }: PresetListProps): Rea
       <ListRow
         title={option.title}
         subtitle={option.subtitle}
-        leading={<Flag nationCode={option.preset.values.homeNation} width={30} />}
+        leading={<Flag nationCode={option.preset.values.homeNation} width={FLAG_WIDTHS.lg} />}
         isSelected={option.preset === selectedPreset}
         onPress={() => onSelect(option.preset)}
       />

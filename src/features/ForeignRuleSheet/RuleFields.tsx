@@ -5,6 +5,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Flag } from '../../components/Flag';
 import {
   Button,
+  FLAG_WIDTHS,
   MIN_TOUCH_SIZE,
   Pressable,
   SelectField,
@@ -88,7 +89,7 @@ export function RuleFields({
       <SelectField
         label={t('quota.rule.homeNation')}
         value={getNationName(rule.homeNation)}
-        leading={<Flag nationCode={rule.homeNation} width={27} />}
+        leading={<Flag nationCode={rule.homeNation} width={FLAG_WIDTHS.md} />}
         onPress={onHomeNationPress}
       />
       {MAXIMUM_FIELDS.map(({ name, labelKey }) => {

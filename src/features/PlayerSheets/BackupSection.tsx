@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusIcon } from '../../components/StatusIcon';
-import { Icon, IconButton, ListRow, SectionHeader, SPACING, Text } from '../../design-system';
+import {
+  Icon,
+  ICON_SIZES,
+  IconButton,
+  ListRow,
+  SectionHeader,
+  SPACING,
+  Text,
+} from '../../design-system';
 import { promoteBackup, unlinkBackup } from '../../engine/squad/backupEdits';
 import {
   findSlotIndex,
@@ -16,7 +24,7 @@ import { useEditSquad } from '../../store/useSquad';
 import type { Squad, SquadMember } from '../../types/squad';
 import type { MemberProps } from './sheetProps';
 
-const ICON_SIZE = 22;
+const ICON_SIZE = ICON_SIZES.standard;
 
 /** A starter's backups in order, or the slots that a substitute backs up. */
 export function BackupSection({ squad, member, controller }: MemberProps): ReactElement | null {

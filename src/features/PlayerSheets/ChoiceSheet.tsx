@@ -9,6 +9,7 @@ import {
   Button,
   Divider,
   Icon,
+  ICON_SIZES,
   ListRow,
   SectionHeader,
   SPACING,
@@ -53,7 +54,7 @@ export function ChoiceSheet({
     }
     return roleLabel === undefined ? (
       <View style={styles.icon}>
-        <Icon name="bench" size={26} />
+        <Icon name="bench" size={ICON_SIZES.xl} />
       </View>
     ) : (
       <EmptyShirt size={SHIRT_SIZE} color={colors.text} label={roleLabel} />

@@ -6,6 +6,7 @@ import {
   BottomSheet,
   Card,
   Icon,
+  ICON_SIZES,
   MIN_TOUCH_SIZE,
   Pressable,
   SPACING,
@@ -75,7 +76,7 @@ function ActionButtons({ member, controller }: Omit<MemberProps, 'squad'>): Reac
             onPress={() => controller.runAction(name, member.player.id)}
             style={[styles.action, { backgroundColor: colors.panel }]}
           >
-            <Icon name={icon} size={20} color={color} />
+            <Icon name={icon} size={ICON_SIZES.lg} color={color} />
             <Text variant="chip" color={color} align="center">
               {label}
             </Text>

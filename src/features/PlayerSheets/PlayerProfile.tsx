@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
 import { PositionTag } from '../../components/PositionTag';
-import { Card, Icon, Pressable, SPACING, Text, useTheme } from '../../design-system';
+import {
+  Card,
+  FLAG_WIDTHS,
+  Icon,
+  ICON_SIZES,
+  Pressable,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { describeNationality } from '../../i18n/describeNationality';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -44,7 +53,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
         <ShirtButton squad={squad} member={member} controller={controller} />
         <View style={styles.lines}>
           <View style={styles.line}>
-            <Flag nationCode={nationalityCode} width={27} />
+            <Flag nationCode={nationalityCode} width={FLAG_WIDTHS.md} />
             <Text variant="bodyBold" style={styles.text}>
               {describeNationality(nationalityCode, t, formatters)}
             </Text>
@@ -80,7 +89,7 @@ export function PlayerProfile({ squad, member, controller }: MemberProps): React
         >
           <View style={styles.kitNumber}>
             <Text variant="numeral">{member.kitNumber ?? MISSING_VALUE}</Text>
-            <Icon name="edit" size={14} color="onPrimaryTint" />
+            <Icon name="edit" size={ICON_SIZES.xs} color="onPrimaryTint" />
           </View>
           <Text variant="caption" color="textSubtle" align="center">
             {t('editor.member.kitNumber')}

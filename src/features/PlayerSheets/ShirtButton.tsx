@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   COMPACT_MAX_TEXT_SCALE,
   Icon,
+  ICON_SIZES,
   Pressable,
   RADII,
   SPACING,
@@ -42,7 +43,7 @@ export function ShirtButton({ squad, member, controller }: MemberProps): ReactEl
         <Text variant="chip" align="center" maxScale={COMPACT_MAX_TEXT_SCALE} style={styles.name}>
           {name}
         </Text>
-        <Icon name="edit" size={12} color="onPrimaryTint" />
+        <Icon name="edit" size={ICON_SIZES.xxs} color="onPrimaryTint" />
       </View>
     </Pressable>
   );

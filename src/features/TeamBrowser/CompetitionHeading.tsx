@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { Card, Icon, SPACING, Text } from '../../design-system';
+import { Card, FLAG_WIDTHS, Icon, ICON_SIZES, SPACING, Text } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Competition } from '../../types/snapshot';
 import { useDescribeCompetition } from './useDescribeCompetition';
@@ -24,9 +24,9 @@ export function CompetitionHeading({
   return (
     <Card isRaised={false} style={styles.card} contentStyle={styles.content}>
       {competition ? (
-        <Flag nationCode={competition.countryCode} width={48} />
+        <Flag nationCode={competition.countryCode} width={FLAG_WIDTHS.xl} />
       ) : (
-        <Icon name="flag" size={30} />
+        <Icon name="flag" size={ICON_SIZES.xl} />
       )}
       <View style={styles.text}>
         <Text role="heading" variant="title" keepsCase>

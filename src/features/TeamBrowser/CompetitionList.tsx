@@ -4,12 +4,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
 import { QueryContent } from '../../components/QueryContent';
-import { Card, Icon, ListRow, SectionHeader, SPACING } from '../../design-system';
+import {
+  Card,
+  FLAG_WIDTHS,
+  Icon,
+  ICON_SIZES,
+  ListRow,
+  SectionHeader,
+  SPACING,
+} from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCompetitions } from '../../store/queries/useCompetitions';
 import { useDescribeCompetition } from './useDescribeCompetition';
 
-const FLAG_WIDTH = 48;
+const FLAG_WIDTH = FLAG_WIDTHS.xl;
 
 interface CompetitionListProps {
   /** competitionId is null for the national teams. */
@@ -37,7 +45,7 @@ export function CompetitionList({ onSelect }: CompetitionListProps): ReactElemen
                 subtitle={t('autoFill.teamCount', { count: nationalTeamCount })}
                 leading={
                   <View style={styles.icon}>
-                    <Icon name="flag" size={30} />
+                    <Icon name="flag" size={ICON_SIZES.xl} />
                   </View>
                 }
                 hasChevron

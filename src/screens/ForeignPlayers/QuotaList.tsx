@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
 import { QuotaCard } from '../../components/QuotaCard';
-import { SPACING, Text, useTheme } from '../../design-system';
+import { FLAG_WIDTHS, SPACING, Text, useTheme } from '../../design-system';
 import { isolateLeftToRight } from '../../engine/formatting/bidi';
 import { joinDetails } from '../../engine/formatting/details';
 import { findMatchingPreset } from '../../engine/quota/presets';
@@ -50,7 +50,7 @@ export function QuotaList({ squad, summary, onMemberPress }: QuotaListProps): Re
           <QuotaCard summary={summary} />
           <UnknownNationalityBanner squad={squad} homeNation={rule.homeNation} />
           <View style={styles.ruleLine}>
-            <Flag nationCode={rule.homeNation} width={21} />
+            <Flag nationCode={rule.homeNation} width={FLAG_WIDTHS.sm} />
             <Text variant="caption" color="textSubtle" style={styles.ruleText}>
               {joinDetails([
                 t('quota.limit.homeNation', { nation: getNationName(rule.homeNation) }),

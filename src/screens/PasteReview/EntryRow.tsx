@@ -3,13 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '../../components/Flag';
-import { Chip, Icon, Pressable, RADII, SPACING, Text, useTheme } from '../../design-system';
+import {
+  Chip,
+  FLAG_WIDTHS,
+  Icon,
+  Pressable,
+  RADII,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../design-system';
 import { joinDetailsInDirection, joinSpokenDetails } from '../../engine/formatting/details';
 import type { ReviewRow } from '../../engine/import/reviewRows';
 import { useFormatters } from '../../i18n/useFormatters';
 import { MAX_MATCH_COUNT } from '../../store/matchTeamList';
 
-export const FLAG_WIDTH = 30;
+export const FLAG_WIDTH = FLAG_WIDTHS.lg;
 /** Below this text width, the status tag wraps below the text. */
 const MIN_TEXT_WIDTH = 120;
 const ICONS = {

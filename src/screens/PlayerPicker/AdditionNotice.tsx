@@ -6,6 +6,7 @@ import { QuotaChip } from '../../components/QuotaChip';
 import {
   COMPACT_MAX_TEXT_SCALE,
   Icon,
+  ICON_SIZES,
   SPACING,
   Text,
   THIN_OUTLINE_WIDTH,
@@ -48,7 +49,7 @@ export function AdditionNotice({ squad, member, isNewMember }: AdditionNoticePro
     <View
       style={[styles.notice, { backgroundColor: colors.primaryTint, borderColor: colors.outline }]}
     >
-      <Icon name="radioOn" size={20} color="onPrimaryTint" />
+      <Icon name="radioOn" size={ICON_SIZES.lg} color="onPrimaryTint" />
       <View style={styles.messages}>
         <Text variant="label" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {message}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
-import { Icon, IconButton, SPACING, Text } from '../../design-system';
+import { Icon, ICON_SIZES, IconButton, SPACING, Text } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -69,7 +69,7 @@ export const PickerRow = memo(function PickerRow({
               {value !== null && <Text variant="numeral">{value}</Text>}
               {warning !== null && (
                 <View style={styles.warning}>
-                  <Icon name="warning" size={13} color="onErrorTint" strokeWidth={2.6} />
+                  <Icon name="warning" size={ICON_SIZES.xs} color="onErrorTint" strokeWidth={2.6} />
                   <Text
                     variant="caption"
                     color="onErrorTint"

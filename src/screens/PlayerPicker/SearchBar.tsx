@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   COMPACT_MAX_TEXT_SCALE,
   Icon,
+  ICON_SIZES,
   MIN_TOUCH_SIZE,
   OUTLINE_WIDTH,
   Pressable,
@@ -62,7 +63,7 @@ export function SearchBar({ criteria, onChange, onPasteLines }: SearchBarProps):
           },
         ]}
       >
-        <Icon name="filter" size={20} />
+        <Icon name="filter" size={ICON_SIZES.lg} />
         {hasOptions && (
           <Text variant="numeral" maxScale={COMPACT_MAX_TEXT_SCALE}>
             {optionCount}

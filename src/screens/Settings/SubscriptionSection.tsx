@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Divider, Icon, ListRow } from '../../design-system';
+import { Banner, Divider, Icon, ICON_SIZES, ListRow } from '../../design-system';
 import { useProStore } from '../../store/StoreProvider';
 import { BillingNotice } from '../../features/Billing/BillingNotice';
 import { useBillingStatus } from '../../features/Billing/useBillingStatus';
@@ -33,7 +33,7 @@ export function SubscriptionSection(): ReactElement {
       <ListRow
         icon="subscription"
         title={t('settings.subscription.manage')}
-        trailing={<Icon name="external" size={18} color="textSubtle" />}
+        trailing={<Icon name="external" size={ICON_SIZES.md} color="textSubtle" />}
         isDisabled={isBusy}
         onPress={() => void manageSubscription()}
       />

@@ -7,6 +7,7 @@ import {
   COMPACT_MAX_TEXT_SCALE,
   DirectionView,
   Icon,
+  ICON_SIZES,
   MIN_TOUCH_SIZE,
   OUTLINE_WIDTH,
   Pressable,
@@ -76,7 +77,7 @@ export function BenchStrip({
           <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
             {t('wholeSquad.title')}
           </Text>
-          <Icon name="forward" size={14} color="textSubtle" />
+          <Icon name="forward" size={ICON_SIZES.xs} color="textSubtle" />
         </Pressable>
       </View>
       <View style={styles.row}>

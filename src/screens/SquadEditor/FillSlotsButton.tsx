@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, MIN_TOUCH_SIZE, Pressable, SPACING, Text } from '../../design-system';
+import {
+  Card,
+  Icon,
+  ICON_SIZES,
+  MIN_TOUCH_SIZE,
+  Pressable,
+  SPACING,
+  Text,
+} from '../../design-system';
 import { canFillEmptySlots, fillEmptySlots } from '../../engine/squad/fillEmptySlots';
 import { useShowSquadToast } from '../../features/SquadToast/useShowSquadToast';
 import { useEditSquad } from '../../store/useSquad';
@@ -29,7 +37,7 @@ export function FillSlotsButton({ squad }: { squad: Squad }): ReactElement | nul
   return (
     <Pressable label={t('editor.fillEmptySlots')} onPress={fillSlots} style={styles.button}>
       <Card fill="highlight" contentStyle={styles.content}>
-        <Icon name="autoFill" size={18} color="onHighlight" />
+        <Icon name="autoFill" size={ICON_SIZES.md} color="onHighlight" />
         <Text variant="micro" color="onHighlight" maxScale={1} style={styles.label}>
           {t('editor.fillEmptySlots')}
         </Text>

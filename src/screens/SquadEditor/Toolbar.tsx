@@ -6,6 +6,7 @@ import {
   Card,
   COMPACT_MAX_TEXT_SCALE,
   Icon,
+  ICON_SIZES,
   MIN_TOUCH_SIZE,
   OUTLINE_WIDTH,
   Pressable,
@@ -69,7 +70,7 @@ export const Toolbar = memo(function Toolbar({
         style={styles.share}
       >
         <Card fill={isSharePrimary ? 'primary' : 'panel'} contentStyle={styles.shareContent}>
-          <Icon name="share" size={18} color={shareColor} />
+          <Icon name="share" size={ICON_SIZES.md} color={shareColor} />
           <Text variant="micro" color={shareColor} align="center" maxScale={maxScale}>
             {t('editor.toolbar.share')}
           </Text>

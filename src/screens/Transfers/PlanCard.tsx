@@ -6,6 +6,7 @@ import { QuotaChip, useQuotaChipLabel } from '../../components/QuotaChip';
 import {
   Card,
   Icon,
+  ICON_SIZES,
   MIN_TOUCH_SIZE,
   Pressable,
   ProgressBar,
@@ -89,7 +90,11 @@ export function PlanCard({
           onPress={onBudgetPress}
           style={styles.control}
         >
-          <Icon name={isOverBudget(plan) ? 'warning' : 'edit'} size={16} color={budgetColor} />
+          <Icon
+            name={isOverBudget(plan) ? 'warning' : 'edit'}
+            size={ICON_SIZES.sm}
+            color={budgetColor}
+          />
           <Text variant="label" color={budgetColor} style={styles.shrink}>
             {budgetText ?? t('transfers.budget.set')}
           </Text>

@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '../../components/PlayerRow';
 import { TransferFee } from '../../components/TransferFee';
-import { Card, Divider, Icon, MIN_TOUCH_SIZE, Pressable, SPACING, Text } from '../../design-system';
+import {
+  Card,
+  Divider,
+  Icon,
+  ICON_SIZES,
+  MIN_TOUCH_SIZE,
+  Pressable,
+  SPACING,
+  Text,
+} from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
 import type { PlanEntry } from '../../engine/transfer/transferPlan';
@@ -80,7 +89,7 @@ export function TransferList({
           {joinDetails([t(titleKey), entries.length])}
         </Text>
         <Pressable label={t(addKey)} onPress={onAdd} style={styles.addButton}>
-          <Icon name="add" size={16} strokeWidth={3} />
+          <Icon name="add" size={ICON_SIZES.sm} strokeWidth={3} />
           <Text variant="label" style={styles.shrink}>
             {t(addKey)}
           </Text>
@@ -88,7 +97,7 @@ export function TransferList({
       </View>
       {entries.length === 0 ? (
         <Card isRaised={false} contentStyle={styles.emptyCard}>
-          <Icon name={icon} size={28} color={color} />
+          <Icon name={icon} size={ICON_SIZES.xl} color={color} />
           <Text color="textSubtle" style={styles.shrink}>
             {t(emptyKey)}
           </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyShirt } from '../../components/Shirt';
 import { StatusIcon } from '../../components/StatusIcon';
-import { Card, Icon, Pressable, SPACING, Text, useTheme } from '../../design-system';
+import { Card, Icon, ICON_SIZES, Pressable, SPACING, Text, useTheme } from '../../design-system';
 import { joinSpokenDetails } from '../../engine/formatting/details';
 import { hasCover } from '../../engine/squad/depth';
 import { findMember, getBackupMembers, getSlot } from '../../engine/squad/selectors';
@@ -65,7 +65,7 @@ export function DepthCard({ squad, slotIndex, onPress }: DepthCardProps): ReactE
           )}
         </View>
         <View style={styles.chevron}>
-          <Icon name="forward" size={20} color="textSubtle" />
+          <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />
         </View>
       </Card>
     </Pressable>

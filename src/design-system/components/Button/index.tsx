@@ -15,7 +15,7 @@ import { Text } from '../../primitives/Text';
 import { useTapGuard } from '../../primitives/useTapGuard';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 const VARIANT_COLORS = {
   primary: { fill: 'primary', content: 'onPrimary' },
@@ -70,7 +70,7 @@ export function Button({
             ]}
           >
             {isBusy && <ActivityIndicator color={colors[content]} />}
-            {!isBusy && icon && <Icon name={icon} size={20} color={content} />}
+            {!isBusy && icon && <Icon name={icon} size={ICON_SIZES.lg} color={content} />}
             <Text variant="heading" color={content} align="center" style={styles.label}>
               {label}
             </Text>

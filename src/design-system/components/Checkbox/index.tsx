@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../primitives/Icon';
 import { useTheme } from '../../themes/ThemeProvider';
-import { OUTLINE_WIDTH, RADII } from '../../tokens/dimensions';
+import { ICON_SIZES, OUTLINE_WIDTH, RADII } from '../../tokens/dimensions';
 
 /** The indicator only. The row around it is the control, and has the role and the state. */
 export function Checkbox({ isChecked }: { isChecked: boolean }): ReactElement {
@@ -11,7 +11,7 @@ export function Checkbox({ isChecked }: { isChecked: boolean }): ReactElement {
   const backgroundColor = isChecked ? colors.primary : colors.panel;
   return (
     <View style={[styles.box, { backgroundColor, borderColor: colors.outline }]}>
-      {isChecked && <Icon name="check" size={16} color="onPrimary" strokeWidth={3.5} />}
+      {isChecked && <Icon name="check" size={ICON_SIZES.sm} color="onPrimary" strokeWidth={3.5} />}
     </View>
   );
 }

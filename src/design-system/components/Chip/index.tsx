@@ -7,7 +7,7 @@ import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
 import type { ColorToken } from '../../tokens/colors';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 const TONE_COLORS = {
   neutral: { fill: 'panel', border: 'outlineMuted', content: 'text' },
@@ -37,7 +37,7 @@ export function Chip({
   const { fill, border, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
-      {icon && <Icon name={icon} size={15} color={content} strokeWidth={2.6} />}
+      {icon && <Icon name={icon} size={ICON_SIZES.xs} color={content} strokeWidth={2.6} />}
       {leading}
       {label !== undefined && (
         <Text variant="chip" color={content} maxScale={maxScale} style={styles.label}>

@@ -11,7 +11,7 @@ import { Pressable } from '../../primitives/Pressable';
 import { useContentColumn } from '../../primitives/useContentColumn';
 import { useTheme } from '../../themes/ThemeProvider';
 import { INK, PAPER } from '../../tokens/colors';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 import { pickReadableColor } from '../../../graphics/color/contrast';
 import type { HexColor } from '../../../types/badge';
 import { CustomColorPanel } from './CustomColorPanel';
@@ -84,7 +84,12 @@ export function ColorPicker({
 
   const swatchStyle = [styles.swatch, { borderColor: colors.outline }];
   const checkMark = (
-    <Icon name="check" size={20} strokeWidth={3} tint={pickReadableColor(value, [PAPER, INK])} />
+    <Icon
+      name="check"
+      size={ICON_SIZES.lg}
+      strokeWidth={3}
+      tint={pickReadableColor(value, [PAPER, INK])}
+    />
   );
   const swatchButtons = (
     <>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Text } from '../../primitives/Text';
-import { SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, SPACING } from '../../tokens/dimensions';
 import { Card } from '../Card';
 
 interface EmptyStateProps {
@@ -31,7 +31,7 @@ export function EmptyState({
       {illustration}
       {icon && (
         <Card fill="highlight" style={styles.iconCard} contentStyle={styles.iconContent}>
-          <Icon name={icon} size={36} color="onHighlight" />
+          <Icon name={icon} size={ICON_SIZES.xxl} color="onHighlight" />
         </Card>
       )}
       <Text

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../primitives/Icon';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
-import { OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 export interface FieldFrameProps {
   label: string;
@@ -37,7 +37,7 @@ export function FieldFrame({
       </View>
       {error !== undefined && (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <Icon name="warning" size={15} color="onErrorTint" />
+          <Icon name="warning" size={ICON_SIZES.xs} color="onErrorTint" />
           <Text variant="caption" color="onErrorTint" style={styles.errorText}>
             {error}
           </Text>

@@ -6,7 +6,7 @@ import { truncateCodePoints } from '../../../engine/formatting/text';
 import { clampNumber } from '../../../engine/math/arithmetic';
 import { Icon } from '../../primitives/Icon';
 import { useTheme } from '../../themes/ThemeProvider';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 import { IconButton } from '../IconButton';
 import { ThemedInput } from './ThemedInput';
 
@@ -15,7 +15,7 @@ const MAX_QUERY_LENGTH = 80;
 const MAX_INPUT_TEXT_SCALE = 1.4;
 /** The width of the longest placeholder of any language, at a text scale of 1. */
 const MAX_PLACEHOLDER_WIDTH = 184;
-const ICON_SIZE = 20;
+const ICON_SIZE = ICON_SIZES.lg;
 /** The part of the field's width that is outside the input, while the input is empty. */
 const INPUT_INSET = 2 * OUTLINE_WIDTH + SPACING.md + ICON_SIZE + SPACING.sm;
 

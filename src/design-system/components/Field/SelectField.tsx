@@ -5,7 +5,7 @@ import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
-import { SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, SPACING } from '../../tokens/dimensions';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface SelectFieldProps extends FieldFrameProps {
@@ -41,7 +41,7 @@ export function SelectField({
           <Text color={isPlaceholder ? 'textSubtle' : 'text'} style={styles.value}>
             {value}
           </Text>
-          <Icon name={icon} size={18} color="textSubtle" />
+          <Icon name={icon} size={ICON_SIZES.md} color="textSubtle" />
         </View>
       </FieldFrame>
     </Pressable>

@@ -5,7 +5,7 @@ import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
-import { SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, SPACING } from '../../tokens/dimensions';
 import { Checkbox } from '../Checkbox';
 
 interface ListRowProps {
@@ -64,7 +64,7 @@ export function ListRow({
       ) : (
         isSelected && <Icon name="check" color="primary" strokeWidth={3} />
       )}
-      {hasChevron && <Icon name="forward" size={20} color="textSubtle" />}
+      {hasChevron && <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />}
     </Pressable>
   );
 }

@@ -10,7 +10,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../primitives/Icon';
 import { Pressable } from '../../primitives/Pressable';
 import { useTheme } from '../../themes/ThemeProvider';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 /** Receives the check mark of the selected tile, so that a scroll view can measure its position. */
 export const SelectionRefContext = createContext<Ref<View>>(null);
@@ -49,7 +49,7 @@ export function OptionTile({
           ref={selectionRef}
           style={[styles.mark, { backgroundColor: colors.primary, borderColor: colors.outline }]}
         >
-          <Icon name="check" size={12} color="onPrimary" strokeWidth={4} />
+          <Icon name="check" size={ICON_SIZES.xxs} color="onPrimary" strokeWidth={4} />
         </View>
       )}
     </Pressable>

@@ -6,7 +6,7 @@ import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
 import { useTheme } from '../../themes/ThemeProvider';
 import { PAPER } from '../../tokens/colors';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
+import { ICON_SIZES, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII, SPACING } from '../../tokens/dimensions';
 
 interface SwitchProps {
   label: string;
@@ -46,7 +46,7 @@ export function Switch({ label, description, isOn, onChange }: SwitchProps): Rea
         ]}
       >
         <View style={[styles.thumb, { borderColor: colors.outline }]}>
-          {isOn && <Icon name="check" size={14} color="onHighlight" strokeWidth={3.5} />}
+          {isOn && <Icon name="check" size={ICON_SIZES.xs} color="onHighlight" strokeWidth={3.5} />}
         </View>
       </View>
     </Pressable>
