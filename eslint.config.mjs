@@ -58,13 +58,17 @@ export default defineConfig(
         createNodeResolver({ extensions: ['.ts', '.tsx', '.js', '.json'] }),
       ],
     },
-    rules: { 'import-x/no-restricted-paths': ['error', RESTRICTED_PATHS] },
+    rules: {
+      'import-x/no-restricted-paths': ['error', RESTRICTED_PATHS],
+      'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }],
+    },
   },
   PACKAGE_CONFIGS.map((config) => ({ ...config, ignores: TEST_FILES })),
   {
     files: APP_FILES,
     ignores: TEST_FILES,
     rules: {
+      'import-x/no-nodejs-modules': 'error',
       'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
       'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
     },

@@ -51,16 +51,19 @@ const PORTABLE_LIBRARIES = [
   'worklets',
 ];
 
+/** The components that draw text inside a shape of fixed size. */
+const TEXT_FITTING_COMPONENTS = ['images', 'PlayerMarker', 'Shirt', 'TeamBadge'];
+
 const TOOLING_DIRECTORIES = ['dev', 'test', 'server', 'scripts', 'benchmarks'];
 
 function listEntries(directory) {
   return readdirSync(path.join(ROOT_DIRECTORY, directory));
 }
 
-/** Every path in directory except that of its entry `name`. */
-function listSiblings(directory, name) {
+/** Every path in directory except that of its entries `names`. */
+function listSiblings(directory, ...names) {
   return listEntries(directory)
-    .filter((entry) => entry !== name)
+    .filter((entry) => !names.includes(entry))
     .map((entry) => `${directory}/${entry}`);
 }
 
@@ -93,6 +96,11 @@ export const RESTRICTED_PATHS = {
       message: 'The app must not import tooling.',
     },
     {
+      target: ['src', 'server'],
+      from: ['App.tsx', 'index.js'],
+      message: 'Only an entry point imports App.tsx.',
+    },
+    {
       target: ['App.tsx', 'index.js'],
       from: 'src/api',
       message: 'Only src/store imports src/api.',
@@ -114,12 +122,25 @@ export const RESTRICTED_PATHS = {
     },
     {
       target: 'src/design-system',
-      from: ['src/types/squad.ts', 'src/engine/squad', 'src/engine/quota'],
-      message: 'The design system must not depend on squads.',
+      from: [
+        'src/data',
+        ...listSiblings('src/types', 'badge.ts', 'settings.ts'),
+        ...listSiblings('src/engine', 'formatting', 'math'),
+        ...listSiblings('src/graphics', 'color', 'text'),
+      ],
+      message: 'The design system must not depend on squads, players or the pitch.',
     },
     {
-      target: ['src/design-system', 'src/features', 'src/screens', 'src/app'],
-      from: ['src/graphics/text/estimateTextWidth.ts', 'src/graphics/text/fitText.ts'],
+      target: [
+        ...listSiblings('src', 'graphics', 'components'),
+        ...listSiblings('src/components', ...TEXT_FITTING_COMPONENTS),
+      ],
+      from: listSiblings(
+        'src/graphics/text',
+        'getTextBleed.ts',
+        'minFontSize.ts',
+        'needsSystemFont.ts',
+      ),
       message: 'Width estimates are for the pitch and the images. Use layout and wrapping.',
     },
     {

@@ -8,7 +8,10 @@ const PURITY_MESSAGE = 'A pure layer receives the time and random values as para
 const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage'];
 const TEXT_PROPS =
   '/^(label|title|subtitle|message|description|detail|placeholder|error|aria-label|accessibilityLabel|accessibilityHint|confirmLabel|cancelLabel)$/';
-const TOKEN_STYLES = '/^(gap|rowGap|columnGap|(padding|margin).*|border.*(Width|Radius))$/';
+const TOKEN_STYLES =
+  '/^(gap|rowGap|columnGap|(padding|margin).*|border.*(Width|Radius)|fontSize)$/';
+const STYLE_CONTAINER =
+  ":matches(CallExpression[callee.object.name='StyleSheet'], JSXAttribute[name.name=/[sS]tyle$/])";
 
 export const RESTRICTED_GLOBALS = [
   ...['crypto', 'structuredClone', 'TextDecoder'].map((name) => ({
@@ -55,7 +58,7 @@ export const APP_SYNTAX = [
 export const PURE_SYNTAX = [
   { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: PURITY_MESSAGE },
   {
-    selector: "MemberExpression[object.name='Date'][property.name='now']",
+    selector: "MemberExpression[object.name=/^(Date|performance)$/][property.name='now']",
     message: PURITY_MESSAGE,
   },
   {
@@ -70,16 +73,21 @@ export const PURE_SYNTAX = [
 
 export const UI_SYNTAX = [
   {
-    selector: 'Identifier[name=/Repository$/]',
+    selector: 'Identifier[name=/Repository$|^(sqlDatabase|useQueryClient|queryClient)$/]',
     message: 'Read through src/store/queries, and write through a store action.',
   },
   {
-    selector: `CallExpression[callee.object.name='StyleSheet'] Property[key.name=${TOKEN_STYLES}] > :matches(Literal[value>0], UnaryExpression[argument.value>0])`,
+    selector: `${STYLE_CONTAINER} Property[key.name=${TOKEN_STYLES}] > :matches(Literal[value>0], UnaryExpression[argument.value>0])`,
     message: TOKEN_MESSAGE,
   },
   { selector: 'JSXAttribute Literal[value=/^#[0-9A-F]{6}/i]', message: TOKEN_MESSAGE },
   {
-    selector: "CallExpression[callee.object.name='StyleSheet'] Literal[value=/^#[0-9A-F]{6}/i]",
+    selector: `${STYLE_CONTAINER} Property[key.name=/[cC]olor$/] > Literal[value!='transparent']`,
+    message: TOKEN_MESSAGE,
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(Icon|Flag)$/] > JSXAttribute[name.name=/^(size|width)$/] > JSXExpressionContainer > Literal',
     message: TOKEN_MESSAGE,
   },
 ];
