@@ -97,28 +97,22 @@ function findRateRemovals(previousSnapshot: Snapshot, { rates }: InputTables): I
   return [{ filePath: RATES_FILE, rowNumber: rates.rows.at(-1)?.rowNumber, message }];
 }
 
-/** teamRows are the rows of the team's players. A filter on lineup_role leaves only the starters. */
-function findMissingSubstitutes(teamId: string, teamRows: readonly MemberRow[]): InputProblem[] {
-  const lastRow = teamRows.at(-1);
-  if (!lastRow || teamRows.some(({ fields }) => fields.slotRole === null)) {
-    return [];
-  }
-  const message = `${teamId} has only starters; ${OVERRIDE_HINT}`;
-  return [{ filePath: lastRow.filePath, rowNumber: lastRow.rowNumber, message }];
-}
-
-function findStarterOnlyTeams(tables: InputTables): InputProblem[] {
-  return [
-    ...tables.clubs.rows.flatMap(({ fields: { id } }) =>
-      findMissingSubstitutes(
-        id,
-        tables.players.rows.filter(({ fields }) => fields.clubId === id),
-      ),
-    ),
-    ...tables.nationalTeams.rows.flatMap(({ fields: { id } }) =>
-      findMissingSubstitutes(id, listMemberRows(tables, id)),
-    ),
-  ];
+/** A filter on lineup_role leaves only the starters. Reports each such team at its last row. */
+function findStarterOnlyTeams<Row extends MemberRow>(
+  rows: readonly Row[],
+  getTeamId: (row: Row) => string | null,
+): InputProblem[] {
+  const lastRowsByTeamId = new Map(rows.map((row) => [getTeamId(row), row]));
+  const teamIdsWithSubstitute = new Set(
+    rows.filter(({ fields }) => fields.slotRole === null).map(getTeamId),
+  );
+  return [...lastRowsByTeamId]
+    .filter(([teamId]) => teamId !== null && !teamIdsWithSubstitute.has(teamId))
+    .map(([teamId, { filePath, rowNumber }]) => ({
+      filePath,
+      rowNumber,
+      message: `${teamId} has only starters; ${OVERRIDE_HINT}`,
+    }));
 }
 
 /**
@@ -130,7 +124,10 @@ export function findRemovalProblems(
   tables: InputTables,
 ): InputProblem[] {
   if (previousSnapshot === null) {
-    return findStarterOnlyTeams(tables);
+    return [
+      ...findStarterOnlyTeams(tables.players.rows, ({ fields }) => fields.clubId),
+      ...findStarterOnlyTeams(tables.nationalTeamPlayers.rows, ({ fields }) => fields.teamId),
+    ];
   }
   return [
     ...findDatabaseRemovals(previousSnapshot, tables),
