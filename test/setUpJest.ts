@@ -12,6 +12,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// The preset's mock wraps the same host element in a class, which doubles the elements to render.
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
+
 // Jest draws nothing, and the library's class components would take a fifth of each render.
 jest.mock('react-native-svg', () => {
   const elementNames =

@@ -9,24 +9,36 @@ export function findTextFaults(root: Element): string[] {
   // Scripts without spaces may wrap between any two characters.
   const WORD_PATTERN = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Arabic}]{2,}/gu;
   const faults = new Set<string>();
-  const scalesByElement = new Map<Element, number>();
+  const layoutsByElement = new Map<Element, ReturnType<typeof measureLayout>>();
 
-  /** The product of the scale transforms of element and its ancestors. */
-  function getScale(element: Element | null): number {
-    if (element === null) {
-      return 1;
+  function measureLayout(element: Element) {
+    const { overflowX, overflowY, borderLeftWidth, position, transform } =
+      getComputedStyle(element);
+    const isBox =
+      overflowX !== 'visible' || parseFloat(borderLeftWidth) > 0 || element.role !== null;
+    const matrix = transform === 'none' ? null : new DOMMatrix(transform);
+    const parentScale: number = element.parentElement ? getLayout(element.parentElement).scale : 1;
+    return {
+      isBox,
+      box: element.getBoundingClientRect(),
+      canScrollX: overflowX === 'auto',
+      canScrollY: overflowY === 'auto',
+      isFixed: position === 'fixed',
+      /** The product of the scale transforms of element and its ancestors. */
+      scale: parentScale * (matrix ? Math.hypot(matrix.c, matrix.d) : 1),
+    };
+  }
+
+  /** Texts share most of their ancestors, so each element is measured once. */
+  function getLayout(element: Element) {
+    if (!layoutsByElement.has(element)) {
+      layoutsByElement.set(element, measureLayout(element));
     }
-    if (!scalesByElement.has(element)) {
-      const { transform } = getComputedStyle(element);
-      const matrix = transform === 'none' ? null : new DOMMatrix(transform);
-      const ownScale = matrix ? Math.hypot(matrix.c, matrix.d) : 1;
-      scalesByElement.set(element, ownScale * getScale(element.parentElement));
-    }
-    return scalesByElement.get(element);
+    return layoutsByElement.get(element);
   }
 
   function isTooSmall(element: HTMLElement) {
-    const fontSize = parseFloat(getComputedStyle(element).fontSize) * getScale(element);
+    const fontSize = parseFloat(getComputedStyle(element).fontSize) * getLayout(element).scale;
     // The preview of an exported image is a picture, whose text scales with it.
     return fontSize < MIN_FONT_SIZE_PX && !element.closest('[data-testid="scaled-image"]');
   }
@@ -73,14 +85,10 @@ export function findTextFaults(root: Element): string[] {
       ancestor;
       ancestor = ancestor.parentElement
     ) {
-      const style = getComputedStyle(ancestor);
-      canScrollX ||= style.overflowX === 'auto';
-      canScrollY ||= style.overflowY === 'auto';
-      const isBox =
-        style.overflowX !== 'visible' ||
-        parseFloat(style.borderLeftWidth) > 0 ||
-        ancestor.role !== null;
-      const box = ancestor.getBoundingClientRect();
+      const layout = getLayout(ancestor);
+      const { isBox, box } = layout;
+      canScrollX ||= layout.canScrollX;
+      canScrollY ||= layout.canScrollY;
       const isOutsideX = rects.some(
         (rect) => rect.left < box.left - TOLERANCE_PX || rect.right > box.right + TOLERANCE_PX,
       );
@@ -90,7 +98,7 @@ export function findTextFaults(root: Element): string[] {
       if (isBox && box.width > 0 && ((isOutsideX && !canScrollX) || (isOutsideY && !canScrollY))) {
         return true;
       }
-      if (style.position === 'fixed') {
+      if (layout.isFixed) {
         return isOutsideX && !canScrollX;
       }
     }
