@@ -28,7 +28,7 @@ function renderElement(element: ImageElement, context: DrawingContext): ReactEle
       return (
         <EmptyShirt
           size={rect.height}
-          color={element.color}
+          color={element.color ?? palette.ink}
           label={element.label}
           minFontSize={0}
         />

@@ -94,7 +94,7 @@ export type ImageElement =
   | PitchElement
   | { type: 'panel'; rect: Rect; fill: ImageColor; children: readonly ImageElement[] }
   | { type: 'fill'; rect: Rect; color: ImageColor }
-  | { type: 'emptyShirt'; rect: Rect; color: string; label: string }
+  | { type: 'emptyShirt'; rect: Rect; color?: string; label?: string }
   | { type: 'badge'; rect: Rect; badge: Badge };
 
 /** Content that has been measured, but not yet positioned. */

@@ -1,8 +1,9 @@
+import { sumNumbers } from '../../engine/math/arithmetic';
 import type { ImageElement, Rect } from './imageElements';
 import type { EntrySection } from './imageEntry';
 import { getInnerSize, removeTop, SECTION_GAP } from './imageMetrics';
 import { layoutPanels, type PanelContent } from './layoutPanels';
-import { layoutSectionsBelow } from './layoutSectionsBelow';
+import { findLayoutBelow, layoutSectionsBelow, type SectionsLayout } from './layoutSectionsBelow';
 import { createListStyles, REGULAR_FONT_SIZE } from './measureList';
 import { LIST_BODIES, MARKER_BODIES } from './panelBodies';
 import { createLabel, createLine, createVerdictSpans, type Verdict } from './spans';
@@ -17,8 +18,11 @@ export interface ForeignPlayersContent {
 }
 
 const BANNER = { minHeight: 36, padding: 10, noteHeight: 15, verdictWidthRatio: 0.42 };
-const DOMESTIC_STYLES = createListStyles('names', REGULAR_FONT_SIZE + 1);
-const MAX_DOMESTIC_HEIGHT_RATIO = 0.4;
+/** A panel with rows of large shirts. */
+const LARGE_PANEL = { frameHeight: 80, rowHeight: 140, columnCount: 4 };
+const DOMESTIC_LIST_STYLES = createListStyles('details', 22, REGULAR_FONT_SIZE);
+const DOMESTIC_NAME_STYLES = createListStyles('names', REGULAR_FONT_SIZE + 1);
+const MAX_DOMESTIC_HEIGHT_RATIO = 0.45;
 
 function layoutBanner({ verdict, notes }: ForeignPlayersContent, area: Rect): ImageElement {
   const notesHeight = notes.length * BANNER.noteHeight;
@@ -52,13 +56,29 @@ function layoutBanner({ verdict, notes }: ForeignPlayersContent, area: Rect): Im
   };
 }
 
+function getLargePanelHeight({ entries }: PanelContent): number {
+  const rowCount = Math.ceil(entries.length / LARGE_PANEL.columnCount);
+  return LARGE_PANEL.frameHeight + rowCount * LARGE_PANEL.rowHeight;
+}
+
+/** A list with details in the height that large panels leave, or else only the names. */
+function layoutDomestic({ domestic, panels }: ForeignPlayersContent, area: Rect): SectionsLayout {
+  const panelsHeight = sumNumbers(panels.map(getLargePanelHeight));
+  for (const style of DOMESTIC_LIST_STYLES) {
+    const layout = findLayoutBelow([domestic], area, style, panelsHeight);
+    if (layout) {
+      return layout;
+    }
+  }
+  const maxHeight = area.height * MAX_DOMESTIC_HEIGHT_RATIO;
+  return layoutSectionsBelow([domestic], area, maxHeight, DOMESTIC_NAME_STYLES);
+}
+
 export function layoutForeignPlayers(content: ForeignPlayersContent, area: Rect): ImageElement[] {
   const banner = layoutBanner(content, area);
-  const { elements, remainingArea } = layoutSectionsBelow(
-    [content.domestic],
+  const { elements, remainingArea } = layoutDomestic(
+    content,
     removeTop(area, banner.rect.height + SECTION_GAP),
-    area.height * MAX_DOMESTIC_HEIGHT_RATIO,
-    DOMESTIC_STYLES,
   );
   return [
     banner,

@@ -1,13 +1,10 @@
-import { sumNumbers } from '../../engine/math/arithmetic';
-import { MAX_BLOCKS_PER_ROW, type PitchContent } from './arrangeOnPitch';
+import type { PitchContent } from './arrangeOnPitch';
 import { findFirstFit } from './findFirstFit';
 import type { ImageElement, Rect } from './imageElements';
 import type { EntrySection, ImageEntry } from './imageEntry';
-import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
 import { layoutBench } from './layoutBench';
 import { layoutLineupPitch } from './layoutLineupPitch';
 import { BACKGROUND_COLORS, getListStyles, measureLists } from './measureList';
-import { createName, PLATE_INSET } from './spans';
 
 export interface LineupContent {
   kind: 'squad';
@@ -20,15 +17,12 @@ export interface LineupContent {
 
 const TEAM_SHEET_STYLES = getListStyles(22).filter(({ content }) => content !== 'names');
 const MIN_PITCH = { width: 350, height: 380 };
-const TEAM_SHEET = { minWidth: 262, minRowHeight: 19, rowHeight: 26, maxStretchRatio: 1.3 };
+const TEAM_SHEET = { minWidth: 196, minRowHeight: 19, rowHeight: 27, maxStretchRatio: 1.6 };
 
-/** The MAX_BLOCKS_PER_ROW longest names must fit side by side, on one line each. */
-function getMinPitchWidth({ slots }: PitchContent): number {
-  const labelWidths = slots
-    .flatMap(({ starter }) => starter ?? [])
-    .map((starter) => createName(starter, MIN_PITCH_NAME_FONT_SIZE, 'ink').width + 2 * PLATE_INSET)
-    .sort((first, second) => second - first);
-  return Math.max(MIN_PITCH.width, sumNumbers(labelWidths.slice(0, MAX_BLOCKS_PER_ROW)));
+/** Narrows an area that is wider than tall to a centered square. */
+function limitWidthToHeight(area: Rect): Rect {
+  const width = Math.min(area.width, area.height);
+  return { ...area, x: area.x + (area.width - width) / 2, width };
 }
 
 function layoutTeamSheet(
@@ -67,10 +61,9 @@ export function layoutLineup(
     return [...layoutTeamSheet(content, area), layoutLineupPitch(pitch, aside)];
   }
   const { elements, remainingArea } = layoutBench({ sections, kit: pitch.kit }, area, {
-    // The pitch stays taller than wide.
     preferredHeight: area.width,
     minHeight: MIN_PITCH.height,
-    minWidth: getMinPitchWidth(pitch),
+    minWidth: MIN_PITCH.width,
   });
-  return [layoutLineupPitch(pitch, remainingArea), ...elements];
+  return [layoutLineupPitch(pitch, limitWidthToHeight(remainingArea)), ...elements];
 }

@@ -11,11 +11,24 @@ export interface SectionsLayout {
   remainingArea: Rect;
 }
 
-export function positionBelow(block: Block, area: Rect): SectionsLayout {
+function positionBelow(block: Block, area: Rect): SectionsLayout {
   return {
     elements: block.createElements(removeTop(area, area.height - block.height)),
     remainingArea: removeBottom(area, block.height + SECTION_GAP),
   };
+}
+
+/** Returns null unless sections fit in style at the bottom of area, under remainingHeight. */
+export function findLayoutBelow(
+  sections: readonly EntrySection[],
+  area: Rect,
+  style: ListStyle,
+  remainingHeight: number,
+): SectionsLayout | null {
+  const block = measureSections(sections, { width: area.width, style });
+  return block.width <= area.width && remainingHeight + SECTION_GAP + block.height <= area.height
+    ? positionBelow(block, area)
+    : null;
 }
 
 /** Puts sections at the bottom of area, in the first of styles that stays within maxHeight. */

@@ -1,6 +1,7 @@
 import { clampNumber } from '../../engine/math/arithmetic';
+import type { Block } from './imageElements';
 import { MIN_PITCH_NAME_FONT_SIZE } from './imageMetrics';
-import type { BodyStyle } from './layoutPanels';
+import type { BodyStyle, PanelContent } from './layoutPanels';
 import { measureCenteredGrid, measureGrids } from './measureGrids';
 import {
   getListStyles,
@@ -20,8 +21,26 @@ const MARKER = {
   columnCounts: [3, 4, 5, 6],
   fontRatio: 0.28,
 };
+const MAX_LIMIT_WITH_EMPTY_SHIRTS = 4;
 const SHIRT_ROW = { fontSizes: [20, 18, 17, 16, 15, 14, REGULAR_FONT_SIZE], columnCounts: [2, 3] };
 const LIST_COLUMN_COUNTS = [1, 2, 3, 5];
+
+/** One empty shirt for each empty cell of the panel's meter, unless the meter is long. */
+function measureEmptyShirts({ summary }: PanelContent, size: number): Block[] {
+  const cells = summary.meter?.cells ?? [];
+  if (cells.length > MAX_LIMIT_WITH_EMPTY_SHIRTS) {
+    return [];
+  }
+  return cells
+    .filter((cell) => cell === 'empty')
+    .map(() => ({
+      width: size,
+      height: size,
+      createElements: ({ x, y, width }) => [
+        { type: 'emptyShirt', rect: { x: x + (width - size) / 2, y, width: size, height: size } },
+      ],
+    }));
+}
 
 /** Shirts above names, from the largest. */
 export const MARKER_BODIES: readonly BodyStyle[] = MARKER.shirtSizes.flatMap((shirtSize) => {
@@ -34,9 +53,12 @@ export const MARKER_BODIES: readonly BodyStyle[] = MARKER.shirtSizes.flatMap((sh
   return MARKER.columnCounts.map((columnCount): BodyStyle => ({
     minEntryHeight: (shirtSize + fontSize) / columnCount,
     measureBodies: (panels) =>
-      panels.map(({ entries, kit }) =>
+      panels.map((panel) =>
         measureCenteredGrid(
-          entries.map((entry) => measureMarker(entry, { ...style, kit })),
+          [
+            ...panel.entries.map((entry) => measureMarker(entry, { ...style, kit: panel.kit })),
+            ...measureEmptyShirts(panel, shirtSize),
+          ],
           columnCount,
         ),
       ),

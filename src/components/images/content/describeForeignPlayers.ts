@@ -83,7 +83,8 @@ export function describeForeignPlayers(context: ContentContext): ImageDescriptio
   const verdict = createVerdict(summary, t);
   const domesticName = formatters.toUpperCase(getCategoryName('domestic', rule, t));
   return {
-    tag: formatLimits(rule) ?? String(summary.foreignCount + summary.youngForeignCount),
+    // A single limit is a bare number, which only its panel's counter explains.
+    tag: rule.youngForeignMax ? formatLimits(rule) : null,
     content: {
       kind: 'foreign',
       verdict: { ...verdict, text: formatters.toUpperCase(verdict.text) },

@@ -6,7 +6,12 @@ import {
   buildSquad,
 } from '../../../../test/builders';
 import { flattenElements, getLineTexts, layoutImage } from '../../../../test/imageLayout';
-import { addTransfers, applyImagePrefs } from '../../../../test/scenes/exportSquads';
+import {
+  addTransfers,
+  applyImagePrefs,
+  buildFortyPlayerSquad,
+  buildLongNameSquad,
+} from '../../../../test/scenes/exportSquads';
 import { buildClubSquad } from '../../../../test/seedDatabase';
 import type { Squad } from '../../../types/squad';
 import type { Transfer } from '../../../types/transfer';
@@ -50,16 +55,22 @@ describe('the line-up', () => {
 
     expect(getLineTexts(layoutImage({ squad: buildSquad({ bench }) })).slice(-6)).toEqual([
       'SUBSTITUTES',
-      '– Erdem 30',
+      'Erdem 30',
       'OUTGOING',
-      '– Benali 30',
+      'Benali 30',
       'OUT OF SQUAD',
-      '– Soylu 30',
+      'Soylu 30',
     ]);
   });
 
   it.each(['post', 'story', 'wide'] as const)('has a pitch taller than wide as a %s', (format) => {
     const { rect } = findPitch(layoutImage({ squad: buildClubSquad('fenerbahce'), format }));
+
+    expect(rect.height).toBeGreaterThan(rect.width);
+  });
+
+  it('has a pitch taller than wide with long names', () => {
+    const { rect } = findPitch(layoutImage({ squad: buildLongNameSquad() }));
 
     expect(rect.height).toBeGreaterThan(rect.width);
   });
@@ -72,14 +83,58 @@ describe('the line-up', () => {
     expect(benchBottom / getBottom(findPitch(elements))).toBeGreaterThan(0.95);
   });
 
-  it('puts a bench too short for a column below the pitch', () => {
+  describe('with a bench too short for a column', () => {
     const outgoingMember = buildMember({
       player: buildPlayer({ id: 'Benali' }),
       status: 'outgoing',
     });
     const squad = buildSquad({ bench: [outgoingMember, buildPlayer({ id: 'Erdem' })] });
 
-    expect(findPitch(layoutImage({ squad })).rect.width).toBe(getCanvas('post').column.width);
+    it('puts the bench below the pitch', () => {
+      const elements = layoutImage({ squad });
+
+      expect(getNameLines(elements)[0].rect.y).toBeGreaterThan(getBottom(findPitch(elements)));
+    });
+
+    it('keeps the details of the bench', () => {
+      const elements = layoutImage({
+        squad: buildSquad({ bench: buildPlayers(3) }),
+        language: 'ar',
+      });
+
+      expect(getLineTexts(elements).at(-1)).toContain('30');
+    });
+
+    it('has a pitch no wider than tall', () => {
+      const { rect } = findPitch(layoutImage({ squad }));
+
+      expect(rect.width).toBeLessThanOrEqual(rect.height);
+    });
+  });
+
+  it('puts a bench of 29 beside the team sheet', () => {
+    const lines = getNameLines(layoutImage({ squad: buildFortyPlayerSquad(), format: 'wide' }));
+
+    const { x, width } = lines[0].rect;
+
+    expect(lines[11].rect.x).toBeGreaterThan(x + width);
+  });
+
+  it('gives the headings of a narrow bench column one size', () => {
+    const bench = [
+      ...buildPlayers(8),
+      buildMember({ player: buildPlayer({ id: 'Benali' }), status: 'outgoing' }),
+      buildMember({ player: buildPlayer({ id: 'Soylu' }), status: 'outOfSquad' }),
+    ];
+    const elements = layoutImage({ squad: buildSquad({ bench }), language: 'el' });
+
+    const fontSizes = elements
+      .slice(elements.indexOf(findPitch(elements)))
+      .flatMap((element) => (element.type === 'line' ? element.spans : []))
+      .filter((span) => span.type === 'text' && span.font === 'display')
+      .map(({ fontSize }) => fontSize);
+
+    expect(fontSizes).toEqual([fontSizes[0], fontSizes[0], fontSizes[0]]);
   });
 
   it("marks the status of a slot's backup", () => {
@@ -168,6 +223,24 @@ describe('the foreign players image', () => {
     const [, subtitle] = getTexts(buildClubSquad('galatasaray', { name }));
 
     expect(subtitle).toBe(expectedSubtitle);
+  });
+
+  describe('of one foreign player under a limit of three', () => {
+    const squad = buildClubSquad('barcelona');
+
+    it('draws two empty shirts', () => {
+      const elements = flattenElements(layoutImage({ squad, kind: 'foreign' }));
+
+      expect(elements.filter(({ type }) => type === 'emptyShirt')).toHaveLength(2);
+    });
+
+    it('lists the domestic players with their details', () => {
+      expect(getTexts(squad)).toContain('8 Pedri DM · 23');
+    });
+
+    it('has no tag with the bare limit', () => {
+      expect(getTexts(squad)).not.toContain('3');
+    });
   });
 
   it('counts the domestic players on a hidden bench', () => {
