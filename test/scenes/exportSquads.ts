@@ -18,6 +18,7 @@ import {
   setTransferTerms,
 } from '../../src/engine/transfer/transferEdits';
 import { IMAGE_KINDS, type ImagePrefs } from '../../src/types/image';
+import type { Player } from '../../src/types/player';
 import type { Squad, SquadMember } from '../../src/types/squad';
 import { buildPlayer, buildRule, buildSquad } from '../builders';
 import { buildClubSquad, getRealSnapshot } from '../seedDatabase';
@@ -49,13 +50,21 @@ export function buildSquadWithRule(clubId: string, name: string, homeNation: str
   });
 }
 
+function getBenchPlayerIds(squad: Squad, position: Player['position']) {
+  return getBenchMembers(squad)
+    .filter(({ player }) => player.position === position)
+    .map(({ player }) => player.id);
+}
+
 /** Has backups, an injury and both kinds of uncounted player. */
 export function buildSquadWithUncountedMembers() {
   let squad = buildSquadWithRule('galatasaray', 'Transfer plan', 'TUR');
-  const [firstId, secondId, thirdId, outgoingId, outOfSquadId] = squad.benchPlayerIds;
-  squad = linkBackup(squad, firstId, 0);
-  squad = linkBackup(squad, secondId, 1);
-  squad = linkBackup(squad, thirdId, 1);
+  const [goalkeeperId] = getBenchPlayerIds(squad, 'GK');
+  const [firstDefenderId, secondDefenderId] = getBenchPlayerIds(squad, 'DF');
+  const [outgoingId, outOfSquadId] = getBenchPlayerIds(squad, 'MF');
+  squad = linkBackup(squad, goalkeeperId, 0);
+  squad = linkBackup(squad, firstDefenderId, 1);
+  squad = linkBackup(squad, secondDefenderId, 1);
   squad = setMemberStatus(squad, getStarters(squad)[4].player.id, 'injured');
   squad = setMemberStatus(squad, outgoingId, 'outgoing');
   return setMemberStatus(squad, outOfSquadId, 'outOfSquad');
@@ -157,7 +166,7 @@ export function buildTransferWindowSquad(): Squad {
   const startedSquad = startPlayer(
     startPlayer(squad, signings[0].player.id, 6),
     signings[2].player.id,
-    10,
+    9,
   );
   return suggestBackups(setCaptain(startedSquad, squad.slots[2].playerId));
 }
