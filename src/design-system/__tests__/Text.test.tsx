@@ -17,6 +17,12 @@ it('upper-cases a heading by the rules of the language', () => {
   expect(renderText({ language: 'tr' }, { variant: 'heading' })).toHaveTextContent('İLK 11');
 });
 
+it('renders a heading in Barlow Condensed ExtraBold', () => {
+  expect(renderText({}, { variant: 'heading' })).toHaveStyle({
+    fontFamily: 'BarlowCondensed-ExtraBold',
+  });
+});
+
 it('lets the system scale text up to 200%', () => {
   expect(renderText({})).toHaveProp('maxFontSizeMultiplier', 2);
 });
@@ -32,7 +38,7 @@ it('keeps text at 10 pt when the system scale is below 1', () => {
 it('uses the system font without letter spacing in Arabic', () => {
   expect(renderText({ language: 'ar' }, { variant: 'heading' })).toHaveStyle({
     fontFamily: undefined,
-    fontWeight: '700',
+    fontWeight: '800',
     letterSpacing: 0,
   });
 });

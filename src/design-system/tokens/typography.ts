@@ -43,7 +43,7 @@ export interface TextVariantSpec {
 export const TEXT_VARIANTS = {
   display: { font: 'display', fontSize: 32, systemFontSize: 24, isUpperCase: true, maxScale: 1.2 },
   title: { font: 'display', fontSize: 23, systemFontSize: 18, isUpperCase: true, maxScale: 1.4 },
-  heading: { font: 'heading', fontSize: 19, systemFontSize: 15, isUpperCase: true, maxScale: 1.5 },
+  heading: { font: 'display', fontSize: 19, systemFontSize: 15, isUpperCase: true, maxScale: 1.5 },
   section: { font: 'display', fontSize: 16, systemFontSize: 13, isUpperCase: true },
   numeral: { font: 'display', fontSize: 19, systemFontSize: 15, isNumeric: true, maxScale: 1.5 },
   numeralLarge: { font: 'display', fontSize: 36, isNumeric: true, maxScale: 1.2 },
