@@ -68,12 +68,18 @@ export interface Formatters {
   getShortName: (player: Player) => string;
   getClubName: (player: Player) => string | null;
   getTeamName: (team: Club | NationalTeam) => string;
+  /** The team's name in the language, then in English. */
+  listTeamNames: (team: Club | NationalTeam) => string[];
   getNationName: (code: NationCode) => string;
   getCurrencyName: (code: string) => string;
   getCurrencySymbol: (code: string) => string;
   toUpperCase: (text: string) => string;
   /** True when a text that the user typed must not be upper-cased. */
   mustKeepCase: (text: string) => boolean;
+}
+
+function getTeamName(team: Club | NationalTeam, language: LanguageCode): string {
+  return 'name' in team ? getLocalName(team, language) : getNationName(team.countryCode, language);
 }
 
 /** Uses generated tables, because Intl on Hermes lacks compact notation and differs by platform. */
@@ -143,8 +149,8 @@ export function createFormatters({
     getName: (subject) => getLocalName(subject, language),
     getShortName: (player) => getLocalShortName(player, language),
     getClubName: (player) => getLocalClubName(player, language),
-    getTeamName: (team) =>
-      'name' in team ? getLocalName(team, language) : getNationName(team.countryCode, language),
+    getTeamName: (team) => getTeamName(team, language),
+    listTeamNames: (team) => [getTeamName(team, language), getTeamName(team, 'en')],
     getNationName: (code) => getNationName(code, language),
     getCurrencyName: (code) => currencies[code]?.name ?? code,
     getCurrencySymbol,

@@ -45,20 +45,32 @@ export function searchTeams(teamIndex: readonly IndexedTeam[], text: string): Te
   return orderByQuality(matches);
 }
 
+function hasWordPrefixes(name: string, text: string): boolean {
+  const quality = getMatchQuality(createTeamSearchText([name]), getSearchWords(text));
+  return quality !== null && quality !== 'near';
+}
+
+/** Lower is better: an earlier name, and within a name its start before a later word. */
+function getNameRank(names: readonly string[], text: string): number {
+  const prefix = normalizeSearchText(text);
+  const checks = names.flatMap((name) => [
+    normalizeSearchText(name).startsWith(prefix),
+    hasWordPrefixes(name, text),
+  ]);
+  return checks.includes(true) ? checks.indexOf(true) : Number.MAX_SAFE_INTEGER;
+}
+
 /**
- * Within each quality, puts first the teams whose display name starts with text, so that "ar" lists
- * Arsenal before a team that matches only by an alias or by its name in another language.
+ * Puts first the teams for which text matches one of listNames, so that "ar" lists Saudi Arabia
+ * before a team that matches only by an alias. Equal ranks keep the order of matches.
  */
-export function rankByDisplayName(
+export function rankTeamsByName(
   matches: readonly TeamMatch[],
   text: string,
-  getDisplayName: (team: Club | NationalTeam) => string,
-): TeamMatch[] {
-  const prefix = normalizeSearchText(text);
-  const hasPrefix = ({ team }: TeamMatch): boolean =>
-    normalizeSearchText(getDisplayName(team)).startsWith(prefix);
-  return orderByQuality([
-    ...matches.filter(hasPrefix),
-    ...matches.filter((match) => !hasPrefix(match)),
-  ]);
+  listNames: (team: Club | NationalTeam) => readonly string[],
+): (Club | NationalTeam)[] {
+  return matches
+    .map(({ team }) => ({ team, rank: getNameRank(listNames(team), text) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ team }) => team);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/QueryContent';
 import { Button, EmptyState } from '../../design-system';
-import { rankByDisplayName } from '../../engine/search/searchTeams';
+import { rankTeamsByName } from '../../engine/search/searchTeams';
 import { listNationNames } from '../../i18n/nationNames';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTeamSearch } from '../../store/queries/useTeamSearch';
@@ -22,14 +22,14 @@ export function TeamSearchResults({
   onBrowse,
 }: TeamSearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const { getTeamName } = useFormatters();
+  const { listTeamNames } = useFormatters();
   const teamsQuery = useTeamSearch(searchText, listNationNames);
   return (
     <QueryContent query={teamsQuery}>
       {(matches) =>
         matches.length > 0 ? (
           <TeamList
-            teams={rankByDisplayName(matches, searchText, getTeamName).map(({ team }) => team)}
+            teams={rankTeamsByName(matches, searchText, listTeamNames)}
             searchText={searchText}
             onSelect={onSelect}
           />

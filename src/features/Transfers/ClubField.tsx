@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { CatalogBadge } from '../../components/CatalogBadge';
 import { ListRow, TextField } from '../../design-system';
 import { validateRequiredText } from '../../engine/formatting/text';
-import { isClub } from '../../engine/search/searchTeams';
+import { isClub, rankTeamsByName } from '../../engine/search/searchTeams';
 import { CLUB_NAME_MAX_LENGTH } from '../../engine/transfer/transferEdits';
 import { listNationNames } from '../../i18n/nationNames';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -24,10 +24,10 @@ interface ClubFieldProps {
 /** Accepts any name, and suggests the database's clubs while the user types. */
 export function ClubField({ control, label }: ClubFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { getName } = useFormatters();
+  const { getName, listTeamNames } = useFormatters();
   const [searchText, setSearchText] = useState('');
   const matches = useTeamSearch(searchText, listNationNames).data ?? [];
-  const clubs = matches.map(({ team }) => team).filter(isClub);
+  const clubs = rankTeamsByName(matches, searchText, listTeamNames).filter(isClub);
   const { field, fieldState } = useController({
     control,
     name: 'clubName',

@@ -1,5 +1,5 @@
 import { buildSampleSnapshot } from '../../../../test/fixtures/sampleData';
-import { createTeamIndex, rankByDisplayName, searchTeams } from '../searchTeams';
+import { createTeamIndex, rankTeamsByName, searchTeams } from '../searchTeams';
 
 const { clubs } = buildSampleSnapshot();
 const NATIONAL_TEAM = {
@@ -54,21 +54,30 @@ it('lists a better match before an earlier team', () => {
   expect(matches.map(({ team }) => team.id)).toEqual(['Inter', 'Inter Miami']);
 });
 
-describe('rankByDisplayName', () => {
-  const aliasedClub = { ...clubs[0], id: 'Scotland', name: 'Scotland', searchAliases: ['Army'] };
-  const namedClub = { ...clubs[0], id: 'Armyville', name: 'Armyville', searchAliases: [] };
-  const teamIndex = createTeamIndex([aliasedClub, namedClub], () => []);
+describe('rankTeamsByName', () => {
+  const teams = [
+    { name: 'Scotland', searchAliases: ['Tartan Army', 'Saudi'] },
+    { name: 'Saudi Arabia', searchAliases: [] },
+    { name: 'Arsenal', searchAliases: [] },
+  ].map((fields) => ({ ...clubs[0], ...fields, id: fields.name }));
+  const teamIndex = createTeamIndex(teams, () => []);
 
-  function getRankedIds(text: string) {
-    const matches = rankByDisplayName(searchTeams(teamIndex, text), text, (team) => team.id);
-    return matches.map(({ team }) => team.id);
+  function getRankedIds(text: string, listNames = (teamId: string) => [teamId]) {
+    const matches = searchTeams(teamIndex, text);
+    return rankTeamsByName(matches, text, ({ id }) => listNames(id)).map(({ id }) => id);
   }
 
-  it('lists a match of the shown name before a match of an alias', () => {
-    expect(getRankedIds('arm')).toEqual(['Armyville', 'Scotland']);
+  it('lists the start of a name, then a later word, then an alias', () => {
+    expect(getRankedIds('ar')).toEqual(['Arsenal', 'Saudi Arabia', 'Scotland']);
   });
 
-  it('keeps an exact alias first', () => {
-    expect(getRankedIds('army')).toEqual(['Scotland', 'Armyville']);
+  it('lists a match of a name before an exact alias', () => {
+    expect(getRankedIds('saudi')).toEqual(['Saudi Arabia', 'Scotland']);
+  });
+
+  it('lists a match of the first name before a match of the second', () => {
+    const listNames = (teamId: string) => [teamId === 'Saudi Arabia' ? 'Arabie' : 'Équipe', teamId];
+
+    expect(getRankedIds('ar', listNames)).toEqual(['Saudi Arabia', 'Arsenal', 'Scotland']);
   });
 });
