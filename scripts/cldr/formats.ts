@@ -99,10 +99,13 @@ export function buildFormats(language: LanguageCode): Omit<LocaleData, 'nationNa
     NUMBERS_SCHEMA,
   );
   const currencyFormats = numbers['currencyFormats-numberSystem-latn'];
+  const symbols = numbers['symbols-numberSystem-latn'];
   return {
     currencies: buildCurrencies(language),
     numberSymbols: {
-      ...numbers['symbols-numberSystem-latn'],
+      ...symbols,
+      // Most languages have a hyphen in CLDR. Differences and the transfer chip use U+2212.
+      minusSign: symbols.minusSign.replace('-', '−'),
       minGroupedValue: 10 ** (Number(numbers.minimumGroupingDigits) + 2),
     },
     moneyUnits: buildMoneyUnits(currencyFormats.standard, currencyFormats.short.standard),

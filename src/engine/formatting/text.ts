@@ -32,3 +32,8 @@ export function validateRequiredText(
   }
   return length > maxLength ? 'tooLong' : null;
 }
+
+/** Replaces each space with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

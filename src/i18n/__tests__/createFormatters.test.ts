@@ -33,7 +33,7 @@ it.each([
   ['en', 'EUR', 1_200_000_000, '€1.2B'],
   ['en', 'EUR', 1_243_000_000, '€1.24B'],
   ['en', 'EUR', 12_430_000_000, '€12.4B'],
-  ['en', 'EUR', -14_000_000, '-€14M'],
+  ['en', 'EUR', -14_000_000, '−€14M'],
   ['en', 'USD', 7_000_000, '$14M'],
   ['en', 'SAR', 1_000_000, 'SAR 4M'],
   ['en', 'JPY', 1_000_000, '€1M'],
@@ -72,7 +72,7 @@ it('groups digits as the language does', () => {
 
 it.each([
   [26, '26,0'],
-  [-1.26, '-1,3'],
+  [-1.26, '−1,3'],
   [-0.01, '0,0'],
 ])('formats the decimal %d in German as %s', (value, expectedText) => {
   expect(buildFormatters({ language: 'de' }).formatDecimal(value)).toBe(expectedText);

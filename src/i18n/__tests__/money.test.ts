@@ -64,7 +64,7 @@ it('reads blank text as no amount', () => {
 it.each([
   [12_250_000, '€12.25M'],
   [12_345_678, '€12,345,678'],
-  [-750_000, '-€750K'],
+  [-750_000, '−€750K'],
   [0, '€0'],
 ])('formats %d without rounding as %s', (amount, expected) => {
   expect(createEuroFormatters('en').formatExactMoney(toEuros(amount))).toBe(expected);

@@ -1,6 +1,7 @@
 import { buildRule } from '../../../test/builders';
+import { RULE_PRESETS } from '../../data/rulePresets';
 import { createI18n } from '../createI18n';
-import { describeRule } from '../quotaTexts';
+import { describeRule, formatSeasons } from '../quotaTexts';
 
 describe('describeRule', () => {
   const { t } = createI18n('en');
@@ -16,4 +17,10 @@ describe('describeRule', () => {
 
     expect(describeRule(rule, t, 'ltr')).toBe('Per match\u00a09');
   });
+});
+
+it('separates seasons with the Arabic comma in Arabic', () => {
+  const preset = { ...RULE_PRESETS[0], seasons: ['2025', '2026'] };
+
+  expect(formatSeasons(preset, 'ar')).toMatch(/2025\W*، \W*2026/);
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PitchBackdrop, ShirtTrio } from '../../components/ProPromotion';
 import { Button, Card, PAPER, SPACING, Text, useTheme } from '../../design-system';
 import { FREE_SQUAD_LIMIT } from '../../engine/entitlement/squadLimit';
+import { preventLineBreaks } from '../../engine/formatting/text';
 import { useIsPro, useProStore, useServices } from '../../store/StoreProvider';
 import { useOpenPaywall } from '../../features/Billing/useOpenPaywall';
 import { useFormatInstant } from './useFormatInstant';
@@ -23,7 +24,7 @@ export function PlanCard(): ReactElement {
   // A subscription in its grace period is active although its date has passed.
   const proDetail =
     expiresAt !== null && new Date(expiresAt) > clock.getNow()
-      ? t('settings.plan.activeUntil', { date: formatInstant(expiresAt) })
+      ? t('settings.plan.activeUntil', { date: preventLineBreaks(formatInstant(expiresAt)) })
       : t('settings.plan.active');
 
   return (
