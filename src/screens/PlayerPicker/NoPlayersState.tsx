@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState } from '../../design-system';
+import { Button, EmptyState, SPACING, useIsKeyboardVisible } from '../../design-system';
 import { hasActiveFilter, type PickerCriteria } from '../../engine/search/pickerCriteria';
 
 interface NoPlayersStateProps {
   search: PickerCriteria;
   hasDatabase: boolean;
-  /** Replaces the icon. */
+  /** Shown at the top, as above the results. */
   banner: ReactNode;
   onAddCustomPlayer: () => void;
   onClearFilters: () => void;
@@ -21,6 +22,7 @@ export function NoPlayersState({
   onClearFilters,
 }: NoPlayersStateProps): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasText = search.text !== '';
   const icon = hasText ? 'search' : 'addPlayer';
   const hasFilter = hasActiveFilter(search.filters);
@@ -39,8 +41,9 @@ export function NoPlayersState({
 
   return (
     <EmptyState
-      illustration={banner}
-      icon={banner ? undefined : icon}
+      header={banner ? <View style={styles.banner}>{banner}</View> : null}
+      // The banner, the icon and the keyboard together would hide the button.
+      icon={banner && isKeyboardVisible ? undefined : icon}
       title={t(hasText ? 'players.picker.noResults' : 'players.picker.noPlayers')}
       message={getMessage()}
     >
@@ -51,3 +54,7 @@ export function NoPlayersState({
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg },
+});

@@ -134,5 +134,5 @@ export function PlayerPickerScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { alignSelf: 'stretch', paddingBottom: SPACING.md },
+  banner: { paddingBottom: SPACING.md },
 });

@@ -83,8 +83,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    gap: SPACING.md,
+    padding: SPACING.md,
   },
   summary: {
     flexGrow: 1,
@@ -92,7 +92,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
   // Yoga ignores the flexBasis of a row's only flexible child, so the action is flexible too.
@@ -102,6 +101,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: SPACING.xl,
+    // The touch target extends into the padding and the row gap instead of adding to them.
+    marginVertical: -SPACING.md,
   },
-  content: { width: '100%', paddingBottom: SPACING.md },
+  content: { width: '100%' },
 });

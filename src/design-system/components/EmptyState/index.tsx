@@ -15,6 +15,8 @@ interface EmptyStateProps {
   icon?: IconName;
   /** Replaces the icon. */
   illustration?: ReactNode;
+  /** Stays at the top, above the centered content, and scrolls with it. */
+  header?: ReactNode;
 }
 
 /** Fills its parent and scrolls when needed. The children are the next actions. */
@@ -24,36 +26,41 @@ export function EmptyState({
   message,
   icon,
   illustration,
+  header,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {illustration}
-      {icon && (
-        <Card fill="highlight" style={styles.iconCard} contentStyle={styles.iconContent}>
-          <Icon name={icon} size={ICON_SIZES.xxl} color="onHighlight" />
-        </Card>
-      )}
-      <Text
-        role="heading"
-        variant="title"
-        keepsCase={keepsTitleCase}
-        align="center"
-        style={styles.text}
-      >
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text color="textSubtle" align="center" style={styles.text}>
-          {message}
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      {header}
+      <View style={styles.content}>
+        {illustration}
+        {icon && (
+          <Card fill="highlight" style={styles.iconCard} contentStyle={styles.iconContent}>
+            <Icon name={icon} size={ICON_SIZES.xxl} color="onHighlight" />
+          </Card>
+        )}
+        <Text
+          role="heading"
+          variant="title"
+          keepsCase={keepsTitleCase}
+          align="center"
+          style={styles.text}
+        >
+          {title}
         </Text>
-      )}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+        {message !== undefined && (
+          <Text color="textSubtle" align="center" style={styles.text}>
+            {message}
+          </Text>
+        )}
+        {children ? <View style={styles.actions}>{children}</View> : null}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',
