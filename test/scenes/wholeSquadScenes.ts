@@ -32,11 +32,15 @@ export const wholeSquadScenes: Record<string, Scene> = {
     await app.tapControl(t('wholeSquad.view.depth'), 'radio');
     await visitState('whole-squad-no-cover');
     await app.tapControl(t('wholeSquad.depth.suggest'));
+    await app.getControl(t('wholeSquad.addPlayers')).waitFor();
     await visitState('whole-squad-suggested');
 
     await app.tapControl(t('wholeSquad.view.players'), 'radio');
     await app.tapControl(t('wholeSquad.select'));
     await page.getByTestId(`member-${GOALKEEPER_ID}`).tap();
+    await page
+      .getByText(t('wholeSquad.positionCount', { total: 0, position: t('common.position.DF') }))
+      .waitFor();
     await visitState('whole-squad-selection');
     await app.tapControl(t('editor.member.setStatus'));
     await visitState('whole-squad-status');

@@ -9,7 +9,7 @@ export interface MemberGroup {
 }
 
 /** Groups the counted members by position, so that the groups' sizes add up to the squad's. */
-export function groupMembersByPosition(lineup: Lineup): (MemberGroup & { id: Position })[] {
+function groupMembersByPosition(lineup: Lineup): MemberGroup[] {
   const members = getCountedMembers(lineup);
   return POSITIONS.map((position) => ({
     id: position,

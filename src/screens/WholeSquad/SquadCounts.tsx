@@ -11,11 +11,11 @@ import {
   useTheme,
 } from '../../design-system';
 import { joinDetails } from '../../engine/formatting/details';
-import { groupMembersByPosition } from '../../engine/squad/groupMembers';
-import { getSquadSize } from '../../engine/squad/selectors';
+import { getCountedMembers, getMember } from '../../engine/squad/selectors';
 import { describeStatistics } from '../../i18n/describeStatistics';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
+import { POSITIONS } from '../../types/player';
 import type { Squad } from '../../types/squad';
 import type { MemberSelection } from './useMemberSelection';
 
@@ -24,26 +24,32 @@ interface SquadCountsProps {
   selection: MemberSelection;
 }
 
-/** The squad's size by position, its statistics, and the control that starts and ends a selection. */
+/** The size by position of the squad or of the selection, and the control that toggles selecting. */
 export function SquadCounts({ squad, selection }: SquadCountsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const statistics = describeStatistics(squad, useToday(), t, useFormatters());
-  const positionCounts = groupMembersByPosition(squad).map(({ id, members }) =>
-    t('wholeSquad.positionCount', { total: members.length, position: t(`common.position.${id}`) }),
+  const members = selection.isActive
+    ? selection.playerIds.map((playerId) => getMember(squad, playerId))
+    : getCountedMembers(squad);
+  const positionCounts = POSITIONS.map((position) =>
+    t('wholeSquad.positionCount', {
+      total: members.filter(({ player }) => player.position === position).length,
+      position: t(`common.position.${position}`),
+    }),
   );
   return (
     <View style={[styles.bar, { borderColor: colors.outlineMuted }]}>
       <View accessible aria-live="polite" style={styles.text}>
         <Text variant="title" maxScale={COMPACT_MAX_TEXT_SCALE}>
-          {selection.isActive
-            ? t('wholeSquad.selectedCount', { count: selection.playerIds.length })
-            : t('common.playerCount', { count: getSquadSize(squad) })}
+          {t(selection.isActive ? 'wholeSquad.selectedCount' : 'common.playerCount', {
+            count: members.length,
+          })}
         </Text>
         <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {joinDetails(positionCounts)}
         </Text>
-        {statistics !== '' && (
+        {!selection.isActive && statistics !== '' && (
           <Text variant="caption" color="textSubtle" maxScale={COMPACT_MAX_TEXT_SCALE}>
             {statistics}
           </Text>

@@ -12,12 +12,12 @@ import { ScreenHeader } from '../../features/Routing/ScreenHeader';
 import type { ScreenProps } from '../../features/Routing/useAppNavigation';
 import { useSquad } from '../../store/useSquad';
 import type { MemberStatus } from '../../types/squad';
+import { DepthFooter } from './DepthFooter';
 import { DepthList } from './DepthList';
 import { MemberList } from './MemberList';
 import { SelectionButtons } from './SelectionButtons';
 import { SquadCounts } from './SquadCounts';
 import { StatusSheet } from './StatusSheet';
-import { SuggestBackupsButton } from './SuggestBackupsButton';
 import { useMemberSelection } from './useMemberSelection';
 
 const VIEWS = ['players', 'depth'] as const;
@@ -53,9 +53,7 @@ export function WholeSquadScreen({ navigation, route }: ScreenProps<'WholeSquad'
         />
       );
     }
-    return view === 'depth' && squad.benchPlayerIds.length > 0 ? (
-      <SuggestBackupsButton squad={squad} />
-    ) : (
+    const addButtons = (
       <PasteButtonRow squadId={squadId}>
         <Button
           label={t('wholeSquad.addPlayers')}
@@ -65,6 +63,11 @@ export function WholeSquadScreen({ navigation, route }: ScreenProps<'WholeSquad'
           }
         />
       </PasteButtonRow>
+    );
+    return view === 'depth' && squad.benchPlayerIds.length > 0 ? (
+      <DepthFooter squad={squad} fallbackAction={addButtons} />
+    ) : (
+      addButtons
     );
   }
 

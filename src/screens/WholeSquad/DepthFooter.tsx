@@ -11,7 +11,13 @@ import {
 import { useEditSquad } from '../../store/useSquad';
 import type { Squad } from '../../types/squad';
 
-export function SuggestBackupsButton({ squad }: { squad: Squad }): ReactElement {
+interface DepthFooterProps {
+  squad: Squad;
+  /** Replaces Suggest backups when there is no backup to suggest. */
+  fallbackAction: ReactElement;
+}
+
+export function DepthFooter({ squad, fallbackAction }: DepthFooterProps): ReactElement {
   const { t } = useTranslation();
   const editSquad = useEditSquad(squad.id);
   const newLinkCount = useMemo(
@@ -26,19 +32,19 @@ export function SuggestBackupsButton({ squad }: { squad: Squad }): ReactElement 
     );
   }
 
+  if (newLinkCount > 0) {
+    return (
+      <Button label={t('wholeSquad.depth.suggest')} icon="autoFill" onPress={applySuggestion} />
+    );
+  }
   return (
     <>
-      {newLinkCount === 0 && getUncoveredSlotCount(squad) > 0 && (
+      {getUncoveredSlotCount(squad) > 0 && (
         <Text variant="caption" color="textSubtle" align="center" maxScale={COMPACT_MAX_TEXT_SCALE}>
           {t('wholeSquad.depth.noSuggestion')}
         </Text>
       )}
-      <Button
-        label={t('wholeSquad.depth.suggest')}
-        icon="autoFill"
-        isDisabled={newLinkCount === 0}
-        onPress={applySuggestion}
-      />
+      {fallbackAction}
     </>
   );
 }
