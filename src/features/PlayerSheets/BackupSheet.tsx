@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sortSlotIndexes } from '../../engine/formation/sortSlotIndexes';
 import { toggleBackup } from '../../engine/squad/backupEdits';
-import { findSlotIndex } from '../../engine/squad/selectors';
+import { findSlotIndex, getSlot } from '../../engine/squad/selectors';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useEditSquad } from '../../store/useSquad';
 import type { Player } from '../../types/player';
@@ -21,11 +22,11 @@ export function BackupSheet({ squad, member, controller }: PlayerSheetProps): Re
   function createSubstituteContent(player: Player): ChoiceSheetContent {
     return {
       title: t('editor.backups.chooseSlot', { name: getShortName(player) }),
-      choices: squad.slots.map((slot, slotIndex) => ({
+      choices: sortSlotIndexes(squad.slots).map((slotIndex) => ({
         ...createSlotChoice(squad, slotIndex, t, language, () =>
           editSquad((latestSquad) => toggleBackup(latestSquad, player.id, slotIndex)),
         ),
-        isChecked: slot.backupPlayerIds.includes(player.id),
+        isChecked: getSlot(squad, slotIndex).backupPlayerIds.includes(player.id),
       })),
     };
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getRoleLabel } from '../../data/roles';
 import { listOpenPositions } from '../../engine/formation/listOpenPositions';
+import { sortSlotIndexes } from '../../engine/formation/sortSlotIndexes';
 import { findSlotIndex, getBenchMembers } from '../../engine/squad/selectors';
 import { getRoleName } from '../../i18n/lineupLabels';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -18,7 +19,7 @@ export function MoveSheet({ squad, member, controller }: PlayerSheetProps): Reac
 
   function listChoices(playerId: string): Choice[] {
     const currentSlotIndex = findSlotIndex(squad, playerId);
-    const slotChoices = [...squad.slots.keys()]
+    const slotChoices = sortSlotIndexes(squad.slots)
       .filter((slotIndex) => slotIndex !== currentSlotIndex)
       .map((slotIndex) =>
         createSlotChoice(squad, slotIndex, t, language, () =>
