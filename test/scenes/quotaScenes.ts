@@ -4,22 +4,10 @@ import {
   setMemberCountAs,
   setMemberStatus,
 } from '../../src/engine/squad/memberEdits';
-import { expect, type PreviewApp } from '../browser/previewApp';
 import { buildPlayer, buildRule, buildSquad } from '../builders';
 import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
-
-/** The list is virtualized, so a row exists only once the list has scrolled near it. */
-async function scrollListTo({ page }: PreviewApp, playerName: string) {
-  const list = page.getByTestId('quota-list');
-  const name = list.getByText(playerName, { exact: true });
-  await expect(async () => {
-    await list.hover();
-    await page.mouse.wheel(0, 300);
-    await expect(name).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
-  await name.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
+import { scrollListTo } from './scrollListTo';
 
 export const quotaScenes: Record<string, Scene> = {
   async 'quota rule sheet'({ app, visitState }) {
@@ -117,14 +105,14 @@ export const quotaScenes: Record<string, Scene> = {
     await app.tapControl(squad.name);
     await app.page.getByTestId('quota-chip').tap();
     await visitState('quota-page-over');
-    await scrollListTo(app, 'İlkay Gündoğan');
+    await scrollListTo(app, 'quota-list', 'İlkay Gündoğan');
     await app.tapControl(/^İlkay Gündoğan,/);
     await visitState('quota-page-member');
     await app.tapControl(app.t('common.status.injured'), 'radio');
     await app.tapControl(app.t('common.done'));
-    await scrollListTo(app, customPlayer.name);
+    await scrollListTo(app, 'quota-list', customPlayer.name);
     await visitState('quota-page-unknown-birth-date');
-    await scrollListTo(app, 'Berkan Kutlu');
+    await scrollListTo(app, 'quota-list', 'Berkan Kutlu');
     await visitState('quota-page-uncounted');
   },
 

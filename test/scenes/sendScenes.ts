@@ -3,6 +3,7 @@ import type { PreviewApp } from '../browser/previewApp';
 import { buildSquadWithTransfers } from '../fixtures/squadWithTransfers';
 import { buildClubSquad } from '../seedDatabase';
 import type { Scene } from './scene';
+import { scrollListTo } from './scrollListTo';
 
 async function openCode(app: PreviewApp, code: string) {
   await app.getControl(app.t('paste.field'), 'textbox').fill(code);
@@ -29,7 +30,7 @@ export const sendScenes: Record<string, Scene> = {
     await openCode(app, code);
     await app.getControl(app.t('receive.add')).waitFor();
     await visitState('send-preview');
-    await app.page.getByText(app.t('transfers.kind.free')).scrollIntoViewIfNeeded();
+    await scrollListTo(app, 'received-squad-list', /Rapid Wien/);
     await visitState('send-preview-transfers');
     await app.tapControl(app.t('receive.add'));
     await app.tapControl(app.t('common.share'));

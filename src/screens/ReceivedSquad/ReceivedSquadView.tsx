@@ -1,18 +1,25 @@
+import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Dialog, Screen, SelectField } from '../../design-system';
+import { Banner, Button, Dialog, Screen, SelectField, SPACING } from '../../design-system';
 import { canCreateSquad } from '../../engine/entitlement/squadLimit';
 import { createReceivedSquad } from '../../engine/share/createReceivedSquad';
 import type { MatchedPlayers } from '../../engine/share/matchSentPlayers';
 import type { SquadDocument } from '../../engine/share/squadDocument';
 import { SquadChoiceSheet } from '../../features/SquadChoiceSheet';
+import { PreviewPitch } from '../../features/TeamBrowser/PreviewPitch';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useIsPro, useSquadsStore } from '../../store/StoreProvider';
 import type { SquadSummary } from '../../types/squad';
+import { createContentItems } from './contentItems';
+import { ContentRow } from './ContentRow';
 import { OwnSquadComparison } from './OwnSquadComparison';
-import { SquadContents } from './SquadContents';
 import { SquadHeading } from './SquadHeading';
 import { useImportSquad } from './useImportSquad';
+
+const PITCH_HEIGHT = 440;
 
 /** The previewed squad is never stored. */
 const PREVIEW_IDENTITY = { id: 'preview', createdAt: new Date(0).toISOString() };
@@ -31,6 +38,7 @@ export function ReceivedSquadView({
   matchedPlayers,
 }: ReceivedSquadViewProps): ReactElement {
   const { t } = useTranslation();
+  const { displayCurrency } = useFormatters();
   // The squads at mount, so that an import does not change the screen during its exit transition.
   const [summaries] = useState(useSquadsStore((state) => state.summaries));
   const canAdd = canCreateSquad(useIsPro(), summaries.length);
@@ -68,8 +76,8 @@ export function ReceivedSquadView({
     />
   );
 
-  return (
-    <Screen isScrollable header={header} footer={footer}>
+  const listHeader = (
+    <View style={styles.listHeader}>
       <SquadHeading squad={squad} />
       {!canAdd && (
         <Banner
@@ -90,8 +98,24 @@ export function ReceivedSquadView({
       {comparedSummary ? (
         <OwnSquadComparison summary={comparedSummary} receivedSquad={squad} />
       ) : (
-        <SquadContents squad={squad} />
+        <View style={styles.pitch}>
+          <PreviewPitch squad={squad} />
+        </View>
       )}
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <FlashList
+        testID="received-squad-list"
+        data={comparedSummary ? [] : createContentItems(squad, displayCurrency)}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <ContentRow item={item} />}
+        ListHeaderComponent={listHeader}
+        contentContainerStyle={styles.content}
+      />
       <SquadChoiceSheet
         isVisible={overlay?.kind === 'compare'}
         title={t('receive.compareTitle')}
@@ -123,3 +147,9 @@ export function ReceivedSquadView({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  listHeader: { gap: SPACING.md },
+  pitch: { height: PITCH_HEIGHT },
+});

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,31 +7,24 @@ import { TransferFee } from '../../components/TransferFee';
 import { Divider, SectionHeader, SPACING } from '../../design-system';
 import { getAge } from '../../engine/formatting/calendarDate';
 import { joinDetails, joinSpokenDetails } from '../../engine/formatting/details';
-import { getBenchMembers } from '../../engine/squad/selectors';
-import { getTransferPlan, type PlanEntry } from '../../engine/transfer/transferPlan';
-import { PreviewPitch } from '../../features/TeamBrowser/PreviewPitch';
+import type { PlanEntry } from '../../engine/transfer/transferPlan';
 import { describeNationality } from '../../i18n/describeNationality';
 import { describeFee, describeOtherClub } from '../../i18n/transferTexts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../../store/useToday';
-import type { Squad, SquadMember } from '../../types/squad';
+import type { SquadMember } from '../../types/squad';
+import type { ContentItem } from './contentItems';
 
-const PITCH_HEIGHT = 440;
-
-/** The pitch, the transfers and the bench, without controls. */
-export function SquadContents({ squad }: { squad: Squad }): ReactElement {
+export function ContentRow({ item }: { item: ContentItem }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
-  const { ins, outs } = getTransferPlan(squad, formatters.displayCurrency);
-  const bench = getBenchMembers(squad).filter(({ status }) => status !== 'outgoing');
 
   function renderTransfer(entry: PlanEntry): ReactElement {
     const { player } = entry.member;
     const otherClub = describeOtherClub(entry, t, formatters);
     return (
       <PlayerRow
-        key={player.id}
         player={player}
         subtitle={otherClub ?? undefined}
         label={joinSpokenDetails([
@@ -52,7 +45,6 @@ export function SquadContents({ squad }: { squad: Squad }): ReactElement {
     ];
     return (
       <PlayerRow
-        key={player.id}
         player={player}
         subtitle={joinDetails(details)}
         label={joinSpokenDetails([formatters.getName(player), ...details])}
@@ -60,33 +52,21 @@ export function SquadContents({ squad }: { squad: Squad }): ReactElement {
     );
   }
 
-  const sections = [
-    { title: t('transfers.in'), rows: ins.map(renderTransfer) },
-    { title: t('transfers.out'), rows: outs.map(renderTransfer) },
-    { title: t('receive.bench'), rows: bench.map(renderSubstitute) },
-  ].filter(({ rows }) => rows.length > 0);
-
+  if (item.type === 'heading') {
+    return (
+      <View style={styles.heading}>
+        <SectionHeader title={joinDetails([t(item.titleKey), item.rowCount])} />
+      </View>
+    );
+  }
   return (
     <>
-      <View style={styles.pitch}>
-        <PreviewPitch squad={squad} />
-      </View>
-      {sections.map(({ title, rows }) => (
-        <View key={title} style={styles.section}>
-          <SectionHeader title={joinDetails([title, rows.length])} />
-          {rows.map((row) => (
-            <Fragment key={row.key}>
-              {row}
-              <Divider />
-            </Fragment>
-          ))}
-        </View>
-      ))}
+      {item.type === 'transfer' ? renderTransfer(item.entry) : renderSubstitute(item.member)}
+      <Divider />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  pitch: { height: PITCH_HEIGHT },
-  section: { marginTop: SPACING.sm },
+  heading: { paddingTop: SPACING.lg },
 });
