@@ -22,7 +22,7 @@ export function NameLabel({ label, maxWidth, fontSize }: NameLabelProps): ReactE
           height: label.height,
           borderWidth: label.borderWidth,
           borderRadius: fontSize * 0.22,
-          paddingBottom: fontSize * 0.08,
+          paddingBottom: fontSize * 0.02,
           paddingHorizontal: label.horizontalPadding,
         },
       ]}

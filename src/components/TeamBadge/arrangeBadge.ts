@@ -46,7 +46,7 @@ const POSITIONS_BY_PLATE: Readonly<Record<PlateKind, BadgePositions>> = {
   inkBand: WITH_INITIALS,
   middleBand: WITH_INITIALS,
   topBand: {
-    band: { centerY: 22.5, height: 26 },
+    band: { centerY: 23, height: 27 },
     flag: { centerY: 50, height: 18 },
     roundel: { centerY: 73, height: 20 },
   },

@@ -164,8 +164,9 @@ interface BadgeTextProps {
 
 function BadgeText({ element: { text, fontSize }, color }: BadgeTextProps): ReactElement {
   return (
-    // Barlow's capitals are offset 0.05 em below the center of the line.
-    <View style={{ marginTop: -0.1 * fontSize }}>
+    // Barlow's capitals are 0.05 em below the center of the line. The margin corrects half of that,
+    // because rounding the baseline to a pixel can raise them by the rest.
+    <View style={{ marginTop: -0.05 * fontSize }}>
       <GraphicText font="display" fontSize={fontSize} color={color}>
         {text}
       </GraphicText>

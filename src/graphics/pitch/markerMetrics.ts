@@ -1,6 +1,6 @@
 /** Heights and font sizes of a marker's labels, as multiples of the name's font size. */
 export const LABEL_RATIOS = {
-  nameHeight: 1.36,
+  nameHeight: 1.42,
   backupHeight: 1.06,
   backupFontSize: 0.86,
 } as const;

@@ -47,7 +47,7 @@ export function PlanCard({
   return (
     <Card contentStyle={styles.card}>
       <View accessible style={styles.totals}>
-        <View style={styles.shrink}>
+        <View style={styles.netSpend}>
           <Text variant="caption" color="textSubtle">
             {t('transfers.netSpend')}
           </Text>
@@ -119,16 +119,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  subtotals: { maxWidth: '100%', paddingBottom: SPACING.xs },
-  subtotal: {
+  netSpend: { flexGrow: 1, flexShrink: 1 },
+  subtotals: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
+    maxWidth: '100%',
+    paddingBottom: SPACING.xs,
   },
+  subtotal: { flexGrow: 1, maxWidth: '100%' },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
