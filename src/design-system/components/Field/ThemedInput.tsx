@@ -3,6 +3,7 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
+  useState,
   type ReactElement,
   type Ref,
 } from 'react';
@@ -23,12 +24,16 @@ export function ThemedInput({
   label,
   style,
   autoFocus,
+  selectTextOnFocus,
+  onFocus,
+  onBlur,
   ref,
   ...inputProps
 }: ThemedInputProps): ReactElement {
   const theme = useTheme();
   const { TextInput: NativeInput } = useContext(HostComponentsContext);
   const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   // Android opens no keyboard for an input that takes focus before its sheet's window has it.
@@ -49,6 +54,17 @@ export function ThemedInput({
       {...inputProps}
       ref={inputRef}
       aria-label={label}
+      // Android also selects the text when a focused input is resized, as by the clear button that
+      // the first character adds. The second character would then replace the first.
+      selectTextOnFocus={selectTextOnFocus && !isFocused}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       keyboardAppearance={theme.colorScheme}
       placeholderTextColor={theme.colors.textSubtle}
       style={[
