@@ -44,6 +44,8 @@ export function QuotaList({ squad, summary, onMemberPress }: QuotaListProps): Re
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={WITHOUT_SCROLL_ANCHORING}
+      // The list also captures the taps in UnknownNationalityBanner's sheet, which has a search field.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -93,6 +93,12 @@ it('marks a foreign player without a birth date', async () => {
   expect(screen.getByText('Brazil · Birth date unknown')).toBeVisible();
 });
 
+it("delivers the first tap to the header's nationality sheet while the keyboard is open", async () => {
+  await openForeignPlayers(buildSquad({ foreignCount: 1 }));
+
+  expect(screen.getByTestId('quota-list')).toHaveProp('keyboardShouldPersistTaps', 'handled');
+});
+
 it('releases a player in one tap', async () => {
   await openForeignPlayers(buildSquad({ foreignCount: 11 }));
 
