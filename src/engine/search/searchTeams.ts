@@ -61,16 +61,19 @@ function getNameRank(names: readonly string[], text: string): number {
 }
 
 /**
- * Puts first the teams for which text matches one of listNames, so that "ar" lists Saudi Arabia
- * before a team that matches only by an alias. Equal ranks keep the order of matches.
+ * Exact matches stay first, so "Villa" lists Aston Villa before Villarreal. Within each of the two
+ * groups, a match of one of listNames precedes a match of an alias only.
  */
 export function rankTeamsByName(
   matches: readonly TeamMatch[],
   text: string,
   listNames: (team: Club | NationalTeam) => readonly string[],
 ): (Club | NationalTeam)[] {
-  return matches
-    .map(({ team }) => ({ team, rank: getNameRank(listNames(team), text) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ team }) => team);
+  const rankedMatches = matches
+    .map((match) => ({ ...match, rank: getNameRank(listNames(match.team), text) }))
+    .sort((first, second) => first.rank - second.rank);
+  return [
+    ...rankedMatches.filter(({ quality }) => quality === 'exact'),
+    ...rankedMatches.filter(({ quality }) => quality !== 'exact'),
+  ].map(({ team }) => team);
 }

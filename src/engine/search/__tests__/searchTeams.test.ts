@@ -71,8 +71,8 @@ describe('rankTeamsByName', () => {
     expect(getRankedIds('ar')).toEqual(['Arsenal', 'Saudi Arabia', 'Scotland']);
   });
 
-  it('lists a match of a name before an exact alias', () => {
-    expect(getRankedIds('saudi')).toEqual(['Saudi Arabia', 'Scotland']);
+  it('keeps an exact alias first', () => {
+    expect(getRankedIds('saudi')).toEqual(['Scotland', 'Saudi Arabia']);
   });
 
   it('lists a match of the first name before a match of the second', () => {
