@@ -107,7 +107,7 @@ export function getLimitName(kind: LimitKind, rule: Terminology, t: TFunction): 
 }
 
 /** Returns "9/8". */
-export function formatCounter({ count, max }: LimitResult): string {
+export function formatCounter({ count, max }: Pick<LimitResult, 'count' | 'max'>): string {
   return `${count}/${max}`;
 }
 

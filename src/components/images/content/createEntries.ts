@@ -72,7 +72,7 @@ export function createBenchSections(
   return [
     { heading, members: shownMembers.filter(isCountedMember) },
     ...UNCOUNTED_STATUSES.map((status) => ({
-      heading: context.t(`common.status.${status}`),
+      heading: context.t(`images.statusHeading.${status}`),
       members: shownMembers.filter((member) => member.status === status),
     })),
   ]

@@ -16,7 +16,7 @@ function compareKitNumbers(first: SquadMember, second: SquadMember): number {
 /** Names the statuses that keep any of members from being counted. */
 function getUncountedHeading(members: readonly SquadMember[], { t }: ContentContext): string {
   return UNCOUNTED_STATUSES.filter((status) => members.some((member) => member.status === status))
-    .map((status) => t(`common.status.${status}`))
+    .map((status) => t(`images.statusHeading.${status}`))
     .join(' / ');
 }
 

@@ -7,6 +7,7 @@ import {
 } from '../../../engine/transfer/transferPlan';
 import type { TransfersContent } from '../../../graphics/image/layoutTransfers';
 import type { MoveEntry, MovesPanel } from '../../../graphics/image/measureMoves';
+import { describeOtherClub } from '../../../i18n/transferTexts';
 import type { Money } from '../../../types/transfer';
 import type { ContentContext, ImageDescription } from './contentContext';
 import { createEntryFactory } from './createEntries';
@@ -15,15 +16,15 @@ import { createLimitMeter, createVerdict, formatLimit } from './quotaContent';
 const UNKNOWN_AMOUNT = '?';
 
 function describeTerms(
-  { transfer, fee }: PlanEntry,
+  entry: PlanEntry,
   { options, t, formatters }: ContentContext,
 ): Pick<MoveEntry, 'clubText' | 'feeText' | 'termsText'> {
-  const { direction, kind, clubName: club } = transfer;
+  const { fee } = entry;
+  const { kind } = entry.transfer;
   const unknownFeeText = kind === 'permanent' ? UNKNOWN_AMOUNT : '';
   const feeText = fee ? formatters.formatExactMoney(fee) : unknownFeeText;
-  const clubKey = direction === 'in' ? 'transfers.fromClub' : 'transfers.toClub';
   return {
-    clubText: club === null ? '' : t(clubKey, { club }),
+    clubText: describeOtherClub(entry, t, formatters) ?? '',
     feeText: options.showFees ? feeText : '',
     termsText: kind === 'permanent' ? '' : formatters.toUpperCase(t(`transfers.kind.${kind}`)),
   };

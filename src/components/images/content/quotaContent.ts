@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getTextDirection } from '../../../engine/formatting/bidi';
 import { joinDetails } from '../../../engine/formatting/details';
+import { sumNumbers } from '../../../engine/math/arithmetic';
 import { getMeterCells } from '../../../engine/quota/meterCells';
 import { getQuotaSummary } from '../../../engine/quota/quotaSummary';
 import type { Meter } from '../../../graphics/image/imageElements';
@@ -36,6 +37,28 @@ export function formatLimit(
   return formatNamedValue(getLimitName(limit.kind, rule, t), formatCounter(limit), direction);
 }
 
+/**
+ * While young players fill open foreign places, their own counter is above its maximum. The two
+ * limits are then shown as one sum, which agrees with the verdict.
+ */
+function listLimitTexts(summary: QuotaSummary, context: ContentContext): string[] {
+  const { limits, rule, youngOverflowCount, excessCount } = summary;
+  const formatEach = (limit: LimitResult): string => formatLimit(limit, summary, context);
+  if (youngOverflowCount === 0 || excessCount > 0) {
+    return limits.map(formatEach);
+  }
+  const summedLimits = limits.filter(({ kind }) => kind === 'foreign' || kind === 'youngForeign');
+  const sumText = formatNamedValue(
+    summedLimits.map(({ kind }) => getLimitName(kind, rule, context.t)).join(' + '),
+    formatCounter({
+      count: sumNumbers(summedLimits.map(({ count }) => count)),
+      max: sumNumbers(summedLimits.map(({ max }) => max)),
+    }),
+    getTextDirection(context.formatters.language),
+  );
+  return [sumText, ...limits.filter((limit) => !summedLimits.includes(limit)).map(formatEach)];
+}
+
 /** The verdict and every limit on one line, or null while the rule is off. */
 export function createQuotaLine(context: ContentContext): Verdict | null {
   const summary = getQuotaSummary(context.squad);
@@ -43,6 +66,5 @@ export function createQuotaLine(context: ContentContext): Verdict | null {
     return null;
   }
   const { text, isWarning } = createVerdict(summary, context.t);
-  const limitTexts = summary.limits.map((limit) => formatLimit(limit, summary, context));
-  return { text: joinDetails([text, ...limitTexts]), isWarning };
+  return { text: joinDetails([text, ...listLimitTexts(summary, context)]), isWarning };
 }

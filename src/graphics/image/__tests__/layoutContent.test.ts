@@ -46,6 +46,15 @@ function buildSigning(name: string, terms: Partial<Transfer> = {}) {
 }
 
 describe('the line-up', () => {
+  it('sums the two foreign limits when young players fill open foreign places', () => {
+    const bench = buildPlayers(3, 'young', { nationalityCode: 'BRA', birthDate: '2008-01-01' });
+    const foreignRule = buildRule({ foreignMax: 10, youngForeignMax: 2 });
+
+    expect(getLineTexts(layoutImage({ squad: buildSquad({ bench, foreignRule }) }))).toContain(
+      'Within the quota · Foreign + Young foreign 3/12',
+    );
+  });
+
   it('lists the uncounted bench players under their status', () => {
     const bench = [
       buildMember({ player: buildPlayer({ id: 'Benali' }), status: 'outgoing' }),
@@ -290,6 +299,19 @@ describe('the squad list', () => {
 });
 
 describe('the transfer image', () => {
+  it("names a signing's club in the image's language", () => {
+    const player = buildPlayer({ clubName: 'Arsenal', clubLocalNames: { ru: 'Арсенал' } });
+    const bench = [{ ...buildSigning('Saka', { clubName: 'Arsenal' }), player }];
+
+    const elements = layoutImage({
+      squad: buildSquad({ bench }),
+      kind: 'transfers',
+      language: 'ru',
+    });
+
+    expect(getLineTexts(elements).join()).toContain('Арсенал');
+  });
+
   const getTexts = (...bench) =>
     getLineTexts(layoutImage({ squad: buildSquad({ bench }), kind: 'transfers' }));
 
