@@ -47,7 +47,8 @@ export function MoneyField<Values extends FieldValues>({
       placeholder={t('transfers.money.example', { example: getMoneyExample(formatters) })}
       autoCapitalize="none"
       returnKeyType="done"
-      selectTextOnFocus
+      // A refused amount takes focus again, and is completed rather than replaced.
+      selectTextOnFocus={!fieldState.error}
       onChangeText={onChange}
     />
   );

@@ -14,7 +14,7 @@ import { useTeamSearch } from '../../store/queries/useTeamSearch';
 import type { TransferFormValues } from './transferFormValues';
 
 const MAX_SUGGESTION_COUNT = 3;
-const BADGE_SIZE = 34;
+const BADGE_SIZE = 40;
 
 interface ClubFieldProps {
   control: Control<TransferFormValues>;
