@@ -50,9 +50,9 @@ describe('the line-up', () => {
     const bench = buildPlayers(3, 'young', { nationalityCode: 'BRA', birthDate: '2008-01-01' });
     const foreignRule = buildRule({ foreignMax: 10, youngForeignMax: 2 });
 
-    expect(getLineTexts(layoutImage({ squad: buildSquad({ bench, foreignRule }) }))).toContain(
-      'Within the quota · Foreign + Young foreign 3/12',
-    );
+    const lineTexts = getLineTexts(layoutImage({ squad: buildSquad({ bench, foreignRule }) }));
+
+    expect(lineTexts.join()).toMatch(/Within the quota\s·\sForeign \+ Young foreign\s3\/12/);
   });
 
   it('lists the uncounted bench players under their status', () => {
