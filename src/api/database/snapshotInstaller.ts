@@ -93,9 +93,13 @@ function createBatchBuilders<Item>(
   });
 }
 
-/** Frees the rows that a failed or interrupted install left in the staging tables. */
-export function clearStagedSnapshot(database: SqlDatabase): Promise<void> {
-  return database.executeBatch(CLEAR_STAGING_TABLES);
+/** Frees the rows that a failed or interrupted install left. Without any, it writes nothing. */
+export async function clearStagedSnapshot(database: SqlDatabase): Promise<void> {
+  const selects = STAGING_TABLES.map((table) => `SELECT 1 FROM ${table}`);
+  const rows = await database.selectRows(`${selects.join(' UNION ALL ')} LIMIT 1`);
+  if (rows.length > 0) {
+    await database.executeBatch(CLEAR_STAGING_TABLES);
+  }
 }
 
 /** Writes `snapshot` to the staging tables in many batches. Live rows do not change. */
