@@ -65,7 +65,9 @@ console.error = (message, ...details) => {
 notifyManager.setScheduler(queueMicrotask);
 
 // React captures a stack trace for each element that it creates, and Jest raises the limit to 100.
-Error.stackTraceLimit = 10;
+// Parallel workers keep only the top frames. A single file runs without one, and keeps more.
+const isWorkerProcess = process.connected === true;
+Error.stackTraceLimit = isWorkerProcess ? 2 : 20;
 
 // The preset's jest.fn() records each call, and React reads the time for every component it renders.
 performance.now = Date.now;
