@@ -45,10 +45,18 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 // Jest has no layout engine, so lists are given a viewport and a row size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 1400 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 1400 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 64, height: 64 }),
 }));
+
+// FlashList adds the rows of its draw distance from a timer, which would race with assertions.
+jest.mock('@shopify/flash-list/dist/native/config/PlatformHelper', () => {
+  const { PlatformConfig } = jest.requireActual(
+    '@shopify/flash-list/dist/native/config/PlatformHelper',
+  );
+  return { PlatformConfig: { ...PlatformConfig, defaultDrawDistance: 0 } };
+});
 
 // Lists and TapBlocker update from timers of their own, which no test can wrap in act().
 const TIMER_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder|TapBlocker/;
