@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../tokens/dimensions';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { ThemedInput, type ThemedInputProps } from './ThemedInput';
+import { useFocusState } from './useFocusState';
 
 type TextFieldProps = FieldFrameProps & Omit<ThemedInputProps, 'style'>;
 
@@ -15,21 +16,14 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useFocusState({ onFocus, onBlur });
   return (
     <FieldFrame label={label} error={error} isFocused={isFocused} style={style}>
       <ThemedInput
         {...inputProps}
         label={label}
         accessibilityHint={error}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        {...focusHandlers}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
       />
     </FieldFrame>

@@ -3,7 +3,6 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
-  useState,
   type ReactElement,
   type Ref,
 } from 'react';
@@ -14,6 +13,7 @@ import { getTextStyle } from '../../themes/getTextStyle';
 import { useTheme } from '../../themes/ThemeProvider';
 import { DURATIONS_MS } from '../../tokens/motion';
 import { MAX_TEXT_SCALE } from '../../tokens/typography';
+import { useFocusState } from './useFocusState';
 
 export interface ThemedInputProps extends TextInputProps {
   label: string;
@@ -33,7 +33,7 @@ export function ThemedInput({
   const theme = useTheme();
   const { TextInput: NativeInput } = useContext(HostComponentsContext);
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useFocusState({ onFocus, onBlur });
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   // Android opens no keyboard for an input that takes focus before its sheet's window has it.
@@ -57,14 +57,7 @@ export function ThemedInput({
       // Android also selects the text when a focused input is resized, as by the clear button that
       // the first character adds. The second character would then replace the first.
       selectTextOnFocus={selectTextOnFocus && !isFocused}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      {...focusHandlers}
       keyboardAppearance={theme.colorScheme}
       placeholderTextColor={theme.colors.textSubtle}
       style={[
