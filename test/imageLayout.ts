@@ -68,6 +68,10 @@ export function layoutImage({
   return [...elements, ...layoutContent(content, contentArea, canvas.aside)];
 }
 
+export function findPitch(elements: ImageElement[]) {
+  return elements.find((element) => element.type === 'pitch');
+}
+
 export function flattenElements(elements: readonly ImageElement[]): ImageElement[] {
   return elements.flatMap((element) =>
     'children' in element ? [element, ...flattenElements(element.children)] : element,

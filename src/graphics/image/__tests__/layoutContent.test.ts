@@ -5,7 +5,12 @@ import {
   buildRule,
   buildSquad,
 } from '../../../../test/builders';
-import { flattenElements, getLineTexts, layoutImage } from '../../../../test/imageLayout';
+import {
+  findPitch,
+  flattenElements,
+  getLineTexts,
+  layoutImage,
+} from '../../../../test/imageLayout';
 import {
   addTransfers,
   applyImagePrefs,
@@ -17,11 +22,6 @@ import type { Squad } from '../../../types/squad';
 import type { Transfer } from '../../../types/transfer';
 import type { ImageElement } from '../imageElements';
 import { getCanvas } from '../imageMetrics';
-import { mirrorElements } from '../mirrorElements';
-
-function findPitch(elements: ImageElement[]) {
-  return elements.find((element) => element.type === 'pitch');
-}
 
 function getNameLines(elements: readonly ImageElement[]) {
   return flattenElements(elements).filter(
@@ -368,22 +368,4 @@ it('says when the foreign count of a comparison is unchanged', () => {
   const texts = getLineTexts(layoutImage({ squad, kind: 'comparison' }));
 
   expect(texts.slice(-2)).toEqual(['9+0 Within the quota', 'No change']);
-});
-
-describe('mirrorElements', () => {
-  const squad = applyImagePrefs(buildSquad({ starters: buildPlayers(11) }), { showSubs: false });
-  const elements = layoutImage({ squad, language: 'ar' });
-  const { width } = getCanvas('post');
-
-  it('moves the badge to the right', () => {
-    const badge = mirrorElements(elements, width).find(({ type }) => type === 'badge');
-
-    expect(badge.rect.x).toBeGreaterThan(width / 2);
-  });
-
-  it('keeps the positions on the pitch', () => {
-    expect(findPitch(mirrorElements(elements, width)).children).toEqual(
-      findPitch(elements).children,
-    );
-  });
 });
