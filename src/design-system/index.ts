@@ -28,6 +28,7 @@ export { Switch } from './components/Switch';
 export { TextButton } from './components/TextButton';
 export { ModalLayer } from './components/Overlay/ModalLayer';
 export { OverlayProvider, useBlockTaps, useShowToast } from './components/Overlay/overlayStore';
+export { useErrorToast } from './components/Overlay/useErrorToast';
 export { ScreenKeyboardAvoidingView } from './components/Overlay/ScreenKeyboardAvoidingView';
 export { TapBlocker } from './components/Overlay/TapBlocker';
 export { ToastHost } from './components/Overlay/ToastHost';

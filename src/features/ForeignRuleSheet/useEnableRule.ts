@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../../design-system';
+import { useErrorToast } from '../../design-system';
 import { findMostCommonClubId, getDefaultRuleValues } from '../../engine/quota/defaultRule';
 import { enableRule } from '../../engine/quota/ruleEdits';
 import { useFetchSourceClub } from '../../store/queries/useFetchSourceClub';
@@ -15,7 +15,7 @@ export function useEnableRule(squadId: string, undoGroupId?: string): () => void
   const fetchSourceClub = useFetchSourceClub();
   const squad = useSquad(squadId);
   const editSquad = useEditSquad(squadId, undoGroupId);
-  const showToast = useShowToast();
+  const { showError, hideError } = useErrorToast();
   const { mutate } = useMutation({
     async mutationFn() {
       const clubId = squad.foreignRule || squad.sourceTeam ? null : findMostCommonClubId(squad);
@@ -24,7 +24,8 @@ export function useEnableRule(squadId: string, undoGroupId?: string): () => void
         enableRule(latestSquad, getDefaultRuleValues(team, deviceLocale.regionCode)),
       );
     },
-    onError: () => showToast({ tone: 'error', title: t('quota.rule.enableFailed') }),
+    onMutate: hideError,
+    onError: () => showError(t('quota.rule.enableFailed')),
   });
   return () => mutate();
 }

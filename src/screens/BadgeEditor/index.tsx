@@ -12,7 +12,7 @@ import {
   SectionHeader,
   SPACING,
   TextField,
-  useShowToast,
+  useErrorToast,
   useTheme,
 } from '../../design-system';
 import { isStorageFullError } from '../../services/fileStorage';
@@ -40,7 +40,7 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
   const { t } = useTranslation();
   const { badgeActions } = useAppStores();
   const goBack = useGoBack();
-  const showToast = useShowToast();
+  const { showError, hideError } = useErrorToast();
   const savedDraft = createDraft(useSquad(squadId).badge);
   const [draft, setDraft] = useState(savedDraft);
   const initialsInputRef = useRef<TextInput>(null);
@@ -52,11 +52,9 @@ export function BadgeEditorScreen({ route }: ScreenProps<'BadgeEditor'>): ReactE
   const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useTheme().textScale };
   const saveMutation = useMutation({
     mutationFn: () => badgeActions.saveBadge(squadId, badge, draft.pickedPhotoUri),
+    onMutate: hideError,
     onError: (error) =>
-      showToast({
-        tone: 'error',
-        title: isStorageFullError(error) ? t('badge.storageFull') : t('badge.saveFailed'),
-      }),
+      showError(isStorageFullError(error) ? t('badge.storageFull') : t('badge.saveFailed')),
   });
 
   // An effect, because DiscardGuard must have rendered without changes before the screen closes.

@@ -8,7 +8,7 @@ import {
   Button,
   SPACING,
   useContentColumn,
-  useShowToast,
+  useErrorToast,
   useTheme,
 } from '../../design-system';
 import { useServices } from '../../store/StoreProvider';
@@ -28,10 +28,11 @@ export function ExportBar({
   const { textScale } = useTheme();
   const { width } = useContentColumn();
   const { openAppSettings } = useServices();
-  const showToast = useShowToast();
+  const { showError, hideError } = useErrorToast();
   const settingsMutation = useMutation({
     mutationFn: () => openAppSettings(),
-    onError: () => showToast({ tone: 'error', title: t('composer.settingsFailed') }),
+    onMutate: hideError,
+    onError: () => showError(t('composer.settingsFailed')),
   });
   const hasIcons = width / textScale >= MIN_WIDTH_FOR_ICONS;
   return (

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_FORMATION_ID } from '../../data/formations';
-import { useShowToast } from '../../design-system';
+import { useErrorToast } from '../../design-system';
 import { createReceivedSquad } from '../../engine/share/createReceivedSquad';
 import type { MatchedPlayers } from '../../engine/share/matchSentPlayers';
 import type { SquadDocument } from '../../engine/share/squadDocument';
@@ -30,7 +30,7 @@ export function useImportSquad(
   const { squadsStore } = useAppStores();
   const navigation = useAppNavigation();
   const openPaywall = useOpenPaywall();
-  const showToast = useShowToast();
+  const { showError, hideError } = useErrorToast();
   const showSquadToast = useShowSquadToast();
   const sentName = squadDocument.settings.name;
 
@@ -70,7 +70,8 @@ export function useImportSquad(
       await squadsStore.getState().loadSquads([squadId]);
       squadsStore.getState().editSquadWithNewPlayers(squadId, overwriteSquad, newPlayerIds);
     },
-    onError: () => showToast({ tone: 'error', title: t('receive.replaceFailed') }),
+    onMutate: hideError,
+    onError: () => showError(t('receive.replaceFailed')),
   });
 
   return {

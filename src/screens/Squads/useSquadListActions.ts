@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast, useTheme } from '../../design-system';
+import { useErrorToast, useTheme } from '../../design-system';
 import { canCreateSquad } from '../../engine/entitlement/squadLimit';
 import { suggestCopyName } from '../../i18n/suggestCopyName';
 import type { NewSquadRequest } from '../../store/squadsStore';
@@ -30,7 +30,7 @@ export function useSquadListActions(): SquadListActions {
   const { language } = useTheme();
   const navigation = useAppNavigation();
   const openPaywall = useOpenPaywall();
-  const showToast = useShowToast();
+  const { showError, hideError } = useErrorToast();
   const showSquadToast = useShowSquadToast();
   const { squadsStore, badgeActions } = useAppStores();
   const isPro = useIsPro();
@@ -85,12 +85,11 @@ export function useSquadListActions(): SquadListActions {
   function deleteSquad(): void {
     setOverlay(null);
     if (overlay?.kind === 'delete') {
+      hideError();
       squadsStore
         .getState()
         .deleteSquad(overlay.summary.id)
-        .then(badgeActions.deleteUnusedPhotos, () =>
-          showToast({ tone: 'error', title: t('squads.deleteFailed') }),
-        );
+        .then(badgeActions.deleteUnusedPhotos, () => showError(t('squads.deleteFailed')));
     }
   }
 

@@ -24,7 +24,7 @@ export function ToastHost({ modalId }: { modalId?: string }): ReactElement | nul
   const hidingAction = action && {
     label: action.label,
     onPress: () => {
-      hideToast();
+      hideToast(toast);
       action.onPress();
     },
   };

@@ -21,7 +21,8 @@ interface OverlayState {
   /** Sets isTapBlocked until TAP_BLOCK_DURATION_MS after the latest call. */
   blockTaps: () => void;
   showToast: (toast: ToastMessage) => void;
-  hideToast: () => void;
+  /** Has no effect once another toast has replaced toast. */
+  hideToast: (toast: ToastMessage) => void;
   enqueueModal: (modalId: string) => void;
   dequeueModal: (modalId: string) => void;
 }
@@ -39,7 +40,7 @@ function createOverlayStore(): StoreApi<OverlayState> {
       set({ isTapBlocked: true });
     },
     showToast: (toast) => set({ toast }),
-    hideToast: () => set({ toast: null }),
+    hideToast: (toast) => set((state) => (state.toast === toast ? { toast: null } : state)),
     enqueueModal: (modalId) => set(({ modalIds }) => ({ modalIds: [...modalIds, modalId] })),
     dequeueModal: (modalId) =>
       set(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) })),

@@ -15,22 +15,26 @@ export interface ToastMessage {
 }
 
 /** Announces toast, and calls hideToast once its duration has passed or it has become invalid. */
-export function useToastLifetime(toast: ToastMessage | null, hideToast: () => void): void {
+export function useToastLifetime(
+  toast: ToastMessage | null,
+  hideToast: (toast: ToastMessage) => void,
+): void {
   useEffect(() => {
     if (!toast) {
       return;
     }
     const { tone, title, action, validity } = toast;
     if (validity && !validity.isValid()) {
-      hideToast();
+      hideToast(toast);
       return;
     }
     AccessibilityInfo.announceForAccessibility(title);
     const isLong = tone === 'error' || action !== undefined;
-    const timer = setTimeout(hideToast, isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    const durationMs = isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => hideToast(toast), durationMs);
     const unsubscribe = validity?.subscribe(() => {
       if (!validity.isValid()) {
-        hideToast();
+        hideToast(toast);
       }
     });
     return () => {

@@ -75,6 +75,19 @@ it('shows an error and keeps the draft when the disk is full', async () => {
   expect(screen.getByRole('button', { name: 'Photo, Change photo' })).toBeVisible();
 });
 
+it('removes the error once a retry has saved the photo', async () => {
+  const app = await openBadgeEditor();
+  await pickPhoto();
+  act(() => app.fakes.device.setState({ isStorageFull: true }));
+  await pressControl('Save badge');
+  await screen.findByText(/Your phone is out of space/);
+  act(() => app.fakes.device.setState({ isStorageFull: false }));
+
+  await saveBadge();
+
+  expect(screen.queryByText(/out of space/, { includeHiddenElements: true })).toBeNull();
+});
+
 it('shows the photo after an update has moved the container directory', async () => {
   const app = await launchWithSavedPhoto();
   const [fileName] = app.fakes.photoUrisByFileName.keys();
