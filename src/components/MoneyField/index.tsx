@@ -47,8 +47,8 @@ export function MoneyField<Values extends FieldValues>({
       placeholder={t('transfers.money.example', { example: getMoneyExample(formatters) })}
       autoCapitalize="none"
       returnKeyType="done"
-      // A refused amount takes focus again, and is completed rather than replaced.
-      selectTextOnFocus={!fieldState.error}
+      // A typed amount takes focus again when it is refused, and is completed rather than replaced.
+      selectTextOnFocus={!fieldState.isDirty}
       onChangeText={onChange}
     />
   );

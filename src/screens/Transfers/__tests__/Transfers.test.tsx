@@ -67,6 +67,15 @@ describe('the Transfers screen', () => {
     expect(screen.getByLabelText('Fee (EUR)')).toHaveDisplayValue('1,250m');
   });
 
+  it('does not select a typed fee when its field takes focus again', async () => {
+    await launchTransfers();
+    await pressControl(/^Chidi Okonjo, €24M/);
+
+    await typeText('Fee (EUR)', '20');
+
+    expect(screen.getByLabelText('Fee (EUR)')).toHaveProp('selectTextOnFocus', false);
+  });
+
   it('asks before a typed fee is discarded', async () => {
     await launchTransfers();
     await pressControl(/^Chidi Okonjo, €24M/);
