@@ -25,7 +25,7 @@ const ALLOWED_LAYERS = {
   api: ['services', 'config.ts', ...PURE_LAYERS],
   store: ['api', 'services', 'config.ts', ...PURE_LAYERS],
   i18n: PURE_LAYERS,
-  'design-system': ['i18n', ...PURE_LAYERS],
+  'design-system': PURE_LAYERS,
   components: ['design-system', 'i18n', ...PURE_LAYERS],
   features: FEATURE_IMPORTS,
   screens: ['features', ...FEATURE_IMPORTS],
@@ -166,11 +166,17 @@ const NATIVE_IMPORT = {
   regex: `^(react-native-(?!(${PORTABLE_LIBRARIES.join('|')})(/|$))|@react-native|@[^/]+/react-native-)`,
   message: 'Only src/services/native may import a native-only library.',
 };
+const SERVER_IMPORT = {
+  regex: '^(fastify|@fastify/[^/]+|papaparse|tsx)(/|$)',
+  message: 'Only the server may import its packages.',
+};
 const QUERY_IMPORT = {
   regex: '^@tanstack/react-query$',
   importNamePattern: '^use(Suspense)?(Infinite)?Quer(y|ies)$',
   message: 'Define each query, with its key, in src/store/queries.',
 };
+
+const APP_WIDE_RESTRICTIONS = [ICON_INDEX_IMPORT, SERVER_IMPORT];
 
 function restrictPackages(files, patterns) {
   return {
@@ -183,10 +189,10 @@ function restrictPackages(files, patterns) {
 export const PACKAGE_CONFIGS = [
   restrictPackages(
     ['src/**', 'App.tsx', 'index.js'],
-    [ICON_INDEX_IMPORT, NATIVE_IMPORT, QUERY_IMPORT],
+    [...APP_WIDE_RESTRICTIONS, NATIVE_IMPORT, QUERY_IMPORT],
   ),
-  restrictPackages(['src/store/queries/**'], [ICON_INDEX_IMPORT, NATIVE_IMPORT]),
-  restrictPackages(['src/services/native/**'], [ICON_INDEX_IMPORT, QUERY_IMPORT]),
+  restrictPackages(['src/store/queries/**'], [...APP_WIDE_RESTRICTIONS, NATIVE_IMPORT]),
+  restrictPackages(['src/services/native/**'], [...APP_WIDE_RESTRICTIONS, QUERY_IMPORT]),
   ...Object.entries(PURE_PACKAGES).map(([layer, packages]) =>
     restrictPackages(
       [`src/${layer}/**`],
