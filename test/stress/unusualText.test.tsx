@@ -15,8 +15,13 @@ import {
 const MIXED_TEXT = `🦁 علي "O'Neil" %;--`;
 const TEMPLATE_TEXT = '{{name}} $t(x) $& <b>';
 const LONG_TEXT = '🦁علي x'.repeat(2000);
-const SEARCH_TEXTS = [MIXED_TEXT, TEMPLATE_TEXT, '\\ ( [ \u0000', LONG_TEXT];
-const MULTILINE_SEARCH_TEXTS = [...SEARCH_TEXTS, 'a\nb'];
+const SEARCH_TEXTS = {
+  'emoji, Arabic and quotes': MIXED_TEXT,
+  'template syntax': TEMPLATE_TEXT,
+  'pattern syntax': '\\ ( [ \u0000',
+  'very long input': LONG_TEXT,
+};
+const MULTILINE_SEARCH_TEXTS = { ...SEARCH_TEXTS, 'a line break': 'a\nb' };
 
 describe.each([
   ['emoji, Arabic and quotes', MIXED_TEXT, MIXED_TEXT],
@@ -93,7 +98,7 @@ it('shortens a very long image title without splitting an emoji', async () => {
   expect((await app.loadStoredSquads())[0].imagePrefs.squad.title).toMatch(/^🦁{1,100}$/u);
 });
 
-it.each([
+describe.each([
   // Several lines in the picker's field open the Paste screen instead.
   ['Name, club or nation', /No player found/i, () => openBenchPicker(SQUAD.name), SEARCH_TEXTS],
   [
@@ -114,13 +119,13 @@ it.each([
     () => pressControls('Settings', /^Currency/),
     MULTILINE_SEARCH_TEXTS,
   ],
-])('"%s" treats any input as text', async (label, expectedText, openSearch, texts) => {
-  await renderApp({ squads: [SQUAD] });
-  await openSearch();
+])('the field "%s"', (label, expectedText, openSearch, textsByDescription) => {
+  it.each(Object.keys(textsByDescription))('treats %s as text', async (description) => {
+    await renderApp({ squads: [SQUAD] });
+    await openSearch();
 
-  for (const text of texts) {
-    await typeText(label, `${text} qqq`);
+    await typeText(label, `${textsByDescription[description]} qqq`);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  }
+  });
 });
