@@ -21,13 +21,10 @@ const NODE_TEST_DIRECTORIES = [
 ];
 
 const PROJECT_DEFAULTS = {
+  // The first key equals the preset's, so that it replaces the preset's transformer.
   transform: {
-    // This profile leaves classes as they are, which compiles and runs faster.
-    '^.+\\.(js|ts|tsx)$': [
-      'babel-jest',
-      { caller: { unstable_transformProfile: 'hermes-stable' } },
-    ],
-    '\\.mjs$': 'babel-jest',
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/test/jestTransformer.js',
+    '\\.mjs$': '<rootDir>/test/jestTransformer.js',
   },
   // Reading a global is slow inside Jest's sandbox, so modules receive these as parameters.
   sandboxInjectedGlobals: 'Array Boolean JSON Map Math Number Object Set String Symbol'.split(' '),
@@ -51,8 +48,9 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
-      // Gesture Handler imports from Reanimated's src, which would load a second copy of it.
       moduleNameMapper: {
+        '^lucide-react-native/icons/': '<rootDir>/test/mockIcon.js',
+        // Gesture Handler imports from Reanimated's src, which would load a second copy of it.
         '^react-native-reanimated/src/(.*)$': 'react-native-reanimated/lib/module/$1',
       },
       testRegex: '\\.test\\.tsx?$',
@@ -61,7 +59,7 @@ module.exports = {
         `<rootDir>/(${NODE_TEST_DIRECTORIES.join('|')})/.*\\.test\\.ts$`,
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/mockLibraries.ts', '<rootDir>/test/setUpJest.ts'],
       transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
     },
   ],

@@ -16,6 +16,11 @@ export interface RenderOptions extends SeedOptions {
   beforeLaunch?: (testServices: ReturnType<typeof createTestServices>) => void | Promise<void>;
 }
 
+/** What a ref to a host element holds. Jest has no layout engine, so it measures nothing. */
+function createNodeMock() {
+  return { measure() {}, measureLayout() {}, setNativeProps() {} };
+}
+
 /** Lets queued storage work and the renders that follow it finish. */
 export async function flushPendingWork() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
@@ -45,7 +50,7 @@ export async function renderApp({
   await beforeLaunch?.({ services, fakes });
 
   async function launchApp() {
-    render(<App services={services} />);
+    render(<App services={services} />, { createNodeMock });
     await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
     await flushPendingWork();
   }

@@ -3,61 +3,6 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
-
-// The preset's mock wraps the same host element in a class, which doubles the elements to render.
-jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
-
-// Jest draws nothing, and the library's class components would take a fifth of each render.
-jest.mock('react-native-svg', () => {
-  const elementNames =
-    'Circle ClipPath Defs Ellipse G Line LinearGradient Path Polygon Polyline RadialGradient Rect Stop Svg SvgXml';
-  const hostElements = Object.fromEntries(elementNames.split(' ').map((name) => [name, name]));
-  return { __esModule: true, default: hostElements.Svg, ...hostElements };
-});
-
-// React Native's own mock never calls onShow or onDismiss, as iOS does.
-jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { createElement, useEffect, useRef } = jest.requireActual('react');
-  function Modal(props) {
-    const wasVisibleRef = useRef(false);
-    useEffect(() => {
-      if (wasVisibleRef.current && !props.visible) {
-        props.onDismiss?.();
-      }
-      if (!wasVisibleRef.current && props.visible) {
-        props.onShow?.();
-      }
-      wasVisibleRef.current = props.visible;
-    });
-    return props.visible ? createElement('Modal', props) : null;
-  }
-  return { __esModule: true, default: Modal };
-});
-
-// Jest has no layout engine, so lists are given a viewport and a row size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 1400 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 1400 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 64, height: 64 }),
-}));
-
-// FlashList adds the rows of its draw distance from a timer, which would race with assertions.
-jest.mock('@shopify/flash-list/dist/native/config/PlatformHelper', () => {
-  const { PlatformConfig } = jest.requireActual(
-    '@shopify/flash-list/dist/native/config/PlatformHelper',
-  );
-  return { PlatformConfig: { ...PlatformConfig, defaultDrawDistance: 0 } };
-});
-
 // Lists and TapBlocker update from timers of their own, which no test can wrap in act().
 const TIMER_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder|TapBlocker/;
 const logError = console.error;

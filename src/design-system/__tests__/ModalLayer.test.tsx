@@ -1,10 +1,8 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { useId } from 'react';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { Dialog, OverlayProvider } from '..';
-
-const ModalModule = jest.requireMock('react-native/Libraries/Modal/Modal');
 
 function Dialogs({ visibleTitle }) {
   return (
@@ -58,7 +56,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
 it('presents a modal again when iOS has not shown it', async () => {
   const renderedAttempts = new Set();
-  jest.spyOn(ModalModule, 'default').mockImplementation(function UnpresentedModal() {
+  jest.mocked(Modal).mockImplementation(function UnpresentedModal() {
     renderedAttempts.add(useId());
     return null;
   });

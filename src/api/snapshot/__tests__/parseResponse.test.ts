@@ -1,7 +1,9 @@
 import { FIXTURE_DIRECTORY } from '../../../../server/__tests__/fixtureFiles';
 import { buildSnapshot } from '../../../../server/publisher/buildSnapshot';
-import * as eventLoop from '../../yieldToEventLoop';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import { parseSnapshot, parseSnapshotVersion } from '../parseResponse';
+
+jest.mock('../../yieldToEventLoop');
 
 const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
 
@@ -138,7 +140,7 @@ describe('parseSnapshot', () => {
   });
 
   it('yields to the event loop at least every 500 players', async () => {
-    const yieldSpy = jest.spyOn(eventLoop, 'yieldToEventLoop');
+    const yieldSpy = jest.mocked(yieldToEventLoop).mockClear();
     const extraPlayers = Array.from({ length: 5000 }, (_, index) => ({
       ...snapshot.players[0],
       id: `reserve-${index}`,

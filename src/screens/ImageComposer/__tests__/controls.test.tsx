@@ -10,7 +10,12 @@ import {
   typeComposerText,
 } from '../../../../test/composerActions';
 import { pressControl } from '../../../../test/renderApp';
-import * as contentLayout from '../../../graphics/image/layoutContent';
+import { layoutContent } from '../../../graphics/image/layoutContent';
+
+jest.mock('../../../graphics/image/layoutContent', () => {
+  const actualExports = jest.requireActual('../../../graphics/image/layoutContent');
+  return { ...actualExports, layoutContent: jest.fn(actualExports.layoutContent) };
+});
 
 const squad = buildSquad({ starters: [buildPlayer({ id: 'Valcourt' })], foreignCount: 2 });
 
@@ -39,7 +44,7 @@ describe('title and subtitle', () => {
 
   it('does not redraw the players for a keystroke', async () => {
     await renderComposer(squad);
-    const layoutContent = jest.spyOn(contentLayout, 'layoutContent');
+    jest.mocked(layoutContent).mockClear();
 
     await typeComposerText('Title', 'Derby');
 

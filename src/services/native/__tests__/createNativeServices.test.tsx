@@ -5,6 +5,7 @@ import { trigger } from 'react-native-haptic-feedback';
 
 import { createNativeServices } from '../createNativeServices';
 
+jest.mock('react-native/Libraries/Utilities/Appearance', () => ({ setColorScheme: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
@@ -81,11 +82,9 @@ describe('createNativeServices', () => {
     ['light', 'light'],
     ['dark', 'dark'],
   ] as const)('applies the %s appearance as the %s color scheme', (appearance, expectedScheme) => {
-    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
-
     services.applyAppearance(appearance);
 
-    expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
   });
 
   it('reports the system text scale', () => {
