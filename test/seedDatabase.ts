@@ -26,6 +26,7 @@ const SNAPSHOT_FILE_NAME = 'snapshot.json';
 const DATABASE_FILE_NAME = 'installed.sqlite';
 
 let realSnapshot: Snapshot | undefined;
+let realDatabaseBytes: Uint8Array | undefined;
 
 function loadRealSnapshot(): Snapshot {
   const cachedJson = readCachedFile(SNAPSHOT_FILE_NAME);
@@ -60,16 +61,22 @@ async function createInstalledDatabase(snapshot: Snapshot): Promise<TestDatabase
   return database;
 }
 
-async function createRealDatabase(): Promise<TestDatabase> {
+async function loadRealDatabaseBytes(): Promise<Uint8Array> {
   const cachedBytes = readCachedFile(DATABASE_FILE_NAME);
   if (cachedBytes) {
-    return createTestDatabase(cachedBytes);
+    return cachedBytes;
   }
   const database = await createInstalledDatabase(getRealSnapshot());
   // Drops the pages of the staging tables, since each test copies the file.
   await database.sqlDatabase.selectRows('VACUUM');
-  writeCachedFile(DATABASE_FILE_NAME, database.exportBytes());
-  return database;
+  const bytes = database.exportBytes();
+  writeCachedFile(DATABASE_FILE_NAME, bytes);
+  return bytes;
+}
+
+async function createRealDatabase(): Promise<TestDatabase> {
+  realDatabaseBytes ??= await loadRealDatabaseBytes();
+  return createTestDatabase(realDatabaseBytes);
 }
 
 function createPlayerDatabase({
