@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayProvider, TapBlocker, ToastHost } from './src/design-system';
-import { RootNavigator } from './src/navigation/RootNavigator';
+import { RootNavigator, type RootNavigatorProps } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
 import { LaunchGate } from './src/app/LaunchGate';
 import { PreferencesProvider } from './src/app/PreferencesProvider';
@@ -12,11 +12,13 @@ import { AppFrame } from './src/app/AppFrame';
 import type { AppServices } from './src/services/appServices';
 import { StoreProvider } from './src/store/StoreProvider';
 
-/** children are mounted beside the screens and can read the stores. */
-export function App({
-  services,
-  children,
-}: PropsWithChildren<{ services: AppServices }>): ReactElement {
+interface AppProps extends RootNavigatorProps {
+  services: AppServices;
+  /** Mounted beside the screens, with access to the stores. */
+  children?: ReactNode;
+}
+
+export function App({ services, screenLayout, children }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -28,7 +30,7 @@ export function App({
                   <LaunchGate>
                     <AppFrame>
                       <ErrorBoundary logger={services.logger}>
-                        <RootNavigator />
+                        <RootNavigator screenLayout={screenLayout} />
                       </ErrorBoundary>
                       <ToastHost />
                     </AppFrame>

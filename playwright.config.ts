@@ -34,7 +34,8 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath, args: ['--font-render-hinting=none'] },
   },
   projects: [
-    { name: 'browser', testDir: 'test/browser' },
+    // Without a GPU, drawing four times the pixels is slow.
+    { name: 'browser', testDir: 'test/browser', use: { deviceScaleFactor: 1 } },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
   webServer: previewUrl

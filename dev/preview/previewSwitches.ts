@@ -16,9 +16,17 @@ declare global {
 }
 
 /**
- * Persists store under storageKey, as a store account and device settings persist across launches.
+ * Persists store under storageKey until signal aborts, as a store account and device settings
+ * persist across launches.
  */
-export function persistSwitches<State>(storageKey: string, store: StoreApi<State>): void {
+export function persistSwitches<State>(
+  storageKey: string,
+  store: StoreApi<State>,
+  signal: AbortSignal,
+): void {
   store.setState(JSON.parse(localStorage.getItem(storageKey) ?? '{}') as Partial<State>);
-  store.subscribe((state) => localStorage.setItem(storageKey, JSON.stringify(state)));
+  const unsubscribe = store.subscribe((state) =>
+    localStorage.setItem(storageKey, JSON.stringify(state)),
+  );
+  signal.addEventListener('abort', unsubscribe);
 }

@@ -6,8 +6,8 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
-const WORKLET_PACKAGE_PATTERN =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
+/** The browser implementations of Reanimated and Worklets need no plugin. */
+const WORKLET_PACKAGE_PATTERN = /node_modules\/react-native-gesture-handler\//;
 const WORKLET_SOURCE_PATTERN =
   /worklet|react-native-reanimated|react-native-gesture-handler|useAnimated|useDerivedValue/;
 
@@ -30,7 +30,7 @@ async function transformWorklets(code: string, filename: string): Promise<Transf
     configFile: false,
     sourceMaps: true,
     parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-    plugins: ['react-native-worklets/plugin'],
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
   });
   if (typeof result?.code !== 'string') {
     throw new Error(`Babel returned no code for ${filename}`);

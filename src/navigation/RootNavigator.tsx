@@ -38,7 +38,12 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** From iOS 26 the back swipe may start anywhere, which would intercept a player or slider drag. */
 const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
-export function RootNavigator(): ReactElement {
+export interface RootNavigatorProps {
+  /** Wraps the content of each screen. */
+  screenLayout?: (props: { children: ReactElement }) => ReactElement;
+}
+
+export function RootNavigator({ screenLayout }: RootNavigatorProps): ReactElement {
   const { InterstitialHost } = useServices().adSlot;
   const { colors, colorScheme, direction } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -63,6 +68,7 @@ export function RootNavigator(): ReactElement {
       onStateChange={blockTaps}
     >
       <Stack.Navigator
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="Squads" component={SquadsScreen} />

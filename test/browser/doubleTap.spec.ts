@@ -5,6 +5,8 @@ import { buildNumberedSquads } from '../proFixtures';
 import { buildClubSquad } from '../seedDatabase';
 import { expect, getCenter, test, type PreviewApp } from './previewApp';
 
+test.use({ isPageShared: false });
+
 /** Long enough for an opening sheet to cover the tap position. */
 const TAP_INTERVAL_MS = 300;
 const PAUSE_OFFSET_MS = 60_000;

@@ -1,5 +1,7 @@
 import { expect, test } from './previewApp';
 
+test.use({ isPageShared: false });
+
 test('a real club is edited, exported and restored after a reload', async ({ app, page }) => {
   await page.goto('/app.html');
   await app.tapControl('New squad');

@@ -1,6 +1,8 @@
 import { buildPlayer, buildRule, buildSquad } from '../builders';
 import { expect, test } from './previewApp';
 
+test.use({ isPageShared: false });
+
 test('a threshold picked at 00:30 in Istanbul is the same date in São Paulo', async ({ app }) => {
   const squad = buildSquad({
     foreignRule: buildRule({ youngThreshold: '2005-01-01' }),

@@ -1,11 +1,9 @@
-import type { Locator } from '@playwright/test';
-
 import type { PreviewApp } from '../browser/previewApp';
 
 export interface SceneContext {
   app: PreviewApp;
-  /** Captures or checks the current state as `name`. With area, only the text inside it is checked. */
-  visitState: (name: string, area?: Locator) => Promise<void>;
+  /** Captures or checks the current state as `name`. With areaSelector, only its first match is checked. */
+  visitState: (name: string, areaSelector?: string) => Promise<void>;
   /** Reports an exported PNG. Only the screenshot run calls getBytes. */
   visitExport: (name: string, getBytes: () => Promise<Buffer>) => Promise<void>;
 }

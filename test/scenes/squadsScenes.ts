@@ -71,6 +71,6 @@ export const squadsScenes: Record<string, Scene> = {
       y: y + height / 2,
     });
     await app.getControl(app.t('squads.duplicate')).waitFor();
-    await visitState('squads-swipe', app.page.getByTestId('swipe-actions').first());
+    await visitState('squads-swipe', '[data-testid="swipe-actions"]');
   },
 };

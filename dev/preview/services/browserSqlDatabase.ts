@@ -7,12 +7,16 @@ import { createSqlJsDatabase, exportDatabase } from '../../sqlJs/createSqlJsData
 
 const DATABASE_KEY = 'database';
 
-/** sql.js runs in memory, so the whole file is written to IndexedDB after each commit. */
-export async function openBrowserSqlDatabase(): Promise<SqlDatabase> {
+/** sql.js runs in memory, so the whole file is written to IndexedDB after each commit, until signal aborts. */
+export async function openBrowserSqlDatabase(signal: AbortSignal): Promise<SqlDatabase> {
   const [sqlJs, storedBytes] = await Promise.all([
     initSqlJs({ locateFile: () => wasmUrl }),
     get<Uint8Array>(DATABASE_KEY),
   ]);
   const database = new sqlJs.Database(storedBytes);
-  return createSqlJsDatabase(database, () => set(DATABASE_KEY, exportDatabase(database)));
+  return createSqlJsDatabase(database, async () => {
+    if (!signal.aborted) {
+      await set(DATABASE_KEY, exportDatabase(database));
+    }
+  });
 }

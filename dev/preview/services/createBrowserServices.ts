@@ -20,11 +20,12 @@ function getDeviceLocale(): DeviceLocale {
   };
 }
 
-export async function createBrowserServices(): Promise<
-  Omit<AppServices, 'billing' | 'adSlot' | 'networkMonitor' | 'useTextScale'>
-> {
+/** Once signal aborts, the services write neither the database nor a key. */
+export async function createBrowserServices(
+  signal: AbortSignal,
+): Promise<Omit<AppServices, 'billing' | 'adSlot' | 'networkMonitor' | 'useTextScale'>> {
   const [sqlDatabase, fileStorage] = await Promise.all([
-    openBrowserSqlDatabase(),
+    openBrowserSqlDatabase(signal),
     createBrowserFileStorage(),
   ]);
   return {
@@ -32,7 +33,12 @@ export async function createBrowserServices(): Promise<
     fileStorage,
     keyValueStorage: {
       getItem: (key) => Promise.resolve(localStorage.getItem(key)),
-      setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
+      setItem(key, value) {
+        if (!signal.aborted) {
+          localStorage.setItem(key, value);
+        }
+        return Promise.resolve();
+      },
     },
     viewCapture: { capturePng },
     photoLibrary: {

@@ -1,11 +1,20 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { DirectionView, HostComponentsContext, Text } from '../../../src/design-system';
-import { createHostComponents } from '../createHostComponents';
+import {
+  DirectionView,
+  HostComponentsContext,
+  Text,
+  ThemeProvider,
+} from '../../../src/design-system';
+import { HOST_COMPONENTS } from '../hostComponents';
 
 function renderAtDoubleScale(element) {
   render(
-    <HostComponentsContext value={createHostComponents(() => 2)}>{element}</HostComponentsContext>,
+    <HostComponentsContext value={HOST_COMPONENTS}>
+      <ThemeProvider colorScheme="light" language="en" textScale={2}>
+        {element}
+      </ThemeProvider>
+    </HostComponentsContext>,
   );
   return screen.getByTestId('subject');
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, TextInput, View, type TextProps, type TextStyle } from 'react-native';
 
-import type { HostComponents } from '../../src/design-system';
+import { useTheme, type HostComponents } from '../../src/design-system';
 
 type ScalingProps = Pick<TextProps, 'style' | 'maxFontSizeMultiplier'>;
 
@@ -17,17 +17,17 @@ function scaleTextStyle(
 }
 
 /** Adds what react-native-web lacks: system font scaling, and mirroring by the `direction` style. */
-export function createHostComponents(useTextScale: () => number): HostComponents {
-  return {
-    Text: function ScaledText(props) {
-      return <Text {...props} style={[props.style, scaleTextStyle(props, useTextScale())]} />;
-    },
-    TextInput: function ScaledTextInput(props) {
-      return <TextInput {...props} style={[props.style, scaleTextStyle(props, useTextScale())]} />;
-    },
-    View: function DirectedView(props) {
-      const webProps = { dir: StyleSheet.flatten(props.style).direction };
-      return <View {...props} {...webProps} />;
-    },
-  };
-}
+export const HOST_COMPONENTS: HostComponents = {
+  Text: function ScaledText(props) {
+    return <Text {...props} style={[props.style, scaleTextStyle(props, useTheme().textScale)]} />;
+  },
+  TextInput: function ScaledTextInput(props) {
+    return (
+      <TextInput {...props} style={[props.style, scaleTextStyle(props, useTheme().textScale)]} />
+    );
+  },
+  View: function DirectedView(props) {
+    const webProps = { dir: StyleSheet.flatten(props.style).direction };
+    return <View {...props} {...webProps} />;
+  },
+};
