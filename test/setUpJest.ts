@@ -3,8 +3,10 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-// Lists and TapBlocker update from timers of their own, which no test can wrap in act().
-const TIMER_COMPONENT_PATTERN = /VirtualizedList|FlashList|ViewHolder|TapBlocker/;
+// Lists, TapBlocker and the end of a modal's transition update from timers of their own, which no
+// test can wrap in act().
+const TIMER_COMPONENT_PATTERN =
+  /VirtualizedList|FlashList|ViewHolder|TapBlocker|ScreenKeyboardAvoidingView/;
 const logError = console.error;
 console.error = (message, ...details) => {
   const isTimerWarning =

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
-
 import { findTextFaults } from './findTextFaults';
+import { expect, test } from './previewApp';
+
+test.use({ isPageShared: false });
 
 const SCALED_TEXT = '<div style="transform: scale(0.8)"><p style="font-size: 12px">Saka</p></div>';
 
