@@ -22,6 +22,8 @@ export const transferScenes: Record<string, Scene> = {
       app.t('transfers.form.budget', { currency: 'EUR' }),
       'textbox',
     );
+    // The field selects its text just after it takes focus, which would race with fill().
+    await app.waitForTransitions();
     await budgetField.fill('20');
     await app.tapControl(app.t('common.save'));
     await visitState('transfers-budget-error');
