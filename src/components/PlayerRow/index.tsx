@@ -8,11 +8,6 @@ import { Flag } from '../Flag';
 import { PositionTag } from '../PositionTag';
 
 const FLAG_WIDTH = FLAG_WIDTHS.lg;
-/**
- * Above this text scale, `trailing` moves below the name, which would otherwise have too little
- * width.
- */
-const MAX_INLINE_TEXT_SCALE = 1.4;
 
 interface PlayerRowProps {
   player: Player;
@@ -41,7 +36,7 @@ export function PlayerRow({
   isDisabled = false,
 }: PlayerRowProps): ReactElement {
   const { getName } = useFormatters();
-  const isTrailingInline = useTheme().textScale <= MAX_INLINE_TEXT_SCALE;
+  const isTrailingInline = !useTheme().hasLargeText;
   const content = (
     <>
       <Flag nationCode={player.nationalityCode} width={FLAG_WIDTH} />

@@ -13,6 +13,8 @@ const SYSTEM_FONT_LANGUAGES: readonly LanguageCode[] = [
   'th',
 ];
 
+const MAX_REGULAR_TEXT_SCALE = 1.4;
+
 export interface ThemeOptions {
   colorScheme: 'light' | 'dark';
   language: LanguageCode;
@@ -23,6 +25,8 @@ export interface ThemeOptions {
 export interface Theme extends ThemeOptions {
   colors: ThemeColors;
   usesSystemFont: boolean;
+  /** When true, a row moves or omits the parts that would leave its text too little width. */
+  hasLargeText: boolean;
   direction: TextDirection;
 }
 
@@ -31,6 +35,7 @@ export function createTheme(options: ThemeOptions): Theme {
     ...options,
     colors: options.colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS,
     usesSystemFont: SYSTEM_FONT_LANGUAGES.includes(options.language),
+    hasLargeText: options.textScale > MAX_REGULAR_TEXT_SCALE,
     direction: getTextDirection(options.language),
   };
 }

@@ -38,11 +38,12 @@ const FLAG_WIDTH = 21;
 export function MemberRow({ squad, member, selection, onAction }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { getName, language } = useFormatters();
-  const { direction } = useTheme();
+  const { direction, hasLargeText } = useTheme();
   const today = useToday();
   const { player, status } = member;
   const slotIndex = findSlotIndex(squad, player.id);
   const isSelected = selection.playerIds.includes(player.id);
+  const hasShirt = !(selection.isActive && hasLargeText);
   const backupRoles = new Set(
     getBackupSlotIndexes(squad, player.id).map((index) => getSlotAbbreviation(squad, index, t)),
   );
@@ -81,7 +82,7 @@ export function MemberRow({ squad, member, selection, onAction }: MemberRowProps
       style={styles.row}
     >
       {selection.isActive && <Checkbox isChecked={isSelected} />}
-      <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />
+      {hasShirt && <MemberShirt squad={squad} member={member} size={SHIRT_SIZE} />}
       <View style={styles.text}>
         <Text variant="bodyBold">{getName(player)}</Text>
         <View style={styles.details}>

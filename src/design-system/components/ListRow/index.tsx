@@ -5,6 +5,7 @@ import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
+import { useTheme } from '../../themes/ThemeProvider';
 import { ICON_SIZES, SPACING } from '../../tokens/dimensions';
 import { Checkbox } from '../Checkbox';
 
@@ -36,6 +37,7 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactElement {
+  const { hasLargeText } = useTheme();
   const color = isDestructive ? 'onErrorTint' : 'text';
   return (
     <Pressable
@@ -64,7 +66,9 @@ export function ListRow({
       ) : (
         isSelected && <Icon name="check" color="primary" strokeWidth={3} />
       )}
-      {hasChevron && <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />}
+      {hasChevron && !hasLargeText && (
+        <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />
+      )}
     </Pressable>
   );
 }
