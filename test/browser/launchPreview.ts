@@ -50,9 +50,9 @@ export async function launchPreview(
   storedValues: StoredValues,
 ) {
   if (await page.evaluate(() => window.appLifecycle !== undefined)) {
-    await page.evaluate(() => window.appLifecycle.stop());
+    await page.evaluate(() => window.appLifecycle?.stop());
     await seedStorage(page, databaseBytes, storedValues);
-    await page.evaluate(() => window.appLifecycle.start());
+    await page.evaluate(() => window.appLifecycle?.start());
   } else {
     await page.goto('/blank.html');
     await seedStorage(page, databaseBytes, storedValues);

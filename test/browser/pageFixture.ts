@@ -38,7 +38,9 @@ export const test = baseTest.extend<PageOptions, WorkerFixtures>({
     const key = JSON.stringify([deviceScaleFactor, colorScheme, contextOptions]);
     const page = sharedPagesByKey.get(key) ?? (await browser.newPage());
     sharedPagesByKey.set(key, page);
-    await page.setViewportSize(viewport);
+    if (viewport) {
+      await page.setViewportSize(viewport);
+    }
     await use(page);
     await page.evaluate(() => window.appLifecycle?.stop());
     await page.unrouteAll();
