@@ -11,7 +11,7 @@ import { PreferencesWhileFocused } from './PreferencesWhileFocused';
 import { persistSwitches } from './previewSwitches';
 import { createBrowserServices } from './services/createBrowserServices';
 
-/** Launches the app on the browser's storage. Once signal aborts, it unmounts and stores nothing. */
+/** Launches the app on the browser's storage. Once signal aborts, the app is unmounted. */
 export async function mountApp(signal: AbortSignal): Promise<void> {
   const billing = createFakeBilling();
   const deviceSwitches = createDeviceSwitches();

@@ -7,7 +7,10 @@ import { createSqlJsDatabase, exportDatabase } from '../../sqlJs/createSqlJsData
 
 const DATABASE_KEY = 'database';
 
-/** sql.js runs in memory, so the whole file is written to IndexedDB after each commit, until signal aborts. */
+/**
+ * sql.js runs in memory, so the whole file is written to IndexedDB after each commit, until signal
+ * aborts.
+ */
 export async function openBrowserSqlDatabase(signal: AbortSignal): Promise<SqlDatabase> {
   const [sqlJs, storedBytes] = await Promise.all([
     initSqlJs({ locateFile: () => wasmUrl }),
