@@ -3,7 +3,9 @@ import { buildSnapshot } from '../../../../server/publisher/buildSnapshot';
 import { yieldToEventLoop } from '../../yieldToEventLoop';
 import { parseSnapshot, parseSnapshotVersion } from '../parseResponse';
 
-jest.mock('../../yieldToEventLoop');
+jest.mock('../../yieldToEventLoop', () => ({
+  yieldToEventLoop: jest.fn(jest.requireActual('../../yieldToEventLoop').yieldToEventLoop),
+}));
 
 const snapshot = buildSnapshot(FIXTURE_DIRECTORY);
 
