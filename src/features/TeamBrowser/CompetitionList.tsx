@@ -12,6 +12,7 @@ import {
   ListRow,
   SectionHeader,
   SPACING,
+  useTheme,
 } from '../../design-system';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCompetitions } from '../../store/queries/useCompetitions';
@@ -27,6 +28,7 @@ interface CompetitionListProps {
 export function CompetitionList({ onSelect }: CompetitionListProps): ReactElement {
   const { t } = useTranslation();
   const { getName } = useFormatters();
+  const { hasLargeText } = useTheme();
   const describeCompetition = useDescribeCompetition();
   const competitionsQuery = useCompetitions();
   return (
@@ -48,7 +50,7 @@ export function CompetitionList({ onSelect }: CompetitionListProps): ReactElemen
                     <Icon name="flag" size={ICON_SIZES.xl} />
                   </View>
                 }
-                hasChevron
+                hasChevron={!hasLargeText}
                 onPress={() => onSelect(null)}
               />
             </Card>
@@ -59,7 +61,7 @@ export function CompetitionList({ onSelect }: CompetitionListProps): ReactElemen
                 title={getName(competition)}
                 subtitle={describeCompetition(competition.season, competition.clubCount)}
                 leading={<Flag nationCode={competition.countryCode} width={FLAG_WIDTH} />}
-                hasChevron
+                hasChevron={!hasLargeText}
                 onPress={() => onSelect(competition.id)}
               />
             </Card>

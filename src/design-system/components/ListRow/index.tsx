@@ -5,7 +5,6 @@ import { Icon } from '../../primitives/Icon';
 import type { IconName } from '../../primitives/iconRegistry';
 import { Pressable } from '../../primitives/Pressable';
 import { Text } from '../../primitives/Text';
-import { useTheme } from '../../themes/ThemeProvider';
 import { ICON_SIZES, SPACING } from '../../tokens/dimensions';
 import { Checkbox } from '../Checkbox';
 
@@ -37,7 +36,6 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactElement {
-  const { hasLargeText } = useTheme();
   const color = isDestructive ? 'onErrorTint' : 'text';
   return (
     <Pressable
@@ -66,9 +64,7 @@ export function ListRow({
       ) : (
         isSelected && <Icon name="check" color="primary" strokeWidth={3} />
       )}
-      {hasChevron && !hasLargeText && (
-        <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />
-      )}
+      {hasChevron && <Icon name="forward" size={ICON_SIZES.lg} color="textSubtle" />}
     </Pressable>
   );
 }
